@@ -1,0 +1,37 @@
+import * as z from 'zod';
+
+const fieldErrorCodeSchema = z.enum([
+  'required',
+  'invalid',
+  'tooShort',
+  'tooLong',
+  'invalidCharacters',
+  'invalidName',
+  'invalidUsername',
+  'invalidEmail',
+  'invalidMobile',
+  'weakPassword',
+  'passwordMismatch',
+  'usernameTaken',
+  'emailTaken',
+  'unknownArea',
+  'unknownCategory',
+  'unknownOfficer',
+  'unknownPhoto',
+  'tooManyPhotos',
+  'unreadablePhoto',
+  'tooLarge',
+]);
+
+export type FieldErrorCode = z.infer<typeof fieldErrorCodeSchema>;
+export type FieldErrors = Record<string, FieldErrorCode>;
+
+/** Builds the zod parameters that make a check report `code` as its message. Clients translate the code. */
+export function reportAs(code: FieldErrorCode): { error: FieldErrorCode } {
+  return { error: code };
+}
+
+/** Maps a validation message to its code. Messages of zod's own checks, and unknown codes, become `invalid`. */
+export function parseFieldErrorCode(message: string | undefined): FieldErrorCode {
+  return fieldErrorCodeSchema.safeParse(message).data ?? 'invalid';
+}

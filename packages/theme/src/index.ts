@@ -1,0 +1,5 @@
+export * from './appearance';
+export * from './coastline';
+export * from './colors';
+export * from './metrics';
+export * from './tones';
