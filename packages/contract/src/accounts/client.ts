@@ -1,6 +1,13 @@
 import * as z from 'zod';
 import { type Connection, sendRequest } from '../http/connection';
-import { type RegisterRequest, type Session, sessionSchema, type SignInRequest, type User, userSchema } from './schemas';
+import {
+  type RegisterRequest,
+  type Session,
+  sessionSchema,
+  type SignInRequest,
+  type User,
+  userSchema,
+} from './schemas';
 
 export function registerCitizen(connection: Connection, body: RegisterRequest): Promise<Session> {
   return sendRequest(connection, { method: 'POST', path: '/auth/register', body }, sessionSchema);

@@ -15,6 +15,9 @@ export const cityConfigSchema = z.object({
   emergencyNumber: z.string(),
   smsLine: z.string(),
   paymentUrl: z.string(),
+  /** The tile URL template of the console's maps. If null they draw only localities and the shoreline. */
+  mapTileUrl: z.string().nullable(),
+  mapTileAttribution: z.string(),
 });
 
 /** The server's defaults, and what a client shows before its first `GET /config` succeeds. */
@@ -22,6 +25,7 @@ export const DEFAULT_CITY_CONFIG = {
   cityName: 'Visakhapatnam',
   cityNameTelugu: 'విశాఖపట్నం',
   emergencyNumber: '112',
+  mapTileAttribution: '© OpenStreetMap contributors',
 };
 
 const areaSchema = z.object({

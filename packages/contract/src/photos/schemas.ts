@@ -15,6 +15,8 @@ export const PHOTO_JPEG_QUALITIES = [80, 60, 40, 20, 10];
 export const MAX_UPLOAD_BYTES = 10_000_000;
 export const MAX_UPLOAD_PIXELS = 64_000_000;
 
+export const UNATTACHED_PHOTO_TTL_HOURS = 7 * 24;
+
 export const photoIdsSchema = z
   .array(uuidSchema)
   .max(MAX_PHOTO_COUNT, reportAs('tooManyPhotos'))

@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { referenceCodeSchema } from '../city/schemas';
-import { complaintEventSchema, complaintSchema, complaintSummarySchema, MAX_REMARK_LENGTH } from '../complaints/schemas';
+import {
+  complaintEventSchema,
+  complaintSchema,
+  complaintSummarySchema,
+  MAX_REMARK_LENGTH,
+} from '../complaints/schemas';
 import { complaintStatusSchema, resolutionCodeSchema } from '../complaints/statusFlow';
 import { createPageSchema, pageQuerySchema } from '../http/pagination';
 import { uuidSchema } from '../validation/primitives';

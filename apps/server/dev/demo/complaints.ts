@@ -1,0 +1,71 @@
+import type { User } from '@civic/contract';
+import { subMinutes } from 'date-fns/subMinutes';
+import { randomUUID } from 'node:crypto';
+import type { Dependencies } from '../../src/dependencies';
+import { findArea, findCategory } from '../../src/features/city/queries';
+import { submitComplaint } from '../../src/features/complaints/submitComplaint';
+import { type StatusChange, transitionComplaint } from '../../src/features/complaints/transitionComplaint';
+import { createFakeClock } from '../fakes/fakeClock';
+import type { DemoUserLookup } from './accounts';
+import { COMPLAINT_SCENARIOS, type ComplaintScenario } from './complaintScenarios';
+import { uploadDemoPhoto } from './photos';
+
+const MINUTES_BETWEEN_EVENTS = 97;
+const CLOSED_AGE_HOURS = 8 * 24;
+/** About 200 m. */
+const POSITION_OFFSET_DEGREES = 0.002;
+
+/** Runs each scenario through the production services on a clock set to its age. */
+export async function createDemoComplaints(dependencies: Dependencies, getUser: DemoUserLookup): Promise<void> {
+  for (const scenario of COMPLAINT_SCENARIOS) await runScenario(dependencies, getUser, scenario);
+}
+
+async function runScenario(base: Dependencies, getUser: DemoUserLookup, scenario: ComplaintScenario): Promise<void> {
+  const clock = createFakeClock(subMinutes(base.clock.now(), scenario.ageHours * 60));
+  const dependencies = { ...base, clock };
+  const reporter = getUser(scenario.reporter);
+  const id = await submitScenario(dependencies, reporter, scenario);
+
+  async function applyChange(actor: User | 'system', change: StatusChange): Promise<void> {
+    clock.advanceBy({ minutes: MINUTES_BETWEEN_EVENTS });
+    await transitionComplaint(dependencies, id, { actor, change });
+  }
+
+  const { assignee, progressRemark, resolution, reopenReason } = scenario;
+  if (!assignee) return;
+  const officer = getUser(assignee);
+  await applyChange(getUser('supervisor'), { toStatus: 'Assigned', assignedTo: officer.uid });
+  if (progressRemark) await applyChange(officer, { toStatus: 'InProgress', remark: progressRemark });
+
+  if (!resolution) return;
+  const photoId = resolution.photoName && (await uploadDemoPhoto(dependencies, officer.uid, resolution.photoName));
+  await applyChange(officer, { toStatus: 'Resolved', resolutionCode: 'fixed', remark: resolution.remark, photoId });
+  if (reopenReason) await applyChange(reporter, { toStatus: 'Reopened', remark: reopenReason });
+
+  if (scenario.ageHours < CLOSED_AGE_HOURS) return;
+  clock.advanceBy({ days: 7 });
+  await applyChange('system', { toStatus: 'Closed' });
+}
+
+async function submitScenario(
+  dependencies: Dependencies,
+  reporter: User,
+  scenario: ComplaintScenario,
+): Promise<string> {
+  const { ageHours, description, photoName } = scenario;
+  const category = await findCategory(dependencies.database, scenario.category);
+  const area = await findArea(dependencies.database, scenario.areaId);
+  if (!category || !area) throw new Error(`Invalid scenario: category=${scenario.category}, areaId=${scenario.areaId}`);
+
+  const id = randomUUID();
+  await submitComplaint(dependencies, reporter, {
+    id,
+    kind: category.kind === 'request' ? 'request' : 'issue',
+    category: category.code,
+    description,
+    lat: area.lat + POSITION_OFFSET_DEGREES * Math.sin(ageHours),
+    lng: area.lng + POSITION_OFFSET_DEGREES * Math.cos(ageHours),
+    photoIds: photoName ? [await uploadDemoPhoto(dependencies, reporter.uid, photoName)] : [],
+  });
+  return id;
+}

@@ -1,0 +1,22 @@
+import { sql } from 'kysely';
+import type { Database } from '../../src/database/connection';
+import { CitySystemError } from '../../src/integrations/citySystem';
+import type { GrievanceSystem } from '../../src/integrations/grievanceSystem';
+import type { Outages } from './outages';
+
+const COMPLAINT_NUMBER_OFFSET = 4_511;
+
+/** Derives each ID from the complaint's sequence number, so IDs are idempotent and unique across restarts. */
+export function createFakeGrievanceSystem(database: Database, outages: Outages): GrievanceSystem {
+  return {
+    async registerGrievance({ id, createdAt }) {
+      if (outages.grievance) throw new CitySystemError('unavailable', 'POST /grievance failed: status=503');
+      const { complaintNumber } = await database
+        .selectFrom('complaints')
+        .select(sql<string>`sequence_no + ${COMPLAINT_NUMBER_OFFSET}`.as('complaintNumber'))
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+      return { complaintId: `GR-${createdAt.getUTCFullYear()}-${complaintNumber.padStart(6, '0')}` };
+    },
+  };
+}

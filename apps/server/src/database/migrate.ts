@@ -1,0 +1,31 @@
+import { runMigrations } from 'graphile-worker';
+import { Migrator, sql } from 'kysely';
+import type { Logger } from 'pino';
+import { createJobLogger } from '../jobs/jobLogger';
+import { createDatabase } from './connection';
+import * as city from './migrations/0001_city';
+import * as accounts from './migrations/0002_accounts';
+import * as complaints from './migrations/0003_complaints';
+
+/** Applied in the order of their names. A released migration is never edited, renamed or removed. */
+const migrations = {
+  '0001_city': city,
+  '0002_accounts': accounts,
+  '0003_complaints': complaints,
+};
+
+/** Applies the job queue's and our pending migrations. Instances that start together take turns. */
+export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  const database = createDatabase(databaseUrl, logger);
+  try {
+    // Closing the pool releases this session-level lock.
+    await sql`select pg_advisory_lock(hashtext('migrateDatabase'))`.execute(database);
+    await runMigrations({ connectionString: databaseUrl, logger: createJobLogger(logger) });
+    const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(migrations) } });
+    const { error, results = [] } = await migrator.migrateToLatest();
+    if (error) throw new Error('Database migration failed', { cause: error });
+    for (const { migrationName } of results) logger.info({ migrationName }, 'Migration applied');
+  } finally {
+    await database.destroy();
+  }
+}

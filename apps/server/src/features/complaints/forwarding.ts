@@ -1,0 +1,91 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { Dependencies } from '../../dependencies';
+import { CitySystemError } from '../../integrations/citySystem';
+import { enqueueJob } from '../../jobs/job';
+import type { ComplaintRow } from './tables';
+
+// Only the holder of a complaint's lease calls the grievance system: first the submitting request, then each retry.
+
+export const FORWARD_JOB_NAME = 'forwardComplaint';
+export const REQUEST_FORWARD_TIMEOUT_MS = 3_000;
+const JOB_FORWARD_TIMEOUT_MS = 20_000;
+/** The time that a lease allows for the database writes before and after the call. */
+const LEASE_MARGIN_MS = 15_000;
+const FIRST_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 300_000;
+
+export function getLeaseExpiry(now: Date, timeoutMs: number): Date {
+  return addMilliseconds(now, timeoutMs + LEASE_MARGIN_MS);
+}
+
+/** Makes one attempt, stores its result and releases the lease, which the caller must hold. */
+export async function forwardComplaint(
+  dependencies: Dependencies,
+  complaint: ComplaintRow,
+  timeoutMs: number,
+): Promise<void> {
+  const { id, kind, category, description, name, mobile, lat, lng, address, wardNo, createdAt } = complaint;
+  const grievance = { id, kind, category, description, name, mobile, lat, lng, address, wardNo, createdAt };
+  try {
+    const { complaintId } = await dependencies.grievanceSystem.registerGrievance(grievance, timeoutMs);
+    await dependencies.database
+      .updateTable('complaints')
+      .set({ complaintId, forwardState: 'delivered', forwardLeaseExpiresAt: null, forwardError: null })
+      .where('id', '=', id)
+      .execute();
+  } catch (error) {
+    if (!(error instanceof CitySystemError)) throw error;
+    await recordFailure(dependencies, complaint, error);
+  }
+}
+
+async function recordFailure(
+  { database, clock, logger }: Dependencies,
+  { id, forwardFailureCount }: ComplaintRow,
+  error: CitySystemError,
+): Promise<void> {
+  logger.warn({ err: error, complaintUuid: id }, 'Forwarding to the grievance system failed');
+  const isRefused = error.reason === 'refused';
+  await database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('complaints')
+      .set({
+        forwardState: isRefused ? 'refused' : 'pending',
+        forwardLeaseExpiresAt: null,
+        forwardFailureCount: forwardFailureCount + 1,
+        forwardError: error.message,
+      })
+      .where('id', '=', id)
+      .where('forwardState', '=', 'pending')
+      .execute();
+    if (isRefused) return;
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** forwardFailureCount, MAX_RETRY_DELAY_MS);
+    await enqueueJob(transaction, { name: FORWARD_JOB_NAME, id, runAt: addMilliseconds(clock.now(), delayMs) });
+  });
+}
+
+/** Does nothing if the complaint is no longer pending or another process holds its lease. */
+export async function retryForwarding(dependencies: Dependencies, id: string): Promise<void> {
+  const now = dependencies.clock.now();
+  const complaint = await dependencies.database
+    .updateTable('complaints')
+    .set({ forwardLeaseExpiresAt: getLeaseExpiry(now, JOB_FORWARD_TIMEOUT_MS) })
+    .where('id', '=', id)
+    .where('forwardState', '=', 'pending')
+    .where((eb) => eb('forwardLeaseExpiresAt', 'is', null).or('forwardLeaseExpiresAt', '<=', now))
+    .returningAll()
+    .executeTakeFirst();
+  if (complaint) await forwardComplaint(dependencies, complaint, JOB_FORWARD_TIMEOUT_MS);
+}
+
+/** Queues a retry for each complaint whose lease holder terminated before it stored a result. */
+export async function recoverExpiredLeases({ database, clock }: Dependencies): Promise<void> {
+  const now = clock.now();
+  const complaints = await database
+    .selectFrom('complaints')
+    .select('id')
+    .where('forwardState', '=', 'pending')
+    .where('forwardLeaseExpiresAt', '<=', now)
+    .execute();
+  for (const { id } of complaints) await enqueueJob(database, { name: FORWARD_JOB_NAME, id, runAt: now });
+}

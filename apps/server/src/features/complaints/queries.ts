@@ -1,0 +1,81 @@
+import {
+  type ComplaintListQuery,
+  type complaintSummarySchema,
+  getActorRoles,
+  getPhotoUrl,
+  type Page,
+  type staffComplaintSchema,
+  type User,
+} from '@civic/contract';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type * as z from 'zod';
+import type { Database } from '../../database/connection';
+import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
+import { createNotFoundError } from '../../http/RequestError';
+
+/** Every field that any audience sees. The route's response schema selects its audience's fields. */
+type ComplaintRecord = z.input<typeof staffComplaintSchema>;
+
+export const SUMMARY_COLUMNS = [
+  'id',
+  'complaintId',
+  'kind',
+  'category',
+  'description',
+  'photoIds',
+  'lat',
+  'lng',
+  'address',
+  'areaId',
+  'wardNo',
+  'status',
+  'reopenCount',
+  'dueAt',
+  'resolvedAt',
+  'createdAt',
+  'updatedAt',
+] as const;
+
+export function addPhotoUrls<Row extends { photoIds: string[] }>(row: Row): Row & { photoUrls: string[] } {
+  return { ...row, photoUrls: row.photoIds.map(getPhotoUrl) };
+}
+
+export async function selectOwnComplaints(
+  database: Database,
+  uid: string,
+  { filter, cursor }: ComplaintListQuery,
+): Promise<Page<z.input<typeof complaintSummarySchema>>> {
+  const ownComplaints = database.selectFrom('complaints').where('uid', '=', uid);
+  let query = ownComplaints.select(SUMMARY_COLUMNS).orderBy('sequenceNo', 'desc').limit(PAGE_QUERY_LIMIT);
+  if (filter !== 'all') query = query.where('resolvedAt', filter === 'open' ? 'is' : 'is not', null);
+  if (cursor) query = query.where('sequenceNo', '<', ownComplaints.select('sequenceNo').where('id', '=', cursor));
+  return createPage((await query.execute()).map(addPhotoUrls));
+}
+
+/** Throws `notFound` unless `user` is the complaint's owner, its assignee or a supervisor. */
+export async function getReadableComplaint(database: Database, user: User, id: string): Promise<ComplaintRecord> {
+  const complaint = await getComplaintRecord(database, id);
+  if (getActorRoles(user, complaint).length === 0) throw createNotFoundError('Complaint', id);
+  return complaint;
+}
+
+/** Makes no access check. One statement reads the row and its events, so they always agree. */
+export async function getComplaintRecord(database: Database, id: string): Promise<ComplaintRecord> {
+  const eventsQuery = database
+    .selectFrom('complaintEvents as event')
+    .leftJoin('users as actor', 'actor.uid', 'event.byUid')
+    .leftJoin('users as assignee', 'assignee.uid', 'event.assignedTo')
+    .select(['at', 'byUid', 'fromStatus', 'toStatus', 'remark', 'resolutionCode', 'photoId'])
+    .select(['actor.name as byName', 'actor.designation as byDesignation', 'assignee.name as assigneeName'])
+    .where('complaintUuid', '=', id)
+    .orderBy('event.sequenceNo');
+  const row = await database
+    .selectFrom('complaints')
+    .leftJoin('users', 'users.uid', 'complaints.assignedTo')
+    .selectAll('complaints')
+    .select(['users.name as assigneeName', jsonArrayFrom(eventsQuery).as('events')])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Complaint', id));
+  const events = row.events.map((event) => ({ ...event, photoUrl: event.photoId && getPhotoUrl(event.photoId) }));
+  return { ...addPhotoUrls(row), events };
+}

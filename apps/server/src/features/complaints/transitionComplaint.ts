@@ -1,0 +1,151 @@
+import {
+  type ActorRole,
+  getActorRoles,
+  getReopenDeadline,
+  getReopenError,
+  getTransitionError,
+  type ResolutionCode,
+  type User,
+} from '@civic/contract';
+import type { Database } from '../../database/connection';
+import { isUniqueViolation } from '../../database/errors';
+import type { Dependencies } from '../../dependencies';
+import { createIdConflictError, createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
+import { attachPhotos } from '../photos/service';
+import type { ComplaintRow } from './tables';
+
+/** Each field is a column of the event that the change writes. `requestId` is the idempotency key. */
+export type StatusChange = { requestId?: string; remark?: string; photoId?: string } & (
+  | { toStatus: 'Assigned'; assignedTo: string }
+  | { toStatus: 'Resolved'; resolutionCode: ResolutionCode }
+  | { toStatus: 'InProgress' | 'Reopened' | 'Closed' }
+);
+
+interface Transition {
+  actor: User | 'system';
+  change: StatusChange;
+}
+
+const STATE_COLUMNS = ['id', 'uid', 'status', 'assignedTo', 'reopenCount', 'resolvedAt', 'resolutionCode'] as const;
+type ComplaintState = Pick<ComplaintRow, (typeof STATE_COLUMNS)[number]>;
+
+/** The only function that changes a complaint's status. A repeat of `change.requestId` changes nothing. */
+export async function transitionComplaint(
+  { database, clock }: Dependencies,
+  id: string,
+  transition: Transition,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    let complaint = await lockComplaint(transaction, id);
+    if (await isRepeatedRequest(transaction, id, transition)) return;
+    if (getRoles(transition, complaint).length === 0) throw createNotFoundError('Complaint', id);
+
+    const now = clock.now();
+    for (const step of await planSteps(transaction, complaint, transition, now)) {
+      complaint = await applyStep(transaction, complaint, step, now);
+    }
+  });
+}
+
+async function lockComplaint(transaction: Database, id: string): Promise<ComplaintState> {
+  const query = transaction.selectFrom('complaints').select(STATE_COLUMNS).where('id', '=', id).forNoKeyUpdate();
+  return query.executeTakeFirstOrThrow(() => createNotFoundError('Complaint', id));
+}
+
+/** Throws if `change.requestId` was used by another user or on another complaint. */
+async function isRepeatedRequest(transaction: Database, id: string, { actor, change }: Transition): Promise<boolean> {
+  if (change.requestId === undefined || actor === 'system') return false;
+  const event = await transaction
+    .selectFrom('complaintEvents')
+    .select(['complaintUuid', 'byUid'])
+    .where('requestId', '=', change.requestId)
+    .executeTakeFirst();
+  if (event && (event.byUid !== actor.uid || event.complaintUuid !== id)) throw createIdConflictError(change.requestId);
+  return event !== undefined;
+}
+
+function getRoles({ actor }: Transition, complaint: ComplaintState): ActorRole[] {
+  return actor === 'system' ? ['system'] : getActorRoles(actor, complaint);
+}
+
+/** Checks the rules that the transition table cannot express, and adds the steps that `transition` implies. */
+async function planSteps(
+  transaction: Database,
+  complaint: ComplaintState,
+  transition: Transition,
+  now: Date,
+): Promise<Transition[]> {
+  const { actor, change } = transition;
+  const { id, status, assignedTo, resolvedAt } = complaint;
+  switch (change.toStatus) {
+    case 'Assigned': {
+      if (change.assignedTo === assignedTo && resolvedAt === null) return [];
+      if (await isActiveOfficial(transaction, change.assignedTo)) return [transition];
+      throw createInputError({ officerUid: 'unknownOfficer' });
+    }
+    case 'InProgress':
+      return [transition];
+    case 'Resolved':
+      return status === 'Assigned' ? [{ actor, change: { toStatus: 'InProgress' } }, transition] : [transition];
+    case 'Reopened': {
+      const errorCode = getReopenError(complaint, now);
+      if (errorCode) throw new RequestError(errorCode, `Complaint cannot be reopened: id=${id}, status=${status}`);
+      if (assignedTo === null || !(await isActiveOfficial(transaction, assignedTo))) return [transition];
+      return [transition, { actor: 'system', change: { toStatus: 'Assigned', assignedTo } }];
+    }
+    case 'Closed':
+      // The complaint may have been reopened, resolved again or closed since the closing job selected it.
+      return status === 'Resolved' && resolvedAt && now >= getReopenDeadline(resolvedAt) ? [transition] : [];
+  }
+}
+
+/** The share lock makes a concurrent deactivation wait for this transaction. */
+async function isActiveOfficial(transaction: Database, uid: string): Promise<boolean> {
+  const query = transaction.selectFrom('users').select(['role', 'active']).where('uid', '=', uid).forShare();
+  const user = await query.executeTakeFirst();
+  return user?.role === 'official' && user.active;
+}
+
+async function applyStep(
+  transaction: Database,
+  complaint: ComplaintState,
+  step: Transition,
+  now: Date,
+): Promise<ComplaintState> {
+  const { id: complaintUuid, status: fromStatus } = complaint;
+  const { toStatus, photoId, requestId } = step.change;
+  const errorCode = getTransitionError(fromStatus, toStatus, getRoles(step, complaint));
+  if (errorCode) throw new RequestError(errorCode, `Status transition refused: from=${fromStatus}, to=${toStatus}`);
+
+  const byUid = step.actor === 'system' ? null : step.actor.uid;
+  if (photoId && byUid) {
+    await attachPhotos(transaction, { photoIds: [photoId], uploaderUid: byUid, complaintUuid, fieldName: 'photoId' });
+  }
+  await transaction
+    .insertInto('complaintEvents')
+    .values({ ...step.change, complaintUuid, at: now, byUid, fromStatus })
+    .execute()
+    .catch((error: unknown) => {
+      // The row lock does not exclude a concurrent request that uses this requestId on another complaint.
+      const isConflict = requestId !== undefined && isUniqueViolation(error, 'complaint_events_request_key');
+      throw isConflict ? createIdConflictError(requestId) : error;
+    });
+
+  const columns = { status: toStatus, updatedAt: now, ...getChangedColumns(complaint, step.change, now) };
+  await transaction.updateTable('complaints').set(columns).where('id', '=', complaintUuid).execute();
+  return { ...complaint, ...columns };
+}
+
+function getChangedColumns(complaint: ComplaintState, change: StatusChange, now: Date): Partial<ComplaintState> {
+  switch (change.toStatus) {
+    case 'Assigned':
+      return { assignedTo: change.assignedTo };
+    case 'Resolved':
+      return { resolvedAt: now, resolutionCode: change.resolutionCode };
+    case 'Reopened':
+      return { assignedTo: null, resolvedAt: null, resolutionCode: null, reopenCount: complaint.reopenCount + 1 };
+    case 'InProgress':
+    case 'Closed':
+      return {};
+  }
+}

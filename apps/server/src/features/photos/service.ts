@@ -1,0 +1,70 @@
+import { getActorRoles, type User } from '@civic/contract';
+import type { Database } from '../../database/connection';
+import type { Dependencies } from '../../dependencies';
+import { createIdConflictError, createInputError, createNotFoundError } from '../../http/RequestError';
+import { createPhotoImages } from './imageProcessing';
+import { type PhotoKey, writePhotoFiles } from './photoFiles';
+
+/** Stores `upload` as `photo`. A repeat by the same user changes nothing. */
+export async function storePhoto(dependencies: Dependencies, photo: PhotoKey, upload: Buffer): Promise<void> {
+  const { database, clock, photoDirectory } = dependencies;
+  if (await isRepeatedUpload(database, photo)) return;
+
+  const images = await createPhotoImages(upload);
+  // The row commits after its files are on disk, and a concurrent repeat waits for that commit.
+  await database.transaction().execute(async (transaction) => {
+    const insertedRow = await transaction
+      .insertInto('photos')
+      .values({ ...photo, uploadedAt: clock.now() })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!insertedRow && (await isRepeatedUpload(transaction, photo))) return;
+    await writePhotoFiles(photoDirectory, photo, images);
+  });
+}
+
+/** Throws if another user has uploaded a photo with this `id`. */
+async function isRepeatedUpload(database: Database, { id, uid }: PhotoKey): Promise<boolean> {
+  const row = await database.selectFrom('photos').select('uid').where('id', '=', id).executeTakeFirst();
+  if (row && row.uid !== uid) throw createIdConflictError(id);
+  return row !== undefined;
+}
+
+/** A photo is readable by its uploader, and by the users who can read the complaint that it is attached to. */
+export async function getReadablePhoto(database: Database, user: User, id: string): Promise<PhotoKey> {
+  const row = await database
+    .selectFrom('photos')
+    .leftJoin('complaints', 'complaints.id', 'photos.complaintUuid')
+    .select(['photos.uid', 'complaints.uid as ownerUid', 'complaints.assignedTo'])
+    .where('photos.id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw createNotFoundError('Photo', id);
+
+  const { uid, ownerUid, assignedTo } = row;
+  const canReadComplaint = ownerUid !== null && getActorRoles(user, { uid: ownerUid, assignedTo }).length > 0;
+  if (uid !== user.uid && !canReadComplaint) throw createNotFoundError('Photo', id);
+  return { id, uid };
+}
+
+interface Attachment {
+  photoIds: string[];
+  uploaderUid: string;
+  complaintUuid: string;
+  /** The request field that an error names. */
+  fieldName: string;
+}
+
+/** Throws unless every photo is an unattached upload of `uploaderUid`. */
+export async function attachPhotos(transaction: Database, attachment: Attachment): Promise<void> {
+  const { photoIds, uploaderUid, complaintUuid, fieldName } = attachment;
+  if (photoIds.length === 0) return;
+  const { numUpdatedRows } = await transaction
+    .updateTable('photos')
+    .set({ complaintUuid })
+    .where('id', 'in', photoIds)
+    .where('uid', '=', uploaderUid)
+    .where('complaintUuid', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (Number(numUpdatedRows) !== photoIds.length) throw createInputError({ [fieldName]: 'unknownPhoto' });
+}

@@ -1,0 +1,73 @@
+import {
+  assignRequestSchema,
+  idParamsSchema,
+  officerListSchema,
+  queueCountsSchema,
+  queueQuerySchema,
+  staffComplaintPageSchema,
+  staffComplaintSchema,
+  type StatusUpdateRequest,
+  statusUpdateRequestSchema,
+} from '@civic/contract';
+import { Router } from 'express';
+import type { Dependencies } from '../../dependencies';
+import { requirePermission, requireRole } from '../../http/authentication';
+import { parseRequest } from '../../http/parseRequest';
+import { sendJson } from '../../http/sendJson';
+import { getComplaintRecord, getReadableComplaint } from '../complaints/queries';
+import { type StatusChange, transitionComplaint } from '../complaints/transitionComplaint';
+import { selectOfficers } from './officers';
+import { countQueueViews, selectQueuePage } from './queue';
+
+export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
+  const { database } = dependencies;
+  const router = Router();
+
+  router.get('/staff/complaints', async (request, response) => {
+    const official = await requireRole(dependencies, request, 'official');
+    const query = parseRequest(queueQuerySchema, request.query);
+    sendJson(response, staffComplaintPageSchema, await selectQueuePage(dependencies, official, query));
+  });
+
+  router.get('/staff/complaints/counts', async (request, response) => {
+    const official = await requireRole(dependencies, request, 'official');
+    sendJson(response, queueCountsSchema, await countQueueViews(dependencies, official));
+  });
+
+  router.get('/staff/complaints/:id', async (request, response) => {
+    const official = await requireRole(dependencies, request, 'official');
+    const { id } = parseRequest(idParamsSchema, request.params);
+    sendJson(response, staffComplaintSchema, await getReadableComplaint(database, official, id));
+  });
+
+  router.get('/staff/complaints/:id/officers', async (request, response) => {
+    await requirePermission(dependencies, request, 'assignComplaints');
+    const { id } = parseRequest(idParamsSchema, request.params);
+    sendJson(response, officerListSchema, { items: await selectOfficers(database, id), nextCursor: null });
+  });
+
+  router.post('/staff/complaints/:id/assign', async (request, response) => {
+    const actor = await requirePermission(dependencies, request, 'assignComplaints');
+    const { id } = parseRequest(idParamsSchema, request.params);
+    const { officerUid } = parseRequest(assignRequestSchema, request.body);
+    await transitionComplaint(dependencies, id, { actor, change: { toStatus: 'Assigned', assignedTo: officerUid } });
+    sendJson(response, staffComplaintSchema, await getComplaintRecord(database, id));
+  });
+
+  router.post('/staff/complaints/:id/status', async (request, response) => {
+    const actor = await requireRole(dependencies, request, 'official');
+    const { id } = parseRequest(idParamsSchema, request.params);
+    const change = convertToStatusChange(parseRequest(statusUpdateRequestSchema, request.body));
+    await transitionComplaint(dependencies, id, { actor, change });
+    // No second access check: the repeat of an accepted update succeeds even after a reassignment.
+    sendJson(response, staffComplaintSchema, await getComplaintRecord(database, id));
+  });
+
+  return router;
+}
+
+function convertToStatusChange(update: StatusUpdateRequest): StatusChange {
+  const details = { requestId: update.id, remark: update.remark, photoId: update.photoId };
+  if (update.status === 'InProgress') return { ...details, toStatus: 'InProgress' };
+  return { ...details, toStatus: 'Resolved', resolutionCode: update.resolutionCode };
+}

@@ -1,0 +1,14 @@
+import express, { Router } from 'express';
+import path from 'node:path';
+
+export function serveConsole(consoleDirectory: string): Router {
+  const router = Router();
+  router.get('/', (_request, response) => response.redirect('/console/'));
+  // Asset file names contain a content hash.
+  const assetOptions = { immutable: true, maxAge: '1y', fallthrough: false };
+  router.use('/console/assets', express.static(path.join(consoleDirectory, 'assets'), assetOptions));
+  router.get('/console{/*pagePath}', (_request, response) =>
+    response.sendFile('index.html', { root: consoleDirectory }),
+  );
+  return router;
+}

@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import { promisify } from 'node:util';
+import * as z from 'zod';
+import { StartupError } from '../StartupError';
+
+const IDLE_CONNECTION_POLL_MS = 50;
+
+export interface RunningServer {
+  port: number;
+  stop: () => Promise<void>;
+}
+
+/** Port 0 selects a free port. `stop` resolves when the running requests have finished. */
+export async function startHttpServer(
+  listener: RequestListener,
+  address: { port: number; host?: string },
+): Promise<RunningServer> {
+  const server = createServer(listener).listen(address);
+  await once(server, 'listening').catch((cause: unknown) => {
+    throw new StartupError(`Cannot listen on port ${address.port}: ${String(cause)}\nSet PORT to a free port.`);
+  });
+  return {
+    port: z.object({ port: z.number() }).parse(server.address()).port,
+    async stop() {
+      // close() ends only the connections that are idle now, not keep-alive connections that become idle later.
+      const timer = setInterval(() => server.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
+      await promisify(server.close.bind(server))();
+      clearInterval(timer);
+    },
+  };
+}

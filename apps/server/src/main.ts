@@ -1,0 +1,50 @@
+import { systemClock } from '@civic/contract';
+import closeWithGrace from 'close-with-grace';
+import path from 'node:path';
+import { destination } from 'pino';
+import { readSettings, settingsSchema } from './config';
+import { createApp } from './createApp';
+import { checkConnection, createDatabase } from './database/connection';
+import { migrateDatabase } from './database/migrate';
+import type { Dependencies } from './dependencies';
+import { createGrievanceClient } from './integrations/grievanceSystem';
+import { createLogger } from './logger';
+import { CONSOLE_DIRECTORY } from './paths';
+import { SHUTDOWN_TIMEOUT_MS, startServer } from './startServer';
+import { exitOnStartupError } from './StartupError';
+
+async function main(): Promise<void> {
+  const settings = readSettings(settingsSchema);
+  const databaseUrl = settings.DATABASE_URL;
+  const logger = createLogger(settings.LOG_LEVEL, destination());
+  await checkConnection(databaseUrl);
+  await migrateDatabase(databaseUrl, logger);
+
+  const dependencies: Dependencies = {
+    database: createDatabase(databaseUrl, logger),
+    clock: systemClock,
+    logger,
+    cityConfig: {
+      cityName: settings.CITY_NAME,
+      cityNameTelugu: settings.CITY_NAME_TELUGU,
+      emergencyNumber: settings.EMERGENCY_NUMBER,
+      smsLine: settings.SMS_LINE,
+      paymentUrl: settings.PAYMENT_URL,
+      mapTileUrl: settings.MAP_TILE_URL ?? null,
+      mapTileAttribution: settings.MAP_TILE_ATTRIBUTION,
+    },
+    photoDirectory: path.resolve(settings.PHOTO_DIRECTORY),
+    consoleDirectory: CONSOLE_DIRECTORY,
+    isCookieSecure: true,
+    grievanceSystem: createGrievanceClient({ baseUrl: settings.GRIEVANCE_URL, apiKey: settings.GRIEVANCE_API_KEY }),
+  };
+  const server = await startServer({ app: createApp(dependencies), dependencies, databaseUrl, port: settings.PORT });
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
+    logger[err ? 'fatal' : 'info']({ signal, err }, 'Server stopping');
+    await server.stop();
+  });
+  logger.info({ port: server.port }, 'Server listening');
+}
+
+await main().catch(exitOnStartupError);

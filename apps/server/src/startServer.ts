@@ -1,0 +1,30 @@
+import type { Express } from 'express';
+import type { Dependencies } from './dependencies';
+import { type RunningServer, startHttpServer } from './http/httpServer';
+import { startJobRunner } from './jobs/jobRunner';
+
+/** Longer than the longest call that a job makes to a city system. */
+export const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+interface ServerOptions {
+  app: Express;
+  dependencies: Dependencies;
+  databaseUrl: string;
+  port: number;
+  /** Every interface if absent. */
+  host?: string;
+}
+
+/** Serves `app` and runs jobs. `stop` lets running requests and jobs finish, then closes the database pool. */
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { app, dependencies, databaseUrl, port, host } = options;
+  const httpServer = await startHttpServer(app, { port, host });
+  const jobRunner = await startJobRunner(dependencies, databaseUrl);
+  return {
+    port: httpServer.port,
+    async stop() {
+      await Promise.all([httpServer.stop(), jobRunner.stop()]);
+      await dependencies.database.destroy();
+    },
+  };
+}

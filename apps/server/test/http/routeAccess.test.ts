@@ -1,0 +1,80 @@
+import { PERMISSIONS } from '@civic/contract';
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import { createApp } from '../../src/createApp';
+import { fetchRaw } from '../support/http';
+import { test } from '../support/testServer';
+import { createCitizen, createOfficial } from '../support/users';
+
+// A caller named after a permission is an official who has only that permission.
+const OFFICIALS = ['official', ...PERMISSIONS];
+const USERS = ['citizen', ...OFFICIALS];
+const EVERYONE = ['guest', ...USERS];
+
+const ALLOWED_CALLERS_BY_ROUTE = {
+  'GET /': EVERYONE,
+  'GET /console{/*pagePath}': EVERYONE,
+  'GET /healthz': EVERYONE,
+  'GET /readyz': EVERYONE,
+
+  'POST /auth/register': EVERYONE,
+  'POST /auth/login': EVERYONE,
+  'POST /auth/console-login': EVERYONE,
+  'POST /auth/logout': USERS,
+  'GET /me': USERS,
+
+  'GET /config': EVERYONE,
+  'GET /areas': EVERYONE,
+  'GET /categories': USERS,
+  'GET /geocode': USERS,
+
+  'POST /photos': USERS,
+  'GET /photos/:id': USERS,
+  'GET /photos/:id/thumbnail': USERS,
+
+  'POST /complaints': ['citizen'],
+  'GET /complaints': ['citizen'],
+  'GET /complaints/:id': ['citizen'],
+  'POST /complaints/:id/reopen': ['citizen'],
+
+  'GET /staff/complaints': OFFICIALS,
+  'GET /staff/complaints/counts': OFFICIALS,
+  'GET /staff/complaints/:id': OFFICIALS,
+  'GET /staff/complaints/:id/officers': ['assignComplaints'],
+  'POST /staff/complaints/:id/assign': ['assignComplaints'],
+  'POST /staff/complaints/:id/status': OFFICIALS,
+};
+
+function listRoutes(router) {
+  return router.stack.flatMap(({ route, handle }) => {
+    if (route) return Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`);
+    return handle.stack ? listRoutes(handle) : [];
+  });
+}
+
+async function createConnection(testServer, caller) {
+  if (caller === 'guest') return testServer.guestConnection;
+  if (caller === 'citizen') return (await createCitizen(testServer)).connection;
+  return (await createOfficial(testServer, { permissions: caller === 'official' ? [] : [caller] })).connection;
+}
+
+test('the access table lists every route', ({ testServer }) => {
+  expect(Object.keys(ALLOWED_CALLERS_BY_ROUTE).sort()).toEqual(listRoutes(createApp(testServer).router).sort());
+});
+
+test.for(Object.entries(ALLOWED_CALLERS_BY_ROUTE))(
+  '%s admits only %j',
+  async ([route, expectedCallers], { testServer }) => {
+    const [method, pattern] = route.split(' ');
+    const path = pattern.replace(/:\w+/g, randomUUID()).replace(/\{.*\}/, '');
+
+    const admittedCallers = [];
+    for (const caller of EVERYONE) {
+      const response = await fetchRaw(await createConnection(testServer, caller), path, { method });
+      await response.body?.cancel();
+      if (response.status !== (caller === 'guest' ? 401 : 403)) admittedCallers.push(caller);
+    }
+
+    expect(admittedCallers).toEqual(expectedCallers);
+  },
+);

@@ -1,0 +1,74 @@
+import { runOnce } from 'graphile-worker';
+import { sql } from 'kysely';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test as baseTest } from 'vitest';
+import { createTemporaryDatabase } from '../../dev/databases';
+import { createDevDependencies } from '../../dev/devDependencies';
+import { createFakeClock } from '../../dev/fakes/fakeClock';
+import { createApp } from '../../src/createApp';
+import { createDatabase } from '../../src/database/connection';
+import { startHttpServer } from '../../src/http/httpServer';
+import { createJobLogger } from '../../src/jobs/jobLogger';
+import { createTaskList, JOBS } from '../../src/jobs/jobRunner';
+import { createLogger } from '../../src/logger';
+
+/** Far in the future, so that no queued job is due by PostgreSQL's clock until `runDueJobs` releases it. */
+const START_TIME = new Date('2099-01-05T04:00:00Z');
+
+/** Each file has its own database. Each test has its own server, clock and fakes, and starts without users. */
+export const test = baseTest
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
+  .extend('databaseUrl', { scope: 'file' }, async ({}, { onCleanup }) => {
+    const temporaryDatabase = await createTemporaryDatabase();
+    onCleanup(temporaryDatabase.drop);
+    return temporaryDatabase.url;
+  })
+  .extend('testServer', async ({ databaseUrl }, { onCleanup }) => {
+    const testServer = await startTestServer(databaseUrl);
+    onCleanup(testServer.stop);
+    return testServer;
+  });
+
+async function startTestServer(databaseUrl) {
+  const logLines = [];
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  const clock = createFakeClock(START_TIME);
+  const database = createDatabase(databaseUrl, logger);
+  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'civic-photos-'));
+  const dependencies = createDevDependencies({ database, clock, logger, photoDirectory });
+  await sql`truncate users, graphile_worker._private_jobs restart identity cascade`.execute(database);
+  const server = await startHttpServer(createApp(dependencies), { port: 0, host: '127.0.0.1' });
+
+  return {
+    ...dependencies,
+    clock,
+    logLines,
+    guestConnection: { baseUrl: `http://127.0.0.1:${server.port}`, fetch },
+
+    /** Runs the queued jobs that are due on the fake clock. */
+    async runDueJobs() {
+      const dueJobIds = sql`array(select id from graphile_worker.jobs where run_at <= ${clock.now()})`;
+      await sql`select from graphile_worker.reschedule_jobs(${dueJobIds}, run_at => now())`.execute(database);
+      const taskList = createTaskList(dependencies);
+      await runOnce({
+        connectionString: databaseUrl,
+        taskList,
+        logger: createJobLogger(logger),
+        noHandleSignals: true,
+      });
+    },
+
+    /** Runs every recurring job once. */
+    async runScheduledJobs() {
+      for (const job of JOBS.filter(({ schedule }) => schedule)) await job.run(dependencies, {});
+    },
+
+    async stop() {
+      await server.stop();
+      await database.destroy();
+      await rm(photoDirectory, { recursive: true });
+    },
+  };
+}

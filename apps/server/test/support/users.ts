@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { hashPassword } from '../../src/features/accounts/passwords';
+import { createSession } from '../../src/features/accounts/sessions';
+
+export const PASSWORD = 'lighthouse7';
+const passwordHash = await hashPassword(PASSWORD);
+
+export function buildRegistration(overrides = {}) {
+  const username = `user_${randomUUID().slice(0, 8)}`;
+  return {
+    username,
+    password: PASSWORD,
+    name: 'Lakshmi Rao',
+    email: `${username}@example.org`,
+    mobile: '9000000017',
+    areaId: 'mvp-colony',
+    ...overrides,
+  };
+}
+
+/** Inserts a signed-in citizen directly, which avoids one password hash for each test user. */
+export async function createCitizen(testServer, overrides = {}) {
+  const { password, ...profile } = buildRegistration();
+  const user = await testServer.database
+    .insertInto('users')
+    .values({ ...profile, passwordHash, role: 'citizen', createdAt: testServer.clock.now(), ...overrides })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const token = await createSession(testServer, user.uid, 'app');
+  return { ...user, connection: { ...testServer.guestConnection, token } };
+}
+
+export function createOfficial(testServer, overrides = {}) {
+  const profile = {
+    role: 'official',
+    name: 'S. Naidu',
+    designation: 'Sanitary Inspector',
+    department: 'Public Health',
+  };
+  return createCitizen(testServer, { ...profile, ...overrides });
+}
+
+export function createSupervisor(testServer) {
+  const profile = { name: 'A. Kumari', designation: 'Zonal Supervisor', department: null };
+  return createOfficial(testServer, { ...profile, permissions: ['assignComplaints'] });
+}
+
+export function deactivateUser(testServer, user) {
+  return testServer.database.updateTable('users').set({ active: false }).where('uid', '=', user.uid).execute();
+}
