@@ -1,4 +1,4 @@
-import { geocodePosition, getCityConfig, listAreas, listCategories } from '@civic/contract';
+import { findNearestArea, geocodePosition, getCityConfig, listAreas, listCategories } from '@civic/contract';
 import { expect } from 'vitest';
 import { test } from '../support/testServer';
 import { createCitizen } from '../support/users';
@@ -29,6 +29,20 @@ test('geocodes a position to the nearest area', async ({ testServer }) => {
   const { address } = await geocodePosition(connection, { lat: 17.7431, lng: 83.3381 });
 
   expect(address).toEqual({ formatted: 'MVP Colony, Ward 18', suburb: 'Ward 18', postcode: '530017' });
+});
+
+test('chooses the same area as the app across the city and beyond its edge', async ({ testServer }) => {
+  const { connection } = await createCitizen(testServer);
+  const { items: areas } = await listAreas(connection);
+  const positions = areas.flatMap(({ lat, lng }) =>
+    [0.004, -0.02, 0.07].map((offset) => ({ lat: lat + offset, lng: lng - offset })),
+  );
+
+  const results = await Promise.all(positions.map((position) => geocodePosition(connection, position)));
+
+  expect(results.map(({ areaId }) => areaId)).toEqual(
+    positions.map((position) => findNearestArea(areas, position)?.id ?? null),
+  );
 });
 
 test('returns no address outside the city', async ({ testServer }) => {

@@ -1,6 +1,9 @@
 import { type Coordinates, findNearestArea } from '@civic/contract';
 import type { Database } from '../../database/connection';
-import { selectAreas } from './queries';
+import { selectNearbyAreas } from './queries';
+
+/** `findNearestArea` chooses among this many areas, so that the server and the app agree at boundaries. */
+const CANDIDATE_AREA_COUNT = 4;
 
 interface AddressFields {
   address: string;
@@ -13,7 +16,7 @@ interface AddressFields {
 
 /** Returns the address of the area nearest to `position`, or null outside the city. */
 export async function findAddress(database: Database, position: Coordinates): Promise<AddressFields | null> {
-  const nearestArea = findNearestArea(await selectAreas(database), position);
+  const nearestArea = findNearestArea(await selectNearbyAreas(database, position, CANDIDATE_AREA_COUNT), position);
   if (!nearestArea) return null;
   const { id, name, locality, wardNo, postcode } = nearestArea;
   return { address: `${locality}, Ward ${wardNo}`, postcode, areaId: id, area: name, locality, wardNo };
