@@ -7,9 +7,11 @@ import {
   type staffComplaintSchema,
   type User,
 } from '@civic/contract';
+import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
+import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { createNotFoundError } from '../../http/RequestError';
 
@@ -36,6 +38,15 @@ export const SUMMARY_COLUMNS = [
   'updatedAt',
 ] as const;
 
+const EVENTS_SUBQUERY = expressionBuilder<Tables, 'complaints'>()
+  .selectFrom('complaintEvents as event')
+  .leftJoin('users as actor', 'actor.uid', 'event.byUid')
+  .leftJoin('users as assignee', 'assignee.uid', 'event.assignedTo')
+  .select(['at', 'byUid', 'fromStatus', 'toStatus', 'remark', 'event.resolutionCode', 'photoId'])
+  .select(['actor.name as byName', 'actor.designation as byDesignation', 'assignee.name as assigneeName'])
+  .whereRef('complaintUuid', '=', 'complaints.id')
+  .orderBy('event.sequenceNo');
+
 export function addPhotoUrls<Row extends { photoIds: string[] }>(row: Row): Row & { photoUrls: string[] } {
   return { ...row, photoUrls: row.photoIds.map(getPhotoUrl) };
 }
@@ -61,19 +72,11 @@ export async function getReadableComplaint(database: Database, user: User, id: s
 
 /** Makes no access check. One statement reads the row and its events, so they always agree. */
 export async function getComplaintRecord(database: Database, id: string): Promise<ComplaintRecord> {
-  const eventsQuery = database
-    .selectFrom('complaintEvents as event')
-    .leftJoin('users as actor', 'actor.uid', 'event.byUid')
-    .leftJoin('users as assignee', 'assignee.uid', 'event.assignedTo')
-    .select(['at', 'byUid', 'fromStatus', 'toStatus', 'remark', 'resolutionCode', 'photoId'])
-    .select(['actor.name as byName', 'actor.designation as byDesignation', 'assignee.name as assigneeName'])
-    .where('complaintUuid', '=', id)
-    .orderBy('event.sequenceNo');
   const row = await database
     .selectFrom('complaints')
     .leftJoin('users', 'users.uid', 'complaints.assignedTo')
     .selectAll('complaints')
-    .select(['users.name as assigneeName', jsonArrayFrom(eventsQuery).as('events')])
+    .select(['users.name as assigneeName', jsonArrayFrom(EVENTS_SUBQUERY).as('events')])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => createNotFoundError('Complaint', id));
   const events = row.events.map((event) => ({ ...event, photoUrl: event.photoId && getPhotoUrl(event.photoId) }));
