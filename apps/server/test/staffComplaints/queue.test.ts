@@ -49,6 +49,16 @@ test.for(['open', 'mine', 'all'])("limits view=%s to an officer's own complaints
   expect(getItemIds(await listStaffComplaints(officer.connection, { view }))).toEqual([complaint.id]);
 });
 
+test.for([
+  ['all', 1],
+  ['open', 0],
+])('filters view=%s by status=Resolved to %i complaints', async ([view, expectedCount], { testServer }) => {
+  await createResolvedComplaint(testServer);
+  await createRegisteredComplaint(testServer);
+
+  expect((await listAsSupervisor(testServer, { view, status: 'Resolved' })).items).toHaveLength(expectedCount);
+});
+
 test('counts each view', async ({ testServer }) => {
   const { supervisor } = await createResolvedComplaint(testServer);
   await createAssignedComplaint(testServer, { category: 'pothole' });

@@ -35,8 +35,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       forward_lease_expires_at timestamptz,
       forward_failure_count integer not null default 0,
       forward_error text,
-      search_vector tsvector not null
-        generated always as (strip(to_tsvector('simple', description || ' ' || coalesce(address, '')))) stored,
+      search_vector tsvector not null generated always as (
+        strip(to_tsvector('simple', translate(description || ' ' || coalesce(address, ''), './-', '   ')))
+      ) stored,
       check ((resolved_at is not null) = (status in ('Resolved', 'Closed'))),
       check ((complaint_id is not null) = (forward_state = 'delivered'))
     );
@@ -44,14 +45,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index complaints_assignee_index on complaints (assigned_to, sequence_no) where assigned_to is not null;
     create index complaints_status_index on complaints (status, sequence_no) where status <> 'Closed';
     create index complaints_ward_index on complaints (ward_no, sequence_no);
+    create index complaints_category_index on complaints (category, sequence_no);
     create index complaints_open_index on complaints (due_order, sequence_no) where resolved_at is null;
     create index complaints_open_assignee_index on complaints (assigned_to, due_order, sequence_no)
       where resolved_at is null;
-    create index complaints_closing_index on complaints (resolved_at) where status = 'Resolved';
     create index complaints_forward_index on complaints (forward_lease_expires_at) where forward_state = 'pending';
     create index complaints_complaint_id_index on complaints (upper(complaint_id));
     create index complaints_mobile_index on complaints (mobile);
     create index complaints_search_index on complaints using gin (search_vector);
+    -- Taking these columns as independent, the planner expects few unassigned open complaints and sorts them all.
+    create statistics complaints_state_statistics (mcv) on assigned_to, resolved_at from complaints;
 
     create table photos (
       id uuid primary key,

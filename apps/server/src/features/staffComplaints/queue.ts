@@ -1,6 +1,7 @@
 import {
   convertTeluguDigits,
   hasPermission,
+  isOpenStatus,
   mobileSchema,
   type QueueCounts,
   type QueueQuery,
@@ -15,27 +16,32 @@ import type { Dependencies } from '../../dependencies';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { addPhotoUrls, SUMMARY_COLUMNS } from '../complaints/queries';
 
+/** How many complaints a search reads in order before it turns to the full-text index. */
+export const SEARCH_SCAN_ROW_COUNT = 20_000;
+
+/** PostgreSQL reads "road.Please" and "drain/road" as one word. `search_vector` splits at the same characters. */
+const WORD_SEPARATORS = /[./-]/g;
+
 type ComplaintsQuery = SelectQueryBuilder<Tables, 'complaints', object>;
+type QueuePage = z.input<typeof staffComplaintPageSchema>;
 
 export async function selectQueuePage(
   dependencies: Dependencies,
   official: User,
   { view, wardNo, category, status, search, cursor }: QueueQuery,
-): Promise<z.input<typeof staffComplaintPageSchema>> {
+): Promise<QueuePage> {
+  // PostgreSQL would read every open complaint to find that none has this status.
+  if (view !== 'all' && status && !isOpenStatus(status)) return createPage([]);
+
   let query = buildViewQuery(dependencies, official, view);
   if (wardNo) query = query.where('wardNo', '=', wardNo);
   if (category) query = query.where('category', '=', category);
   if (status) query = query.where('status', '=', status);
   if (search) query = query.where(buildSearchCondition(search));
 
-  const rows = await (view === 'all' ? orderByNewest(query, cursor) : orderByDueTime(query, cursor))
-    .select([...SUMMARY_COLUMNS, 'uid', 'assignedTo', 'forwardState'])
-    .select((eb) =>
-      eb.selectFrom('users').select('users.name').whereRef('users.uid', '=', 'assignedTo').as('assigneeName'),
-    )
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return createPage(rows.map(addPhotoUrls));
+  if (view !== 'all') return selectPage(orderByDueTime(query, cursor));
+  if (cursor) query = query.where('sequenceNo', '<', buildStartSequenceNo(cursor));
+  return search ? selectNewestMatches(query, cursor) : selectPage(query.orderBy('sequenceNo', 'desc'));
 }
 
 export async function countQueueViews(dependencies: Dependencies, official: User): Promise<QueueCounts> {
@@ -71,14 +77,25 @@ function buildSearchCondition(search: string): Expression<SqlBool> {
     .replace(/[\s\p{Pd}]+/gu, '-');
   return eb.or([
     eb(eb.fn('upper', ['complaintId']), '=', complaintId),
-    eb('searchVector', '@@', sql<string>`plainto_tsquery('simple', ${search})`),
+    eb('searchVector', '@@', sql<string>`plainto_tsquery('simple', ${search.replace(WORD_SEPARATORS, ' ')})`),
   ]);
 }
 
-function orderByNewest(query: ComplaintsQuery, cursor: string | undefined): ComplaintsQuery {
-  const orderedQuery = query.orderBy('sequenceNo', 'desc');
-  if (!cursor) return orderedQuery;
-  return orderedQuery.where(sql<SqlBool>`sequence_no < (select sequence_no from complaints where id = ${cursor})`);
+/**
+ * Reading in order finds frequent words soonest, and the full-text index finds rare ones. PostgreSQL cannot tell that
+ * frequent words are rare together, and would read the whole table in order, so that attempt is bounded here.
+ */
+async function selectNewestMatches(query: ComplaintsQuery, cursor: string | undefined): Promise<QueuePage> {
+  const isInScanRange = sql<SqlBool>`sequence_no > ${buildStartSequenceNo(cursor)} - ${SEARCH_SCAN_ROW_COUNT}`;
+  const page = await selectPage(query.where(isInScanRange).orderBy('sequenceNo', 'desc'));
+  if (page.nextCursor !== null) return page;
+  // No index has this order, so PostgreSQL finds every match first and then sorts.
+  return selectPage(query.orderBy(sql`sequence_no + 0`, 'desc'));
+}
+
+function buildStartSequenceNo(cursor: string | undefined): Expression<string> {
+  if (!cursor) return sql`(select max(sequence_no) from complaints)`;
+  return sql`(select sequence_no from complaints where id = ${cursor})`;
 }
 
 function orderByDueTime(query: ComplaintsQuery, cursor: string | undefined): ComplaintsQuery {
@@ -87,4 +104,15 @@ function orderByDueTime(query: ComplaintsQuery, cursor: string | undefined): Com
   return orderedQuery.where(
     sql<SqlBool>`(due_order, sequence_no) > (select due_order, sequence_no from complaints where id = ${cursor})`,
   );
+}
+
+async function selectPage(orderedQuery: ComplaintsQuery): Promise<QueuePage> {
+  const rows = await orderedQuery
+    .select([...SUMMARY_COLUMNS, 'uid', 'assignedTo', 'forwardState'])
+    .select((eb) =>
+      eb.selectFrom('users').select('users.name').whereRef('users.uid', '=', 'assignedTo').as('assigneeName'),
+    )
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
+  return createPage(rows.map(addPhotoUrls));
 }
