@@ -1,0 +1,78 @@
+import {
+  assignComplaint,
+  type AssignRequest,
+  hasErrorCode,
+  isTransientError,
+  type ResolutionCode,
+  type StaffComplaint,
+  updateComplaintStatus,
+  uploadPhoto,
+} from '@civic/contract';
+import { notifications } from '@mantine/notifications';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useServices } from '../../../services';
+import type { SelectedPhoto } from '../../../ui/PhotoField';
+import { STATUS_LABELS } from '../labels';
+import { getComplaintKey, refreshComplaints } from '../queries';
+
+type ComplaintMutation<Variables> = UseMutationResult<StaffComplaint, Error, Variables>;
+
+type StatusSubmission = { remark: string; photo?: SelectedPhoto } & (
+  { status: 'InProgress' } | { status: 'Resolved'; resolutionCode: ResolutionCode }
+);
+
+/** Whether the server refused a change because the complaint's status or officer changed first. */
+export function isConflictError(error: unknown): boolean {
+  return hasErrorCode(error, 'invalidTransition') || hasErrorCode(error, 'notFound');
+}
+
+export function useAssignMutation(id: string): ComplaintMutation<AssignRequest> {
+  const { connection } = useServices();
+  return useComplaintMutation((request) => assignComplaint(connection, id, request));
+}
+
+export function useStatusMutation(id: string): ComplaintMutation<StatusSubmission> {
+  const { connection } = useServices();
+  const uploadedPhotoId = useRef<string>(undefined);
+  const requestIds = useRef(new Map<string, string>());
+
+  /** An edited update gets a new key: under the old one the server could report success without saving the edit. */
+  function getIdempotencyKey(update: object): string {
+    const content = JSON.stringify(update);
+    const requestId = requestIds.current.get(content) ?? crypto.randomUUID();
+    requestIds.current.set(content, requestId);
+    return requestId;
+  }
+
+  return useComplaintMutation(async ({ photo, ...fields }) => {
+    if (photo && photo.id !== uploadedPhotoId.current) {
+      uploadedPhotoId.current = (await uploadPhoto(connection, photo)).id;
+    }
+    const update = { ...fields, photoId: photo?.id };
+    return updateComplaintStatus(connection, id, { ...update, id: getIdempotencyKey(update) });
+  });
+}
+
+function useComplaintMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<StaffComplaint>,
+): ComplaintMutation<Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: (complaint) => {
+      queryClient.setQueryData(getComplaintKey(complaint.id), complaint);
+      void refreshComplaints(queryClient);
+      notifications.show({ role: 'status', message: formatConfirmation(complaint) });
+    },
+    // The error is shown after the refresh, so its message can say what changed.
+    onError: async (error) => {
+      if (!isTransientError(error)) await refreshComplaints(queryClient);
+    },
+  });
+}
+
+function formatConfirmation({ complaintId, status, assigneeName }: StaffComplaint): string {
+  const outcome = status === 'Assigned' ? `assigned to ${assigneeName}` : STATUS_LABELS[status].toLowerCase();
+  return `${complaintId ?? 'The complaint'} is now ${outcome}.`;
+}

@@ -1,0 +1,41 @@
+import type { QueueView } from '@civic/contract';
+import { Button } from '@mantine/core';
+import { CheckCircleIcon, MagnifyingGlassIcon } from '@phosphor-icons/react';
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../../ui/EmptyState';
+import { useQueueFilters } from './queueFilters';
+
+const EMPTY_VIEW_TITLES: Record<QueueView, string> = {
+  open: 'No open complaints',
+  unassigned: 'Every complaint has an officer',
+  overdue: 'Nothing is overdue',
+  mine: 'Nothing is assigned to you',
+  all: 'No complaints yet',
+};
+
+export function EmptyQueue(): ReactElement {
+  const { filters, setFilters } = useQueueFilters();
+  const { view, ...conditions } = filters;
+
+  if (Object.values(conditions).some(Boolean)) {
+    const message = filters.search
+      ? 'Search for a full complaint ID, a 10-digit mobile number or whole words.'
+      : 'Try another view, ward, category or status.';
+    return (
+      <EmptyState icon={MagnifyingGlassIcon} title="No complaints match" message={message}>
+        <Button variant="light" onClick={() => setFilters({ view })}>
+          Clear filters
+        </Button>
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState icon={CheckCircleIcon} title={EMPTY_VIEW_TITLES[view]} message="This list updates by itself.">
+      {view !== 'all' && (
+        <Button variant="light" onClick={() => setFilters({ view: 'all' })}>
+          Show all complaints
+        </Button>
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatCityDate, isOverdue, type StaffComplaintSummary } from '@civic/contract';
+import { Text, UnstyledButton } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { NavLink, useLocation } from 'react-router';
+import { useNow } from '../../../services';
+import { useCategoryName } from '../../city/queries';
+import { useOfficial } from '../../session/officialContext';
+import { type ActionTriggerProps, getAvailableActions } from '../actions/availableActions';
+import { formatDueTime } from '../formatDueTime';
+import { getAddressLabel, getIdLabel } from '../labels';
+import { StatusBadge } from '../StatusBadge';
+import classes from './QueueTable.module.css';
+
+export function QueueRow({ complaint, onAction }: ActionTriggerProps): ReactElement {
+  const { search } = useLocation();
+  const categoryName = useCategoryName(complaint.category);
+  const canAssign = getAvailableActions(useOfficial(), complaint).includes('assign');
+
+  return (
+    <tr className={classes.row}>
+      <td>
+        <NavLink to={{ pathname: `/complaints/${complaint.id}`, search }} className={classes.link}>
+          <div className={classes.category}>{categoryName}</div>
+          <Text size="sm" c="dimmed">
+            {getIdLabel(complaint)}
+          </Text>
+        </NavLink>
+      </td>
+      <td className={classes.location}>{getAddressLabel(complaint)}</td>
+      <td>
+        <StatusBadge status={complaint.status} />
+      </td>
+      <td className={classes.officer}>
+        {canAssign ? (
+          <UnstyledButton className={classes.assign} onClick={() => onAction({ kind: 'assign', complaint })}>
+            Assign
+          </UnstyledButton>
+        ) : (
+          complaint.assigneeName
+        )}
+      </td>
+      <td>
+        <DueTime complaint={complaint} />
+      </td>
+    </tr>
+  );
+}
+
+function DueTime({ complaint }: { complaint: StaffComplaintSummary }): ReactElement {
+  const now = useNow();
+  if (complaint.resolvedAt) return <Text c="dimmed">Done {formatCityDate(complaint.resolvedAt, now, 'en')}</Text>;
+  return (
+    <span className={isOverdue(complaint, now) ? classes.overdue : undefined}>
+      {formatDueTime(complaint.dueAt, now)}
+    </span>
+  );
+}

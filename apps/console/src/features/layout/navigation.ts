@@ -1,0 +1,16 @@
+import { hasPermission, type Permission, type User } from '@civic/contract';
+import { type Icon, TrayIcon } from '@phosphor-icons/react';
+
+interface NavigationItem {
+  path: string;
+  label: string;
+  icon: Icon;
+  /** If absent, every official sees the item. */
+  permission?: Permission;
+}
+
+const NAVIGATION_ITEMS: NavigationItem[] = [{ path: '/complaints', label: 'Complaints', icon: TrayIcon }];
+
+export function getNavigationItems(official: User): NavigationItem[] {
+  return NAVIGATION_ITEMS.filter(({ permission }) => !permission || hasPermission(official, permission));
+}

@@ -1,0 +1,71 @@
+import {
+  type Connection,
+  getCurrentUser,
+  hasErrorCode,
+  type SignInRequest,
+  signInToConsole,
+  signOut,
+  type User,
+} from '@civic/contract';
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useNavigate } from 'react-router';
+import { useServices } from '../../services';
+
+const SESSION_KEY = 'session';
+
+type SessionState = { status: 'signedIn'; official: User } | { status: 'signedOut' | 'expired' };
+
+async function fetchSession(connection: Connection): Promise<SessionState> {
+  try {
+    return { status: 'signedIn', official: await getCurrentUser(connection) };
+  } catch (error) {
+    if (hasErrorCode(error, 'invalidSession')) return { status: 'signedOut' };
+    throw error;
+  }
+}
+
+/** Stores `session` and removes all data that the previous session cached. */
+function replaceSession(queryClient: QueryClient, session: SessionState): void {
+  queryClient.setQueryData([SESSION_KEY], session);
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY });
+}
+
+export function expireSession(queryClient: QueryClient): void {
+  const session = queryClient.getQueryData<SessionState>([SESSION_KEY]);
+  if (session?.status === 'signedIn') replaceSession(queryClient, { status: 'expired' });
+}
+
+export function useSessionQuery(): UseQueryResult<SessionState> {
+  const { connection } = useServices();
+  return useQuery({ queryKey: [SESSION_KEY], queryFn: () => fetchSession(connection), staleTime: Infinity });
+}
+
+export function useSignInMutation(): UseMutationResult<User, Error, SignInRequest> {
+  const { connection } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (credentials) => signInToConsole(connection, credentials),
+    onSuccess: (official) => replaceSession(queryClient, { status: 'signedIn', official }),
+  });
+}
+
+export function useSignOutMutation(): UseMutationResult<void, Error, void> {
+  const { connection } = useServices();
+  const queryClient = useQueryClient();
+  const navigate = useNavigate();
+  return useMutation({
+    mutationFn: () => signOut(connection),
+    onSuccess: async () => {
+      replaceSession(queryClient, { status: 'signedOut' });
+      // The URL can hold a search for a citizen's mobile number.
+      await navigate('/', { replace: true });
+    },
+  });
+}

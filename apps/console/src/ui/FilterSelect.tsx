@@ -1,0 +1,44 @@
+import { Select } from '@mantine/core';
+import { CaretDownIcon } from '@phosphor-icons/react';
+import type { ReactElement } from 'react';
+import { getColor } from './cssVariables';
+import classes from './FilterSelect.module.css';
+
+interface FilterSelectProps<Value> {
+  label: string;
+  /** The label of the option that removes the filter. */
+  resetLabel: string;
+  options: { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+export function FilterSelect<Value extends string | number>({
+  label,
+  resetLabel,
+  options,
+  value,
+  onChange,
+}: FilterSelectProps<Value>): ReactElement {
+  return (
+    <Select<Value | ''>
+      aria-label={label}
+      placeholder={label}
+      size="md"
+      searchable
+      selectFirstOptionOnChange
+      allowDeselect={false}
+      nothingFoundMessage="No match"
+      checkIconPosition="right"
+      maxDropdownHeight={320}
+      comboboxProps={{ width: 260, position: 'bottom-end', shadow: 'md', keepMounted: false }}
+      classNames={{ input: classes.input, option: classes.option }}
+      rightSection={<CaretDownIcon size={14} weight="bold" color={getColor('text')} />}
+      rightSectionWidth={34}
+      data={[{ value: '', label: resetLabel }, ...options]}
+      value={value ?? null}
+      onChange={(selectedValue) => onChange(options.find((option) => option.value === selectedValue)?.value)}
+      onFocus={(event) => event.currentTarget.select()}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { MAX_SEARCH_LENGTH } from '@civic/contract';
+import { CloseButton, TextInput } from '@mantine/core';
+import { useDebouncedCallback, useWindowEvent } from '@mantine/hooks';
+import { MagnifyingGlassIcon } from '@phosphor-icons/react';
+import { type ReactElement, useRef, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 400;
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+/** Calls `onChange` after a pause in typing, on Enter and on blur. */
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+  const inputRef = useRef<HTMLInputElement>(null);
+  // While the user types, the draft is shown instead of `value`, which is trimmed and lags behind.
+  const [draft, setDraft] = useState<string | null>(null);
+  const submitSearch = useDebouncedCallback(onChange, DEBOUNCE_DELAY_MS);
+  useWindowEvent('popstate', () => setDraft(null));
+
+  function editDraft(text: string): void {
+    setDraft(text);
+    submitSearch(text);
+  }
+
+  function commitDraft(): void {
+    submitSearch.flush();
+    setDraft(null);
+  }
+
+  function clearSearch(): void {
+    editDraft('');
+    submitSearch.flush();
+    inputRef.current?.focus();
+  }
+
+  const text = draft ?? value;
+  return (
+    <TextInput
+      ref={inputRef}
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      maxLength={MAX_SEARCH_LENGTH}
+      flex="0 1 320px"
+      leftSection={<MagnifyingGlassIcon />}
+      rightSection={text !== '' && <CloseButton aria-label="Clear search" onClick={clearSearch} />}
+      rightSectionPointerEvents="auto"
+      value={text}
+      onChange={(event) => editDraft(event.currentTarget.value)}
+      onKeyDown={(event) => event.key === 'Enter' && submitSearch.flush()}
+      onBlur={commitDraft}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { ApiError, type ErrorCode, type FieldErrorCode, parseFieldErrorCode } from '@civic/contract';
+
+const REQUEST_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
+  networkError: "Can't reach the server. Check your connection and try again.",
+  serviceUnavailable: 'The server is unavailable at the moment. Try again in a minute.',
+  forbidden: 'Your account is not allowed to do this. Ask an administrator.',
+};
+
+const FIELD_ERROR_MESSAGES: Partial<Record<FieldErrorCode, string>> = {
+  tooLong: 'This is too long. Shorten it.',
+  invalidCharacters: 'This has characters that cannot be saved. Type it instead of pasting.',
+};
+
+export function getErrorMessage(error: unknown): string {
+  const message = error instanceof ApiError ? REQUEST_ERROR_MESSAGES[error.code] : undefined;
+  return message ?? 'Something went wrong on our side. Try again.';
+}
+
+/** Translates the code that a contract schema reports as `error.message`. */
+export function getFieldErrorMessage(
+  error: { message?: string } | undefined,
+  requiredMessage: string,
+): string | undefined {
+  if (!error) return undefined;
+  const code = parseFieldErrorCode(error.message);
+  return code === 'required' ? requiredMessage : (FIELD_ERROR_MESSAGES[code] ?? 'Check this entry.');
+}
