@@ -29,7 +29,7 @@ export default defineConfig(
   },
   {
     name: 'Typed source',
-    files: ['{apps,packages}/*/{src,dev,bench}/**/*.{ts,tsx}'],
+    files: ['{apps,packages}/*/{src,dev,bench}/**/*.{ts,tsx}', 'scripts/*.ts'],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {

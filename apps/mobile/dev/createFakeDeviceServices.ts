@@ -1,0 +1,35 @@
+import { systemClock } from '@civic/contract';
+import type { DeviceServices } from '../src/device/deviceServices';
+import type { NetworkService } from '../src/device/network';
+import { createFakeCamera } from './fakes/fakeCamera';
+import { createFakeLocation } from './fakes/fakeLocation';
+import { createFakeNetwork } from './fakes/fakeNetwork';
+import { createFakePhotos } from './fakes/fakePhotos';
+import type { FakeSettingsStore } from './fakes/fakeSettings';
+import { createFakeStorage, type FakeDisk } from './fakes/fakeStorage';
+import { createFakeSystem } from './fakes/fakeSystem';
+
+interface FakeDeviceOptions {
+  settings: FakeSettingsStore;
+  disk: FakeDisk;
+  apiUrl: string;
+  fetch: NetworkService['fetch'];
+  cameraSceneUri: string;
+  galleryUris: string[];
+  onSystemAction: (description: string) => void;
+}
+
+export function createFakeDeviceServices(options: FakeDeviceOptions): DeviceServices {
+  const { settings, disk, apiUrl, fetch, cameraSceneUri, galleryUris, onSystemAction } = options;
+  return {
+    camera: createFakeCamera(settings, cameraSceneUri),
+    clock: systemClock,
+    location: createFakeLocation(settings),
+    map: null,
+    network: createFakeNetwork(settings, apiUrl, fetch),
+    photos: createFakePhotos(disk, galleryUris, fetch),
+    secureStorage: createFakeStorage(disk, 'secure/'),
+    storage: createFakeStorage(disk, 'storage/'),
+    system: createFakeSystem(onSystemAction),
+  };
+}

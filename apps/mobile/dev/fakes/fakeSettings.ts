@@ -1,0 +1,12 @@
+import * as z from 'zod';
+import type { StoreApi } from 'zustand';
+
+/** The conditions that the fake device services simulate. */
+export const fakeSettingsSchema = z.object({
+  location: z.enum(['allowed', 'inaccurate', 'denied', 'blocked', 'switchedOff', 'noSignal']).default('allowed'),
+  camera: z.enum(['allowed', 'denied', 'blocked']).default('allowed'),
+  network: z.enum(['online', 'offline']).default('online'),
+});
+
+export type FakeSettings = z.infer<typeof fakeSettingsSchema>;
+export type FakeSettingsStore = StoreApi<FakeSettings>;

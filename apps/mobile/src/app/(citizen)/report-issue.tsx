@@ -1,0 +1,1 @@
+export { ReportIssueScreen as default } from '../../features/reporting/ReportIssueScreen';

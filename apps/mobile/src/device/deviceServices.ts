@@ -1,0 +1,31 @@
+import type { Clock } from '@civic/contract';
+import { createContext, useContext } from 'react';
+import type { CameraService } from './camera';
+import type { LocationService } from './location';
+import type { MapService } from './map';
+import type { NetworkService } from './network';
+import type { PhotoService } from './photos';
+import type { SecureStorage, Storage } from './storage';
+import type { SystemService } from './system';
+
+/** Everything that the app needs from the phone. Only entry points construct it. */
+export interface DeviceServices {
+  camera: CameraService;
+  clock: Clock;
+  location: LocationService;
+  /** Null if this build cannot mount a street map. */
+  map: MapService | null;
+  network: NetworkService;
+  photos: PhotoService;
+  secureStorage: SecureStorage;
+  storage: Storage;
+  system: SystemService;
+}
+
+export const DeviceServicesContext = createContext<DeviceServices | null>(null);
+
+export function useDeviceServices(): DeviceServices {
+  const deviceServices = useContext(DeviceServicesContext);
+  if (!deviceServices) throw new Error('useDeviceServices requires a DeviceServicesContext');
+  return deviceServices;
+}

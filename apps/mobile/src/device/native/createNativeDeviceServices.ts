@@ -1,0 +1,24 @@
+import { systemClock } from '@civic/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { DeviceServices } from '../deviceServices';
+import { nativeCamera } from './nativeCamera';
+import { nativeLocation } from './nativeLocation';
+import { createNativeMap } from './nativeMap';
+import { createNativeNetwork } from './nativeNetwork';
+import { nativePhotos } from './nativePhotos';
+import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSystem } from './nativeSystem';
+
+export function createNativeDeviceServices(): DeviceServices {
+  return {
+    camera: nativeCamera,
+    clock: systemClock,
+    location: nativeLocation,
+    map: createNativeMap(),
+    network: createNativeNetwork(),
+    photos: nativePhotos,
+    secureStorage: nativeSecureStorage,
+    storage: AsyncStorage,
+    system: nativeSystem,
+  };
+}

@@ -1,0 +1,31 @@
+import { Camera, CameraView } from 'expo-camera';
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CameraService, ViewfinderProps } from '../camera';
+import { convertPermission } from './nativePermission';
+
+export const nativeCamera: CameraService = {
+  getPermission: () => Camera.getCameraPermissionsAsync().then(convertPermission),
+  requestPermission: () => Camera.requestCameraPermissionsAsync().then(convertPermission),
+  Viewfinder,
+};
+
+/** An in-app camera: a low-memory phone may kill this process while the system camera app is in front. */
+function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactElement {
+  const cameraRef = useRef<CameraView>(null);
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      if (!cameraRef.current) throw new Error('takePhoto requires a mounted CameraView');
+      return (await cameraRef.current.takePictureAsync()).uri;
+    },
+  }));
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      enableTorch={isTorchOn}
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
+}

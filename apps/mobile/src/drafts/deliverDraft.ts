@@ -1,0 +1,67 @@
+import { ApiError, hasErrorCode, isTransientError, uploadPhoto } from '@civic/contract';
+import type { PhotoDirectory } from '../device/photos';
+import type { Draft } from './draft';
+import { type DraftServer, hasComplaintArrived, sendDraftRequest } from './draftRequests';
+
+const MAX_UPLOAD_RETRY_COUNT = 3;
+
+/** The refusal code of an edit that was made after the server had received the draft. */
+export const ALREADY_RECEIVED_CODE = 'alreadyReceived';
+
+interface DeliveryContext extends DraftServer {
+  photoDirectory: PhotoDirectory;
+  /** Stores `changes` to the draft, and returns the changed draft. */
+  updateDraft: (changes: Partial<Draft>) => Promise<Draft>;
+}
+
+/** Makes one attempt, and stores each completed step so that the next attempt does not repeat it. */
+export async function deliverDraft(context: DeliveryContext, draft: Draft): Promise<'sent' | 'refused' | 'pending'> {
+  try {
+    if (draft.attemptState === 'editedAfterAttempt' && (await hasComplaintArrived(context, draft.id))) {
+      await context.updateDraft({ refusal: { code: ALREADY_RECEIVED_CODE } });
+      return 'refused';
+    }
+    await uploadAndSend(context, draft).catch(async (error: unknown) => {
+      if (!isExpiredUploadError(error)) throw error;
+      const photos = draft.photos.map(({ id }) => ({ id, isUploaded: false }));
+      await uploadAndSend(context, await context.updateDraft({ photos }));
+    });
+    return 'sent';
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    if (isTransientError(error) || hasErrorCode(error, 'invalidSession')) return 'pending';
+    await context.updateDraft({ refusal: { code: error.code, fieldErrorCode: Object.values(error.fields)[0] } });
+    return 'refused';
+  }
+}
+
+async function uploadAndSend(context: DeliveryContext, draft: Draft): Promise<void> {
+  let { photos } = draft;
+  for (const { id } of draft.photos.filter((photo) => !photo.isUploaded)) {
+    await uploadWithRetries(context, id);
+    photos = photos.map((photo) => (photo.id === id ? { id, isUploaded: true } : photo));
+    await context.updateDraft({ photos });
+  }
+  await sendDraftRequest(context, await context.updateDraft({ attemptState: 'attempted' }));
+}
+
+async function uploadWithRetries({ connection, photoDirectory }: DeliveryContext, id: string): Promise<void> {
+  const file = await photoDirectory.readPhoto(id);
+  if (!file) {
+    const message = `Photo file does not exist: id=${id}`;
+    throw new ApiError({ status: 400, code: 'invalidInput', message, fields: { photo: 'unreadablePhoto' } });
+  }
+  for (let retryCount = 0; ; retryCount++) {
+    try {
+      await uploadPhoto(connection, { id, file });
+      return;
+    } catch (error) {
+      if (!isTransientError(error) || retryCount === MAX_UPLOAD_RETRY_COUNT) throw error;
+    }
+  }
+}
+
+/** The server deletes an upload that stays unattached for UNATTACHED_PHOTO_TTL_HOURS. */
+function isExpiredUploadError(error: unknown): boolean {
+  return error instanceof ApiError && Object.values(error.fields).includes('unknownPhoto');
+}

@@ -1,0 +1,30 @@
+import { type Connection, createComplaint, getComplaint, hasErrorCode } from '@civic/contract';
+import type { QueryClient } from '@tanstack/react-query';
+import { cacheComplaint } from '../features/complaints/complaintCache';
+import type { Draft } from './draft';
+
+export interface DraftServer {
+  connection: Connection;
+  queryClient: QueryClient;
+}
+
+/** Sends the request of a draft whose photos are uploaded, and puts the response in the query cache. */
+export async function sendDraftRequest({ connection, queryClient }: DraftServer, draft: Draft): Promise<void> {
+  const { id, payload } = draft;
+  const photoIds = draft.photos.map((photo) => photo.id);
+  switch (payload.type) {
+    case 'complaint':
+      return cacheComplaint(queryClient, await createComplaint(connection, { ...payload.content, id, photoIds }));
+  }
+}
+
+/** Asks whether the server has the complaint of the draft `id`, and caches the complaint if so. */
+export async function hasComplaintArrived({ connection, queryClient }: DraftServer, id: string): Promise<boolean> {
+  try {
+    await cacheComplaint(queryClient, await getComplaint(connection, id));
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, 'notFound')) return false;
+    throw error;
+  }
+}

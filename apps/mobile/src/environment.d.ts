@@ -1,0 +1,7 @@
+// Expo replaces these expressions with their values when it bundles the app.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_API_PORT?: string;
+  }
+}

@@ -1,0 +1,93 @@
+import { spacing } from '@civic/theme';
+import { router } from 'expo-router';
+import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
+import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
+import { LighthouseIcon } from 'phosphor-react-native/src/icons/Lighthouse';
+import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../i18n/i18n';
+import { useSession } from '../../session/useSession';
+import { ActionBar } from '../../ui/ActionBar';
+import { BrandScreen } from '../../ui/BrandScreen';
+import { Button } from '../../ui/Button';
+import { Coastline } from '../../ui/Coastline';
+import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/theme';
+import { TileRow } from '../../ui/TileRow';
+import { useCityConfig } from '../city/cityQueries';
+import { EmergencyCallButton } from '../city/EmergencyCallButton';
+import { LanguageSwitch } from './LanguageSwitch';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isRevoked } = useSession();
+  const { emergencyNumber } = useCityConfig();
+  const footer = (
+    <ActionBar isPlain>
+      {isRevoked && <Notice tone="warning" message={t('errors.invalidSession')} />}
+      <Button label={t('accounts.signIn')} onPress={() => router.navigate('/sign-in')} />
+      <Button variant="secondary" label={t('accounts.register')} onPress={() => router.navigate('/register')} />
+      <EmergencyCallButton phoneNumber={emergencyNumber} />
+    </ActionBar>
+  );
+  return (
+    <BrandScreen banner={<WelcomeBanner />} footer={footer}>
+      <Column gap="lg" style={styles.features}>
+        <TileRow
+          icon={MegaphoneIcon}
+          tone="warning"
+          title={t('welcome.reportTitle')}
+          description={t('welcome.reportDescription')}
+        />
+        <TileRow
+          icon={CloudArrowUpIcon}
+          tone="primary"
+          title={t('welcome.offlineTitle')}
+          description={t('welcome.offlineDescription')}
+        />
+        <TileRow
+          icon={ArrowCounterClockwiseIcon}
+          tone="accent"
+          title={t('welcome.reopenTitle')}
+          description={t('welcome.reopenDescription')}
+        />
+      </Column>
+    </BrandScreen>
+  );
+}
+
+function WelcomeBanner(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const language = useLanguage();
+  const { cityName, cityNameTelugu } = useCityConfig();
+  return (
+    <>
+      <Column gap="xxxl" style={styles.banner}>
+        <Row gap="sm" justify="space-between" canWrap>
+          <Row gap="sm">
+            <LighthouseIcon size={26} weight="duotone" color={colors.onHeader} />
+            <Text variant="label" color="onHeader">
+              {language === 'te' ? cityNameTelugu : cityName}
+            </Text>
+          </Row>
+          <LanguageSwitch variant="header" />
+        </Row>
+        <Text role="heading" variant="display" color="onHeader">
+          {t('welcome.headline')}
+        </Text>
+      </Column>
+      <Coastline zoom={1.35} style={styles.coastline} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+  coastline: { marginTop: -spacing.md },
+  features: { paddingTop: spacing.xl, paddingHorizontal: spacing.xs },
+});

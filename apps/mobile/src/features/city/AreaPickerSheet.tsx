@@ -1,0 +1,109 @@
+import type { Area } from '@civic/contract';
+import { spacing } from '@civic/theme';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../i18n/i18n';
+import { ErrorState } from '../../ui/ErrorState';
+import { TextBox } from '../../ui/fields/TextBox';
+import { IconTile } from '../../ui/IconTile';
+import { Column, Divider } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { ListSkeleton } from '../../ui/Skeleton';
+import { StateMessage } from '../../ui/StateMessage';
+import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { getLocalName } from './cityLabels';
+import { useAreasQuery } from './cityQueries';
+import { searchAreas } from './searchAreas';
+
+interface AreaPickerSheetProps {
+  selectedAreaId?: string;
+  onSelect: (area: Area) => void;
+  /** Also called after `onSelect`. */
+  onClose: () => void;
+}
+
+export function AreaPickerSheet({ selectedAreaId, onSelect, onClose }: AreaPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const areasQuery = useAreasQuery();
+  const [searchText, setSearchText] = useState('');
+
+  function selectArea(area: Area): void {
+    onSelect(area);
+    onClose();
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (areasQuery.isPending) return <ListSkeleton />;
+    if (!areasQuery.data)
+      return <ErrorState title={t('city.areasFailed')} error={areasQuery.error} onRetry={areasQuery.refetch} />;
+    const illustration = <IconTile icon={MagnifyingGlassIcon} tone="neutral" size={64} />;
+    return <StateMessage illustration={illustration} title={t('city.noAreaTitle')} message={t('city.noAreaMessage')} />;
+  }
+
+  return (
+    <Sheet isFullHeight title={t('city.chooseArea')} onClose={onClose}>
+      <View style={styles.inset}>
+        <TextBox
+          label={t('city.searchAreas')}
+          placeholder={t('city.searchAreas')}
+          leading={<MagnifyingGlassIcon size={20} color={colors.textMuted} />}
+          value={searchText}
+          onChangeText={setSearchText}
+          autoCorrect={false}
+          returnKeyType="search"
+        />
+      </View>
+      <FlatList
+        data={searchAreas(areasQuery.data ?? [], searchText)}
+        renderItem={({ item }) => (
+          <AreaOption area={item} isSelected={item.id === selectedAreaId} onPress={() => selectArea(item)} />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={renderPlaceholder()}
+        contentContainerStyle={styles.inset}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Sheet>
+  );
+}
+
+function AreaOption({
+  area,
+  isSelected,
+  onPress,
+}: {
+  area: Area;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const colors = useColors();
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.option}>
+      <Column isFlexible>
+        <Text variant="bodyStrong" color={isSelected ? 'primary' : 'text'}>
+          {getLocalName(area, language)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {language === 'te' ? area.name : area.nameTelugu}
+        </Text>
+      </Column>
+      {isSelected && <CheckIcon size={20} weight="bold" color={colors.primary} />}
+      <Text variant="caption" color="textMuted">
+        {t('city.ward', { wardNo: area.wardNo })}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+});

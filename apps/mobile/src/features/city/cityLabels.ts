@@ -1,0 +1,41 @@
+import type { Area, ComplaintKind, Language } from '@civic/contract';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/i18n';
+import { useArea, useCategoriesQuery } from './cityQueries';
+
+export function getLocalName(record: { name: string; nameTelugu: string }, language: Language): string {
+  return language === 'te' ? record.nameTelugu : record.name;
+}
+
+export function getLocalityName(area: Area, language: Language): string {
+  return language === 'te' ? area.localityTelugu : area.locality;
+}
+
+/** Example: "MVP Colony, Ward 18". Undefined if `areaId` is not among the loaded areas. */
+export function useAreaLabel(areaId: string | null): string | undefined {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const area = useArea(areaId);
+  return area && t('city.address', { locality: getLocalName(area, language), wardNo: area.wardNo });
+}
+
+/** Writes a geocoded address in the app's language. The server's English `address` serves until the areas load. */
+export function useAddressLabel(match: {
+  areaId: string | null;
+  wardNo: number | null;
+  address: string | null;
+}): string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const area = useArea(match.areaId);
+  if (!area || match.wardNo === null) return match.address ?? t('city.outsideCity');
+  return t('city.address', { locality: getLocalityName(area, language), wardNo: match.wardNo });
+}
+
+/** The name of the complaint's kind serves until the categories load. */
+export function useCategoryName(complaint: { kind: ComplaintKind; category: string }): string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const category = useCategoriesQuery().data?.find(({ code }) => code === complaint.category);
+  return category ? getLocalName(category, language) : t(`complaints.kinds.${complaint.kind}`);
+}

@@ -1,0 +1,18 @@
+import { type Area, convertTeluguDigits, normalizeText } from '@civic/contract';
+
+/** Matches a ward number, or part of a name in either script. Case, spaces and punctuation are ignored. */
+export function searchAreas(areas: readonly Area[], searchText: string): Area[] {
+  const searchKey = createSearchKey(searchText);
+  const wardNo = Number(/^(?:ward|వార్డు)?(\d+)$/.exec(searchKey)?.[1]);
+  const wardMatches = areas.filter((area) => area.wardNo === wardNo);
+  const nameMatches = areas.filter(({ name, nameTelugu, locality, localityTelugu }) =>
+    [name, nameTelugu, locality, localityTelugu].some((text) => createSearchKey(text).includes(searchKey)),
+  );
+  return [...new Set([...wardMatches, ...nameMatches])];
+}
+
+function createSearchKey(text: string): string {
+  return convertTeluguDigits(normalizeText(text))
+    .toLowerCase()
+    .replace(/[\s.,'’-]|\u200c|\u200d/g, '');
+}

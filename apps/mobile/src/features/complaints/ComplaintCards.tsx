@@ -1,0 +1,75 @@
+import type { ComplaintKind, ComplaintSummary } from '@civic/contract';
+import { spacing } from '@civic/theme';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DraftOfType } from '../../drafts/draft';
+import { useDraftStatus } from '../../drafts/useDraftStatus';
+import { useTimeFormat } from '../../i18n/useTimeFormat';
+import { Badge } from '../../ui/Badge';
+import { TouchableCard } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { getCategoryTile } from '../city/categoryTiles';
+import { useCategoryName } from '../city/cityLabels';
+import { StatusBadge } from './StatusBadge';
+
+export function ComplaintCard({ complaint }: { complaint: ComplaintSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { id, kind, complaintId, status, createdAt } = complaint;
+  return (
+    <ListCard
+      subject={complaint}
+      description={`${t(`complaints.kinds.${kind}`)} · ${complaintId ?? t('complaints.idPending')}`}
+      badge={<StatusBadge status={status} />}
+      createdAt={createdAt}
+      path={`/complaint/${id}`}
+    />
+  );
+}
+
+export function DraftCard({ draft }: { draft: DraftOfType<'complaint'> }): ReactElement {
+  const { badge, explanation } = useDraftStatus(draft);
+  return (
+    <ListCard
+      subject={draft.payload.content}
+      description={explanation}
+      badge={<Badge {...badge} />}
+      createdAt={draft.createdAt}
+      path={`/submission/${draft.id}`}
+    />
+  );
+}
+
+interface ListCardProps {
+  subject: { kind: ComplaintKind; category: string };
+  description: string;
+  badge: ReactNode;
+  createdAt: string;
+  path: string;
+}
+
+function ListCard({ subject, description, badge, createdAt, path }: ListCardProps): ReactElement {
+  const { formatListDate } = useTimeFormat();
+  const categoryName = useCategoryName(subject);
+  return (
+    <TouchableCard onPress={() => router.navigate(path)} style={{ padding: 14 }}>
+      <Row gap="md" align="flex-start">
+        <IconTile {...getCategoryTile(subject.category)} />
+        <Column isFlexible>
+          <Text variant="bodyStrong">{categoryName}</Text>
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+          <Row gap="xs" justify="space-between" canWrap style={{ marginTop: spacing.sm }}>
+            {badge}
+            <Text variant="caption" color="textMuted">
+              {formatListDate(createdAt)}
+            </Text>
+          </Row>
+        </Column>
+      </Row>
+    </TouchableCard>
+  );
+}

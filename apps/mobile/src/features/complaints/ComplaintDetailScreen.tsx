@@ -1,0 +1,66 @@
+import { type ComplaintSummary, formatCoordinates } from '@civic/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/deviceServices';
+import { IconButton } from '../../ui/IconButton';
+import { ScrollScreen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { StaleDataNotice } from '../../ui/StaleDataNotice';
+import { useAddressLabel, useCategoryName } from '../city/cityLabels';
+import { MapCard } from '../map/MapCard';
+import { findCachedSummary } from './complaintCache';
+import { ComplaintOverview } from './ComplaintOverview';
+import { ComplaintPlaceholderScreen } from './ComplaintPlaceholderScreen';
+import { useComplaintQuery } from './complaintQueries';
+import { ReopenBar } from './ReopenBar';
+import { Timeline } from './Timeline';
+
+export function ComplaintDetailScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const queryClient = useQueryClient();
+  const complaintQuery = useComplaintQuery(id);
+  const { data: complaint, isError } = complaintQuery;
+  // A list item has everything but the timeline, so the screen opens without waiting.
+  const listEntry = complaint ? undefined : findCachedSummary(queryClient, id);
+  const summary = complaint ?? listEntry?.summary;
+  if (!summary) return <ComplaintPlaceholderScreen query={complaintQuery} />;
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title={summary.complaintId ?? t('complaints.idPending')}
+          actions={<ShareButton complaint={summary} />}
+        />
+      }
+      footer={<ReopenBar complaint={summary} canReopen={complaint?.canReopen ?? false} />}
+      onRefresh={complaintQuery.refetch}
+    >
+      <StaleDataNotice query={{ isError, dataUpdatedAt: (listEntry ?? complaintQuery).dataUpdatedAt }} />
+      <ComplaintOverview complaint={summary} events={complaint?.events} descriptionLabel={t('complaints.yourReport')} />
+      <Timeline events={complaint?.events} query={complaintQuery} />
+      <LocationCard complaint={summary} />
+    </ScrollScreen>
+  );
+}
+
+function LocationCard({ complaint }: { complaint: ComplaintSummary }): ReactElement {
+  return <MapCard position={complaint} title={useAddressLabel(complaint)} description={formatCoordinates(complaint)} />;
+}
+
+function ShareButton({ complaint }: { complaint: ComplaintSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useDeviceServices();
+  const lines = [
+    complaint.complaintId,
+    useCategoryName(complaint),
+    useAddressLabel(complaint),
+    t(`complaints.statuses.${complaint.status}`),
+  ];
+  const text = lines.filter((line) => line !== null).join('\n');
+  return <IconButton icon={ShareNetworkIcon} label={t('complaints.share')} onPress={() => system.shareText(text)} />;
+}

@@ -1,0 +1,27 @@
+import type { ComplaintStatus } from '@civic/contract';
+import { statusAppearances, type StatusIconName } from '@civic/theme';
+import type { Icon } from 'phosphor-react-native';
+import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
+import { TrayIcon } from 'phosphor-react-native/src/icons/Tray';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../ui/Badge';
+
+const ICONS: Record<StatusIconName, Icon> = {
+  ArrowCounterClockwise: ArrowCounterClockwiseIcon,
+  Check: CheckIcon,
+  Checks: ChecksIcon,
+  Tray: TrayIcon,
+  User: UserIcon,
+  Wrench: WrenchIcon,
+};
+
+export function StatusBadge({ status }: { status: ComplaintStatus }): ReactElement {
+  const { t } = useTranslation();
+  const { iconName, tone } = statusAppearances[status];
+  return <Badge icon={ICONS[iconName]} tone={tone} label={t(`complaints.statuses.${status}`)} />;
+}

@@ -1,0 +1,71 @@
+import {
+  type Complaint,
+  type ComplaintFilter,
+  type ComplaintSummary,
+  complaintSummarySchema,
+  isOpenStatus,
+  type Page,
+} from '@civic/contract';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+type ComplaintPages = InfiniteData<Page<ComplaintSummary>>;
+
+export const COMPLAINT_FILTERS: ComplaintFilter[] = ['all', 'open', 'resolved'];
+const LIST_QUERY_KEY = ['complaintList'];
+
+export function getListQueryKey(filter: ComplaintFilter): string[] {
+  return [...LIST_QUERY_KEY, filter];
+}
+
+export function getComplaintQueryKey(id: string): string[] {
+  return ['complaint', id];
+}
+
+export function matchesFilter({ status }: ComplaintSummary, filter: ComplaintFilter): boolean {
+  return filter === 'all' || isOpenStatus(status) === (filter === 'open');
+}
+
+/** Shows the result of a write on every screen at once, without waiting for a refetch that may fail. */
+export async function cacheComplaint(queryClient: QueryClient, complaint: Complaint): Promise<void> {
+  const queryKey = getComplaintQueryKey(complaint.id);
+  // A response that is still on its way predates the write.
+  await Promise.all([queryClient.cancelQueries({ queryKey }), queryClient.cancelQueries({ queryKey: LIST_QUERY_KEY })]);
+  queryClient.setQueryData(queryKey, complaint);
+  updateCachedLists(queryClient, complaint);
+  void queryClient.invalidateQueries({ queryKey: LIST_QUERY_KEY });
+}
+
+export function updateCachedLists(queryClient: QueryClient, complaint: Complaint): void {
+  const summary = complaintSummarySchema.parse(complaint);
+  for (const filter of COMPLAINT_FILTERS) {
+    const queryKey = getListQueryKey(filter);
+    const state = queryClient.getQueryState<ComplaintPages>(queryKey);
+    // The other items are no newer than before, so the list keeps its age.
+    if (state?.data)
+      queryClient.setQueryData(queryKey, updatePages(state.data, summary, filter), { updatedAt: state.dataUpdatedAt });
+  }
+}
+
+/** Replaces or removes `summary` where it is listed, and adds it at the top if it is the newest. */
+function updatePages(data: ComplaintPages, summary: ComplaintSummary, filter: ComplaintFilter): ComplaintPages {
+  const isNewest = summary.createdAt > (data.pages[0]?.items[0]?.createdAt ?? '');
+  const pages = data.pages.map((page, pageIndex) => {
+    const items = page.items.map((item) => (item.id === summary.id ? summary : item));
+    if (isNewest && pageIndex === 0 && !items.includes(summary)) items.unshift(summary);
+    return { ...page, items: items.filter((item) => matchesFilter(item, filter)) };
+  });
+  return { ...data, pages };
+}
+
+/** Returns the complaint as a cached list has it, with that list's age. */
+export function findCachedSummary(
+  queryClient: QueryClient,
+  id: string,
+): { summary: ComplaintSummary; dataUpdatedAt: number } | undefined {
+  for (const filter of COMPLAINT_FILTERS) {
+    const state = queryClient.getQueryState<ComplaintPages>(getListQueryKey(filter));
+    const summary = state?.data?.pages.flatMap((page) => page.items).find((item) => item.id === id);
+    if (state && summary) return { summary, dataUpdatedAt: state.dataUpdatedAt };
+  }
+  return undefined;
+}

@@ -1,0 +1,45 @@
+import { spacing } from '@civic/theme';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../session/useSession';
+import { Coastline } from '../../ui/Coastline';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/theme';
+import { getGivenName } from '../accounts/givenName';
+import { useAreaLabel } from '../city/cityLabels';
+
+/** Pulls the first row of cards over the banner's sea. */
+export const BANNER_OVERLAP_STYLE = { marginTop: -30 };
+
+export function HomeBanner(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { user } = useAccount();
+  const areaLabel = useAreaLabel(user.areaId);
+  return (
+    <>
+      <Column style={styles.greeting}>
+        <Text role="heading" variant="title" color="onHeader">
+          {t('home.greeting', { name: getGivenName(user.name) })}
+        </Text>
+        {areaLabel !== undefined && (
+          <Row gap="xs">
+            <MapPinIcon size={15} weight="fill" color={colors.onHeaderMuted} />
+            <Text variant="label" color="onHeaderMuted">
+              {areaLabel}
+            </Text>
+          </Row>
+        )}
+      </Column>
+      <Coastline style={styles.coastline} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { minHeight: 66, paddingTop: spacing.lg, paddingLeft: spacing.lg + 2, paddingRight: 64 },
+  coastline: { marginTop: -36 },
+});

@@ -1,0 +1,116 @@
+import { CITY_CENTER, type Coordinates, formatCoordinates } from '@civic/contract';
+import { spacing } from '@civic/theme';
+import { useMutation } from '@tanstack/react-query';
+import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../session/useSession';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { FullScreenModal } from '../../ui/FullScreenModal';
+import { Column, Row } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { TileRow } from '../../ui/TileRow';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { AreaPickerSheet } from '../city/AreaPickerSheet';
+import { useArea } from '../city/cityQueries';
+import { PinMap } from '../map/PinMap';
+import type { ChosenLocation } from './chosenLocation';
+import type { CurrentLocation } from './useCurrentLocation';
+import { usePositionLabel } from './usePositionLabel';
+
+interface PinPickerProps {
+  initialLocation: ChosenLocation | null;
+  currentLocation: CurrentLocation;
+  onConfirm: (location: ChosenLocation) => void;
+  /** Also called after `onConfirm`. */
+  onClose: () => void;
+}
+
+/** Without `initialLocation` the map opens on the user's area with no pin: its centre is never a position. */
+export function PinPicker({ initialLocation, currentLocation, onConfirm, onClose }: PinPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const homeArea = useArea(useAccount().user.areaId);
+  const [pin, setPin] = useState(initialLocation);
+  // Each increment remounts the map, which centres it on the pin.
+  const [mapKey, setMapKey] = useState(0);
+  const [isAreaPickerOpen, setIsAreaPickerOpen] = useState(false);
+  const fixRequest = useMutation({ mutationFn: currentLocation.requestFix });
+  const failure = fixRequest.isSuccess ? currentLocation.failure : undefined;
+
+  function placePin({ lat, lng }: Coordinates): void {
+    // Discards a fix that is still on its way.
+    fixRequest.reset();
+    setPin({ lat, lng, source: 'pin' });
+  }
+
+  function moveToArea(area: Coordinates): void {
+    placePin(area);
+    setMapKey(mapKey + 1);
+  }
+
+  function moveToFix(fix: CurrentLocation['fix']): void {
+    if (!fix) return;
+    setPin({ ...fix, source: 'gps' });
+    setMapKey(mapKey + 1);
+  }
+
+  function confirmPin(): void {
+    if (pin) onConfirm(pin);
+    onClose();
+  }
+
+  const footer = (
+    <ActionBar
+      hint={pin ? undefined : t('location.pickerHint')}
+      errorMessage={failure && t(`location.failures.${failure}.title`)}
+    >
+      {pin && <PinSummary pin={pin} />}
+      <Button label={t('location.confirmPin')} isDisabled={!pin} onPress={confirmPin} />
+    </ActionBar>
+  );
+  return (
+    <FullScreenModal title={t('location.pickerTitle')} onClose={onClose}>
+      <Screen header={<ScreenHeader title={t('location.pickerTitle')} onBack={onClose} />} footer={footer}>
+        <Row gap="sm" align="stretch" style={styles.tools}>
+          <Button
+            isCompact
+            variant="secondary"
+            icon={MagnifyingGlassIcon}
+            label={t('city.chooseArea')}
+            onPress={() => setIsAreaPickerOpen(true)}
+            style={styles.tool}
+          />
+          <Button
+            isCompact
+            variant="secondary"
+            icon={GpsFixIcon}
+            label={t('location.useMyLocation')}
+            isBusy={fixRequest.isPending}
+            onPress={() => fixRequest.mutate(undefined, { onSuccess: moveToFix })}
+            style={styles.tool}
+          />
+        </Row>
+        <Column isFlexible>
+          <PinMap key={mapKey} initialCenter={pin ?? homeArea ?? CITY_CENTER} pin={pin} onPinChange={placePin} />
+        </Column>
+      </Screen>
+      {isAreaPickerOpen && <AreaPickerSheet onSelect={moveToArea} onClose={() => setIsAreaPickerOpen(false)} />}
+    </FullScreenModal>
+  );
+}
+
+function PinSummary({ pin }: { pin: Coordinates }): ReactElement {
+  const label = usePositionLabel(pin);
+  useAnnouncement(label);
+  return <TileRow icon={MapPinIcon} tone="primary" title={label} description={formatCoordinates(pin)} />;
+}
+
+const styles = StyleSheet.create({
+  tools: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  tool: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { formatMobile, type User } from '@civic/contract';
+import { spacing } from '@civic/theme';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../ui/Card';
+import { Coastline } from '../../ui/Coastline';
+import { DetailRow } from '../../ui/DetailRow';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { useAreaLabel } from '../city/cityLabels';
+
+export function ProfileCard({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const areaLabel = useAreaLabel(user.areaId);
+  return (
+    <Card isFlush>
+      <Column style={styles.banner}>
+        <Column style={styles.identity}>
+          <Text variant="title" color="onHeader">
+            {user.name}
+          </Text>
+          <Text variant="label" color="onHeaderMuted">
+            {user.designation ?? user.username}
+          </Text>
+        </Column>
+        <Coastline style={styles.coastline} />
+      </Column>
+      <Column gap="md" style={styles.details}>
+        {user.mobile !== null && (
+          <DetailRow icon={PhoneIcon} label={t('accounts.mobile')} text={formatMobile(user.mobile)} />
+        )}
+        <DetailRow icon={EnvelopeSimpleIcon} label={t('accounts.email')} text={user.email} />
+        {areaLabel !== undefined && <DetailRow icon={MapPinIcon} label={t('city.area')} text={areaLabel} />}
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: { backgroundColor: colors.header, overflow: 'hidden' },
+  identity: { paddingTop: spacing.lg, paddingLeft: spacing.lg, paddingRight: 64 },
+  coastline: { marginTop: -spacing.xxxl, marginBottom: -spacing.lg },
+  details: { padding: spacing.lg },
+}));

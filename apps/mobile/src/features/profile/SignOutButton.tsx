@@ -1,0 +1,36 @@
+import { spacing } from '@civic/theme';
+import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDraftCount } from '../../drafts/useDrafts';
+import { useSession } from '../../session/useSession';
+import { Button } from '../../ui/Button';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const { endSession } = useSession();
+  const draftCount = useDraftCount();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={SignOutIcon}
+        label={t('profile.signOut')}
+        onPress={() => setIsConfirming(true)}
+        style={{ marginTop: spacing.md }}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('profile.signOutTitle')}
+          message={t('profile.signOutMessage')}
+          warningMessage={draftCount > 0 ? t('profile.unsentWarning', { count: draftCount }) : undefined}
+          confirmLabel={t('profile.confirmSignOut')}
+          onConfirm={endSession}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

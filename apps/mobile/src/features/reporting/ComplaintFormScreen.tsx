@@ -1,0 +1,45 @@
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../ui/FormScreen';
+import { Notice } from '../../ui/Notice';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SubmitBar } from './SubmitBar';
+import type { ComplaintForm } from './useComplaintForm';
+
+interface ComplaintFormScreenProps {
+  complaintForm: ComplaintForm;
+  title: string;
+  submitLabel: string;
+  /** The fields. */
+  children: ReactNode;
+}
+
+export function ComplaintFormScreen({
+  complaintForm,
+  title,
+  submitLabel,
+  children,
+}: ComplaintFormScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, isRestored, resetForm } = complaintForm;
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        header={<ScreenHeader title={title} />}
+        footer={<SubmitBar complaintForm={complaintForm} label={submitLabel} />}
+      >
+        {isRestored && (
+          <Notice
+            tone="info"
+            icon={ClockCounterClockwiseIcon}
+            message={t('reporting.restored')}
+            action={{ label: t('reporting.startOver'), onPress: resetForm }}
+          />
+        )}
+        {children}
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,39 @@
+import { countCharacters, MIN_DESCRIPTION_LENGTH, normalizeText } from '@civic/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { translateError } from '../../i18n/errorMessages';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { useIsImportingPhotos } from '../photos/usePhotoImport';
+import type { ComplaintFormValues } from './formValues';
+import type { ComplaintForm } from './useComplaintForm';
+
+export function SubmitBar({ complaintForm, label }: { complaintForm: ComplaintForm; label: string }): ReactElement {
+  const { t } = useTranslation();
+  const missingInput = useWatch({ control: complaintForm.form.control, compute: findMissingInput });
+  const isImportingPhotos = useIsImportingPhotos();
+  const { mutate, isPending, error } = useMutation({ mutationFn: complaintForm.submitForm });
+
+  const missingInputHint = missingInput
+    ? t(`reporting.missing.${missingInput}`, { minLength: MIN_DESCRIPTION_LENGTH })
+    : undefined;
+  const hint = isImportingPhotos ? t('photos.importing') : missingInputHint;
+  return (
+    <ActionBar hint={hint} errorMessage={error ? translateError(t, error) : undefined}>
+      <Button label={label} isDisabled={hint !== undefined} isBusy={isPending} onPress={mutate} />
+    </ActionBar>
+  );
+}
+
+function findMissingInput({
+  category,
+  location,
+  description,
+}: ComplaintFormValues): 'category' | 'location' | 'description' | null {
+  if (category === '') return 'category';
+  if (!location) return 'location';
+  if (countCharacters(normalizeText(description)) < MIN_DESCRIPTION_LENGTH) return 'description';
+  return null;
+}

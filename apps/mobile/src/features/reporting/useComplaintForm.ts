@@ -1,0 +1,85 @@
+import { type ComplaintContent, complaintContentSchema } from '@civic/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod';
+import { useDeviceServices } from '../../device/deviceServices';
+import { useDrafts } from '../../drafts/useDrafts';
+import { useAccount } from '../../session/useSession';
+import {
+  type ComplaintFormValues,
+  convertToContentInput,
+  convertToFormValues,
+  formValuesSchema,
+  hasUserInput,
+} from './formValues';
+
+const resolver = zodResolver(z.preprocess(convertToContentInput, complaintContentSchema));
+
+export interface ComplaintForm {
+  form: UseFormReturn<ComplaintFormValues, unknown, ComplaintContent>;
+  /** Whether the form opened with the input of an earlier, unfinished visit. */
+  isRestored: boolean;
+  resetForm: () => void;
+  /** Queues valid values as a draft and opens its submission screen. Rejects if the phone cannot store it. */
+  submitForm: () => Promise<void>;
+}
+
+/** With the route parameter `draftId` the form edits that paused draft. Otherwise it stores and restores its input. */
+export function useComplaintForm(
+  initialValues: Partial<ComplaintFormValues> & Pick<ComplaintFormValues, 'kind'>,
+): ComplaintForm {
+  const { system } = useDeviceServices();
+  const { userStorage, draftQueue } = useAccount();
+  const { draftId } = useLocalSearchParams<{ draftId?: string }>();
+  const draft = useDrafts('complaint').find(({ id }) => id === draftId);
+  const storageKey = `form.${initialValues.kind}`;
+
+  function createNewValues(): ComplaintFormValues {
+    return formValuesSchema.parse({ ...initialValues, id: system.createUuid() });
+  }
+
+  const [restoredValues, setRestoredValues] = useState(() =>
+    draftId ? undefined : userStorage.getValue(storageKey, formValuesSchema),
+  );
+  const [defaultValues] = useState(() => (draft ? convertToFormValues(draft) : (restoredValues ?? createNewValues())));
+  const form = useForm({ resolver, defaultValues, mode: 'onTouched' });
+  const [isQueued, setIsQueued] = useState(false);
+
+  useEffect(() => {
+    if (draftId) return () => draftQueue.resumeDraft(draftId);
+    if (isQueued) return;
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const write = hasUserInput(values)
+          ? userStorage.setValue(storageKey, values)
+          : userStorage.removeValue(storageKey);
+        // The input is still on the screen, and submitting reports a storage failure.
+        write.catch(() => undefined);
+      },
+    });
+  }, [draftId, draftQueue, form, isQueued, storageKey, userStorage]);
+
+  function resetForm(): void {
+    form.reset(createNewValues());
+    setRestoredValues(undefined);
+  }
+
+  async function queueComplaint(content: ComplaintContent): Promise<void> {
+    const { id, photoIds } = form.getValues();
+    await draftQueue.submitDraft({ id, payload: { type: 'complaint', content }, photoIds });
+    setIsQueued(true);
+    if (!draftId) await userStorage.removeValue(storageKey);
+    // Replaces the form, so that Back never returns to it.
+    router.dismissTo(`/submission/${id}`);
+  }
+
+  return {
+    form,
+    isRestored: restoredValues !== undefined,
+    resetForm,
+    submitForm: () => form.handleSubmit(queueComplaint)(),
+  };
+}

@@ -1,0 +1,103 @@
+import type { Complaint } from '@civic/contract';
+import { router } from 'expo-router';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/deviceServices';
+import { useAccount } from '../../session/useSession';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { DetailRow } from '../../ui/DetailRow';
+import { HaloIcon } from '../../ui/HaloIcon';
+import { IconButton } from '../../ui/IconButton';
+import { Column, Divider, Row } from '../../ui/layout';
+import { ScrollScreen } from '../../ui/Screen';
+import { StateMessage } from '../../ui/StateMessage';
+import { Text } from '../../ui/Text';
+import { showToast } from '../../ui/toast';
+import { getGivenName } from '../accounts/givenName';
+import { getCategoryTile } from '../city/categoryTiles';
+import { useAddressLabel, useCategoryName } from '../city/cityLabels';
+import { ComplaintPlaceholderScreen } from '../complaints/ComplaintPlaceholderScreen';
+import { useComplaintQuery } from '../complaints/complaintQueries';
+import { useDueText } from '../complaints/useDueText';
+
+export function AcceptedSubmission({ id }: { id: string }): ReactElement {
+  const complaintQuery = useComplaintQuery(id);
+  if (!complaintQuery.data) return <ComplaintPlaceholderScreen query={complaintQuery} />;
+  return <Confirmation complaint={complaintQuery.data} />;
+}
+
+function Confirmation({ complaint }: { complaint: Complaint }): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useDeviceServices();
+  const { user } = useAccount();
+  const categoryName = useCategoryName(complaint);
+  const addressLabel = useAddressLabel(complaint);
+  const dueText = useDueText(complaint);
+  useEffect(() => system.playHaptic('success'), [system]);
+
+  const footer = (
+    <ActionBar isPlain>
+      <Button label={t('submission.track')} onPress={() => router.replace(`/complaint/${complaint.id}`)} />
+      <Button variant="secondary" label={t('common.backToHome')} onPress={() => router.dismissTo('/')} />
+    </ActionBar>
+  );
+  return (
+    <ScrollScreen footer={footer}>
+      <Column gap="md" justify="center" style={{ flexGrow: 1 }}>
+        <StateMessage
+          illustration={<HaloIcon icon={CheckIcon} tone="success" />}
+          title={t(complaint.complaintId ? 'submission.registeredTitle' : 'submission.receivedTitle')}
+          message={t('submission.thanks', { name: getGivenName(user.name) })}
+        />
+        <Card>
+          <ComplaintIdRow complaint={complaint} />
+          <Divider />
+          <DetailRow icon={getCategoryTile(complaint.category).icon} text={categoryName} />
+          <DetailRow icon={MapPinIcon} text={addressLabel} />
+          {dueText && <DetailRow icon={ClockIcon} {...dueText} />}
+        </Card>
+      </Column>
+    </ScrollScreen>
+  );
+}
+
+function ComplaintIdRow({ complaint: { complaintId } }: { complaint: Complaint }): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useDeviceServices();
+
+  async function copyId(text: string): Promise<void> {
+    await system.copyText(text);
+    showToast('success', t('submission.idCopied'));
+  }
+
+  return (
+    <Row gap="sm">
+      <Column isFlexible>
+        <Text variant="caption" color="textMuted">
+          {t('submission.complaintId')}
+        </Text>
+        {complaintId === null ? (
+          <Text variant="bodyStrong">{t('submission.idFollows')}</Text>
+        ) : (
+          <Text variant="title" selectable style={{ fontSize: 24 }}>
+            {complaintId}
+          </Text>
+        )}
+      </Column>
+      {complaintId !== null && (
+        <IconButton
+          variant="tinted"
+          icon={CopyIcon}
+          label={t('submission.copyId')}
+          onPress={() => copyId(complaintId)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ALREADY_RECEIVED_CODE } from '../../drafts/deliverDraft';
+import type { DraftOfType } from '../../drafts/draft';
+import { useIsSendingDraft } from '../../drafts/useDrafts';
+import { useDraftStatus } from '../../drafts/useDraftStatus';
+import { useAccount } from '../../session/useSession';
+import { ActionBar } from '../../ui/ActionBar';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { HaloIcon } from '../../ui/HaloIcon';
+import { Row } from '../../ui/layout';
+import { ScrollScreen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { StateMessage } from '../../ui/StateMessage';
+import { Text } from '../../ui/Text';
+import { useCategoryName } from '../city/cityLabels';
+import { PhotoTile } from '../photos/PhotoTile';
+import { DraftActions } from './DraftActions';
+
+export function UnsentSubmission({ draft }: { draft: DraftOfType<'complaint'> }): ReactElement {
+  const { t } = useTranslation();
+  const { draftQueue } = useAccount();
+  const { content } = draft.payload;
+  const { state, badge, explanation } = useDraftStatus(draft);
+  const isSending = useIsSendingDraft(draft.id);
+  const categoryName = useCategoryName(content);
+  const photoSources = draft.photos.map(({ id }) => ({ photoId: id }));
+  const canSend = draft.refusal?.code !== ALREADY_RECEIVED_CODE;
+
+  const footer = (
+    <ActionBar isPlain>
+      {canSend && (
+        <Button
+          label={t(isSending ? 'drafts.sending' : 'drafts.sendNow')}
+          isBusy={isSending}
+          onPress={() => draftQueue.retryDraft(draft.id)}
+        />
+      )}
+      {!canSend && <Button label={t('submission.track')} onPress={() => router.navigate(`/complaint/${draft.id}`)} />}
+      <Button variant="secondary" label={t('common.backToHome')} onPress={() => router.dismissTo('/')} />
+    </ActionBar>
+  );
+  return (
+    <ScrollScreen header={<ScreenHeader title={t(`complaints.kinds.${content.kind}`)} />} footer={footer}>
+      <StateMessage
+        illustration={<HaloIcon icon={badge.icon} tone={state === 'waiting' ? 'warning' : badge.tone} />}
+        title={t(`submission.${state}Title`)}
+        message={state === 'refused' ? explanation : t(`submission.${state}Message`)}
+      />
+      <Card>
+        <Row gap="xs" justify="space-between" canWrap>
+          <Text variant="bodyStrong">{categoryName}</Text>
+          <Badge {...badge} />
+        </Row>
+        {content.description !== '' && (
+          <Text isUserText selectable color="textMuted">
+            {content.description}
+          </Text>
+        )}
+        {photoSources.length > 0 && (
+          <Row gap="sm">
+            {photoSources.map((source) => (
+              <PhotoTile
+                key={source.photoId}
+                source={source}
+                allSources={photoSources}
+                style={{ width: 72, height: 72 }}
+              />
+            ))}
+          </Row>
+        )}
+        {state !== 'sending' && <DraftActions draft={draft} canEdit={canSend} />}
+      </Card>
+    </ScrollScreen>
+  );
+}

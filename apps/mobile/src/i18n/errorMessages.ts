@@ -1,0 +1,20 @@
+import { ApiError, type ErrorCode, parseFieldErrorCode } from '@civic/contract';
+import type { TFunction } from 'i18next';
+import { errors } from './strings';
+
+export function translateError(t: TFunction, error: unknown): string {
+  return error instanceof ApiError ? translateErrorCode(t, error.code) : t('errors.deviceError');
+}
+
+/** A code that no screen of the app expects gets the generic message. */
+export function translateErrorCode(t: TFunction, code: string): string {
+  return hasTranslation(code) ? t(`errors.${code}`) : t('errors.internalError');
+}
+
+export function translateFieldError(t: TFunction, code: string | undefined): string {
+  return t(`fieldErrors.${parseFieldErrorCode(code)}`);
+}
+
+function hasTranslation(code: string): code is ErrorCode & keyof typeof errors.en {
+  return code in errors.en;
+}

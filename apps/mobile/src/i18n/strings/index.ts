@@ -1,0 +1,11 @@
+// Each export's name is the first segment of its translation keys.
+export * from './accounts';
+export * from './city';
+export * from './common';
+export * from './complaints';
+export * from './drafts';
+export * from './errors';
+export * from './home';
+export * from './location';
+export * from './photos';
+export * from './reporting';

@@ -1,0 +1,78 @@
+import { defineStrings } from '../defineStrings';
+
+export const location = defineStrings(
+  {
+    locatingTitle: 'Finding your location',
+    locatingMessage: 'This takes a few seconds. You can also place a pin.',
+    failures: {
+      denied: {
+        title: 'Location is not allowed',
+        message: 'Show us the spot on the map, or allow location.',
+        action: 'Allow location',
+      },
+      blocked: {
+        title: 'Location is turned off',
+        message: 'Show us the spot on the map, or allow location in Settings.',
+        action: 'Open settings',
+      },
+      disabled: {
+        title: 'Your phone’s location is off',
+        message: 'Show us the spot on the map, or turn location on.',
+        action: 'Turn on',
+      },
+      timeout: {
+        title: 'Could not find your location',
+        message: 'Show us the spot on the map, or try again outdoors.',
+        action: 'Try again',
+      },
+    },
+    placePin: 'Place a pin',
+    movePin: 'Move pin',
+    pinPlaced: 'Pin placed by you',
+    fromGps: 'From your phone’s location',
+    accuracy: 'Accurate to {{accuracyM}} m',
+    inaccurate: 'Your location may be {{accuracyM}} m off. Please check the pin.',
+    unknownAccuracy: 'Your location may not be exact. Please check the pin.',
+    pickerTitle: 'Where is the problem?',
+    pickerHint: 'Tap the map or choose an area to place the pin.',
+    confirmPin: 'Use this spot',
+    useMyLocation: 'Use my location',
+    map: 'Map',
+    schematicCredit: 'Simple map · © OpenStreetMap',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+  },
+  {
+    locatingTitle: 'మీ లొకేషన్ వెతుకుతున్నాం',
+    locatingMessage: 'కొన్ని సెకన్లు పడుతుంది. మీరే పిన్ కూడా పెట్టవచ్చు.',
+    failures: {
+      denied: { title: 'లొకేషన్‌కు అనుమతి లేదు', message: 'మ్యాప్‌లో చోటు చూపండి, లేదా లొకేషన్‌ను అనుమతించండి.', action: 'అనుమతించండి' },
+      blocked: {
+        title: 'లొకేషన్ ఆఫ్‌లో ఉంది',
+        message: 'మ్యాప్‌లో చోటు చూపండి, లేదా సెట్టింగ్స్‌లో లొకేషన్‌ను అనుమతించండి.',
+        action: 'సెట్టింగ్స్ తెరవండి',
+      },
+      disabled: { title: 'మీ ఫోన్ లొకేషన్ ఆఫ్‌లో ఉంది', message: 'మ్యాప్‌లో చోటు చూపండి, లేదా లొకేషన్ ఆన్ చేయండి.', action: 'ఆన్ చేయండి' },
+      timeout: {
+        title: 'మీ లొకేషన్ దొరకలేదు',
+        message: 'మ్యాప్‌లో చోటు చూపండి, లేదా బయటకు వెళ్లి మళ్లీ ప్రయత్నించండి.',
+        action: 'మళ్లీ ప్రయత్నించండి',
+      },
+    },
+    placePin: 'పిన్ పెట్టండి',
+    movePin: 'పిన్ జరపండి',
+    pinPlaced: 'మీరు పెట్టిన పిన్',
+    fromGps: 'మీ ఫోన్ లొకేషన్ నుండి',
+    accuracy: '{{accuracyM}} మీ. ఖచ్చితత్వం',
+    inaccurate: 'మీ లొకేషన్‌లో {{accuracyM}} మీ. తేడా ఉండవచ్చు. దయచేసి పిన్ సరిచూడండి.',
+    unknownAccuracy: 'మీ లొకేషన్ ఖచ్చితంగా లేకపోవచ్చు. దయచేసి పిన్ సరిచూడండి.',
+    pickerTitle: 'సమస్య ఎక్కడ ఉంది?',
+    pickerHint: 'పిన్ పెట్టడానికి మ్యాప్‌పై నొక్కండి లేదా ప్రాంతాన్ని ఎంచుకోండి.',
+    confirmPin: 'ఈ చోటును వాడండి',
+    useMyLocation: 'నా లొకేషన్ వాడండి',
+    map: 'మ్యాప్',
+    schematicCredit: 'సాధారణ మ్యాప్ · © OpenStreetMap',
+    zoomIn: 'పెద్దది చేయండి',
+    zoomOut: 'చిన్నది చేయండి',
+  },
+);

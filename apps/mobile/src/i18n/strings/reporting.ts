@@ -1,0 +1,73 @@
+import { defineStrings } from '../defineStrings';
+
+export const reporting = defineStrings(
+  {
+    reportIssue: 'Report issue',
+    categoryLabel: 'What is the problem?',
+    categoriesFailed: 'Could not load the list of problems.',
+    aimHours_one: 'The city aims for {{count}} hour',
+    aimHours_other: 'The city aims for {{count}} hours',
+    aimDays: 'The city aims for {{dayCount}} days',
+    descriptionLabel: 'What is wrong?',
+    descriptionPlaceholder: 'Say what you see, and where exactly.',
+    submit: 'Submit complaint',
+    restored: 'We kept what you had started.',
+    startOver: 'Start over',
+    missing: {
+      category: 'Choose one of the options to continue.',
+      location: 'Place a pin to continue.',
+      description: 'Write at least {{minLength}} characters to continue.',
+    },
+  },
+  {
+    reportIssue: 'సమస్య తెలపండి',
+    categoryLabel: 'సమస్య ఏమిటి?',
+    categoriesFailed: 'సమస్యల జాబితా లోడ్ కాలేదు.',
+    aimHours_one: 'నగర లక్ష్యం: {{count}} గంట',
+    aimHours_other: 'నగర లక్ష్యం: {{count}} గంటలు',
+    aimDays: 'నగర లక్ష్యం: {{dayCount}} రోజులు',
+    descriptionLabel: 'ఏం జరిగింది?',
+    descriptionPlaceholder: 'మీరు చూసింది, అది సరిగ్గా ఎక్కడో రాయండి.',
+    submit: 'ఫిర్యాదు పంపండి',
+    restored: 'మీరు మొదలుపెట్టినది అలాగే ఉంచాం.',
+    startOver: 'కొత్తగా మొదలు',
+    missing: {
+      category: 'కొనసాగడానికి ఒకదాన్ని ఎంచుకోండి.',
+      location: 'కొనసాగడానికి పిన్ పెట్టండి.',
+      description: 'కొనసాగడానికి కనీసం {{minLength}} అక్షరాలు రాయండి.',
+    },
+  },
+);
+
+export const submission = defineStrings(
+  {
+    registeredTitle: 'Complaint registered',
+    receivedTitle: 'Complaint received',
+    thanks: 'Thank you, {{name}}. You can follow every step in My complaints.',
+    complaintId: 'Complaint ID',
+    idFollows: 'The city has it. Its ID will follow shortly.',
+    copyId: 'Copy the ID',
+    idCopied: 'ID copied',
+    track: 'Track this complaint',
+    sendingTitle: 'Sending to the city',
+    sendingMessage: 'It is saved on this phone, so you can leave this screen.',
+    waitingTitle: 'Saved on this phone',
+    waitingMessage: 'We could not reach the city yet. The app keeps trying while it is open, and then you get an ID.',
+    refusedTitle: 'Could not be sent',
+  },
+  {
+    registeredTitle: 'ఫిర్యాదు నమోదైంది',
+    receivedTitle: 'ఫిర్యాదు అందింది',
+    thanks: 'ధన్యవాదాలు, {{name}}. ప్రతి దశను “నా ఫిర్యాదులు”లో చూడవచ్చు.',
+    complaintId: 'ఫిర్యాదు నంబర్',
+    idFollows: 'ఇది నగరానికి చేరింది. నంబర్ త్వరలో వస్తుంది.',
+    copyId: 'నంబర్ కాపీ చేయండి',
+    idCopied: 'నంబర్ కాపీ అయింది',
+    track: 'ఈ ఫిర్యాదు స్థితి చూడండి',
+    sendingTitle: 'నగరానికి పంపుతున్నాం',
+    sendingMessage: 'ఇది ఈ ఫోన్‌లో సేవ్ అయింది, మీరు ఈ స్క్రీన్ వదిలి వెళ్లవచ్చు.',
+    waitingTitle: 'ఈ ఫోన్‌లో సేవ్ అయింది',
+    waitingMessage: 'నగరాన్ని ఇంకా చేరుకోలేకపోయాం. యాప్ తెరిచి ఉన్నప్పుడు ప్రయత్నిస్తూనే ఉంటుంది, తర్వాత మీకు నంబర్ వస్తుంది.',
+    refusedTitle: 'పంపలేకపోయాం',
+  },
+);

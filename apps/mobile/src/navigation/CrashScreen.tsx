@@ -1,0 +1,32 @@
+import { DEFAULT_CITY_CONFIG } from '@civic/contract';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmergencyCallButton } from '../features/city/EmergencyCallButton';
+import { ActionBar } from '../ui/ActionBar';
+import { Button } from '../ui/Button';
+import { HaloIcon } from '../ui/HaloIcon';
+import { ScrollScreen } from '../ui/Screen';
+import { StateMessage } from '../ui/StateMessage';
+
+/** Replaces the root layout, so it has no session and no query cache. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  const footer = (
+    <ActionBar isPlain>
+      <Button label={t('common.retry')} onPress={retry} />
+      <EmergencyCallButton phoneNumber={DEFAULT_CITY_CONFIG.emergencyNumber} />
+    </ActionBar>
+  );
+  return (
+    <ScrollScreen footer={footer}>
+      <StateMessage
+        isCentered
+        illustration={<HaloIcon icon={WrenchIcon} tone="warning" />}
+        title={t('navigation.crashTitle')}
+        message={t('navigation.crashMessage')}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { getCurrentUser } from '@civic/contract';
+import { focusManager, onlineManager, QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { type StoreApi, useStore } from 'zustand';
+import { useDeviceServices } from '../device/deviceServices';
+import { useDraftTriggers } from '../drafts/useDrafts';
+import { useAreasQuery, useCategoriesQuery, useCityConfig } from '../features/city/cityQueries';
+import type { SessionState } from './sessionStore';
+import { SessionContext, useSession } from './useSession';
+
+interface SessionProviderProps {
+  sessionStore: StoreApi<SessionState>;
+  children: ReactNode;
+}
+
+export function SessionProvider({ sessionStore, children }: SessionProviderProps): ReactElement {
+  const { network } = useDeviceServices();
+  const sessionState = useStore(sessionStore);
+
+  useEffect(() => network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [network]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <SessionContext value={sessionState}>
+      <QueryClientProvider client={sessionState.queryCache.queryClient}>
+        {sessionState.account && <AccountSynchronizer key={sessionState.connection.token} />}
+        {children}
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+/** While a user is signed in: refreshes the profile, sends the drafts, and caches what the forms need offline. */
+function AccountSynchronizer(): null {
+  const { connection, updateUser } = useSession();
+  const { data: user } = useQuery({ queryKey: ['currentUser'], queryFn: () => getCurrentUser(connection), gcTime: 0 });
+  useEffect(() => {
+    if (user) void updateUser(user);
+  }, [user, updateUser]);
+  useDraftTriggers();
+  useCityConfig();
+  useAreasQuery();
+  useCategoriesQuery();
+  return null;
+}

@@ -1,0 +1,76 @@
+import { hasErrorCode, isTransientError } from '@civic/contract';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { dehydrate, hydrate, type Query, QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import type { Storage } from '../device/storage';
+import { serializeQueryCache } from './serializeQueryCache';
+
+/** Increment this when a cached response changes shape. The next start then discards the cache and refetches. */
+const CACHE_VERSION = '1';
+const DEFAULT_STALE_TIME_MS = 10_000;
+
+/** Queries whose key starts with this hold no personal data, and are kept across sign-in and sign-out. */
+export const CITY_QUERY_KEY = 'city';
+
+export interface QueryCache {
+  queryClient: QueryClient;
+  stopPersisting: () => void;
+  /** Stops persisting and deletes the stored copy. */
+  destroy: () => Promise<void>;
+}
+
+/** Restores the server data that `ownerId` (a uid, or "guest") has cached, and persists each change. */
+export async function openQueryCache(storage: Storage, ownerId: string): Promise<QueryCache> {
+  const queryClient = createQueryClient();
+  const persister = createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serializeQueryCache });
+  const [stopPersisting, restoration] = persistQueryClient({
+    queryClient,
+    persister,
+    // Another owner's cache is deleted instead of restored.
+    buster: `${CACHE_VERSION}:${ownerId}`,
+    // Screens label old data with its age.
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: isPersistedQuery },
+  });
+  // The library has deleted an unreadable cache before it rejects. The server has all of its data.
+  await restoration.catch(() => undefined);
+  return {
+    queryClient,
+    stopPersisting,
+    async destroy() {
+      stopPersisting();
+      await persister.removeClient();
+    },
+  };
+}
+
+export function copyCityQueries(source: QueryClient, target: QueryClient): void {
+  const options = {
+    shouldDehydrateQuery: (query: Query) => query.queryKey[0] === CITY_QUERY_KEY && isPersistedQuery(query),
+  };
+  hydrate(target, dehydrate(source, options));
+}
+
+/** A query opts out with a finite `gcTime`. One whose refetch failed keeps its data, and stays persisted. */
+function isPersistedQuery(query: Query): boolean {
+  return query.options.gcTime === Infinity && query.state.data !== undefined;
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: Infinity,
+        staleTime: DEFAULT_STALE_TIME_MS,
+        // The phone's online state can be wrong, so it triggers refetches and never pauses a request.
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        // A networkError may already have taken the whole request timeout.
+        retry: (failureCount, error) =>
+          failureCount < 1 && isTransientError(error) && !hasErrorCode(error, 'networkError'),
+      },
+      // A mutation's variables can include a password.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

@@ -1,0 +1,95 @@
+import { type Connection, type Session, signOut, type User } from '@civic/contract';
+import { createStore, type StoreApi } from 'zustand';
+import type { DeviceServices } from '../device/deviceServices';
+import { type Account, deleteAccountData, openAccount } from './account';
+import { copyCityQueries, openQueryCache, type QueryCache } from './queryCache';
+import { deleteSession, loadSession, saveSession, saveUser } from './storedSession';
+
+/** Replaced as a whole at each sign-in and sign-out, so that a late response cannot reach the next user. */
+interface SessionScope {
+  connection: Connection;
+  queryCache: QueryCache;
+  /** Null for a guest. */
+  account: Account | null;
+}
+
+export interface SessionState extends SessionScope {
+  /** Whether the server, not the user, ended the previous session. */
+  isRevoked: boolean;
+  startSession: (session: Session) => Promise<void>;
+  updateUser: (user: User) => Promise<void>;
+  /** Signs out and deletes all of the user's data from the phone, unsent drafts included. Works offline. */
+  endSession: () => Promise<void>;
+  /** Ends the background work and keeps the stored data. */
+  closeStore: () => void;
+}
+
+/** Restores the stored session without a network request. */
+export async function openSessionStore(deviceServices: DeviceServices): Promise<StoreApi<SessionState>> {
+  const { network, storage, photos } = deviceServices;
+  let activeToken: string | undefined;
+
+  async function openScope(session: Session | null): Promise<SessionScope> {
+    const token = session?.token;
+    activeToken = token;
+    const connection = {
+      baseUrl: network.apiUrl,
+      fetch: network.fetch,
+      token,
+      onInvalidSession: () => void handleRevocation(token),
+    };
+    const queryCache = await openQueryCache(storage, session?.user.uid ?? 'guest');
+    const server = { connection, queryClient: queryCache.queryClient };
+    return { connection, queryCache, account: session && (await openAccount(deviceServices, session.user, server)) };
+  }
+
+  async function replaceScope(session: Session | null, isRevoked: boolean): Promise<void> {
+    const previousScope = store.getState();
+    activeToken = undefined;
+    previousScope.account?.draftQueue.stop();
+    await (session ? saveSession(deviceServices, session) : deleteSession(deviceServices));
+    await previousScope.queryCache.destroy();
+    const scope = await openScope(session);
+    copyCityQueries(previousScope.queryCache.queryClient, scope.queryCache.queryClient);
+    await photos.clearDownloads();
+    store.setState({ ...scope, isRevoked });
+  }
+
+  /** Keeps the user's drafts, which are sent after that user's next sign-in. */
+  async function handleRevocation(token: string | undefined): Promise<void> {
+    if (token !== undefined && token === activeToken) await replaceScope(null, true);
+  }
+
+  async function updateUser(user: User): Promise<void> {
+    const { account } = store.getState();
+    if (activeToken === undefined || account?.user.uid !== user.uid) return;
+    store.setState({ account: { ...account, user } });
+    await saveUser(deviceServices, user);
+  }
+
+  async function endSession(): Promise<void> {
+    const { connection, account } = store.getState();
+    account?.draftQueue.stop();
+    if (account) await deleteAccountData(account);
+    await replaceScope(null, false);
+    // If this fails the token stays valid on the server, but no copy of it remains.
+    signOut(connection).catch(() => undefined);
+  }
+
+  function closeStore(): void {
+    activeToken = undefined;
+    store.getState().account?.draftQueue.stop();
+    store.getState().queryCache.stopPersisting();
+  }
+
+  const initialScope = await openScope(await loadSession(deviceServices));
+  const store = createStore<SessionState>(() => ({
+    ...initialScope,
+    isRevoked: false,
+    startSession: (session) => replaceScope(session, false),
+    updateUser,
+    endSession,
+    closeStore,
+  }));
+  return store;
+}

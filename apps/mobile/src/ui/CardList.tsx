@@ -1,0 +1,77 @@
+import { spacing } from '@civic/theme';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { useScrollContentStyle } from './Screen';
+import { ListSkeleton } from './Skeleton';
+import { useRefreshControl } from './useRefreshControl';
+
+interface Pagination {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface CardListProps<Item> {
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+  /** The skeleton, error or empty state, shown while there are no items. */
+  placeholder: ReactElement;
+  onRefresh: () => Promise<unknown>;
+  /** The result of an infinite query. */
+  pagination?: Pagination;
+}
+
+/** A virtualised list of cards with pull to refresh and endless scrolling. */
+export function CardList<Item extends { id: string }>(props: CardListProps<Item>): ReactElement {
+  const { items, renderItem, placeholder, onRefresh, pagination } = props;
+  const refreshControl = useRefreshControl(onRefresh);
+  const contentStyle = useScrollContentStyle();
+  if (items.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={contentStyle} refreshControl={refreshControl}>
+        {placeholder}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
+      contentContainerStyle={{ paddingBottom: contentStyle.paddingBottom }}
+      // The default would keep a new first item scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      onEndReached={() => pagination?.hasNextPage && !pagination.isFetching && pagination.fetchNextPage()}
+      ListFooterComponent={pagination?.hasNextPage ? <NextPageFooter {...pagination} /> : null}
+    />
+  );
+}
+
+/** The filters and notices above a CardList. */
+export function ListToolbar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.toolbar}>{children}</View>;
+}
+
+function NextPageFooter({ isFetchingNextPage, fetchNextPage }: Pagination): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.cell}>
+      {isFetchingNextPage ? (
+        <ListSkeleton rowCount={1} />
+      ) : (
+        <Button variant="secondary" label={t('common.showMore')} onPress={fetchNextPage} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  cell: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

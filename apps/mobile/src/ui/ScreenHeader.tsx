@@ -1,0 +1,60 @@
+import { spacing } from '@civic/theme';
+import { router } from 'expo-router';
+import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from './IconButton';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title: string;
+  actions?: ReactNode;
+}
+
+/** A screen that a link has opened may be the only one on the stack. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** The header of a pushed screen or a full-screen modal. */
+export function ScreenHeader({ title, actions, onBack = goBack }: HeaderProps & { onBack?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs" style={styles.header}>
+      <IconButton icon={ArrowLeftIcon} label={t('common.back')} onPress={onBack} />
+      <Column isFlexible>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+/** The header of a tab or another top-level screen. */
+export function LargeHeader({ title, subtitle, actions }: HeaderProps & { subtitle?: string }): ReactElement {
+  return (
+    <Row style={[styles.header, styles.largeHeader]}>
+      <Column isFlexible>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, paddingHorizontal: 6, paddingVertical: spacing.xs },
+  largeHeader: { paddingLeft: spacing.lg + 2, paddingTop: spacing.md },
+});

@@ -1,0 +1,41 @@
+import { radius } from '@civic/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type DimensionValue, View } from 'react-native';
+import { Card } from './Card';
+import { Column, Row } from './layout';
+import { useColors } from './theme';
+
+/** Groups placeholder shapes, which screen readers announce as one loading indicator. */
+export function Skeleton({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md" accessible role="progressbar" aria-label={t('common.loading')}>
+      {children}
+    </Column>
+  );
+}
+
+export function SkeletonBlock({ width, height }: { width?: DimensionValue; height: number }): ReactElement {
+  return <View style={{ width, height, borderRadius: radius.control, backgroundColor: useColors().border }} />;
+}
+
+/** The shape of a list of cards with an icon tile, two lines and a badge. */
+export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: rowCount }, (_row, index) => (
+        <Card key={index}>
+          <Row gap="md" align="flex-start">
+            <SkeletonBlock width={44} height={44} />
+            <Column gap="sm" isFlexible>
+              <SkeletonBlock width="75%" height={16} />
+              <SkeletonBlock width="50%" height={12} />
+              <SkeletonBlock width={96} height={26} />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,45 @@
+import { countCharacters } from '@civic/contract';
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { Field, type FieldProps } from './Field';
+import { TextBox, type TextBoxProps } from './TextBox';
+import { useStringField } from './useStringField';
+
+export interface TextFieldProps extends Omit<FieldProps, 'errorMessage'>, Omit<TextBoxProps, 'value' | 'ref'> {
+  /** The field's name in the surrounding FormProvider. */
+  name: string;
+  /** The field that the return key focuses. */
+  nextFieldName?: string;
+  /** Shows a counter. Longer text is kept, so that pasting loses nothing, and fails validation. */
+  maxCharacterCount?: number;
+}
+
+export function TextField({
+  name,
+  nextFieldName,
+  maxCharacterCount,
+  note,
+  hint,
+  ...boxProps
+}: TextFieldProps): ReactElement {
+  const { setFocus } = useFormContext();
+  const { ref, value, onChange, onBlur, errorMessage } = useStringField(name);
+  const counter = maxCharacterCount === undefined ? undefined : `${countCharacters(value)} / ${maxCharacterCount}`;
+  const returnKeyProps: Partial<TextBoxProps> = nextFieldName
+    ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(nextFieldName) }
+    : {};
+  return (
+    <Field label={boxProps.label} note={note} hint={hint} errorMessage={errorMessage} counter={counter}>
+      <TextBox
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        hasError={errorMessage !== undefined}
+        accessibilityHint={errorMessage ?? hint}
+        {...returnKeyProps}
+        {...boxProps}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,43 @@
+import { spacing } from '@civic/theme';
+import type { ReactElement } from 'react';
+import { TouchableCard } from '../Card';
+import { IconTile, type IconTileProps } from '../IconTile';
+import { Text } from '../Text';
+import { createThemedStyles } from '../theme';
+
+interface TileOptionProps extends IconTileProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** A radio button with an icon, for a Grid. */
+export function TileOption({ label, isSelected, onPress, ...tileProps }: TileOptionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <TouchableCard
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      <IconTile size={48} {...tileProps} />
+      <Text variant="label" align="center">
+        {label}
+      </Text>
+    </TouchableCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  option: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.md,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary },
+}));

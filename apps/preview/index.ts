@@ -1,0 +1,1 @@
+import '@civic/mobile/dev';

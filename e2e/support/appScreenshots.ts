@@ -1,0 +1,41 @@
+import { createAppDriver } from './app';
+import { saveScreenshot } from './screenshots';
+import { test } from './test';
+
+const VARIANTS = [
+  { name: 'en-light-390', language: 'en', colorScheme: 'light', viewport: { width: 390, height: 844 } },
+  { name: 'te-dark-390', language: 'te', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  { name: 'en-light-320', language: 'en', colorScheme: 'light', viewport: { width: 320, height: 568 } },
+  { name: 'te-dark-320', language: 'te', colorScheme: 'dark', viewport: { width: 320, height: 568 } },
+];
+
+/** Runs `script(app, capture)` in each variant. `capture(name, locator)` waits for `locator`, then saves the screen. */
+export function defineAppScreenshots(groupName, script) {
+  for (const { name: variantName, language, colorScheme, viewport } of VARIANTS) {
+    test.describe(variantName, () => {
+      test.use({ colorScheme, viewport, deviceScaleFactor: 2, actionTimeout: 30_000 });
+      test(groupName, async ({ page, previewUrl, serverUrl }) => {
+        await script(createAppDriver({ page, previewUrl, serverUrl, language }), async (name, locator) => {
+          await locator.first().waitFor();
+          await waitForPhotos(page);
+          await saveScreenshot(page, `app/${variantName}/${groupName}-${name}`);
+        });
+      });
+    });
+  }
+}
+
+/** A photo's <img> appears only after its authorised download, which is over when the page has stopped changing. */
+function waitForPhotos(page) {
+  return page.evaluate(
+    (idleTimeMs) =>
+      new Promise((resolve) => {
+        let timer = setTimeout(resolve, idleTimeMs);
+        new MutationObserver(() => {
+          clearTimeout(timer);
+          timer = setTimeout(resolve, idleTimeMs);
+        }).observe(document.body, { childList: true, subtree: true });
+      }),
+    400,
+  );
+}
