@@ -23,3 +23,8 @@
 .option[data-combobox-selected] {
   color: var(--color-onPrimary);
 }
+
+.options {
+  max-height: 320px;
+  overflow-y: auto;
+}

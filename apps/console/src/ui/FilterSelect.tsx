@@ -30,9 +30,9 @@ export function FilterSelect<Value extends string | number>({
       allowDeselect={false}
       nothingFoundMessage="No match"
       checkIconPosition="right"
-      maxDropdownHeight={320}
-      comboboxProps={{ width: 260, position: 'bottom-end', shadow: 'md', keepMounted: false }}
-      classNames={{ input: classes.input, option: classes.option }}
+      withScrollArea={false}
+      comboboxProps={{ width: 260, position: 'bottom-end', shadow: 'md' }}
+      classNames={{ input: classes.input, options: classes.options, option: classes.option }}
       rightSection={<CaretDownIcon size={14} weight="bold" color={getColor('text')} />}
       rightSectionWidth={34}
       data={[{ value: '', label: resetLabel }, ...options]}

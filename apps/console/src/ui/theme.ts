@@ -69,7 +69,8 @@ export const theme = createTheme({
   },
   variantColorResolver: resolveVariantColors,
   components: {
-    Button: { defaultProps: { size: 'md', fw: 700 } },
+    // A button applies the resolver's background colours only if `variant` is set.
+    Button: { defaultProps: { variant: 'filled', size: 'md', fw: 700 } },
     TextInput: { defaultProps: { size: 'md' } },
     InputWrapper: Input.Wrapper.extend({
       defaultProps: { errorProps: { role: 'alert' } },
@@ -86,7 +87,10 @@ export const theme = createTheme({
     }),
     Notification: Notification.extend({
       defaultProps: { withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } },
-      styles: { description: { color: getColor('text'), fontSize: 'var(--mantine-font-size-md)' } },
+      styles: {
+        icon: { color: getColor('onPrimary') },
+        description: { color: getColor('text'), fontSize: 'var(--mantine-font-size-md)' },
+      },
     }),
     Radio: Radio.extend({
       defaultProps: { iconColor: getColor('onPrimary') },

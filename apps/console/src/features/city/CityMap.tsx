@@ -48,6 +48,8 @@ export function CityMap({ label, pinPosition, pinIcon: PinIcon }: CityMapProps):
         minZoom={10}
         maxZoom={18}
         scrollWheelZoom={false}
+        // Leaflet throws if the map is removed during a zoom animation.
+        zoomAnimation={false}
         attributionControl={false}
       >
         <AttributionControl prefix={false} />

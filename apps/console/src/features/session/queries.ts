@@ -65,7 +65,7 @@ export function useSignOutMutation(): UseMutationResult<void, Error, void> {
     onSuccess: async () => {
       replaceSession(queryClient, { status: 'signedOut' });
       // The URL can hold a search for a citizen's mobile number.
-      await navigate('/', { replace: true });
+      await navigate('/complaints', { replace: true });
     },
   });
 }

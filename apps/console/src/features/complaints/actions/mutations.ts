@@ -8,11 +8,11 @@ import {
   updateComplaintStatus,
   uploadPhoto,
 } from '@civic/contract';
-import { notifications } from '@mantine/notifications';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useServices } from '../../../services';
 import type { SelectedPhoto } from '../../../ui/PhotoField';
+import { showConfirmation } from '../../../ui/showConfirmation';
 import { STATUS_LABELS } from '../labels';
 import { getComplaintKey, refreshComplaints } from '../queries';
 
@@ -63,7 +63,7 @@ function useComplaintMutation<Variables>(
     onSuccess: (complaint) => {
       queryClient.setQueryData(getComplaintKey(complaint.id), complaint);
       void refreshComplaints(queryClient);
-      notifications.show({ role: 'status', message: formatConfirmation(complaint) });
+      showConfirmation(formatConfirmation(complaint));
     },
     // The error is shown after the refresh, so its message can say what changed.
     onError: async (error) => {
