@@ -1,0 +1,153 @@
+import { uploadPhoto } from '@civic/contract';
+import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { assignToDemoOfficer, createCitizen, DEMO_PASSWORD, reportIssue } from './api';
+
+export const QUEUE_URL_PATTERN = /\/staff\/complaints\?/;
+export const COMPLAINT_URL_PATTERN = /\/staff\/complaints\/[\da-f-]{36}$/;
+
+export function getPanel(page) {
+  return page.getByRole('region', { name: 'Complaint details' });
+}
+
+export function getTimelineEvents(page) {
+  return page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
+}
+
+/** Excludes the header row and skeleton rows. */
+export function getQueueRows(page) {
+  return page.getByRole('row').filter({ has: page.getByRole('link') });
+}
+
+export function getSearchField(page) {
+  return page.getByRole('searchbox', { name: 'Search ID, mobile or text' });
+}
+
+export function getDemoPhotoPath(name) {
+  return fileURLToPath(new URL(`../../apps/server/dev/demo/photos/${name}.png`, import.meta.url));
+}
+
+export async function submitSignInForm(page, username, password = DEMO_PASSWORD) {
+  await page.getByLabel('Username or email').fill(username);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+/** Replaces the console session, if there is one. `path` is relative to /console/. */
+export async function signInToConsole(page, serverUrl, username, path = 'complaints') {
+  await page.context().clearCookies();
+  await page.goto(`${serverUrl}/console/${path}`);
+  await submitSignInForm(page, username);
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+}
+
+export async function searchQueue(page, text) {
+  await getSearchField(page).fill(text);
+  await getSearchField(page).press('Enter');
+  await expect(page).toHaveURL((url) => url.searchParams.get('search') === text);
+}
+
+export async function selectFilter(page, label, optionName) {
+  await page.getByRole('combobox', { name: label }).click();
+  await page.getByRole('option', { name: optionName, exact: true }).click();
+}
+
+export async function openComplaint(page, complaintId) {
+  await searchQueue(page, complaintId);
+  await page.getByRole('link', { name: complaintId }).click();
+  await expect(getPanel(page).getByText(complaintId)).toBeVisible();
+  await expect(getTimelineEvents(page).first()).toBeVisible();
+}
+
+export async function openActionDialog(page, actionName) {
+  await getPanel(page).getByRole('button', { name: actionName, exact: true }).click();
+  return page.getByRole('dialog');
+}
+
+/** Opens the Resolve dialog and types `remark` without submitting. */
+export async function fillResolveDialog(page, remark) {
+  const dialog = await openActionDialog(page, 'Resolve');
+  await dialog.getByLabel('Remark').fill(remark);
+  return dialog;
+}
+
+export async function choosePhoto(page, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await (await fileChooser).setFiles(file);
+}
+
+export async function assignOpenComplaint(page, officerName) {
+  const dialog = await openActionDialog(page, /^(Assign|Reassign)$/);
+  await dialog.getByRole('radio', { name: officerName }).check();
+  await dialog.getByRole('button', { name: `Assign to ${officerName}` }).click();
+  await expect(dialog).toBeHidden();
+}
+
+export async function resolveOpenComplaint(page, remark) {
+  const dialog = await fillResolveDialog(page, remark);
+  await dialog.getByRole('button', { name: 'Resolve' }).click();
+  await expect(dialog).toBeHidden();
+}
+
+/** Reports an issue as a new citizen. `photoNames` are demo photos; other options are fields of the request. */
+export async function createIssue(serverUrl, { photoNames = [], ...fields } = {}) {
+  const citizen = await createCitizen(serverUrl);
+  const photoIds = [];
+  for (const name of photoNames) {
+    const file = new Blob([await readFile(getDemoPhotoPath(name))]);
+    photoIds.push((await uploadPhoto(citizen.connection, { id: randomUUID(), file })).id);
+  }
+  return reportIssue(citizen, { photoIds, ...fields });
+}
+
+/** Creates an issue and opens it as the supervisor, with a queue that lists only that issue. */
+export async function openNewIssue(page, serverUrl, options = {}) {
+  const complaint = await createIssue(serverUrl, options);
+  await signInToConsole(page, serverUrl, 'supervisor');
+  await openComplaint(page, complaint.complaintId);
+  return complaint;
+}
+
+/** Creates an issue, assigns it to the demo officer (S. Naidu) and opens it as `username`. */
+export async function openAssignedIssue(page, serverUrl, username) {
+  const complaint = await createIssue(serverUrl);
+  await assignToDemoOfficer(serverUrl, complaint);
+  await signInToConsole(page, serverUrl, username);
+  await openComplaint(page, complaint.complaintId);
+  return complaint;
+}
+
+export function abortRequests(page, urlPattern, options = {}) {
+  return page.route(urlPattern, (route) => route.abort(), options);
+}
+
+/** Leaves matching requests without a response, so the page stays in its loading state. */
+export function suspendRequests(page, urlPattern) {
+  return page.route(urlPattern, () => {});
+}
+
+/** Replaces `fields` in the server's JSON responses, for states that the fake city systems cannot cause. */
+export function overrideResponseFields(page, urlPattern, fields) {
+  return page.route(urlPattern, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ json: { ...(await response.json()), ...fields } });
+  });
+}
+
+/** Makes the queue throw while it renders its counts. */
+export function injectRenderError(page) {
+  return page.addInitScript(() => {
+    Number.prototype.toLocaleString = () => {
+      throw new Error('Injected render error');
+    };
+  });
+}
+
+/** Changes the system preference and waits until the console has applied it. */
+export async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+}

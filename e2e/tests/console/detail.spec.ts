@@ -1,0 +1,165 @@
+import { expect } from '@playwright/test';
+import { resolveAsDemoOfficer } from '../../support/api';
+import {
+  abortRequests,
+  COMPLAINT_URL_PATTERN,
+  createIssue,
+  getPanel,
+  getQueueRows,
+  getTimelineEvents,
+  openNewIssue,
+  overrideResponseFields,
+  signInToConsole,
+  suspendRequests,
+} from '../../support/console';
+import { test } from '../../support/test';
+
+test('shows the category, address and coordinates', async ({ page, serverUrl }) => {
+  await openNewIssue(page, serverUrl, { category: 'pothole', lat: 17.7412, lng: 83.3385 });
+
+  await expect(getPanel(page).getByRole('heading')).toHaveText('Pothole or damaged road');
+  await expect(getPanel(page)).toContainText('MVP Colony, Ward 18');
+  await expect(getPanel(page)).toContainText('17.74120, 83.33850');
+});
+
+test('titles the page with the complaint ID', async ({ page, serverUrl }) => {
+  const complaint = await openNewIssue(page, serverUrl);
+
+  await expect(page).toHaveTitle(`${complaint.complaintId} · City console`);
+});
+
+test("links the reporter's mobile number to a call", async ({ page, serverUrl }) => {
+  await openNewIssue(page, serverUrl);
+
+  await expect(page.getByRole('link', { name: '90000 00017' })).toHaveAttribute('href', 'tel:+919000000017');
+});
+
+test('shows markup in a description as text', async ({ page, serverUrl }) => {
+  const description = '<b>చెత్త</b> <img src="bin.png"> near the gate';
+
+  await openNewIssue(page, serverUrl, { description });
+
+  await expect(getPanel(page).getByText(description)).toBeVisible();
+});
+
+test('names nearby areas on a map that requests no tiles', async ({ page, serverUrl }) => {
+  const origins = new Set();
+  page.on('request', (request) => origins.add(new URL(request.url()).origin));
+
+  await openNewIssue(page, serverUrl);
+
+  const map = page.getByRole('group', { name: 'Map of the location' });
+  await expect(map.getByText('Isukathota')).toBeVisible();
+  await expect(map.getByRole('link', { name: 'OpenStreetMap' })).toBeVisible();
+  expect([...origins]).toEqual([serverUrl]);
+});
+
+test('requests map tiles from the configured URL', async ({ page, serverUrl }) => {
+  const tileUrls = [];
+  await overrideResponseFields(page, '**/config', { mapTileUrl: `${serverUrl}/tiles/{z}/{x}/{y}.png` });
+  page.on('request', (request) => request.url().includes('/tiles/') && tileUrls.push(request.url()));
+
+  await openNewIssue(page, serverUrl);
+
+  await expect.poll(() => tileUrls).toContainEqual(expect.stringMatching(/\/tiles\/13\/\d+\/\d+\.png$/));
+});
+
+test('moves between enlarged photos with the arrow keys', async ({ page, serverUrl }) => {
+  const { photoUrls } = await openNewIssue(page, serverUrl, { photoNames: ['binFull', 'garbageDump'] });
+  await page.getByRole('button', { name: "Citizen's photo 1" }).click();
+  await expect(page.getByRole('dialog').getByAltText('photo')).toHaveAttribute('src', photoUrls[0]);
+
+  await page.keyboard.press('ArrowRight');
+
+  await expect(page.getByRole('dialog').getByAltText('photo')).toHaveAttribute('src', photoUrls[1]);
+});
+
+test('says so when a thumbnail does not load', async ({ page, serverUrl }) => {
+  await abortRequests(page, '**/thumbnail');
+
+  await openNewIssue(page, serverUrl, { photoNames: ['binFull'] });
+
+  await expect(getPanel(page).getByText('Photo did not load')).toBeVisible();
+});
+
+test('lists the events newest first, with who acted', async ({ page, serverUrl }) => {
+  const complaint = await createIssue(serverUrl);
+  await resolveAsDemoOfficer(serverUrl, complaint);
+
+  await signInToConsole(page, serverUrl, 'supervisor', `complaints/${complaint.id}`);
+
+  await expect(getTimelineEvents(page)).toHaveText([
+    /Resolved: Fixed.*By S\. Naidu, Sanitary Inspector.*Bin emptied\./,
+    /In progress.*By S\. Naidu/,
+    /Assigned to S\. Naidu.*By A\. Kumari/,
+    /Registered.*By Lakshmi Rao/,
+  ]);
+});
+
+test("shows the citizen's reason for reopening in a notice", async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'officer', 'complaints?search=temple');
+
+  await getQueueRows(page).getByRole('link').click();
+
+  await expect(page.getByRole('status').filter({ hasText: 'Reopened by the citizen' })).toContainText(
+    'Only half of it was taken away.',
+  );
+});
+
+test('explains a missing ID while the grievance system is down', async ({ page, serverUrl }) => {
+  await page.request.put(`${serverUrl}/dev/outages`, { data: { grievance: true } });
+  try {
+    const complaint = await createIssue(serverUrl);
+
+    await signInToConsole(page, serverUrl, 'supervisor', `complaints/${complaint.id}?view=all`);
+
+    await expect(getQueueRows(page).first()).toContainText('No ID yet');
+    await expect(getPanel(page)).toContainText('Waiting for the grievance system');
+  } finally {
+    await page.request.put(`${serverUrl}/dev/outages`, { data: { grievance: false } });
+  }
+});
+
+test('gives the cause of a refusal by the grievance system', async ({ page, serverUrl }) => {
+  const fields = { forwardState: 'refused', forwardError: 'POST /grievance failed: status=401' };
+  await overrideResponseFields(page, COMPLAINT_URL_PATTERN, fields);
+
+  await openNewIssue(page, serverUrl);
+
+  await expect(getPanel(page).getByRole('alert')).toContainText("It did not accept the city's access key.");
+});
+
+test("shows the row's data while the timeline loads", async ({ page, serverUrl }) => {
+  await suspendRequests(page, COMPLAINT_URL_PATTERN);
+  await signInToConsole(page, serverUrl, 'supervisor');
+
+  await page.getByRole('link', { name: 'Fallen tree' }).click();
+
+  await expect(getPanel(page)).toContainText('A neem tree has fallen');
+  await expect(page.getByRole('status', { name: 'Loading the timeline' })).toBeVisible();
+});
+
+for (const { view, expectedError } of [
+  { view: 'all', expectedError: "Can't load the timeline" },
+  { view: 'overdue', expectedError: "Can't load this complaint" },
+]) {
+  test(`loads the complaint on Retry after "${expectedError}"`, async ({ page, serverUrl }) => {
+    const complaint = await createIssue(serverUrl);
+    await abortRequests(page, COMPLAINT_URL_PATTERN);
+    await signInToConsole(page, serverUrl, 'supervisor', `complaints/${complaint.id}?view=${view}`);
+    await expect(getPanel(page).getByRole('alert')).toContainText(expectedError);
+    await page.unrouteAll();
+
+    await getPanel(page).getByRole('button', { name: 'Retry' }).click();
+
+    await expect(getTimelineEvents(page)).toHaveText([/Registered/]);
+  });
+}
+
+test('does not show an officer a complaint that is not assigned to them', async ({ page, serverUrl }) => {
+  const complaint = await createIssue(serverUrl);
+
+  await signInToConsole(page, serverUrl, 'officer', `complaints/${complaint.id}`);
+
+  await expect(getPanel(page).getByRole('heading')).toHaveText('Complaint not found');
+});

@@ -1,0 +1,57 @@
+import { expect } from '@playwright/test';
+import {
+  getPanel,
+  getQueueRows,
+  openActionDialog,
+  openAssignedIssue,
+  openNewIssue,
+  resolveOpenComplaint,
+  signInToConsole,
+} from '../../support/console';
+import { test } from '../../support/test';
+
+test('moves focus into the panel when a row is opened with Enter', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor');
+
+  await getQueueRows(page).first().getByRole('link').press('Enter');
+
+  await expect(getPanel(page)).toBeFocused();
+});
+
+test('closes the panel on Escape and returns focus to its row', async ({ page, serverUrl }) => {
+  const complaint = await openNewIssue(page, serverUrl);
+
+  await page.keyboard.press('Escape');
+
+  await expect(getPanel(page)).toBeHidden();
+  await expect(page.getByRole('link', { name: complaint.complaintId })).toBeFocused();
+});
+
+test('closes only the dialog on Escape and returns focus to its button', async ({ page, serverUrl }) => {
+  await openNewIssue(page, serverUrl);
+  const dialog = await openActionDialog(page, 'Assign');
+  await expect(dialog.getByRole('searchbox')).toBeFocused();
+
+  await page.keyboard.press('Escape');
+
+  await expect(dialog).toBeHidden();
+  await expect(getPanel(page).getByRole('button', { name: 'Assign' })).toBeFocused();
+});
+
+test('focuses the panel when a save removes the button that opened the dialog', async ({ page, serverUrl }) => {
+  await openAssignedIssue(page, serverUrl, 'officer');
+
+  await resolveOpenComplaint(page, 'Bin emptied.');
+
+  await expect(getPanel(page)).toBeFocused();
+});
+
+test('selects a filter by typing and Enter', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor');
+  await page.getByRole('combobox', { name: 'Status' }).pressSequentially('prog');
+  await expect(page.getByRole('option')).toHaveText(['In progress']);
+
+  await page.keyboard.press('Enter');
+
+  await expect(page).toHaveURL(/status=InProgress/);
+});

@@ -1,0 +1,106 @@
+import { getStaffComplaint, PAGE_SIZE } from '@civic/contract';
+import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { assignToDemoOfficer, createCitizen, reportIssue, signInDemoUser } from '../../support/api';
+import {
+  abortRequests,
+  createIssue,
+  getQueueRows,
+  openNewIssue,
+  overrideResponseFields,
+  QUEUE_URL_PATTERN,
+  signInToConsole,
+} from '../../support/console';
+import { test } from '../../support/test';
+
+/** Opens a search that matches one complaint more than a page holds. */
+async function openTwoPageQueue(page, serverUrl) {
+  const citizen = await createCitizen(serverUrl);
+  const keyword = `lane${randomUUID().slice(0, 8)}`;
+  for (let index = 0; index <= PAGE_SIZE; index++) {
+    await reportIssue(citizen, { category: 'encroachment', description: `A stall blocks ${keyword}` });
+  }
+  await signInToConsole(page, serverUrl, 'supervisor', `complaints?search=${keyword}`);
+  await expect(getQueueRows(page)).toHaveCount(PAGE_SIZE);
+}
+
+for (const [dueAt, expectedText] of [
+  ['2027-01-05T09:00+05:30', '3 days overdue'],
+  ['2027-01-08T07:00+05:30', '2 h overdue'],
+  ['2027-01-08T08:20+05:30', '40 min overdue'],
+  ['2027-01-08T12:00+05:30', 'in 3 h'],
+  ['2027-01-08T23:00+05:30', 'in 14 h'],
+  ['2027-01-09T00:30+05:30', 'Tomorrow'],
+  ['2027-01-12T00:30+05:30', '12 Jan'],
+  [null, 'No due time'],
+]) {
+  test(`shows dueAt=${dueAt} as "${expectedText}" at 9 am on 8 January`, async ({ page, serverUrl }) => {
+    const complaint = await createIssue(serverUrl);
+    const { connection } = await signInDemoUser(serverUrl, 'supervisor');
+    const items = [{ ...(await getStaffComplaint(connection, complaint.id)), dueAt }];
+    await overrideResponseFields(page, QUEUE_URL_PATTERN, { items });
+    await page.clock.setFixedTime('2027-01-08T09:00+05:30');
+
+    await signInToConsole(page, serverUrl, 'supervisor');
+
+    await expect(getQueueRows(page).getByRole('cell').last()).toHaveText(expectedText);
+  });
+}
+
+test('appends the next page on request', async ({ page, serverUrl }) => {
+  await openTwoPageQueue(page, serverUrl);
+
+  await page.getByRole('button', { name: 'Show more' }).click();
+
+  await expect(getQueueRows(page)).toHaveCount(PAGE_SIZE + 1);
+  await expect(page.getByRole('button', { name: 'Show more' })).toBeHidden();
+});
+
+test('keeps the loaded rows when the next page fails', async ({ page, serverUrl }) => {
+  await openTwoPageQueue(page, serverUrl);
+  await abortRequests(page, QUEUE_URL_PATTERN);
+
+  await page.getByRole('button', { name: 'Show more' }).click();
+
+  await expect(page.getByRole('alert')).toContainText("Can't reach the server");
+  await expect(getQueueRows(page)).toHaveCount(PAGE_SIZE);
+});
+
+test('shows a change by another official at the next refresh', async ({ page, serverUrl }) => {
+  await page.clock.install();
+  const complaint = await openNewIssue(page, serverUrl);
+  await assignToDemoOfficer(serverUrl, complaint);
+
+  await page.clock.fastForward('00:30');
+
+  await expect(getQueueRows(page)).toContainText('S. Naidu');
+});
+
+test('keeps the rows and shows their age when a refresh fails', async ({ page, serverUrl }) => {
+  await page.clock.install();
+  await signInToConsole(page, serverUrl, 'supervisor');
+  await expect(getQueueRows(page).first()).toBeVisible();
+  await abortRequests(page, QUEUE_URL_PATTERN);
+
+  await page.clock.fastForward('05:00');
+
+  await expect(page.getByText('Last updated 5 min ago.')).toBeVisible();
+  await expect(getQueueRows(page).first()).toBeVisible();
+});
+
+test('says so when an official has no complaints', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'operator');
+
+  await expect(page.getByRole('heading', { name: 'No open complaints' })).toBeVisible();
+});
+
+test('loads the queue on Retry after a failure', async ({ page, serverUrl }) => {
+  await abortRequests(page, QUEUE_URL_PATTERN);
+  await signInToConsole(page, serverUrl, 'supervisor');
+  await expect(page.getByRole('alert')).toContainText("Can't load complaints");
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(getQueueRows(page).first()).toBeVisible();
+});

@@ -1,0 +1,137 @@
+import { expect } from '@playwright/test';
+import {
+  abortRequests,
+  createIssue,
+  getPanel,
+  getQueueRows,
+  QUEUE_URL_PATTERN,
+  searchQueue,
+  signInToConsole,
+  submitSignInForm,
+  suspendRequests,
+} from '../../support/console';
+import { test } from '../../support/test';
+
+test('opens the complaint queue after sign-in', async ({ page, serverUrl }) => {
+  await page.goto(serverUrl);
+
+  await submitSignInForm(page, 'supervisor');
+
+  await expect(page).toHaveTitle('Complaints · City console');
+  await expect(page.getByRole('banner')).toContainText('A. Kumari');
+});
+
+test('opens the requested URL after sign-in', async ({ page, serverUrl }) => {
+  const complaint = await createIssue(serverUrl);
+
+  await signInToConsole(page, serverUrl, 'supervisor', `complaints/${complaint.id}`);
+
+  await expect(getPanel(page)).toContainText(complaint.complaintId);
+});
+
+test('offers a retry instead of sign-in when the session check gets no response', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor');
+  await abortRequests(page, '**/me');
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText("Can't open the console");
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Complaints' })).toBeVisible();
+});
+
+test.describe('the sign-in form', () => {
+  test.beforeEach(({ page, serverUrl }) => page.goto(`${serverUrl}/console/`));
+
+  test('names each empty field', async ({ page }) => {
+    await submitSignInForm(page, '', '');
+
+    await expect(page.getByRole('alert')).toHaveText(['Enter your username or email.', 'Enter your password.']);
+  });
+
+  test('reports wrong credentials', async ({ page }) => {
+    await submitSignInForm(page, 'supervisor', 'incorrect1');
+
+    await expect(page.getByRole('alert')).toHaveText('Wrong username or password.');
+  });
+
+  test('directs a citizen to the phone app', async ({ page }) => {
+    await submitSignInForm(page, 'citizen');
+
+    await expect(page.getByRole('alert')).toContainText('Use the phone app');
+  });
+
+  test('reports an unreachable server', async ({ page }) => {
+    await abortRequests(page, '**/auth/console-login');
+
+    await submitSignInForm(page, 'supervisor');
+
+    await expect(page.getByRole('alert')).toHaveText("Can't reach sign-in, try again");
+  });
+
+  test('shows the password on request', async ({ page }) => {
+    await page.getByRole('button', { name: 'Show password' }).click();
+
+    await expect(page.getByLabel('Password', { exact: true })).toHaveAttribute('type', 'text');
+  });
+});
+
+test.describe('a signed-in official', () => {
+  test.beforeEach(async ({ page, serverUrl }) => {
+    await signInToConsole(page, serverUrl, 'supervisor');
+    await expect(getQueueRows(page).first()).toBeVisible();
+  });
+
+  test('returns to sign-in when the session is invalid', async ({ page }) => {
+    await page.context().clearCookies();
+
+    await page.getByRole('link', { name: /^Overdue/ }).click();
+
+    await expect(page.getByText('Your session has ended')).toBeVisible();
+  });
+
+  test('stays signed in when the network fails', async ({ page }) => {
+    await page.context().setOffline(true);
+
+    await page.getByRole('link', { name: /^Overdue/ }).click();
+
+    await expect(page.getByRole('alert')).toContainText("Can't reach the server");
+    await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  });
+
+  test('stays signed out after sign-out and a reload', async ({ page }) => {
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await expect(page).toHaveTitle('Sign in · City console');
+
+    await page.reload();
+
+    await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  });
+
+  test('leaves no cached complaints for the next official', async ({ page }) => {
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await suspendRequests(page, QUEUE_URL_PATTERN);
+
+    await submitSignInForm(page, 'operator');
+
+    await expect(page.getByRole('status', { name: 'Loading complaints' })).toBeVisible();
+    await expect(getQueueRows(page)).toHaveCount(0);
+  });
+
+  test('leaves no search in the URL at sign-out', async ({ page }) => {
+    await searchQueue(page, '9000000017');
+
+    await page.getByRole('button', { name: 'Sign out' }).click();
+
+    await expect(page).not.toHaveURL(/9000000017/);
+  });
+
+  test('is told when sign-out fails', async ({ page }) => {
+    await abortRequests(page, '**/auth/logout');
+
+    await page.getByRole('button', { name: 'Sign out' }).click();
+
+    await expect(page.getByRole('alert')).toContainText('You are still signed in');
+  });
+});

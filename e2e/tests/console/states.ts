@@ -1,0 +1,178 @@
+import { expect } from '@playwright/test';
+import { assignToDemoOfficer, resolveAsDemoOfficer } from '../../support/api';
+import {
+  abortRequests,
+  choosePhoto,
+  COMPLAINT_URL_PATTERN,
+  createIssue,
+  fillResolveDialog,
+  getDemoPhotoPath,
+  getQueueRows,
+  getTimelineEvents,
+  injectRenderError,
+  openActionDialog,
+  overrideResponseFields,
+  QUEUE_URL_PATTERN,
+  signInToConsole,
+  submitSignInForm,
+  suspendRequests,
+} from '../../support/console';
+
+async function openQueue(page, serverUrl, query = '') {
+  await signInToConsole(page, serverUrl, 'supervisor', `complaints${query}`);
+  await expect(page.getByRole('link', { name: /^Open \d/ })).toBeVisible();
+}
+
+async function openRow(page, serverUrl, rowText, query = '') {
+  await openQueue(page, serverUrl, query);
+  await getQueueRows(page).filter({ hasText: rowText }).first().getByRole('link').click();
+}
+
+async function openDetails(page, serverUrl, rowText, query = '') {
+  await openRow(page, serverUrl, rowText, query);
+  await expect(getTimelineEvents(page).first()).toBeVisible();
+}
+
+function waitForText(page, text) {
+  return expect(page.getByText(text).first()).toBeVisible();
+}
+
+/** Each function brings a new page to one state of the console. The accessibility tests and screenshots visit all. */
+export const CONSOLE_STATES = {
+  'sign-in': async (page, serverUrl) => {
+    await page.goto(`${serverUrl}/console/`);
+    await waitForText(page, 'Username or email');
+  },
+  'sign-in-field-errors': async (page, serverUrl) => {
+    await page.goto(`${serverUrl}/console/`);
+    await submitSignInForm(page, '', '');
+    await waitForText(page, 'Enter your password.');
+  },
+  'sign-in-refused': async (page, serverUrl) => {
+    await page.goto(`${serverUrl}/console/`);
+    await submitSignInForm(page, 'citizen');
+    await waitForText(page, 'This console is for city officials.');
+  },
+  'session-expired': async (page, serverUrl) => {
+    await openQueue(page, serverUrl);
+    await page.context().clearCookies();
+    await page.getByRole('link', { name: /^Overdue/ }).click();
+    await waitForText(page, 'Your session has ended');
+  },
+  'server-unreachable': async (page, serverUrl) => {
+    await abortRequests(page, '**/me');
+    await page.goto(`${serverUrl}/console/`);
+    await waitForText(page, "Can't open the console");
+  },
+  queue: async (page, serverUrl) => {
+    await openQueue(page, serverUrl);
+    await waitForText(page, 'Fallen tree');
+  },
+  'queue-filters': async (page, serverUrl) => {
+    await openQueue(page, serverUrl, '?view=all&wardNo=18');
+    await page.getByRole('combobox', { name: 'Category' }).click();
+    await waitForText(page, 'All categories');
+  },
+  'queue-loading': async (page, serverUrl) => {
+    await suspendRequests(page, QUEUE_URL_PATTERN);
+    await openQueue(page, serverUrl);
+  },
+  'queue-empty': async (page, serverUrl) => {
+    await signInToConsole(page, serverUrl, 'operator');
+    await waitForText(page, 'No open complaints');
+  },
+  'queue-no-match': async (page, serverUrl) => {
+    await openQueue(page, serverUrl, '?search=flyover');
+    await waitForText(page, 'No complaints match');
+  },
+  'queue-error': async (page, serverUrl) => {
+    await abortRequests(page, QUEUE_URL_PATTERN);
+    await openQueue(page, serverUrl);
+    await waitForText(page, "Can't load complaints");
+  },
+  offline: async (page, serverUrl) => {
+    await page.clock.install();
+    await openDetails(page, serverUrl, 'Water leak');
+    await page.context().setOffline(true);
+    await page.clock.fastForward('05:00');
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await expect(page.getByText("Can't refresh")).toHaveCount(2);
+  },
+  detail: (page, serverUrl) => openDetails(page, serverUrl, 'Water leak'),
+  'detail-reopened': (page, serverUrl) => openDetails(page, serverUrl, 'Garbage not collected'),
+  'detail-telugu': (page, serverUrl) => openDetails(page, serverUrl, 'Drain blocked'),
+  'detail-closed': async (page, serverUrl) => {
+    await openDetails(page, serverUrl, 'Pothole', '?status=Closed');
+    await getTimelineEvents(page).last().scrollIntoViewIfNeeded();
+  },
+  'detail-loading': async (page, serverUrl) => {
+    await suspendRequests(page, COMPLAINT_URL_PATTERN);
+    await openRow(page, serverUrl, 'Fallen tree');
+    await waitForText(page, 'A neem tree has fallen');
+  },
+  'detail-error': async (page, serverUrl) => {
+    await abortRequests(page, COMPLAINT_URL_PATTERN);
+    await openRow(page, serverUrl, 'Fallen tree');
+    await waitForText(page, "Can't load the timeline");
+  },
+  'detail-not-found': async (page, serverUrl) => {
+    await signInToConsole(page, serverUrl, 'officer', 'complaints/unknown');
+    await waitForText(page, 'Back to the list');
+  },
+  'detail-forwarding-pending': async (page, serverUrl) => {
+    await overrideResponseFields(page, COMPLAINT_URL_PATTERN, { complaintId: null, forwardState: 'pending' });
+    await openDetails(page, serverUrl, 'Open manhole');
+  },
+  'detail-forwarding-refused': async (page, serverUrl) => {
+    const fields = { complaintId: null, forwardState: 'refused', forwardError: 'POST /grievance failed: status=422' };
+    await overrideResponseFields(page, COMPLAINT_URL_PATTERN, fields);
+    await openDetails(page, serverUrl, 'Open manhole');
+  },
+  'photo-viewer': async (page, serverUrl) => {
+    await openDetails(page, serverUrl, 'Fallen tree');
+    await page.getByRole('button', { name: "Citizen's photo 1" }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+  },
+  assign: async (page, serverUrl) => {
+    await openDetails(page, serverUrl, 'Open manhole');
+    await openActionDialog(page, 'Assign');
+    await waitForText(page, 'Suggested');
+  },
+  'assign-error': async (page, serverUrl) => {
+    await abortRequests(page, '**/officers');
+    await openDetails(page, serverUrl, 'Water leak');
+    await openActionDialog(page, 'Reassign');
+    await waitForText(page, "Can't load officers");
+  },
+  'start-work': async (page, serverUrl) => {
+    await openDetails(page, serverUrl, 'Garbage not collected');
+    await openActionDialog(page, 'Start work');
+  },
+  resolve: async (page, serverUrl) => {
+    await openDetails(page, serverUrl, 'Garbage not collected');
+    await fillResolveDialog(page, 'The rest was cleared and the corner swept.');
+    await choosePhoto(page, getDemoPhotoPath('binEmpty'));
+    await waitForText(page, 'binEmpty.png');
+  },
+  'resolve-discard': async (page, serverUrl) => {
+    await openDetails(page, serverUrl, 'Water leak');
+    await fillResolveDialog(page, 'The joint was replaced.');
+    await page.keyboard.press('Escape');
+    await waitForText(page, 'Discard what you entered?');
+  },
+  'resolve-conflict': async (page, serverUrl) => {
+    const complaint = await createIssue(serverUrl, { photoNames: ['binFull', 'garbageDump'] });
+    await assignToDemoOfficer(serverUrl, complaint);
+    await signInToConsole(page, serverUrl, 'supervisor', `complaints/${complaint.id}`);
+    const dialog = await fillResolveDialog(page, 'Cleared by the morning crew.');
+    await resolveAsDemoOfficer(serverUrl, complaint);
+    await dialog.getByRole('button', { name: 'Resolve' }).click();
+    await waitForText(page, 'Not saved');
+  },
+  'not-found': (page, serverUrl) => signInToConsole(page, serverUrl, 'supervisor', 'unknown'),
+  crash: async (page, serverUrl) => {
+    await injectRenderError(page);
+    await signInToConsole(page, serverUrl, 'supervisor');
+    await waitForText(page, 'This page stopped working');
+  },
+};
