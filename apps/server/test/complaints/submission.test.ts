@@ -65,14 +65,14 @@ test.for([
 
 test('keeps photos in the order submitted', async ({ testServer }) => {
   const citizen = await createCitizen(testServer);
-  const photos = (await Promise.all([1, 2, 3].map(() => uploadTestPhoto(citizen)))).reverse();
+  const reversedPhotos = (await Promise.all([1, 2, 3].map(() => uploadTestPhoto(citizen)))).reverse();
 
   const complaint = await createComplaint(
     citizen.connection,
-    buildComplaintRequest({ photoIds: photos.map(({ id }) => id) }),
+    buildComplaintRequest({ photoIds: reversedPhotos.map(({ id }) => id) }),
   );
 
-  expect(complaint.photoUrls).toEqual(photos.map(({ url }) => url));
+  expect(complaint.photoUrls).toEqual(reversedPhotos.map(({ url }) => url));
 });
 
 test('rejects a fourth photo', async ({ testServer }) => {
