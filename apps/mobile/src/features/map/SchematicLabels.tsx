@@ -8,8 +8,9 @@ import { convertToViewPoint, type Point, type Viewport } from './viewport';
 
 const LABEL_WIDTH = 104;
 const LABEL_HEIGHT = 36;
+const EDGE_MARGIN = LABEL_WIDTH / 2;
 
-/** Native text instead of SVG text, which does not shape Telugu conjuncts. Overlapping labels are omitted. */
+/** Native text instead of SVG text, which does not shape Telugu conjuncts. Omits overlapping and cut labels. */
 export function SchematicLabels({ viewport, areas }: { viewport: Viewport; areas: readonly Area[] }): ReactElement[] {
   const language = useLanguage();
   const labels: (Point & { area: Area })[] = [];
@@ -22,7 +23,9 @@ export function SchematicLabels({ viewport, areas }: { viewport: Viewport; areas
   }
 
   return labels
-    .filter(({ x, y }) => x > 0 && x < viewport.width && y > 0 && y < viewport.height)
+    .filter(
+      ({ x, y }) => x > EDGE_MARGIN && x < viewport.width - EDGE_MARGIN && y > 0 && y < viewport.height - LABEL_HEIGHT,
+    )
     .map(({ x, y, area }) => (
       <Text
         key={area.id}

@@ -25,7 +25,7 @@ export const accounts = defineStrings(
   {
     signIn: 'Sign in',
     signInTitle: 'Welcome back',
-    signInIntro: 'You stay signed in on this phone until you sign out.',
+    signInIntro: 'You stay signed in until you sign out.',
     signInUnreachable: "Can't reach sign-in, try again",
     registerInstead: 'New here? Create an account',
     register: 'Register',

@@ -1,0 +1,38 @@
+import * as Location from 'expo-location';
+import { nativeLocation } from '../../src/device/native/nativeLocation';
+
+jest.mock('expo-location', () => ({
+  Accuracy: jest.requireActual('expo-location').Accuracy,
+  getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+}));
+
+test('asks for a high-accuracy fix without the settings dialog', async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 17.7, longitude: 83.3, accuracy: null } });
+
+  expect(await nativeLocation.getCurrentFix(10_000)).toEqual({ lat: 17.7, lng: 83.3, accuracyM: null });
+  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith({
+    accuracy: Location.Accuracy.High,
+    mayShowUserSettingsDialog: false,
+  });
+});
+
+test.each([
+  ['never answers', () => new Promise(() => undefined)],
+  ['rejects', () => Promise.reject(new Error('Location unavailable'))],
+])('returns no fix if the platform %s', async (_behavior, implementation) => {
+  Location.getCurrentPositionAsync.mockImplementation(implementation);
+
+  expect(await nativeLocation.getCurrentFix(10)).toBeNull();
+});
+
+test.each([
+  [{ granted: true, status: 'granted', canAskAgain: true }, 'granted'],
+  [{ granted: false, status: 'undetermined', canAskAgain: true }, 'undetermined'],
+  [{ granted: false, status: 'denied', canAskAgain: true }, 'denied'],
+  [{ granted: false, status: 'denied', canAskAgain: false }, 'blocked'],
+])('reads the permission %j as %s', async (response, expectedState) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue(response);
+
+  expect(await nativeLocation.getPermission()).toBe(expectedState);
+});

@@ -1,0 +1,192 @@
+import { getComplaint, reopenComplaint } from '@civic/contract';
+import { screen } from '@testing-library/react-native';
+import { createCitizen, reportIssue, resolveComplaint, signInUser } from './support/api';
+import { createFakeDevice, dropResponse, failRequest, injectFault } from './support/fakeDevice';
+import {
+  changeSettings,
+  fillField,
+  pressButton,
+  pressControl,
+  renderSignedInApp,
+  restartApp,
+  waitUntilCached,
+} from './support/renderApp';
+
+const STATUS_NAME = /^(Registered|Assigned|In progress|Resolved|Reopened|Closed)$/;
+
+async function createResolvedComplaint({ reopenCount = 0 } = {}) {
+  const citizen = await createCitizen();
+  const complaint = await reportIssue(citizen);
+  await resolveComplaint(complaint);
+  for (let reopenIndex = 0; reopenIndex < reopenCount; reopenIndex++) {
+    await reopenComplaint(citizen.connection, complaint.id, { reason: 'Still full.' });
+    await resolveComplaint(complaint);
+  }
+  return { citizen, complaint, path: `/complaint/${complaint.id}` };
+}
+
+describe('list', () => {
+  test('shows the empty state', async () => {
+    await renderSignedInApp(await createCitizen(), { path: '/complaints' });
+
+    expect(await screen.findByText('No complaints yet')).toBeOnTheScreen();
+  });
+
+  test('retries after a failed first load', async () => {
+    const device = createFakeDevice();
+    const removeFault = injectFault(device, 'GET /complaints', failRequest);
+    await renderSignedInApp(await createCitizen(), { device, path: '/complaints' });
+    await screen.findByText('Could not load your complaints');
+
+    removeFault();
+    await pressButton('Try again');
+
+    expect(await screen.findByText('No complaints yet')).toBeOnTheScreen();
+  });
+
+  test.each(['online', 'offline'])('filters by status while %s', async (network) => {
+    const { citizen } = await createResolvedComplaint();
+    await reportIssue(citizen, { category: 'waterLeak' });
+    const device = await renderSignedInApp(citizen, { path: '/complaints' });
+    await screen.findByText('Water leak');
+    await changeSettings(device, { network });
+
+    await pressControl('radio', 'Resolved');
+
+    expect(await screen.findByText('Garbage not collected')).toBeOnTheScreen();
+    expect(screen.queryByText('Water leak')).toBeNull();
+  });
+
+  test('shows the cached list and its age after an offline restart', async () => {
+    const citizen = await createCitizen();
+    const { id, complaintId } = await reportIssue(citizen);
+    const device = await renderSignedInApp(citizen);
+    await waitUntilCached(device, id);
+
+    await changeSettings(device, { network: 'offline' });
+    restartApp(device, '/complaints');
+
+    expect(await screen.findByText(`Issue · ${complaintId}`)).toBeOnTheScreen();
+    expect(await screen.findByText(/^You are offline\. Last updated \d/)).toBeOnTheScreen();
+  });
+});
+
+describe('detail', () => {
+  test("shows the official's remark and the resolution in the resident's words", async () => {
+    const { citizen, path } = await createResolvedComplaint();
+
+    await renderSignedInApp(citizen, { path });
+
+    expect(await screen.findByText('“Bin emptied.”')).toBeOnTheScreen();
+    expect(screen.getByText('The problem was fixed')).toBeOnTheScreen();
+  });
+
+  test("opens offline from the list's data", async () => {
+    const citizen = await createCitizen();
+    const { complaintId, description } = await reportIssue(citizen);
+    const device = await renderSignedInApp(citizen, { path: '/complaints' });
+    await screen.findByText(`Issue · ${complaintId}`);
+    await changeSettings(device, { network: 'offline' });
+
+    await pressButton(new RegExp(complaintId));
+
+    expect(await screen.findByText(description)).toBeOnTheScreen();
+  });
+
+  test('pages through the photos in the viewer', async () => {
+    await renderSignedInApp(await signInUser('citizen'), { path: '/complaints' });
+    await pressButton(/Pothole or damaged road/);
+    await pressButton('Photo 1 of 2, Before');
+
+    await pressButton('Next photo');
+
+    expect(await screen.findByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+  });
+
+  test("does not show another citizen's complaint", async () => {
+    const { path } = await createResolvedComplaint();
+
+    await renderSignedInApp(await createCitizen(), { path });
+
+    expect(await screen.findByText('We could not find this in your account.')).toBeOnTheScreen();
+  });
+
+  test('has no Reopen button on an open complaint', async () => {
+    const citizen = await createCitizen();
+    const complaint = await reportIssue(citizen);
+
+    await renderSignedInApp(citizen, { path: `/complaint/${complaint.id}` });
+
+    await screen.findByText(complaint.description);
+    expect(screen.queryByRole('button', { name: 'Not fixed? Reopen' })).toBeNull();
+  });
+});
+
+describe('reopening', () => {
+  test('acceptance check 9, Reopen: a reason makes the status Reopened and then Assigned', async () => {
+    const { citizen, path } = await createResolvedComplaint();
+    await renderSignedInApp(citizen, { path });
+
+    await pressButton('Not fixed? Reopen');
+    await pressControl('radio', 'Only partly done');
+    await fillField('In your own words', 'Bags are still there.');
+    await pressButton('Reopen complaint');
+
+    await screen.findByText('“Only partly done. Bags are still there.”');
+    const [badgeText, ...timelineTexts] = screen.getAllByText(STATUS_NAME).map(({ props }) => props.children);
+    expect(badgeText).toBe('Assigned');
+    expect(timelineTexts.slice(0, 3)).toEqual(['Assigned', 'Reopened', 'Resolved']);
+  });
+
+  test('acceptance check 9, Reopen: the button is hidden after two reopens', async () => {
+    const { citizen, path } = await createResolvedComplaint({ reopenCount: 2 });
+
+    await renderSignedInApp(citizen, { path });
+
+    await screen.findAllByText('“Still full.”');
+    expect(screen.getByText('This complaint was reopened twice and cannot be reopened again.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Not fixed? Reopen' })).toBeNull();
+  });
+
+  test('requires a reason', async () => {
+    const { citizen, path } = await createResolvedComplaint();
+    await renderSignedInApp(citizen, { path });
+
+    await pressButton('Not fixed? Reopen');
+
+    expect(await screen.findByRole('button', { name: 'Reopen complaint' })).toBeDisabled();
+  });
+
+  test('reopens once when the first response is lost', async () => {
+    const { citizen, complaint, path } = await createResolvedComplaint();
+    const device = await renderSignedInApp(citizen, { path });
+    const removeFault = injectFault(device, `POST /complaints/${complaint.id}/reopen`, dropResponse);
+    await pressButton('Not fixed? Reopen');
+    await fillField('In your own words', 'Bags are still there.');
+    await pressButton('Reopen complaint');
+    await screen.findByText(/Could not reach the city’s server/);
+
+    removeFault();
+    await pressButton('Reopen complaint');
+
+    await screen.findByText('“Bags are still there.”');
+    expect((await getComplaint(citizen.connection, complaint.id)).reopenCount).toBe(1);
+  });
+
+  test('shows the new status in the list even if the list cannot be refetched', async () => {
+    const { citizen, complaint } = await createResolvedComplaint();
+    const device = await renderSignedInApp(citizen, { path: '/complaints' });
+    await pressButton(new RegExp(complaint.complaintId));
+    injectFault(device, 'GET /complaints', failRequest);
+
+    await pressButton('Not fixed? Reopen');
+    await pressControl('radio', 'Nobody came');
+    await pressButton('Reopen complaint');
+    await screen.findByText('“Nobody came.”');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: new RegExp(complaint.complaintId) })).toHaveTextContent(
+      /Assigned/,
+    );
+  });
+});

@@ -1,0 +1,17 @@
+import { listAreas } from '@civic/contract';
+import { searchAreas } from '../src/features/city/searchAreas';
+import { guestConnection } from './support/api';
+
+test.each([
+  ['m.v.p', 'MVP Colony'],
+  ['ఎంవీపీ', 'MVP Colony'],
+  ['Ward 18', 'MVP Colony'],
+  ['౧౮', 'MVP Colony'],
+  ['ram nagar', 'Ramnagar'],
+  ['రామ్ నగర్', 'Ramnagar'],
+  ['104', '104 Area'],
+])('"%s" finds %s', async (searchText, expectedName) => {
+  const { items } = await listAreas(guestConnection);
+
+  expect(searchAreas(items, searchText).map(({ name }) => name)).toEqual([expectedName]);
+});

@@ -1,0 +1,49 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { DeviceServicesContext } from '../../src/device/deviceServices';
+import { saveSession } from '../../src/session/storedSession';
+import { createFakeDevice } from './fakeDevice';
+
+/** Starts the real routes on `device`, and returns that device. */
+export function renderApp({ device = createFakeDevice(), path = '/' } = {}) {
+  renderRouter('./src/app', {
+    initialUrl: path,
+    wrapper: ({ children }) => <DeviceServicesContext value={device.services}>{children}</DeviceServicesContext>,
+  });
+  // renderRouter turns fake timers on, under which no response from the server would arrive.
+  jest.useRealTimers();
+  return device;
+}
+
+export async function renderSignedInApp(session, { device = createFakeDevice(), path = '/' } = {}) {
+  await saveSession(device.services, session);
+  return renderApp({ device, path });
+}
+
+/** Ends the app as a killed process would, and starts it on the same storage. */
+export function restartApp(device, path = '/') {
+  screen.unmount();
+  renderApp({ device, path });
+}
+
+export function changeSettings(device, settings) {
+  return act(async () => device.settings.setState(settings));
+}
+
+/** Waits until the control exists and is enabled. */
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** The query cache is written at most once a second. */
+export function waitUntilCached(device, text) {
+  return waitFor(() => expect(device.disk['storage/queryCache']).toContain(text));
+}
