@@ -121,7 +121,7 @@ test('explains a missing ID while the grievance system is down', async ({ page, 
 });
 
 test('gives the cause of a refusal by the grievance system', async ({ page, serverUrl }) => {
-  const fields = { forwardState: 'refused', forwardError: 'POST /grievance failed: status=401' };
+  const fields = { forwardState: 'refused', forwardRefusalStatus: 401 };
   await overrideResponseFields(page, COMPLAINT_URL_PATTERN, fields);
 
   await openNewIssue(page, serverUrl);

@@ -124,7 +124,7 @@ export const CONSOLE_STATES = {
     await openDetails(page, serverUrl, 'Open manhole');
   },
   'detail-forwarding-refused': async (page, serverUrl) => {
-    const fields = { complaintId: null, forwardState: 'refused', forwardError: 'POST /grievance failed: status=422' };
+    const fields = { complaintId: null, forwardState: 'refused', forwardRefusalStatus: 422 };
     await overrideResponseFields(page, COMPLAINT_URL_PATTERN, fields);
     await openDetails(page, serverUrl, 'Open manhole');
   },

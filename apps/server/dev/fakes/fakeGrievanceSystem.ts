@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../src/database/connection';
-import { CitySystemError } from '../../src/integrations/citySystem';
 import type { GrievanceSystem } from '../../src/integrations/grievanceSystem';
-import type { Outages } from './outages';
+import { createOutageError, type Outages } from './outages';
 
 const COMPLAINT_NUMBER_OFFSET = 4_511;
 
@@ -10,7 +9,7 @@ const COMPLAINT_NUMBER_OFFSET = 4_511;
 export function createFakeGrievanceSystem(database: Database, outages: Outages): GrievanceSystem {
   return {
     async registerGrievance({ id, createdAt }) {
-      if (outages.grievance) throw new CitySystemError('unavailable', 'POST /grievance failed: status=503');
+      if (outages.grievance) throw createOutageError('grievance');
       const { complaintNumber } = await database
         .selectFrom('complaints')
         .select(sql<string>`sequence_no + ${COMPLAINT_NUMBER_OFFSET}`.as('complaintNumber'))

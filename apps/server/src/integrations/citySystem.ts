@@ -7,55 +7,62 @@ export interface CitySystemEndpoint {
 }
 
 interface CitySystemRequest {
+  method: string;
+  /** A pattern such as "/tax/:type". Error messages quote it, so values belong in `pathParameters`. */
   path: string;
-  body: object;
-  idempotencyKey: string;
+  pathParameters?: Record<string, string>;
+  body?: object;
+  idempotencyKey?: string;
   timeoutMs: number;
 }
 
-/** `refused`: a retry would get the same answer. The message never quotes a request or response body. */
+/** The message never quotes a parameter, a request body or a response body. */
 export class CitySystemError extends Error {
-  constructor(
-    readonly reason: 'refused' | 'unavailable',
-    message: string,
-    options?: ErrorOptions,
-  ) {
-    super(message, options);
+  /** The HTTP status, if the system answered with one other than 2xx. */
+  readonly status: number | undefined;
+  /** `refused`: a retry would get the same answer. */
+  readonly reason: 'refused' | 'unavailable';
+
+  constructor(message: string, { status, cause }: { status?: number; cause?: unknown } = {}) {
+    super(message, { cause });
+    this.status = status;
+    this.reason = status !== undefined && isRefusalStatus(status) ? 'refused' : 'unavailable';
   }
 }
 
-/** Posts JSON to a city system and validates the response. Rejects only with `CitySystemError`. */
-export async function postToCitySystem<Output>(
+/** Calls a city system with JSON and validates the response, whose empty body is undefined. Rejects only with `CitySystemError`. */
+export async function callCitySystem<Output>(
   endpoint: CitySystemEndpoint,
   request: CitySystemRequest,
   responseSchema: z.ZodType<Output>,
 ): Promise<Output> {
+  const { method, path } = request;
   const { status, text } = await fetchText(endpoint, request);
-  if (status >= 300) {
-    const reason = isRefusalStatus(status) ? 'refused' : 'unavailable';
-    throw new CitySystemError(reason, `POST ${request.path} failed: status=${status}`);
-  }
+  if (status >= 300) throw new CitySystemError(`${method} ${path} failed: status=${status}`, { status });
   try {
-    return responseSchema.parse(JSON.parse(text));
+    return responseSchema.parse(text === '' ? undefined : JSON.parse(text));
   } catch {
-    throw new CitySystemError('unavailable', `POST ${request.path} returned a malformed body: status=${status}`);
+    throw new CitySystemError(`${method} ${path} returned a malformed body: status=${status}`);
   }
 }
 
 async function fetchText(
   { baseUrl, apiKey }: CitySystemEndpoint,
-  { path, body, idempotencyKey, timeoutMs }: CitySystemRequest,
+  { method, path, pathParameters = {}, body, idempotencyKey, timeoutMs }: CitySystemRequest,
 ): Promise<{ status: number; text: string }> {
+  const expandedPath = path.replace(/:(\w+)/g, (_match, name: string) =>
+    encodeURIComponent(pathParameters[name] ?? ''),
+  );
   const signal = AbortSignal.timeout(timeoutMs);
   try {
-    const response = await fetch(baseUrl.replace(/\/$/, '') + path, {
-      method: 'POST',
+    const response = await fetch(baseUrl.replace(/\/$/, '') + expandedPath, {
+      method,
       headers: {
         Authorization: `Bearer ${apiKey}`,
-        'Content-Type': 'application/json',
-        'Idempotency-Key': idempotencyKey,
+        ...(body && { 'Content-Type': 'application/json' }),
+        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       },
-      body: JSON.stringify(body),
+      body: body && JSON.stringify(body),
       // Following a redirect would send personal data to an address that nobody configured.
       redirect: 'manual',
       signal,
@@ -63,6 +70,6 @@ async function fetchText(
     return { status: response.status, text: await response.text() };
   } catch (cause) {
     const detail = signal.aborted ? `timed out: timeoutMs=${timeoutMs}` : 'could not connect';
-    throw new CitySystemError('unavailable', `POST ${path} ${detail}`, { cause });
+    throw new CitySystemError(`${method} ${path} ${detail}`, { cause });
   }
 }

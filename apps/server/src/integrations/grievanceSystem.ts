@@ -1,6 +1,6 @@
 import { type ComplaintKind, createTextSchema } from '@civic/contract';
 import * as z from 'zod';
-import { type CitySystemEndpoint, postToCitySystem } from './citySystem';
+import { type CitySystemEndpoint, callCitySystem } from './citySystem';
 
 const MAX_COMPLAINT_ID_LENGTH = 64;
 
@@ -29,8 +29,8 @@ const responseSchema = z.object({ complaintId: createTextSchema(1, MAX_COMPLAINT
 export function createGrievanceClient(endpoint: CitySystemEndpoint): GrievanceSystem {
   return {
     registerGrievance(grievance, timeoutMs) {
-      const request = { path: '/grievance', body: grievance, idempotencyKey: grievance.id, timeoutMs };
-      return postToCitySystem(endpoint, request, responseSchema);
+      const request = { method: 'POST', path: '/grievance', body: grievance, idempotencyKey: grievance.id, timeoutMs };
+      return callCitySystem(endpoint, request, responseSchema);
     },
   };
 }

@@ -107,7 +107,7 @@ test('forwards a complaint whose request terminated after the commit', async ({ 
 
 test('stops retrying after a refusal', async ({ testServer }) => {
   const registerGrievance = spyOnGrievanceSystem(testServer).mockRejectedValue(
-    new CitySystemError('refused', 'status=422'),
+    new CitySystemError('Refused', { status: 422 }),
   );
   await createRegisteredComplaint(testServer);
 
@@ -119,10 +119,10 @@ test('stops retrying after a refusal', async ({ testServer }) => {
 });
 
 test('shows a refusal to officials', async ({ testServer }) => {
-  spyOnGrievanceSystem(testServer).mockRejectedValue(new CitySystemError('refused', 'status=422'));
+  spyOnGrievanceSystem(testServer).mockRejectedValue(new CitySystemError('Refused', { status: 422 }));
   const { complaint } = await createRegisteredComplaint(testServer);
 
   const staffComplaint = await getStaffComplaint((await createSupervisor(testServer)).connection, complaint.id);
 
-  expect(staffComplaint).toMatchObject({ complaintId: null, forwardState: 'refused', forwardError: 'status=422' });
+  expect(staffComplaint).toMatchObject({ complaintId: null, forwardState: 'refused', forwardRefusalStatus: 422 });
 });

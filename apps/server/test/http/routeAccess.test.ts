@@ -1,49 +1,13 @@
-import { PERMISSIONS } from '@civic/contract';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createApp } from '../../src/createApp';
 import { fetchRaw } from '../support/http';
 import { test } from '../support/testServer';
 import { createCitizen, createOfficial } from '../support/users';
+import { EVERYONE } from './callers';
 
-// A caller named after a permission is an official who has only that permission.
-const OFFICIALS = ['official', ...PERMISSIONS];
-const USERS = ['citizen', ...OFFICIALS];
-const EVERYONE = ['guest', ...USERS];
-
-const ALLOWED_CALLERS_BY_ROUTE = {
-  'GET /': EVERYONE,
-  'GET /console{/*pagePath}': EVERYONE,
-  'GET /healthz': EVERYONE,
-  'GET /readyz': EVERYONE,
-
-  'POST /auth/register': EVERYONE,
-  'POST /auth/login': EVERYONE,
-  'POST /auth/console-login': EVERYONE,
-  'POST /auth/logout': USERS,
-  'GET /me': USERS,
-
-  'GET /config': EVERYONE,
-  'GET /areas': EVERYONE,
-  'GET /categories': USERS,
-  'GET /geocode': USERS,
-
-  'POST /photos': USERS,
-  'GET /photos/:id': USERS,
-  'GET /photos/:id/thumbnail': USERS,
-
-  'POST /complaints': ['citizen'],
-  'GET /complaints': ['citizen'],
-  'GET /complaints/:id': ['citizen'],
-  'POST /complaints/:id/reopen': ['citizen'],
-
-  'GET /staff/complaints': OFFICIALS,
-  'GET /staff/complaints/counts': OFFICIALS,
-  'GET /staff/complaints/:id': OFFICIALS,
-  'GET /staff/complaints/:id/officers': ['assignComplaints'],
-  'POST /staff/complaints/:id/assign': ['assignComplaints'],
-  'POST /staff/complaints/:id/status': OFFICIALS,
-};
+const accessTables = import.meta.glob('./accessTables/*.ts', { eager: true, import: 'default' });
+const ALLOWED_CALLERS_BY_ROUTE = Object.assign({}, ...Object.values(accessTables));
 
 function listRoutes(router) {
   return router.stack.flatMap(({ route, handle }) => {

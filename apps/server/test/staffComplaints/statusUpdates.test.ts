@@ -128,13 +128,13 @@ test('rejects an update id that was used on another complaint', async ({ testSer
   await expect(request).rejects.toMatchObject({ status: 409, code: 'idConflict' });
 });
 
-test('accepts a repeat after the complaint was reassigned', async ({ testServer }) => {
+test('answers a repeat after a reassignment without the later events', async ({ testServer }) => {
   const { supervisor, officer, complaint } = await createAssignedComplaint(testServer);
   const body = buildStartOfWork();
   await updateComplaintStatus(officer.connection, complaint.id, body);
   await assignComplaint(supervisor.connection, complaint.id, { officerUid: supervisor.uid });
 
-  await expect(updateComplaintStatus(officer.connection, complaint.id, body)).resolves.toMatchObject({
-    id: complaint.id,
-  });
+  const result = await updateComplaintStatus(officer.connection, complaint.id, body);
+
+  expect(getEventStatuses(result)).toEqual(['Registered', 'Assigned', 'InProgress']);
 });

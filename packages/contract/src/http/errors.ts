@@ -23,13 +23,14 @@ export type ServerErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
 /**
  * The client adds two codes. `networkError`: no response arrived, so the server may or may not have acted.
- * `unexpectedResponse`: a proxy, a captive portal or a newer server sent a body that is outside the contract.
+ * `unexpectedResponse`: a proxy or a captive portal sent a body that is outside the contract.
  */
 export type ErrorCode = ServerErrorCode | 'networkError' | 'unexpectedResponse';
 
 export const errorResponseSchema = z.object({
   error: z.object({
-    code: z.custom<ServerErrorCode>((code) => typeof code === 'string' && code in HTTP_STATUS_BY_ERROR_CODE),
+    // A newer server may send a code that this version does not list. Clients show a generic message for it.
+    code: z.custom<ServerErrorCode>((code) => typeof code === 'string'),
     message: z.string(),
     fields: z.record(z.string(), z.string().transform(parseFieldErrorCode)).optional(),
   }),
@@ -66,7 +67,8 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
 /** Whether the same request can succeed later without a change. */
 export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
-  return !isRefusalStatus(error.status);
+  // A captive portal or a proxy answers with any status.
+  return error.code === 'unexpectedResponse' || !isRefusalStatus(error.status);
 }
 
 /** Whether `status` is a 4xx that a retry cannot change, which excludes 408 (timeout) and 429 (rate limit). */

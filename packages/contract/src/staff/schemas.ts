@@ -71,8 +71,8 @@ const staffComplaintEventSchema = complaintEventSchema.extend({
 
 export const staffComplaintSchema = complaintSchema.omit({ canReopen: true }).extend({
   ...staffOnlyFields,
-  /** The cause of the latest failed delivery to the grievance system. */
-  forwardError: z.string().nullable(),
+  /** The HTTP status with which the grievance system refused the complaint. */
+  forwardRefusalStatus: z.number().nullable(),
   events: z.array(staffComplaintEventSchema),
 });
 

@@ -34,7 +34,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       forward_state text not null default 'pending' check (forward_state in ('pending', 'delivered', 'refused')),
       forward_lease_expires_at timestamptz,
       forward_failure_count integer not null default 0,
-      forward_error text,
+      forward_refusal_status integer,
       search_vector tsvector not null generated always as (
         strip(to_tsvector('simple', translate(description || ' ' || coalesce(address, ''), './-', '   ')))
       ) stored,

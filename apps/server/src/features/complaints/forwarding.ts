@@ -30,7 +30,7 @@ export async function forwardComplaint(
     const { complaintId } = await dependencies.grievanceSystem.registerGrievance(grievance, timeoutMs);
     await dependencies.database
       .updateTable('complaints')
-      .set({ complaintId, forwardState: 'delivered', forwardLeaseExpiresAt: null, forwardError: null })
+      .set({ complaintId, forwardState: 'delivered', forwardLeaseExpiresAt: null })
       .where('id', '=', id)
       .execute();
   } catch (error) {
@@ -53,7 +53,7 @@ async function recordFailure(
         forwardState: isRefused ? 'refused' : 'pending',
         forwardLeaseExpiresAt: null,
         forwardFailureCount: forwardFailureCount + 1,
-        forwardError: error.message,
+        forwardRefusalStatus: isRefused ? error.status : null,
       })
       .where('id', '=', id)
       .where('forwardState', '=', 'pending')

@@ -38,7 +38,7 @@ export interface ComplaintTables {
     /** Set while a request or a job is calling the grievance system. */
     forwardLeaseExpiresAt: Date | null;
     forwardFailureCount: Generated<number>;
-    forwardError: string | null;
+    forwardRefusalStatus: number | null;
     searchVector: GeneratedAlways<string>;
   };
   complaintEvents: {

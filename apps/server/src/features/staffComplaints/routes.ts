@@ -1,5 +1,6 @@
 import {
   assignRequestSchema,
+  getActorRoles,
   idParamsSchema,
   officerListSchema,
   queueCountsSchema,
@@ -59,8 +60,12 @@ export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
     const { id } = parseRequest(idParamsSchema, request.params);
     const change = convertToStatusChange(parseRequest(statusUpdateRequestSchema, request.body));
     await transitionComplaint(dependencies, id, { actor, change });
-    // No second access check: the repeat of an accepted update succeeds even after a reassignment.
-    sendJson(response, staffComplaintSchema, await getComplaintRecord(database, id));
+    const complaint = await getComplaintRecord(database, id);
+    // The repeat of an accepted update succeeds after a reassignment too, but then shows none of the later events.
+    if (getActorRoles(actor, complaint).length === 0) {
+      complaint.events.splice(complaint.events.findLastIndex(({ byUid }) => byUid === actor.uid) + 1);
+    }
+    sendJson(response, staffComplaintSchema, complaint);
   });
 
   return router;

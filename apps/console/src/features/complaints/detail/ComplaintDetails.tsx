@@ -25,7 +25,7 @@ export function ComplaintDetails({ summary, complaint }: ComplaintDetailsProps):
     <>
       <ComplaintBadges complaint={summary} />
       {complaint && <ReopenNotice complaint={complaint} />}
-      <ForwardingNotice forwardState={summary.forwardState} forwardError={complaint?.forwardError} />
+      <ForwardingNotice forwardState={summary.forwardState} refusalStatus={complaint?.forwardRefusalStatus} />
       <UserText text={summary.description} />
       {summary.photoUrls.length > 0 && <PhotoGallery title="Citizen's photo" photoUrls={summary.photoUrls} />}
       <div>

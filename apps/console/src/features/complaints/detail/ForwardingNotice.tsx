@@ -5,10 +5,10 @@ import { Notice } from '../../../ui/Notice';
 
 interface ForwardingNoticeProps {
   forwardState: ForwardState;
-  forwardError: string | null | undefined;
+  refusalStatus: number | null | undefined;
 }
 
-export function ForwardingNotice({ forwardState, forwardError }: ForwardingNoticeProps): ReactElement | null {
+export function ForwardingNotice({ forwardState, refusalStatus }: ForwardingNoticeProps): ReactElement | null {
   switch (forwardState) {
     case 'delivered':
       return null;
@@ -21,16 +21,16 @@ export function ForwardingNotice({ forwardState, forwardError }: ForwardingNotic
     case 'refused':
       return (
         <Notice tone="danger" title="Refused by the grievance system">
-          {forwardError && describeRefusal(forwardError)} Tell your administrator. You can still work on this complaint.
+          {refusalStatus && describeRefusal(refusalStatus)} Tell your administrator. You can still work on this
+          complaint.
         </Notice>
       );
   }
 }
 
-/** `forwardError` is a log message, such as "POST /grievance failed: status=422". */
-function describeRefusal(forwardError: string): string {
-  if (/status=40[13]\b/.test(forwardError)) return "It did not accept the city's access key.";
-  if (/status=40[45]\b/.test(forwardError)) return 'It does not take complaints at the configured address.';
-  if (/status=409\b/.test(forwardError)) return 'It reported a conflict with a complaint that it already has.';
+function describeRefusal(refusalStatus: number): string {
+  if ([401, 403].includes(refusalStatus)) return "It did not accept the city's access key.";
+  if ([404, 405].includes(refusalStatus)) return 'It does not take complaints at the configured address.';
+  if (refusalStatus === 409) return 'It reported a conflict with a complaint that it already has.';
   return "It did not accept the complaint's details.";
 }
