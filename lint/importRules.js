@@ -16,7 +16,7 @@ const contractDependencies = {
 const deviceModules = {
   regex:
     '^(expo-(camera|clipboard|crypto|file-system|haptics|image-manipulator|image-picker|localization|location|' +
-    'notifications|secure-store|sms)|react-native-maps|@react-native-community/netinfo|' +
+    'notifications|secure-store|sms)|react-native-maps|@react-native-community/(netinfo|datetimepicker)|' +
     '@react-native-async-storage/async-storage)(/|$)',
   message: 'Only src/device imports device APIs. Call useDeviceServices().',
 };

@@ -1,5 +1,6 @@
 import { Navigate, type RouteObject } from 'react-router';
 import { ComplaintsPage } from './features/complaints/ComplaintsPage';
+import { HealthUpdatesPage } from './features/health/HealthUpdatesPage';
 import { ConsoleLayout } from './features/layout/ConsoleLayout';
 import { CrashPage } from './features/layout/CrashPage';
 import { NotFoundPage } from './features/layout/NotFoundPage';
@@ -8,6 +9,7 @@ import { SessionGuard } from './features/session/SessionGuard';
 const pageRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="/complaints" replace /> },
   { path: 'complaints/:id?', Component: ComplaintsPage },
+  { path: 'health-updates/:uid?', Component: HealthUpdatesPage },
   { path: '*', Component: NotFoundPage },
 ];
 

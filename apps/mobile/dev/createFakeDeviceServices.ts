@@ -2,6 +2,7 @@ import { systemClock } from '@civic/contract';
 import type { DeviceServices } from '../src/device/deviceServices';
 import type { NetworkService } from '../src/device/network';
 import { createFakeCamera } from './fakes/fakeCamera';
+import { fakeDatePicker } from './fakes/fakeDatePicker';
 import { createFakeLocation } from './fakes/fakeLocation';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import { createFakePhotos } from './fakes/fakePhotos';
@@ -24,6 +25,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions): DeviceServ
   return {
     camera: createFakeCamera(settings, cameraSceneUri),
     clock: systemClock,
+    datePicker: fakeDatePicker,
     location: createFakeLocation(settings),
     map: null,
     network: createFakeNetwork(settings, apiUrl, fetch),

@@ -1,29 +1,50 @@
 import { DEFAULT_CITY_CONFIG } from '@civic/contract';
+import { createLiveEvents } from '../src/database/liveEvents';
 import type { Dependencies } from '../src/dependencies';
 import { CONSOLE_DIRECTORY } from '../src/paths';
+import { createFakeCommandCentre } from './fakes/fakeCommandCentre';
+import type { FakeContext } from './fakes/fakeContext';
 import { createFakeGrievanceSystem } from './fakes/fakeGrievanceSystem';
-import type { Outages } from './fakes/outages';
+import { createFakeMailer, type FakeMailer } from './fakes/fakeMailer';
+import { createFakePortal } from './fakes/fakePortal';
+import { createFakeSensorFeed } from './fakes/fakeSensorFeed';
+import { createFakeTaxSystem } from './fakes/fakeTaxSystem';
 
-export interface DevDependencies extends Dependencies {
-  outages: Outages;
+export interface DevDependencies extends Dependencies, FakeContext {
+  mailer: FakeMailer;
 }
 
-type DevOptions = Pick<Dependencies, 'database' | 'clock' | 'logger' | 'photoDirectory'> & { mapTileUrl?: string };
+interface DevOptions extends Pick<Dependencies, 'database' | 'clock' | 'logger' | 'photoDirectory'> {
+  databaseUrl: string;
+  mapTileUrl?: string;
+}
 
 /** Builds the server's dependencies with a fake for each city system. */
-export function createDevDependencies({ mapTileUrl, ...infrastructure }: DevOptions): DevDependencies {
-  const outages: Outages = {};
+export function createDevDependencies({
+  databaseUrl,
+  photoDirectory,
+  mapTileUrl,
+  ...infrastructure
+}: DevOptions): DevDependencies {
+  const context: FakeContext = { ...infrastructure, outages: {} };
   return {
-    ...infrastructure,
+    ...context,
+    liveEvents: createLiveEvents(databaseUrl, context.logger),
     cityConfig: {
       ...DEFAULT_CITY_CONFIG,
       smsLine: '+910000000000',
       paymentUrl: 'https://pay.example.org/',
       mapTileUrl: mapTileUrl ?? null,
     },
+    photoDirectory,
     consoleDirectory: CONSOLE_DIRECTORY,
     isCookieSecure: false,
-    outages,
-    grievanceSystem: createFakeGrievanceSystem(infrastructure.database, outages),
+    trustedProxyCount: 0,
+    commandCentre: createFakeCommandCentre(context),
+    grievanceSystem: createFakeGrievanceSystem(context),
+    mailer: createFakeMailer(context),
+    portal: createFakePortal(context),
+    sensorFeed: createFakeSensorFeed(context),
+    taxSystem: createFakeTaxSystem(context),
   };
 }

@@ -24,7 +24,14 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
   const logger = createLogger(logLevel, createPrettyStream({ singleLine: true, ignore: 'pid,hostname', sync: true }));
   await migrateDatabase(databaseUrl, logger);
   const database = createDatabase(databaseUrl, logger);
-  const dependencies = createDevDependencies({ database, clock: systemClock, logger, photoDirectory, mapTileUrl });
+  const dependencies = createDevDependencies({
+    database,
+    databaseUrl,
+    clock: systemClock,
+    logger,
+    photoDirectory,
+    mapTileUrl,
+  });
   await loadDemoData(dependencies);
   return startServer({ app: createDevApp(dependencies), dependencies, databaseUrl, port, host });
 }

@@ -9,6 +9,7 @@ export const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected postgres://user:password@host:port/database' }),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0),
   PHOTO_DIRECTORY: z.string(),
   CITY_NAME: z.string().default(DEFAULT_CITY_CONFIG.cityName),
   CITY_NAME_TELUGU: z.string().default(DEFAULT_CITY_CONFIG.cityNameTelugu),
@@ -19,6 +20,16 @@ export const settingsSchema = z.object({
   MAP_TILE_ATTRIBUTION: z.string().default(DEFAULT_CITY_CONFIG.mapTileAttribution),
   GRIEVANCE_URL: httpUrlSchema,
   GRIEVANCE_API_KEY: z.string(),
+  COMMAND_CENTRE_URL: httpUrlSchema,
+  COMMAND_CENTRE_API_KEY: z.string(),
+  PORTAL_URL: httpUrlSchema,
+  PORTAL_API_KEY: z.string(),
+  TAX_URL: httpUrlSchema,
+  TAX_API_KEY: z.string(),
+  SENSORS_URL: httpUrlSchema,
+  SENSORS_API_KEY: z.string(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.email('expected an email address'),
 });
 
 /** Parses the environment with `schema`. An empty variable counts as unset. The error names every bad setting. */

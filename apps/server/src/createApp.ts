@@ -1,11 +1,16 @@
 import express, { type Express } from 'express';
 import type { Dependencies } from './dependencies';
 import { createAccountRoutes } from './features/accounts/routes';
+import { createBinRoutes } from './features/bins/routes';
 import { createCityRoutes } from './features/city/routes';
 import { createComplaintRoutes } from './features/complaints/routes';
+import { createFeedRoutes } from './features/feed/routes';
+import { createHealthRoutes } from './features/health/routes';
 import { createPhotoRoutes } from './features/photos/routes';
 import { createProbeRoutes } from './features/probes/routes';
+import { createSosRoutes } from './features/sos/routes';
 import { createStaffComplaintRoutes } from './features/staffComplaints/routes';
+import { createTaxRoutes } from './features/tax/routes';
 import { serveConsole } from './http/consoleFiles';
 import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
 import { logRequests } from './http/requestLog';
@@ -15,6 +20,7 @@ const MAX_JSON_BODY_BYTES = 100_000;
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
+  app.set('trust proxy', dependencies.trustedProxyCount);
   app.use(logRequests(dependencies.logger));
   app.use(setSecurityHeaders(dependencies.cityConfig));
   app.use(serveConsole(dependencies.consoleDirectory));
@@ -22,11 +28,16 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(disableCaching);
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
   app.use(createProbeRoutes(dependencies));
+  app.use(createSosRoutes(dependencies));
   app.use(createAccountRoutes(dependencies));
   app.use(createCityRoutes(dependencies));
   app.use(createPhotoRoutes(dependencies));
   app.use(createComplaintRoutes(dependencies));
   app.use(createStaffComplaintRoutes(dependencies));
+  app.use(createBinRoutes(dependencies));
+  app.use(createFeedRoutes(dependencies));
+  app.use(createTaxRoutes(dependencies));
+  app.use(createHealthRoutes(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(dependencies.logger));

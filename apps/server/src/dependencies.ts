@@ -1,11 +1,18 @@
 import type { CityConfig, Clock } from '@civic/contract';
 import type { Logger } from 'pino';
 import type { Database } from './database/connection';
+import type { LiveEvents } from './database/liveEvents';
+import type { CommandCentre } from './integrations/commandCentre';
 import type { GrievanceSystem } from './integrations/grievanceSystem';
+import type { Mailer } from './integrations/mailer';
+import type { Portal } from './integrations/portal';
+import type { SensorFeed } from './integrations/sensorFeed';
+import type { TaxSystem } from './integrations/taxSystem';
 
 /** Everything that routes and jobs need from outside. Only entry points construct it. */
 export interface Dependencies {
   database: Database;
+  liveEvents: LiveEvents;
   clock: Clock;
   logger: Logger;
   cityConfig: CityConfig;
@@ -15,5 +22,12 @@ export interface Dependencies {
   consoleDirectory: string;
   /** Whether browsers send the console's session cookie over HTTPS only. */
   isCookieSecure: boolean;
+  /** The number of reverse proxies whose X-Forwarded-For entries lead to the client's address. */
+  trustedProxyCount: number;
+  commandCentre: CommandCentre;
   grievanceSystem: GrievanceSystem;
+  mailer: Mailer;
+  portal: Portal;
+  sensorFeed: SensorFeed;
+  taxSystem: TaxSystem;
 }

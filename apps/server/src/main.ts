@@ -5,9 +5,15 @@ import { destination } from 'pino';
 import { readSettings, settingsSchema } from './config';
 import { createApp } from './createApp';
 import { checkConnection, createDatabase } from './database/connection';
+import { createLiveEvents } from './database/liveEvents';
 import { migrateDatabase } from './database/migrate';
 import type { Dependencies } from './dependencies';
+import { createCommandCentreClient } from './integrations/commandCentre';
 import { createGrievanceClient } from './integrations/grievanceSystem';
+import { createSmtpMailer } from './integrations/mailer';
+import { createPortalClient } from './integrations/portal';
+import { createSensorFeedClient } from './integrations/sensorFeed';
+import { createTaxClient } from './integrations/taxSystem';
 import { createLogger } from './logger';
 import { CONSOLE_DIRECTORY } from './paths';
 import { SHUTDOWN_TIMEOUT_MS, startServer } from './startServer';
@@ -22,6 +28,7 @@ async function main(): Promise<void> {
 
   const dependencies: Dependencies = {
     database: createDatabase(databaseUrl, logger),
+    liveEvents: createLiveEvents(databaseUrl, logger),
     clock: systemClock,
     logger,
     cityConfig: {
@@ -36,6 +43,15 @@ async function main(): Promise<void> {
     photoDirectory: path.resolve(settings.PHOTO_DIRECTORY),
     consoleDirectory: CONSOLE_DIRECTORY,
     isCookieSecure: true,
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    commandCentre: createCommandCentreClient({
+      baseUrl: settings.COMMAND_CENTRE_URL,
+      apiKey: settings.COMMAND_CENTRE_API_KEY,
+    }),
+    mailer: createSmtpMailer({ smtpUrl: settings.SMTP_URL, senderAddress: settings.MAIL_FROM }),
+    portal: createPortalClient({ baseUrl: settings.PORTAL_URL, apiKey: settings.PORTAL_API_KEY }),
+    sensorFeed: createSensorFeedClient({ baseUrl: settings.SENSORS_URL, apiKey: settings.SENSORS_API_KEY }),
+    taxSystem: createTaxClient({ baseUrl: settings.TAX_URL, apiKey: settings.TAX_API_KEY }),
     grievanceSystem: createGrievanceClient({ baseUrl: settings.GRIEVANCE_URL, apiKey: settings.GRIEVANCE_API_KEY }),
   };
   const server = await startServer({ app: createApp(dependencies), dependencies, databaseUrl, port: settings.PORT });

@@ -3,6 +3,7 @@ import { ApiError, type ErrorCode, type FieldErrorCode, parseFieldErrorCode } fr
 const REQUEST_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   networkError: "Can't reach the server. Check your connection and try again.",
   serviceUnavailable: 'The server is unavailable at the moment. Try again in a minute.',
+  rateLimited: 'Too many attempts. Wait a few minutes and try again.',
   forbidden: 'Your account is not allowed to do this. Ask an administrator.',
 };
 

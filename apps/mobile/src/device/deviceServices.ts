@@ -1,6 +1,7 @@
 import type { Clock } from '@civic/contract';
 import { createContext, useContext } from 'react';
 import type { CameraService } from './camera';
+import type { DatePickerService } from './datePicker';
 import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NetworkService } from './network';
@@ -12,6 +13,7 @@ import type { SystemService } from './system';
 export interface DeviceServices {
   camera: CameraService;
   clock: Clock;
+  datePicker: DatePickerService;
   location: LocationService;
   /** Null if this build cannot mount a street map. */
   map: MapService | null;

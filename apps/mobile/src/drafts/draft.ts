@@ -1,4 +1,4 @@
-import { complaintContentSchema } from '@civic/contract';
+import { complaintContentSchema, healthUpdateContentSchema } from '@civic/contract';
 import * as z from 'zod';
 
 export const DRAFT_FORMAT_VERSION = 1;
@@ -6,6 +6,7 @@ export const DRAFT_FORMAT_VERSION = 1;
 /** What a draft sends, without its idempotency key and photos. */
 const draftPayloadSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('complaint'), content: complaintContentSchema }),
+  z.object({ type: z.literal('healthUpdate'), content: healthUpdateContentSchema }),
 ]);
 
 /** A stored format: every later version of the app must read every draft that this schema accepts. */
@@ -36,5 +37,7 @@ export function getOrderingKey({ id, payload }: Draft): string {
   switch (payload.type) {
     case 'complaint':
       return id;
+    case 'healthUpdate':
+      return payload.type;
   }
 }

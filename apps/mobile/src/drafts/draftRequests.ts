@@ -1,6 +1,7 @@
-import { type Connection, createComplaint, getComplaint, hasErrorCode } from '@civic/contract';
+import { type Connection, createComplaint, createHealthUpdate, getComplaint, hasErrorCode } from '@civic/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { cacheComplaint } from '../features/complaints/complaintCache';
+import { cacheHealthUpdate } from '../features/health/healthCache';
 import type { Draft } from './draft';
 
 export interface DraftServer {
@@ -15,6 +16,8 @@ export async function sendDraftRequest({ connection, queryClient }: DraftServer,
   switch (payload.type) {
     case 'complaint':
       return cacheComplaint(queryClient, await createComplaint(connection, { ...payload.content, id, photoIds }));
+    case 'healthUpdate':
+      return cacheHealthUpdate(queryClient, await createHealthUpdate(connection, { ...payload.content, id }));
   }
 }
 

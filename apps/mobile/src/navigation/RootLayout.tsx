@@ -42,6 +42,9 @@ function GuardedStack(): ReactElement {
       <Stack.Protected guard={role === 'official'}>
         <Stack.Screen name="(official)" />
       </Stack.Protected>
+      <Stack.Protected guard={role !== undefined}>
+        <Stack.Screen name="(account)" options={{ animation: 'default' }} />
+      </Stack.Protected>
     </Stack>
   );
 }

@@ -2,6 +2,7 @@ import { spacing } from '@civic/theme';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { Touchable } from '../ui/Touchable';
 const TABS = [
   { routeName: 'index', labelKey: 'navigation.home', TabIcon: HouseIcon },
   { routeName: 'complaints', labelKey: 'navigation.complaints', TabIcon: ClipboardTextIcon },
+  { routeName: 'nearby', labelKey: 'navigation.nearby', TabIcon: MapPinIcon },
   { routeName: 'profile', labelKey: 'navigation.profile', TabIcon: UserCircleIcon },
 ] as const;
 
@@ -24,23 +26,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const colors = useColors();
   const tabButtons = TABS.map(({ routeName, labelKey, TabIcon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
-        const color = isSelected ? 'primary' : 'textMuted';
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
-            style={styles.tab}
-          >
-            <TabIcon size={26} weight={isSelected ? 'fill' : 'regular'} color={colors[color]} />
-            <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {t(labelKey)}
-            </Text>
-          </Touchable>
-        );
-      });
+    const isSelected = state.routes[state.index]?.name === routeName;
+    const color = isSelected ? 'primary' : 'textMuted';
+    return (
+      <Touchable
+        key={routeName}
+        role="tab"
+        aria-selected={isSelected}
+        onPress={() => navigation.navigate(routeName)}
+        style={styles.tab}
+      >
+        <TabIcon size={26} weight={isSelected ? 'fill' : 'regular'} color={colors[color]} />
+        <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          {t(labelKey)}
+        </Text>
+      </Touchable>
+    );
+  });
   return (
     <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabButtons}

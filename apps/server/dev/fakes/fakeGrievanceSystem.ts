@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import type { Database } from '../../src/database/connection';
 import type { GrievanceSystem } from '../../src/integrations/grievanceSystem';
-import { createOutageError, type Outages } from './outages';
+import type { FakeContext } from './fakeContext';
+import { createOutageError } from './outages';
 
 const COMPLAINT_NUMBER_OFFSET = 4_511;
 
 /** Derives each ID from the complaint's sequence number, so IDs are idempotent and unique across restarts. */
-export function createFakeGrievanceSystem(database: Database, outages: Outages): GrievanceSystem {
+export function createFakeGrievanceSystem({ database, outages }: FakeContext): GrievanceSystem {
   return {
     async registerGrievance({ id, createdAt }) {
       if (outages.grievance) throw createOutageError('grievance');

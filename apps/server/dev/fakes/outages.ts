@@ -2,7 +2,15 @@ import * as z from 'zod';
 import { CitySystemError } from '../../src/integrations/citySystem';
 
 /** True makes that fake city system unavailable. */
-export const outagesSchema = z.object({ grievance: z.boolean() }).partial();
+export const outagesSchema = z
+  .object({
+    commandCentre: z.boolean(),
+    grievance: z.boolean(),
+    portal: z.boolean(),
+    sensors: z.boolean(),
+    tax: z.boolean(),
+  })
+  .partial();
 
 export type Outages = z.infer<typeof outagesSchema>;
 

@@ -6,12 +6,22 @@ import { createDatabase } from './connection';
 import * as city from './migrations/0001_city';
 import * as accounts from './migrations/0002_accounts';
 import * as complaints from './migrations/0003_complaints';
+import * as bins from './migrations/0004_bins';
+import * as sos from './migrations/0005_sos';
+import * as identity from './migrations/0006_identity';
+import * as tax from './migrations/0007_tax';
+import * as health from './migrations/0008_health';
 
 /** Applied in the order of their names. A released migration is never edited, renamed or removed. */
 const migrations = {
   '0001_city': city,
   '0002_accounts': accounts,
   '0003_complaints': complaints,
+  '0004_bins': bins,
+  '0005_sos': sos,
+  '0006_identity': identity,
+  '0007_tax': tax,
+  '0008_health': health,
 };
 
 /** Applies the job queue's and our pending migrations. Instances that start together take turns. */

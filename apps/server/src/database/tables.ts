@@ -1,7 +1,22 @@
 import type { AccountTables } from '../features/accounts/tables';
+import type { AuditTables } from '../features/audit/tables';
+import type { BinTables } from '../features/bins/tables';
 import type { CityTables } from '../features/city/tables';
 import type { ComplaintTables } from '../features/complaints/tables';
+import type { HealthTables } from '../features/health/tables';
 import type { PhotoTables } from '../features/photos/tables';
+import type { SosTables } from '../features/sos/tables';
+import type { TaxTables } from '../features/tax/tables';
 
 /** The schema after the latest migration. CamelCasePlugin maps these names to snake_case. */
-export interface Tables extends AccountTables, CityTables, ComplaintTables, PhotoTables {}
+export interface Tables
+  extends
+    AccountTables,
+    AuditTables,
+    BinTables,
+    CityTables,
+    ComplaintTables,
+    HealthTables,
+    PhotoTables,
+    SosTables,
+    TaxTables {}

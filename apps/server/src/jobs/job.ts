@@ -8,6 +8,8 @@ export interface Job {
   name: string;
   /** A cron pattern in UTC, for a recurring job. */
   schedule?: string;
+  /** Whether each server start also queues one run. */
+  runsAtStartup?: boolean;
   run: (dependencies: Dependencies, payload: unknown) => Promise<void>;
 }
 

@@ -1,24 +1,19 @@
 import { parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
-import { accountJobs } from '../features/accounts/jobs';
-import { complaintJobs } from '../features/complaints/jobs';
-import { photoJobs } from '../features/photos/jobs';
-import type { Job } from './job';
+import { JOBS } from './jobList';
 import { createJobLogger } from './jobLogger';
 
 const JOB_CONCURRENCY = 4;
-
-export const JOBS: Job[] = [...accountJobs, ...complaintJobs, ...photoJobs];
 
 export function createTaskList(dependencies: Dependencies): TaskList {
   return Object.fromEntries(JOBS.map((job) => [job.name, (payload: unknown) => job.run(dependencies, payload)]));
 }
 
-export function startJobRunner(dependencies: Dependencies, databaseUrl: string): Promise<Runner> {
+export async function startJobRunner(dependencies: Dependencies, databaseUrl: string): Promise<Runner> {
   const cronItems = JOBS.flatMap(({ name, schedule }) =>
     schedule === undefined ? [] : [{ task: name, match: schedule, options: { jobKey: name } }],
   );
-  return run({
+  const runner = await run({
     connectionString: databaseUrl,
     concurrency: JOB_CONCURRENCY,
     // One further connection listens for new jobs.
@@ -28,4 +23,6 @@ export function startJobRunner(dependencies: Dependencies, databaseUrl: string):
     taskList: createTaskList(dependencies),
     parsedCronItems: parseCronItems(cronItems),
   });
+  for (const { name } of JOBS.filter((job) => job.runsAtStartup)) await runner.addJob(name, {}, { jobKey: name });
+  return runner;
 }

@@ -31,7 +31,16 @@ function spawnServer(settings) {
 }
 
 async function buildSettings(databaseUrl, respondToGrievance) {
+  const { baseUrl: unavailableUrl } = await startLoopbackServer((response) => response.writeHead(503).end());
+  const otherSystemSettings = ['COMMAND_CENTRE', 'PORTAL', 'TAX', 'SENSORS'].flatMap((prefix) => [
+    [`${prefix}_URL`, unavailableUrl],
+    [`${prefix}_API_KEY`, 'test-key'],
+  ]);
   return {
+    ...Object.fromEntries(otherSystemSettings),
+    SMTP_URL: unavailableUrl.replace('http:', 'smtp:'),
+    MAIL_FROM: 'city@example.org',
+    TRUSTED_PROXY_COUNT: '0',
     PORT: '0',
     DATABASE_URL: databaseUrl,
     PHOTO_DIRECTORY: tmpdir(),

@@ -10,8 +10,9 @@ import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createApp } from '../../src/createApp';
 import { createDatabase } from '../../src/database/connection';
 import { startHttpServer } from '../../src/http/httpServer';
+import { JOBS } from '../../src/jobs/jobList';
 import { createJobLogger } from '../../src/jobs/jobLogger';
-import { createTaskList, JOBS } from '../../src/jobs/jobRunner';
+import { createTaskList } from '../../src/jobs/jobRunner';
 import { createLogger } from '../../src/logger';
 
 /** Far in the future, so that no queued job is due by PostgreSQL's clock until `runDueJobs` releases it. */
@@ -37,7 +38,7 @@ async function startTestServer(databaseUrl) {
   const clock = createFakeClock(START_TIME);
   const database = createDatabase(databaseUrl, logger);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'civic-photos-'));
-  const dependencies = createDevDependencies({ database, clock, logger, photoDirectory });
+  const dependencies = createDevDependencies({ database, databaseUrl, clock, logger, photoDirectory });
   await sql`truncate users, graphile_worker._private_jobs restart identity cascade`.execute(database);
   const server = await startHttpServer(createApp(dependencies), { port: 0, host: '127.0.0.1' });
 

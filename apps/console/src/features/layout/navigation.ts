@@ -1,5 +1,5 @@
 import { hasPermission, type Permission, type User } from '@civic/contract';
-import { type Icon, TrayIcon } from '@phosphor-icons/react';
+import { HeartbeatIcon, type Icon, TrayIcon } from '@phosphor-icons/react';
 
 interface NavigationItem {
   path: string;
@@ -9,7 +9,10 @@ interface NavigationItem {
   permission?: Permission;
 }
 
-const NAVIGATION_ITEMS: NavigationItem[] = [{ path: '/complaints', label: 'Complaints', icon: TrayIcon }];
+const NAVIGATION_ITEMS: NavigationItem[] = [
+  { path: '/complaints', label: 'Complaints', icon: TrayIcon },
+  { path: '/health-updates', label: 'Health updates', icon: HeartbeatIcon, permission: 'readHealth' },
+];
 
 export function getNavigationItems(official: User): NavigationItem[] {
   return NAVIGATION_ITEMS.filter(({ permission }) => !permission || hasPermission(official, permission));

@@ -2,6 +2,7 @@ import { systemClock } from '@civic/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '../deviceServices';
 import { nativeCamera } from './nativeCamera';
+import { nativeDatePicker } from './nativeDatePicker';
 import { nativeLocation } from './nativeLocation';
 import { createNativeMap } from './nativeMap';
 import { createNativeNetwork } from './nativeNetwork';
@@ -13,6 +14,7 @@ export function createNativeDeviceServices(): DeviceServices {
   return {
     camera: nativeCamera,
     clock: systemClock,
+    datePicker: nativeDatePicker,
     location: nativeLocation,
     map: createNativeMap(),
     network: createNativeNetwork(),

@@ -1,14 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
-import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BrandScreen } from '../../ui/BrandScreen';
-import { LinkCard } from '../../ui/LinkCard';
+import { Grid } from '../../ui/Grid';
+import { Section } from '../../ui/Section';
+import { AirQualityStat } from '../airQuality/AirQualityStat';
+import { SosHomeNotices } from '../sos/SosHomeNotices';
+import { TaxDueStat } from '../tax/TaxDueStat';
 import { BANNER_OVERLAP_STYLE, HomeBanner } from './HomeBanner';
 import { LatestComplaint } from './LatestComplaint';
+import { ReportingTiles } from './ReportingTiles';
+import { ServiceTiles } from './ServiceTiles';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -16,22 +19,17 @@ export function HomeScreen(): ReactElement {
   return (
     <BrandScreen banner={<HomeBanner />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <View style={BANNER_OVERLAP_STYLE}>
-        <LinkCard
-          icon={MegaphoneIcon}
-          tone="warning"
-          title={t('reporting.reportIssue')}
-          description={t('home.reportDescription')}
-          onPress={() => router.navigate('/report-issue')}
-        />
+        <Grid columnCount={2} minColumnWidth={120}>
+          <AirQualityStat />
+          <TaxDueStat />
+        </Grid>
       </View>
+      <SosHomeNotices />
+      <Section title={t('home.tellCity')}>
+        <ReportingTiles />
+      </Section>
       <LatestComplaint />
-      <LinkCard
-        icon={ClipboardTextIcon}
-        tone="primary"
-        title={t('complaints.title')}
-        description={t('home.complaintsDescription')}
-        onPress={() => router.navigate('/complaints')}
-      />
+      <ServiceTiles />
     </BrandScreen>
   );
 }

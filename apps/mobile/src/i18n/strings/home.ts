@@ -3,14 +3,24 @@ import { defineStrings } from '../defineStrings';
 export const home = defineStrings(
   {
     greeting: 'Hello, {{name}}',
-    reportDescription: 'Roads, lights, water, garbage and more',
     tellCity: 'Tell the city',
-    complaintsDescription: 'Follow each step, or reopen',
+    sanitation: 'Sanitation',
+    scanBin: 'Scan bin',
+    requests: 'Requests',
+    accounts: 'Accounts',
+    dashboard: 'Dashboard',
+    contacts: 'Contacts',
+    healthUpdate: 'Health update',
   },
   {
     greeting: 'నమస్కారం, {{name}}',
-    reportDescription: 'రోడ్లు, దీపాలు, నీరు, చెత్త, ఇంకా మరెన్నో',
     tellCity: 'నగరానికి తెలియజేయండి',
-    complaintsDescription: 'ప్రతి దశను చూడండి, లేదా తిరిగి తెరవండి',
+    sanitation: 'పారిశుధ్యం',
+    scanBin: 'బిన్ స్కాన్',
+    requests: 'అభ్యర్థనలు',
+    accounts: 'ఖాతాలు',
+    dashboard: 'డాష్‌బోర్డ్',
+    contacts: 'అధికారులు',
+    healthUpdate: 'ఆరోగ్యం',
   },
 );

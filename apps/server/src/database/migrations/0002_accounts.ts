@@ -31,5 +31,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index sessions_uid_index on sessions (uid);
     create index sessions_expiry_index on sessions (expires_at) where expires_at is not null;
+
+    -- Unlogged: a database crash only resets the counters.
+    create unlogged table rate_limits (
+      key_hash bytea primary key,
+      request_count integer not null,
+      expires_at timestamptz not null
+    );
   `.execute(database);
 }

@@ -18,6 +18,7 @@ export interface AccountTables {
     active: Generated<boolean>;
     createdAt: Date;
   };
+  rateLimits: { keyHash: Buffer; requestCount: number; expiresAt: Date };
   sessions: {
     tokenHash: Buffer;
     uid: string;

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED(identity)
+export default function ChangePassword() {
+  return null;
+}

@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(city)
+export const AirQualityStat = () => null;

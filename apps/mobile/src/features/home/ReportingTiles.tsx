@@ -1,0 +1,51 @@
+import { spacing } from '@civic/theme';
+import { router } from 'expo-router';
+import { BroomIcon } from 'phosphor-react-native/src/icons/Broom';
+import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
+import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
+import { RoadHorizonIcon } from 'phosphor-react-native/src/icons/RoadHorizon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TouchableCard } from '../../ui/Card';
+import { Grid } from '../../ui/Grid';
+import { IconTile } from '../../ui/IconTile';
+import { Text } from '../../ui/Text';
+
+const TILES = [
+  { path: '/report-issue', labelKey: 'reporting.reportIssue', icon: MegaphoneIcon, tone: 'warning' },
+  { path: '/sanitation', labelKey: 'home.sanitation', icon: BroomIcon, tone: 'success' },
+  { path: '/scan-bin', labelKey: 'home.scanBin', icon: QrCodeIcon, tone: 'info' },
+  { path: '/service-request', labelKey: 'home.requests', icon: RoadHorizonIcon, tone: 'accent' },
+] as const;
+
+export function ReportingTiles(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Grid columnCount={2} minColumnWidth={130}>
+      {TILES.map(({ path, labelKey, icon, tone }) => (
+        <TouchableCard key={path} onPress={() => router.navigate(path)} style={styles.tile}>
+          <IconTile icon={icon} tone={tone} />
+          <Text variant="bodyStrong" style={styles.label}>
+            {t(labelKey)}
+          </Text>
+        </TouchableCard>
+      ))}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On a narrow phone the label wraps under the icon.
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: 10,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  label: { flexGrow: 1, flexBasis: 90 },
+});

@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(sos)
+export const SosHomeNotices = () => null;

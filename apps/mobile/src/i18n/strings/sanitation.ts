@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(complaints)
+export {};

@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(complaints)
+export async function createDemoBins(_dependencies: unknown, _getUser: unknown) {}

@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(records)
+export async function createDemoHealthUpdates(_dependencies: unknown, _getUser: unknown) {}

@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(records)
+export async function createDemoTaxAccounts(_dependencies: unknown, _getUser: unknown) {}

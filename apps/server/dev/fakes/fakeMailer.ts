@@ -1,0 +1,3 @@
+// UNIMPLEMENTED(identity)
+export interface FakeMailer {}
+export const createFakeMailer = (_context: unknown) => ({});

@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(identity)
+export const createFakePortal = (_context: unknown) => ({});

@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(city)
+export const createFakeSensorFeed = (_context: unknown) => ({});

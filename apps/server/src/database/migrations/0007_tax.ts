@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(records)
+export async function up() {}

@@ -1,0 +1,3 @@
+// UNIMPLEMENTED(complaints)
+import { Router } from 'express';
+export const createBinRoutes = (_dependencies: unknown): Router => Router();

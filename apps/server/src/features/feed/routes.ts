@@ -1,0 +1,3 @@
+// UNIMPLEMENTED(complaints)
+import { Router } from 'express';
+export const createFeedRoutes = (_dependencies: unknown): Router => Router();

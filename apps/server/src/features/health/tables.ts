@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(records)
+export interface HealthTables {}

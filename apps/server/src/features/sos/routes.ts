@@ -1,0 +1,3 @@
+// UNIMPLEMENTED(sos)
+import { Router } from 'express';
+export const createSosRoutes = (_dependencies: unknown): Router => Router();

@@ -1,0 +1,3 @@
+// UNIMPLEMENTED(records)
+import { Router } from 'express';
+export const createTaxRoutes = (_dependencies: unknown): Router => Router();

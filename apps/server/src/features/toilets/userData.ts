@@ -1,0 +1,4 @@
+// UNIMPLEMENTED(city)
+import type { Database } from '../../database/connection';
+/** Runs in the transaction that deletes the account `uid`. */
+export async function eraseToiletUserData(_transaction: Database, _uid: string): Promise<void> {}

@@ -1,0 +1,3 @@
+// UNIMPLEMENTED(sos)
+export interface CommandCentre {}
+export const createCommandCentreClient = (_options: unknown): CommandCentre => ({});

@@ -1,0 +1,3 @@
+// UNIMPLEMENTED(identity)
+export interface Mailer {}
+export const createSmtpMailer = (_options: unknown): Mailer => ({});

@@ -1,0 +1,3 @@
+// UNIMPLEMENTED(identity)
+export interface Portal {}
+export const createPortalClient = (_options: unknown): Portal => ({});

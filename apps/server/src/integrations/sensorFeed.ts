@@ -1,0 +1,3 @@
+// UNIMPLEMENTED(city)
+export interface SensorFeed {}
+export const createSensorFeedClient = (_options: unknown): SensorFeed => ({});

@@ -1,0 +1,3 @@
+// UNIMPLEMENTED(records)
+export interface TaxSystem {}
+export const createTaxClient = (_options: unknown): TaxSystem => ({});

@@ -1,0 +1,2 @@
+// UNIMPLEMENTED(identity)
+export {};
