@@ -12,7 +12,7 @@ describe('status flow', () => {
   test.each([
     ['owner', ['Resolved>Reopened']],
     ['assignee', ['Assigned>InProgress', 'InProgress>Resolved']],
-    ['system', ['Resolved>Closed', 'Reopened>Assigned']],
+    ['system', ['Registered>Assigned', 'Resolved>Closed', 'Reopened>Assigned']],
   ])('the %s may make only %j', (role, expected) => {
     expect(listAllowedTransitions(role)).toEqual(expected);
   });

@@ -13,6 +13,10 @@ export function createFakePhotos(disk: FakeDisk, galleryUris: string[], fetch: N
         disk[prefix + photoId] = sourceUri;
         return Promise.resolve();
       },
+      copyPhoto(photoId, copyId) {
+        disk[prefix + copyId] = disk[prefix + photoId] ?? '';
+        return Promise.resolve();
+      },
       getUri: (photoId) => disk[prefix + photoId] ?? '',
       async readPhoto(photoId) {
         const uri = disk[prefix + photoId];

@@ -13,7 +13,15 @@ export interface ViewfinderProps {
   onError: () => void;
 }
 
+export interface ScannerProps {
+  isTorchOn: boolean;
+  /** Called once for each mount, with the text of the first QR code in view. */
+  onScan: (payload: string) => void;
+  onError: () => void;
+}
+
+/** Each view fills its parent. Only one may be mounted at a time. */
 export interface CameraService extends PermissionService {
-  /** Fills its parent. Only one camera view may be mounted at a time. */
+  Scanner: ComponentType<ScannerProps>;
   Viewfinder: ComponentType<ViewfinderProps>;
 }

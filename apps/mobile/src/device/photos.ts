@@ -2,6 +2,7 @@
 export interface PhotoDirectory {
   /** Stores the image at `sourceUri` as a JPEG within MAX_PHOTO_EDGE_PX and MAX_PHOTO_BYTES. */
   importPhoto: (sourceUri: string, photoId: string) => Promise<void>;
+  copyPhoto: (photoId: string, copyId: string) => Promise<void>;
   getUri: (photoId: string) => string;
   /** Resolves with a value that FormData accepts, or null if the file does not exist. */
   readPhoto: (photoId: string) => Promise<Blob | null>;

@@ -65,8 +65,9 @@ export class DraftQueue {
     this.resumeDraft(id);
   }
 
-  /** Attempts every unrefused draft, and schedules a retry with backoff if any stays unsent. Never rejects. */
-  sendDrafts(): Promise<void> {
+  /** Attempts every unrefused draft, and again after `retryDelayMs` if any stays unsent. Never rejects. */
+  sendDrafts(retryDelayMs = FIRST_RETRY_DELAY_MS): Promise<void> {
+    this.retryDelayMs = retryDelayMs;
     this.store.setState({ sendingIds: this.listSendableIds() });
     if (!this.isPassQueued) this.lastPass = this.lastPass.then(() => this.runPass());
     this.isPassQueued = true;
@@ -129,7 +130,6 @@ export class DraftQueue {
       this.store.setState(({ sendingIds }) => ({ sendingIds: sendingIds.filter((sendingId) => sendingId !== id) }));
     }
     if (blockedKeys.size > 0) this.scheduleRetry();
-    else this.retryDelayMs = FIRST_RETRY_DELAY_MS;
   }
 
   private async sendDraft(draft: Draft): ReturnType<typeof deliverDraft> {
@@ -144,8 +144,8 @@ export class DraftQueue {
 
   private scheduleRetry(): void {
     if (this.isStopped) return;
-    this.retryTimer = setTimeout(() => void this.sendDrafts(), this.retryDelayMs);
-    this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+    const nextDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+    this.retryTimer = setTimeout(() => void this.sendDrafts(nextDelayMs), this.retryDelayMs);
   }
 
   private listSendableIds(): string[] {

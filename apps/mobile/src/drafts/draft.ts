@@ -1,4 +1,9 @@
-import { complaintContentSchema, healthUpdateContentSchema } from '@civic/contract';
+import {
+  complaintContentSchema,
+  complaintSummarySchema,
+  healthUpdateContentSchema,
+  statusUpdateContentSchema,
+} from '@civic/contract';
 import * as z from 'zod';
 
 export const DRAFT_FORMAT_VERSION = 1;
@@ -6,6 +11,18 @@ export const DRAFT_FORMAT_VERSION = 1;
 /** What a draft sends, without its idempotency key and photos. */
 const draftPayloadSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('complaint'), content: complaintContentSchema }),
+  z.object({
+    type: z.literal('statusUpdate'),
+    /** The complaint as the official saw it. */
+    complaint: complaintSummarySchema.pick({
+      id: true,
+      complaintId: true,
+      kind: true,
+      category: true,
+      reopenCount: true,
+    }),
+    content: statusUpdateContentSchema,
+  }),
   z.object({ type: z.literal('healthUpdate'), content: healthUpdateContentSchema }),
 ]);
 
@@ -37,6 +54,8 @@ export function getOrderingKey({ id, payload }: Draft): string {
   switch (payload.type) {
     case 'complaint':
       return id;
+    case 'statusUpdate':
+      return payload.complaint.id;
     case 'healthUpdate':
       return payload.type;
   }

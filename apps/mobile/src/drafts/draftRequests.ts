@@ -1,7 +1,15 @@
-import { type Connection, createComplaint, createHealthUpdate, getComplaint, hasErrorCode } from '@civic/contract';
+import {
+  type Connection,
+  createComplaint,
+  createHealthUpdate,
+  getComplaint,
+  hasErrorCode,
+  updateComplaintStatus,
+} from '@civic/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { cacheComplaint } from '../features/complaints/complaintCache';
 import { cacheHealthUpdate } from '../features/health/healthCache';
+import { cacheTask } from '../features/tasks/taskCache';
 import type { Draft } from './draft';
 
 export interface DraftServer {
@@ -16,6 +24,11 @@ export async function sendDraftRequest({ connection, queryClient }: DraftServer,
   switch (payload.type) {
     case 'complaint':
       return cacheComplaint(queryClient, await createComplaint(connection, { ...payload.content, id, photoIds }));
+    case 'statusUpdate': {
+      const { complaint, content } = payload;
+      const update = { ...content, id, photoId: photoIds[0], expectedReopenCount: complaint.reopenCount };
+      return cacheTask(queryClient, await updateComplaintStatus(connection, complaint.id, update));
+    }
     case 'healthUpdate':
       return cacheHealthUpdate(queryClient, await createHealthUpdate(connection, { ...payload.content, id }));
   }

@@ -8,7 +8,7 @@ import { HaloIcon } from '../ui/HaloIcon';
 import { ScrollScreen } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
 
-const HOME_PATHS = { guest: '/welcome', citizen: '/', official: '/official-profile' };
+const HOME_PATHS = { guest: '/welcome', citizen: '/', official: '/tasks' };
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();

@@ -19,6 +19,32 @@ export function usePagedQuery<Item>(
   });
 }
 
+interface FilterableList<Item, Filter> {
+  getQueryKey: (filter: Filter) => QueryKey;
+  fetchPage: (connection: Connection, filter: Filter, cursor: string | undefined) => Promise<Page<Item>>;
+  matchesFilter: (item: Item, filter: Filter) => boolean;
+}
+
+export interface FilteredList<Item> {
+  items: Item[];
+  listQuery: UseInfiniteQueryResult<Item[]>;
+  /** When `items` were fetched. */
+  dataUpdatedAt: number;
+}
+
+/** A paged list that the server filters. The unfiltered list serves until the filtered one has loaded, and offline. */
+export function useFilteredList<Item, Filter extends string>(
+  filter: Filter,
+  { getQueryKey, fetchPage, matchesFilter }: FilterableList<Item, NoInfer<Filter> | 'all'>,
+): FilteredList<Item> {
+  const listQuery = usePagedQuery(getQueryKey(filter), (connection, cursor) => fetchPage(connection, filter, cursor));
+  const unfilteredQuery = usePagedQuery(getQueryKey('all'), (connection, cursor) =>
+    fetchPage(connection, 'all', cursor),
+  );
+  const { data = [], dataUpdatedAt } = listQuery.data ? listQuery : unfilteredQuery;
+  return { items: data.filter((item) => matchesFilter(item, filter)), listQuery, dataUpdatedAt };
+}
+
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }

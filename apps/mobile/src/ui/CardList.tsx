@@ -8,7 +8,7 @@ import { useScrollContentStyle } from './Screen';
 import { ListSkeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
-interface Pagination {
+export interface Pagination {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;

@@ -56,5 +56,5 @@ export function LargeHeader({ title, subtitle, actions }: HeaderProps & { subtit
 
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: 6, paddingVertical: spacing.xs },
-  largeHeader: { paddingLeft: spacing.lg + 2, paddingTop: spacing.md },
+  largeHeader: { paddingLeft: spacing.lg + 2, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

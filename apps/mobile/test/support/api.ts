@@ -37,6 +37,14 @@ export async function signInUser(identifier) {
   return addConnection(await signIn(guestConnection, { identifier, password: PASSWORD }));
 }
 
+export async function createOfficer() {
+  return signInUser(await (await guestConnection.fetch(process.env.TEST_OFFICIAL_FACTORY_URL)).text());
+}
+
+export function reportBin(citizen, qrPayload) {
+  return createComplaint(citizen.connection, { id: crypto.randomUUID(), kind: 'bin', qrPayload });
+}
+
 export function buildIssueContent(overrides = {}) {
   return {
     kind: 'issue',

@@ -5,6 +5,9 @@ export interface ComplaintScenario {
   areaId: string;
   description: string;
   photoName?: string;
+  landmark?: string;
+  /** Makes it a bin complaint, which is assigned automatically. */
+  binId?: string;
   /** Each of the following fields adds the next status change to the complaint's history. */
   assignee?: string;
   progressRemark?: string;
@@ -26,6 +29,9 @@ export const COMPLAINT_SCENARIOS: ComplaintScenario[] = [
     description: 'The bin beside the park gate has not been emptied since Monday.',
     assignee: 'officer', progressRemark: 'Vehicle is on the way.',
     resolution: { remark: 'Bin emptied and the area around it swept.', photoName: 'binEmpty' } },
+  { ageHours: 68, reporter: 'ravi_teja', category: 'streetNotSwept', areaId: 'mvp-colony', photoName: 'garbageDump',
+    description: 'The market lane has not been swept for a week.', landmark: 'Rythu Bazaar',
+    assignee: 'officer', resolution: { remark: 'Swept, and added to the daily round.', photoName: 'binEmpty' } },
   { ageHours: 60, reporter: 'sujatha', category: 'encroachment', areaId: 'new-gajuwaka',
     description: 'A shop has built its steps across the footpath near the market.' },
   { ageHours: 26, reporter: 'ravi_teja', category: 'garbageNotCollected', areaId: 'peda-waltair', photoName: 'garbageDump',
@@ -39,8 +45,13 @@ export const COMPLAINT_SCENARIOS: ComplaintScenario[] = [
     assignee: 'm_khan', progressRemark: 'A new LED driver is being fitted.' },
   { ageHours: 21, reporter: 'ravi_teja', category: 'fallenTree', areaId: 'seethammadhara', photoName: 'fallenTree',
     description: 'A neem tree has fallen and blocks half of the road.' },
+  { ageHours: 20, reporter: 'ravi_teja', category: 'binClearance', areaId: 'mvp-colony', binId: '18-014', photoName: 'binFull',
+    description: 'Overflowing since the morning.' },
   { ageHours: 19, reporter: 'ravi_teja', category: 'openManhole', areaId: 'akkayyapalem',
     description: 'The manhole cover near the school gate is missing.' },
+  { ageHours: 16, reporter: 'sujatha', category: 'binClearance', areaId: 'mvp-colony', binId: '18-014', description: '' },
+  { ageHours: 14, reporter: 'sujatha', category: 'garbageDump', areaId: 'mvp-colony', photoName: 'binFull',
+    description: 'Bags are left beside the bin every night.', landmark: 'Park gate', assignee: 'officer' },
   { ageHours: 12, reporter: 'ravi_teja', category: 'mosquitoes', areaId: 'mvp-colony',
     description: 'Water is standing in the empty plot and mosquitoes are breeding.', assignee: 'officer' },
   { ageHours: 7, reporter: 'sujatha', category: 'waterLeak', areaId: 'madhurawada', photoName: 'waterLeak',
@@ -49,6 +60,8 @@ export const COMPLAINT_SCENARIOS: ComplaintScenario[] = [
     description: 'A pack of dogs chases children near the primary school.', assignee: 'k_raju' },
   { ageHours: 4, reporter: 'ravi_teja', category: 'strayAnimals', areaId: 'dwaraka-nagar',
     description: 'Pigs are roaming behind the bus complex every evening.', assignee: 'officer' },
+  { ageHours: 2, reporter: 'ravi_teja', category: 'otherSanitation', areaId: 'mvp-colony', photoName: 'drainOverflow',
+    description: 'Silt from the drain was left on the road.', landmark: 'Sector 9 bus stop' },
   { ageHours: 1, reporter: 'ravi_teja', category: 'pothole', areaId: 'ramnagar', photoName: 'pothole',
     description: 'The road has caved in at the hospital junction.' },
 ];

@@ -1,4 +1,4 @@
-import type { User } from '@civic/contract';
+import { createComplaintRequestSchema, type User } from '@civic/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../src/dependencies';
@@ -7,6 +7,7 @@ import { submitComplaint } from '../../src/features/complaints/submitComplaint';
 import { type StatusChange, transitionComplaint } from '../../src/features/complaints/transitionComplaint';
 import { createFakeClock } from '../fakes/fakeClock';
 import type { DemoUserLookup } from './accounts';
+import { insertClosedComplaints } from './complaintHistory';
 import { COMPLAINT_SCENARIOS, type ComplaintScenario } from './complaintScenarios';
 import { uploadDemoPhoto } from './photos';
 
@@ -17,7 +18,16 @@ const POSITION_OFFSET_DEGREES = 0.002;
 
 /** Runs each scenario through the production services on a clock set to its age. */
 export async function createDemoComplaints(dependencies: Dependencies, getUser: DemoUserLookup): Promise<void> {
-  for (const scenario of COMPLAINT_SCENARIOS) await runScenario(dependencies, getUser, scenario);
+  let previousAgeHours = Infinity;
+  for (const scenario of COMPLAINT_SCENARIOS) {
+    // Lists are in insertion order, so the history is inserted between the scenarios.
+    await insertClosedComplaints(dependencies, getUser, {
+      minAgeHours: scenario.ageHours,
+      maxAgeHours: previousAgeHours,
+    });
+    await runScenario(dependencies, getUser, scenario);
+    previousAgeHours = scenario.ageHours;
+  }
 }
 
 async function runScenario(base: Dependencies, getUser: DemoUserLookup, scenario: ComplaintScenario): Promise<void> {
@@ -52,20 +62,22 @@ async function submitScenario(
   reporter: User,
   scenario: ComplaintScenario,
 ): Promise<string> {
-  const { ageHours, description, photoName } = scenario;
+  const { ageHours, photoName } = scenario;
   const category = await findCategory(dependencies.database, scenario.category);
   const area = await findArea(dependencies.database, scenario.areaId);
   if (!category || !area) throw new Error(`Invalid scenario: category=${scenario.category}, areaId=${scenario.areaId}`);
 
-  const id = randomUUID();
-  await submitComplaint(dependencies, reporter, {
-    id,
-    kind: category.kind === 'request' ? 'request' : 'issue',
-    category: category.code,
-    description,
+  // The schema drops the fields that this kind of complaint does not have.
+  const request = createComplaintRequestSchema.parse({
+    ...reporter,
+    ...scenario,
+    id: randomUUID(),
+    kind: category.kind,
+    qrPayload: scenario.binId,
     lat: area.lat + POSITION_OFFSET_DEGREES * Math.sin(ageHours),
     lng: area.lng + POSITION_OFFSET_DEGREES * Math.cos(ageHours),
     photoIds: photoName ? [await uploadDemoPhoto(dependencies, reporter.uid, photoName)] : [],
   });
-  return id;
+  await submitComplaint(dependencies, reporter, request);
+  return request.id;
 }

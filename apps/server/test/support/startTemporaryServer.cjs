@@ -9,7 +9,7 @@ exports.startTemporaryServer = async function startTemporaryServer() {
   const [message] = await Promise.race([once(child, 'message'), exitEvent]);
   if (!message?.url) throw new Error(`Temporary server failed to start: exitCode=${child.exitCode}`);
   return {
-    url: message.url,
+    ...message,
     async stop() {
       child.disconnect();
       await exitEvent;

@@ -1,2 +1,2 @@
-// UNIMPLEMENTED(complaints)
-export {};
+export * from './client';
+export * from './schemas';

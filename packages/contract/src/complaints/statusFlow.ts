@@ -14,7 +14,7 @@ export const OPEN_STATUSES: readonly ComplaintStatus[] = ['Registered', 'Assigne
 
 /** TRANSITIONS[fromStatus][toStatus] lists the roles that may make the change. */
 const TRANSITIONS: Record<ComplaintStatus, Partial<Record<ComplaintStatus, ActorRole[]>>> = {
-  Registered: { Assigned: ['supervisor'] },
+  Registered: { Assigned: ['supervisor', 'system'] },
   Assigned: { Assigned: ['supervisor'], InProgress: ['assignee', 'supervisor'] },
   InProgress: { Assigned: ['supervisor'], Resolved: ['assignee', 'supervisor'] },
   Resolved: { Reopened: ['owner'], Closed: ['system'] },

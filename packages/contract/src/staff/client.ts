@@ -12,6 +12,9 @@ import {
   staffComplaintSchema,
   type StaffComplaintSummary,
   type StatusUpdateRequest,
+  type TaskComplaint,
+  type TaskListQuery,
+  taskPageSchema,
 } from './schemas';
 
 export function listStaffComplaints(
@@ -19,6 +22,11 @@ export function listStaffComplaints(
   query: Partial<QueueQuery> = {},
 ): Promise<Page<StaffComplaintSummary>> {
   return sendRequest(connection, { method: 'GET', path: '/staff/complaints', query }, staffComplaintPageSchema);
+}
+
+/** Lists the caller's own complaints: open ones by due time, done ones by latest resolution. */
+export function listTasks(connection: Connection, query: TaskListQuery): Promise<Page<TaskComplaint>> {
+  return sendRequest(connection, { method: 'GET', path: '/staff/tasks', query }, taskPageSchema);
 }
 
 export function getQueueCounts(connection: Connection): Promise<QueueCounts> {

@@ -1,1 +1,3 @@
 export { StackLayout as default } from '../../navigation/StackLayout';
+
+export const unstable_settings = { anchor: 'tasks' };

@@ -1,14 +1,33 @@
 import { Camera, CameraView } from 'expo-camera';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CameraService, ViewfinderProps } from '../camera';
+import type { CameraService, ScannerProps, ViewfinderProps } from '../camera';
 import { convertPermission } from './nativePermission';
 
 export const nativeCamera: CameraService = {
   getPermission: () => Camera.getCameraPermissionsAsync().then(convertPermission),
   requestPermission: () => Camera.requestCameraPermissionsAsync().then(convertPermission),
+  Scanner,
   Viewfinder,
 };
+
+function Scanner({ isTorchOn, onScan, onError }: ScannerProps): ReactElement {
+  // The camera reports a code in every frame, faster than a state change can unmount it.
+  const hasScannedRef = useRef(false);
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      onBarcodeScanned={({ data }) => {
+        if (hasScannedRef.current || !data) return;
+        hasScannedRef.current = true;
+        onScan(data);
+      }}
+      onMountError={onError}
+    />
+  );
+}
 
 /** An in-app camera: a low-memory phone may kill this process while the system camera app is in front. */
 function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactElement {

@@ -35,6 +35,7 @@ function openDirectory(uid: string): PhotoDirectory {
       // The camera and the picker leave a full-size copy with its metadata in the cache directory.
       if (sourceUri.startsWith(Paths.cache.uri)) new File(sourceUri).delete();
     },
+    copyPhoto: (photoId, copyId) => getFile(photoId).copy(getFile(copyId)),
     getUri: (photoId) => getFile(photoId).uri,
     // expo/fetch accepts this File as a FormData part, and throws on React Native's { uri, name, type } objects.
     readPhoto: (photoId) => Promise.resolve(getFile(photoId).exists ? getFile(photoId) : null),

@@ -1,4 +1,4 @@
-import type { ComplaintKind, ComplaintSummary } from '@civic/contract';
+import { type ComplaintKind, type ComplaintSummary, getCategoryCode } from '@civic/contract';
 import { spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -31,9 +31,10 @@ export function ComplaintCard({ complaint }: { complaint: ComplaintSummary }): R
 
 export function DraftCard({ draft }: { draft: DraftOfType<'complaint'> }): ReactElement {
   const { badge, explanation } = useDraftStatus(draft);
+  const { content } = draft.payload;
   return (
     <ListCard
-      subject={draft.payload.content}
+      subject={{ kind: content.kind, category: getCategoryCode(content) }}
       description={explanation}
       badge={<Badge {...badge} />}
       createdAt={draft.createdAt}

@@ -1,4 +1,4 @@
-import { type ComplaintSummary, formatCoordinates } from '@civic/contract';
+import { type ComplaintSummary } from '@civic/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
@@ -10,11 +10,11 @@ import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { useAddressLabel, useCategoryName } from '../city/cityLabels';
-import { MapCard } from '../map/MapCard';
 import { findCachedSummary } from './complaintCache';
 import { ComplaintOverview } from './ComplaintOverview';
 import { ComplaintPlaceholderScreen } from './ComplaintPlaceholderScreen';
 import { useComplaintQuery } from './complaintQueries';
+import { LocationCard } from './LocationCard';
 import { ReopenBar } from './ReopenBar';
 import { Timeline } from './Timeline';
 
@@ -46,10 +46,6 @@ export function ComplaintDetailScreen(): ReactElement {
       <LocationCard complaint={summary} />
     </ScrollScreen>
   );
-}
-
-function LocationCard({ complaint }: { complaint: ComplaintSummary }): ReactElement {
-  return <MapCard position={complaint} title={useAddressLabel(complaint)} description={formatCoordinates(complaint)} />;
 }
 
 function ShareButton({ complaint }: { complaint: ComplaintSummary }): ReactElement {

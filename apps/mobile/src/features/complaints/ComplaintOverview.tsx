@@ -23,6 +23,9 @@ export function ComplaintOverview({ complaint, events = [], descriptionLabel }: 
   const categoryName = useCategoryName(complaint);
   const addressLabel = useAddressLabel(complaint);
   const dueText = useDueText(complaint);
+  const subject = complaint.binId
+    ? t('bins.name', { binId: complaint.binId })
+    : t(`complaints.kinds.${complaint.kind}`);
   const hasDescription = complaint.description !== '';
   // After a reopen, the earlier resolution's photo no longer shows a result.
   const resolution =
@@ -34,10 +37,7 @@ export function ComplaintOverview({ complaint, events = [], descriptionLabel }: 
           {categoryName}
         </Text>
         <Row gap="xs" justify="space-between" canWrap>
-          <Text
-            variant="caption"
-            color="textMuted"
-          >{`${t(`complaints.kinds.${complaint.kind}`)} · ${addressLabel}`}</Text>
+          <Text variant="caption" color="textMuted">{`${subject} · ${addressLabel}`}</Text>
           <StatusBadge status={complaint.status} />
         </Row>
       </Column>

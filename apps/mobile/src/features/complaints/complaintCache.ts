@@ -8,10 +8,14 @@ import {
 } from '@civic/contract';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
+import { patchQueryData } from '../../session/patchQueryData';
+
 type ComplaintPages = InfiniteData<Page<ComplaintSummary>>;
 
 export const COMPLAINT_FILTERS: ComplaintFilter[] = ['all', 'open', 'resolved'];
 const LIST_QUERY_KEY = ['complaintList'];
+/** Under LIST_QUERY_KEY, so that a new complaint also refreshes the locality feed. */
+export const FEED_QUERY_KEY = [...LIST_QUERY_KEY, 'feed'];
 
 export function getListQueryKey(filter: ComplaintFilter): string[] {
   return [...LIST_QUERY_KEY, filter];
@@ -38,11 +42,7 @@ export async function cacheComplaint(queryClient: QueryClient, complaint: Compla
 export function updateCachedLists(queryClient: QueryClient, complaint: Complaint): void {
   const summary = complaintSummarySchema.parse(complaint);
   for (const filter of COMPLAINT_FILTERS) {
-    const queryKey = getListQueryKey(filter);
-    const state = queryClient.getQueryState<ComplaintPages>(queryKey);
-    // The other items are no newer than before, so the list keeps its age.
-    if (state?.data)
-      queryClient.setQueryData(queryKey, updatePages(state.data, summary, filter), { updatedAt: state.dataUpdatedAt });
+    patchQueryData<ComplaintPages>(queryClient, getListQueryKey(filter), (data) => updatePages(data, summary, filter));
   }
 }
 

@@ -5,17 +5,21 @@ import {
   getComplaint,
   listComplaints,
 } from '@civic/contract';
-import { type UseInfiniteQueryResult, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { usePagedQuery } from '../../session/usePagedQuery';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { type FilteredList, useFilteredList } from '../../session/usePagedQuery';
 import { useConnection } from '../../session/useSession';
-import { getComplaintQueryKey, getListQueryKey, updateCachedLists } from './complaintCache';
+import { getComplaintQueryKey, getListQueryKey, matchesFilter, updateCachedLists } from './complaintCache';
 
 const MISSING_ID_POLL_INTERVAL_MS = 5_000;
 /** Long enough only to skip the refetch of a response that has just arrived. */
 const DETAIL_STALE_TIME_MS = 500;
 
-export function useComplaintListQuery(filter: ComplaintFilter): UseInfiniteQueryResult<ComplaintSummary[]> {
-  return usePagedQuery(getListQueryKey(filter), (connection, cursor) => listComplaints(connection, { filter, cursor }));
+export function useComplaintList(selectedFilter: ComplaintFilter): FilteredList<ComplaintSummary> {
+  return useFilteredList(selectedFilter, {
+    getQueryKey: getListQueryKey,
+    fetchPage: (connection, filter, cursor) => listComplaints(connection, { filter, cursor }),
+    matchesFilter,
+  });
 }
 
 export function useComplaintQuery(id: string): UseQueryResult<Complaint> {

@@ -2,8 +2,7 @@ import type { ComplaintFilter, ComplaintSummary } from '@civic/contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { DraftOfType } from '../../drafts/draft';
 import { useDrafts } from '../../drafts/useDrafts';
-import { matchesFilter } from './complaintCache';
-import { useComplaintListQuery } from './complaintQueries';
+import { useComplaintList } from './complaintQueries';
 
 type ListItem = { id: string; draft: DraftOfType<'complaint'> } | ComplaintSummary;
 
@@ -17,12 +16,7 @@ interface MyComplaints {
 
 export function useMyComplaints(filter: ComplaintFilter): MyComplaints {
   const drafts = useDrafts('complaint');
-  const listQuery = useComplaintListQuery(filter);
-  const unfilteredQuery = useComplaintListQuery('all');
-  // The unfiltered list serves until the filtered one has loaded, and offline.
-  const { data = [], dataUpdatedAt } = listQuery.data ? listQuery : unfilteredQuery;
-  const complaints = data.filter((complaint) => matchesFilter(complaint, filter));
-
+  const { items: complaints, listQuery, dataUpdatedAt } = useComplaintList(filter);
   const draftItems = (filter === 'resolved' ? [] : drafts)
     // After a lost response the server lists a complaint whose draft is still waiting for its retry.
     .filter(({ id, refusal }) => refusal !== null || !complaints.some((complaint) => complaint.id === id))

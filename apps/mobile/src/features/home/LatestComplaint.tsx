@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { useCategoryName } from '../city/cityLabels';
 import { DraftCard } from '../complaints/ComplaintCards';
-import { useComplaintListQuery } from '../complaints/complaintQueries';
+import { useComplaintList } from '../complaints/complaintQueries';
 import { StatusBadge } from '../complaints/StatusBadge';
 import { useDueText } from '../complaints/useDueText';
 
@@ -20,8 +20,8 @@ const PROGRESS_STEPS: ComplaintStatus[] = ['Registered', 'Assigned', 'InProgress
 /** The newest unsent complaint, else the progress of the newest open one. */
 export function LatestComplaint(): ReactElement | null {
   const draft = useDrafts('complaint').at(-1);
-  const listQuery = useComplaintListQuery('all');
-  const complaint = listQuery.data?.find(({ status }) => isOpenStatus(status));
+  const { items, listQuery } = useComplaintList('all');
+  const complaint = items.find(({ status }) => isOpenStatus(status));
   if (draft) return <DraftCard draft={draft} />;
   if (!complaint) return null;
   return (

@@ -1,28 +1,18 @@
 import { MAX_ACCURATE_RADIUS_M } from '@civic/contract';
-import { type ReactElement, useEffect, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/Notice';
 import { MapCard } from '../map/MapCard';
 import type { ChosenLocation } from './chosenLocation';
 import { MissingLocationCard } from './MissingLocationCard';
 import { PinPicker } from './PinPicker';
-import { useCurrentLocation } from './useCurrentLocation';
-import { usePositionLabel } from './usePositionLabel';
+import { usePositionLabel } from './useGeocoding';
+import { useLocationField } from './useLocationField';
 
-/** The `location` field of the surrounding FormProvider. A GPS fix fills it, and never replaces a pin. */
+/** The `location` field of the surrounding FormProvider. */
 export function LocationField(): ReactElement {
-  const { value, onChange } = useController<{ location: ChosenLocation | null }, 'location'>({
-    name: 'location',
-  }).field;
-  const currentLocation = useCurrentLocation();
-  const { fix } = currentLocation;
+  const { value, onChange, currentLocation } = useLocationField();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  useEffect(() => {
-    if (fix && !value) onChange({ ...fix, source: 'gps' });
-  }, [fix, value, onChange]);
-
   return (
     <>
       {value ? (

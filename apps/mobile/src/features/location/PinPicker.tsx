@@ -21,7 +21,7 @@ import { useArea } from '../city/cityQueries';
 import { PinMap } from '../map/PinMap';
 import type { ChosenLocation } from './chosenLocation';
 import type { CurrentLocation } from './useCurrentLocation';
-import { usePositionLabel } from './usePositionLabel';
+import { usePositionLabel } from './useGeocoding';
 
 interface PinPickerProps {
   initialLocation: ChosenLocation | null;

@@ -13,16 +13,16 @@ import { getCategoryTile } from '../city/categoryTiles';
 import { getLocalName } from '../city/cityLabels';
 import { useCategoriesQuery } from '../city/cityQueries';
 
-const GRID_PROPS = { columnCount: 3, minColumnWidth: 100 };
-
 interface CategoryGridProps {
   kind: ComplaintKind;
   label: string;
+  /** Enough for the longest word of a category's name. */
+  minTileWidth?: number;
   onSelect?: () => void;
 }
 
 /** The `category` field of the surrounding FormProvider, as one tile for each category of `kind`. */
-export function CategoryGrid({ kind, label, onSelect }: CategoryGridProps): ReactElement {
+export function CategoryGrid({ kind, label, minTileWidth = 108, onSelect }: CategoryGridProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { value, onChange } = useStringField('category');
@@ -44,7 +44,7 @@ export function CategoryGrid({ kind, label, onSelect }: CategoryGridProps): Reac
       )}
       {isPending && (
         <Skeleton>
-          <Grid {...GRID_PROPS}>
+          <Grid columnCount={3} minColumnWidth={minTileWidth}>
             {[0, 1, 2].map((index) => (
               <SkeletonBlock key={index} height={104} />
             ))}
@@ -53,7 +53,7 @@ export function CategoryGrid({ kind, label, onSelect }: CategoryGridProps): Reac
       )}
       {data && (
         <Column role="radiogroup" aria-label={label}>
-          <Grid {...GRID_PROPS}>
+          <Grid columnCount={3} minColumnWidth={minTileWidth}>
             {data
               .filter((category) => category.kind === kind)
               .map((category) => (

@@ -12,6 +12,8 @@ interface ComplaintFormScreenProps {
   complaintForm: ComplaintForm;
   title: string;
   submitLabel: string;
+  /** A line above the enabled button. */
+  submitHint?: string;
   /** The fields. */
   children: ReactNode;
 }
@@ -20,6 +22,7 @@ export function ComplaintFormScreen({
   complaintForm,
   title,
   submitLabel,
+  submitHint,
   children,
 }: ComplaintFormScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +31,7 @@ export function ComplaintFormScreen({
     <FormProvider {...form}>
       <FormScreen
         header={<ScreenHeader title={title} />}
-        footer={<SubmitBar complaintForm={complaintForm} label={submitLabel} />}
+        footer={<SubmitBar complaintForm={complaintForm} label={submitLabel} readyHint={submitHint} />}
       >
         {isRestored && (
           <Notice

@@ -10,7 +10,13 @@ import { useIsImportingPhotos } from '../photos/usePhotoImport';
 import type { ComplaintFormValues } from './formValues';
 import type { ComplaintForm } from './useComplaintForm';
 
-export function SubmitBar({ complaintForm, label }: { complaintForm: ComplaintForm; label: string }): ReactElement {
+interface SubmitBarProps {
+  complaintForm: ComplaintForm;
+  label: string;
+  readyHint: string | undefined;
+}
+
+export function SubmitBar({ complaintForm, label, readyHint }: SubmitBarProps): ReactElement {
   const { t } = useTranslation();
   const missingInput = useWatch({ control: complaintForm.form.control, compute: findMissingInput });
   const isImportingPhotos = useIsImportingPhotos();
@@ -21,19 +27,22 @@ export function SubmitBar({ complaintForm, label }: { complaintForm: ComplaintFo
     : undefined;
   const hint = isImportingPhotos ? t('photos.importing') : missingInputHint;
   return (
-    <ActionBar hint={hint} errorMessage={error ? translateError(t, error) : undefined}>
+    <ActionBar hint={hint ?? readyHint} errorMessage={error ? translateError(t, error) : undefined}>
       <Button label={label} isDisabled={hint !== undefined} isBusy={isPending} onPress={mutate} />
     </ActionBar>
   );
 }
 
-function findMissingInput({
-  category,
-  location,
-  description,
-}: ComplaintFormValues): 'category' | 'location' | 'description' | null {
+function findMissingInput(
+  values: ComplaintFormValues,
+): 'category' | 'photo' | 'location' | 'area' | 'description' | null {
+  const { kind, category, photoIds, location, areaId, description } = values;
+  // A bin's code implies the category and the location, and its note is optional.
+  if (kind === 'bin') return null;
   if (category === '') return 'category';
+  if (kind === 'sanitation' && photoIds.length === 0) return 'photo';
   if (!location) return 'location';
+  if (kind === 'sanitation' && areaId === '') return 'area';
   if (countCharacters(normalizeText(description)) < MIN_DESCRIPTION_LENGTH) return 'description';
   return null;
 }

@@ -12,13 +12,20 @@ export const formValuesSchema = z.object({
   description: z.string().default(''),
   location: chosenLocationSchema.nullable().default(null),
   photoIds: z.array(z.string()).default([]),
+  qrPayload: z.string().default(''),
+  areaId: z.string().default(''),
+  landmark: z.string().default(''),
+  name: z.string().default(''),
+  mobile: z.string().default(''),
 });
 
 export type ComplaintFormValues = z.infer<typeof formValuesSchema>;
 
 export const FORM_PATHS: Record<ComplaintContent['kind'], string> = {
   issue: '/report-issue',
-  request: '/report-issue',
+  request: '/service-request',
+  bin: '/scan-bin',
+  sanitation: '/report-sanitation',
 };
 
 /** Returns the input of `complaintContentSchema`, which drops the fields that the kind does not have. */
@@ -31,11 +38,11 @@ export function convertToFormValues({
   payload: { content },
   photos,
 }: DraftOfType<'complaint'>): ComplaintFormValues {
-  const location = { lat: content.lat, lng: content.lng, source: 'pin' };
+  const location = content.lat === undefined ? null : { lat: content.lat, lng: content.lng, source: 'pin' };
   return formValuesSchema.parse({ ...content, id, location, photoIds: photos.map((photo) => photo.id) });
 }
 
 /** Whether the values hold input that is worth restoring. */
-export function hasUserInput({ description, photoIds }: ComplaintFormValues): boolean {
-  return description.trim() !== '' || photoIds.length > 0;
+export function hasUserInput({ description, landmark, photoIds }: ComplaintFormValues): boolean {
+  return (description + landmark).trim() !== '' || photoIds.length > 0;
 }

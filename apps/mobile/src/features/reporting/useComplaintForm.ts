@@ -6,6 +6,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { useDeviceServices } from '../../device/deviceServices';
 import { useDrafts } from '../../drafts/useDrafts';
+import { useFormStorage } from '../../drafts/useFormStorage';
 import { useAccount } from '../../session/useSession';
 import {
   type ComplaintFormValues,
@@ -45,22 +46,11 @@ export function useComplaintForm(
   );
   const [defaultValues] = useState(() => (draft ? convertToFormValues(draft) : (restoredValues ?? createNewValues())));
   const form = useForm({ resolver, defaultValues, mode: 'onTouched' });
-  const [isQueued, setIsQueued] = useState(false);
+  const discardStoredValues = useFormStorage(form, draftId ? null : storageKey, hasUserInput);
 
   useEffect(() => {
     if (draftId) return () => draftQueue.resumeDraft(draftId);
-    if (isQueued) return;
-    return form.subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        const write = hasUserInput(values)
-          ? userStorage.setValue(storageKey, values)
-          : userStorage.removeValue(storageKey);
-        // The input is still on the screen, and submitting reports a storage failure.
-        write.catch(() => undefined);
-      },
-    });
-  }, [draftId, draftQueue, form, isQueued, storageKey, userStorage]);
+  }, [draftId, draftQueue]);
 
   function resetForm(): void {
     form.reset(createNewValues());
@@ -70,8 +60,7 @@ export function useComplaintForm(
   async function queueComplaint(content: ComplaintContent): Promise<void> {
     const { id, photoIds } = form.getValues();
     await draftQueue.submitDraft({ id, payload: { type: 'complaint', content }, photoIds });
-    setIsQueued(true);
-    if (!draftId) await userStorage.removeValue(storageKey);
+    await discardStoredValues();
     // Replaces the form, so that Back never returns to it.
     router.dismissTo(`/submission/${id}`);
   }

@@ -43,7 +43,10 @@ function Confirmation({ complaint }: { complaint: Complaint }): ReactElement {
 
   const footer = (
     <ActionBar isPlain>
-      <Button label={t('submission.track')} onPress={() => router.replace(`/complaint/${complaint.id}`)} />
+      <Button
+        label={t(`${getStringSection(complaint)}.track`)}
+        onPress={() => router.replace(`/complaint/${complaint.id}`)}
+      />
       <Button variant="secondary" label={t('common.backToHome')} onPress={() => router.dismissTo('/')} />
     </ActionBar>
   );
@@ -52,7 +55,7 @@ function Confirmation({ complaint }: { complaint: Complaint }): ReactElement {
       <Column gap="md" justify="center" style={{ flexGrow: 1 }}>
         <StateMessage
           illustration={<HaloIcon icon={CheckIcon} tone="success" />}
-          title={t(complaint.complaintId ? 'submission.registeredTitle' : 'submission.receivedTitle')}
+          title={t(`${getStringSection(complaint)}.${complaint.complaintId ? 'registeredTitle' : 'receivedTitle'}`)}
           message={t('submission.thanks', { name: getGivenName(user.name) })}
         />
         <Card>
@@ -67,7 +70,13 @@ function Confirmation({ complaint }: { complaint: Complaint }): ReactElement {
   );
 }
 
-function ComplaintIdRow({ complaint: { complaintId } }: { complaint: Complaint }): ReactElement {
+/** The screen calls a service request a request, and every other kind a complaint. */
+function getStringSection({ kind }: Complaint): 'serviceRequest' | 'submission' {
+  return kind === 'request' ? 'serviceRequest' : 'submission';
+}
+
+function ComplaintIdRow({ complaint }: { complaint: Complaint }): ReactElement {
+  const { complaintId } = complaint;
   const { t } = useTranslation();
   const { system } = useDeviceServices();
 
@@ -80,7 +89,7 @@ function ComplaintIdRow({ complaint: { complaintId } }: { complaint: Complaint }
     <Row gap="sm">
       <Column isFlexible>
         <Text variant="caption" color="textMuted">
-          {t('submission.complaintId')}
+          {t(`${getStringSection(complaint)}.idLabel`)}
         </Text>
         {complaintId === null ? (
           <Text variant="bodyStrong">{t('submission.idFollows')}</Text>

@@ -1,3 +1,4 @@
+import { getCategoryCode } from '@civic/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
+import { EarlierBinComplaint } from '../bins/EarlierBinComplaint';
 import { useCategoryName } from '../city/cityLabels';
 import { PhotoTile } from '../photos/PhotoTile';
 import { DraftActions } from './DraftActions';
@@ -26,7 +28,7 @@ export function UnsentSubmission({ draft }: { draft: DraftOfType<'complaint'> })
   const { content } = draft.payload;
   const { state, badge, explanation } = useDraftStatus(draft);
   const isSending = useIsSendingDraft(draft.id);
-  const categoryName = useCategoryName(content);
+  const categoryName = useCategoryName({ kind: content.kind, category: getCategoryCode(content) });
   const photoSources = draft.photos.map(({ id }) => ({ photoId: id }));
   const canSend = draft.refusal?.code !== ALREADY_RECEIVED_CODE;
 
@@ -50,6 +52,9 @@ export function UnsentSubmission({ draft }: { draft: DraftOfType<'complaint'> })
         title={t(`submission.${state}Title`)}
         message={state === 'refused' ? explanation : t(`submission.${state}Message`)}
       />
+      {content.kind === 'bin' && draft.refusal?.code === 'binAlreadyReported' && (
+        <EarlierBinComplaint code={content.qrPayload} />
+      )}
       <Card>
         <Row gap="xs" justify="space-between" canWrap>
           <Text variant="bodyStrong">{categoryName}</Text>

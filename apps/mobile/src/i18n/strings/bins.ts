@@ -1,2 +1,46 @@
-// UNIMPLEMENTED(complaints)
-export {};
+import { defineStrings } from '../defineStrings';
+
+export const bins = defineStrings(
+  {
+    name: 'Bin {{binId}}',
+    cityBin: 'City bin',
+    scanHint: 'Point the camera at the QR code on the bin.',
+    scannerFailed: 'The camera is not working. You can type the number instead.',
+    typeNumber: 'Type the bin number',
+    numberLabel: 'Bin number',
+    numberHint: 'It is printed under the QR code, like 18-032.',
+    findBin: 'Find bin',
+    checkingTitle: 'Checking this code',
+    checkingMessage: 'You can add a note meanwhile.',
+    uncheckedTitle: 'Code not checked yet',
+    uncheckedMessage: 'The city checks it when your complaint is sent.',
+    unknownMessage: 'Scan the city’s label on the bin, or type the number that is printed on it.',
+    reportedTitle: 'Already reported',
+    scanAgain: 'Scan again',
+    note: 'Note',
+    notePlaceholder: 'For example: overflowing since morning',
+    routing: 'This goes straight to the officer for Ward {{wardNo}}.',
+    submit: 'Ask for clearance',
+  },
+  {
+    name: 'కుండీ {{binId}}',
+    cityBin: 'నగర కుండీ',
+    scanHint: 'కుండీపై ఉన్న QR కోడ్ వైపు కెమెరా చూపండి.',
+    scannerFailed: 'కెమెరా పని చేయడం లేదు. బదులుగా నంబర్ టైప్ చేయవచ్చు.',
+    typeNumber: 'కుండీ నంబర్ టైప్ చేయండి',
+    numberLabel: 'కుండీ నంబర్',
+    numberHint: 'ఇది QR కోడ్ కింద ఉంటుంది, ఉదా. 18-032.',
+    findBin: 'కుండీని వెతకండి',
+    checkingTitle: 'ఈ కోడ్‌ను సరిచూస్తున్నాం',
+    checkingMessage: 'ఈలోగా మీరు గమనిక రాయవచ్చు.',
+    uncheckedTitle: 'కోడ్‌ను ఇంకా సరిచూడలేదు',
+    uncheckedMessage: 'మీ ఫిర్యాదు వెళ్లినప్పుడు నగరం దీన్ని సరిచూస్తుంది.',
+    unknownMessage: 'కుండీపై ఉన్న నగర లేబుల్‌ను స్కాన్ చేయండి, లేదా దానిపై ఉన్న నంబర్ టైప్ చేయండి.',
+    reportedTitle: 'ఇప్పటికే తెలిపారు',
+    scanAgain: 'మళ్లీ స్కాన్ చేయండి',
+    note: 'గమనిక',
+    notePlaceholder: 'ఉదా. ఉదయం నుండి నిండిపోయి ఉంది',
+    routing: 'ఇది నేరుగా వార్డు {{wardNo}} అధికారికి వెళ్తుంది.',
+    submit: 'ఖాళీ చేయమని కోరండి',
+  },
+);

@@ -15,7 +15,9 @@ export const reporting = defineStrings(
     startOver: 'Start over',
     missing: {
       category: 'Choose one of the options to continue.',
+      photo: 'Add a photo to continue.',
       location: 'Place a pin to continue.',
+      area: 'Choose an area to continue.',
       description: 'Write at least {{minLength}} characters to continue.',
     },
   },
@@ -33,9 +35,36 @@ export const reporting = defineStrings(
     startOver: 'కొత్తగా మొదలు',
     missing: {
       category: 'కొనసాగడానికి ఒకదాన్ని ఎంచుకోండి.',
+      photo: 'కొనసాగడానికి ఫోటో జోడించండి.',
       location: 'కొనసాగడానికి పిన్ పెట్టండి.',
+      area: 'కొనసాగడానికి ప్రాంతాన్ని ఎంచుకోండి.',
       description: 'కొనసాగడానికి కనీసం {{minLength}} అక్షరాలు రాయండి.',
     },
+  },
+);
+
+export const serviceRequest = defineStrings(
+  {
+    title: 'Service request',
+    categoryLabel: 'What does your street need?',
+    descriptionLabel: 'Tell us more',
+    descriptionPlaceholder: 'Say where it is needed, and why.',
+    submit: 'Submit request',
+    registeredTitle: 'Request registered',
+    receivedTitle: 'Request received',
+    idLabel: 'Request ID',
+    track: 'Track this request',
+  },
+  {
+    title: 'సేవా అభ్యర్థన',
+    categoryLabel: 'మీ వీధికి ఏం కావాలి?',
+    descriptionLabel: 'మరిన్ని వివరాలు',
+    descriptionPlaceholder: 'ఎక్కడ, ఎందుకు అవసరమో రాయండి.',
+    submit: 'అభ్యర్థన పంపండి',
+    registeredTitle: 'అభ్యర్థన నమోదైంది',
+    receivedTitle: 'అభ్యర్థన అందింది',
+    idLabel: 'అభ్యర్థన నంబర్',
+    track: 'ఈ అభ్యర్థన స్థితి చూడండి',
   },
 );
 
@@ -44,7 +73,7 @@ export const submission = defineStrings(
     registeredTitle: 'Complaint registered',
     receivedTitle: 'Complaint received',
     thanks: 'Thank you, {{name}}. You can follow every step in My complaints.',
-    complaintId: 'Complaint ID',
+    idLabel: 'Complaint ID',
     idFollows: 'The city has it. Its ID will follow shortly.',
     copyId: 'Copy the ID',
     idCopied: 'ID copied',
@@ -59,7 +88,7 @@ export const submission = defineStrings(
     registeredTitle: 'ఫిర్యాదు నమోదైంది',
     receivedTitle: 'ఫిర్యాదు అందింది',
     thanks: 'ధన్యవాదాలు, {{name}}. ప్రతి దశను “నా ఫిర్యాదులు”లో చూడవచ్చు.',
-    complaintId: 'ఫిర్యాదు నంబర్',
+    idLabel: 'ఫిర్యాదు నంబర్',
     idFollows: 'ఇది నగరానికి చేరింది. నంబర్ త్వరలో వస్తుంది.',
     copyId: 'నంబర్ కాపీ చేయండి',
     idCopied: 'నంబర్ కాపీ అయింది',

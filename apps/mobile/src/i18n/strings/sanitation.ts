@@ -1,2 +1,44 @@
-// UNIMPLEMENTED(complaints)
-export {};
+import { defineStrings } from '../defineStrings';
+
+export const sanitation = defineStrings(
+  {
+    feedTitle: 'Sanitation in {{locality}}',
+    feedFailed: 'Could not load the feed',
+    report: 'Report a sanitation problem',
+    emptyTitle: 'Nothing reported here',
+    emptyMessage: 'Sanitation complaints in your locality appear here, without any names.',
+    noMatchTitle: 'None with this status',
+    noMatchMessage: 'Choose another status to see more.',
+    today: 'Today',
+    photoCount: '{{photoCount}} photos',
+    formTitle: 'Sanitation complaint',
+    photoNote: 'At least 1, up to {{maxCount}}',
+    photoHint: 'Neighbours see your photos, but never your name or number. Keep people out of the picture.',
+    locality: 'Locality',
+    wardNo: 'Ward number',
+    landmark: 'Landmark',
+    landmarkPlaceholder: 'For example: beside the park gate',
+    details: 'Details',
+    contactTitle: 'Who can officials call?',
+  },
+  {
+    feedTitle: '{{locality}}లో పారిశుధ్యం',
+    feedFailed: 'ఫిర్యాదులు లోడ్ కాలేదు',
+    report: 'పారిశుధ్య సమస్య తెలపండి',
+    emptyTitle: 'ఇక్కడ ఫిర్యాదులు లేవు',
+    emptyMessage: 'మీ ప్రాంతంలోని పారిశుధ్య ఫిర్యాదులు పేర్లు లేకుండా ఇక్కడ కనిపిస్తాయి.',
+    noMatchTitle: 'ఈ స్థితిలో ఏమీ లేవు',
+    noMatchMessage: 'మరిన్ని చూడటానికి వేరే స్థితిని ఎంచుకోండి.',
+    today: 'ఈరోజు',
+    photoCount: '{{photoCount}} ఫోటోలు',
+    formTitle: 'పారిశుధ్య ఫిర్యాదు',
+    photoNote: 'కనీసం 1, {{maxCount}} వరకు',
+    photoHint: 'మీ ఫోటోలు పొరుగువారికి కనిపిస్తాయి, మీ పేరు, నంబర్ కనిపించవు. ఫోటోలో మనుషులు లేకుండా చూడండి.',
+    locality: 'కాలనీ',
+    wardNo: 'వార్డు నంబర్',
+    landmark: 'దగ్గరి గుర్తు',
+    landmarkPlaceholder: 'ఉదా. పార్కు గేటు పక్కన',
+    details: 'వివరాలు',
+    contactTitle: 'అధికారులు ఎవరికి కాల్ చేయాలి?',
+  },
+);

@@ -34,7 +34,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: 5,
     paddingVertical: spacing.md,
     borderWidth: 2,
     borderColor: colors.surface,

@@ -30,6 +30,8 @@ export const SUMMARY_COLUMNS = [
   'address',
   'areaId',
   'wardNo',
+  'landmark',
+  'binId',
   'status',
   'reopenCount',
   'dueAt',

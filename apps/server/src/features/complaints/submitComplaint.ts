@@ -1,12 +1,14 @@
-import { type CreateComplaintRequest, getDueAt, type User } from '@civic/contract';
+import { type CreateComplaintRequest, getCategoryCode, getDueAt, type User } from '@civic/contract';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { createIdConflictError, createInputError } from '../../http/RequestError';
-import { findAddress } from '../city/geocoding';
+import { admitBinReport } from '../bins/reporting';
 import { findCategory } from '../city/queries';
 import { attachPhotos } from '../photos/service';
+import { buildKindColumns } from './complaintColumns';
 import { forwardComplaint, getLeaseExpiry, REQUEST_FORWARD_TIMEOUT_MS } from './forwarding';
 import type { ComplaintRow } from './tables';
+import { transitionComplaint } from './transitionComplaint';
 
 /** Commits the complaint, then asks the grievance system for its ID. A repeat by `citizen` changes nothing. */
 export async function submitComplaint(
@@ -30,24 +32,32 @@ async function isRepeatedSubmission(database: Database, citizen: User, id: strin
 
 /** Returns the new row, whose forwarding lease the caller holds, or undefined if `request.id` exists. */
 async function insertComplaint(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   { uid, name, mobile }: User,
   request: CreateComplaintRequest,
 ): Promise<ComplaintRow | undefined> {
-  const category = await findCategory(database, request.category);
-  if (category?.kind !== request.kind) throw createInputError({ category: 'unknownCategory' });
-  const addressFields = await findAddress(database, request);
+  const { database, clock } = dependencies;
+  const { id: complaintUuid, kind, description, photoIds } = request;
+  const category = await findCategory(database, getCategoryCode(request));
+  if (category?.kind !== kind) throw createInputError({ category: 'unknownCategory' });
+  const kindColumns = await buildKindColumns(database, request);
+  const { binId } = kindColumns;
 
   return database.transaction().execute(async (transaction) => {
     const now = clock.now();
+    const officerUid = binId && (await admitBinReport(transaction, { complaintUuid, binId, uid, now }));
     const complaint = await transaction
       .insertInto('complaints')
       .values({
-        ...request,
-        ...addressFields,
+        id: complaintUuid,
         uid,
         name,
         mobile,
+        kind,
+        category: category.code,
+        description,
+        photoIds,
+        ...kindColumns,
         status: 'Registered',
         dueAt: getDueAt(category, now),
         createdAt: now,
@@ -59,12 +69,15 @@ async function insertComplaint(
       .executeTakeFirst();
     if (!complaint) return undefined;
 
-    const { id: complaintUuid, photoIds } = complaint;
     await attachPhotos(transaction, { photoIds, uploaderUid: uid, complaintUuid, fieldName: 'photoIds' });
     await transaction
       .insertInto('complaintEvents')
       .values({ complaintUuid, at: now, byUid: uid, toStatus: 'Registered' })
       .execute();
+    if (officerUid) {
+      const change = { toStatus: 'Assigned', assignedTo: officerUid } as const;
+      await transitionComplaint({ ...dependencies, database: transaction }, complaintUuid, { actor: 'system', change });
+    }
     return complaint;
   });
 }

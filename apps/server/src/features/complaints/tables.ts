@@ -23,6 +23,8 @@ export interface ComplaintTables {
     area: string | null;
     locality: string | null;
     wardNo: number | null;
+    landmark: string | null;
+    binId: string | null;
     status: ComplaintStatus;
     assignedTo: string | null;
     reopenCount: Generated<number>;

@@ -24,27 +24,41 @@ export type StatusChange = { requestId?: string; remark?: string; photoId?: stri
 interface Transition {
   actor: User | 'system';
   change: StatusChange;
+  /** If present, the change is refused unless the complaint has this `reopenCount`. */
+  expectedReopenCount?: number;
 }
 
 const STATE_COLUMNS = ['id', 'uid', 'status', 'assignedTo', 'reopenCount', 'resolvedAt', 'resolutionCode'] as const;
 type ComplaintState = Pick<ComplaintRow, (typeof STATE_COLUMNS)[number]>;
 
-/** The only function that changes a complaint's status. A repeat of `change.requestId` changes nothing. */
+/**
+ * The only function that changes a complaint's status. A repeat of `change.requestId` changes nothing.
+ * If `database` is a transaction, the change becomes part of it.
+ */
 export async function transitionComplaint(
   { database, clock }: Dependencies,
   id: string,
   transition: Transition,
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
+  async function applyTransition(transaction: Database): Promise<void> {
     let complaint = await lockComplaint(transaction, id);
     if (await isRepeatedRequest(transaction, id, transition)) return;
     if (getRoles(transition, complaint).length === 0) throw createNotFoundError('Complaint', id);
+
+    const { expectedReopenCount = complaint.reopenCount } = transition;
+    if (expectedReopenCount !== complaint.reopenCount) {
+      throw new RequestError(
+        'invalidTransition',
+        `Complaint was reopened: expectedReopenCount=${expectedReopenCount}, reopenCount=${complaint.reopenCount}`,
+      );
+    }
 
     const now = clock.now();
     for (const step of await planSteps(transaction, complaint, transition, now)) {
       complaint = await applyStep(transaction, complaint, step, now);
     }
-  });
+  }
+  await (database.isTransaction ? applyTransition(database) : database.transaction().execute(applyTransition));
 }
 
 async function lockComplaint(transaction: Database, id: string): Promise<ComplaintState> {
@@ -100,7 +114,7 @@ async function planSteps(
 }
 
 /** The share lock makes a concurrent deactivation wait for this transaction. */
-async function isActiveOfficial(transaction: Database, uid: string): Promise<boolean> {
+export async function isActiveOfficial(transaction: Database, uid: string): Promise<boolean> {
   const query = transaction.selectFrom('users').select(['role', 'active']).where('uid', '=', uid).forShare();
   const user = await query.executeTakeFirst();
   return user?.role === 'official' && user.active;

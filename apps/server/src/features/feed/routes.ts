@@ -1,3 +1,19 @@
-// UNIMPLEMENTED(complaints)
+import { feedPageSchema, feedQuerySchema } from '@civic/contract';
 import { Router } from 'express';
-export const createFeedRoutes = (_dependencies: unknown): Router => Router();
+import type { Dependencies } from '../../dependencies';
+import { requireRole } from '../../http/authentication';
+import { parseRequest } from '../../http/parseRequest';
+import { sendJson } from '../../http/sendJson';
+import { selectFeedPage } from './queries';
+
+export function createFeedRoutes(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/sanitation-feed', async (request, response) => {
+    const citizen = await requireRole(dependencies, request, 'citizen');
+    const query = parseRequest(feedQuerySchema, request.query);
+    sendJson(response, feedPageSchema, await selectFeedPage(dependencies.database, citizen, query));
+  });
+
+  return router;
+}

@@ -9,6 +9,8 @@ import {
   staffComplaintSchema,
   type StatusUpdateRequest,
   statusUpdateRequestSchema,
+  taskListQuerySchema,
+  taskPageSchema,
 } from '@civic/contract';
 import { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
@@ -19,6 +21,7 @@ import { getComplaintRecord, getReadableComplaint } from '../complaints/queries'
 import { type StatusChange, transitionComplaint } from '../complaints/transitionComplaint';
 import { selectOfficers } from './officers';
 import { countQueueViews, selectQueuePage } from './queue';
+import { selectTasks } from './tasks';
 
 export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
   const { database } = dependencies;
@@ -58,14 +61,21 @@ export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
   router.post('/staff/complaints/:id/status', async (request, response) => {
     const actor = await requireRole(dependencies, request, 'official');
     const { id } = parseRequest(idParamsSchema, request.params);
-    const change = convertToStatusChange(parseRequest(statusUpdateRequestSchema, request.body));
-    await transitionComplaint(dependencies, id, { actor, change });
+    const update = parseRequest(statusUpdateRequestSchema, request.body);
+    const { expectedReopenCount } = update;
+    await transitionComplaint(dependencies, id, { actor, change: convertToStatusChange(update), expectedReopenCount });
     const complaint = await getComplaintRecord(database, id);
     // The repeat of an accepted update succeeds after a reassignment too, but then shows none of the later events.
     if (getActorRoles(actor, complaint).length === 0) {
       complaint.events.splice(complaint.events.findLastIndex(({ byUid }) => byUid === actor.uid) + 1);
     }
     sendJson(response, staffComplaintSchema, complaint);
+  });
+
+  router.get('/staff/tasks', async (request, response) => {
+    const official = await requireRole(dependencies, request, 'official');
+    const query = parseRequest(taskListQuerySchema, request.query);
+    sendJson(response, taskPageSchema, await selectTasks(database, official.uid, query));
   });
 
   return router;

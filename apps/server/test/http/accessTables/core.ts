@@ -26,6 +26,11 @@ export default {
   'GET /complaints/:id': ['citizen'],
   'POST /complaints/:id/reopen': ['citizen'],
 
+  'GET /bins/lookup': ['citizen'],
+  'GET /sanitation-feed': ['citizen'],
+  'GET /staff/bins': ['editCityData'],
+
+  'GET /staff/tasks': OFFICIALS,
   'GET /staff/complaints': OFFICIALS,
   'GET /staff/complaints/counts': OFFICIALS,
   'GET /staff/complaints/:id': OFFICIALS,

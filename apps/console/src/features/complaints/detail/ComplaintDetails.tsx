@@ -26,7 +26,7 @@ export function ComplaintDetails({ summary, complaint }: ComplaintDetailsProps):
       <ComplaintBadges complaint={summary} />
       {complaint && <ReopenNotice complaint={complaint} />}
       <ForwardingNotice forwardState={summary.forwardState} refusalStatus={complaint?.forwardRefusalStatus} />
-      <UserText text={summary.description} />
+      {summary.description && <UserText text={summary.description} />}
       {summary.photoUrls.length > 0 && <PhotoGallery title="Citizen's photo" photoUrls={summary.photoUrls} />}
       <div>
         <CityMap label="Map of the location" pinPosition={summary} pinIcon={CATEGORY_ICONS[iconName]} />
@@ -36,6 +36,8 @@ export function ComplaintDetails({ summary, complaint }: ComplaintDetailsProps):
             {formatCoordinates(summary)}
           </Text>
         </Group>
+        {summary.binId && <Text>Bin {summary.binId}</Text>}
+        {summary.landmark && <UserText text={`Landmark: ${summary.landmark}`} />}
       </div>
       {complaint && <Reporter name={complaint.name} mobile={complaint.mobile} />}
       {complaint && <Timeline events={complaint.events} />}

@@ -1,0 +1,1 @@
+export { ReportSanitationScreen as default } from '../../features/sanitation/ReportSanitationScreen';

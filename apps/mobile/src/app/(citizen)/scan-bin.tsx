@@ -1,0 +1,1 @@
+export { ScanBinScreen as default } from '../../features/bins/ScanBinScreen';

@@ -1,0 +1,1 @@
+export { UpdateTaskScreen as default } from '../../features/tasks/UpdateTaskScreen';

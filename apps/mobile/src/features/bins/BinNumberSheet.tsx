@@ -1,0 +1,40 @@
+import { binLookupQuerySchema } from '@civic/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/fields/TextField';
+import { Sheet } from '../../ui/Sheet';
+
+interface BinNumberSheetProps {
+  onSubmit: (code: string) => void;
+  onClose: () => void;
+}
+
+export function BinNumberSheet({ onSubmit, onClose }: BinNumberSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({ resolver: zodResolver(binLookupQuerySchema), defaultValues: { code: '' } });
+  const submitForm = form.handleSubmit(({ code }) => onSubmit(code));
+  const footer = (
+    <ActionBar isPlain>
+      <Button label={t('bins.findBin')} onPress={submitForm} />
+    </ActionBar>
+  );
+  return (
+    <FormProvider {...form}>
+      <Sheet title={t('bins.typeNumber')} onClose={onClose} footer={footer}>
+        <TextField
+          name="code"
+          label={t('bins.numberLabel')}
+          hint={t('bins.numberHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="search"
+          onSubmitEditing={() => submitForm()}
+        />
+      </Sheet>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,15 @@
+import { type ComplaintSummary, formatCoordinates } from '@civic/contract';
+import type { ReactElement } from 'react';
+import { useAddressLabel } from '../city/cityLabels';
+import { MapCard } from '../map/MapCard';
+
+interface LocationCardProps {
+  complaint: ComplaintSummary;
+  action?: { label: string; onPress: () => void };
+}
+
+export function LocationCard({ complaint, action }: LocationCardProps): ReactElement {
+  const addressLabel = useAddressLabel(complaint);
+  const title = complaint.landmark ? `${complaint.landmark}, ${addressLabel}` : addressLabel;
+  return <MapCard position={complaint} title={title} description={formatCoordinates(complaint)} action={action} />;
+}

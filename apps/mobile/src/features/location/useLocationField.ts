@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useController } from 'react-hook-form';
+import type { ChosenLocation } from './chosenLocation';
+import { type CurrentLocation, useCurrentLocation } from './useCurrentLocation';
+
+interface LocationFieldState {
+  value: ChosenLocation | null;
+  onChange: (location: ChosenLocation) => void;
+  currentLocation: CurrentLocation;
+}
+
+/** Binds the `location` field of the surrounding FormProvider. A GPS fix fills it, and never replaces a pin. */
+export function useLocationField(): LocationFieldState {
+  const { value, onChange } = useController<{ location: ChosenLocation | null }, 'location'>({
+    name: 'location',
+  }).field;
+  const currentLocation = useCurrentLocation();
+  const { fix, isLocating } = currentLocation;
+  useEffect(() => {
+    // While locating, `fix` can be an older one that another screen took.
+    if (fix && !isLocating && !value) onChange({ ...fix, source: 'gps' });
+  }, [fix, isLocating, value, onChange]);
+  return { value, onChange, currentLocation };
+}

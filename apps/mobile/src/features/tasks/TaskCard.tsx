@@ -1,0 +1,128 @@
+import { type Coordinates, getDistanceM } from '@civic/contract';
+import { radius, spacing } from '@civic/theme';
+import { router } from 'expo-router';
+import { ArrowBendUpRightIcon } from 'phosphor-react-native/src/icons/ArrowBendUpRight';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDraftStatus } from '../../drafts/useDraftStatus';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { IconTile } from '../../ui/IconTile';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useDialer } from '../../ui/useDialer';
+import { getCategoryTile } from '../city/categoryTiles';
+import { useAddressLabel, useCategoryName } from '../city/cityLabels';
+import { StatusBadge } from '../complaints/StatusBadge';
+import { formatDistance } from '../location/formatDistance';
+import { useDirections } from '../location/useDirections';
+import { Photo } from '../photos/Photo';
+import { DueBadge } from './DueBadge';
+import type { Task, UpdateDraft } from './groupTasks';
+import { openUpdateForm } from './updateRoute';
+
+const THUMBNAIL_SIZE = 72;
+
+export function TaskCard({ task, position }: { task: Task; position: Coordinates | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { reports } = task;
+  const [report] = reports;
+  const categoryName = useCategoryName(report);
+  const addressLabel = useAddressLabel(report);
+  const photoUrl = reports.flatMap(({ photoUrls }) => photoUrls)[0];
+  const reopenReason = task.state === 'open' ? reports.find((candidate) => candidate.reopenReason)?.reopenReason : null;
+  const details = [
+    reports.length > 1 && t('tasks.reportCount', { reportCount: reports.length }),
+    report.landmark ?? addressLabel,
+    position && formatDistance(t, getDistanceM(position, report)),
+  ];
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => router.navigate(`/task/${report.id}`)} style={styles.summary}>
+        {photoUrl ? (
+          <View style={styles.thumbnail}>
+            <Photo source={{ url: photoUrl }} variant="thumbnail" />
+          </View>
+        ) : (
+          <IconTile {...getCategoryTile(report.category)} size={THUMBNAIL_SIZE} />
+        )}
+        <Column isFlexible>
+          <Text variant="bodyStrong">{report.binId ? t('bins.name', { binId: report.binId }) : categoryName}</Text>
+          <Text variant="caption" color="textMuted">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+          <TaskBadges task={task} isReopened={Boolean(reopenReason)} />
+        </Column>
+      </Touchable>
+      {reopenReason ? (
+        <Text isUserText variant="caption" color="accent" numberOfLines={3}>
+          {t('complaints.quotation', { text: reopenReason })}
+        </Text>
+      ) : null}
+      {task.state === 'open' && <TaskActions task={task} />}
+    </Card>
+  );
+}
+
+function TaskBadges({ task, isReopened }: { task: Task; isReopened: boolean }): ReactElement {
+  const [{ expectedStatus, dueAt }] = task.reports;
+  const pendingUpdate = task.reports.flatMap(({ pendingUpdates }) => pendingUpdates)[0];
+  return (
+    <Row gap="xs" canWrap style={{ marginTop: 6 }}>
+      {!(isReopened && expectedStatus === 'Assigned') && <StatusBadge status={expectedStatus} />}
+      {isReopened && <StatusBadge status="Reopened" />}
+      {task.state === 'open' && dueAt !== null && <DueBadge dueAt={dueAt} />}
+      {pendingUpdate && <PendingBadge draft={pendingUpdate} />}
+    </Row>
+  );
+}
+
+function PendingBadge({ draft }: { draft: UpdateDraft }): ReactElement {
+  return <Badge {...useDraftStatus(draft).badge} />;
+}
+
+function TaskActions({ task: { reports } }: { task: Task }): ReactElement {
+  const { t } = useTranslation();
+  const openDirections = useDirections();
+  const dialNumber = useDialer();
+  const mobile = reports.find((report) => report.mobile)?.mobile;
+  const nextStatus = reports.some(({ expectedStatus }) => expectedStatus === 'InProgress') ? 'Resolved' : 'InProgress';
+  return (
+    <Row gap="sm">
+      <IconButton
+        variant="tinted"
+        icon={ArrowBendUpRightIcon}
+        label={t('common.directions')}
+        onPress={() => openDirections(reports[0])}
+      />
+      {mobile ? (
+        <IconButton variant="tinted" icon={PhoneIcon} label={t('common.call')} onPress={() => dialNumber(mobile)} />
+      ) : null}
+      <Button
+        isCompact
+        label={t(`tasks.actions.${nextStatus}`)}
+        onPress={() => openUpdateForm(reports[0].id, nextStatus)}
+        style={{ flex: 1 }}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { padding: 14 },
+  summary: { flexDirection: 'row', gap: spacing.md },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

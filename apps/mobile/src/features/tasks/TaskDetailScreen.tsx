@@ -1,0 +1,130 @@
+import { formatMobile, hasErrorCode, type TaskComplaint } from '@civic/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ChipGroup } from '../../ui/Chip';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { ScrollScreen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { StaleDataNotice } from '../../ui/StaleDataNotice';
+import { TileRow } from '../../ui/TileRow';
+import { useDialer } from '../../ui/useDialer';
+import { ComplaintOverview } from '../complaints/ComplaintOverview';
+import { ComplaintPlaceholderScreen } from '../complaints/ComplaintPlaceholderScreen';
+import { LocationCard } from '../complaints/LocationCard';
+import { Timeline } from '../complaints/Timeline';
+import { useDirections } from '../location/useDirections';
+import { getUpdatableReports, type Task } from './groupTasks';
+import { UpdateDraftCard } from './UpdateDraftCard';
+import { openUpdateForm } from './updateRoute';
+import { useTask } from './useTask';
+
+export function TaskDetailScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const openDirections = useDirections();
+  const { task, detailQuery, dataUpdatedAt } = useTask(id);
+  const report = task?.reports.find((candidate) => candidate.id === id);
+  if (!task || !report) return <ComplaintPlaceholderScreen query={detailQuery} />;
+
+  const events = detailQuery.data?.events;
+  const isReassigned = hasErrorCode(detailQuery.error, 'notFound');
+  const reportOptions = task.reports.map((option, index) => ({
+    value: option.id,
+    label: t('tasks.report', { position: index + 1 }),
+  }));
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={report.complaintId ?? t('complaints.idPending')} />}
+      footer={task.state === 'open' && !isReassigned && <UpdateButtons task={task} />}
+      onRefresh={detailQuery.refetch}
+    >
+      {isReassigned ? (
+        <Notice tone="warning" message={t('tasks.notAssigned')} />
+      ) : (
+        <StaleDataNotice query={{ isError: detailQuery.isError, dataUpdatedAt }} />
+      )}
+      {reportOptions.length > 1 && (
+        <ChipGroup
+          label={t('complaints.filterLabel')}
+          options={reportOptions}
+          value={id}
+          onChange={(value) => router.setParams({ id: value })}
+        />
+      )}
+      {task.state === 'open' && report.reopenReason !== null && (
+        <Notice
+          tone="accent"
+          icon={ArrowCounterClockwiseIcon}
+          message={t('tasks.reopenReason', { reason: report.reopenReason })}
+        />
+      )}
+
+      {report.pendingUpdates.map((draft) => (
+        <UpdateDraftCard key={draft.id} draft={draft} />
+      ))}
+      <ComplaintOverview complaint={report} events={events} descriptionLabel={t('tasks.citizenWrote')} />
+      <LocationCard
+        complaint={report}
+        action={{ label: t('common.directions'), onPress: () => void openDirections(report) }}
+      />
+      <ReporterCard complaint={report} />
+      {!isReassigned && <Timeline events={events} query={detailQuery} />}
+    </ScrollScreen>
+  );
+}
+
+function ReporterCard({ complaint: { name, mobile } }: { complaint: TaskComplaint }): ReactElement {
+  const { t } = useTranslation();
+  const dialNumber = useDialer();
+  return (
+    <Card>
+      <TileRow
+        icon={UserIcon}
+        tone="info"
+        title={name || t('tasks.deletedAccount')}
+        description={mobile === null ? undefined : formatMobile(mobile)}
+        trailing={
+          mobile !== null && (
+            <Button
+              isCompact
+              variant="secondary"
+              icon={PhoneIcon}
+              label={t('common.call')}
+              onPress={() => dialNumber(mobile)}
+            />
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+function UpdateButtons({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation();
+  const statuses = (['InProgress', 'Resolved'] as const).filter(
+    (status) => getUpdatableReports(task, status).length > 0,
+  );
+  return (
+    <ActionBar>
+      <Row gap="sm" canWrap>
+        {statuses.map((status, index) => (
+          <Button
+            key={status}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            label={t(`tasks.actions.${status}`)}
+            onPress={() => openUpdateForm(task.reports[0].id, status)}
+            style={{ flexGrow: 1 }}
+          />
+        ))}
+      </Row>
+    </ActionBar>
+  );
+}

@@ -1,0 +1,78 @@
+import { type Coordinates, getDistanceM } from '@civic/contract';
+import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDrafts } from '../../drafts/useDrafts';
+import { CardList, ListToolbar, type Pagination } from '../../ui/CardList';
+import { EmptyState } from '../../ui/EmptyState';
+import { Notice } from '../../ui/Notice';
+import { QueryPlaceholder, type QueryStatus } from '../../ui/QueryPlaceholder';
+import { getCategoryTile } from '../city/categoryTiles';
+import { useCurrentLocation } from '../location/useCurrentLocation';
+import type { Task } from './groupTasks';
+import { TaskCard } from './TaskCard';
+import { UpdateDraftCard } from './UpdateDraftCard';
+
+interface TaskListProps {
+  state: Task['state'];
+  tasks: Task[];
+  query: QueryStatus;
+  pagination: Pagination | undefined;
+  /** If present, each card shows its distance from here. */
+  position?: Coordinates;
+}
+
+/** Refused updates come first, whichever list is shown: their task may be in neither. */
+export function TaskList({ state, tasks, query, pagination, position }: TaskListProps): ReactElement {
+  const { t } = useTranslation();
+  const refusedUpdates = useDrafts('statusUpdate').filter(({ refusal }) => refusal !== null);
+  const placeholder = (
+    <QueryPlaceholder query={query} errorTitle={t('tasks.failed')}>
+      <EmptyState
+        tiles={[getCategoryTile('pothole'), getCategoryTile('binClearance')]}
+        title={t(`tasks.empty.${state}.title`)}
+        message={t(`tasks.empty.${state}.message`)}
+      />
+    </QueryPlaceholder>
+  );
+  return (
+    <CardList
+      items={[...refusedUpdates, ...tasks]}
+      renderItem={(item) =>
+        'reports' in item ? <TaskCard task={item} position={position} /> : <UpdateDraftCard draft={item} />
+      }
+      placeholder={placeholder}
+      onRefresh={query.refetch}
+      pagination={pagination}
+    />
+  );
+}
+
+/** Keeps the order of `tasks` until there is a GPS fix. */
+export function NearestTaskList({ tasks, ...listProps }: TaskListProps): ReactElement {
+  const { t } = useTranslation();
+  const { fix, failure, isLocating, requestFix } = useCurrentLocation();
+  const sortedTasks = fix
+    ? [...tasks].sort((first, second) => getDistanceM(fix, first.reports[0]) - getDistanceM(fix, second.reports[0]))
+    : tasks;
+  // The officer moves during the day, so pulling to refresh also takes a new fix.
+  const query = { ...listProps.query, refetch: () => Promise.all([listProps.query.refetch(), fix && requestFix()]) };
+  return (
+    <>
+      {!fix && (
+        <ListToolbar>
+          {isLocating && <Notice tone="info" icon={GpsFixIcon} message={t('location.locatingTitle')} />}
+          {failure && (
+            <Notice
+              tone="warning"
+              message={t(`location.failures.${failure}.title`)}
+              action={{ label: t(`location.failures.${failure}.action`), onPress: () => void requestFix() }}
+            />
+          )}
+        </ListToolbar>
+      )}
+      {/* The key returns the list to its top when the order changes. */}
+      <TaskList key={String(fix === undefined)} {...listProps} tasks={sortedTasks} query={query} position={fix} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { type Page, type StaffComplaint, type TaskComplaint, taskComplaintSchema } from '@civic/contract';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { patchQueryData } from '../../session/patchQueryData';
+
+const TASKS_QUERY_KEY = ['tasks'];
+export const OPEN_TASKS_QUERY_KEY = [...TASKS_QUERY_KEY, 'open'];
+export const DONE_TASKS_QUERY_KEY = [...TASKS_QUERY_KEY, 'done'];
+
+export function getTaskDetailQueryKey(id: string): string[] {
+  return ['taskDetail', id];
+}
+
+export function convertToTaskComplaint(complaint: StaffComplaint): TaskComplaint {
+  const reopenReason = complaint.events.findLast(({ toStatus }) => toStatus === 'Reopened')?.remark ?? null;
+  return taskComplaintSchema.parse({ ...complaint, reopenReason });
+}
+
+/** Shows the result of a status update on every screen at once, without waiting for a refetch that may fail. */
+export async function cacheTask(queryClient: QueryClient, staffComplaint: StaffComplaint): Promise<void> {
+  const complaint = convertToTaskComplaint(staffComplaint);
+  const queryKey = getTaskDetailQueryKey(complaint.id);
+  // A response that is still on its way predates the update.
+  await Promise.all([
+    queryClient.cancelQueries({ queryKey }),
+    queryClient.cancelQueries({ queryKey: TASKS_QUERY_KEY }),
+  ]);
+  queryClient.setQueryData(queryKey, staffComplaint);
+  patchQueryData<TaskComplaint[]>(queryClient, OPEN_TASKS_QUERY_KEY, (items) =>
+    items.map((item) => (item.id === complaint.id ? complaint : item)).filter(({ resolvedAt }) => resolvedAt === null),
+  );
+  if (complaint.resolvedAt !== null) {
+    patchQueryData<InfiniteData<Page<TaskComplaint>>>(queryClient, DONE_TASKS_QUERY_KEY, (data) => ({
+      ...data,
+      pages: data.pages.map((page, index) => {
+        const items = page.items.filter(({ id }) => id !== complaint.id);
+        return { ...page, items: index === 0 ? [complaint, ...items] : items };
+      }),
+    }));
+  }
+  void queryClient.invalidateQueries({ queryKey: TASKS_QUERY_KEY });
+}

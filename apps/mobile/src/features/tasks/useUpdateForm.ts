@@ -1,0 +1,75 @@
+import { resolutionCodeSchema, type StatusUpdateContent, statusUpdateContentSchema } from '@civic/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod';
+import { useDeviceServices } from '../../device/deviceServices';
+import { useDrafts } from '../../drafts/useDrafts';
+import { useFormStorage } from '../../drafts/useFormStorage';
+import { useAccount } from '../../session/useSession';
+import { goBack } from '../../ui/ScreenHeader';
+import { getUpdatableReports, type Task } from './groupTasks';
+
+/** The unvalidated values. A stored format: give each new field a default. */
+const formValuesSchema = z.object({
+  status: z.string(),
+  resolutionCode: resolutionCodeSchema,
+  remark: z.string(),
+  photoIds: z.array(z.string()),
+});
+
+export type UpdateFormValues = z.infer<typeof formValuesSchema>;
+
+const resolver = zodResolver(z.preprocess((values: UpdateFormValues) => values, statusUpdateContentSchema));
+
+interface UpdateForm {
+  form: UseFormReturn<UpdateFormValues, unknown, StatusUpdateContent>;
+  /** Queues valid values and closes the form. Rejects if the phone cannot store them. */
+  submitForm: () => Promise<void>;
+}
+
+export function useUpdateForm(task: Task, status: StatusUpdateContent['status']): UpdateForm {
+  const { system } = useDeviceServices();
+  const { draftQueue, photoDirectory, userStorage } = useAccount();
+  const [{ id: firstId }] = task.reports;
+  const storageKey = `form.task.${firstId}.${status}`;
+  const refusedUpdate = useDrafts('statusUpdate').findLast(
+    ({ payload, refusal }) => refusal && payload.complaint.id === firstId,
+  );
+  const [defaultValues] = useState<UpdateFormValues>(
+    () =>
+      userStorage.getValue(storageKey, formValuesSchema) ?? {
+        status,
+        resolutionCode: 'fixed',
+        remark: refusedUpdate?.payload.content.remark ?? '',
+        photoIds: [],
+      },
+  );
+  const form = useForm({ resolver, defaultValues });
+  const discardStoredValues = useFormStorage(form, storageKey, hasUserInput);
+
+  /** The server attaches a photo to one complaint, so each update gets its own copy. */
+  async function copyPhoto(photoId: string): Promise<string> {
+    const copyId = system.createUuid();
+    await photoDirectory.copyPhoto(photoId, copyId);
+    return copyId;
+  }
+
+  async function queueUpdates(content: StatusUpdateContent): Promise<void> {
+    for (const { id, complaintId, kind, category, reopenCount } of getUpdatableReports(task, status)) {
+      await draftQueue.submitDraft({
+        id: system.createUuid(),
+        payload: { type: 'statusUpdate', complaint: { id, complaintId, kind, category, reopenCount }, content },
+        photoIds: await Promise.all(form.getValues('photoIds').map(copyPhoto)),
+      });
+    }
+    await discardStoredValues();
+    goBack();
+  }
+
+  return { form, submitForm: () => form.handleSubmit(queueUpdates)() };
+}
+
+function hasUserInput({ remark, photoIds }: UpdateFormValues): boolean {
+  return remark.trim() !== '' || photoIds.length > 0;
+}

@@ -1,0 +1,52 @@
+import { createCitizen } from '../support/api';
+import { defineAppScreenshots } from '../support/appScreenshots';
+
+defineAppScreenshots('request', async (app, capture) => {
+  await app.launch({
+    user: await createCitizen(app.serverUrl),
+    path: '/service-request',
+    settings: { location: 'blocked' },
+  });
+  await app.getField('serviceRequest.descriptionLabel').fill('The lane behind the school is dark after 6 pm.');
+  await app.page.getByRole('radio').first().click();
+  await capture('form', app.getText('reporting.missing.location'));
+});
+
+defineAppScreenshots('bin', async (app, capture) => {
+  const { page } = app;
+  const user = await createCitizen(app.serverUrl);
+  await app.launch({ user, path: '/scan-bin' });
+  await capture('scanner', app.getText('bins.scanHint'));
+  await page.getByRole('button', { name: 'Foreign code' }).click();
+  await capture('unknown', app.getText('errors.binNotFound'));
+  await app.getButton('bins.scanAgain').click();
+  await app.getButton('bins.typeNumber').click();
+  await app.getField('bins.numberLabel').fill('67 011');
+  await capture('typed', app.getButton('bins.findBin'));
+  await app.getButton('bins.findBin').click();
+  await capture('form', app.getText('bins.cityBin'));
+  await app.getButton('bins.submit').click();
+  await app.getText('submission.registeredTitle').waitFor();
+
+  await app.launch({ user, path: '/scan-bin', settings: { camera: 'denied' } });
+  await capture('camera-denied', app.getText('camera.permissionTitle'));
+  await app.getButton('bins.typeNumber').click();
+  await app.getField('bins.numberLabel').fill('67-011');
+  await app.getButton('bins.findBin').click();
+  await capture('already-reported', app.getText('bins.reportedTitle'));
+
+  await app.launch({ user, path: '/scan-bin', settings: { network: 'offline' } });
+  await page.getByRole('button', { name: 'City bin' }).click();
+  await capture('offline', app.getText('bins.uncheckedTitle'));
+});
+
+defineAppScreenshots('sanitation', async (app, capture) => {
+  await app.launch({ user: await createCitizen(app.serverUrl, { areaId: 'bheemili' }), path: '/sanitation' });
+  await capture('feed-empty', app.getText('sanitation.emptyTitle'));
+  await app.launch({ user: await createCitizen(app.serverUrl), path: '/sanitation' });
+  await capture('feed', app.getButton('photos.photo', { position: 1, total: 1 }));
+  await app.getButton('sanitation.report').click();
+  await capture('form', app.getText('reporting.missing.photo'));
+  await app.getField('accounts.mobile').focus();
+  await capture('form-end', app.getText('sanitation.wardNo'));
+});

@@ -1,0 +1,31 @@
+import { signInDemoUser } from '../support/api';
+import { defineAppScreenshots } from '../support/appScreenshots';
+
+defineAppScreenshots('tasks', async (app, capture) => {
+  const { page, t } = app;
+  await app.launch({ user: await signInDemoUser(app.serverUrl, 'operator') });
+  await capture('empty', app.getText('tasks.empty.open.title'));
+
+  await app.launch({ user: await signInDemoUser(app.serverUrl, 'officer') });
+  await capture('open', app.getButton('tasks.actions.InProgress'));
+  await app.getButton('tasks.sortOrders.due').click();
+  await capture('nearest', app.getButton('tasks.actions.InProgress'));
+  await page.getByRole('button', { name: t('bins.name', { binId: '18-014' }) }).click();
+  await capture('detail', page.getByRole('listitem'));
+
+  await app.changeSetting('network', 'offline');
+  await app.getButton('tasks.actions.Resolved').click();
+  await app.getField('tasks.remark').fill('Bin emptied and the area around it swept.');
+  await capture('resolve', app.getText('tasks.outcome'));
+  await app.getButton('tasks.actions.Resolved').click();
+  await capture('detail-waiting', app.getText('drafts.waiting'));
+  await app.getButton('common.back').click();
+  await app.getByRole('radio', 'tasks.done').click();
+  await capture('done', app.getText('drafts.waiting'));
+
+  await page.route(/\/status$/, (route) =>
+    route.fulfill({ status: 404, json: { error: { code: 'notFound', message: '' } } }),
+  );
+  await app.changeSetting('network', 'online');
+  await capture('conflict', app.getText('tasks.conflicts.reassigned'));
+});
