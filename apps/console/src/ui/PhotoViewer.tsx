@@ -17,12 +17,12 @@ export function PhotoViewer({ title, photoUrls, initialIndex, onClose }: PhotoVi
   const [index, setIndex] = useState(initialIndex);
   const photoUrl = photoUrls[index];
 
-  function moveBy(offset: number): void {
+  function moveIndex(offset: number): void {
     setIndex((index + offset + photoUrls.length) % photoUrls.length);
   }
   useHotkeys([
-    ['ArrowLeft', () => moveBy(-1)],
-    ['ArrowRight', () => moveBy(1)],
+    ['ArrowLeft', () => moveIndex(-1)],
+    ['ArrowRight', () => moveIndex(1)],
   ]);
 
   return (
@@ -30,13 +30,13 @@ export function PhotoViewer({ title, photoUrls, initialIndex, onClose }: PhotoVi
       <div className={classes.enlarged}>{photoUrl && <Photo url={photoUrl} label={`${title} ${index + 1}`} />}</div>
       {photoUrls.length > 1 && (
         <Group justify="center" mt="lg">
-          <ActionIcon variant="light" size="xl" aria-label="Previous photo" onClick={() => moveBy(-1)}>
+          <ActionIcon variant="light" size="xl" aria-label="Previous photo" onClick={() => moveIndex(-1)}>
             <CaretLeftIcon weight="bold" />
           </ActionIcon>
           <Text role="status" fw={600}>
             {index + 1} of {photoUrls.length}
           </Text>
-          <ActionIcon variant="light" size="xl" aria-label="Next photo" onClick={() => moveBy(1)}>
+          <ActionIcon variant="light" size="xl" aria-label="Next photo" onClick={() => moveIndex(1)}>
             <CaretRightIcon weight="bold" />
           </ActionIcon>
         </Group>

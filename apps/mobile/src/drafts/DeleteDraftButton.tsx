@@ -1,6 +1,7 @@
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useAccount } from '../session/useSession';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -9,6 +10,9 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 export function DeleteDraftButton({ draftId, onDeleted }: { draftId: string; onDeleted?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { draftQueue } = useAccount();
+  const canHaveArrived = useStore(draftQueue.store, ({ drafts }) =>
+    drafts.some(({ id, attemptState, refusal }) => id === draftId && attemptState !== 'unattempted' && !refusal),
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -24,6 +28,7 @@ export function DeleteDraftButton({ draftId, onDeleted }: { draftId: string; onD
         <ConfirmSheet
           title={t('drafts.deleteTitle')}
           message={t('drafts.deleteMessage')}
+          warningMessage={canHaveArrived ? t('drafts.mayHaveArrived') : undefined}
           confirmLabel={t('drafts.confirmDelete')}
           onConfirm={() => draftQueue.deleteDraft(draftId).then(onDeleted)}
           onClose={() => setIsConfirming(false)}

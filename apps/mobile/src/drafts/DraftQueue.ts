@@ -2,7 +2,7 @@ import type { Clock } from '@civic/contract';
 import { createStore, type StoreApi } from 'zustand';
 import type { PhotoDirectory } from '../device/photos';
 import type { UserStorage } from '../session/userStorage';
-import { deliverDraft } from './deliverDraft';
+import { ALREADY_RECEIVED_CODE, deliverDraft, type DeliveryOutcome } from './deliverDraft';
 import { type Draft, DRAFT_FORMAT_VERSION, type DraftPayload, draftSchema, getOrderingKey } from './draft';
 import { type DraftServer, hasComplaintArrived } from './draftRequests';
 
@@ -19,7 +19,6 @@ interface DraftQueueDependencies extends DraftServer {
 interface DraftQueueState {
   /** Oldest first. */
   drafts: Draft[];
-  /** The drafts that are being sent, or whose turn in the running pass is still to come. */
   sendingIds: string[];
 }
 
@@ -29,13 +28,15 @@ interface Submission {
   photoIds: string[];
 }
 
-/** One user's unsent writes. Each is stored before its first attempt, and removed only when the server has it. */
+/**
+ * One user's unsent writes. Each is stored before its first attempt, and removed only when the server has it.
+ * Drafts are sent concurrently, so that a slow upload delays no draft without photos. Uploads run one at a time.
+ */
 export class DraftQueue {
   readonly store: StoreApi<DraftQueueState>;
+  private readonly deliveriesById = new Map<string, { abortController: AbortController; completion: Promise<void> }>();
   private readonly pausedIds = new Set<string>();
-  /** The tail of the chain of sending passes, which run one at a time. */
-  private lastPass: Promise<void> = Promise.resolve();
-  private isPassQueued = false;
+  private lastUpload: Promise<unknown> = Promise.resolve();
   private isStopped = false;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -66,25 +67,21 @@ export class DraftQueue {
   }
 
   /** Attempts every unrefused draft, and again after `retryDelayMs` if any stays unsent. Never rejects. */
-  sendDrafts(retryDelayMs = FIRST_RETRY_DELAY_MS): Promise<void> {
+  async sendDrafts(retryDelayMs = FIRST_RETRY_DELAY_MS): Promise<void> {
     this.retryDelayMs = retryDelayMs;
-    this.store.setState({ sendingIds: this.listSendableIds() });
-    if (!this.isPassQueued) this.lastPass = this.lastPass.then(() => this.runPass());
-    this.isPassQueued = true;
-    return this.lastPass;
+    const orderingKeys = new Set(this.store.getState().drafts.map(getOrderingKey));
+    await Promise.all([...orderingKeys].map((orderingKey) => this.sendNextDraft(orderingKey)));
   }
 
   async retryDraft(id: string): Promise<void> {
-    await this.updateDraft(id, { refusal: null });
+    if (this.findDraft(id)?.refusal) await this.updateDraft(id, { refusal: null });
     await this.sendDrafts();
   }
 
   async deleteDraft(id: string): Promise<void> {
-    const { userStorage, photoDirectory } = this.dependencies;
-    const photos = this.findDraft(id)?.photos ?? [];
-    await userStorage.removeValue(KEY_PREFIX + id);
-    this.store.setState(({ drafts }) => ({ drafts: drafts.filter((draft) => draft.id !== id) }));
-    for (const photo of photos) photoDirectory.deletePhoto(photo.id);
+    this.pausedIds.add(id);
+    this.endDelivery(id);
+    await this.removeDraft(id).finally(() => this.resumeDraft(id));
   }
 
   /**
@@ -93,14 +90,17 @@ export class DraftQueue {
    */
   async pauseDraft(id: string): Promise<boolean> {
     this.pausedIds.add(id);
-    if (this.store.getState().sendingIds.includes(id)) await this.lastPass;
-    const draft = this.findDraft(id);
-    if (!draft) return false;
+    this.endDelivery(id);
+    const attemptState = this.findDraft(id)?.attemptState;
+    if (attemptState === undefined) return false;
     // If the look-up fails, deliverDraft repeats it before it sends the edit.
     const hasArrived =
-      draft.attemptState !== 'unattempted' && (await hasComplaintArrived(this.dependencies, id).catch(() => false));
-    if (hasArrived) await this.deleteDraft(id);
-    return !hasArrived;
+      attemptState !== 'unattempted' && (await hasComplaintArrived(this.dependencies, id).catch(() => false));
+    if (!hasArrived) return true;
+
+    if (attemptState === 'attempted') await this.removeDraft(id);
+    else await this.updateDraft(id, { refusal: { code: ALREADY_RECEIVED_CODE } });
+    return false;
   }
 
   resumeDraft(id: string): void {
@@ -108,56 +108,70 @@ export class DraftQueue {
     void this.sendDrafts();
   }
 
-  /** After this call the queue stores nothing and starts no further step. */
+  /** After this call the queue stores nothing and sends nothing. */
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
+    for (const id of this.store.getState().sendingIds) this.endDelivery(id);
   }
 
-  private async runPass(): Promise<void> {
-    this.isPassQueued = false;
-    clearTimeout(this.retryTimer);
-    const blockedKeys = new Set<string>();
-    const ids = this.listSendableIds();
-    this.store.setState({ sendingIds: ids });
-    for (const id of ids) {
-      const draft = this.findDraft(id);
-      if (draft && !this.pausedIds.has(id) && !blockedKeys.has(getOrderingKey(draft))) {
-        // A storage failure leaves the draft as it was, for the next pass.
-        const outcome = await this.sendDraft(draft).catch(() => 'pending');
-        if (outcome === 'pending') blockedKeys.add(getOrderingKey(draft));
-      }
-      this.store.setState(({ sendingIds }) => ({ sendingIds: sendingIds.filter((sendingId) => sendingId !== id) }));
-    }
-    if (blockedKeys.size > 0) this.scheduleRetry();
+  /** Sends the unrefused drafts that have `orderingKey` in order, until one stays unsent. */
+  private async sendNextDraft(orderingKey: string): Promise<void> {
+    const draft = this.store.getState().drafts.find((next) => !next.refusal && getOrderingKey(next) === orderingKey);
+    if (!draft || this.isStopped || this.pausedIds.has(draft.id)) return;
+    const runningDelivery = this.deliveriesById.get(draft.id);
+    if (runningDelivery) return runningDelivery.completion;
+
+    const abortController = new AbortController();
+    const completion = this.sendDraft(draft, abortController.signal)
+      // A storage failure leaves the draft as it was, for the next attempt.
+      .catch(() => 'pending')
+      .then(async (outcome) => {
+        if (abortController.signal.aborted) return;
+        this.endDelivery(draft.id);
+        if (outcome === 'pending') this.scheduleRetry();
+        else await this.sendNextDraft(orderingKey);
+      });
+    this.deliveriesById.set(draft.id, { abortController, completion });
+    this.store.setState({ sendingIds: [...this.deliveriesById.keys()] });
+    return completion;
   }
 
-  private async sendDraft(draft: Draft): ReturnType<typeof deliverDraft> {
+  private async sendDraft(draft: Draft, signal: AbortSignal): Promise<DeliveryOutcome> {
     const context = {
       ...this.dependencies,
-      updateDraft: (changes: Partial<Draft>) => this.updateDraft(draft.id, changes),
+      connection: { ...this.dependencies.connection, signal },
+      queueUpload: (upload: () => Promise<unknown>): Promise<unknown> => {
+        this.lastUpload = this.lastUpload.then(upload, upload);
+        return this.lastUpload;
+      },
+      updateDraft: async (changes: Partial<Draft>): Promise<Draft> => {
+        if (signal.aborted) throw new Error(`Delivery was aborted: id=${draft.id}`);
+        return this.updateDraft(draft.id, changes);
+      },
     };
-    const outcome = this.isStopped ? 'pending' : await deliverDraft(context, draft);
-    if (outcome === 'sent' && !this.isStopped) await this.deleteDraft(draft.id);
+    const outcome = await deliverDraft(context, draft);
+    if (outcome === 'sent' && !signal.aborted) await this.removeDraft(draft.id);
     return outcome;
   }
 
-  private scheduleRetry(): void {
-    if (this.isStopped) return;
-    const nextDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
-    this.retryTimer = setTimeout(() => void this.sendDrafts(nextDelayMs), this.retryDelayMs);
+  /** Aborts the delivery's request, if it still has one. */
+  private endDelivery(id: string): void {
+    this.deliveriesById.get(id)?.abortController.abort();
+    this.deliveriesById.delete(id);
+    this.store.setState({ sendingIds: [...this.deliveriesById.keys()] });
   }
 
-  private listSendableIds(): string[] {
-    const { drafts } = this.store.getState();
-    return drafts.filter(({ id, refusal }) => refusal === null && !this.pausedIds.has(id)).map(({ id }) => id);
+  private scheduleRetry(): void {
+    const nextDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => void this.sendDrafts(nextDelayMs), this.retryDelayMs);
   }
 
   private findDraft(id: string): Draft | undefined {
     return this.store.getState().drafts.find((draft) => draft.id === id);
   }
 
-  /** Rejects if the draft has been deleted, which ends a running delivery at its next step. */
   private async updateDraft(id: string, changes: Partial<Draft>): Promise<Draft> {
     const draft = this.findDraft(id);
     if (!draft) throw new Error(`Draft does not exist: id=${id}`);
@@ -171,6 +185,14 @@ export class DraftQueue {
       drafts: sortDrafts([...drafts.filter(({ id }) => id !== draft.id), draft]),
     }));
     return draft;
+  }
+
+  private async removeDraft(id: string): Promise<void> {
+    const { userStorage, photoDirectory } = this.dependencies;
+    const photos = this.findDraft(id)?.photos ?? [];
+    await userStorage.removeValue(KEY_PREFIX + id);
+    this.store.setState(({ drafts }) => ({ drafts: drafts.filter((draft) => draft.id !== id) }));
+    for (const photo of photos) photoDirectory.deletePhoto(photo.id);
   }
 }
 

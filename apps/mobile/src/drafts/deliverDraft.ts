@@ -8,14 +8,17 @@ const MAX_UPLOAD_RETRY_COUNT = 3;
 /** The refusal code of an edit that was made after the server had received the draft. */
 export const ALREADY_RECEIVED_CODE = 'alreadyReceived';
 
+export type DeliveryOutcome = 'sent' | 'refused' | 'pending';
+
 interface DeliveryContext extends DraftServer {
+  queueUpload: (upload: () => Promise<unknown>) => Promise<unknown>;
   photoDirectory: PhotoDirectory;
   /** Stores `changes` to the draft, and returns the changed draft. */
   updateDraft: (changes: Partial<Draft>) => Promise<Draft>;
 }
 
 /** Makes one attempt, and stores each completed step so that the next attempt does not repeat it. */
-export async function deliverDraft(context: DeliveryContext, draft: Draft): Promise<'sent' | 'refused' | 'pending'> {
+export async function deliverDraft(context: DeliveryContext, draft: Draft): Promise<DeliveryOutcome> {
   try {
     if (draft.attemptState === 'editedAfterAttempt' && (await hasComplaintArrived(context, draft.id))) {
       await context.updateDraft({ refusal: { code: ALREADY_RECEIVED_CODE } });
@@ -45,7 +48,10 @@ async function uploadAndSend(context: DeliveryContext, draft: Draft): Promise<vo
   await sendDraftRequest(context, await context.updateDraft({ attemptState: 'attempted' }));
 }
 
-async function uploadWithRetries({ connection, photoDirectory }: DeliveryContext, id: string): Promise<void> {
+async function uploadWithRetries(
+  { connection, photoDirectory, queueUpload }: DeliveryContext,
+  id: string,
+): Promise<void> {
   const file = await photoDirectory.readPhoto(id);
   if (!file) {
     const message = `Photo file does not exist: id=${id}`;
@@ -53,7 +59,7 @@ async function uploadWithRetries({ connection, photoDirectory }: DeliveryContext
   }
   for (let retryCount = 0; ; retryCount++) {
     try {
-      await uploadPhoto(connection, { id, file });
+      await queueUpload(() => uploadPhoto(connection, { id, file }));
       return;
     } catch (error) {
       if (!isTransientError(error) || retryCount === MAX_UPLOAD_RETRY_COUNT) throw error;

@@ -32,7 +32,7 @@ export interface FilteredList<Item> {
   dataUpdatedAt: number;
 }
 
-/** A paged list that the server filters. The unfiltered list serves until the filtered one has loaded, and offline. */
+/** A paged list that the server filters. The unfiltered list is used until the filtered one has loaded, and offline. */
 export function useFilteredList<Item, Filter extends string>(
   filter: Filter,
   { getQueryKey, fetchPage, matchesFilter }: FilterableList<Item, NoInfer<Filter> | 'all'>,

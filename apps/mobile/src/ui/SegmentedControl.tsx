@@ -48,7 +48,8 @@ export function SegmentedControl<Value extends string>(
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            // On a phone, a growing child makes its row take the parent's whole width.
+            style={[styles.touchTarget, variant === 'surface' && { flexGrow: 1 }]}
           >
             <View style={[styles.segment, segmentStyle]}>
               <Text variant="label" align="center" color={isSelected ? selectedText : text}>
@@ -63,6 +64,6 @@ export function SegmentedControl<Value extends string>(
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_TARGET, padding: SEGMENT_INSET },
+  touchTarget: { flexShrink: 1, minHeight: MIN_TOUCH_TARGET, padding: SEGMENT_INSET },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { signOut } from '@civic/contract';
 import { waitFor } from '@testing-library/react-native';
-import { createCitizen, listServerComplaints, signInUser } from '../support/api';
+import { buildIssueContent, createCitizen, listServerComplaints, signInUser } from '../support/api';
 import { createFakeDevice, dropResponse, failRequest, injectFault, PHOTO_URI } from '../support/fakeDevice';
 import { startSessionHarness } from '../support/sessionHarness';
 
@@ -171,7 +171,48 @@ test("deletes a sent draft's photos from the phone", async () => {
   expect(harness.getState().account.photoDirectory.listPhotoIds()).toEqual([]);
 });
 
+describe('during a stalled upload', () => {
+  async function startStalledUpload() {
+    const { citizen, harness, device } = await startCitizenSession();
+    injectFault(device, 'POST /photos', () => new Promise(() => undefined));
+    const id = await harness.submitDraft({ type: 'complaint', content: buildIssueContent() }, { photoCount: 1 });
+    await waitFor(() => expect(device.requestLines).toContain('POST /photos'));
+    return { citizen, harness, id };
+  }
+
+  test('sends a later draft that has no photo', async () => {
+    const { citizen, harness } = await startStalledUpload();
+
+    const id = await harness.submitDraft({ type: 'complaint', content: buildIssueContent() });
+
+    await waitFor(async () => expect(await listPhotoCounts(citizen)).toEqual([[id, 0]]));
+  });
+
+  test('lets the user remove the photo', async () => {
+    const { citizen, harness, id } = await startStalledUpload();
+
+    await harness.getQueue().pauseDraft(id);
+    await harness.attemptIssue({ id });
+
+    expect(await listPhotoCounts(citizen)).toEqual([[id, 0]]);
+  });
+});
+
 describe('editing an attempted draft', () => {
+  test('keeps an earlier offline edit if the complaint has arrived', async () => {
+    const { harness, device } = await startCitizenSession();
+    injectFault(device, 'POST /complaints', dropResponse);
+    const id = await harness.attemptIssue();
+    device.settings.setState({ network: 'offline' });
+    await harness.getQueue().pauseDraft(id);
+    await harness.attemptIssue({ id, description: 'The edited description.' });
+    device.settings.setState({ network: 'online' });
+
+    await harness.getQueue().pauseDraft(id);
+
+    expect(harness.getDrafts()).toMatchObject([{ refusal: { code: 'alreadyReceived' } }]);
+  });
+
   test('is declined if the complaint has arrived', async () => {
     const { harness, device } = await startCitizenSession();
     injectFault(device, 'POST /complaints', dropResponse);

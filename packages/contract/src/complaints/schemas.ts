@@ -42,7 +42,7 @@ const binContentSchema = z.object({
   kind: z.literal('bin'),
   qrPayload: binCodeSchema,
   description: createTextSchema(0, MAX_DESCRIPTION_LENGTH).default(''),
-  // Without a position, the bin's own serves.
+  // Without a position, the complaint takes the bin's.
   ...coordinatesSchema.partial().shape,
 });
 
@@ -92,6 +92,8 @@ export const complaintSummarySchema = z.object({
   id: z.string(),
   /** The grievance system's ID. Null until that system has accepted the complaint. */
   complaintId: z.string().nullable(),
+  /** Delivery to the grievance system. `pending` is retried; `refused` is not. */
+  forwardState: z.enum(['pending', 'delivered', 'refused']),
   kind: complaintKindSchema,
   category: z.string(),
   description: z.string(),

@@ -10,6 +10,8 @@ export interface Connection {
   /** Absent for guests and for the console, which authenticates with a cookie. */
   token?: string;
   onInvalidSession?: () => void;
+  /** Aborts this connection's requests, which then reject with `networkError`. */
+  signal?: AbortSignal;
 }
 
 type QueryParameters = Record<string, string | number | undefined>;
@@ -44,16 +46,17 @@ export function getAuthorizationHeaders({ token }: Connection): Record<string, s
 async function fetchText(connection: Connection, request: ApiRequest): Promise<{ status: number; text: string }> {
   const { method, path, query = {}, body, timeoutMs = REQUEST_TIMEOUT_MS } = request;
   // Browsers throw if fetch is called as a method of an object other than window.
-  const { baseUrl, fetch } = connection;
+  const { baseUrl, fetch, signal } = connection;
   const isJson = body !== undefined && !(body instanceof FormData);
   const abortController = new AbortController();
   const timer = setTimeout(() => abortController.abort(), timeoutMs);
   try {
+    if (signal?.aborted) throw new Error('connection.signal is aborted');
     const response = await fetch(baseUrl + path + formatQueryString(query), {
       method,
       headers: { ...getAuthorizationHeaders(connection), ...(isJson && { 'Content-Type': 'application/json' }) },
       body: isJson ? JSON.stringify(body) : body,
-      signal: abortController.signal,
+      signal: signal ? AbortSignal.any([signal, abortController.signal]) : abortController.signal,
     });
     return { status: response.status, text: await response.text() };
   } catch (cause) {

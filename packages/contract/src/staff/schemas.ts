@@ -54,14 +54,10 @@ export const startWorkRequestSchema = startWorkContentSchema.extend(statusUpdate
 export const resolveRequestSchema = resolveContentSchema.extend(statusUpdateFields);
 export const statusUpdateRequestSchema = z.discriminatedUnion('status', [startWorkRequestSchema, resolveRequestSchema]);
 
-/** Delivery to the grievance system. `pending` is retried; `refused` is not. */
-const forwardStateSchema = z.enum(['pending', 'delivered', 'refused']);
-
 const staffOnlyFields = {
   uid: z.string(),
   assignedTo: z.string().nullable(),
   assigneeName: z.string().nullable(),
-  forwardState: forwardStateSchema,
 };
 
 const staffComplaintSummarySchema = complaintSummarySchema.extend(staffOnlyFields);
@@ -122,7 +118,7 @@ export type QueueQuery = z.infer<typeof queueQuerySchema>;
 export type QueueCounts = z.infer<typeof queueCountsSchema>;
 export type AssignRequest = z.infer<typeof assignRequestSchema>;
 export type StatusUpdateRequest = z.infer<typeof statusUpdateRequestSchema>;
-export type ForwardState = z.infer<typeof forwardStateSchema>;
+export type ForwardState = StaffComplaint['forwardState'];
 export type StaffComplaintSummary = z.infer<typeof staffComplaintSummarySchema>;
 export type StaffComplaintEvent = z.infer<typeof staffComplaintEventSchema>;
 export type StaffComplaint = z.infer<typeof staffComplaintSchema>;

@@ -1,5 +1,6 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX, PHOTO_JPEG_QUALITIES } from '@civic/contract';
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 /** Converts any image that the platform decodes, HEIC included, to a temporary JPEG file within the photo limits. */
@@ -18,16 +19,18 @@ export async function compressPhoto(sourceUri: string): Promise<File> {
   }
 }
 
-/** Releases the full-size bitmap at once: it can take 200 MB, and garbage collection may not run in time. */
 async function decodeAndResize(sourceUri: string): Promise<ImageRef> {
-  const context = ImageManipulator.manipulate(sourceUri);
+  // expo-image downsamples while it decodes. ImageManipulator would decode a 50 MP photo into 200 MB.
+  const decodedImage = await Image.loadAsync(sourceUri, { maxWidth: MAX_PHOTO_EDGE_PX, maxHeight: MAX_PHOTO_EDGE_PX });
+  const context = ImageManipulator.manipulate(decodedImage);
   try {
-    const original = await context.renderAsync();
-    const { width, height } = original;
-    if (Math.max(width, height) <= MAX_PHOTO_EDGE_PX) return original;
-    context.resize(width >= height ? { width: MAX_PHOTO_EDGE_PX } : { height: MAX_PHOTO_EDGE_PX });
-    return await context.renderAsync().finally(() => original.release());
+    // `decodedImage` reports its size in points, and its limit is approximate. This one reports pixels.
+    const image = await context.renderAsync();
+    if (Math.max(image.width, image.height) <= MAX_PHOTO_EDGE_PX) return image;
+    context.resize(image.width >= image.height ? { width: MAX_PHOTO_EDGE_PX } : { height: MAX_PHOTO_EDGE_PX });
+    return await context.renderAsync().finally(() => image.release());
   } finally {
     context.release();
+    decodedImage.release();
   }
 }

@@ -19,7 +19,7 @@ export function useAreaLabel(areaId: string | null): string | undefined {
   return area && t('city.address', { locality: getLocalName(area, language), wardNo: area.wardNo });
 }
 
-/** Writes a geocoded address in the app's language. The server's English `address` serves until the areas load. */
+/** Writes a geocoded address in the app's language. The server's English `address` is used until the areas load. */
 export function useAddressLabel(match: {
   areaId: string | null;
   wardNo: number | null;
@@ -32,7 +32,7 @@ export function useAddressLabel(match: {
   return t('city.address', { locality: getLocalityName(area, language), wardNo: match.wardNo });
 }
 
-/** The name of the complaint's kind serves until the categories load. */
+/** The name of the complaint's kind is used until the categories load. */
 export function useCategoryName(complaint: { kind: ComplaintKind; category: string }): string {
   const { t } = useTranslation();
   const language = useLanguage();

@@ -13,15 +13,16 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { getCategoryTile } from '../city/categoryTiles';
 import { useCategoryName } from '../city/cityLabels';
+import { getIdLabel } from './idLabel';
 import { StatusBadge } from './StatusBadge';
 
 export function ComplaintCard({ complaint }: { complaint: ComplaintSummary }): ReactElement {
   const { t } = useTranslation();
-  const { id, kind, complaintId, status, createdAt } = complaint;
+  const { id, kind, status, createdAt } = complaint;
   return (
     <ListCard
       subject={complaint}
-      description={`${t(`complaints.kinds.${kind}`)} · ${complaintId ?? t('complaints.idPending')}`}
+      description={`${t(`complaints.kinds.${kind}`)} · ${getIdLabel(t, complaint)}`}
       badge={<StatusBadge status={status} />}
       createdAt={createdAt}
       path={`/complaint/${id}`}

@@ -14,6 +14,7 @@ import { findCachedSummary } from './complaintCache';
 import { ComplaintOverview } from './ComplaintOverview';
 import { ComplaintPlaceholderScreen } from './ComplaintPlaceholderScreen';
 import { useComplaintQuery } from './complaintQueries';
+import { getIdLabel } from './idLabel';
 import { LocationCard } from './LocationCard';
 import { ReopenBar } from './ReopenBar';
 import { Timeline } from './Timeline';
@@ -31,12 +32,7 @@ export function ComplaintDetailScreen(): ReactElement {
 
   return (
     <ScrollScreen
-      header={
-        <ScreenHeader
-          title={summary.complaintId ?? t('complaints.idPending')}
-          actions={<ShareButton complaint={summary} />}
-        />
-      }
+      header={<ScreenHeader title={getIdLabel(t, summary)} actions={<ShareButton complaint={summary} />} />}
       footer={<ReopenBar complaint={summary} canReopen={complaint?.canReopen ?? false} />}
       onRefresh={complaintQuery.refetch}
     >

@@ -32,7 +32,7 @@ export function matchesFilter({ status }: ComplaintSummary, filter: ComplaintFil
 /** Shows the result of a write on every screen at once, without waiting for a refetch that may fail. */
 export async function cacheComplaint(queryClient: QueryClient, complaint: Complaint): Promise<void> {
   const queryKey = getComplaintQueryKey(complaint.id);
-  // A response that is still on its way predates the write.
+  // A response that is still pending predates the write.
   await Promise.all([queryClient.cancelQueries({ queryKey }), queryClient.cancelQueries({ queryKey: LIST_QUERY_KEY })]);
   queryClient.setQueryData(queryKey, complaint);
   updateCachedLists(queryClient, complaint);

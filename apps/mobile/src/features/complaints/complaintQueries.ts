@@ -33,6 +33,6 @@ export function useComplaintQuery(id: string): UseQueryResult<Complaint> {
       return complaint;
     },
     staleTime: DETAIL_STALE_TIME_MS,
-    refetchInterval: (query) => query.state.data?.complaintId === null && MISSING_ID_POLL_INTERVAL_MS,
+    refetchInterval: (query) => query.state.data?.forwardState === 'pending' && MISSING_ID_POLL_INTERVAL_MS,
   });
 }

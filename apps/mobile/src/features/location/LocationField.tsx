@@ -1,9 +1,10 @@
-import { MAX_ACCURATE_RADIUS_M } from '@civic/contract';
+import { getDistanceM, MAX_ACCURATE_RADIUS_M } from '@civic/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/Notice';
 import { MapCard } from '../map/MapCard';
 import type { ChosenLocation } from './chosenLocation';
+import { formatDistance } from './formatDistance';
 import { MissingLocationCard } from './MissingLocationCard';
 import { PinPicker } from './PinPicker';
 import { usePositionLabel } from './useGeocoding';
@@ -11,7 +12,9 @@ import { useLocationField } from './useLocationField';
 
 /** The `location` field of the surrounding FormProvider. */
 export function LocationField(): ReactElement {
+  const { t } = useTranslation();
   const { value, onChange, currentLocation } = useLocationField();
+  const { fix } = currentLocation;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -19,6 +22,14 @@ export function LocationField(): ReactElement {
         <ChosenLocationCard location={value} onMovePin={() => setIsPickerOpen(true)} />
       ) : (
         <MissingLocationCard currentLocation={currentLocation} onPlacePin={() => setIsPickerOpen(true)} />
+      )}
+      {/* A restored form has the position at which it was started. */}
+      {fix && value?.source === 'gps' && getDistanceM(fix, value) > MAX_ACCURATE_RADIUS_M + (fix.accuracyM ?? 0) && (
+        <Notice
+          tone="warning"
+          message={t('location.movedAway', { distance: formatDistance(t, getDistanceM(fix, value)) })}
+          action={{ label: t('location.useMyLocation'), onPress: () => onChange({ ...fix, source: 'gps' }) }}
+        />
       )}
       {isPickerOpen && (
         <PinPicker

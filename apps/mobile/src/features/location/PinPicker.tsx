@@ -43,7 +43,7 @@ export function PinPicker({ initialLocation, currentLocation, onConfirm, onClose
   const failure = fixRequest.isSuccess ? currentLocation.failure : undefined;
 
   function placePin({ lat, lng }: Coordinates): void {
-    // Discards a fix that is still on its way.
+    // Discards a fix that is still pending.
     fixRequest.reset();
     setPin({ lat, lng, source: 'pin' });
   }

@@ -10,7 +10,7 @@ interface AddressMatch {
   address: string | null;
 }
 
-/** Returns the server's address for `position`. The nearest cached area serves until that arrives, and offline. */
+/** Returns the server's address for `position`. The nearest cached area is used until that arrives, and offline. */
 export function useAddressMatch(position: Coordinates | null): AddressMatch {
   const connection = useConnection();
   const areas = useAreasQuery().data;

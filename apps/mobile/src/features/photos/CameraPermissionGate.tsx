@@ -3,7 +3,7 @@ import { CameraSlashIcon } from 'phosphor-react-native/src/icons/CameraSlash';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/deviceServices';
-import { requestPermissionOnce } from '../../device/permission';
+import { requestPermissionOnce, requestPermissionOrOpenSettings } from '../../device/permission';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
 import { HaloIcon } from '../../ui/HaloIcon';
@@ -18,7 +18,7 @@ interface CameraPermissionGateProps {
   children: ReactElement;
 }
 
-/** Renders `children` once the camera is allowed. Asks at mount if the user has never been asked. */
+/** Renders `children` once the camera is allowed. Its first mount asks for the permission. */
 export function CameraPermissionGate({ header, alternative, children }: CameraPermissionGateProps): ReactElement {
   const { t } = useTranslation();
   const { camera, system } = useDeviceServices();
@@ -39,11 +39,10 @@ export function CameraPermissionGate({ header, alternative, children }: CameraPe
   const isBlocked = permission === 'blocked';
   const footer = (
     <ActionBar isPlain>
-      {isBlocked ? (
-        <Button label={t('common.openSettings')} onPress={system.openSettings} />
-      ) : (
-        <Button label={t('camera.allow')} onPress={() => camera.requestPermission().then(() => refetch())} />
-      )}
+      <Button
+        label={t(isBlocked ? 'common.openSettings' : 'camera.allow')}
+        onPress={() => requestPermissionOrOpenSettings(camera, system.openSettings).then(() => refetch())}
+      />
       {alternative}
     </ActionBar>
   );

@@ -2,6 +2,7 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '../../ui/DiscardGuard';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -43,6 +44,7 @@ export function ComplaintFormScreen({
         )}
         {children}
       </FormScreen>
+      {complaintForm.isEditingDraft && <DiscardGuard />}
     </FormProvider>
   );
 }

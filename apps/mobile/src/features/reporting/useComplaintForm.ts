@@ -22,6 +22,8 @@ export interface ComplaintForm {
   form: UseFormReturn<ComplaintFormValues, unknown, ComplaintContent>;
   /** Whether the form opened with the input of an earlier, unfinished visit. */
   isRestored: boolean;
+  /** Whether the form edits a draft. Such input is not stored until it is submitted. */
+  isEditingDraft: boolean;
   resetForm: () => void;
   /** Queues valid values as a draft and opens its submission screen. Rejects if the phone cannot store it. */
   submitForm: () => Promise<void>;
@@ -68,6 +70,7 @@ export function useComplaintForm(
   return {
     form,
     isRestored: restoredValues !== undefined,
+    isEditingDraft: draftId !== undefined,
     resetForm,
     submitForm: () => form.handleSubmit(queueComplaint)(),
   };

@@ -92,7 +92,9 @@ function ComplaintIdRow({ complaint }: { complaint: Complaint }): ReactElement {
           {t(`${getStringSection(complaint)}.idLabel`)}
         </Text>
         {complaintId === null ? (
-          <Text variant="bodyStrong">{t('submission.idFollows')}</Text>
+          <Text variant="bodyStrong">
+            {t(complaint.forwardState === 'refused' ? 'submission.idRefused' : 'submission.idFollows')}
+          </Text>
         ) : (
           <Text variant="title" selectable style={{ fontSize: 24 }}>
             {complaintId}

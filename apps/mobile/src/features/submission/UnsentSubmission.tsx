@@ -77,7 +77,7 @@ export function UnsentSubmission({ draft }: { draft: DraftOfType<'complaint'> })
             ))}
           </Row>
         )}
-        {state !== 'sending' && <DraftActions draft={draft} canEdit={canSend} />}
+        <DraftActions draft={draft} canEdit={canSend} />
       </Card>
     </ScrollScreen>
   );

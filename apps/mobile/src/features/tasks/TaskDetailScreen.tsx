@@ -18,6 +18,7 @@ import { TileRow } from '../../ui/TileRow';
 import { useDialer } from '../../ui/useDialer';
 import { ComplaintOverview } from '../complaints/ComplaintOverview';
 import { ComplaintPlaceholderScreen } from '../complaints/ComplaintPlaceholderScreen';
+import { getIdLabel } from '../complaints/idLabel';
 import { LocationCard } from '../complaints/LocationCard';
 import { Timeline } from '../complaints/Timeline';
 import { useDirections } from '../location/useDirections';
@@ -42,7 +43,7 @@ export function TaskDetailScreen(): ReactElement {
   }));
   return (
     <ScrollScreen
-      header={<ScreenHeader title={report.complaintId ?? t('complaints.idPending')} />}
+      header={<ScreenHeader title={getIdLabel(t, report)} />}
       footer={task.state === 'open' && !isReassigned && <UpdateButtons task={task} />}
       onRefresh={detailQuery.refetch}
     >
@@ -75,7 +76,7 @@ export function TaskDetailScreen(): ReactElement {
         complaint={report}
         action={{ label: t('common.directions'), onPress: () => void openDirections(report) }}
       />
-      <ReporterCard complaint={report} />
+      {!isReassigned && <ReporterCard complaint={report} />}
       {!isReassigned && <Timeline events={events} query={detailQuery} />}
     </ScrollScreen>
   );

@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useCategoryName } from '../city/cityLabels';
+import { PhotoTile } from '../photos/PhotoTile';
 import type { UpdateDraft } from './groupTasks';
 import { useTaskDetailQuery } from './taskQueries';
 
@@ -20,6 +21,7 @@ export function UpdateDraftCard({ draft }: { draft: UpdateDraft }): ReactElement
   const { complaint, content } = draft.payload;
   const { state, badge, explanation } = useDraftStatus(draft);
   const subject = [useCategoryName(complaint), complaint.complaintId].filter(Boolean).join(' · ');
+  const photoSources = draft.photos.map(({ id }) => ({ photoId: id }));
   const isConflict = draft.refusal?.code === 'notFound' || draft.refusal?.code === 'invalidTransition';
   return (
     <Card>
@@ -41,20 +43,21 @@ export function UpdateDraftCard({ draft }: { draft: UpdateDraft }): ReactElement
           {content.remark}
         </Text>
       )}
-      {state !== 'sending' && (
-        <Row gap="sm" canWrap>
-          {!isConflict && (
-            <Button
-              isCompact
-              variant="secondary"
-              label={t('drafts.sendNow')}
-              onPress={() => draftQueue.retryDraft(draft.id)}
-              style={{ flexGrow: 1 }}
-            />
-          )}
-          <DeleteDraftButton draftId={draft.id} />
-        </Row>
-      )}
+      {photoSources.map((source) => (
+        <PhotoTile key={source.photoId} source={source} allSources={photoSources} style={{ width: 72, height: 72 }} />
+      ))}
+      <Row gap="sm" canWrap>
+        {!isConflict && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('drafts.sendNow')}
+            onPress={() => draftQueue.retryDraft(draft.id)}
+            style={{ flexGrow: 1 }}
+          />
+        )}
+        <DeleteDraftButton draftId={draft.id} />
+      </Row>
     </Card>
   );
 }

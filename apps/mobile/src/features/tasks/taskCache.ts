@@ -19,7 +19,7 @@ export function convertToTaskComplaint(complaint: StaffComplaint): TaskComplaint
 export async function cacheTask(queryClient: QueryClient, staffComplaint: StaffComplaint): Promise<void> {
   const complaint = convertToTaskComplaint(staffComplaint);
   const queryKey = getTaskDetailQueryKey(complaint.id);
-  // A response that is still on its way predates the update.
+  // A response that is still pending predates the update.
   await Promise.all([
     queryClient.cancelQueries({ queryKey }),
     queryClient.cancelQueries({ queryKey: TASKS_QUERY_KEY }),

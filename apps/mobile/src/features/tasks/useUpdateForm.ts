@@ -33,8 +33,9 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
   const { draftQueue, photoDirectory, userStorage } = useAccount();
   const [{ id: firstId }] = task.reports;
   const storageKey = `form.task.${firstId}.${status}`;
-  const refusedUpdate = useDrafts('statusUpdate').findLast(
-    ({ payload, refusal }) => refusal && payload.complaint.id === firstId,
+  const updates = useDrafts('statusUpdate');
+  const [refusedUpdate] = useState(() =>
+    updates.findLast(({ payload, refusal }) => refusal && payload.complaint.id === firstId),
   );
   const [defaultValues] = useState<UpdateFormValues>(
     () =>
@@ -42,7 +43,7 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
         status,
         resolutionCode: 'fixed',
         remark: refusedUpdate?.payload.content.remark ?? '',
-        photoIds: [],
+        photoIds: refusedUpdate?.photos.map(({ id }) => id) ?? [],
       },
   );
   const form = useForm({ resolver, defaultValues });
@@ -64,6 +65,8 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
       });
     }
     await discardStoredValues();
+    // The form showed its remark and photo, so the new update replaces it.
+    if (refusedUpdate) await draftQueue.deleteDraft(refusedUpdate.id);
     goBack();
   }
 

@@ -3,7 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const location = defineStrings(
   {
     locatingTitle: 'Finding your location',
-    locatingMessage: 'This takes a few seconds. You can also place a pin.',
+    locatingMessage: 'This can take a minute. You can also place a pin.',
     failures: {
       denied: {
         title: 'Location is not allowed',
@@ -33,6 +33,7 @@ export const location = defineStrings(
     accuracy: 'Accurate to {{accuracyM}} m',
     inaccurate: 'Your location may be {{accuracyM}} m off. Please check the pin.',
     unknownAccuracy: 'Your location may not be exact. Please check the pin.',
+    movedAway: 'You are now {{distance}} from this pin.',
     pickerTitle: 'Where is the problem?',
     pickerHint: 'Tap the map or choose an area to place the pin.',
     confirmPin: 'Use this spot',
@@ -44,7 +45,7 @@ export const location = defineStrings(
   },
   {
     locatingTitle: 'మీ లొకేషన్ వెతుకుతున్నాం',
-    locatingMessage: 'కొన్ని సెకన్లు పడుతుంది. మీరే పిన్ కూడా పెట్టవచ్చు.',
+    locatingMessage: 'ఒక నిమిషం పట్టవచ్చు. మీరే పిన్ కూడా పెట్టవచ్చు.',
     failures: {
       denied: { title: 'లొకేషన్‌కు అనుమతి లేదు', message: 'మ్యాప్‌లో చోటు చూపండి, లేదా లొకేషన్‌ను అనుమతించండి.', action: 'అనుమతించండి' },
       blocked: {
@@ -66,6 +67,7 @@ export const location = defineStrings(
     accuracy: '{{accuracyM}} మీ. ఖచ్చితత్వం',
     inaccurate: 'మీ లొకేషన్‌లో {{accuracyM}} మీ. తేడా ఉండవచ్చు. దయచేసి పిన్ సరిచూడండి.',
     unknownAccuracy: 'మీ లొకేషన్ ఖచ్చితంగా లేకపోవచ్చు. దయచేసి పిన్ సరిచూడండి.',
+    movedAway: 'మీరు ఇప్పుడు ఈ పిన్‌కు {{distance}} దూరంలో ఉన్నారు.',
     pickerTitle: 'సమస్య ఎక్కడ ఉంది?',
     pickerHint: 'పిన్ పెట్టడానికి మ్యాప్‌పై నొక్కండి లేదా ప్రాంతాన్ని ఎంచుకోండి.',
     confirmPin: 'ఈ చోటును వాడండి',

@@ -11,12 +11,12 @@ interface BinReport {
   now: Date;
 }
 
-/** Enforces BIN_REPORT_INTERVAL_HOURS, and returns the uid of the bin's officer, or null if it has no active one. */
-export async function admitBinReport(transaction: Database, report: BinReport): Promise<string | null> {
-  // The lock makes concurrent reports on one bin take turns until each has committed.
-  const { officerUid } = await transaction
+/** Throws if the citizen has reported the bin in the last BIN_REPORT_INTERVAL_HOURS. */
+export async function enforceBinReportInterval(transaction: Database, report: BinReport): Promise<void> {
+  // The row lock serialises concurrent reports on one bin.
+  await transaction
     .selectFrom('bins')
-    .select('officerUid')
+    .select('id')
     .where('id', '=', report.binId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
@@ -29,5 +29,10 @@ export async function admitBinReport(transaction: Database, report: BinReport): 
       `Bin was reported in the last ${BIN_REPORT_INTERVAL_HOURS} hours: id=${recentComplaint.id}`,
     );
   }
+}
+
+export async function findActiveBinOfficer(transaction: Database, binId: string): Promise<string | null> {
+  const query = transaction.selectFrom('bins').select('officerUid').where('id', '=', binId);
+  const { officerUid } = await query.executeTakeFirstOrThrow();
   return officerUid !== null && (await isActiveOfficial(transaction, officerUid)) ? officerUid : null;
 }

@@ -21,6 +21,7 @@ type ComplaintRecord = z.input<typeof staffComplaintSchema>;
 export const SUMMARY_COLUMNS = [
   'id',
   'complaintId',
+  'forwardState',
   'kind',
   'category',
   'description',

@@ -2,7 +2,7 @@ import { type CreateComplaintRequest, getCategoryCode, getDueAt, type User } fro
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { createIdConflictError, createInputError } from '../../http/RequestError';
-import { admitBinReport } from '../bins/reporting';
+import { enforceBinReportInterval, findActiveBinOfficer } from '../bins/reporting';
 import { findCategory } from '../city/queries';
 import { attachPhotos } from '../photos/service';
 import { buildKindColumns } from './complaintColumns';
@@ -45,7 +45,7 @@ async function insertComplaint(
 
   return database.transaction().execute(async (transaction) => {
     const now = clock.now();
-    const officerUid = binId && (await admitBinReport(transaction, { complaintUuid, binId, uid, now }));
+    if (binId) await enforceBinReportInterval(transaction, { complaintUuid, binId, uid, now });
     const complaint = await transaction
       .insertInto('complaints')
       .values({
@@ -74,6 +74,7 @@ async function insertComplaint(
       .insertInto('complaintEvents')
       .values({ complaintUuid, at: now, byUid: uid, toStatus: 'Registered' })
       .execute();
+    const officerUid = binId && (await findActiveBinOfficer(transaction, binId));
     if (officerUid) {
       const change = { toStatus: 'Assigned', assignedTo: officerUid } as const;
       await transitionComplaint({ ...dependencies, database: transaction }, complaintUuid, { actor: 'system', change });

@@ -108,7 +108,7 @@ function orderByDueTime(query: ComplaintsQuery, cursor: string | undefined): Com
 
 async function selectPage(orderedQuery: ComplaintsQuery): Promise<QueuePage> {
   const rows = await orderedQuery
-    .select([...SUMMARY_COLUMNS, 'uid', 'assignedTo', 'forwardState'])
+    .select([...SUMMARY_COLUMNS, 'uid', 'assignedTo'])
     .select((eb) =>
       eb.selectFrom('users').select('users.name').whereRef('users.uid', '=', 'assignedTo').as('assigneeName'),
     )

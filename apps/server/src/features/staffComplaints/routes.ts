@@ -65,9 +65,10 @@ export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
     const { expectedReopenCount } = update;
     await transitionComplaint(dependencies, id, { actor, change: convertToStatusChange(update), expectedReopenCount });
     const complaint = await getComplaintRecord(database, id);
-    // The repeat of an accepted update succeeds after a reassignment too, but then shows none of the later events.
+    // The repeat of an accepted update succeeds after a reassignment too, but reveals no person or later event.
     if (getActorRoles(actor, complaint).length === 0) {
-      complaint.events.splice(complaint.events.findLastIndex(({ byUid }) => byUid === actor.uid) + 1);
+      const events = complaint.events.filter(({ byUid }) => byUid === actor.uid);
+      Object.assign(complaint, { name: '', mobile: null, assignedTo: null, assigneeName: null, events });
     }
     sendJson(response, staffComplaintSchema, complaint);
   });

@@ -1,0 +1,6 @@
+import type { ComplaintSummary } from '@civic/contract';
+import type { TFunction } from 'i18next';
+
+export function getIdLabel(t: TFunction, { complaintId, forwardState }: ComplaintSummary): string {
+  return complaintId ?? t(forwardState === 'refused' ? 'complaints.idRefused' : 'complaints.idPending');
+}
