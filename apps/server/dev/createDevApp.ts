@@ -17,6 +17,9 @@ export function createDevApp(dependencies: DevDependencies): Express {
     sendJson(response, outagesSchema, dependencies.outages);
   });
 
+  app.get('/dev/mail', (_request, response) => {
+    response.json({ items: dependencies.mailer.sentMessages, nextCursor: null });
+  });
   app.use(createApp(dependencies));
   app.use(createErrorHandler(dependencies.logger));
   return app;

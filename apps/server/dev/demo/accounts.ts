@@ -2,7 +2,14 @@ import { type Permission, PERMISSIONS, type User, userSchema } from '@civic/cont
 import type { Dependencies } from '../../src/dependencies';
 import { hashPassword } from '../../src/features/accounts/passwords';
 
-const DEMO_PASSWORD = 'demo1234';
+export const DEMO_PASSWORD = 'demo1234';
+
+/** Exists only in the fake portal until its first sign-in. */
+export const PORTAL_ACCOUNT = {
+  username: 'portal_user',
+  name: 'Padmaja Varma',
+  purpose: 'a resident who has only a citizen portal account',
+};
 
 interface DemoAccount {
   username: string;
@@ -67,6 +74,8 @@ export async function createDemoUsers({ database, clock }: Dependencies): Promis
 }
 
 export function formatDemoAccounts(): string {
-  const lines = DEMO_ACCOUNTS.flatMap(({ username, purpose }) => (purpose ? `  ${username.padEnd(16)}${purpose}` : []));
+  const lines = [...DEMO_ACCOUNTS, PORTAL_ACCOUNT].flatMap(({ username, purpose }) =>
+    purpose ? `  ${username.padEnd(16)}${purpose}` : [],
+  );
   return [`Demo accounts (password ${DEMO_PASSWORD}):`, ...lines].join('\n');
 }

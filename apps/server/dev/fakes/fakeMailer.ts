@@ -1,3 +1,20 @@
-// UNIMPLEMENTED(identity)
-export interface FakeMailer {}
-export const createFakeMailer = (_context: unknown) => ({});
+import type { Mailer, MailMessage } from '../../src/integrations/mailer';
+import type { FakeContext } from './fakeContext';
+
+export interface FakeMailer extends Mailer {
+  /** Newest first. */
+  sentMessages: MailMessage[];
+}
+
+export function createFakeMailer({ logger }: FakeContext): FakeMailer {
+  const sentMessages: MailMessage[] = [];
+  return {
+    sentMessages,
+    sendMail(message) {
+      sentMessages.unshift(message);
+      // The development terminal shows warnings, and the servers of the tests show only errors.
+      logger.warn(`Mail to ${message.to} (also at /dev/mail)\nSubject: ${message.subject}\n\n${message.text}`);
+      return Promise.resolve();
+    },
+  };
+}

@@ -11,6 +11,15 @@ export class RequestError extends Error {
   }
 }
 
+export class RateLimitError extends RequestError {
+  constructor(
+    message: string,
+    readonly retryAfterSeconds: number,
+  ) {
+    super('rateLimited', message);
+  }
+}
+
 export function createInputError(fields: FieldErrors): RequestError {
   const details = Object.entries(fields).map(([name, code]) => `${name}=${code}`);
   return new RequestError('invalidInput', `Invalid input: ${details.join(', ')}`, fields);

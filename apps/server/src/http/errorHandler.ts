@@ -1,9 +1,9 @@
 import { HTTP_STATUS_BY_ERROR_CODE } from '@civic/contract';
-import type { ErrorRequestHandler, Request } from 'express';
+import type { ErrorRequestHandler, Request, Response } from 'express';
 import type { Logger } from 'pino';
 import * as z from 'zod';
 import { isDatabaseUnavailable } from '../database/errors';
-import { createInputError, RequestError } from './RequestError';
+import { createInputError, RateLimitError, RequestError } from './RequestError';
 
 /** Express, its body parser and its file server mark the client's faults with a 4xx `status`. */
 const middlewareErrorSchema = z.object({ status: z.number().min(400).max(499) });
@@ -15,11 +15,19 @@ export function rejectUnknownRoute(request: Request): never {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     if (response.headersSent) return next(error);
-    const { code, message, fields } = convertToRequestError(error);
-    const status = HTTP_STATUS_BY_ERROR_CODE[code];
-    if (status >= 500) logger.error({ err: error }, 'Request failed');
-    response.status(status).type('json').json({ error: { code, message, fields } });
+    const { code, message, fields } = prepareErrorResponse(logger, response, error);
+    response.type('json').json({ error: { code, message, fields } });
   };
+}
+
+/** Sets the status and headers for `error` and logs a server fault. Returns what the body may disclose. */
+export function prepareErrorResponse(logger: Logger, response: Response, error: unknown): RequestError {
+  const requestError = convertToRequestError(error);
+  const status = HTTP_STATUS_BY_ERROR_CODE[requestError.code];
+  if (status >= 500) logger.error({ err: error }, 'Request failed');
+  if (error instanceof RateLimitError) response.setHeader('Retry-After', error.retryAfterSeconds);
+  response.status(status);
+  return requestError;
 }
 
 function convertToRequestError(error: unknown): RequestError {

@@ -5,7 +5,7 @@ import { fetchRaw, postRawJson } from '../support/http';
 import { test } from '../support/testServer';
 import { buildRegistration, createCitizen, PASSWORD } from '../support/users';
 
-const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 400 };
+const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 600 };
 
 const arbitraryValue = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
@@ -27,6 +27,13 @@ test('answers any value of any body field with a success or a 4xx that names the
   const routes = [
     [guest, '/auth/register', buildRegistration],
     [guest, '/auth/login', () => ({ identifier: citizen.username, password: PASSWORD })],
+    [guest, '/auth/forgot', () => ({ email: citizen.email })],
+    [guest, '/auth/reset', () => ({ email: citizen.email, code: '12345678', newPassword: PASSWORD })],
+    [citizen, '/auth/change-password', () => ({ currentPassword: PASSWORD, newPassword: PASSWORD })],
+    [citizen, '/auth/change-email', () => ({ email: citizen.email, password: PASSWORD })],
+    [citizen, '/auth/delete-account', () => ({ password: PASSWORD })],
+    [citizen, '/me/profile', () => ({ name: citizen.name, mobile: citizen.mobile, areaId: citizen.areaId })],
+    [citizen, '/me/language', () => ({ language: 'te' })],
     [citizen, '/complaints', buildComplaintRequest],
     [citizen, `/complaints/${complaint.id}/reopen`, () => ({ id: undefined, reason: 'Not fixed.' })],
     [supervisor, `/staff/complaints/${complaint.id}/assign`, () => ({ officerUid: officer.uid })],
@@ -40,6 +47,11 @@ test('answers any value of any body field with a success or a 4xx that names the
     const { connection, path, buildBody, fieldName } = target;
     await expectNoServerError(await postRawJson(connection, path, { ...buildBody(), [fieldName]: value }), fieldName);
   });
+
+  // An arbitrary value can be a valid newPassword.
+  property.afterEach(() =>
+    testServer.database.updateTable('users').set({ passwordHash: citizen.passwordHash }).execute(),
+  );
 
   await fc.assert(property, PROPERTY_OPTIONS);
 });

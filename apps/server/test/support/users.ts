@@ -1,8 +1,10 @@
+import { requestPasswordReset, signIn } from '@civic/contract';
 import { randomUUID } from 'node:crypto';
 import { hashPassword } from '../../src/features/accounts/passwords';
 import { createSession } from '../../src/features/accounts/sessions';
 
 export const PASSWORD = 'lighthouse7';
+export const NEW_PASSWORD = 'harbour2099';
 const passwordHash = await hashPassword(PASSWORD);
 
 export function buildRegistration(overrides = {}) {
@@ -47,4 +49,15 @@ export function createSupervisor(testServer) {
 
 export function deactivateUser(testServer, user) {
   return testServer.database.updateTable('users').set({ active: false }).where('uid', '=', user.uid).execute();
+}
+
+export function signInAs(testServer, identifier, password = PASSWORD) {
+  return signIn(testServer.guestConnection, { identifier, password });
+}
+
+/** Returns the code in the mail that the request causes. */
+export async function requestResetCode(testServer, { email }) {
+  await requestPasswordReset(testServer.guestConnection, { email });
+  await testServer.runDueJobs();
+  return /^\d{8}$/m.exec(testServer.mailer.sentMessages[0].text)[0];
 }

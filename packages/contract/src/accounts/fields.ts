@@ -2,9 +2,12 @@ import * as z from 'zod';
 import { reportAs } from '../validation/fieldErrors';
 import { convertTeluguDigits, countCharacters, createTextSchema } from '../validation/text';
 
+export const RESET_CODE_LENGTH = 8;
+export const RESET_CODE_TTL_MINUTES = 15;
+export const MAX_RESET_ATTEMPT_COUNT = 5;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
-const MAX_NAME_LENGTH = 100;
+export const MAX_NAME_LENGTH = 100;
 const MAX_IDENTIFIER_LENGTH = 254;
 
 /** A username or an email address, without the format rules of either. */
@@ -30,6 +33,16 @@ export const existingPasswordSchema = z
   .max(MAX_PASSWORD_LENGTH, reportAs('tooLong'));
 
 export const newPasswordSchema = existingPasswordSchema.refine(isStrongPassword, reportAs('weakPassword'));
+
+/** The second entry of a new password. Only forms have it. */
+export const repeatedPasswordSchema = z.string().normalize('NFC').min(1, reportAs('required'));
+
+/** The parameters of the refinement that compares `repeatedPassword` with the new password. */
+export const PASSWORD_MISMATCH_ISSUE = { ...reportAs('passwordMismatch'), path: ['repeatedPassword'] };
+
+export const resetCodeSchema = createTextSchema(1, MAX_IDENTIFIER_LENGTH)
+  .overwrite((code) => convertTeluguDigits(code).replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), reportAs('invalidResetCode'));
 
 function isStrongPassword(password: string): boolean {
   return countCharacters(password) >= MIN_PASSWORD_LENGTH && /\p{L}/u.test(password) && /\p{Nd}/u.test(password);

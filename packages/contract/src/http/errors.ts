@@ -12,6 +12,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   idConflict: 409,
   usernameTaken: 409,
   emailTaken: 409,
+  portalEmailTaken: 409,
   invalidTransition: 409,
   complaintNotResolved: 409,
   reopenLimitReached: 409,

@@ -12,9 +12,9 @@ export function hashPassword(password: string): Promise<string> {
   return limitConcurrency(() => argon2.hash(password, HASH_OPTIONS));
 }
 
-/** Takes equally long for an undefined `passwordHash`, so that timing does not reveal which accounts exist. */
-export async function verifyPassword(passwordHash: string | undefined, password: string): Promise<boolean> {
-  if (passwordHash !== undefined) return limitConcurrency(() => argon2.verify(passwordHash, password));
+/** Takes equally long without a `passwordHash`, so that timing does not reveal which accounts exist. */
+export async function verifyPassword(passwordHash: string | null | undefined, password: string): Promise<boolean> {
+  if (passwordHash) return limitConcurrency(() => argon2.verify(passwordHash, password));
   await hashPassword(password);
   return false;
 }

@@ -2,6 +2,7 @@ import { type User, userSchema } from '@civic/contract';
 import { addHours } from 'date-fns/addHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { createHash, randomBytes } from 'node:crypto';
+import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 
 const TOKEN_BYTES = 32;
@@ -47,6 +48,13 @@ export async function findSessionUser({ database, clock }: Dependencies, token: 
 
 export async function deleteSession({ database }: Dependencies, token: string): Promise<void> {
   await database.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
+}
+
+/** Deletes every session of `uid` except that of `retainedToken`. */
+export async function deleteUserSessions(database: Database, uid: string, retainedToken?: string): Promise<void> {
+  let query = database.deleteFrom('sessions').where('uid', '=', uid);
+  if (retainedToken !== undefined) query = query.where('tokenHash', '!=', hashToken(retainedToken));
+  await query.execute();
 }
 
 export async function deleteExpiredSessions({ database, clock }: Dependencies): Promise<void> {

@@ -1,15 +1,19 @@
-import type { Permission, Role } from '@civic/contract';
-import type { Generated } from 'kysely';
+import type { Language, Permission, Role } from '@civic/contract';
+import type { Generated, Selectable } from 'kysely';
 
 export interface AccountTables {
   users: {
     uid: Generated<string>;
     username: string;
-    passwordHash: string;
+    /** Null once the account is deleted. */
+    passwordHash: string | null;
+    /** Set on accounts that were migrated from the citizen portal. */
+    portalUserId: string | null;
     name: string;
     email: string;
     mobile: string | null;
     areaId: string | null;
+    language: Generated<Language>;
     role: Role;
     department: string | null;
     designation: string | null;
@@ -17,6 +21,14 @@ export interface AccountTables {
     permissions: Generated<Permission[]>;
     active: Generated<boolean>;
     createdAt: Date;
+  };
+  passwordResets: {
+    uid: string;
+    requestedAt: Date;
+    // Null until the mail job has generated a code.
+    codeHash: string | null;
+    expiresAt: Date | null;
+    attemptCount: Generated<number>;
   };
   rateLimits: { keyHash: Buffer; requestCount: number; expiresAt: Date };
   sessions: {
@@ -27,3 +39,5 @@ export interface AccountTables {
     expiresAt: Date | null;
   };
 }
+
+export type UserRow = Selectable<AccountTables['users']>;

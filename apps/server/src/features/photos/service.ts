@@ -1,15 +1,19 @@
 import { getActorRoles, type User } from '@civic/contract';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
+import { enforceRateLimit, type RateLimit } from '../../http/rateLimit';
 import { createIdConflictError, createInputError, createNotFoundError } from '../../http/RequestError';
 import { createPhotoImages } from './imageProcessing';
 import { type PhotoKey, writePhotoFiles } from './photoFiles';
 
-/** Stores `upload` as `photo`. A repeat by the same user changes nothing. */
+const UPLOAD_LIMIT: RateLimit = { name: 'photoUpload', maxRequestCount: 200, windowMinutes: 60 };
+
+/** Stores `upload` as `photo`. A repeat by the same user changes nothing, and is exempt from UPLOAD_LIMIT. */
 export async function storePhoto(dependencies: Dependencies, photo: PhotoKey, upload: Buffer): Promise<void> {
   const { database, clock, photoDirectory } = dependencies;
   if (await isRepeatedUpload(database, photo)) return;
 
+  await enforceRateLimit(dependencies, UPLOAD_LIMIT, photo.uid);
   const images = await createPhotoImages(upload);
   // The row commits after its files are on disk, and a concurrent repeat waits for that commit.
   await database.transaction().execute(async (transaction) => {
@@ -67,4 +71,14 @@ export async function attachPhotos(transaction: Database, attachment: Attachment
     .where('complaintUuid', 'is', null)
     .executeTakeFirstOrThrow();
   if (Number(numUpdatedRows) !== photoIds.length) throw createInputError({ [fieldName]: 'unknownPhoto' });
+}
+
+/** Deletes the rows of the unattached uploads of `uid`. The caller deletes the returned photos' files after commit. */
+export function deleteUnattachedUploads(transaction: Database, uid: string): Promise<PhotoKey[]> {
+  return transaction
+    .deleteFrom('photos')
+    .where('uid', '=', uid)
+    .where('complaintUuid', 'is', null)
+    .returning(['id', 'uid'])
+    .execute();
 }

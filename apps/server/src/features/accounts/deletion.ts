@@ -1,0 +1,58 @@
+import type { Dependencies } from '../../dependencies';
+import { RequestError } from '../../http/RequestError';
+import { eraseHealthUserData } from '../health/userData';
+import { deletePhotoFiles } from '../photos/photoFiles';
+import { deleteUnattachedUploads } from '../photos/service';
+import { eraseSosUserData } from '../sos/userData';
+import { eraseTaxUserData } from '../tax/userData';
+import { eraseToiletUserData } from '../toilets/userData';
+import { lockVerifiedUser } from './credentials';
+import { deletePasswordReset } from './passwordReset';
+import { deleteUserSessions } from './sessions';
+import type { UserRow } from './tables';
+
+/** Removes a citizen's personal data. The users row stays as a tombstone, because the city's records refer to it. */
+export async function eraseAccount(
+  { database, photoDirectory, logger }: Dependencies,
+  verifiedUser: UserRow,
+): Promise<void> {
+  const { uid, role } = verifiedUser;
+  if (role !== 'citizen') throw new RequestError('forbidden', 'Account deletion requires role=citizen');
+
+  const deletedUploads = await database.transaction().execute(async (transaction) => {
+    await lockVerifiedUser(transaction, verifiedUser);
+    await transaction.updateTable('users').set(buildTombstone(uid)).where('uid', '=', uid).execute();
+    await deleteUserSessions(transaction, uid);
+    await deletePasswordReset(transaction, uid);
+    await transaction.updateTable('complaints').set({ name: '', mobile: null }).where('uid', '=', uid).execute();
+    await eraseSosUserData(transaction, uid);
+    await eraseTaxUserData(transaction, uid);
+    await eraseHealthUserData(transaction, uid);
+    await eraseToiletUserData(transaction, uid);
+    return deleteUnattachedUploads(transaction, uid);
+  });
+
+  // The deletion has committed, so a file error must not report it as failed.
+  for (const photo of deletedUploads) {
+    await deletePhotoFiles(photoDirectory, photo).catch((error: unknown) =>
+      logger.error({ err: error, photoId: photo.id }, 'Deleting the files of an upload failed'),
+    );
+  }
+}
+
+function buildTombstone(uid: string): Partial<UserRow> {
+  // Unique, and valid neither as a username nor as an email, so no registration can conflict with it.
+  const placeholder = `deleted-${uid}`;
+  return {
+    username: placeholder,
+    email: placeholder,
+    // Officials see this name in the timelines of the user's complaints.
+    name: 'Deleted account',
+    mobile: null,
+    areaId: null,
+    language: 'en',
+    passwordHash: null,
+    portalUserId: null,
+    active: false,
+  };
+}

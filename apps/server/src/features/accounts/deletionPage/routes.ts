@@ -1,0 +1,43 @@
+import { type Language, LANGUAGES, languageSchema, signInRequestSchema } from '@civic/contract';
+import express, { type Request, Router } from 'express';
+import * as z from 'zod';
+import type { Dependencies } from '../../../dependencies';
+import { prepareErrorResponse } from '../../../http/errorHandler';
+import { parseRequest } from '../../../http/parseRequest';
+import { getClientAddress } from '../../../http/rateLimit';
+import { verifyLocalCredentials } from '../credentials';
+import { eraseAccount } from '../deletion';
+import { renderConfirmationPage, renderFormPage } from './pages';
+
+const formSchema = signInRequestSchema.extend({ confirmation: z.literal('on') });
+const enteredValuesSchema = z.object({ identifier: z.string() }).catch({ identifier: '' });
+
+/** Account deletion without the app, which both app stores require. It is a plain HTML form with no script. */
+export function createDeletionPageRoutes(dependencies: Dependencies): Router {
+  const { cityConfig, logger } = dependencies;
+  const router = Router();
+
+  router.get('/delete-account', (request, response) => {
+    response.send(renderFormPage({ cityConfig, language: getLanguage(request) }, { identifier: '' }));
+  });
+
+  router.post('/delete-account', express.urlencoded(), async (request, response) => {
+    const context = { cityConfig, language: getLanguage(request) };
+    try {
+      const { identifier, password } = parseRequest(formSchema, request.body);
+      const attempt = { identifier, password, clientAddress: getClientAddress(request) };
+      await eraseAccount(dependencies, await verifyLocalCredentials(dependencies, attempt));
+      response.send(renderConfirmationPage(context));
+    } catch (error) {
+      const { code: errorCode } = prepareErrorResponse(logger, response, error);
+      response.send(renderFormPage(context, { ...enteredValuesSchema.parse(request.body), errorCode }));
+    }
+  });
+
+  return router;
+}
+
+/** Returns the `language` query parameter, else the browser's preference, else English. */
+function getLanguage(request: Request): Language {
+  return languageSchema.catch('en').parse(request.query.language ?? request.acceptsLanguages(...LANGUAGES));
+}
