@@ -1,11 +1,11 @@
 import { hasErrorCode, signInRequestSchema } from '@civic/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, PasswordInput, Stack, TextInput } from '@mantine/core';
-import { EyeIcon, EyeSlashIcon } from '@phosphor-icons/react';
+import { Button, Stack, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { getFieldErrorMessage } from '../../ui/errorMessages';
+import { getErrorMessage, getFieldErrorMessage } from '../../ui/errorMessages';
 import { Notice } from '../../ui/Notice';
+import { PasswordField } from './PasswordField';
 import { useSignInMutation } from './queries';
 
 export function SignInForm(): ReactElement {
@@ -28,16 +28,11 @@ export function SignInForm(): ReactElement {
           spellCheck={false}
           error={getFieldErrorMessage(formState.errors.identifier, 'Enter your username or email.')}
         />
-        <PasswordInput
+        <PasswordField
           {...register('password')}
           label="Password"
-          size="lg"
           autoComplete="current-password"
-          visibilityToggleFocusable
-          visibilityToggleIcon={VisibilityIcon}
-          visibilityToggleButtonProps={{ 'aria-label': 'Show password' }}
           error={getFieldErrorMessage(formState.errors.password, 'Enter your password.')}
-          errorProps={{ role: 'alert' }}
         />
         {signInMutation.isError && <Notice tone="danger" title={getSignInErrorMessage(signInMutation.error)} />}
         <Button type="submit" size="lg" mt="sm" loading={signInMutation.isPending}>
@@ -48,13 +43,10 @@ export function SignInForm(): ReactElement {
   );
 }
 
-function VisibilityIcon({ reveal }: { reveal: boolean }): ReactElement {
-  return reveal ? <EyeSlashIcon size={20} /> : <EyeIcon size={20} />;
-}
-
 function getSignInErrorMessage(error: Error): string {
   if (hasErrorCode(error, 'invalidCredentials')) return 'Wrong username or password.';
   if (hasErrorCode(error, 'forbidden'))
     return 'This console is for city officials. Use the phone app with this account.';
+  if (hasErrorCode(error, 'rateLimited')) return getErrorMessage(error);
   return "Can't reach sign-in, try again";
 }

@@ -1,4 +1,1 @@
-// UNIMPLEMENTED(identity)
-export default function ChangePassword() {
-  return null;
-}
+export { ChangePasswordScreen as default } from '../../features/profile/ChangePasswordScreen';

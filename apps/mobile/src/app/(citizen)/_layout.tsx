@@ -1,3 +1,3 @@
-export { StackLayout as default } from '../../navigation/StackLayout';
+export { CitizenLayout as default } from '../../navigation/CitizenLayout';
 
 export const unstable_settings = { anchor: '(tabs)' };

@@ -1,72 +1,71 @@
-import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
+import {
+  PASSWORD_MISMATCH_ISSUE,
+  registerCitizen,
+  registerRequestSchema,
+  repeatedPasswordSchema,
+} from '@civic/contract';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar } from '../../ui/ActionBar';
+import { useSession } from '../../session/useSession';
 import { Button } from '../../ui/Button';
-import { MobileField } from '../../ui/fields/MobileField';
-import { PasswordField } from '../../ui/fields/PasswordField';
 import { TextField } from '../../ui/fields/TextField';
-import { FormScreen } from '../../ui/FormScreen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Text } from '../../ui/Text';
-import { AreaField } from '../city/AreaField';
-import { useRegistrationForm } from './useRegistrationForm';
+import { PrivacyScreen } from '../profile/PrivacyScreen';
+import { ContactFields, EmailField, NameField, NewPasswordFields } from './accountFields';
+import { AccountFormScreen } from './AccountFormScreen';
+import { useAccountForm } from './useAccountForm';
+
+const formSchema = registerRequestSchema
+  .extend({ repeatedPassword: repeatedPasswordSchema })
+  .refine((values) => values.password === values.repeatedPassword, PASSWORD_MISMATCH_ISSUE);
 
 export function RegisterScreen(): ReactElement {
   const { t } = useTranslation();
-  const { form, submitForm, isSubmitting, errorMessage } = useRegistrationForm();
-  const footer = (
-    <ActionBar errorMessage={errorMessage}>
-      <Button label={t('accounts.createAccount')} isBusy={isSubmitting} onPress={submitForm} />
-    </ActionBar>
-  );
+  const { connection, startSession } = useSession();
+  const accountForm = useAccountForm({
+    schema: formSchema,
+    defaultValues: { name: '', mobile: '', areaId: '', email: '', username: '', password: '', repeatedPassword: '' },
+    sendRequest: async ({ repeatedPassword, ...request }) => startSession(await registerCitizen(connection, request)),
+  });
+
   return (
-    <FormProvider {...form}>
-      <FormScreen header={<ScreenHeader title={t('accounts.register')} />} footer={footer}>
-        <Text color="textMuted">{t('accounts.registerIntro')}</Text>
-        <TextField
-          name="name"
-          nextFieldName="mobile"
-          label={t('accounts.name')}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <MobileField name="mobile" label={t('accounts.mobile')} hint={t('accounts.mobileHint')} returnKeyType="done" />
-        <AreaField />
-        <TextField
-          name="email"
-          nextFieldName="username"
-          label={t('accounts.email')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <TextField
-          name="username"
-          nextFieldName="password"
-          label={t('accounts.username')}
-          hint={t('accounts.usernameHint')}
-          autoComplete="username"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <PasswordField
-          name="password"
-          nextFieldName="repeatedPassword"
-          label={t('accounts.password')}
-          hint={t('accounts.passwordHint')}
-          autoComplete="new-password"
-        />
-        <PasswordField
-          name="repeatedPassword"
-          label={t('accounts.repeatPassword')}
-          autoComplete="new-password"
-          returnKeyType="go"
-          onSubmitEditing={submitForm}
-        />
-      </FormScreen>
-    </FormProvider>
+    <AccountFormScreen
+      accountForm={accountForm}
+      title={t('accounts.register')}
+      submitLabel={t('accounts.createAccount')}
+    >
+      <Text color="textMuted">{t('accounts.registerIntro')}</Text>
+      <NameField />
+      <ContactFields />
+      <EmailField nextFieldName="username" />
+      <TextField
+        name="username"
+        nextFieldName="password"
+        label={t('accounts.username')}
+        hint={t('accounts.usernameHint')}
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <NewPasswordFields name="password" onSubmit={accountForm.submitForm} />
+      <PrivacyNoticeButton />
+    </AccountFormScreen>
+  );
+}
+
+function PrivacyNoticeButton(): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Button isCompact variant="text" label={t('privacy.title')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <FullScreenModal title={t('privacy.title')} onClose={() => setIsOpen(false)}>
+          <PrivacyScreen onBack={() => setIsOpen(false)} />
+        </FullScreenModal>
+      )}
+    </>
   );
 }

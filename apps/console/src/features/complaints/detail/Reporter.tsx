@@ -4,10 +4,11 @@ import { PhoneIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import classes from './Reporter.module.css';
 
+/** Account deletion empties `name` and `mobile`. */
 export function Reporter({ name, mobile }: Pick<StaffComplaint, 'name' | 'mobile'>): ReactElement {
   return (
     <div role="group" aria-label="Reported by" className={classes.reporter}>
-      <Text fw={600}>{name}</Text>
+      {name === '' ? <Text c="dimmed">The resident has deleted their account.</Text> : <Text fw={600}>{name}</Text>}
       {mobile && (
         <Anchor href={`tel:+91${mobile}`} className={classes.mobile}>
           <PhoneIcon weight="bold" size={16} />

@@ -36,4 +36,5 @@
   display: grid;
   place-items: center;
   padding: 40px;
+  overflow-wrap: anywhere;
 }

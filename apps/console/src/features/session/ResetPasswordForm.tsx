@@ -1,0 +1,61 @@
+import { ApiError, resetPassword, resetPasswordFormSchema, type ResetPasswordRequest } from '@civic/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Button, Stack, TextInput } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useServices } from '../../services';
+import { getErrorMessage, getFieldErrorMessage } from '../../ui/errorMessages';
+import { Notice } from '../../ui/Notice';
+import { PasswordField } from './PasswordField';
+
+export function ResetPasswordForm({ email, onSuccess }: { email: string; onSuccess: () => void }): ReactElement {
+  const { connection } = useServices();
+  const { register, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(resetPasswordFormSchema),
+    defaultValues: { code: '', newPassword: '', repeatedPassword: '' },
+  });
+  const { mutate, isPending } = useMutation({
+    mutationFn: (request: ResetPasswordRequest) => resetPassword(connection, request),
+    onSuccess,
+    onError(error) {
+      const codeError = error instanceof ApiError ? error.fields.code : undefined;
+      if (codeError) setError('code', { message: codeError }, { shouldFocus: true });
+      else setError('root', { message: getErrorMessage(error) });
+    },
+  });
+  const { errors } = formState;
+
+  return (
+    <form noValidate onSubmit={handleSubmit(({ code, newPassword }) => mutate({ email, code, newPassword }))}>
+      <Stack gap="lg">
+        <TextInput
+          {...register('code')}
+          label="8-digit code"
+          size="lg"
+          autoFocus
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          error={getFieldErrorMessage(errors.code, 'Enter the code from the email.')}
+        />
+        <PasswordField
+          {...register('newPassword')}
+          label="New password"
+          description="At least 8 characters, with a letter and a digit."
+          autoComplete="new-password"
+          error={getFieldErrorMessage(errors.newPassword, 'Enter a new password.')}
+        />
+        <PasswordField
+          {...register('repeatedPassword')}
+          label="Repeat password"
+          autoComplete="new-password"
+          error={getFieldErrorMessage(errors.repeatedPassword, 'Enter the new password again.')}
+        />
+        {errors.root?.message && <Notice tone="danger" title={errors.root.message} />}
+        <Button type="submit" size="lg" mt="sm" loading={isPending}>
+          Save password
+        </Button>
+      </Stack>
+    </form>
+  );
+}

@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
+import { translateError } from '../../i18n/errorMessages';
+import { showServerFieldErrors } from '../../ui/fields/showServerFieldErrors';
+
+type StringValues = Record<string, string>;
+
+interface AccountFormOptions<Values> {
+  schema: z.ZodType<Values, StringValues>;
+  defaultValues: StringValues;
+  sendRequest: (values: Values) => Promise<void>;
+  /** Not called if the user has left the screen, so it can navigate. */
+  onSuccess?: (values: Values) => void;
+  /** Words a failure that belongs to no field. */
+  translateFailure?: typeof translateError;
+}
+
+export interface AccountForm<Values> {
+  form: UseFormReturn<StringValues, unknown, Values>;
+  submitForm: () => Promise<void>;
+  isSubmitting: boolean;
+  /** A failure that belongs to no field. */
+  errorMessage: string | undefined;
+}
+
+/** A form that is sent at once, never as a draft. The server's field errors appear under their fields. */
+export function useAccountForm<Values>(options: AccountFormOptions<Values>): AccountForm<Values> {
+  const { schema, defaultValues, sendRequest, onSuccess, translateFailure = translateError } = options;
+  const { t } = useTranslation();
+  const form = useForm({ resolver: zodResolver(schema), mode: 'onTouched', defaultValues });
+  const { mutate, isPending } = useMutation({
+    mutationFn: sendRequest,
+    onError(error) {
+      const hasFieldErrors = showServerFieldErrors(error, Object.keys(defaultValues), form.setError);
+      if (!hasFieldErrors) form.setError('root', { message: translateFailure(t, error) });
+    },
+  });
+  const submitValues = form.handleSubmit((values) => {
+    if (!isPending) mutate(values, { onSuccess: () => onSuccess?.(values) });
+  });
+
+  return {
+    form,
+    submitForm: () => submitValues(),
+    isSubmitting: isPending,
+    errorMessage: form.formState.errors.root?.message,
+  };
+}

@@ -1,0 +1,44 @@
+import { deleteAccount, deleteAccountRequestSchema } from '@civic/contract';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDraftCount } from '../../drafts/useDrafts';
+import { useSession } from '../../session/useSession';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { showToast } from '../../ui/toast';
+import { CurrentPasswordField } from '../accounts/accountFields';
+import { useAccountForm } from '../accounts/useAccountForm';
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { connection, endSession } = useSession();
+  const draftCount = useDraftCount();
+  const { form, submitForm, isSubmitting, errorMessage } = useAccountForm({
+    schema: deleteAccountRequestSchema,
+    defaultValues: { password: '' },
+    async sendRequest(request) {
+      await deleteAccount(connection, request);
+      await endSession();
+      showToast('success', t('accountDeletion.done'));
+    },
+  });
+  const footer = (
+    <ActionBar isPlain errorMessage={errorMessage}>
+      <Button variant="danger" label={t('accountDeletion.confirm')} isBusy={isSubmitting} onPress={submitForm} />
+    </ActionBar>
+  );
+
+  return (
+    <Sheet title={t('accountDeletion.confirmTitle')} onClose={onClose} footer={footer}>
+      {draftCount > 0 && <Notice tone="warning" message={t('accountDeletion.unsentWarning', { count: draftCount })} />}
+      <Text color="textMuted">{t('accountDeletion.confirmMessage')}</Text>
+      <FormProvider {...form}>
+        <CurrentPasswordField hint={t('profile.passwordCheckHint')} onSubmit={submitForm} />
+      </FormProvider>
+    </Sheet>
+  );
+}

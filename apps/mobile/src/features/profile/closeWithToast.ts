@@ -1,0 +1,8 @@
+import { goBack } from '../../ui/ScreenHeader';
+import { showToast } from '../../ui/toast';
+
+/** Leaves a form whose change has been saved. */
+export function closeWithToast(message: string): void {
+  goBack();
+  showToast('success', message);
+}

@@ -1,0 +1,6 @@
+import type { User } from '@civic/contract';
+
+/** True for a citizen whose portal profile had no usable mobile number or area. */
+export function hasMissingDetails({ mobile, areaId }: User): boolean {
+  return mobile === null || areaId === null;
+}

@@ -1,0 +1,88 @@
+import { defineStrings } from '../defineStrings';
+
+/** Update this notice with any change to what is collected, who sees it or how long it is kept. */
+export const privacy = defineStrings(
+  {
+    title: 'Privacy notice',
+    intro:
+      'The city uses your details to provide the services in this app. The app has no advertising and no analytics.',
+    account: {
+      title: 'Your account',
+      text: 'We keep your name, username, email, mobile number, area and language. Your password is kept in a form that nobody can read. We ask the citizen portal whether a new username is free, and pass it your sign-in details if no account here has that username or email. You can correct your details in Profile.',
+    },
+    complaints: {
+      title: 'Complaints and requests',
+      text: 'Your name, mobile number, text and the location go to the city’s grievance system, to supervisors and to the officer in charge. Those officials also see your photos. We remove hidden details, such as GPS tags, from photos.',
+    },
+    neighbours: {
+      title: 'What neighbours see',
+      text: 'People in the locality see the photos, date and status of a sanitation complaint. Someone who reports a similar problem nearby may see a complaint’s type, locality, rough distance, dates and status. Other residents never see your name, mobile number or text.',
+    },
+    sos: {
+      title: 'SOS alerts',
+      text: 'Your name, mobile number, location and the kind of emergency go to the city’s command centre and its operators. The backup SMS has the same details, and leaves your phone only if you send it.',
+    },
+    location: {
+      title: 'Your location',
+      text: 'The app reads your location only while you use it. We keep it with a complaint or an SOS alert, but not when you look for nearby places or air quality. Maps and directions come from Google or Apple, who learn which places you view.',
+    },
+    tax: {
+      title: 'Tax accounts',
+      text: 'We send an assessment number to the city’s tax system, and keep the ones that you save with the owner’s name and the latest bill. You pay on the city portal, so the app never sees card or bank details.',
+    },
+    health: {
+      title: 'Health updates',
+      text: 'Your age, symptoms and quarantine date, with earlier entries, are shown only to you and to authorised health officials, who also see who you are and how to reach you. Each time an official reads them, that is recorded.',
+    },
+    toilets: {
+      title: 'Toilet ratings',
+      text: 'A rating is kept with your account. Other residents see only totals and averages. Only officials read comments.',
+    },
+    phone: {
+      title: 'On this phone',
+      text: 'The app keeps your profile, what you last viewed and anything not yet sent, so that it works without internet. Signing out removes all of it.',
+    },
+    deletionTitle: 'If you delete your account',
+  },
+  {
+    title: 'గోప్యతా ప్రకటన',
+    intro: 'ఈ యాప్‌లోని సేవలు అందించడానికి నగరం మీ వివరాలను వాడుతుంది. యాప్‌లో వాణిజ్య ప్రకటనలు, వాడుక విశ్లేషణ లేవు.',
+    account: {
+      title: 'మీ ఖాతా',
+      text: 'మీ పేరు, యూజర్‌నేమ్, ఈమెయిల్, మొబైల్ నంబర్, ప్రాంతం, భాషను భద్రపరుస్తాం. పాస్‌వర్డ్‌ను ఎవరూ చదవలేని రూపంలో ఉంచుతాం. కొత్త యూజర్‌నేమ్ ఖాళీగా ఉందా అని సిటిజన్ పోర్టల్‌ను అడుగుతాం. మీరిచ్చిన యూజర్‌నేమ్ లేదా ఈమెయిల్‌తో ఇక్కడ ఖాతా లేకపోతే, సైన్ ఇన్ వివరాలను పోర్టల్‌కు పంపుతాం. మీ వివరాలను ప్రొఫైల్‌లో సరిచేసుకోవచ్చు.',
+    },
+    complaints: {
+      title: 'ఫిర్యాదులు, అభ్యర్థనలు',
+      text: 'మీ పేరు, మొబైల్ నంబర్, వివరణ, లొకేషన్ నగర ఫిర్యాదుల వ్యవస్థకు, పర్యవేక్షకులకు, బాధ్యత గల అధికారికి వెళ్తాయి. ఆ అధికారులు మీ ఫోటోలను కూడా చూస్తారు. ఫోటోల్లో దాగి ఉండే GPS వంటి వివరాలను తొలగిస్తాం.',
+    },
+    neighbours: {
+      title: 'ఇరుగుపొరుగు వారికి కనిపించేవి',
+      text: 'పారిశుధ్య ఫిర్యాదు ఫోటోలు, తేదీ, స్థితి ఆ ప్రాంతం వారికి కనిపిస్తాయి. దగ్గర్లో అలాంటి సమస్యే తెలిపేవారికి ఫిర్యాదు రకం, ప్రాంతం, సుమారు దూరం, తేదీలు, స్థితి కనిపించవచ్చు. మీ పేరు, మొబైల్ నంబర్, వివరణ ఇతర నివాసితులకు ఎప్పుడూ కనిపించవు.',
+    },
+    sos: {
+      title: 'SOS హెచ్చరికలు',
+      text: 'మీ పేరు, మొబైల్ నంబర్, లొకేషన్, అత్యవసర పరిస్థితి రకం నగర కమాండ్ సెంటర్‌కు, దాని ఆపరేటర్లకు వెళ్తాయి. బ్యాకప్ SMS లోనూ ఇవే ఉంటాయి. మీరు పంపితేనే అది వెళ్తుంది.',
+    },
+    location: {
+      title: 'మీ లొకేషన్',
+      text: 'మీరు యాప్ వాడుతున్నప్పుడే లొకేషన్ తీసుకుంటాం. ఫిర్యాదు లేదా SOS హెచ్చరికతో దాన్ని భద్రపరుస్తాం. సమీప స్థలాలు, గాలి నాణ్యత చూసినప్పుడు భద్రపరచం. మ్యాప్‌లు, దారులు Google లేదా Apple నుండి వస్తాయి. మీరు చూసే స్థలాలు వారికి తెలుస్తాయి.',
+    },
+    tax: {
+      title: 'పన్ను ఖాతాలు',
+      text: 'అసెస్‌మెంట్ నంబర్‌ను నగర పన్ను వ్యవస్థకు పంపుతాం. మీరు సేవ్ చేసిన నంబర్లను యజమాని పేరు, తాజా బిల్లుతో భద్రపరుస్తాం. చెల్లింపు నగర పోర్టల్‌లో జరుగుతుంది కాబట్టి కార్డు, బ్యాంకు వివరాలు యాప్‌కు తెలియవు.',
+    },
+    health: {
+      title: 'ఆరోగ్య వివరాలు',
+      text: 'మీ వయస్సు, లక్షణాలు, క్వారంటైన్ తేదీ, పాత నమోదులు మీకు, అనుమతి ఉన్న ఆరోగ్య అధికారులకు మాత్రమే కనిపిస్తాయి. మీరెవరో, మిమ్మల్ని ఎలా సంప్రదించాలో కూడా వారికి కనిపిస్తుంది. అధికారి చూసిన ప్రతిసారీ అది నమోదవుతుంది.',
+    },
+    toilets: {
+      title: 'మరుగుదొడ్ల రేటింగ్‌లు',
+      text: 'రేటింగ్‌ను మీ ఖాతాతో భద్రపరుస్తాం. ఇతర నివాసితులకు మొత్తాలు, సగటులు మాత్రమే కనిపిస్తాయి. వ్యాఖ్యలను అధికారులే చదువుతారు.',
+    },
+    phone: {
+      title: 'ఈ ఫోన్‌లో',
+      text: 'ఇంటర్నెట్ లేకున్నా పని చేయడానికి మీ ప్రొఫైల్, చివరిగా చూసినవి, ఇంకా పంపనివి యాప్‌లో ఉంటాయి. సైన్ అవుట్ చేస్తే ఇవన్నీ తొలగిపోతాయి.',
+    },
+    deletionTitle: 'మీరు ఖాతాను తొలగిస్తే',
+  },
+);

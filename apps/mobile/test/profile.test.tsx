@@ -1,0 +1,183 @@
+import { getCurrentUser, signIn } from '@civic/contract';
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildRegistration, createCitizen, guestConnection, PASSWORD, signInUser } from './support/api';
+import { createFakeDevice } from './support/fakeDevice';
+import {
+  changeSettings,
+  fillField,
+  pressButton,
+  pressControl,
+  renderSignedInApp,
+  restartApp,
+} from './support/renderApp';
+
+async function openProfile(device = createFakeDevice()) {
+  const citizen = await createCitizen();
+  await renderSignedInApp(citizen, { device, path: '/profile' });
+  return { citizen, device };
+}
+
+async function submitName(name) {
+  await pressButton('Edit details');
+  await fillField('Name', name);
+  await pressButton('Save');
+}
+
+async function submitEmail(email) {
+  await pressButton('Change email');
+  await fillField('New email', email);
+  await fillField('Password', PASSWORD);
+  await pressButton('Save');
+}
+
+async function submitPasswordChange({ currentPassword = PASSWORD, repeatedPassword = 'harbour2099' } = {}) {
+  await pressButton('Change password');
+  await fillField('Current password', currentPassword);
+  await fillField('New password', 'harbour2099');
+  await fillField('Repeat password', repeatedPassword);
+  await pressButton('Save');
+}
+
+async function submitDeletion(password) {
+  await pressButton('Delete account');
+  await pressButton('Delete my account');
+  await fillField('Password', password);
+  await pressButton('Delete permanently');
+}
+
+describe('editing the details', () => {
+  test('shows the change in Profile, also after a restart offline', async () => {
+    const { device } = await openProfile();
+
+    await submitName('Padma Reddy');
+    await screen.findByText('Details saved');
+    await changeSettings(device, { network: 'offline' });
+    restartApp(device, '/profile');
+
+    expect(await screen.findByText('Padma Reddy')).toBeOnTheScreen();
+  });
+
+  test('keeps the entry when the network fails', async () => {
+    await openProfile(createFakeDevice({ network: 'offline' }));
+
+    await submitName('Padma Reddy');
+
+    expect(await screen.findByText(/^Could not reach the city’s server/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Padma Reddy');
+  });
+});
+
+describe('changing the email', () => {
+  test('shows the new email in Profile', async () => {
+    const { email } = buildRegistration();
+    await openProfile();
+
+    await submitEmail(email);
+
+    await screen.findByRole('button', { name: 'Sign out' });
+    expect(screen.getByText(email)).toBeOnTheScreen();
+  });
+
+  test('reports an email that another account has', async () => {
+    const { email } = (await createCitizen()).user;
+    await openProfile();
+
+    await submitEmail(email);
+
+    expect(await screen.findByText(/^This email already has an account/)).toBeOnTheScreen();
+  });
+});
+
+describe('changing the password', () => {
+  test('makes the new password work', async () => {
+    const { username } = (await openProfile()).citizen.user;
+
+    await submitPasswordChange();
+
+    await screen.findByText('Password changed');
+    const { user } = await signIn(guestConnection, { identifier: username, password: 'harbour2099' });
+    expect(user.username).toBe(username);
+  });
+
+  test('reports a wrong current password without signing out', async () => {
+    const { citizen, device } = await openProfile();
+
+    await submitPasswordChange({ currentPassword: 'incorrect' });
+
+    expect(await screen.findByText('This password is not right.')).toBeOnTheScreen();
+    expect(device.disk['secure/session.token']).toBe(citizen.token);
+  });
+
+  test('reports new passwords that differ', async () => {
+    await openProfile();
+
+    await submitPasswordChange({ repeatedPassword: 'different1' });
+
+    expect(await screen.findByText('The two passwords are not the same.')).toBeOnTheScreen();
+  });
+});
+
+test('a language chosen offline reaches the server on reconnection', async () => {
+  const { citizen, device } = await openProfile(createFakeDevice({ network: 'offline' }));
+  await pressControl('radio', 'తెలుగు');
+  await screen.findByRole('button', { name: 'సైన్ అవుట్' });
+
+  await changeSettings(device, { network: 'online' });
+
+  await waitFor(async () => expect((await getCurrentUser(citizen.connection)).language).toBe('te'));
+});
+
+test('the privacy notice opens offline', async () => {
+  await openProfile(createFakeDevice({ network: 'offline' }));
+
+  await pressButton('Privacy notice');
+
+  expect(await screen.findByText(/no advertising and no analytics/)).toBeOnTheScreen();
+});
+
+describe('deleting the account', () => {
+  test('deletes it on the server', async () => {
+    const { citizen } = await openProfile();
+
+    await submitDeletion(PASSWORD);
+
+    await screen.findByText('Your account is deleted');
+    await expect(signInUser(citizen.user.email)).rejects.toMatchObject({ code: 'invalidCredentials' });
+  });
+
+  test('removes it from the phone', async () => {
+    const { citizen, device } = await openProfile();
+
+    await submitDeletion(PASSWORD);
+
+    await screen.findByRole('button', { name: 'Register' });
+    expect(JSON.stringify(device.disk)).not.toContain(citizen.user.uid);
+  });
+
+  test('needs the password', async () => {
+    await openProfile();
+
+    await submitDeletion('incorrect');
+
+    expect(await screen.findByText('This password is not right.')).toBeOnTheScreen();
+  });
+});
+
+describe("an official's Profile", () => {
+  beforeEach(async () => {
+    await renderSignedInApp(await signInUser('officer'), { path: '/official-profile' });
+  });
+
+  test('has a back button, and only language, password and sign-out', async () => {
+    await screen.findByRole('radio', { name: 'తెలుగు' });
+
+    const expectedButtons = screen.getAllByRole('button', { name: /^(Back|Change password|Sign out)$/ });
+    expect([expectedButtons.length, screen.getAllByRole('button').length]).toEqual([3, 3]);
+  });
+
+  test('opens Change password', async () => {
+    await pressButton('Change password');
+
+    expect(await screen.findByLabelText('Current password')).toBeOnTheScreen();
+  });
+});
