@@ -1,7 +1,8 @@
 import { getCurrentUser, signIn, signOut } from '@civic/contract';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildRegistration, createCitizen, guestConnection, PASSWORD, reportIssue, signInUser } from './support/api';
-import { createFakeDevice, failRequest, injectFault } from './support/fakeDevice';
+import { chooseArea, submitSignIn } from './support/accountForms';
+import { buildRegistration, createCitizen, guestConnection, reportIssue, signInUser } from './support/api';
+import { createFakeDevice } from './support/fakeDevice';
 import {
   fillField,
   pressButton,
@@ -11,12 +12,6 @@ import {
   restartApp,
   waitUntilCached,
 } from './support/renderApp';
-
-async function chooseArea() {
-  await pressButton('Area: Choose an area');
-  await fillField('Search by name or ward number', 'mvp');
-  await pressControl('radio', /MVP Colony/);
-}
 
 async function submitRegistration({ name, mobile, email, username, password, repeatedPassword = password }) {
   await pressButton('Register');
@@ -30,44 +25,11 @@ async function submitRegistration({ name, mobile, email, username, password, rep
   await pressButton('Create account');
 }
 
-async function submitSignIn(identifier, password = PASSWORD) {
-  await pressButton('Sign in');
-  await fillField('Username or email', identifier);
-  await fillField('Password', password);
-  await pressButton('Sign in');
-}
-
 async function submitSignOut() {
   await pressControl('tab', 'Profile');
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
   await screen.findByRole('button', { name: 'Register' });
-}
-
-/** The fake portal knows every numbered copy of portal_user. */
-function createPortalUsername() {
-  return `portal_user${Math.floor(Math.random() * 1e9)}`;
-}
-
-async function submitForgotPassword(email) {
-  await pressButton('Sign in');
-  await fillField('Username or email', email);
-  await pressButton('Forgot password?');
-  await pressButton('Send code');
-}
-
-function waitForResetCode(email) {
-  return waitFor(async () => {
-    const { items } = await (await guestConnection.fetch(`${guestConnection.baseUrl}/dev/mail`)).json();
-    return /^\d{8}$/m.exec(items.find(({ to }) => to === email).text)[0];
-  });
-}
-
-async function submitReset(code) {
-  await fillField('8-digit code', code);
-  await fillField('New password', 'harbour2099');
-  await fillField('Repeat password', 'harbour2099');
-  await pressButton('Save and sign in');
 }
 
 describe('registration', () => {
@@ -151,114 +113,6 @@ describe('sign-in', () => {
     await submitSignIn('citizen');
 
     expect(await screen.findByText("Can't reach sign-in, try again")).toBeOnTheScreen();
-  });
-});
-
-describe('a portal user without a mobile number and an area', () => {
-  test('is asked for them after sign-in', async () => {
-    renderApp();
-
-    await submitSignIn(createPortalUsername());
-    await fillField('Mobile number', '98480 22338');
-    await chooseArea();
-    await pressButton('Save');
-
-    expect(await screen.findByRole('heading', { name: 'Hello, Padmaja' })).toBeOnTheScreen();
-    expect(screen.getByText('MVP Colony, Ward 18')).toBeOnTheScreen();
-  });
-
-  test('can call the emergency number from that screen', async () => {
-    const device = await renderSignedInApp(await signInUser(createPortalUsername()));
-
-    await pressButton('Emergency? Call 112');
-
-    expect(device.systemActions).toEqual(['openUrl tel:112']);
-  });
-
-  test('can skip to Home', async () => {
-    await renderSignedInApp(await signInUser(createPortalUsername()));
-
-    await pressButton('Not now');
-
-    expect(await screen.findByRole('heading', { name: 'Hello, Padmaja' })).toBeOnTheScreen();
-  });
-
-  test('is reminded in Profile, not at the next launch', async () => {
-    const device = await renderSignedInApp(await signInUser(createPortalUsername()));
-    await screen.findByRole('button', { name: 'Not now' });
-
-    restartApp(device);
-    await pressControl('tab', 'Profile');
-
-    expect(await screen.findByText('Officials cannot call you without a mobile number.')).toBeOnTheScreen();
-  });
-});
-
-test('tells a portal user that the portal email already has an account', async () => {
-  const username = createPortalUsername();
-  await createCitizen({ email: `${username}@example.org` });
-  renderApp();
-
-  await submitSignIn(username);
-
-  expect(await screen.findByText(/Sign in with that email, or reset its password/)).toBeOnTheScreen();
-});
-
-describe('password reset', () => {
-  test('signs the user in with the mailed code', async () => {
-    const { email } = (await createCitizen()).user;
-    renderApp();
-
-    await submitForgotPassword(email);
-    await submitReset(await waitForResetCode(email));
-
-    expect(await screen.findByText('Hello, Lakshmi')).toBeOnTheScreen();
-  });
-
-  test('gives an unknown email a neutral confirmation', async () => {
-    renderApp();
-
-    await submitForgotPassword(buildRegistration().email);
-
-    expect(await screen.findByText(/^If \S+ has an account, a code is on its way/)).toBeOnTheScreen();
-  });
-
-  test('reports a wrong code', async () => {
-    renderApp({ path: `/reset-password?email=${buildRegistration().email}` });
-
-    await submitReset('12345678');
-
-    expect(await screen.findByText(/^This code is wrong or no longer works/)).toBeOnTheScreen();
-  });
-
-  test('sends a new code from the Reset screen', async () => {
-    const { email } = (await createCitizen()).user;
-    renderApp({ path: `/reset-password?email=${email}` });
-
-    await pressButton('Send a new code');
-
-    expect(await waitForResetCode(email)).toHaveLength(8);
-  });
-
-  test('continues with an existing code without replacing it', async () => {
-    const device = renderApp({ path: '/forgot-password' });
-    await fillField('Email', 'lakshmi+city@example.org');
-
-    await pressButton('I already have a code');
-
-    expect(await screen.findByText(/lakshmi\+city@example\.org/)).toBeOnTheScreen();
-    expect(device.requestLines).not.toContain('POST /auth/forgot');
-  });
-
-  test('returns to Sign in if the network fails after the reset', async () => {
-    const { email } = (await createCitizen()).user;
-    injectFault(renderApp(), 'POST /auth/login', failRequest);
-
-    await submitForgotPassword(email);
-    await submitReset(await waitForResetCode(email));
-
-    expect(await screen.findByText('Password changed')).toBeOnTheScreen();
-    expect(await screen.findByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
   });
 });
 

@@ -171,8 +171,8 @@ describe("an official's Profile", () => {
   test('has a back button, and only language, password and sign-out', async () => {
     await screen.findByRole('radio', { name: 'తెలుగు' });
 
-    const expectedButtons = screen.getAllByRole('button', { name: /^(Back|Change password|Sign out)$/ });
-    expect([expectedButtons.length, screen.getAllByRole('button').length]).toEqual([3, 3]);
+    expect(screen.getAllByRole('button', { name: /^(Back|Change password|Sign out)$/ })).toHaveLength(3);
+    expect(screen.getAllByRole('button')).toHaveLength(3);
   });
 
   test('opens Change password', async () => {

@@ -68,3 +68,13 @@ test('keeps the entered identifier as text', async ({ testServer }) => {
 
   expect(html).toContain('value="&#34;&#62;&#60;b&#62;"');
 });
+
+test('serves each font that the page refers to', async ({ testServer: { guestConnection } }) => {
+  const html = await (await fetchRaw(guestConnection, '/delete-account')).text();
+
+  const responses = await Promise.all(
+    html.match(/\/[\w/-]+\.woff2/g).map((path) => fetchRaw(guestConnection, path, { method: 'HEAD' })),
+  );
+
+  expect(responses.map(({ headers }) => headers.get('Content-Type'))).toEqual(Array(4).fill('font/woff2'));
+});

@@ -9,6 +9,7 @@ export function PasswordField(props: ComponentProps<typeof PasswordInput>): Reac
       visibilityToggleFocusable
       visibilityToggleIcon={VisibilityIcon}
       visibilityToggleButtonProps={{ 'aria-label': 'Show password' }}
+      descriptionProps={{ mb: 'xs' }}
       errorProps={{ role: 'alert' }}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { type ProfileRequest, profileRequestSchema, updateProfile } from '@civic/contract';
+import { formatMobile, type ProfileRequest, profileRequestSchema, updateProfile } from '@civic/contract';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useConnection } from '../../session/useSession';
 import { type AccountForm, useAccountForm } from '../accounts/useAccountForm';
@@ -13,7 +13,7 @@ export function useProfileForm(): AccountForm<ProfileRequest> {
 
   return useAccountForm({
     schema: profileRequestSchema,
-    defaultValues: { name, mobile: mobile ?? '', areaId: areaId ?? '' },
+    defaultValues: { name, mobile: mobile === null ? '' : formatMobile(mobile), areaId: areaId ?? '' },
     sendRequest: async (request) => storeUser(await updateProfile(connection, request)),
     onSuccess: () => closeWithToast(t('profile.detailsSaved')),
   });

@@ -3,6 +3,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { limitFailedAttempts } from '../../http/rateLimit';
 import { createInputError, RequestError } from '../../http/RequestError';
+import type { PortalUser } from '../../integrations/portal';
 import { verifyPassword } from './passwords';
 import { findPortalUser, migratePortalUser } from './portalAccounts';
 import { findUserByIdentifier, findUserByPortalId } from './queries';
@@ -15,19 +16,13 @@ export interface SignInAttempt extends SignInRequest {
 
 /** Asks the portal only if no local account has the identifier, and migrates a portal user at the first sign-in. */
 export async function verifyAppCredentials(dependencies: Dependencies, attempt: SignInAttempt): Promise<UserRow> {
-  const { database } = dependencies;
   const { identifier, password } = attempt;
-  const localUser = await findUserByIdentifier(database, identifier);
+  const localUser = await findUserByIdentifier(dependencies.database, identifier);
   if (localUser) return runSignInCheck(dependencies, attempt, localUser, () => matchPassword(localUser, password));
 
-  const { portalUser, linkedUser } = await runSignInCheck(dependencies, attempt, undefined, async () => {
-    const portalUser = await findPortalUser(dependencies, { identifier, password });
-    const linkedUser = portalUser && (await findUserByPortalId(database, portalUser.id));
-    // After migration only the local password counts. Without `linkedUser` the call only equalises the timing.
-    const matchingUser = await matchPassword(linkedUser, password);
-    if (!portalUser || (linkedUser && !matchingUser)) return undefined;
-    return { portalUser, linkedUser };
-  });
+  const { portalUser, linkedUser } = await runSignInCheck(dependencies, attempt, undefined, () =>
+    matchPortalCredentials(dependencies, attempt),
+  );
   return linkedUser ?? migratePortalUser(dependencies, portalUser, password);
 }
 
@@ -80,6 +75,19 @@ async function runSignInCheck<Result>(
 async function matchPassword(user: UserRow | undefined, password: string): Promise<UserRow | undefined> {
   const isPasswordValid = await verifyPassword(user?.passwordHash, password);
   return isPasswordValid && user?.active ? user : undefined;
+}
+
+/** After migration only the local password counts, so `linkedUser` must have `password` too. */
+async function matchPortalCredentials(
+  dependencies: Dependencies,
+  { identifier, password }: SignInRequest,
+): Promise<{ portalUser: PortalUser; linkedUser: UserRow | undefined } | undefined> {
+  const portalUser = await findPortalUser(dependencies, { identifier, password });
+  const linkedUser = portalUser && (await findUserByPortalId(dependencies.database, portalUser.id));
+  // Also called without `linkedUser`, so that every failed sign-in costs one hash.
+  const matchingUser = await matchPassword(linkedUser, password);
+  if (!portalUser || (linkedUser && !matchingUser)) return undefined;
+  return { portalUser, linkedUser };
 }
 
 function createCredentialsError(): RequestError {

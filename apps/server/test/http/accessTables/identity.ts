@@ -10,4 +10,5 @@ export default {
   'POST /me/language': USERS,
   'GET /delete-account': EVERYONE,
   'POST /delete-account': EVERYONE,
+  'GET /delete-account/fonts/:fileName': EVERYONE,
 };

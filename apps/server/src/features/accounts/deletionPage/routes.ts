@@ -7,6 +7,7 @@ import { parseRequest } from '../../../http/parseRequest';
 import { getClientAddress } from '../../../http/rateLimit';
 import { verifyLocalCredentials } from '../credentials';
 import { eraseAccount } from '../deletion';
+import { sendFont } from './fonts';
 import { renderConfirmationPage, renderFormPage } from './pages';
 
 const formSchema = signInRequestSchema.extend({ confirmation: z.literal('on') });
@@ -33,6 +34,8 @@ export function createDeletionPageRoutes(dependencies: Dependencies): Router {
       response.send(renderFormPage(context, { ...enteredValuesSchema.parse(request.body), errorCode }));
     }
   });
+
+  router.get('/delete-account/fonts/:fileName', sendFont);
 
   return router;
 }
