@@ -1,6 +1,7 @@
-import { getCurrentUser, signOut } from '@civic/contract';
+import { getCurrentUser, signIn, signOut } from '@civic/contract';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildRegistration, createCitizen, PASSWORD, reportIssue, signInUser } from './support/api';
+import { chooseArea, submitSignIn } from './support/accountForms';
+import { buildRegistration, createCitizen, guestConnection, reportIssue, signInUser } from './support/api';
 import { createFakeDevice } from './support/fakeDevice';
 import {
   fillField,
@@ -16,21 +17,12 @@ async function submitRegistration({ name, mobile, email, username, password, rep
   await pressButton('Register');
   await fillField('Name', name);
   await fillField('Mobile number', mobile);
-  await pressButton('Area: Choose an area');
-  await fillField('Search by name or ward number', 'mvp');
-  await pressControl('radio', /MVP Colony/);
+  await chooseArea();
   await fillField('Email', email);
   await fillField('Username', username);
   await fillField('Password', password);
   await fillField('Repeat password', repeatedPassword);
   await pressButton('Create account');
-}
-
-async function submitSignIn(identifier, password = PASSWORD) {
-  await pressButton('Sign in');
-  await fillField('Username or email', identifier);
-  await fillField('Password', password);
-  await pressButton('Sign in');
 }
 
 async function submitSignOut() {
@@ -72,6 +64,16 @@ describe('registration', () => {
     expect(await screen.findByText('The two passwords are not the same.')).toBeOnTheScreen();
     expect(device.requestLines).not.toContain('POST /auth/register');
   });
+
+  test('keeps the entries while the privacy notice is open', async () => {
+    renderApp({ path: '/register' });
+    await fillField('Name', 'Padma Reddy');
+
+    await pressButton('Privacy notice');
+
+    expect(await screen.findByText('What neighbours see')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Padma Reddy');
+  });
 });
 
 describe('sign-in', () => {
@@ -93,6 +95,16 @@ describe('sign-in', () => {
     await submitSignIn((await createCitizen()).user.username, 'incorrect');
 
     expect(await screen.findByText('The username or password is not right.')).toBeOnTheScreen();
+  });
+
+  test('asks the user to wait after too many failures', async () => {
+    const { username: identifier } = (await createCitizen()).user;
+    await Promise.allSettled(Array.from({ length: 10 }, () => signIn(guestConnection, { identifier, password: 'x' })));
+    renderApp();
+
+    await submitSignIn(identifier);
+
+    expect(await screen.findByText(/^Too many attempts/)).toBeOnTheScreen();
   });
 
   test('reports an unreachable server', async () => {
