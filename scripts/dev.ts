@@ -28,7 +28,7 @@ ${await renderQrCode(phoneUrl, { type: 'terminal', small: true })}
 Phone     ${phoneUrl} (scan the code with Expo Go, on the same Wi-Fi)
 Preview   http://localhost:${PREVIEW_PORT}
 Console   ${consoleUrl}
-API       http://localhost:${apiPort}
+API       http://localhost:${apiPort} (bin QR codes at /dev/bins, sent mail at /dev/mail)
 
 ${formatDemoAccounts()}
 
@@ -38,7 +38,11 @@ Press Ctrl-C to stop.`);
 const expoEnvironment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: String(apiPort) };
 const { result } = concurrently(
   [
-    { name: 'api', command: 'tsx watch --clear-screen=false apps/server/dev/main.ts', env: { CONSOLE_URL: consoleUrl } },
+    {
+      name: 'api',
+      command: 'tsx watch --clear-screen=false apps/server/dev/main.ts',
+      env: { CONSOLE_URL: consoleUrl },
+    },
     { name: 'console', cwd: 'apps/console', command: `vite --port ${CONSOLE_PORT} --logLevel warn` },
     { name: 'phone', cwd: 'apps/mobile', command: `expo start --go --port ${METRO_PORT}`, env: expoEnvironment },
     {
@@ -53,4 +57,9 @@ const { result } = concurrently(
 );
 
 void printSummary();
-process.exit(await result.then(() => 0, () => 1));
+process.exit(
+  await result.then(
+    () => 0,
+    () => 1,
+  ),
+);

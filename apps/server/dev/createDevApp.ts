@@ -4,6 +4,7 @@ import { createApp } from '../src/createApp';
 import { createErrorHandler } from '../src/http/errorHandler';
 import { parseRequest } from '../src/http/parseRequest';
 import { sendJson } from '../src/http/sendJson';
+import { renderBinLabelsPage } from './binLabelsPage';
 import type { DevDependencies } from './devDependencies';
 import { outagesSchema } from './fakes/outages';
 
@@ -20,6 +21,11 @@ export function createDevApp(dependencies: DevDependencies): Express {
   app.get('/dev/mail', (_request, response) => {
     response.json({ items: dependencies.mailer.sentMessages, nextCursor: null });
   });
+
+  app.get('/dev/bins', async (_request, response) => {
+    response.send(await renderBinLabelsPage(dependencies.database));
+  });
+
   app.use(createApp(dependencies));
   app.use(createErrorHandler(dependencies.logger));
   return app;

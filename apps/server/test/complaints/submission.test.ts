@@ -1,10 +1,11 @@
 import { createComplaint, listComplaints } from '@civic/contract';
 import { expect } from 'vitest';
+import { submitComplaint } from '../../src/features/complaints/submitComplaint';
 import { buildComplaintRequest, createRegisteredComplaint, getEventStatuses, getItemIds } from '../support/complaints';
 import { postRawJson } from '../support/http';
 import { uploadTestPhoto } from '../support/photos';
 import { test } from '../support/testServer';
-import { createCitizen } from '../support/users';
+import { createCitizen, deactivateUser } from '../support/users';
 
 test("registers a complaint under the grievance system's ID", async ({ testServer }) => {
   const { complaint } = await createRegisteredComplaint(testServer);
@@ -61,6 +62,15 @@ test.for([
   [{ id: 'GR-1' }, { id: 'invalid' }],
 ])('rejects %j with %j', async ([overrides, fields], { testServer }) => {
   await expect(createRegisteredComplaint(testServer, overrides)).rejects.toMatchObject({ status: 400, fields });
+});
+
+test('stores nothing for an account that was deleted during the request', async ({ testServer }) => {
+  const citizen = await createCitizen(testServer);
+  await deactivateUser(testServer, citizen);
+
+  const submission = submitComplaint(testServer, citizen, buildComplaintRequest());
+
+  await expect(submission).rejects.toMatchObject({ code: 'invalidSession' });
 });
 
 test('keeps photos in the order submitted', async ({ testServer }) => {

@@ -1,4 +1,4 @@
-import { createComplaint, getComplaint, registerCitizen, signIn } from '@civic/contract';
+import { createComplaint, getComplaint, registerCitizen, signInToConsole } from '@civic/contract';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
@@ -85,7 +85,7 @@ test('reports an unusable database address without its password', async ({ datab
 test('has no demo account', async ({ databaseUrl }) => {
   const { connection } = await startProductionServer(databaseUrl);
 
-  const request = signIn(connection, { identifier: 'admin', password: 'demo1234' });
+  const request = signInToConsole(connection, { identifier: 'admin', password: 'demo1234' });
 
   await expect(request).rejects.toMatchObject({ code: 'invalidCredentials' });
 });

@@ -1,9 +1,9 @@
 import { spacing } from '@civic/theme';
 import { router } from 'expo-router';
-import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
-import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { LighthouseIcon } from 'phosphor-react-native/src/icons/Lighthouse';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
+import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
+import { SirenIcon } from 'phosphor-react-native/src/icons/Siren';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -44,16 +44,16 @@ export function WelcomeScreen(): ReactElement {
           description={t('welcome.reportDescription')}
         />
         <TileRow
-          icon={CloudArrowUpIcon}
+          icon={ReceiptIcon}
           tone="primary"
-          title={t('welcome.offlineTitle')}
-          description={t('welcome.offlineDescription')}
+          title={t('welcome.taxTitle')}
+          description={t('welcome.taxDescription')}
         />
         <TileRow
-          icon={ArrowCounterClockwiseIcon}
-          tone="accent"
-          title={t('welcome.reopenTitle')}
-          description={t('welcome.reopenDescription')}
+          icon={SirenIcon}
+          tone="danger"
+          title={t('welcome.sosTitle')}
+          description={t('welcome.sosDescription')}
         />
       </Column>
     </BrandScreen>

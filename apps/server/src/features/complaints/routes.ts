@@ -14,7 +14,6 @@ import { requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
 import { getReadableComplaint, selectOwnComplaints } from './queries';
-import { enforceSubmissionLimit } from './submissionLimit';
 import { submitComplaint } from './submitComplaint';
 import { transitionComplaint } from './transitionComplaint';
 
@@ -30,7 +29,6 @@ export function createComplaintRoutes(dependencies: Dependencies): Router {
   router.post('/complaints', async (request, response) => {
     const citizen = await requireRole(dependencies, request, 'citizen');
     const body = parseRequest(createComplaintRequestSchema, request.body);
-    await enforceSubmissionLimit(dependencies, citizen.uid, body.id);
     await submitComplaint(dependencies, citizen, body);
     await sendComplaint(response, citizen, body.id);
   });

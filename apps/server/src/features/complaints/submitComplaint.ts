@@ -1,7 +1,9 @@
 import { type CreateComplaintRequest, getCategoryCode, getDueAt, type User } from '@civic/contract';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
+import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, createInputError } from '../../http/RequestError';
+import { lockActiveUser } from '../accounts/queries';
 import { enforceBinReportInterval, findActiveBinOfficer } from '../bins/reporting';
 import { findCategory } from '../city/queries';
 import { attachPhotos } from '../photos/service';
@@ -10,6 +12,8 @@ import { forwardComplaint, getLeaseExpiry, REQUEST_FORWARD_TIMEOUT_MS } from './
 import type { ComplaintRow } from './tables';
 import { transitionComplaint } from './transitionComplaint';
 
+const SUBMISSION_LIMIT = { name: 'complaintSubmission', maxRequestCount: 60, windowMinutes: 60 };
+
 /** Commits the complaint, then asks the grievance system for its ID. A repeat by `citizen` changes nothing. */
 export async function submitComplaint(
   dependencies: Dependencies,
@@ -17,6 +21,7 @@ export async function submitComplaint(
   request: CreateComplaintRequest,
 ): Promise<void> {
   if (await isRepeatedSubmission(dependencies.database, citizen, request.id)) return;
+  await enforceRateLimit(dependencies, SUBMISSION_LIMIT, citizen.uid);
   const complaint = await insertComplaint(dependencies, citizen, request);
   // A concurrent request has committed this id since the check above, which now gives the answer.
   if (!complaint) return submitComplaint(dependencies, citizen, request);
@@ -44,6 +49,7 @@ async function insertComplaint(
   const { binId } = kindColumns;
 
   return database.transaction().execute(async (transaction) => {
+    await lockActiveUser(transaction, uid);
     const now = clock.now();
     if (binId) await enforceBinReportInterval(transaction, { complaintUuid, binId, uid, now });
     const complaint = await transaction

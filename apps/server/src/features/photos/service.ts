@@ -3,6 +3,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { enforceRateLimit, type RateLimit } from '../../http/rateLimit';
 import { createIdConflictError, createInputError, createNotFoundError } from '../../http/RequestError';
+import { isFeedPhoto } from '../feed/queries';
 import { createPhotoImages } from './imageProcessing';
 import { type PhotoKey, writePhotoFiles } from './photoFiles';
 
@@ -35,7 +36,7 @@ async function isRepeatedUpload(database: Database, { id, uid }: PhotoKey): Prom
   return row !== undefined;
 }
 
-/** A photo is readable by its uploader, and by the users who can read the complaint that it is attached to. */
+/** A photo is readable by its uploader, by the readers of its complaint, and by the citizens whose feed shows it. */
 export async function getReadablePhoto(database: Database, user: User, id: string): Promise<PhotoKey> {
   const row = await database
     .selectFrom('photos')
@@ -47,8 +48,8 @@ export async function getReadablePhoto(database: Database, user: User, id: strin
 
   const { uid, ownerUid, assignedTo } = row;
   const canReadComplaint = ownerUid !== null && getActorRoles(user, { uid: ownerUid, assignedTo }).length > 0;
-  if (uid !== user.uid && !canReadComplaint) throw createNotFoundError('Photo', id);
-  return { id, uid };
+  if (uid === user.uid || canReadComplaint || (await isFeedPhoto(database, user, id))) return { id, uid };
+  throw createNotFoundError('Photo', id);
 }
 
 interface Attachment {
