@@ -1,2 +1,3 @@
-// UNIMPLEMENTED(records)
-export {};
+export * from './bills';
+export * from './client';
+export * from './schemas';

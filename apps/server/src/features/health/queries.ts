@@ -1,0 +1,56 @@
+import type { StaffHealthQuery, staffHealthUpdatePageSchema } from '@civic/contract';
+import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type * as z from 'zod';
+import type { Database } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
+
+/** Every field that any audience sees. The route's response schema selects its audience's fields. */
+type EntryPage = z.input<typeof staffHealthUpdatePageSchema>;
+
+export const ENTRY_COLUMNS = [
+  'healthUpdates.id',
+  'healthUpdates.uid',
+  'age',
+  'symptoms',
+  'otherSymptom',
+  // pg would parse a date as midnight in the time zone of the process.
+  sql<string>`to_char(quarantine_start, 'YYYY-MM-DD')`.as('quarantineStart'),
+  'healthUpdates.updatedAt',
+] as const;
+
+export function selectHealthHistory(database: Database, uid: string, cursor: string | undefined): Promise<EntryPage> {
+  const ownEntries = database.selectFrom('healthUpdates').where('healthUpdates.uid', '=', uid);
+  let query = ownEntries.orderBy('sequenceNo', 'desc');
+  if (cursor) query = query.where('sequenceNo', '<', ownEntries.select('sequenceNo').where('id', '=', cursor));
+  return selectPage(query);
+}
+
+export function selectLatestHealthUpdates(
+  database: Database,
+  { wardNo, cursor }: StaffHealthQuery,
+): Promise<EntryPage> {
+  let query = database
+    .selectFrom('healthUpdates')
+    .where('isLatest', '=', true)
+    .orderBy('hasBreathlessness', 'desc')
+    .orderBy('sequenceNo', 'desc');
+  if (cursor) {
+    const sortKey = sql`has_breathlessness, sequence_no`;
+    query = query.where(sql<SqlBool>`(${sortKey}) < (select ${sortKey} from health_updates where id = ${cursor})`);
+  }
+  return selectPage(query, wardNo);
+}
+
+async function selectPage(
+  orderedQuery: SelectQueryBuilder<Tables, 'healthUpdates', object>,
+  wardNo?: number,
+): Promise<EntryPage> {
+  let query = orderedQuery
+    .innerJoin('users', 'users.uid', 'healthUpdates.uid')
+    .leftJoin('areas', 'areas.id', 'users.areaId')
+    .select([...ENTRY_COLUMNS, 'users.name', 'users.mobile', 'areas.name as area', 'areas.wardNo'])
+    .limit(PAGE_QUERY_LIMIT);
+  if (wardNo) query = query.where('areas.wardNo', '=', wardNo);
+  return createPage(await query.execute());
+}
