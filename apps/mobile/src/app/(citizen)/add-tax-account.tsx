@@ -1,0 +1,1 @@
+export { AddTaxAccountScreen as default } from '../../features/tax/AddTaxAccountScreen';

@@ -1,0 +1,1 @@
+export { TaxAccountsScreen as default } from '../../features/tax/TaxAccountsScreen';

@@ -1,0 +1,1 @@
+export { TaxSummaryScreen as default } from '../../features/tax/TaxSummaryScreen';

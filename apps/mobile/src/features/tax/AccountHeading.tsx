@@ -1,0 +1,19 @@
+import type { TaxAccount } from '@civic/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TileRow } from '../../ui/TileRow';
+import { TAX_TILES } from './taxTiles';
+
+export function AccountHeading({ account, trailing }: { account: TaxAccount; trailing?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { type, assessmentNo, ownerName } = account;
+
+  return (
+    <TileRow
+      {...TAX_TILES[type]}
+      title={t(`tax.types.${type}`)}
+      description={`${assessmentNo} · ${ownerName}`}
+      trailing={trailing}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { type AssessmentOwner, createTaxAccount } from '@civic/contract';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConnection } from '../../session/useSession';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { Column, Divider } from '../../ui/layout';
+import { goBack } from '../../ui/ScreenHeader';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { TileRow } from '../../ui/TileRow';
+import { showToast } from '../../ui/toast';
+import { translateLookupError } from './taxLabels';
+import { addCachedAccount, invalidateTaxSummary } from './taxQueries';
+import { TAX_TILES } from './taxTiles';
+
+/** Shows the owner that a look-up found. On confirmation it saves the account and leaves the form. */
+export function ConfirmOwnerSheet({ owner, onClose }: { owner: AssessmentOwner; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const connection = useConnection();
+  const queryClient = useQueryClient();
+  const { ownerName, ...key } = owner;
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => createTaxAccount(connection, key),
+    async onSuccess(account) {
+      await addCachedAccount(queryClient, account);
+      showToast('success', t('tax.saved'));
+    },
+    onError: () => invalidateTaxSummary(queryClient),
+  });
+
+  function saveAccount(): void {
+    // This callback runs only while the sheet is mounted, so a late response cannot close another screen.
+    mutate(undefined, {
+      onSuccess() {
+        onClose();
+        goBack();
+      },
+    });
+  }
+
+  const footer = (
+    <ActionBar isPlain errorMessage={error ? translateLookupError(t, error) : undefined}>
+      <Button label={t('tax.confirmSave')} isBusy={isPending} onPress={saveAccount} />
+      <Button variant="text" label={t('tax.changeNumber')} isDisabled={isPending} onPress={onClose} />
+    </ActionBar>
+  );
+
+  return (
+    <Sheet title={t('tax.confirmTitle')} onClose={onClose} footer={footer}>
+      <Column accessible>
+        <Text variant="caption" color="textMuted">
+          {t('tax.owner')}
+        </Text>
+        <Text variant="title">{ownerName}</Text>
+      </Column>
+      <Divider />
+      <TileRow {...TAX_TILES[key.type]} title={t(`tax.types.${key.type}`)} description={key.assessmentNo} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import { buildTaxSummary } from '@civic/contract';
+import { createCitizen, signInDemoUser } from '../support/api';
+import { defineAppScreenshots } from '../support/appScreenshots';
+import { dragLeft } from '../support/dragLeft';
+
+const TWO_DAYS_MS = 48 * 3_600_000;
+
+function getTaxDueCard(app) {
+  return app.page.getByRole('button', { name: app.t('tax.taxDue') });
+}
+
+defineAppScreenshots('tax-accounts', async (app, capture) => {
+  const { page } = app;
+  await app.launch({ user: await createCitizen(app.serverUrl), path: '/tax-accounts' });
+  await capture('empty', app.getText('tax.emptyTitle'));
+
+  await app.getButton('tax.addAccount').click();
+  await capture('add', app.getField('tax.assessmentNo'));
+  await app.getField('tax.assessmentNo').fill('99999 99999');
+  await app.getButton('tax.findAccount').click();
+  await capture('not-found', app.getText('errors.assessmentNotFound'));
+  await app.getField('tax.assessmentNo').fill('00719 42586');
+  await app.getButton('tax.findAccount').click();
+  await capture('confirm', app.getButton('tax.confirmSave'));
+  await app.getButton('tax.confirmSave').click();
+
+  const accountRow = page.getByRole('button', { name: '0071942586 ·' });
+  await capture('list', accountRow);
+  await page.locator('[aria-hidden=true]', { hasText: app.t('tax.saved') }).waitFor({ state: 'attached' });
+  await accountRow.click();
+  await capture('arrears', app.getButton('tax.pay'));
+  await app.getText('tax.amountDue', { amount: '₹24,849.75' }).evaluate((element) => element.scrollIntoView(false));
+  await capture('arrears-table', app.getButton('tax.pay'));
+  await app.getButton('common.back').click();
+
+  await dragLeft(accountRow, 160);
+  await capture('swipe', accountRow);
+  await page.mouse.up();
+  await capture('undo', app.getButton('tax.undo'));
+});
+
+defineAppScreenshots('tax-summary', async (app, capture) => {
+  const { page } = app;
+  await app.launch({ user: await signInDemoUser(app.serverUrl, 'citizen') });
+  await capture('home', page.getByText('₹5,890'));
+  await getTaxDueCard(app).click();
+  await capture('current', app.getText('tax.allPaid'));
+  await page.getByRole('button', { name: '2045518830' }).click();
+  await capture('bill', app.getButton('tax.pay'));
+  await app.getText('tax.financialYear').evaluate((element) => element.scrollIntoView(false));
+  await page.getByRole('radio').nth(2).click();
+  await capture('bill-chart', app.getButton('tax.pay'));
+});
+
+defineAppScreenshots('tax-failures', async (app, capture) => {
+  const { page } = app;
+  const user = await signInDemoUser(app.serverUrl, 'citizen');
+  const summaryUrl = `${app.serverUrl}/tax-accounts/summary`;
+  await app.launch({ user, path: '/tax-bill/unknown' });
+  await capture('unknown-account', app.getText('tax.accountMissingTitle'));
+
+  await page.route(summaryUrl, async (route) => {
+    const [first, second, third] = (await (await route.fetch()).json()).items;
+    const oldBill = { ...first.bill, fetchedAt: new Date(Date.now() - TWO_DAYS_MS) };
+    const accounts = [
+      { ...first, billStatus: 'unavailable', bill: oldBill },
+      { ...second, billStatus: 'notFound', bill: null },
+      third,
+    ];
+    await route.fulfill({ json: buildTaxSummary(accounts) });
+  });
+  await app.launch({ user });
+  await capture('home-incomplete', app.getText('tax.incomplete'));
+  await getTaxDueCard(app).click();
+  await capture('incomplete', app.getText('tax.stale'));
+
+  const pendingRoute = new Promise((resolve) => page.route(summaryUrl, resolve));
+  await app.launch({ user, path: '/tax-summary' });
+  await capture('loading', app.getByRole('progressbar', 'common.loading'));
+  await (await pendingRoute).abort();
+  await capture('error', app.getText('tax.loadFailed'));
+});
