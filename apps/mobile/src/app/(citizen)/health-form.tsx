@@ -1,0 +1,1 @@
+export { HealthFormScreen as default } from '../../features/health/HealthFormScreen';

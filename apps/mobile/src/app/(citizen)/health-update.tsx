@@ -1,0 +1,1 @@
+export { HealthUpdateScreen as default } from '../../features/health/HealthUpdateScreen';

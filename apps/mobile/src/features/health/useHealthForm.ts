@@ -1,0 +1,67 @@
+import type { HealthUpdateContent } from '@civic/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useDeviceServices } from '../../device/deviceServices';
+import { useAccount } from '../../session/useSession';
+import { convertToFormValues, formValuesSchema, type HealthFormValues, validFormSchema } from './formValues';
+import { useHealthHistory } from './useHealthHistory';
+
+const STORAGE_KEY = 'form.healthUpdate';
+
+interface HealthForm {
+  form: UseFormReturn<HealthFormValues, unknown, HealthUpdateContent>;
+  /** Whether the form opened with the input of an earlier, unfinished visit. */
+  isRestored: boolean;
+  resetForm: () => void;
+  /** Queues valid values as a draft and returns to the history. Rejects if the phone cannot store the draft. */
+  submitForm: () => Promise<void>;
+}
+
+/** The form starts from the latest update, and stores every change to it until it is submitted. */
+export function useHealthForm(): HealthForm {
+  const { userStorage, draftQueue } = useAccount();
+  const { drafts, latestContent } = useHealthHistory();
+  const [id] = useState(useDeviceServices().system.createUuid);
+  const [latestValues] = useState(() => convertToFormValues(latestContent));
+  const [restoredValues, setRestoredValues] = useState(() => userStorage.getValue(STORAGE_KEY, formValuesSchema));
+  const form = useForm<HealthFormValues, unknown, HealthUpdateContent>({
+    resolver: zodResolver(validFormSchema),
+    defaultValues: restoredValues ?? latestValues,
+    mode: 'onTouched',
+  });
+  const [isQueued, setIsQueued] = useState(false);
+
+  useEffect(() => {
+    if (isQueued) return;
+    function storeValues({ values }: { values: HealthFormValues }): void {
+      const isChanged = JSON.stringify(values) !== JSON.stringify(latestValues);
+      const write = isChanged ? userStorage.setValue(STORAGE_KEY, values) : userStorage.removeValue(STORAGE_KEY);
+      // The input is still on the screen, and submitting reports a storage failure.
+      write.catch(() => undefined);
+    }
+    return form.subscribe({ formState: { values: true }, callback: storeValues });
+  }, [form, isQueued, latestValues, userStorage]);
+
+  function resetForm(): void {
+    form.reset(latestValues);
+    setRestoredValues(undefined);
+  }
+
+  async function queueUpdate(content: HealthUpdateContent): Promise<void> {
+    await draftQueue.submitDraft({ id, payload: { type: 'healthUpdate', content }, photoIds: [] });
+    setIsQueued(true);
+    // The form started from the newest draft. If the server refused that draft, this update is its correction.
+    if (drafts[0]?.refusal) await draftQueue.deleteDraft(drafts[0].id);
+    await userStorage.removeValue(STORAGE_KEY);
+    router.dismissTo('/health-update');
+  }
+
+  return {
+    form,
+    isRestored: restoredValues !== undefined,
+    resetForm,
+    submitForm: () => form.handleSubmit(queueUpdate)(),
+  };
+}
