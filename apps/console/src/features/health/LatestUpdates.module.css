@@ -1,0 +1,23 @@
+.resident {
+  width: max(140px, 18cqi);
+}
+
+.area {
+  width: 24%;
+}
+
+.updated {
+  width: max(140px, 16cqi);
+}
+
+@container (width < 720px) {
+  .area {
+    display: none;
+  }
+}
+
+@container (width < 520px) {
+  .updated {
+    display: none;
+  }
+}
