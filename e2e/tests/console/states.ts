@@ -17,6 +17,7 @@ import {
   submitSignInForm,
   suspendRequests,
 } from '../../support/console';
+import { HEALTH_STATES } from './healthStates';
 
 async function openQueue(page, serverUrl, query = '') {
   await signInToConsole(page, serverUrl, 'supervisor', `complaints${query}`);
@@ -39,6 +40,7 @@ function waitForText(page, text) {
 
 /** Each function brings a new page to one state of the console. The accessibility tests and screenshots visit all. */
 export const CONSOLE_STATES = {
+  ...HEALTH_STATES,
   'sign-in': async (page, serverUrl) => {
     await page.goto(`${serverUrl}/console/`);
     await waitForText(page, 'Username or email');

@@ -5,7 +5,7 @@ export const HISTORY_QUERY_KEY = ['healthHistory'];
 
 /** Puts an entry that the server has accepted at the top of the history, without waiting for a refetch that may fail. */
 export async function cacheHealthUpdate(queryClient: QueryClient, entry: HealthUpdate): Promise<void> {
-  // A response that is still on its way predates the write.
+  // A response that is still pending predates the write.
   await queryClient.cancelQueries({ queryKey: HISTORY_QUERY_KEY });
   const state = queryClient.getQueryState<InfiniteData<Page<HealthUpdate>>>(HISTORY_QUERY_KEY);
   // If the history has never loaded, the cursor leads to any earlier entries.

@@ -1,9 +1,10 @@
 import type { HealthUpdateContent } from '@civic/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useDeviceServices } from '../../device/deviceServices';
+import { useFormStorage } from '../../drafts/useFormStorage';
 import { useAccount } from '../../session/useSession';
 import { convertToFormValues, formValuesSchema, type HealthFormValues, validFormSchema } from './formValues';
 import { useHealthHistory } from './useHealthHistory';
@@ -31,18 +32,11 @@ export function useHealthForm(): HealthForm {
     defaultValues: restoredValues ?? latestValues,
     mode: 'onTouched',
   });
-  const [isQueued, setIsQueued] = useState(false);
-
-  useEffect(() => {
-    if (isQueued) return;
-    function storeValues({ values }: { values: HealthFormValues }): void {
-      const isChanged = JSON.stringify(values) !== JSON.stringify(latestValues);
-      const write = isChanged ? userStorage.setValue(STORAGE_KEY, values) : userStorage.removeValue(STORAGE_KEY);
-      // The input is still on the screen, and submitting reports a storage failure.
-      write.catch(() => undefined);
-    }
-    return form.subscribe({ formState: { values: true }, callback: storeValues });
-  }, [form, isQueued, latestValues, userStorage]);
+  const discardStoredValues = useFormStorage(
+    form,
+    STORAGE_KEY,
+    (values) => JSON.stringify(values) !== JSON.stringify(latestValues),
+  );
 
   function resetForm(): void {
     form.reset(latestValues);
@@ -51,10 +45,9 @@ export function useHealthForm(): HealthForm {
 
   async function queueUpdate(content: HealthUpdateContent): Promise<void> {
     await draftQueue.submitDraft({ id, payload: { type: 'healthUpdate', content }, photoIds: [] });
-    setIsQueued(true);
     // The form started from the newest draft. If the server refused that draft, this update is its correction.
     if (drafts[0]?.refusal) await draftQueue.deleteDraft(drafts[0].id);
-    await userStorage.removeValue(STORAGE_KEY);
+    await discardStoredValues();
     router.dismissTo('/health-update');
   }
 

@@ -1,6 +1,7 @@
 import { buildTaxSummary, getTaxSummary, type TaxAccount, type TaxSummary } from '@civic/contract';
 import { type QueryClient, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { patchQueryData } from '../../session/patchQueryData';
 import { useConnection } from '../../session/useSession';
 
 const SUMMARY_QUERY_KEY = ['taxSummary'];
@@ -42,12 +43,8 @@ async function updateCachedAccounts(
   queryClient: QueryClient,
   updateAccounts: (accounts: TaxAccount[]) => TaxAccount[],
 ): Promise<void> {
-  // A response that is still on its way predates the write.
+  // A response that is still pending predates the write.
   await queryClient.cancelQueries({ queryKey: SUMMARY_QUERY_KEY });
-  const state = queryClient.getQueryState<TaxSummary>(SUMMARY_QUERY_KEY);
-  if (state?.data) {
-    const summary = buildTaxSummary(updateAccounts(state.data.items));
-    queryClient.setQueryData(SUMMARY_QUERY_KEY, summary, { updatedAt: state.dataUpdatedAt });
-  }
+  patchQueryData<TaxSummary>(queryClient, SUMMARY_QUERY_KEY, ({ items }) => buildTaxSummary(updateAccounts(items)));
   invalidateTaxSummary(queryClient);
 }

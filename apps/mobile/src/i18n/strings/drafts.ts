@@ -17,7 +17,7 @@ export const drafts = defineStrings(
     confirmDiscard: 'Yes, discard',
     mayHaveArrived: 'An earlier attempt may have reached the city. Deleting does not take it back.',
     deleteTitle: 'Delete from this phone?',
-    deleteMessage: 'The text and photos will be removed from this phone.',
+    deleteMessage: 'The app will stop trying to send it. This cannot be undone.',
     confirmDelete: 'Yes, delete',
   },
   {
@@ -36,7 +36,7 @@ export const drafts = defineStrings(
     confirmDiscard: 'అవును, వదిలేయండి',
     mayHaveArrived: 'ఇంతకు ముందు ప్రయత్నం నగరానికి చేరి ఉండవచ్చు. తొలగించినా అది వెనక్కి రాదు.',
     deleteTitle: 'ఈ ఫోన్ నుండి తొలగించాలా?',
-    deleteMessage: 'రాసిన వివరాలు, ఫోటోలు ఈ ఫోన్ నుండి తొలగిపోతాయి.',
+    deleteMessage: 'యాప్ దీన్ని పంపడం ఆపేస్తుంది. దీన్ని తిరిగి పొందలేరు.',
     confirmDelete: 'అవును, తొలగించండి',
   },
 );

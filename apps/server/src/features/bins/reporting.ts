@@ -11,16 +11,8 @@ interface BinReport {
   now: Date;
 }
 
-/** Throws if the citizen has reported the bin in the last BIN_REPORT_INTERVAL_HOURS. */
+/** Throws if the citizen has recently reported the bin. The caller must hold the lock of `lockActiveUser`. */
 export async function enforceBinReportInterval(transaction: Database, report: BinReport): Promise<void> {
-  // The row lock serialises concurrent reports on one bin.
-  await transaction
-    .selectFrom('bins')
-    .select('id')
-    .where('id', '=', report.binId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-
   const recentComplaint = await findRecentBinComplaint(transaction, report);
   // A concurrent repeat of the same request is not a second report.
   if (recentComplaint && recentComplaint.id !== report.complaintUuid) {

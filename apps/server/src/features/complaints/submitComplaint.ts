@@ -3,7 +3,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, createInputError } from '../../http/RequestError';
-import { lockActiveUser } from '../accounts/queries';
+import { lockActiveUser } from '../accounts/lockActiveUser';
 import { enforceBinReportInterval, findActiveBinOfficer } from '../bins/reporting';
 import { findCategory } from '../city/queries';
 import { attachPhotos } from '../photos/service';

@@ -2,7 +2,8 @@ import { complaintStatusSchema } from '@civic/contract';
 import { Group } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { FilterSelect } from '../../../ui/FilterSelect';
-import { useAreas, useCategories } from '../../city/queries';
+import { useCategories } from '../../city/queries';
+import { WardFilter } from '../../city/WardFilter';
 import { STATUS_LABELS } from '../labels';
 import { useQueueFilters } from './queueFilters';
 
@@ -10,23 +11,13 @@ const STATUS_OPTIONS = complaintStatusSchema.options.map((status) => ({ value: s
 
 export function FilterBar(): ReactElement {
   const { filters, setFilters } = useQueueFilters();
-  const wardNos = new Set(useAreas().map((area) => area.wardNo));
-  // An active filter must be visible even if no area lies in its ward.
-  if (filters.wardNo) wardNos.add(filters.wardNo);
-  const wardOptions = [...wardNos].sort((a, b) => a - b).map((wardNo) => ({ value: wardNo, label: `Ward ${wardNo}` }));
   const categoryOptions = useCategories()
     .map(({ code, name }) => ({ value: code, label: name }))
     .sort((a, b) => a.label.localeCompare(b.label));
 
   return (
     <Group gap="sm">
-      <FilterSelect
-        label="Ward"
-        resetLabel="All wards"
-        options={wardOptions}
-        value={filters.wardNo}
-        onChange={(wardNo) => setFilters({ ...filters, wardNo })}
-      />
+      <WardFilter value={filters.wardNo} onChange={(wardNo) => setFilters({ ...filters, wardNo })} />
       <FilterSelect
         label="Category"
         resetLabel="All categories"

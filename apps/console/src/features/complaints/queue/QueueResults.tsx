@@ -1,9 +1,7 @@
-import { Button, Stack, Text } from '@mantine/core';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { getColor } from '../../../ui/cssVariables';
-import { getErrorMessage } from '../../../ui/errorMessages';
 import { ErrorState } from '../../../ui/ErrorState';
+import { NextPageButton } from '../../../ui/NextPageButton';
 import type { ComplaintAction } from '../actions/availableActions';
 import { type QueueQueryResult, refreshComplaints } from '../queries';
 import { EmptyQueue } from './EmptyQueue';
@@ -32,18 +30,7 @@ export function QueueResults({ query, onAction }: QueueResultsProps): ReactEleme
           <QueueRow key={complaint.id} complaint={complaint} onAction={onAction} />
         ))}
       </QueueTable>
-      {query.hasNextPage && (
-        <Stack align="center" gap="sm" p="lg">
-          {query.isFetchNextPageError && (
-            <Text role="alert" c={getColor('danger')}>
-              {getErrorMessage(query.error)}
-            </Text>
-          )}
-          <Button variant="light" loading={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>
-            Show more
-          </Button>
-        </Stack>
-      )}
+      <NextPageButton query={query} />
     </>
   );
 }
