@@ -41,7 +41,6 @@ const { result } = concurrently(
     {
       name: 'api',
       command: 'tsx watch --clear-screen=false apps/server/dev/main.ts',
-      env: { CONSOLE_URL: consoleUrl },
     },
     { name: 'console', cwd: 'apps/console', command: `vite --port ${CONSOLE_PORT} --logLevel warn` },
     { name: 'phone', cwd: 'apps/mobile', command: `expo start --go --port ${METRO_PORT}`, env: expoEnvironment },
