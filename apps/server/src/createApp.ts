@@ -1,16 +1,21 @@
 import express, { type Express } from 'express';
 import type { Dependencies } from './dependencies';
 import { createAccountRoutes } from './features/accounts/routes';
+import { createAirQualityRoutes } from './features/airQuality/routes';
 import { createBinRoutes } from './features/bins/routes';
 import { createCityRoutes } from './features/city/routes';
 import { createComplaintRoutes } from './features/complaints/routes';
+import { createContactRoutes } from './features/contacts/routes';
+import { createDashboardRoutes } from './features/dashboard/routes';
 import { createFeedRoutes } from './features/feed/routes';
 import { createHealthRoutes } from './features/health/routes';
 import { createPhotoRoutes } from './features/photos/routes';
+import { createPoiRoutes } from './features/pois/routes';
 import { createProbeRoutes } from './features/probes/routes';
 import { createSosRoutes } from './features/sos/routes';
 import { createStaffComplaintRoutes } from './features/staffComplaints/routes';
 import { createTaxRoutes } from './features/tax/routes';
+import { createToiletRoutes } from './features/toilets/routes';
 import { serveConsole } from './http/consoleFiles';
 import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
 import { logRequests } from './http/requestLog';
@@ -38,6 +43,11 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createFeedRoutes(dependencies));
   app.use(createTaxRoutes(dependencies));
   app.use(createHealthRoutes(dependencies));
+  app.use(createPoiRoutes(dependencies));
+  app.use(createAirQualityRoutes(dependencies));
+  app.use(createToiletRoutes(dependencies));
+  app.use(createDashboardRoutes(dependencies));
+  app.use(createContactRoutes(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(dependencies.logger));

@@ -24,6 +24,7 @@ export const lightColors = {
   infoTint: '#E3EDFC',
   accent: '#6B3FB5',
   accentTint: '#EFE8FB',
+  rating: '#C77700',
   shadow: '#10211F14',
   scrim: '#0C151499',
   // The camera, the photo viewer and labels on photos are dark in both themes.
@@ -66,6 +67,7 @@ export const darkColors: Colors = {
   infoTint: '#172C4C',
   accent: '#C6A9FA',
   accentTint: '#2C2145',
+  rating: '#F5C26B',
   shadow: '#00000040',
   scrim: '#000000B3',
   media: '#000000',
@@ -76,4 +78,14 @@ export const darkColors: Colors = {
   mapBeach: '#3D3A2A',
   mapSea: '#133445',
   mapSelection: '#22412F',
+};
+
+/** The same in both themes. They fill shapes beside a band's name, and are never text colours. */
+export const aqiBandColors = {
+  good: '#1E9E55',
+  satisfactory: '#8CC63F',
+  moderate: '#F5D130',
+  poor: '#F5902B',
+  veryPoor: '#E5392F',
+  severe: '#9E1420',
 };

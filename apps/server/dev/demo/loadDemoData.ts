@@ -1,6 +1,8 @@
 import type { Dependencies } from '../../src/dependencies';
+import { refreshDashboard } from '../../src/features/dashboard/jobs';
 import { createDemoUsers } from './accounts';
 import { createDemoBins } from './bins';
+import { createDemoCityInformation } from './cityInformation';
 import { createDemoComplaints } from './complaints';
 import { createDemoHealthUpdates } from './healthUpdates';
 import { createDemoSosAlerts } from './sosAlerts';
@@ -16,4 +18,6 @@ export async function loadDemoData(dependencies: Dependencies): Promise<void> {
   await createDemoSosAlerts(dependencies, getUser);
   await createDemoTaxAccounts(dependencies, getUser);
   await createDemoHealthUpdates(dependencies, getUser);
+  await createDemoCityInformation(dependencies, getUser);
+  await refreshDashboard(dependencies);
 }

@@ -11,6 +11,7 @@ import * as sos from './migrations/0005_sos';
 import * as identity from './migrations/0006_identity';
 import * as tax from './migrations/0007_tax';
 import * as health from './migrations/0008_health';
+import * as cityInformation from './migrations/0009_city_information';
 
 /** Applied in the order of their names. A released migration is never edited, renamed or removed. */
 const migrations = {
@@ -22,6 +23,7 @@ const migrations = {
   '0006_identity': identity,
   '0007_tax': tax,
   '0008_health': health,
+  '0009_city_information': cityInformation,
 };
 
 /** Applies the job queue's and our pending migrations. Instances that start together take turns. */

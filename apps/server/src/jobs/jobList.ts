@@ -1,7 +1,16 @@
 import { accountJobs } from '../features/accounts/jobs';
+import { airQualityJobs } from '../features/airQuality/jobs';
 import { complaintJobs } from '../features/complaints/jobs';
+import { dashboardJobs } from '../features/dashboard/jobs';
 import { photoJobs } from '../features/photos/jobs';
 import { sosJobs } from '../features/sos/jobs';
 import type { Job } from './job';
 
-export const JOBS: Job[] = [...accountJobs, ...complaintJobs, ...photoJobs, ...sosJobs];
+export const JOBS: Job[] = [
+  ...accountJobs,
+  ...complaintJobs,
+  ...photoJobs,
+  ...sosJobs,
+  ...airQualityJobs,
+  ...dashboardJobs,
+];

@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 export const LANGUAGES = ['en', 'te'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -6,7 +6,7 @@ export type Language = (typeof LANGUAGES)[number];
 /** A Date or an ISO 8601 timestamp. */
 export type Instant = Date | string;
 
-const CITY_TIME_ZONE = 'Asia/Kolkata';
+export const CITY_TIME_ZONE = 'Asia/Kolkata';
 // India has no daylight saving time, so the offset is constant.
 const CITY_UTC_OFFSET_MS = 330 * millisecondsInMinute;
 
@@ -14,12 +14,15 @@ const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit', hour12: true },
   date: { day: 'numeric', month: 'short' },
   dateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  hour: { hour: 'numeric', hour12: true },
+  shortMonth: { month: 'short' },
+  monthWithYear: { month: 'long', year: 'numeric' },
 } as const;
 
 // Constructing an Intl.DateTimeFormat crosses into Java on Android and is too slow to repeat for each list row.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-function formatInstant(instant: Instant, style: keyof typeof FORMAT_OPTIONS, language: Language): string {
+export function formatInstant(instant: Instant, style: keyof typeof FORMAT_OPTIONS, language: Language): string {
   const key = `${language} ${style}`;
   const formatter =
     formatters.get(key) ??
@@ -35,6 +38,11 @@ function shiftToCityTime(instant: Instant): Date {
 
 function getCityDayNumber(instant: Instant): number {
   return Math.floor(shiftToCityTime(instant).getTime() / millisecondsInDay);
+}
+
+/** Returns the start of the city's clock hour that contains `instant`. */
+export function getCityHourStart(instant: Instant): Date {
+  return new Date(new Date(instant).getTime() - (shiftToCityTime(instant).getTime() % millisecondsInHour));
 }
 
 /** Counts the city's calendar days from `now` to `instant`: 0 is today, 1 tomorrow and -1 yesterday. */

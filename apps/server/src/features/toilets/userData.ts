@@ -1,4 +1,6 @@
-// UNIMPLEMENTED(city)
 import type { Database } from '../../database/connection';
-/** Runs in the transaction that deletes the account `uid`. */
-export async function eraseToiletUserData(_transaction: Database, _uid: string): Promise<void> {}
+
+/** Runs in the transaction that deletes the account `uid`. The star ratings stay in the averages. */
+export async function eraseToiletUserData(transaction: Database, uid: string): Promise<void> {
+  await transaction.updateTable('toiletFeedback').set({ comment: null }).where('uid', '=', uid).execute();
+}

@@ -1,0 +1,56 @@
+import { AQI_TREND_HOURS, CITY_TIME_ZONE } from '@civic/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { SensorReading } from '../../integrations/sensorFeed';
+import type { SensorSummaryRow } from './tables';
+
+/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 1_000;
+
+export function selectSensorSummaries(database: Database): Promise<SensorSummaryRow[]> {
+  return database
+    .selectFrom('sensorSummaries as summary')
+    .innerJoin('sensorReadings as reading', (join) =>
+      join.onRef('reading.sensorId', '=', 'summary.sensorId').onRef('reading.readAt', '=', 'summary.readAt'),
+    )
+    .selectAll('reading')
+    .select('summary.hourlyAqi')
+    .orderBy('summary.sensorId')
+    .execute();
+}
+
+/** Stores the readings that are new, and updates each sensor's summary. */
+export async function storeReadings(database: Database, readings: SensorReading[]): Promise<void> {
+  for (let offset = 0; offset < readings.length; offset += INSERT_BATCH_SIZE) {
+    await database
+      .insertInto('sensorReadings')
+      .values(readings.slice(offset, offset + INSERT_BATCH_SIZE))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  await updateSensorSummaries(database);
+}
+
+async function updateSensorSummaries(database: Database): Promise<void> {
+  await sql`
+    with latest as (
+      select sensor_id, max(read_at) as read_at, date_trunc('hour', max(read_at), ${CITY_TIME_ZONE}) as hour_start
+      from sensor_readings
+      group by sensor_id
+    )
+    insert into sensor_summaries (sensor_id, read_at, hourly_aqi)
+    select sensor_id, read_at, array(
+      select round(avg(reading.aqi))
+      from generate_series(${1 - AQI_TREND_HOURS}, 0) as hour_offset
+      left join sensor_readings as reading
+        on reading.sensor_id = latest.sensor_id
+        and reading.read_at >= latest.hour_start + make_interval(hours => hour_offset)
+        and reading.read_at < latest.hour_start + make_interval(hours => hour_offset + 1)
+      group by hour_offset
+      order by hour_offset
+    )
+    from latest
+    order by sensor_id -- Concurrent runs lock the rows in the same order.
+    on conflict (sensor_id) do update set read_at = excluded.read_at, hourly_aqi = excluded.hourly_aqi
+  `.execute(database);
+}

@@ -1,0 +1,31 @@
+import { airQualitySchema, coordinatesQuerySchema, findNearestSensor, sensorSummaryListSchema } from '@civic/contract';
+import { Router } from 'express';
+import type { Dependencies } from '../../dependencies';
+import { requireUser } from '../../http/authentication';
+import { parseRequest } from '../../http/parseRequest';
+import { sendJson } from '../../http/sendJson';
+import { selectSensorSummaries } from './queries';
+
+export function createAirQualityRoutes(dependencies: Dependencies): Router {
+  const { database, clock } = dependencies;
+  const router = Router();
+
+  router.get('/air-quality', async (request, response) => {
+    await requireUser(dependencies, request);
+    const origin = parseRequest(coordinatesQuerySchema, request.query);
+    const match = findNearestSensor(await selectSensorSummaries(database), origin, clock.now());
+    // A summary holds both a sensor's and a reading's fields. The schema selects those of each.
+    sendJson(response, airQualitySchema, {
+      sensor: match?.sensor ?? null,
+      reading: match?.isRecent ? match.sensor : null,
+      alternative: match?.alternative ? { sensor: match.alternative, reading: match.alternative } : null,
+    });
+  });
+
+  router.get('/air-quality/sensors', async (request, response) => {
+    await requireUser(dependencies, request);
+    sendJson(response, sensorSummaryListSchema, { items: await selectSensorSummaries(database), nextCursor: null });
+  });
+
+  return router;
+}

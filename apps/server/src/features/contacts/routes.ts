@@ -1,0 +1,17 @@
+import { contactListSchema } from '@civic/contract';
+import { Router } from 'express';
+import type { Dependencies } from '../../dependencies';
+import { requireUser } from '../../http/authentication';
+import { sendJson } from '../../http/sendJson';
+
+export function createContactRoutes(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/contacts', async (request, response) => {
+    await requireUser(dependencies, request);
+    const items = await dependencies.database.selectFrom('contacts').selectAll().orderBy('sortOrder').execute();
+    sendJson(response, contactListSchema, { items, nextCursor: null });
+  });
+
+  return router;
+}

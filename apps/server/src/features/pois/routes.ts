@@ -1,0 +1,35 @@
+import {
+  nearbyPoiListSchema,
+  nearbyPoiQuerySchema,
+  poiCatalogQuerySchema,
+  poiCatalogResponseSchema,
+} from '@civic/contract';
+import { Router } from 'express';
+import type { Dependencies } from '../../dependencies';
+import { requireUser } from '../../http/authentication';
+import { parseRequest } from '../../http/parseRequest';
+import { sendJson } from '../../http/sendJson';
+import { getCatalogVersion, selectActivePois, selectNearbyPois } from './queries';
+
+export function createPoiRoutes(dependencies: Dependencies): Router {
+  const { database } = dependencies;
+  const router = Router();
+
+  router.get('/pois', async (request, response) => {
+    await requireUser(dependencies, request);
+    const { kind, ...origin } = parseRequest(nearbyPoiQuerySchema, request.query);
+    const items = await selectNearbyPois(database, kind, origin);
+    sendJson(response, nearbyPoiListSchema, { items, nextCursor: null });
+  });
+
+  router.get('/pois/catalog', async (request, response) => {
+    await requireUser(dependencies, request);
+    const { kind, knownVersion } = parseRequest(poiCatalogQuerySchema, request.query);
+    // In this order, an edit between the two queries only causes one further download.
+    const version = await getCatalogVersion(database, kind);
+    const items = version === knownVersion ? null : await selectActivePois(database, kind);
+    sendJson(response, poiCatalogResponseSchema, { version, items });
+  });
+
+  return router;
+}

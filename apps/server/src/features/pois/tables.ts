@@ -1,0 +1,6 @@
+import type { Poi } from '@civic/contract';
+import type { Generated } from 'kysely';
+
+export interface PoiTables {
+  pois: Omit<Poi, 'id'> & { id: Generated<string>; active: Generated<boolean> };
+}

@@ -1,0 +1,15 @@
+import * as z from 'zod';
+import { createPageSchema } from '../http/pagination';
+
+/** `phone` or `email` is empty if the office has none. */
+const contactSchema = z.object({
+  id: z.string(),
+  department: z.string(),
+  designation: z.string(),
+  phone: z.string(),
+  email: z.string(),
+});
+
+export const contactListSchema = createPageSchema(contactSchema);
+
+export type Contact = z.infer<typeof contactSchema>;
