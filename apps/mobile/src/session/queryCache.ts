@@ -6,7 +6,7 @@ import type { Storage } from '../device/storage';
 import { serializeQueryCache } from './serializeQueryCache';
 
 /** Increment this when a cached response changes shape. The next start then discards the cache and refetches. */
-const CACHE_VERSION = '1';
+export const CACHE_VERSION = '1';
 const DEFAULT_STALE_TIME_MS = 10_000;
 
 /** Queries whose key starts with this hold no personal data, and are kept across sign-in and sign-out. */
@@ -51,9 +51,9 @@ export function copyCityQueries(source: QueryClient, target: QueryClient): void 
   hydrate(target, dehydrate(source, options));
 }
 
-/** A query opts out with a finite `gcTime`. One whose refetch failed keeps its data, and stays persisted. */
+/** A query opts out with a finite `gcTime` or its own `persister`. One whose refetch failed stays persisted. */
 function isPersistedQuery(query: Query): boolean {
-  return query.options.gcTime === Infinity && query.state.data !== undefined;
+  return query.options.gcTime === Infinity && !query.options.persister && query.state.data !== undefined;
 }
 
 function createQueryClient(): QueryClient {

@@ -1,11 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { useDeviceServices } from '../../device/deviceServices';
 import type { LocationFix, LocationService } from '../../device/location';
-import { requestPermissionOnce } from '../../device/permission';
+import { type PermissionState, requestPermissionOnce } from '../../device/permission';
 
 const FIX_TIMEOUT_MS = 15_000;
 
 export type LocationFailure = 'denied' | 'blocked' | 'disabled' | 'timeout';
+
 type LocationResult = { fix: LocationFix; failure?: undefined } | { fix?: undefined; failure: LocationFailure };
 
 export interface CurrentLocation {
@@ -17,18 +20,56 @@ export interface CurrentLocation {
   requestFix: () => Promise<LocationFix | undefined>;
 }
 
+export interface RecentLocationOptions {
+  /** An older fix is replaced when the screen comes into view. */
+  maxAgeMs: number;
+  /** Whether to ask for the permission at mount if the user has never been asked. */
+  canAskPermission: boolean;
+}
+
 /** Takes a fix at mount, and asks for the permission if the user has never been asked. */
 export function useCurrentLocation(): CurrentLocation {
-  const { location, system } = useDeviceServices();
-  const { data, isFetching, refetch } = useQuery({
+  const { location } = useDeviceServices();
+  const locationQuery = useQuery({
     queryKey: ['currentLocation'],
-    queryFn: () => locateDevice(location),
+    queryFn: async () => locateDevice(location, await requestPermissionOnce(location)),
     // A position is never persisted, and never reused after its screen has closed.
     gcTime: 0,
     refetchOnReconnect: false,
     // The user may be returning from the system settings.
     refetchOnWindowFocus: (query) => (query.state.data?.failure ? 'always' : false),
   });
+  return useLocationState(locationQuery);
+}
+
+/** A fix that the screens which measure distances share. Tabs stay mounted, so it is too old for a form. */
+export function useRecentLocation({ maxAgeMs, canAskPermission }: RecentLocationOptions): CurrentLocation {
+  const { location } = useDeviceServices();
+  const locationQuery = useQuery({
+    queryKey: ['recentLocation'],
+    queryFn: async () => locateDevice(location, await location.getPermission()),
+    enabled: useIsFocused(),
+    // A position is never persisted.
+    gcTime: 0,
+    staleTime: (query) => (query.state.data?.fix ? maxAgeMs : 0),
+    refetchOnReconnect: false,
+  });
+  const { refetch } = locationQuery;
+
+  useEffect(() => {
+    async function askPermission(): Promise<void> {
+      if ((await location.getPermission()) !== 'undetermined') return;
+      await location.requestPermission();
+      await refetch();
+    }
+    if (canAskPermission) void askPermission();
+  }, [canAskPermission, location, refetch]);
+
+  return useLocationState(locationQuery);
+}
+
+function useLocationState({ data, isFetching, refetch }: UseQueryResult<LocationResult>): CurrentLocation {
+  const { location, system } = useDeviceServices();
 
   async function requestFix(): Promise<LocationFix | undefined> {
     if (data?.failure === 'denied') await location.requestPermission();
@@ -40,8 +81,7 @@ export function useCurrentLocation(): CurrentLocation {
   return { fix: data?.fix, failure: isFetching ? undefined : data?.failure, isLocating: isFetching, requestFix };
 }
 
-async function locateDevice(location: LocationService): Promise<LocationResult> {
-  const permission = await requestPermissionOnce(location);
+async function locateDevice(location: LocationService, permission: PermissionState): Promise<LocationResult> {
   if (permission !== 'granted') return { failure: permission === 'blocked' ? 'blocked' : 'denied' };
   if (!(await location.isEnabled())) return { failure: 'disabled' };
   const fix = await location.getCurrentFix(FIX_TIMEOUT_MS);

@@ -1,7 +1,7 @@
 import { CITY_CENTER, convertToRadians, type Coordinates } from '@civic/contract';
 
 const METRES_PER_LAT_DEGREE = 111_195;
-const METRES_PER_LNG_DEGREE = METRES_PER_LAT_DEGREE * Math.cos(convertToRadians(CITY_CENTER.lat));
+export const METRES_PER_LNG_DEGREE = METRES_PER_LAT_DEGREE * Math.cos(convertToRadians(CITY_CENTER.lat));
 const MIN_METRES_PER_POINT = 1;
 const MAX_METRES_PER_POINT = 160;
 

@@ -1,0 +1,1 @@
+export { AirQualityScreen as default } from '../../features/airQuality/AirQualityScreen';

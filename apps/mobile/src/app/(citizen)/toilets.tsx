@@ -1,0 +1,1 @@
+export { ToiletsScreen as default } from '../../features/toilets/ToiletsScreen';

@@ -1,0 +1,82 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
+import MapView, { Marker, type Region } from 'react-native-maps';
+import {
+  getDegreesPerPoint,
+  getZoomLevel,
+  type MapCamera,
+  type MapMarker,
+  type MarkerMapProps,
+  type StreetMapProps,
+} from '../map';
+import { useMapLoadTimeout } from './useMapLoadTimeout';
+
+const CAMERA_ANIMATION_MS = 300;
+const MARKER_DRAW_TIME_MS = 500;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+export function NativeMarkerMap(props: MarkerMapProps & StreetMapProps): ReactElement {
+  const { camera, markers, insets, onCameraChange, onUnavailable } = props;
+  const handleMapLoaded = useMapLoadTimeout(onUnavailable);
+  const colorScheme = useColorScheme();
+  const { width } = useWindowDimensions();
+  const mapRef = useRef<MapView>(null);
+  // Until the Android map is ready, it ignores camera commands, and a change of padding crashes it.
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady) mapRef.current?.animateToRegion(convertToRegion(camera, width), CAMERA_ANIMATION_MS);
+  }, [isReady, camera, width]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={convertToRegion(camera, width)}
+      mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onMapLoaded={handleMapLoaded}
+      onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) =>
+        onCameraChange({ lat: latitude, lng: longitude, zoom: getZoomLevel(longitudeDelta / width) })
+      }
+    >
+      {markers.map((marker) => (
+        <NativeMarker key={`${colorScheme} ${marker.key}`} marker={marker} />
+      ))}
+    </MapView>
+  );
+}
+
+/** Google Maps copies a marker's view to a bitmap for as long as it tracks that view, which slows panning. */
+function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
+  const [isDrawing, setIsDrawing] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawing(false), MARKER_DRAW_TIME_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker
+      accessibilityLabel={marker.label}
+      coordinate={{ latitude: marker.position.lat, longitude: marker.position.lng }}
+      anchor={CENTER_ANCHOR}
+      zIndex={marker.zIndex}
+      tracksViewChanges={isDrawing}
+      onPress={marker.onPress}
+    >
+      {/* Android sizes the bitmap by the first native child, so this view must not be flattened away. */}
+      <View collapsable={false}>{marker.view}</View>
+    </Marker>
+  );
+}
+
+/** The map fits the whole region in view, so a flat region lets the width alone decide the zoom level. */
+function convertToRegion({ lat, lng, zoom }: MapCamera, width: number): Region {
+  const longitudeDelta = width * getDegreesPerPoint(zoom);
+  return { latitude: lat, longitude: lng, latitudeDelta: longitudeDelta / 10, longitudeDelta };
+}

@@ -1,0 +1,24 @@
+import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';
+import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/i18n';
+import { Notice } from '../../ui/Notice';
+import { getLocalName } from '../city/cityLabels';
+import type { DistanceOrigin } from './useDistanceOrigin';
+
+/** While there is no fix, says where distances are measured from, and offers the way to get one. */
+export function DistanceOriginNotice({ origin }: { origin: DistanceOrigin }): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { fix, failure, homeArea, requestFix } = origin;
+  if (fix) return null;
+
+  const originText = homeArea
+    ? t('distanceOrigin.homeArea', { area: getLocalName(homeArea, language) })
+    : t('distanceOrigin.cityCenter');
+  if (!failure)
+    return <Notice tone="info" icon={GpsFixIcon} message={`${t('distanceOrigin.locating')} ${originText}`} />;
+  const action = { label: t(`location.failures.${failure}.action`), onPress: () => void requestFix() };
+  return <Notice tone="info" icon={GpsSlashIcon} message={originText} action={action} />;
+}

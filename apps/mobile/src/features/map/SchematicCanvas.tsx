@@ -1,0 +1,90 @@
+import type { Area, Coordinates } from '@civic/contract';
+import { spacing } from '@civic/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { useAreasQuery } from '../city/cityQueries';
+import { SchematicLabels } from './SchematicLabels';
+import { SchematicTerrain } from './SchematicTerrain';
+import { convertToCoordinates, panViewport, type Viewport, zoomViewport } from './viewport';
+
+const NO_AREAS: Area[] = [];
+
+interface SchematicCanvasProps {
+  viewport: Viewport;
+  onViewportChange: (update: (current: Viewport) => Viewport) => void;
+  /** If false, the map is a picture that ignores touches. */
+  isInteractive: boolean;
+  highlight?: Coordinates | null;
+  /** The height that another view covers at the bottom. */
+  bottomInset?: number;
+  onPress?: (position: Coordinates) => void;
+  /** Markers and controls. */
+  children: ReactNode;
+}
+
+/** Draws the localities and the coast, and turns layout and gestures into viewport changes. It fills its parent. */
+export function SchematicCanvas(props: SchematicCanvasProps): ReactElement {
+  const { viewport, onViewportChange, isInteractive, highlight, bottomInset = 0, onPress, children } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const areas = useAreasQuery().data ?? NO_AREAS;
+
+  function resizeMap({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    onViewportChange((current) => ({ ...current, width: layout.width, height: layout.height }));
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Simultaneous(
+      Gesture.Pan()
+        .runOnJS(true)
+        .onChange(({ changeX: x, changeY: y }) => onViewportChange((current) => panViewport(current, { x, y }))),
+      Gesture.Pinch()
+        .runOnJS(true)
+        .onChange(({ scaleChange }) => onViewportChange((current) => zoomViewport(current, scaleChange))),
+    ),
+    Gesture.Tap()
+      .runOnJS(true)
+      .onStart((point) => onPress?.(convertToCoordinates(viewport, point))),
+  );
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.land]} onLayout={resizeMap}>
+      {viewport.width > 0 && (
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <SchematicTerrain viewport={viewport} areas={areas} highlight={highlight} />
+          <SchematicLabels viewport={viewport} areas={areas} />
+          <Text
+            variant="caption"
+            color="textMuted"
+            allowFontScaling={false}
+            style={[styles.credit, { bottom: bottomInset }]}
+          >
+            {t('location.schematicCredit')}
+          </Text>
+        </View>
+      )}
+      {isInteractive && (
+        <GestureDetector gesture={gesture}>
+          <View role="img" aria-label={t('location.map')} collapsable={false} style={StyleSheet.absoluteFill} />
+        </GestureDetector>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  land: { backgroundColor: colors.mapLand, overflow: 'hidden' },
+  credit: {
+    position: 'absolute',
+    left: 0,
+    paddingHorizontal: spacing.sm,
+    borderTopRightRadius: spacing.sm,
+    fontSize: 10,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,101 @@
+import type { Poi } from '@civic/contract';
+import { spacing } from '@civic/theme';
+import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';
+import { type ComponentType, type ReactElement, useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { type MapMarker, type MarkerMapProps, type StreetMapProps } from '../../device/map';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/layout';
+import { ZoomButtons } from '../map/ZoomButtons';
+import { ClusterPin, PoiPin, PositionDot } from './MapPins';
+import { buildClusterIndex, type PoiCluster } from './poiClusters';
+import type { Nearby } from './useNearby';
+import { useNearbyCamera } from './useNearbyCamera';
+
+/** Markers exist this many window widths from the centre, so that a short pan shows no empty map. */
+const MARKER_RADIUS_FRACTION = 0.7;
+const NO_POIS: Poi[] = [];
+
+interface NearbyMapProps extends StreetMapProps, Pick<MarkerMapProps, 'insets'> {
+  MarkerMap: ComponentType<MarkerMapProps & StreetMapProps>;
+  nearby: Nearby;
+}
+
+/** Shows the selected point, or else an overview of the origin and its nearest points. */
+export function NearbyMap({ MarkerMap, nearby, insets, onUnavailable }: NearbyMapProps): ReactElement {
+  const { origin, poisQuery, nearestPoi, selectedPoi, selectPoi } = nearby;
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  // Clustering thousands of points takes a slow phone several frames, so the list renders first.
+  const deferredPois = useDeferredValue(poisQuery.pois, NO_POIS);
+  const clusterIndex = useMemo(() => buildClusterIndex(deferredPois), [deferredPois]);
+  const { camera, visibleCamera, moveCamera, showOverview, setVisibleCamera } = useNearbyCamera(nearby, clusterIndex);
+
+  function showOwnPosition(): void {
+    selectPoi(undefined);
+    showOverview();
+    void origin.requestFix();
+  }
+
+  function createPoiMarker(poi: Poi): MapMarker {
+    const isHighlighted = poi.id === (selectedPoi ?? nearestPoi)?.id;
+    return {
+      key: `${poi.id} ${isHighlighted}`,
+      position: poi,
+      label: poi.name,
+      zIndex: isHighlighted ? 2 : 1,
+      view: <PoiPin kind={poi.kind} isHighlighted={isHighlighted} />,
+      onPress: () => selectPoi(poi.id),
+    };
+  }
+
+  function createClusterMarker(cluster: PoiCluster): MapMarker {
+    const { clusterId, position, poiCount } = cluster;
+    return {
+      key: `${clusterId} ${poiCount}`,
+      position,
+      label: t('nearby.cluster', { poiCount }),
+      zIndex: 1,
+      view: <ClusterPin poiCount={poiCount} />,
+      onPress: () => moveCamera(clusterIndex.getClusterCamera(cluster)),
+    };
+  }
+
+  const markers = clusterIndex
+    .listItems(visibleCamera, width * MARKER_RADIUS_FRACTION)
+    .map((item) => ('clusterId' in item ? createClusterMarker(item) : createPoiMarker(item)));
+  if (origin.fix)
+    markers.push({
+      key: 'fix',
+      position: origin.fix,
+      label: t('nearby.ownPosition'),
+      zIndex: 0,
+      view: <PositionDot />,
+    });
+
+  return (
+    <>
+      <MarkerMap
+        camera={camera}
+        markers={markers}
+        insets={insets}
+        onCameraChange={setVisibleCamera}
+        onUnavailable={onUnavailable}
+      />
+      <Row gap="sm" style={[styles.controls, { bottom: insets.bottom + spacing.md }]}>
+        <ZoomButtons
+          onZoom={(levelChange) => moveCamera({ ...visibleCamera, zoom: visibleCamera.zoom + levelChange })}
+        />
+        <IconButton
+          variant="floating"
+          icon={GpsFixIcon}
+          label={t('location.useMyLocation')}
+          onPress={showOwnPosition}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { position: 'absolute', right: spacing.md, pointerEvents: 'box-none' } });

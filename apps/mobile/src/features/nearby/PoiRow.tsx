@@ -1,0 +1,76 @@
+import { findNearestArea, type Poi, type WithDistance } from '@civic/contract';
+import { radius, spacing } from '@civic/theme';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { DetailRow } from '../../ui/DetailRow';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { TileRow } from '../../ui/TileRow';
+import { Touchable } from '../../ui/Touchable';
+import { useAreaLabel } from '../city/cityLabels';
+import { useAreasQuery } from '../city/cityQueries';
+import { formatDistance } from '../location/formatDistance';
+import { ToiletRatingRow } from '../toilets/ToiletRatingRow';
+import { DirectionsButton } from './DirectionsButton';
+import { POI_TILES } from './poiTiles';
+
+/** At 100% text size. A narrower window has no room for a button with text beside the name. */
+const MIN_TEXT_BUTTON_WINDOW_WIDTH = 360;
+/** Longer `details` appear only when the row is selected. */
+const MAX_INLINE_DETAILS_LENGTH = 24;
+
+interface PoiRowProps {
+  poi: WithDistance<Poi>;
+  isNearest: boolean;
+  /** A selected row expands to show its details. */
+  isSelected: boolean;
+  onPress: () => void;
+  onRate: () => void;
+}
+
+export function PoiRow({ poi, isNearest, isSelected, onPress, onRate }: PoiRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasInlineDetails = !isSelected && poi.details.length <= MAX_INLINE_DETAILS_LENGTH;
+  const note = isNearest ? t('nearby.nearest') : hasInlineDetails && poi.details;
+  const description = [formatDistance(t, poi.distanceM), note].filter(Boolean).join(' · ');
+
+  return (
+    <View style={[styles.row, isSelected && styles.selectedRow]}>
+      <Row gap="sm">
+        <Touchable aria-expanded={isSelected} onPress={onPress} style={styles.summary}>
+          <TileRow {...POI_TILES[poi.kind]} title={poi.name} description={description} />
+        </Touchable>
+        <DirectionsButton
+          poi={poi}
+          hasText={(isNearest || isSelected) && width >= MIN_TEXT_BUTTON_WINDOW_WIDTH * fontScale}
+        />
+      </Row>
+      {isSelected && <PoiDetails poi={poi} onRate={onRate} />}
+    </View>
+  );
+}
+
+function PoiDetails({ poi, onRate }: Pick<PoiRowProps, 'poi' | 'onRate'>): ReactElement {
+  const styles = useStyles();
+  const areaLabel = useAreaLabel(findNearestArea(useAreasQuery().data ?? [], poi)?.id ?? null);
+
+  return (
+    <Column gap="sm" style={styles.details}>
+      {poi.details !== '' && <Text isUserText>{poi.details}</Text>}
+      {areaLabel !== undefined && <DetailRow icon={MapPinIcon} text={areaLabel} color="textMuted" />}
+      {poi.kind === 'toilet' && <ToiletRatingRow toiletId={poi.id} onRate={onRate} />}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { marginHorizontal: spacing.sm, paddingHorizontal: spacing.sm, borderRadius: radius.card },
+  selectedRow: { marginVertical: spacing.xs, backgroundColor: colors.background },
+  summary: { flex: 1, paddingVertical: spacing.md },
+  details: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+}));

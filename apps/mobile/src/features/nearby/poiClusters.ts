@@ -1,0 +1,66 @@
+import type { Coordinates, Poi } from '@civic/contract';
+import Supercluster from 'supercluster';
+import { getDegreesPerPoint, type MapCamera, TILE_SIZE_POINTS } from '../../device/map';
+
+const CLUSTER_RADIUS_POINTS = 44;
+const MAX_CLUSTER_ZOOM = 16;
+/** A map reports its zoom level inexactly, and clusters change at whole levels. */
+const ZOOM_MARGIN = 0.2;
+
+export interface PoiCluster {
+  clusterId: number;
+  position: Coordinates;
+  poiCount: number;
+}
+
+export interface ClusterIndex {
+  /** Returns the clusters and single points up to `radiusPoints` from the camera's centre along each axis. */
+  listItems: (camera: MapCamera, radiusPoints: number) => (Poi | PoiCluster)[];
+  /** Returns the camera at which `cluster` splits. */
+  getClusterCamera: (cluster: PoiCluster) => MapCamera;
+  /** Returns the camera, at `minZoom` or closer, at which `poi` has a pin of its own. */
+  getPoiCamera: (poi: Poi, minZoom: number) => MapCamera;
+}
+
+export function buildClusterIndex(pois: readonly Poi[]): ClusterIndex {
+  const index = new Supercluster<{ poi: Poi }, object>({
+    extent: TILE_SIZE_POINTS,
+    radius: CLUSTER_RADIUS_POINTS,
+    maxZoom: MAX_CLUSTER_ZOOM,
+  });
+  index.load(
+    pois.map((poi) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [poi.lng, poi.lat] },
+      properties: { poi },
+    })),
+  );
+
+  function listItems({ lat, lng, zoom }: MapCamera, radiusPoints: number): (Poi | PoiCluster)[] {
+    const radius = radiusPoints * getDegreesPerPoint(zoom);
+    const features = index.getClusters([lng - radius, lat - radius, lng + radius, lat + radius], Math.floor(zoom));
+    return features.map(({ properties, geometry }) => {
+      if ('poi' in properties) return properties.poi;
+      const [clusterLng = lng, clusterLat = lat] = geometry.coordinates;
+      return {
+        clusterId: properties.cluster_id,
+        position: { lat: clusterLat, lng: clusterLng },
+        poiCount: properties.point_count,
+      };
+    });
+  }
+
+  return {
+    listItems,
+    getClusterCamera: ({ clusterId, position }) => ({
+      ...position,
+      zoom: index.getClusterExpansionZoom(clusterId) + ZOOM_MARGIN,
+    }),
+    getPoiCamera({ id, lat, lng }, minZoom) {
+      const camera = { lat, lng, zoom: Math.max(minZoom, Math.floor(minZoom) + ZOOM_MARGIN) };
+      while (camera.zoom < MAX_CLUSTER_ZOOM + 1 && !listItems(camera, 1).some((item) => 'id' in item && item.id === id))
+        camera.zoom += 1;
+      return camera;
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { getZoomLevel, type MapCamera } from '../../device/map';
+import { METRES_PER_LNG_DEGREE } from '../map/viewport';
+import type { ClusterIndex } from './poiClusters';
+import type { Nearby } from './useNearby';
+
+const MIN_ZOOM = 10;
+const MAX_ZOOM = 17.2;
+const OVERVIEW_POI_COUNT = 4;
+const MIN_OVERVIEW_RADIUS_M = 300;
+/** The overview's radius on screen, as a fraction of the window's height. */
+const OVERVIEW_RADIUS_FRACTION = 0.12;
+
+interface NearbyCamera {
+  /** Where the map was last told to go. */
+  camera: MapCamera;
+  /** Where the map last came to rest. */
+  visibleCamera: MapCamera;
+  setVisibleCamera: (camera: MapCamera) => void;
+  moveCamera: (camera: MapCamera) => void;
+  showOverview: () => void;
+}
+
+/** Moves the map when the selection, the origin or the points change. Otherwise it stays where the user has put it. */
+export function useNearbyCamera(nearby: Nearby, clusterIndex: ClusterIndex): NearbyCamera {
+  const { origin, selectedPoi } = nearby;
+  const overviewCamera = getOverviewCamera(nearby, useWindowDimensions().height * OVERVIEW_RADIUS_FRACTION);
+  const [camera, setCamera] = useState(overviewCamera);
+  const [visibleCamera, setVisibleCamera] = useState(overviewCamera);
+
+  const subject = selectedPoi?.id ?? origin.position;
+  const [applied, setApplied] = useState({ subject, clusterIndex });
+  if (subject !== applied.subject || clusterIndex !== applied.clusterIndex) {
+    setApplied({ subject, clusterIndex });
+    setCamera(selectedPoi ? limitZoom(clusterIndex.getPoiCamera(selectedPoi, visibleCamera.zoom)) : overviewCamera);
+  }
+
+  return {
+    camera,
+    visibleCamera,
+    setVisibleCamera,
+    moveCamera: (nextCamera) => setCamera(limitZoom(nextCamera)),
+    showOverview: () => setCamera(overviewCamera),
+  };
+}
+
+/** Centres the origin, and fits its nearest few points within `radiusPoints`. */
+function getOverviewCamera({ origin, nearbyPois, nearestPoi }: Nearby, radiusPoints: number): MapCamera {
+  const outermostPoi = nearbyPois.slice(0, OVERVIEW_POI_COUNT).at(-1) ?? nearestPoi;
+  const radiusDegrees = Math.max(MIN_OVERVIEW_RADIUS_M, outermostPoi?.distanceM ?? 0) / METRES_PER_LNG_DEGREE;
+  return limitZoom({ ...origin.position, zoom: getZoomLevel(radiusDegrees / radiusPoints) });
+}
+
+function limitZoom({ lat, lng, zoom }: MapCamera): MapCamera {
+  return { lat, lng, zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom)) };
+}

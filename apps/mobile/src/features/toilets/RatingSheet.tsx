@@ -1,0 +1,79 @@
+import {
+  hasErrorCode,
+  MAX_TOILET_COMMENT_LENGTH,
+  type Poi,
+  rateToilet,
+  type ToiletFeedbackRequest,
+  toiletFeedbackRequestSchema,
+} from '@civic/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/deviceServices';
+import { translateError } from '../../i18n/errorMessages';
+import { useConnection } from '../../session/useSession';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/fields/TextField';
+import { Sheet } from '../../ui/Sheet';
+import { showToast } from '../../ui/toast';
+import { type StarCount, StarPicker } from './StarPicker';
+import { cacheToiletRating } from './toiletRatings';
+
+const formSchema = toiletFeedbackRequestSchema.pick({ comment: true });
+
+interface RatingSheetProps {
+  toilet: Poi;
+  /** The component stays mounted while closed, which keeps the stars and the typed comment. */
+  isOpen: boolean;
+  onClose: () => void;
+  onRated: () => void;
+}
+
+export function RatingSheet({ toilet, isOpen, onClose, onRated }: RatingSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const connection = useConnection();
+  const queryClient = useQueryClient();
+  const [id] = useState(useDeviceServices().system.createUuid);
+  const [rating, setRating] = useState<StarCount | null>(null);
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { comment: '' } });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (feedback: ToiletFeedbackRequest) => rateToilet(connection, toilet.id, feedback),
+    onSuccess(toiletRating) {
+      cacheToiletRating(queryClient, toiletRating);
+      onRated();
+      showToast('success', t('toilets.thanks'));
+    },
+  });
+  if (!isOpen) return null;
+
+  const submitForm = form.handleSubmit(({ comment }) => rating && mutate({ id, rating, comment }));
+  const errorMessage = hasErrorCode(error, 'notFound') ? t('toilets.removed') : translateError(t, error);
+  const footer = (
+    <ActionBar
+      isPlain
+      hint={rating ? undefined : t('toilets.missingRating')}
+      errorMessage={error ? errorMessage : undefined}
+    >
+      <Button label={t('toilets.submit')} isDisabled={!rating} isBusy={isPending} onPress={submitForm} />
+    </ActionBar>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Sheet title={toilet.name} onClose={onClose} footer={footer}>
+        <StarPicker value={rating} onChange={setRating} />
+        <TextField
+          multiline
+          name="comment"
+          label={t('toilets.comment')}
+          note={t('common.optional')}
+          hint={t('toilets.commentHint')}
+          maxCharacterCount={MAX_TOILET_COMMENT_LENGTH}
+        />
+      </Sheet>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,71 @@
+import { defineStrings } from '../defineStrings';
+
+export const nearby = defineStrings(
+  {
+    segments: { wifi: 'Wi-Fi', callbox: 'Call boxes', places: 'Places & toilets' },
+    placeFilters: { places: 'All', keyLocation: 'Key locations', toilet: 'Toilets' },
+    counts: {
+      wifi_one: '{{count}} hotspot within 5 km',
+      wifi_other: '{{count}} hotspots within 5 km',
+      callbox_one: '{{count}} call box within 5 km',
+      callbox_other: '{{count}} call boxes within 5 km',
+      places_one: '{{count}} place within 5 km',
+      places_other: '{{count}} places within 5 km',
+      keyLocation_one: '{{count}} key location within 5 km',
+      keyLocation_other: '{{count}} key locations within 5 km',
+      toilet_one: '{{count}} toilet within 5 km',
+      toilet_other: '{{count}} toilets within 5 km',
+    },
+    empty: 'Nothing within 5 km',
+    fartherAway: 'You can get directions to one that is farther away.',
+    noneInCity: 'The city has not listed any yet. Please check again later.',
+    loadFailed: 'Could not load what is nearby',
+    nearest: 'Nearest',
+    directionsTo: 'Directions to {{name}}',
+    cluster: 'Zoom in on {{poiCount}} places',
+    ownPosition: 'Your location',
+    hideMap: 'Hide map',
+    showMap: 'Show map',
+    mapFailed: 'The street map could not load.',
+  },
+  {
+    segments: { wifi: 'వై-ఫై', callbox: 'కాల్ బాక్స్‌లు', places: 'ప్రదేశాలు, టాయిలెట్లు' },
+    placeFilters: { places: 'అన్నీ', keyLocation: 'ముఖ్య ప్రదేశాలు', toilet: 'టాయిలెట్లు' },
+    counts: {
+      wifi_one: '5 కి.మీ.లో {{count}} హాట్‌స్పాట్',
+      wifi_other: '5 కి.మీ.లో {{count}} హాట్‌స్పాట్‌లు',
+      callbox_one: '5 కి.మీ.లో {{count}} కాల్ బాక్స్',
+      callbox_other: '5 కి.మీ.లో {{count}} కాల్ బాక్స్‌లు',
+      places_one: '5 కి.మీ.లో {{count}} ప్రదేశం',
+      places_other: '5 కి.మీ.లో {{count}} ప్రదేశాలు',
+      keyLocation_one: '5 కి.మీ.లో {{count}} ముఖ్య ప్రదేశం',
+      keyLocation_other: '5 కి.మీ.లో {{count}} ముఖ్య ప్రదేశాలు',
+      toilet_one: '5 కి.మీ.లో {{count}} టాయిలెట్',
+      toilet_other: '5 కి.మీ.లో {{count}} టాయిలెట్లు',
+    },
+    empty: '5 కి.మీ. లోపు ఏమీ లేవు',
+    fartherAway: 'ఇంకా దూరంలో ఉన్నదానికి దారి చూడవచ్చు.',
+    noneInCity: 'నగరం ఇంకా వీటిని చేర్చలేదు. దయచేసి తర్వాత చూడండి.',
+    loadFailed: 'సమీప ప్రదేశాలు లోడ్ కాలేదు',
+    nearest: 'అతి దగ్గర',
+    directionsTo: '{{name}} కు దారి',
+    cluster: '{{poiCount}} ప్రదేశాలను దగ్గరగా చూడండి',
+    ownPosition: 'మీ లొకేషన్',
+    hideMap: 'జాబితా',
+    showMap: 'మ్యాప్',
+    mapFailed: 'వీధుల మ్యాప్ లోడ్ కాలేదు.',
+  },
+);
+
+export const distanceOrigin = defineStrings(
+  {
+    locating: 'Finding your location.',
+    homeArea: 'Distances are from your home area, {{area}}.',
+    cityCenter: 'Distances are from the city centre.',
+  },
+  {
+    locating: 'మీ లొకేషన్ వెతుకుతున్నాం.',
+    homeArea: 'దూరాలు మీ ప్రాంతం {{area}} నుండి.',
+    cityCenter: 'దూరాలు నగర కేంద్రం నుండి.',
+  },
+);

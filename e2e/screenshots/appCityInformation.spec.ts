@@ -1,0 +1,106 @@
+import { METRIC_KEYS } from '@civic/contract';
+import { createCitizen } from '../support/api';
+import { defineAppScreenshots } from '../support/appScreenshots';
+
+/** Captures the first load of `path` while the request that matches `requestPattern` is pending, then its failure. */
+async function captureFirstLoad(app, capture, { user, path, requestPattern, errorKey }) {
+  const pendingRoute = new Promise((resolve) => app.page.route(app.serverUrl + requestPattern, resolve, { times: 1 }));
+  await app.launch({ user, path });
+  await capture('loading', app.getByRole('progressbar', 'common.loading'));
+  await (await pendingRoute).abort();
+  await capture('error', app.getText(errorKey));
+}
+
+function replaceResponse(app, requestPattern, json) {
+  return app.page.route(app.serverUrl + requestPattern, (route) => route.fulfill({ json }));
+}
+
+defineAppScreenshots('nearby', async (app, capture) => {
+  const { page, t } = app;
+  const user = await createCitizen(app.serverUrl);
+  const nearestRow = page.getByRole('button', { name: t('nearby.nearest') });
+  const positionDot = app.getButton('nearby.ownPosition');
+  await app.launch({ user, path: '/nearby' });
+  await nearestRow.waitFor();
+  await capture('wifi', positionDot);
+  await app.getButton('location.zoomOut').click();
+  await capture('clusters', positionDot);
+
+  await app.getByRole('radio', 'nearby.segments.places').click();
+  await capture('places', page.getByText('MVP Colony bus station'));
+  await app.getByRole('radio', 'nearby.placeFilters.toilet').click();
+  await page.getByText('MVP Colony park toilet').click();
+  await capture('toilet-selected', app.getButton('toilets.rate'));
+
+  await app.getByRole('radio', 'nearby.segments.callbox').click();
+  await nearestRow.waitFor();
+  await app.changeSetting('network', 'offline');
+  await app.getButton('nearby.hideMap').click();
+  await capture('list-offline', page.getByRole('alert'));
+
+  await captureFirstLoad(app, capture, { user, path: '/nearby', requestPattern: '/pois/catalog?kind=wifi', errorKey: 'nearby.loadFailed' });
+
+  const distantHotspot = { id: '1', kind: 'wifi', name: 'Bheemili park', lat: 17.89, lng: 83.44, details: '' };
+  await replaceResponse(app, '/pois/catalog?kind=wifi', { version: '1', items: [distantHotspot] });
+  await app.launch({ user, path: '/nearby', settings: { location: 'blocked' } });
+  await capture('empty-blocked', app.getText('nearby.empty'));
+});
+
+defineAppScreenshots('air-quality', async (app, capture) => {
+  const { page, t } = app;
+  const user = await createCitizen(app.serverUrl);
+  const statCard = page.getByRole('button', { name: new RegExp(`${t('airQuality.title')} \\d`) });
+  await app.launch({ user });
+  await capture('home', statCard);
+  await statCard.click();
+  await capture('reading', app.getText('airQuality.pollutants'));
+  await app.getButton('airQuality.showFigures').scrollIntoViewIfNeeded();
+  await page.getByRole('slider').click();
+  await capture('trend', page.getByRole('slider'));
+
+  const pendurthiUser = await createCitizen(app.serverUrl, { areaId: 'pendurthi' });
+  await app.launch({ user: pendurthiUser, path: '/air-quality', settings: { location: 'denied' } });
+  await capture('stale', app.getText('airQuality.staleSensor'));
+
+  await captureFirstLoad(app, capture, { user, path: '/air-quality', requestPattern: '/air-quality/sensors', errorKey: 'airQuality.loadFailed' });
+});
+
+defineAppScreenshots('dashboard', async (app, capture) => {
+  const { page, t } = app;
+  const user = await createCitizen(app.serverUrl);
+  await app.launch({ user, path: '/dashboard' });
+  await capture('cards', app.getText('dashboard.revenue.title'));
+  for (const metricKey of METRIC_KEYS) {
+    await page.getByRole('button', { name: t(`dashboard.${metricKey}.title`) }).click();
+    await capture(metricKey, page.getByRole('slider').or(page.getByRole('radio')));
+    await app.getButton('common.back').click();
+  }
+
+  await captureFirstLoad(app, capture, { user, path: '/dashboard', requestPattern: '/dashboard', errorKey: 'dashboard.loadFailed' });
+
+  const items = METRIC_KEYS.map((key) => ({ key, series: [], updatedAt: null }));
+  await replaceResponse(app, '/dashboard', { items, nextCursor: null });
+  await app.getButton('common.retry').click();
+  await capture('empty', app.getText('dashboard.noData'));
+});
+
+defineAppScreenshots('toilets', async (app, capture) => {
+  await app.launch({ user: await createCitizen(app.serverUrl), path: '/toilets' });
+  await capture('list', app.getButton('toilets.rate'));
+  await app.getButton('toilets.rate').first().click();
+  await app.getByRole('radio', 'toilets.starCount', { count: 4 }).click();
+  await capture('rating', app.getButton('toilets.submit'));
+  await app.changeSetting('network', 'offline');
+  await app.getButton('toilets.submit').click();
+  await capture('rating-offline', app.getText('errors.networkError'));
+});
+
+defineAppScreenshots('contacts', async (app, capture) => {
+  const user = await createCitizen(app.serverUrl);
+  await app.launch({ user, path: '/contacts' });
+  await capture('list', app.page.getByText('Administration'));
+  await app.getField('contacts.search').fill('airport');
+  await capture('no-match', app.getText('contacts.noMatchTitle'));
+
+  await captureFirstLoad(app, capture, { user, path: '/contacts', requestPattern: '/contacts', errorKey: 'contacts.loadFailed' });
+});
