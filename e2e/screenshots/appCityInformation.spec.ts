@@ -38,7 +38,12 @@ defineAppScreenshots('nearby', async (app, capture) => {
   await app.getButton('nearby.hideMap').click();
   await capture('list-offline', page.getByRole('alert'));
 
-  await captureFirstLoad(app, capture, { user, path: '/nearby', requestPattern: '/pois/catalog?kind=wifi', errorKey: 'nearby.loadFailed' });
+  await captureFirstLoad(app, capture, {
+    user,
+    path: '/nearby',
+    requestPattern: '/pois/catalog?kind=wifi',
+    errorKey: 'nearby.loadFailed',
+  });
 
   const distantHotspot = { id: '1', kind: 'wifi', name: 'Bheemili park', lat: 17.89, lng: 83.44, details: '' };
   await replaceResponse(app, '/pois/catalog?kind=wifi', { version: '1', items: [distantHotspot] });
@@ -62,7 +67,12 @@ defineAppScreenshots('air-quality', async (app, capture) => {
   await app.launch({ user: pendurthiUser, path: '/air-quality', settings: { location: 'denied' } });
   await capture('stale', app.getText('airQuality.staleSensor'));
 
-  await captureFirstLoad(app, capture, { user, path: '/air-quality', requestPattern: '/air-quality/sensors', errorKey: 'airQuality.loadFailed' });
+  await captureFirstLoad(app, capture, {
+    user,
+    path: '/air-quality',
+    requestPattern: '/air-quality/sensors',
+    errorKey: 'airQuality.loadFailed',
+  });
 });
 
 defineAppScreenshots('dashboard', async (app, capture) => {
@@ -76,7 +86,12 @@ defineAppScreenshots('dashboard', async (app, capture) => {
     await app.getButton('common.back').click();
   }
 
-  await captureFirstLoad(app, capture, { user, path: '/dashboard', requestPattern: '/dashboard', errorKey: 'dashboard.loadFailed' });
+  await captureFirstLoad(app, capture, {
+    user,
+    path: '/dashboard',
+    requestPattern: '/dashboard',
+    errorKey: 'dashboard.loadFailed',
+  });
 
   const items = METRIC_KEYS.map((key) => ({ key, series: [], updatedAt: null }));
   await replaceResponse(app, '/dashboard', { items, nextCursor: null });
@@ -102,5 +117,10 @@ defineAppScreenshots('contacts', async (app, capture) => {
   await app.getField('contacts.search').fill('airport');
   await capture('no-match', app.getText('contacts.noMatchTitle'));
 
-  await captureFirstLoad(app, capture, { user, path: '/contacts', requestPattern: '/contacts', errorKey: 'contacts.loadFailed' });
+  await captureFirstLoad(app, capture, {
+    user,
+    path: '/contacts',
+    requestPattern: '/contacts',
+    errorKey: 'contacts.loadFailed',
+  });
 });

@@ -8,8 +8,8 @@ type Site = [name: string, details: string];
 /** Invented. An area's points are named after it and these sites. */
 const SITES: Record<Exclude<PoiKind, 'keyLocation'>, Site[]> = {
   wifi: [
-    ['Rythu Bazaar', '6 am to 8 pm'],
     ['park', '5 am to 9 pm'],
+    ['Rythu Bazaar', '6 am to 8 pm'],
     ['bus stop', 'All day'],
     ['library', '8 am to 8 pm. Closed on Fridays'],
     ['ward office', '10 am to 5 pm'],
@@ -21,7 +21,7 @@ const SITES: Record<Exclude<PoiKind, 'keyLocation'>, Site[]> = {
     ['bus shelter', 'Beside the route board. Press the red button and speak'],
   ],
   toilet: [
-    ['market toilet', '5 am to 10 pm. Free, with a wheelchair ramp'],
+    ['market toilet', '5 am to 9 pm. Has a ramp'],
     ['park toilet', 'All day. Free'],
   ],
 };

@@ -53,7 +53,10 @@ test('returns no sensor before the first reading', async ({ testServer }) => {
 });
 
 test('discards a future-dated reading and keeps the rest', async ({ testServer }) => {
-  await pollReadings(testServer, [{ sensorId: 'future', readAt: addHours(testServer.clock.now(), 1) }, { sensorId: 'valid' }]);
+  await pollReadings(testServer, [
+    { sensorId: 'future', readAt: addHours(testServer.clock.now(), 1) },
+    { sensorId: 'valid' },
+  ]);
 
   const { items } = await listSensors((await createCitizen(testServer)).connection);
 
@@ -80,7 +83,11 @@ test('an older reading that arrives later does not replace the latest', async ({
 test('averages the trend by city clock hour, with gaps for hours without readings', async ({ testServer }) => {
   // The clock shows 9:30 in the city, so these are read at 9:30, 9:00 and 7:59.
   const now = testServer.clock.now();
-  await pollReadings(testServer, [{ aqi: 90 }, { aqi: 70, readAt: subMinutes(now, 30) }, { aqi: 40, readAt: subMinutes(now, 91) }]);
+  await pollReadings(testServer, [
+    { aqi: 90 },
+    { aqi: 70, readAt: subMinutes(now, 30) },
+    { aqi: 40, readAt: subMinutes(now, 91) },
+  ]);
 
   const { reading } = await readAirQuality(testServer);
 
@@ -108,5 +115,8 @@ test('prunes readings after 15 days, and with them a sensor that has stopped rep
 });
 
 test('rejects a latitude outside its range', async ({ testServer }) => {
-  await expect(readAirQuality(testServer, { lat: 91, lng: 83.3 })).rejects.toMatchObject({ status: 400, fields: { lat: 'invalid' } });
+  await expect(readAirQuality(testServer, { lat: 91, lng: 83.3 })).rejects.toMatchObject({
+    status: 400,
+    fields: { lat: 'invalid' },
+  });
 });

@@ -44,13 +44,16 @@ test.for([
   ['duplicate', 1, 'notFixed'],
   ['notFound', 1, 'notFixed'],
   ['outOfScope', 1, 'notFixed'],
-])('counts the resolution %s after %i of 24 hours as %s', async ([resolutionCode, hours, expectedOutcome], { testServer }) => {
-  const { officer, complaint } = await createAssignedComplaint(testServer);
-  testServer.clock.advanceBy({ hours });
-  await updateComplaintStatus(officer.connection, complaint.id, buildResolution({ resolutionCode }));
+])(
+  'counts the resolution %s after %i of 24 hours as %s',
+  async ([resolutionCode, hours, expectedOutcome], { testServer }) => {
+    const { officer, complaint } = await createAssignedComplaint(testServer);
+    testServer.clock.advanceBy({ hours });
+    await updateComplaintStatus(officer.connection, complaint.id, buildResolution({ resolutionCode }));
 
-  expect(await readRefreshedMetric(testServer, 'grievances')).toEqual({ [expectedOutcome]: 1 });
-});
+    expect(await readRefreshedMetric(testServer, 'grievances')).toEqual({ [expectedOutcome]: 1 });
+  },
+);
 
 test.for([
   [{ hours: 25 }, { overdue: 1 }],
@@ -91,7 +94,8 @@ test('averages the AQI by city day, with the same weight for each sensor', async
 });
 
 test('counts the active hotspots of each area', async ({ testServer }) => {
-  for (const overrides of [{}, {}, { active: false }, { kind: 'callbox' }, { lat: 19 }]) await createPoi(testServer, overrides);
+  for (const overrides of [{}, {}, { active: false }, { kind: 'callbox' }, { lat: 19 }])
+    await createPoi(testServer, overrides);
 
   expect(await readRefreshedMetric(testServer, 'wifi')).toEqual({ 'mvp-colony': 2, outsideCity: 1 });
 });

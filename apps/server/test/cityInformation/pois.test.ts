@@ -32,11 +32,14 @@ test.for([
   expect(await listNearbyHotspots(testServer)).toHaveLength(expectedLength);
 });
 
-test.for([{ active: false }, { kind: 'callbox' }])('omits a point with %j from nearby hotspots', async (overrides, { testServer }) => {
-  await createPoi(testServer, overrides);
+test.for([{ active: false }, { kind: 'callbox' }])(
+  'omits a point with %j from nearby hotspots',
+  async (overrides, { testServer }) => {
+    await createPoi(testServer, overrides);
 
-  expect(await listNearbyHotspots(testServer)).toEqual([]);
-});
+    expect(await listNearbyHotspots(testServer)).toEqual([]);
+  },
+);
 
 test('the catalog holds the active points at any distance', async ({ testServer }) => {
   await createPoi(testServer, { name: 'Distant', ...getPositionAtDistance(20_000) });

@@ -52,14 +52,20 @@ test("refuses another user's idempotency key", async ({ testServer, toilet }) =>
   const feedback = buildFeedback();
   await rateAsNewCitizen(testServer, toilet, feedback);
 
-  await expect(rateAsNewCitizen(testServer, toilet, feedback)).rejects.toMatchObject({ status: 409, code: 'idConflict' });
+  await expect(rateAsNewCitizen(testServer, toilet, feedback)).rejects.toMatchObject({
+    status: 409,
+    code: 'idConflict',
+  });
 });
 
-test.for([{ active: false }, { kind: 'wifi' }])('refuses to rate a point with %j', async (columns, { testServer, toilet }) => {
-  await updatePoi(testServer, toilet, columns);
+test.for([{ active: false }, { kind: 'wifi' }])(
+  'refuses to rate a point with %j',
+  async (columns, { testServer, toilet }) => {
+    await updatePoi(testServer, toilet, columns);
 
-  await expect(rateAsNewCitizen(testServer, toilet)).rejects.toMatchObject({ status: 404 });
-});
+    await expect(rateAsNewCitizen(testServer, toilet)).rejects.toMatchObject({ status: 404 });
+  },
+);
 
 test.for([
   ['a rating of 0', { rating: 0 }, { rating: 'invalid' }],
@@ -106,7 +112,12 @@ test("pages one toilet's comments, newest first", async ({ testServer, toilet, e
   expect(secondPage).toMatchObject({ items: [{ comment: 'Comment 0' }], nextCursor: null });
 });
 
-test("erasing a user's data removes only that user's comments, and keeps the stars", async ({ testServer, toilet, citizen, editor }) => {
+test("erasing a user's data removes only that user's comments, and keeps the stars", async ({
+  testServer,
+  toilet,
+  citizen,
+  editor,
+}) => {
   await rateToilet(citizen.connection, toilet.id, buildFeedback({ comment: 'I live next door.' }));
   await rateAsNewCitizen(testServer, toilet, { comment: 'No water.' });
 

@@ -31,7 +31,14 @@ export function buildFeedback(overrides = {}) {
 /** Runs the scheduled jobs while the feed holds one reading for each of `readingOverrides`. */
 export async function pollReadings(testServer, readingOverrides) {
   const pollutants = { pm25: 41, pm10: 86, no2: 28, so2: 11, co: 0.7, o3: null };
-  const defaults = { sensorId: 'ENV-01', name: 'MVP Circle', ...ORIGIN, aqi: 86, ...pollutants, readAt: testServer.clock.now() };
+  const defaults = {
+    sensorId: 'ENV-01',
+    name: 'MVP Circle',
+    ...ORIGIN,
+    aqi: 86,
+    ...pollutants,
+    readAt: testServer.clock.now(),
+  };
   const readings = readingOverrides.map((overrides) => ({ ...defaults, ...overrides }));
   testServer.sensorFeed.fetchReadings = async () => ({ readings, malformedCount: 0 });
   await testServer.runScheduledJobs();

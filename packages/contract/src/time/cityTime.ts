@@ -16,6 +16,7 @@ const FORMAT_OPTIONS = {
   dateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   hour: { hour: 'numeric', hour12: true },
   shortMonth: { month: 'short' },
+  month: { month: 'long' },
   monthWithYear: { month: 'long', year: 'numeric' },
 } as const;
 

@@ -10,7 +10,8 @@ import { BarPlot } from '../../ui/charts/BarPlot';
 import { CategoryAxis } from '../../ui/charts/CategoryAxis';
 import { ProgressRing } from '../../ui/charts/ProgressRing';
 import { RowPlot } from '../../ui/charts/RowPlot';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { MetricHeadline } from './MetricHeadline';
 import { METRIC_COLORS, type MetricView } from './metricView';
 import { useMetricView } from './useMetricView';
@@ -35,7 +36,7 @@ export function MetricCard({ metric }: { metric: DashboardMetric }): ReactElemen
 
 function ChartPreview({
   metricKey,
-  view: { points, fraction = 0 },
+  view: { points, fraction = 0, note },
 }: {
   metricKey: MetricKey;
   view: MetricView;
@@ -62,11 +63,21 @@ function ChartPreview({
       );
     case 'grievances':
     case 'streetLighting':
-      return <ProgressRing fraction={fraction} color={color} />;
+      return (
+        <Row gap="sm" canWrap>
+          <ProgressRing fraction={fraction} color={color} />
+          {note !== undefined && (
+            <Text variant="caption" color="textMuted" style={styles.note}>
+              {note}
+            </Text>
+          )}
+        </Row>
+      );
   }
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.sm, justifyContent: 'space-between' },
+  note: { flexGrow: 1, flexBasis: 60 },
   rowCard: { flexDirection: 'row', alignItems: 'center' },
 });

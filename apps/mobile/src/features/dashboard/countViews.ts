@@ -1,4 +1,5 @@
 import { GRIEVANCE_OUTCOMES, type MetricSeries } from '@civic/contract';
+import type { TFunction } from 'i18next';
 import { type ChartPoint, formatNumber } from '../../ui/charts/chartData';
 import { getLocalName } from '../city/cityLabels';
 import type { MetricContext, MetricView } from './metricView';
@@ -24,13 +25,14 @@ export function buildGrievanceView(series: MetricSeries, { t }: MetricContext): 
           figure: formatPercent(onTimeCount, decidedCount),
           qualifier: t('dashboard.grievances.onTime'),
           fraction: onTimeCount / decidedCount,
+          note: `${formatNumber(totalCount)} ${t('dashboard.grievances.received')}`,
         };
 
   return {
     ...headline,
     unitLabel: t('dashboard.grievances.unit'),
     points: GRIEVANCE_OUTCOMES.map((outcome) => ({
-      ...createCountPoint(t(`dashboard.grievances.outcomes.${outcome}`), getValue(series, outcome), totalCount),
+      ...createCountPoint(t, t(`dashboard.grievances.outcomes.${outcome}`), getValue(series, outcome), totalCount),
       color: OUTCOME_COLORS[outcome],
     })),
   };
@@ -46,7 +48,7 @@ export function buildToiletFeedbackView(series: MetricSeries, { t }: MetricConte
     qualifier: t('dashboard.toiletFeedback.outOfFive'),
     unitLabel: t('dashboard.toiletFeedback.unit'),
     points: series.map(({ label, value }) => ({
-      ...createCountPoint(t('toilets.starCount', { count: Number(label) }), value, totalCount),
+      ...createCountPoint(t, t('toilets.starCount', { count: Number(label) }), value, totalCount),
       axisLabel: label,
     })),
   };
@@ -65,7 +67,7 @@ export function buildWifiView(series: MetricSeries, { t, language, areas }: Metr
     points: series.map(({ label, value }) => ({
       label: namesByLabel.get(label) ?? t('city.area'),
       value,
-      valueText: formatNumber(value),
+      valueText: `${formatNumber(value)} ${t('dashboard.wifi.hotspots', { count: value })}`,
     })),
   };
 }
@@ -82,8 +84,8 @@ export function buildStreetLightingView(series: MetricSeries, { t }: MetricConte
     fraction: workingCount / totalCount,
     unitLabel: t('dashboard.streetLighting.unit'),
     points: [
-      createCountPoint(t('dashboard.streetLighting.working'), workingCount, totalCount),
-      { ...createCountPoint(t('dashboard.streetLighting.faulty'), faultyCount, totalCount), color: 'rating' },
+      createCountPoint(t, t('dashboard.streetLighting.working'), workingCount, totalCount),
+      { ...createCountPoint(t, t('dashboard.streetLighting.faulty'), faultyCount, totalCount), color: 'rating' },
     ],
   };
 }
@@ -96,8 +98,12 @@ function getValue(series: MetricSeries, label: string): number {
   return series.find((point) => point.label === label)?.value ?? 0;
 }
 
-function createCountPoint(label: string, count: number, totalCount: number): ChartPoint {
-  return { label, value: count, valueText: `${formatNumber(count)} · ${formatPercent(count, totalCount)}` };
+function createCountPoint(t: TFunction, label: string, count: number, totalCount: number): ChartPoint {
+  return {
+    label,
+    value: count,
+    valueText: t('dashboard.share', { part: formatNumber(count), total: formatNumber(totalCount) }),
+  };
 }
 
 /** Rounding never gives 0% or 100%: those mean none and all. */

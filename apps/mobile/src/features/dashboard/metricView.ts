@@ -16,10 +16,12 @@ export const METRIC_COLORS: Record<MetricKey, ColorName> = {
 export interface MetricView {
   /** Example: "87%". */
   figure: string;
-  /** Example: "fixed on time". */
+  /** Example: "on time". */
   qualifier: string;
   /** From 0 to 1, if `figure` is a percentage. */
   fraction?: number;
+  /** Shown beside the card's ring. */
+  note?: string;
   /** The comparison with the previous period. */
   change?: { isIncrease: boolean; text: string };
   unitLabel: string;

@@ -60,7 +60,7 @@ function getRevenueChange(series: MetricSeries, { t, language }: MetricContext):
   if (percent === 0) return undefined;
 
   const isIncrease = latest.value > previous.value;
-  const month = formatMonth(previous.label, 'shortMonth', language);
+  const month = formatMonth(previous.label, 'month', language);
   return {
     isIncrease,
     text: t(isIncrease ? 'dashboard.revenue.increase' : 'dashboard.revenue.decrease', { percent, month }),
@@ -78,6 +78,6 @@ function formatRevenue(t: TFunction, rupees: number): string {
 }
 
 /** Officials enter the labels. One that is not a month such as "2026-12" is shown as entered. */
-function formatMonth(label: string, style: 'shortMonth' | 'monthWithYear', language: Language): string {
+function formatMonth(label: string, style: 'shortMonth' | 'month' | 'monthWithYear', language: Language): string {
   return /^\d{4}-(0[1-9]|1[0-2])$/.test(label) ? formatInstant(`${label}-01`, style, language) : label;
 }

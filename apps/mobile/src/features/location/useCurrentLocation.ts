@@ -54,7 +54,8 @@ export function useRecentLocation({ maxAgeMs, canAskPermission }: RecentLocation
     staleTime: (query) => (query.state.data?.fix ? maxAgeMs : 0),
     refetchOnReconnect: false,
   });
-  const { refetch } = locationQuery;
+  const { data, refetch } = locationQuery;
+  const isPermissionNeeded = canAskPermission && data?.failure === 'denied';
 
   useEffect(() => {
     async function askPermission(): Promise<void> {
@@ -62,8 +63,8 @@ export function useRecentLocation({ maxAgeMs, canAskPermission }: RecentLocation
       await location.requestPermission();
       await refetch();
     }
-    if (canAskPermission) void askPermission();
-  }, [canAskPermission, location, refetch]);
+    if (isPermissionNeeded) void askPermission();
+  }, [isPermissionNeeded, location, refetch]);
 
   return useLocationState(locationQuery);
 }

@@ -1,4 +1,4 @@
-import { radius, spacing } from '@civic/theme';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@civic/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +14,8 @@ const MIN_SWIPE_DISTANCE = 16;
 interface ListPanelProps {
   title: string;
   isMapVisible: boolean;
-  onMapVisibilityChange: (isMapVisible: boolean) => void;
+  /** Absent if there is no map to show. */
+  onMapVisibilityChange?: (isMapVisible: boolean) => void;
   children: ReactNode;
 }
 
@@ -26,21 +27,23 @@ export function ListPanel({ title, isMapVisible, onMapVisibilityChange, children
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
-    .onEnd(({ translationY }) => onMapVisibilityChange(translationY > 0));
+    .onEnd(({ translationY }) => onMapVisibilityChange?.(translationY > 0));
 
   return (
     <View style={styles.panel}>
       <GestureDetector gesture={swipeGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />
-          <Row gap="sm" justify="space-between">
+          <Row gap="sm" justify="space-between" style={{ minHeight: MIN_TOUCH_TARGET }}>
             <Text role="heading" variant="heading">
               {title}
             </Text>
-            <TextLink
-              label={t(isMapVisible ? 'nearby.hideMap' : 'nearby.showMap')}
-              onPress={() => onMapVisibilityChange(!isMapVisible)}
-            />
+            {onMapVisibilityChange && (
+              <TextLink
+                label={t(isMapVisible ? 'nearby.hideMap' : 'nearby.showMap')}
+                onPress={() => onMapVisibilityChange(!isMapVisible)}
+              />
+            )}
           </Row>
         </View>
       </GestureDetector>

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { ZoomButtons } from '../map/ZoomButtons';
 import { ClusterPin, PoiPin, PositionDot } from './MapPins';
-import { buildClusterIndex, type PoiCluster } from './poiClusters';
+import { buildClusterIndex, type ClusterIndex, type PoiCluster } from './poiClusters';
 import type { Nearby } from './useNearby';
 import { useNearbyCamera } from './useNearbyCamera';
 
@@ -27,9 +27,7 @@ export function NearbyMap({ MarkerMap, nearby, insets, onUnavailable }: NearbyMa
   const { origin, poisQuery, nearestPoi, selectedPoi, selectPoi } = nearby;
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  // Clustering thousands of points takes a slow phone several frames, so the list renders first.
-  const deferredPois = useDeferredValue(poisQuery.pois, NO_POIS);
-  const clusterIndex = useMemo(() => buildClusterIndex(deferredPois), [deferredPois]);
+  const clusterIndex = useClusterIndex(poisQuery.pois, nearestPoi?.id);
   const { camera, visibleCamera, moveCamera, showOverview, setVisibleCamera } = useNearbyCamera(nearby, clusterIndex);
 
   function showOwnPosition(): void {
@@ -64,7 +62,10 @@ export function NearbyMap({ MarkerMap, nearby, insets, onUnavailable }: NearbyMa
 
   const markers = clusterIndex
     .listItems(visibleCamera, width * MARKER_RADIUS_FRACTION)
+    // The deferred index can still hold a point that has just become the nearest.
+    .filter((item) => 'clusterId' in item || item.id !== nearestPoi?.id)
     .map((item) => ('clusterId' in item ? createClusterMarker(item) : createPoiMarker(item)));
+  if (nearestPoi) markers.push(createPoiMarker(nearestPoi));
   if (origin.fix)
     markers.push({
       key: 'fix',
@@ -96,6 +97,14 @@ export function NearbyMap({ MarkerMap, nearby, insets, onUnavailable }: NearbyMa
       </Row>
     </>
   );
+}
+
+/** Leaves out the nearest point, which always has a pin of its own. */
+function useClusterIndex(pois: readonly Poi[], nearestId: string | undefined): ClusterIndex {
+  const clusteredPois = useMemo(() => pois.filter(({ id }) => id !== nearestId), [pois, nearestId]);
+  // Clustering thousands of points takes a slow phone several frames, so the list renders first.
+  const deferredPois = useDeferredValue(clusteredPois, NO_POIS);
+  return useMemo(() => buildClusterIndex(deferredPois), [deferredPois]);
 }
 
 const styles = StyleSheet.create({ controls: { position: 'absolute', right: spacing.md, pointerEvents: 'box-none' } });

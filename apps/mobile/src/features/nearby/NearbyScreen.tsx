@@ -23,13 +23,14 @@ export function NearbyScreen(): ReactElement {
   const segmentsTop = useSafeAreaInsets().top + spacing.md;
   const nearby = useNearby();
   const { ratingSheet, openRatingSheet } = useRatingSheet();
-  const [isMapVisible, setIsMapVisible] = useState(true);
+  const [isMapEnabled, setIsMapEnabled] = useState(true);
   const [hasStreetMapFailed, setHasStreetMapFailed] = useState(false);
   const { filter, poisQuery, nearbyPois } = nearby;
+  const isMapVisible = isMapEnabled && !poisQuery.isLoadingError;
 
   function showListAlone(): void {
     setHasStreetMapFailed(true);
-    setIsMapVisible(false);
+    setIsMapEnabled(false);
   }
 
   function getTitle(): string {
@@ -54,7 +55,11 @@ export function NearbyScreen(): ReactElement {
           <NearbySegments filter={filter} onChange={nearby.selectFilter} />
         </View>
       </View>
-      <ListPanel title={getTitle()} isMapVisible={isMapVisible} onMapVisibilityChange={setIsMapVisible}>
+      <ListPanel
+        title={getTitle()}
+        isMapVisible={isMapVisible}
+        onMapVisibilityChange={poisQuery.isLoadingError ? undefined : setIsMapEnabled}
+      >
         <PoiList
           key={filter}
           nearby={nearby}

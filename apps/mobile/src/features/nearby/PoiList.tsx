@@ -4,8 +4,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Column, Divider } from '../../ui/layout';
+import { Column, Divider, Row } from '../../ui/layout';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { Text } from '../../ui/Text';
 import { useRefreshControl } from '../../ui/useRefreshControl';
@@ -86,10 +87,28 @@ function ListPlaceholder({ nearby: { filter, poisQuery, nearestPoi } }: { nearby
   return (
     <>
       {filter === 'callbox' && <EmergencyCallButton phoneNumber={emergencyNumber} />}
-      <QueryPlaceholder query={poisQuery} errorTitle={t('nearby.loadFailed')}>
-        <Text color="textMuted">{t(nearestPoi ? 'nearby.fartherAway' : 'nearby.noneInCity')}</Text>
+      <QueryPlaceholder query={poisQuery} errorTitle={t('nearby.loadFailed')} skeleton={<RowsSkeleton />}>
+        <Text color="textMuted" style={styles.emptyMessage}>
+          {t(nearestPoi ? 'nearby.fartherAway' : 'nearby.noneInCity')}
+        </Text>
       </QueryPlaceholder>
     </>
+  );
+}
+
+function RowsSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: 5 }, (_row, index) => (
+        <Row key={index} gap="md" style={{ paddingTop: spacing.md }}>
+          <SkeletonBlock width={44} height={44} />
+          <Column gap="sm" isFlexible>
+            <SkeletonBlock width="70%" height={16} />
+            <SkeletonBlock width="40%" height={12} />
+          </Column>
+        </Row>
+      ))}
+    </Skeleton>
   );
 }
 
@@ -103,6 +122,7 @@ function RowSeparator(): ReactElement {
 
 const styles = StyleSheet.create({
   notices: { paddingHorizontal: spacing.lg },
+  emptyMessage: { paddingVertical: spacing.sm },
   content: { paddingBottom: spacing.xxxl },
   separator: { marginLeft: 72, marginRight: spacing.lg },
 });

@@ -1,10 +1,8 @@
 import { findNearestArea, type Poi, type WithDistance } from '@civic/contract';
 import { radius, spacing } from '@civic/theme';
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { DetailRow } from '../../ui/DetailRow';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
@@ -60,9 +58,13 @@ function PoiDetails({ poi, onRate }: Pick<PoiRowProps, 'poi' | 'onRate'>): React
   const areaLabel = useAreaLabel(findNearestArea(useAreasQuery().data ?? [], poi)?.id ?? null);
 
   return (
-    <Column gap="sm" style={styles.details}>
+    <Column gap="xs" style={styles.details}>
       {poi.details !== '' && <Text isUserText>{poi.details}</Text>}
-      {areaLabel !== undefined && <DetailRow icon={MapPinIcon} text={areaLabel} color="textMuted" />}
+      {areaLabel !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {areaLabel}
+        </Text>
+      )}
       {poi.kind === 'toilet' && <ToiletRatingRow toiletId={poi.id} onRate={onRate} />}
     </Column>
   );

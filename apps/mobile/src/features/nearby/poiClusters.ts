@@ -18,7 +18,7 @@ export interface ClusterIndex {
   listItems: (camera: MapCamera, radiusPoints: number) => (Poi | PoiCluster)[];
   /** Returns the camera at which `cluster` splits. */
   getClusterCamera: (cluster: PoiCluster) => MapCamera;
-  /** Returns the camera, at `minZoom` or closer, at which `poi` has a pin of its own. */
+  /** Returns the camera, at `minZoom` or closer, at which `poi` is in no cluster. */
   getPoiCamera: (poi: Poi, minZoom: number) => MapCamera;
 }
 
@@ -57,10 +57,11 @@ export function buildClusterIndex(pois: readonly Poi[]): ClusterIndex {
       zoom: index.getClusterExpansionZoom(clusterId) + ZOOM_MARGIN,
     }),
     getPoiCamera({ id, lat, lng }, minZoom) {
-      const camera = { lat, lng, zoom: Math.max(minZoom, Math.floor(minZoom) + ZOOM_MARGIN) };
-      while (camera.zoom < MAX_CLUSTER_ZOOM + 1 && !listItems(camera, 1).some((item) => 'id' in item && item.id === id))
-        camera.zoom += 1;
-      return camera;
+      for (let zoom = Math.max(minZoom, Math.floor(minZoom) + ZOOM_MARGIN); zoom < MAX_CLUSTER_ZOOM + 2; zoom++) {
+        const camera = { lat, lng, zoom };
+        if (listItems(camera, 1).some((item) => 'id' in item && item.id === id)) return camera;
+      }
+      return { lat, lng, zoom: minZoom };
     },
   };
 }

@@ -15,7 +15,7 @@ const OVERVIEW_RADIUS_FRACTION = 0.12;
 interface NearbyCamera {
   /** Where the map was last told to go. */
   camera: MapCamera;
-  /** Where the map last came to rest. */
+  /** `camera`, or where the user has since moved the map. */
   visibleCamera: MapCamera;
   setVisibleCamera: (camera: MapCamera) => void;
   moveCamera: (camera: MapCamera) => void;
@@ -29,20 +29,20 @@ export function useNearbyCamera(nearby: Nearby, clusterIndex: ClusterIndex): Nea
   const [camera, setCamera] = useState(overviewCamera);
   const [visibleCamera, setVisibleCamera] = useState(overviewCamera);
 
+  function moveCamera(target: MapCamera): void {
+    const nextCamera = limitZoom(target);
+    setCamera(nextCamera);
+    setVisibleCamera(nextCamera);
+  }
+
   const subject = selectedPoi?.id ?? origin.position;
   const [applied, setApplied] = useState({ subject, clusterIndex });
   if (subject !== applied.subject || clusterIndex !== applied.clusterIndex) {
     setApplied({ subject, clusterIndex });
-    setCamera(selectedPoi ? limitZoom(clusterIndex.getPoiCamera(selectedPoi, visibleCamera.zoom)) : overviewCamera);
+    moveCamera(selectedPoi ? clusterIndex.getPoiCamera(selectedPoi, visibleCamera.zoom) : overviewCamera);
   }
 
-  return {
-    camera,
-    visibleCamera,
-    setVisibleCamera,
-    moveCamera: (nextCamera) => setCamera(limitZoom(nextCamera)),
-    showOverview: () => setCamera(overviewCamera),
-  };
+  return { camera, visibleCamera, setVisibleCamera, moveCamera, showOverview: () => moveCamera(overviewCamera) };
 }
 
 /** Centres the origin, and fits its nearest few points within `radiusPoints`. */

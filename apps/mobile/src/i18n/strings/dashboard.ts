@@ -8,6 +8,7 @@ export const dashboard = defineStrings(
     noDataMessage: 'This chart will appear when the city has figures for it.',
     updated: 'Updated {{time}}',
     allFigures: 'All figures',
+    share: '{{part}} of {{total}}',
     revenue: {
       title: 'Revenue',
       description: 'What the city collected each month, as reported by its officials.',
@@ -72,6 +73,7 @@ export const dashboard = defineStrings(
     noDataMessage: 'నగరం వద్ద గణాంకాలు ఉన్నప్పుడు ఈ చార్ట్ కనిపిస్తుంది.',
     updated: 'అప్‌డేట్: {{time}}',
     allFigures: 'అన్ని గణాంకాలు',
+    share: '{{total}}లో {{part}}',
     revenue: {
       title: 'ఆదాయం',
       description: 'అధికారులు తెలిపిన ప్రకారం నగరం ప్రతి నెలా వసూలు చేసిన మొత్తం.',

@@ -29,7 +29,7 @@ export const nearby = defineStrings(
     mapFailed: 'The street map could not load.',
   },
   {
-    segments: { wifi: 'వై-ఫై', callbox: 'కాల్ బాక్స్‌లు', places: 'ప్రదేశాలు, టాయిలెట్లు' },
+    segments: { wifi: 'వై-ఫై', callbox: 'కాల్ బాక్స్', places: 'ప్రదేశాలు' },
     placeFilters: { places: 'అన్నీ', keyLocation: 'ముఖ్య ప్రదేశాలు', toilet: 'టాయిలెట్లు' },
     counts: {
       wifi_one: '5 కి.మీ.లో {{count}} హాట్‌స్పాట్',
