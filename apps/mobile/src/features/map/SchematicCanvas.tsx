@@ -37,22 +37,20 @@ export function SchematicCanvas(props: SchematicCanvasProps): ReactElement {
     onViewportChange((current) => ({ ...current, width: layout.width, height: layout.height }));
   }
 
-  const gesture = Gesture.Race(
-    Gesture.Simultaneous(
-      Gesture.Pan()
-        .runOnJS(true)
-        .onChange(({ changeX: x, changeY: y }) => onViewportChange((current) => panViewport(current, { x, y }))),
-      Gesture.Pinch()
-        .runOnJS(true)
-        .onChange(({ scaleChange }) => onViewportChange((current) => zoomViewport(current, scaleChange))),
-    ),
-    Gesture.Tap()
+  const moveGesture = Gesture.Simultaneous(
+    Gesture.Pan()
       .runOnJS(true)
-      .onStart((point) => onPress?.(convertToCoordinates(viewport, point))),
+      .onChange(({ changeX: x, changeY: y }) => onViewportChange((current) => panViewport(current, { x, y }))),
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange }) => onViewportChange((current) => zoomViewport(current, scaleChange))),
   );
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .onStart((point) => onPress?.(convertToCoordinates(viewport, point)));
 
-  return (
-    <View style={[StyleSheet.absoluteFill, styles.land]} onLayout={resizeMap}>
+  const map = (
+    <View collapsable={false} style={[StyleSheet.absoluteFill, styles.land]} onLayout={resizeMap}>
       {viewport.width > 0 && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <SchematicTerrain viewport={viewport} areas={areas} highlight={highlight} />
@@ -68,13 +66,16 @@ export function SchematicCanvas(props: SchematicCanvasProps): ReactElement {
         </View>
       )}
       {isInteractive && (
-        <GestureDetector gesture={gesture}>
+        <GestureDetector gesture={tapGesture}>
           <View role="img" aria-label={t('location.map')} collapsable={false} style={StyleSheet.absoluteFill} />
         </GestureDetector>
       )}
       {children}
     </View>
   );
+
+  // This detector contains the markers, so that a drag can start on one of them.
+  return isInteractive ? <GestureDetector gesture={moveGesture}>{map}</GestureDetector> : map;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,6 +1,6 @@
 import { MIN_TOUCH_TARGET } from '@civic/theme';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   getDegreesPerPoint,
   getZoomLevel,
@@ -47,20 +47,27 @@ export function SchematicMarkerMap({ camera, markers, insets, onCameraChange }: 
 }
 
 function SchematicMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewport }): ReactElement {
-  const { label, position, zIndex, onPress, view } = marker;
-  const { x, y } = convertToViewPoint(viewport, position);
+  const { x, y } = convertToViewPoint(viewport, marker.position);
 
   return (
-    <Touchable
-      aria-label={label}
-      disabled={!onPress}
-      onPress={onPress}
-      style={[styles.marker, { left: x - MIN_TOUCH_TARGET / 2, top: y - MIN_TOUCH_TARGET / 2, zIndex }]}
-    >
+    <View style={[styles.marker, { transform: [{ translateX: x }, { translateY: y }], zIndex: marker.zIndex }]}>
+      <MarkerButton marker={marker} />
+    </View>
+  );
+}
+
+/** Memoised, because a drag moves every marker in every frame. */
+const MarkerButton = memo(function MarkerButton({
+  marker: { label, onPress, view },
+}: {
+  marker: MapMarker;
+}): ReactElement {
+  return (
+    <Touchable aria-label={label} disabled={!onPress} onPress={onPress} style={styles.button}>
       {view}
     </Touchable>
   );
-}
+});
 
 function createViewport(
   camera: MapCamera,
@@ -77,11 +84,6 @@ function getCamera(viewport: Viewport, centerOffset: number): MapCamera {
 }
 
 const styles = StyleSheet.create({
-  marker: {
-    position: 'absolute',
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  marker: { position: 'absolute', left: -MIN_TOUCH_TARGET / 2, top: -MIN_TOUCH_TARGET / 2 },
+  button: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

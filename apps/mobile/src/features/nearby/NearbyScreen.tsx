@@ -78,7 +78,8 @@ const useStyles = createThemedStyles((colors) => ({
   // The map continues behind the panel's rounded corners.
   map: { position: 'absolute', top: 0, left: 0, right: 0, bottom: -radius.sheet },
   segments: {
-    marginHorizontal: spacing.lg,
+    // Leaves each label one line at a width of 320.
+    marginHorizontal: '3%',
     marginBottom: spacing.md,
     borderRadius: radius.card,
     boxShadow: `0 2px 8px 2px ${colors.shadow}`,

@@ -2,7 +2,7 @@ import type { Coordinates, Poi } from '@civic/contract';
 import Supercluster from 'supercluster';
 import { getDegreesPerPoint, type MapCamera, TILE_SIZE_POINTS } from '../../device/map';
 
-const CLUSTER_RADIUS_POINTS = 44;
+const CLUSTER_RADIUS_POINTS = 50;
 const MAX_CLUSTER_ZOOM = 16;
 /** A map reports its zoom level inexactly, and clusters change at whole levels. */
 const ZOOM_MARGIN = 0.2;

@@ -7,7 +7,7 @@ import type { Nearby } from './useNearby';
 
 const MIN_ZOOM = 10;
 const MAX_ZOOM = 17.2;
-const OVERVIEW_POI_COUNT = 4;
+const OVERVIEW_POI_COUNT = 3;
 const MIN_OVERVIEW_RADIUS_M = 300;
 /** The overview's radius on screen, as a fraction of the window's height. */
 const OVERVIEW_RADIUS_FRACTION = 0.12;

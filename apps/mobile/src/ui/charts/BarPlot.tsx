@@ -29,8 +29,7 @@ export function BarPlot({
       return (
         <Rect
           key={index}
-          x={(index + 0.5) * bandWidth - barWidth / 2}
-          y={height - barHeight}
+          transform={`translate(${(index + 0.5) * bandWidth - barWidth / 2} ${height - barHeight})`}
           width={barWidth}
           height={barHeight}
           rx={Math.min(MAX_CORNER_RADIUS, barWidth / 3)}
