@@ -1,13 +1,9 @@
+import { listNearbyPois } from '@civic/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Button } from 'react-native';
 import { FAKE_POSITION } from '../../dev/fakes/fakeLocation';
 import { createCitizen } from '../support/api';
-import {
-  createDeviceWithUnaskedPermission,
-  createPrefetchedDevice,
-  findNearestPoi,
-  replaceResponse,
-} from '../support/cityInformation';
+import { createDeviceWithUnaskedPermission, createPrefetchedDevice, replaceResponse } from '../support/cityInformation';
 import { createFakeDevice } from '../support/fakeDevice';
 import { buildPoi } from '../support/pois';
 import {
@@ -108,7 +104,7 @@ test('shows the list alone if the street map fails', async () => {
 });
 
 test('finds the nearest call box offline, although the screen was never opened', async () => {
-  const callBox = await findNearestPoi(citizen, 'callbox');
+  const [callBox] = (await listNearbyPois(citizen.connection, 'callbox', FAKE_POSITION)).items;
   renderApp({ device: await createPrefetchedDevice(citizen), path: '/nearby' });
 
   await pressControl('radio', 'Call boxes');

@@ -1,14 +1,10 @@
-import { getAirQuality, listToiletComments, rateToilet } from '@civic/contract';
+import { getAirQuality, listNearbyPois, listToiletComments, rateToilet } from '@civic/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
+import { Platform } from 'react-native';
 import { FAKE_POSITION } from '../../dev/fakes/fakeLocation';
 import { createCitizen, signInUser } from '../support/api';
-import {
-  createDeviceWithUnaskedPermission,
-  createPrefetchedDevice,
-  findNearestPoi,
-  replaceResponse,
-} from '../support/cityInformation';
+import { createDeviceWithUnaskedPermission, createPrefetchedDevice, replaceResponse } from '../support/cityInformation';
 import { createFakeDevice, failRequest, injectFault } from '../support/fakeDevice';
 import { buildPoi } from '../support/pois';
 import {
@@ -98,10 +94,17 @@ describe('Dashboard', () => {
 });
 
 describe('Toilets', () => {
-  async function fillRatingOfNearestToilet() {
+  let toilet;
+
+  beforeEach(async () => {
+    // Both platforms' tests run at once against one server, so each rates its own toilet.
+    toilet = (await listNearbyPois(citizen.connection, 'toilet', FAKE_POSITION)).items[Platform.OS === 'ios' ? 0 : 1];
+  });
+
+  async function fillRatingSheet() {
     const device = createFakeDevice();
     // Without a layout, FlashList renders every row.
-    replaceResponse(device, 'GET /pois/catalog', { version: '1', items: [await findNearestPoi(citizen, 'toilet')] });
+    replaceResponse(device, 'GET /pois/catalog', { version: '1', items: [toilet] });
     await renderSignedInApp(citizen, { device, path: '/toilets' });
     await pressButton('Rate');
     await pressControl('radio', '2 stars');
@@ -109,22 +112,21 @@ describe('Toilets', () => {
   }
 
   test('sends a rating with its comment', async () => {
-    await fillRatingOfNearestToilet();
+    await fillRatingSheet();
 
     await pressButton('Send rating');
 
     await screen.findByText('Thank you for your rating.');
     const { items } = await listToiletComments((await signInUser('admin')).connection, {
-      toiletId: (await findNearestPoi(citizen, 'toilet')).id,
+      toiletId: toilet.id,
     });
     expect(items[0]).toMatchObject({ rating: 2, comment: 'The tap is broken.' });
   });
 
   test("a new rating raises the toilet's count on the screen", async () => {
-    const toilet = await findNearestPoi(citizen, 'toilet');
     const { connection } = await createCitizen();
     const { ratingCount } = await rateToilet(connection, toilet.id, { id: crypto.randomUUID(), rating: 5 });
-    await fillRatingOfNearestToilet();
+    await fillRatingSheet();
 
     await pressButton('Send rating');
 
@@ -132,11 +134,11 @@ describe('Toilets', () => {
   });
 
   test('explains the refusal of a second rating on the same day', async () => {
-    await rateToilet(citizen.connection, (await findNearestPoi(citizen, 'toilet')).id, {
+    await rateToilet(citizen.connection, toilet.id, {
       id: crypto.randomUUID(),
       rating: 5,
     });
-    await fillRatingOfNearestToilet();
+    await fillRatingSheet();
 
     await pressButton('Send rating');
 
@@ -144,7 +146,7 @@ describe('Toilets', () => {
   });
 
   test('keeps an unsent comment when the sheet is closed', async () => {
-    await fillRatingOfNearestToilet();
+    await fillRatingSheet();
 
     await pressButton('Close');
     await pressButton('Rate');

@@ -1,7 +1,5 @@
-import { listNearbyPois } from '@civic/contract';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
-import { FAKE_POSITION } from '../../dev/fakes/fakeLocation';
 import { DeviceServicesContext } from '../../src/device/deviceServices';
 import { useCityInformationPrefetch } from '../../src/features/city/useCityInformationPrefetch';
 import { SessionContext } from '../../src/session/useSession';
@@ -38,8 +36,4 @@ export async function createPrefetchedDevice(citizen) {
   getState().closeStore();
   device.settings.setState({ network: 'offline' });
   return device;
-}
-
-export async function findNearestPoi(citizen, kind) {
-  return (await listNearbyPois(citizen.connection, kind, FAKE_POSITION)).items[0];
 }

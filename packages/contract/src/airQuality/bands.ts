@@ -2,7 +2,7 @@ import type { Pollutant } from './schemas';
 
 export const AQI_BANDS = ['good', 'satisfactory', 'moderate', 'poor', 'veryPoor', 'severe'] as const;
 
-export type AqiBand = (typeof AQI_BANDS)[number];
+type AqiBand = (typeof AQI_BANDS)[number];
 
 /** The highest value of each band in India's National AQI. `severe` has no limit: its number only ends the scale. */
 const BAND_LIMITS: Record<'aqi' | Pollutant, Record<AqiBand, number>> = {

@@ -33,10 +33,23 @@ export function NearbyScreen(): ReactElement {
     setIsMapEnabled(false);
   }
 
+  function retryStreetMap(): void {
+    setHasStreetMapFailed(false);
+    setIsMapEnabled(true);
+  }
+
   function getTitle(): string {
     if (poisQuery.isPending || poisQuery.isLoadingError) return t('navigation.nearby');
     return nearbyPois.length === 0 ? t('nearby.empty') : t(`nearby.counts.${filter}`, { count: nearbyPois.length });
   }
+
+  const mapFailureNotice = (
+    <Notice
+      tone="neutral"
+      message={t('nearby.mapFailed')}
+      action={{ label: t('common.retry'), onPress: retryStreetMap }}
+    />
+  );
 
   return (
     <View style={styles.screen}>
@@ -63,7 +76,7 @@ export function NearbyScreen(): ReactElement {
         <PoiList
           key={filter}
           nearby={nearby}
-          notice={hasStreetMapFailed && !isMapVisible && <Notice tone="neutral" message={t('nearby.mapFailed')} />}
+          notice={hasStreetMapFailed && mapFailureNotice}
           onRate={openRatingSheet}
         />
       </ListPanel>
