@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Pressable } from 'react-native';
 import { FAKE_POSITION } from '../dev/fakes/fakeLocation';
@@ -147,12 +147,21 @@ describe('location', () => {
     expect(await screen.findByText('Your location may be 350 m off. Please check the pin.')).toBeOnTheScreen();
   });
 
+  test('replaces an inaccurate fix with a better one', async () => {
+    const { device } = await renderFilledForm(createFakeDevice({ location: 'inaccurate' }));
+    await screen.findByText(/may be 350 m off/);
+
+    await changeSettings(device, { location: 'allowed' });
+
+    expect(await screen.findByText('Accurate to 12 m')).toBeOnTheScreen();
+  });
+
   test('opens the system settings for a blocked permission', async () => {
     const { device } = await renderFilledForm(createFakeDevice({ location: 'blocked' }));
 
     await pressButton('Open settings');
 
-    expect(device.systemActions).toEqual(['openSettings']);
+    await waitFor(() => expect(device.systemActions).toEqual(['openSettings']));
   });
 
   test('takes a fix once the location switch is turned on', async () => {
@@ -261,7 +270,7 @@ describe('photos', () => {
     await pressButton('Camera');
     await pressButton('Open settings');
 
-    expect(device.systemActions).toEqual(['openSettings']);
+    await waitFor(() => expect(device.systemActions).toEqual(['openSettings']));
   });
 });
 

@@ -26,7 +26,6 @@ export * from './health';
 export * from './http/connection';
 export * from './http/errors';
 export * from './http/pagination';
-export * from './identity';
 export * from './money/rupees';
 export * from './photos/client';
 export * from './photos/schemas';

@@ -4,6 +4,7 @@ import { complaintJobs } from '../features/complaints/jobs';
 import { dashboardJobs } from '../features/dashboard/jobs';
 import { photoJobs } from '../features/photos/jobs';
 import { sosJobs } from '../features/sos/jobs';
+import { taxJobs } from '../features/tax/jobs';
 import type { Job } from './job';
 
 export const JOBS: Job[] = [
@@ -11,6 +12,7 @@ export const JOBS: Job[] = [
   ...complaintJobs,
   ...photoJobs,
   ...sosJobs,
+  ...taxJobs,
   ...airQualityJobs,
   ...dashboardJobs,
 ];

@@ -42,12 +42,13 @@ test('a deleted number can be added again', async ({ testServer }) => {
   expect(await listSavedAccounts(connection)).toEqual([account]);
 });
 
-test('a deletion purges the accounts that were deleted an hour earlier', async ({ testServer }) => {
+test('a job purges the accounts that were deleted an hour earlier', async ({ testServer }) => {
   const { connection, accounts } = await createTaxpayer(testServer, [sample, vacantLand]);
   await deleteTaxAccount(connection, accounts[0].id);
   testServer.clock.advanceBy({ hours: 1 });
-
   await deleteTaxAccount(connection, accounts[1].id);
+
+  await testServer.runScheduledJobs();
 
   expect(await testServer.database.selectFrom('taxAccounts').select('id').execute()).toEqual([{ id: accounts[1].id }]);
 });

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
-const MAP_LOAD_TIMEOUT_MS = 12_000;
+const MAP_LOAD_TIMEOUT_MS = 25_000;
 
 /** Returns the handler for `onMapLoaded`. Maps have no error callback, and Apple Maps never reports a load. */
 export function useMapLoadTimeout(onTimeout: () => void): () => void {

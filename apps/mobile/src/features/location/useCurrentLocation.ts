@@ -1,13 +1,17 @@
+import { MAX_ACCURATE_RADIUS_M } from '@civic/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useDeviceServices } from '../../device/deviceServices';
 import type { LocationFix, LocationService } from '../../device/location';
-import { type PermissionState, requestPermissionOnce } from '../../device/permission';
+import { type PermissionState, requestPermissionOnce, requestPermissionOrOpenSettings } from '../../device/permission';
 
-const FIX_TIMEOUT_MS = 15_000;
+/** Without mobile data there is no assisted GPS, and a first fix can take this long. */
+const FIX_TIMEOUT_MS = 90_000;
+const REFINEMENT_INTERVAL_MS = 5_000;
+const MAX_FIX_COUNT = 12;
 
-export type LocationFailure = 'denied' | 'blocked' | 'disabled' | 'timeout';
+type LocationFailure = 'denied' | 'blocked' | 'disabled' | 'timeout';
 
 type LocationResult = { fix: LocationFix; failure?: undefined } | { fix?: undefined; failure: LocationFailure };
 
@@ -27,7 +31,7 @@ export interface RecentLocationOptions {
   canAskPermission: boolean;
 }
 
-/** Takes a fix at mount, and asks for the permission if the user has never been asked. */
+/** Asks for the permission, takes a fix at mount, and takes further ones while that is inaccurate. */
 export function useCurrentLocation(): CurrentLocation {
   const { location } = useDeviceServices();
   const locationQuery = useQuery({
@@ -36,6 +40,10 @@ export function useCurrentLocation(): CurrentLocation {
     // A position is never persisted, and never reused after its screen has closed.
     gcTime: 0,
     refetchOnReconnect: false,
+    refetchInterval({ state: { data, dataUpdateCount } }) {
+      const isInaccurate = data?.fix !== undefined && (data.fix.accuracyM ?? Infinity) > MAX_ACCURATE_RADIUS_M;
+      return isInaccurate && dataUpdateCount < MAX_FIX_COUNT && REFINEMENT_INTERVAL_MS;
+    },
     // The user may be returning from the system settings.
     refetchOnWindowFocus: (query) => (query.state.data?.failure ? 'always' : false),
   });
@@ -73,8 +81,8 @@ function useLocationState({ data, isFetching, refetch }: UseQueryResult<Location
   const { location, system } = useDeviceServices();
 
   async function requestFix(): Promise<LocationFix | undefined> {
-    if (data?.failure === 'denied') await location.requestPermission();
-    if (data?.failure === 'blocked') await system.openSettings();
+    if (data?.failure === 'denied' || data?.failure === 'blocked')
+      await requestPermissionOrOpenSettings(location, system.openSettings);
     if (data?.failure === 'disabled') await location.promptToEnable();
     return (await refetch()).data?.fix;
   }

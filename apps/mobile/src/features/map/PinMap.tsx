@@ -14,11 +14,10 @@ const PIN_SIZE = { width: 34, height: 42 };
 export function PinMap(props: PinMapProps): ReactElement {
   const { initialCenter, pin, onPinChange } = props;
   const { map } = useDeviceServices();
-  const isOnline = useIsOnline();
-  const [hasStreetMapFailed, setHasStreetMapFailed] = useState(false);
+  // Read once: replacing the map at each change of a patchy connection would lose the user's pan and zoom.
+  const [canLoadTiles, setCanLoadTiles] = useState(useIsOnline());
 
-  if (map && isOnline && !hasStreetMapFailed)
-    return <map.PinMap {...props} onUnavailable={() => setHasStreetMapFailed(true)} />;
+  if (map && canLoadTiles) return <map.PinMap {...props} onUnavailable={() => setCanLoadTiles(false)} />;
   return (
     <SchematicMap
       initialCenter={pin ?? initialCenter}

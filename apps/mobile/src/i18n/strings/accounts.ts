@@ -1,7 +1,5 @@
 import { defineStrings } from '../defineStrings';
 
-export { privacy } from './privacy';
-
 export const welcome = defineStrings(
   {
     headline: 'Your city,\none tap away',

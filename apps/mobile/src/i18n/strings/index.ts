@@ -14,6 +14,7 @@ export * from './home';
 export * from './location';
 export * from './nearby';
 export * from './photos';
+export * from './privacy';
 export * from './reporting';
 export * from './sanitation';
 export * from './sos';

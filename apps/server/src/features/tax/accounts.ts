@@ -55,13 +55,15 @@ export async function addTaxAccount(
   });
 }
 
-/** Keeps the row, so that undo needs neither the tax system nor a look-up. Also purges every user's expired rows. */
+/** Keeps the row, so that undo needs neither the tax system nor a look-up. */
 export async function markTaxAccountDeleted({ database, clock }: Dependencies, uid: string, id: string): Promise<void> {
-  const now = clock.now();
-  await setDeletedAt(database, uid, id, now);
+  await setDeletedAt(database, uid, id, clock.now());
+}
+
+export async function purgeDeletedTaxAccounts({ database, clock }: Dependencies): Promise<void> {
   await database
     .deleteFrom('taxAccounts')
-    .where('deletedAt', '<=', subHours(now, DELETED_ACCOUNT_RETENTION_HOURS))
+    .where('deletedAt', '<=', subHours(clock.now(), DELETED_ACCOUNT_RETENTION_HOURS))
     .execute();
 }
 

@@ -1,2 +1,0 @@
-// UNIMPLEMENTED(identity)
-export {};
