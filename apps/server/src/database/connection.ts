@@ -1,23 +1,32 @@
+import { REQUEST_TIMEOUT_MS } from '@civic/contract';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../StartupError';
 import type { Tables } from './tables';
 
-const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 5_000;
+const DEFAULT_POOL_SIZE = 10;
+/** TCP keep-alive probes detect an idle connection whose peer has vanished. */
+const CONNECTION_OPTIONS = { connectionTimeoutMillis: 5_000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 /** The connection pool, or a transaction on it. */
 export type Database = Kysely<Tables>;
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+interface PoolOptions {
+  poolSize?: number;
+  /** 0 disables the timeout. The default is the time after which clients abort their request. */
+  statementTimeoutMs?: number;
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger, options: PoolOptions = {}): Database {
+  const { poolSize = DEFAULT_POOL_SIZE, statementTimeoutMs = REQUEST_TIMEOUT_MS } = options;
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: poolSize,
+    statement_timeout: statementTimeoutMs,
     // Opening a connection competes with password hashing for libuv's threads, so open connections are kept.
     idleTimeoutMillis: 0,
-    keepAlive: true,
   });
   // Without both listeners a dropped connection ends the process. The pool repeats the errors of idle clients.
   pool.on('connect', (client) =>
@@ -28,7 +37,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
 }
 
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: databaseUrl });
   await client.connect();
   return client;
 }

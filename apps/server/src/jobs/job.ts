@@ -10,6 +10,8 @@ export interface Job {
   schedule?: string;
   /** Whether each server start also queues one run. */
   runsAtStartup?: boolean;
+  /** Urgent jobs have workers of their own, so they never wait for another kind of job to finish. */
+  isUrgent?: boolean;
   run: (dependencies: Dependencies, payload: unknown) => Promise<void>;
 }
 

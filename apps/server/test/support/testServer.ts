@@ -67,8 +67,8 @@ async function startTestServer(databaseUrl) {
     },
 
     async stop() {
-      await server.stop();
-      await database.destroy();
+      await Promise.all([server.stop(), dependencies.liveEvents.stopListening()]);
+      await Promise.all([database.destroy(), dependencies.liveEvents.reservedDatabase.destroy()]);
       await rm(photoDirectory, { recursive: true });
     },
   };

@@ -1,2 +1,3 @@
-// UNIMPLEMENTED(sos)
-export {};
+export * from './client';
+export * from './rules';
+export * from './schemas';

@@ -1,0 +1,132 @@
+import {
+  type RaiseSosRequest,
+  SOS_CANCEL_WINDOW_MS,
+  type SosPosition,
+  type SosStatus,
+  type User,
+} from '@civic/contract';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Dependencies } from '../../dependencies';
+import { enforceRateLimit } from '../../http/rateLimit';
+import { createIdConflictError, RequestError } from '../../http/RequestError';
+import { findAddress } from '../city/geocoding';
+import { enqueueForwarding, forwardAlert, getLeaseExpiry, REQUEST_FORWARD_TIMEOUT_MS } from './forwarding';
+import { getOwnAlert, OPEN_STATUSES } from './queries';
+import type { SosAlertRow } from './tables';
+
+/** Counts one user's new alerts, not retries. */
+export const SOS_FLOOD_LIMIT = { name: 'sosFlood', maxRequestCount: 120, windowMinutes: 5 };
+
+/** The columns that mark a change for forwarding. */
+const NEXT_REVISION = { revision: sql<number>`revision + 1`, forwardState: 'pending' } as const;
+
+type PositionColumns = Pick<SosAlertRow, 'lat' | 'lng' | 'accuracyM' | 'locatedAt' | 'address'>;
+
+/** Commits the alert, which publishes it to the consoles, then forwards it. A repeat by `citizen` changes nothing. */
+export async function raiseAlert(dependencies: Dependencies, citizen: User, request: RaiseSosRequest): Promise<void> {
+  if (await isRepeatedAlert(dependencies.database, citizen, request.id)) return;
+  await enforceRateLimit(dependencies, SOS_FLOOD_LIMIT, citizen.uid);
+  const alert = await insertAlert(dependencies, citizen, request);
+  // A concurrent request has committed this id since the check above, which now gives the answer.
+  if (!alert) return raiseAlert(dependencies, citizen, request);
+
+  // The alert is committed and its job is queued, so no failure here may tell the citizen that it was not sent.
+  await forwardAlert(dependencies, alert, REQUEST_FORWARD_TIMEOUT_MS).catch((error: unknown) => {
+    dependencies.logger.error({ err: error, alertUuid: alert.id }, 'First forwarding attempt was interrupted');
+  });
+}
+
+/** Replaces the position of an open alert. */
+export async function updatePosition(
+  dependencies: Dependencies,
+  citizen: User,
+  id: string,
+  position: SosPosition,
+): Promise<void> {
+  const positionColumns = await buildPositionColumns(dependencies, position);
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const { numUpdatedRows } = await transaction
+      .updateTable('sosAlerts')
+      .set({ ...positionColumns, ...NEXT_REVISION })
+      .where((eb) => eb.and({ id, uid: citizen.uid }))
+      .where('status', 'in', OPEN_STATUSES)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0) await enqueueForwarding(transaction, id, dependencies.clock.now());
+  });
+}
+
+/** Records the false alarm in any case. Throws `cancelTooLate` if that has not cancelled the alert. */
+export async function cancelAlert(dependencies: Dependencies, citizen: User, id: string): Promise<void> {
+  const now = dependencies.clock.now();
+  const canCancel = sql`status = 'Sent' and created_at >= ${subMilliseconds(now, SOS_CANCEL_WINDOW_MS)}`;
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const { numUpdatedRows } = await transaction
+      .updateTable('sosAlerts')
+      .set({
+        status: sql<SosStatus>`case when ${canCancel} then 'Cancelled' else status end`,
+        falseAlarmReportedAt: now,
+        ...NEXT_REVISION,
+      })
+      .where((eb) => eb.and({ id, uid: citizen.uid }))
+      .where('falseAlarmReportedAt', 'is', null)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0) await enqueueForwarding(transaction, id, now);
+  });
+
+  const { status } = await getOwnAlert(dependencies, citizen, id);
+  if (status !== 'Cancelled') {
+    throw new RequestError('cancelTooLate', `Alert can no longer be cancelled: id=${id}, status=${status}`);
+  }
+}
+
+/** Throws if `id` is another user's alert. */
+async function isRepeatedAlert(database: Database, citizen: User, id: string): Promise<boolean> {
+  const alert = await database.selectFrom('sosAlerts').select('uid').where('id', '=', id).executeTakeFirst();
+  if (alert && alert.uid !== citizen.uid) throw createIdConflictError(id);
+  return alert !== undefined;
+}
+
+/** Returns the new row, whose forwarding lease the caller holds, or undefined if `id` exists. */
+async function insertAlert(
+  dependencies: Dependencies,
+  { uid, name, mobile }: User,
+  { id, type, position, ageMs = 0 }: RaiseSosRequest,
+): Promise<SosAlertRow | undefined> {
+  const createdAt = dependencies.clock.now();
+  const raisedAt = subMilliseconds(createdAt, ageMs);
+  const forwardLeaseExpiresAt = getLeaseExpiry(createdAt, REQUEST_FORWARD_TIMEOUT_MS);
+  const positionColumns = position && (await buildPositionColumns(dependencies, position));
+
+  return dependencies.database.transaction().execute(async (transaction) => {
+    const alert = await transaction
+      .insertInto('sosAlerts')
+      .values({
+        id,
+        uid,
+        name,
+        mobile,
+        type,
+        status: 'Sent',
+        ...positionColumns,
+        raisedAt,
+        createdAt,
+        forwardLeaseExpiresAt,
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (alert) await enqueueForwarding(transaction, id, forwardLeaseExpiresAt);
+    return alert;
+  });
+}
+
+async function buildPositionColumns(
+  { database, clock }: Dependencies,
+  { lat, lng, accuracyM, ageMs }: SosPosition,
+): Promise<PositionColumns> {
+  const locatedAt = subMilliseconds(clock.now(), ageMs);
+  const match = await findAddress(database, { lat, lng });
+  return { lat, lng, accuracyM, locatedAt, address: match?.address ?? null };
+}

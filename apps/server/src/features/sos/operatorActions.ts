@@ -1,0 +1,44 @@
+import type { CloseSosRequest, SosStatus, User } from '@civic/contract';
+import type { Dependencies } from '../../dependencies';
+import { RequestError } from '../../http/RequestError';
+import { getStaffAlert, type StaffAlertRow } from './queries';
+
+/** The first acknowledgement counts, and a later one by any operator returns it. A cancelled alert is refused. */
+export async function acknowledgeAlert(
+  { database, clock }: Dependencies,
+  operator: User,
+  id: string,
+): Promise<StaffAlertRow> {
+  await database
+    .updateTable('sosAlerts')
+    .set({ status: 'Acknowledged', acknowledgedAt: clock.now(), acknowledgedBy: operator.uid })
+    .where((eb) => eb.and({ id, status: 'Sent' }))
+    .execute();
+
+  const alert = await getStaffAlert(database, id);
+  if (alert.acknowledgedAt === null) throw createTransitionError(alert.status, 'Acknowledged');
+  return alert;
+}
+
+/** Closes an acknowledged alert. An identical repeat by `operator` returns the first result. */
+export async function closeAlert(
+  { database, clock }: Dependencies,
+  operator: User,
+  id: string,
+  { outcome, remark = '' }: CloseSosRequest,
+): Promise<StaffAlertRow> {
+  await database
+    .updateTable('sosAlerts')
+    .set({ status: 'Closed', closedAt: clock.now(), closedBy: operator.uid, outcome, remark })
+    .where((eb) => eb.and({ id, status: 'Acknowledged' }))
+    .execute();
+
+  const alert = await getStaffAlert(database, id);
+  const isSaved = alert.closedBy === operator.uid && alert.outcome === outcome && alert.remark === remark;
+  if (!isSaved) throw createTransitionError(alert.status, 'Closed');
+  return alert;
+}
+
+function createTransitionError(fromStatus: SosStatus, toStatus: SosStatus): RequestError {
+  return new RequestError('invalidTransition', `Invalid alert status transition: from=${fromStatus}, to=${toStatus}`);
+}

@@ -1,0 +1,12 @@
+import { sql } from 'kysely';
+import { expect, onTestFinished } from 'vitest';
+import { createDatabase } from '../../src/database/connection';
+import { isDatabaseUnavailable } from '../../src/database/errors';
+import { test } from '../support/testServer';
+
+test('cancels a slow statement with an error that counts as unavailability', async ({ testServer, databaseUrl }) => {
+  const database = createDatabase(databaseUrl, testServer.logger, { statementTimeoutMs: 50 });
+  onTestFinished(() => database.destroy());
+
+  await expect(sql`select pg_sleep(10)`.execute(database)).rejects.toSatisfy(isDatabaseUnavailable);
+});
