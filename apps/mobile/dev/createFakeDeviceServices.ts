@@ -7,6 +7,7 @@ import { createFakeLocation } from './fakes/fakeLocation';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import { createFakePhotos } from './fakes/fakePhotos';
 import type { FakeSettingsStore } from './fakes/fakeSettings';
+import { createFakeSms } from './fakes/fakeSms';
 import { createFakeStorage, type FakeDisk } from './fakes/fakeStorage';
 import { createFakeSystem } from './fakes/fakeSystem';
 
@@ -31,6 +32,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions): DeviceServ
     network: createFakeNetwork(settings, apiUrl, fetch),
     photos: createFakePhotos(disk, galleryUris, fetch),
     secureStorage: createFakeStorage(disk, 'secure/'),
+    sms: createFakeSms(settings, onSystemAction),
     storage: createFakeStorage(disk, 'storage/'),
     system: createFakeSystem(onSystemAction),
   };

@@ -4,8 +4,10 @@ import type { StoreApi } from 'zustand';
 /** The conditions that the fake device services simulate. */
 export const fakeSettingsSchema = z.object({
   location: z.enum(['allowed', 'inaccurate', 'denied', 'blocked', 'switchedOff', 'noSignal']).default('allowed'),
+  lastKnownFix: z.enum(['none', 'old']).default('none'),
   camera: z.enum(['allowed', 'denied', 'blocked']).default('allowed'),
   network: z.enum(['online', 'offline']).default('online'),
+  sms: z.enum(['available', 'unavailable']).default('available'),
 });
 
 export type FakeSettings = z.infer<typeof fakeSettingsSchema>;

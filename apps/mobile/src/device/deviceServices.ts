@@ -6,6 +6,7 @@ import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NetworkService } from './network';
 import type { PhotoService } from './photos';
+import type { SmsService } from './sms';
 import type { SecureStorage, Storage } from './storage';
 import type { SystemService } from './system';
 
@@ -20,6 +21,7 @@ export interface DeviceServices {
   network: NetworkService;
   photos: PhotoService;
   secureStorage: SecureStorage;
+  sms: SmsService;
   storage: Storage;
   system: SystemService;
 }

@@ -6,11 +6,18 @@ export interface LocationFix extends Coordinates {
   accuracyM: number | null;
 }
 
+export interface TimedLocationFix extends LocationFix {
+  /** Milliseconds since the Unix epoch. */
+  takenAtMs: number;
+}
+
 export interface LocationService extends PermissionService {
   /** Whether the phone's location switch is on. */
   isEnabled: () => Promise<boolean>;
   /** Shows no dialog. Resolves with null if there is no fix within `timeoutMs`. */
   getCurrentFix: (timeoutMs: number) => Promise<LocationFix | null>;
+  /** Shows no dialog and starts no sensor. The fix can have any age. */
+  getLastKnownFix: () => Promise<TimedLocationFix | null>;
   /** Shows the system's way to turn the location switch on. */
   promptToEnable: () => Promise<void>;
 }

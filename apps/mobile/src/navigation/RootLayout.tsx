@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SosMonitor } from '../features/sos/SosMonitor';
+import { useOptionalSosAccount } from '../features/sos/useSos';
 import { SessionProvider } from '../session/SessionProvider';
 import { useSession } from '../session/useSession';
 import { useColors } from '../ui/theme';
@@ -21,6 +23,7 @@ export function RootLayout(): ReactElement | null {
           <StatusBar style="auto" />
           <SessionProvider sessionStore={sessionStore}>
             <GuardedStack />
+            <SosMonitor />
           </SessionProvider>
           <ToastHost />
         </ThemeProvider>
@@ -31,6 +34,7 @@ export function RootLayout(): ReactElement | null {
 
 function GuardedStack(): ReactElement {
   const role = useSession().account?.user.role;
+  const canUseSos = useOptionalSosAccount() !== null;
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
       <Stack.Protected guard={role === undefined}>
@@ -44,6 +48,11 @@ function GuardedStack(): ReactElement {
       </Stack.Protected>
       <Stack.Protected guard={role !== undefined}>
         <Stack.Screen name="(account)" options={{ animation: 'default' }} />
+      </Stack.Protected>
+      {/* Outside (citizen), so that a revoked session does not close these screens. */}
+      <Stack.Protected guard={canUseSos}>
+        <Stack.Screen name="sos-picker" />
+        <Stack.Screen name="sos-alert" />
       </Stack.Protected>
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { spacing } from '@civic/theme';
+import { type ColorName, spacing } from '@civic/theme';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
@@ -6,6 +6,8 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { SosButton } from '../features/sos/button/SosButton';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { createThemedStyles, useColors } from '../ui/theme';
@@ -20,6 +22,9 @@ const TABS = [
 
 /** A label has one line in a fixed share of the screen's width. */
 const MAX_LABEL_SCALE = 1.2;
+const NARROW_WINDOW_WIDTH = 360;
+/** How far the SOS button rises over the screen's content, which ends with this much padding. */
+const SOS_OVERLAP = spacing.xxl;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -37,20 +42,50 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         style={styles.tab}
       >
         <TabIcon size={26} weight={isSelected ? 'fill' : 'regular'} color={colors[color]} />
-        <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-          {t(labelKey)}
-        </Text>
+        <TabLabel text={t(labelKey)} color={color} />
       </Touchable>
     );
   });
   return (
-    <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabButtons}
+    <Row role="tablist" align="flex-start" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View style={styles.surface} />
+      {tabButtons.slice(0, TABS.length / 2)}
+      <SosButton>
+        <TabLabel text={t('sos.holdLabel')} color="danger" />
+      </SosButton>
+      {tabButtons.slice(TABS.length / 2)}
     </Row>
   );
 }
 
+function TabLabel({ text, color }: { text: string; color: ColorName }): ReactElement {
+  const fontSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 11 : 12;
+  return (
+    <Text
+      variant="captionStrong"
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      style={{ fontSize, marginBottom: spacing.sm }}
+    >
+      {text}
+    </Text>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
-  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  // The bar includes a transparent strip for the raised button: Android can drop touches outside a parent's bounds.
+  bar: { marginTop: -SOS_OVERLAP, pointerEvents: 'box-none' },
+  surface: {
+    position: 'absolute',
+    top: SOS_OVERLAP,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, marginTop: SOS_OVERLAP, paddingTop: spacing.md },
 }));

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { DeviceServices } from '../device/deviceServices';
 import type { PhotoDirectory } from '../device/photos';
 import { DraftQueue } from '../drafts/DraftQueue';
+import { SosSender } from '../features/sos/delivery/SosSender';
 import { openUserStorage, type UserStorage } from './userStorage';
 
 /** A signed-in user and that user's data on this phone. */
@@ -11,17 +12,19 @@ export interface Account {
   userStorage: UserStorage;
   photoDirectory: PhotoDirectory;
   draftQueue: DraftQueue;
+  sosSender: SosSender;
 }
 
 export async function openAccount(
-  { storage, photos, clock }: DeviceServices,
+  { storage, photos, clock, location, system }: DeviceServices,
   user: User,
   server: { connection: Connection; queryClient: QueryClient },
 ): Promise<Account> {
   const userStorage = await openUserStorage(storage, user.uid);
   const photoDirectory = photos.openDirectory(user.uid);
   const draftQueue = new DraftQueue({ ...server, userStorage, photoDirectory, clock });
-  const account = { user, userStorage, photoDirectory, draftQueue };
+  const sosSender = new SosSender({ connection: server.connection, userStorage, clock, location, system });
+  const account = { user, userStorage, photoDirectory, draftQueue, sosSender };
   deleteUnreferencedPhotos(account);
   return account;
 }

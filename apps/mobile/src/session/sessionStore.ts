@@ -16,6 +16,8 @@ interface SessionScope {
 export interface SessionState extends SessionScope {
   /** Whether the server, not the user, ended the previous session. */
   isRevoked: boolean;
+  /** The account of that session, which keeps the SOS screens open with Call and SMS. */
+  revokedAccount: Account | null;
   startSession: (session: Session) => Promise<void>;
   updateUser: (user: User) => Promise<void>;
   /** Signs out and deletes all of the user's data from the phone, unsent drafts included. Works offline. */
@@ -46,13 +48,25 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
   async function replaceScope(session: Session | null, isRevoked: boolean): Promise<void> {
     const previousScope = store.getState();
     activeToken = undefined;
-    previousScope.account?.draftQueue.stop();
+    const revokedAccount = isRevoked ? previousScope.account : null;
+    if (revokedAccount) {
+      revokedAccount.draftQueue.stop();
+      revokedAccount.sosSender.handleRevocation();
+    } else {
+      stopBackgroundWork();
+    }
     await (session ? saveSession(deviceServices, session) : deleteSession(deviceServices));
     await previousScope.queryCache.destroy();
     const scope = await openScope(session);
     copyCityQueries(previousScope.queryCache.queryClient, scope.queryCache.queryClient);
     await photos.clearDownloads();
-    store.setState({ ...scope, isRevoked });
+    store.setState({ ...scope, isRevoked, revokedAccount });
+  }
+
+  function stopBackgroundWork(): void {
+    const { account, revokedAccount } = store.getState();
+    account?.draftQueue.stop();
+    (account ?? revokedAccount)?.sosSender.stop();
   }
 
   /** Keeps the user's drafts, which are sent after that user's next sign-in. */
@@ -69,7 +83,7 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
 
   async function endSession(): Promise<void> {
     const { connection, account } = store.getState();
-    account?.draftQueue.stop();
+    stopBackgroundWork();
     if (account) await deleteAccountData(account);
     await replaceScope(null, false);
     // If this fails the token stays valid on the server, but no copy of it remains.
@@ -78,7 +92,7 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
 
   function closeStore(): void {
     activeToken = undefined;
-    store.getState().account?.draftQueue.stop();
+    stopBackgroundWork();
     store.getState().queryCache.stopPersisting();
   }
 
@@ -86,6 +100,7 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
   const store = createStore<SessionState>(() => ({
     ...initialScope,
     isRevoked: false,
+    revokedAccount: null,
     startSession: (session) => replaceScope(session, false),
     updateUser,
     endSession,

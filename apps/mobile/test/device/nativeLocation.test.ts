@@ -5,6 +5,7 @@ jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
   getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
 }));
 
 test('asks for a high-accuracy fix without the settings dialog', async () => {
@@ -20,10 +21,25 @@ test('asks for a high-accuracy fix without the settings dialog', async () => {
 test.each([
   ['never answers', () => new Promise(() => undefined)],
   ['rejects', () => Promise.reject(new Error('Location unavailable'))],
+  ['reports 0,0', async () => ({ coords: { latitude: 0, longitude: 0, accuracy: 5 } })],
+  ['reports a negative accuracy', async () => ({ coords: { latitude: 17.7, longitude: 83.3, accuracy: -1 } })],
 ])('returns no fix if the platform %s', async (_behavior, implementation) => {
   Location.getCurrentPositionAsync.mockImplementation(implementation);
 
   expect(await nativeLocation.getCurrentFix(10)).toBeNull();
+});
+
+test('returns the last known fix with its time', async () => {
+  const coords = { latitude: 17.7, longitude: 83.3, accuracy: 40 };
+  Location.getLastKnownPositionAsync.mockResolvedValue({ coords, timestamp: 1_000 });
+
+  expect(await nativeLocation.getLastKnownFix()).toEqual({ lat: 17.7, lng: 83.3, accuracyM: 40, takenAtMs: 1_000 });
+});
+
+test('returns no last known fix without the permission', async () => {
+  Location.getLastKnownPositionAsync.mockRejectedValue(new Error('Not authorized to use location services'));
+
+  expect(await nativeLocation.getLastKnownFix()).toBeNull();
 });
 
 test.each([

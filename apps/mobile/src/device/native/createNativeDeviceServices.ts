@@ -8,6 +8,7 @@ import { createNativeMap } from './nativeMap';
 import { createNativeNetwork } from './nativeNetwork';
 import { nativePhotos } from './nativePhotos';
 import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSms } from './nativeSms';
 import { nativeSystem } from './nativeSystem';
 
 export function createNativeDeviceServices(): DeviceServices {
@@ -20,6 +21,7 @@ export function createNativeDeviceServices(): DeviceServices {
     network: createNativeNetwork(),
     photos: nativePhotos,
     secureStorage: nativeSecureStorage,
+    sms: nativeSms,
     storage: AsyncStorage,
     system: nativeSystem,
   };

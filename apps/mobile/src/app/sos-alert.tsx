@@ -1,0 +1,1 @@
+export { SosAlertScreen as default } from '../features/sos/status/SosAlertScreen';

@@ -1,0 +1,1 @@
+export { SosPickerScreen as default } from '../features/sos/picker/SosPickerScreen';

@@ -1,0 +1,95 @@
+import {
+  SOS_RETRY_WINDOW_MS,
+  type SosAlert,
+  sosAlertSchema,
+  type SosPosition,
+  sosPositionSchema,
+  type SosStatus,
+  sosTypeSchema,
+} from '@civic/contract';
+import { millisecondsInMinute } from 'date-fns/constants';
+import * as z from 'zod';
+
+/** A fix counts as fresh if it was taken at most this long before the retry window started. */
+const MAX_FRESH_FIX_AGE_MS = 30_000;
+/** A fix that arrives after this no longer shows where the emergency was. */
+const LATE_FIX_WINDOW_MS = 30 * millisecondsInMinute;
+const STATUS_ORDER: Record<SosStatus, number> = { Sent: 0, Acknowledged: 1, Cancelled: 2, Closed: 2 };
+
+const sosFixSchema = sosPositionSchema.omit({ ageMs: true }).extend({
+  takenAtMs: z.number(),
+  /** Such a fix never counts as fresh: however recent, it can be a coarse one that another app requested. */
+  isLastKnown: z.boolean(),
+});
+
+/** The phone's stored record of its latest alert. Each `…Ms` instant is on the phone's clock. */
+export const localAlertSchema = z.object({
+  id: z.string(),
+  type: sosTypeSchema,
+  name: z.string(),
+  mobile: z.string().nullable(),
+  fix: sosFixSchema.nullable(),
+  raisedAtMs: z.number(),
+  /** `raisedAtMs`, or the time of the latest "Send again". */
+  retryWindowStartMs: z.number(),
+  /** Meaningful only while `receipt` is null. */
+  delivery: z.enum(['locating', 'sending', 'retrying', 'notDelivered']),
+  isCancelRequested: z.boolean(),
+  automaticSms: z.enum(['notDue', 'due', 'opened']),
+  /** The server's latest answer. Null until the server is known to have the alert. */
+  receipt: sosAlertSchema.extend({ checkedAtMs: z.number(), cancelDeadlineMs: z.number() }).nullable(),
+});
+
+export type SosFix = z.infer<typeof sosFixSchema>;
+export type LocalAlert = z.infer<typeof localAlertSchema>;
+export type Receipt = NonNullable<LocalAlert['receipt']>;
+export type AlertPhase = LocalAlert['delivery'] | 'stopped' | SosStatus;
+
+export function getPhase({ receipt, isCancelRequested, delivery }: LocalAlert): AlertPhase {
+  return receipt?.status ?? (isCancelRequested ? 'stopped' : delivery);
+}
+
+export function isBeingSent(alert: LocalAlert): boolean {
+  const phase = getPhase(alert);
+  return phase === 'locating' || phase === 'sending' || phase === 'retrying';
+}
+
+/** Whether the citizen may still be waiting for help. */
+export function isActive(alert: LocalAlert): boolean {
+  const phase = getPhase(alert);
+  return phase !== 'stopped' && phase !== 'Cancelled' && phase !== 'Closed';
+}
+
+export function getRetryDeadlineMs({ retryWindowStartMs }: LocalAlert): number {
+  return retryWindowStartMs + SOS_RETRY_WINDOW_MS;
+}
+
+export function hasFreshFix({ fix, retryWindowStartMs }: LocalAlert): boolean {
+  return fix !== null && !fix.isLastKnown && fix.takenAtMs >= retryWindowStartMs - MAX_FRESH_FIX_AGE_MS;
+}
+
+export function needsFreshFix(alert: LocalAlert, nowMs: number): boolean {
+  return !hasFreshFix(alert) && isActive(alert) && nowMs < alert.retryWindowStartMs + LATE_FIX_WINDOW_MS;
+}
+
+/** Returns the alert's fix unless the server already has it. */
+export function findUnsentFix({ fix, receipt }: LocalAlert): SosFix | null {
+  const isSent = fix?.lat === receipt?.lat && fix?.lng === receipt?.lng && fix?.accuracyM === receipt?.accuracyM;
+  return isSent ? null : fix;
+}
+
+/** Never negative, which the server would refuse, even if the phone's clock has been set back. */
+export function getAgeMs(instantMs: number, nowMs: number): number {
+  return Math.max(0, nowMs - instantMs);
+}
+
+export function convertToPosition({ lat, lng, accuracyM, takenAtMs }: SosFix, nowMs: number): SosPosition {
+  return { lat, lng, accuracyM, ageMs: getAgeMs(takenAtMs, nowMs) };
+}
+
+/** Responses can arrive late and out of order, so the status never goes back and the countdown never goes up. */
+export function mergeReceipt(previous: Receipt | null, serverAlert: SosAlert, nowMs: number): Receipt {
+  if (previous && STATUS_ORDER[serverAlert.status] < STATUS_ORDER[previous.status]) return previous;
+  const cancelDeadlineMs = Math.min(nowMs + serverAlert.cancelRemainingMs, previous?.cancelDeadlineMs ?? Infinity);
+  return { ...serverAlert, checkedAtMs: nowMs, cancelDeadlineMs };
+}

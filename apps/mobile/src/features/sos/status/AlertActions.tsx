@@ -1,0 +1,51 @@
+import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar } from '../../../ui/ActionBar';
+import { Button, type ButtonProps } from '../../../ui/Button';
+import { CallButton } from '../CallButton';
+import { getPhase, isActive, isBeingSent, type LocalAlert } from '../delivery/localAlert';
+import { useCloseSos } from '../useCloseSos';
+import { useIsShortWindow } from '../useIsShortWindow';
+import { useSmsBackup } from '../useSmsBackup';
+import { useSosAccount, useSosState } from '../useSos';
+import { useSecondsUntil } from './useSecondsUntil';
+
+/** Always three buttons, so that Call and SMS never move under a finger when the phase changes. */
+export function AlertActions({ alert, onCancel }: { alert: LocalAlert; onCancel: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { sosSender } = useSosAccount();
+  const isShortWindow = useIsShortWindow();
+  const openSmsBackup = useSmsBackup();
+  const phaseAction = usePhaseAction(alert, onCancel);
+
+  function sendSms(): void {
+    // The composer suspends the app, so a waiting alert is sent first.
+    void sosSender.synchronize();
+    openSmsBackup(alert);
+  }
+
+  const smsLabel = t(alert.receipt && isActive(alert) ? 'sos.alsoSendSms' : 'sos.sendSms');
+  return (
+    <ActionBar isPlain={!isShortWindow}>
+      <CallButton variant="sos" />
+      <Button variant="secondary" icon={ChatTextIcon} label={smsLabel} onPress={sendSms} />
+      <Button variant="text" isCompact={isShortWindow} {...phaseAction} />
+    </ActionBar>
+  );
+}
+
+function usePhaseAction(alert: LocalAlert, onCancel: () => void): Pick<ButtonProps, 'label' | 'onPress'> {
+  const { t } = useTranslation();
+  const { sosSender } = useSosAccount();
+  const { isSessionRevoked } = useSosState();
+  const closeAction = { label: t('sos.leaveScreen'), onPress: useCloseSos() };
+  const seconds = useSecondsUntil(alert.receipt?.cancelDeadlineMs ?? 0);
+
+  if (isSessionRevoked || alert.isCancelRequested) return closeAction;
+  if (isBeingSent(alert)) return { label: t('sos.stopTrying'), onPress: onCancel };
+  if (getPhase(alert) === 'notDelivered') {
+    return { label: t('sos.sendAgain'), onPress: () => void sosSender.sendAgain(alert.id) };
+  }
+  return seconds > 0 ? { label: t('sos.cancelFalseAlarm', { seconds }), onPress: onCancel } : closeAction;
+}

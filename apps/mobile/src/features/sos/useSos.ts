@@ -1,0 +1,21 @@
+import { useStore } from 'zustand';
+import type { Account } from '../../session/account';
+import { useSession } from '../../session/useSession';
+import type { SosState } from './delivery/SosSender';
+
+/** Returns the signed-in citizen's account, or that of a citizen whose session has just been revoked. */
+export function useOptionalSosAccount(): Account | null {
+  const session = useSession();
+  const account = session.account ?? session.revokedAccount;
+  return account?.user.role === 'citizen' ? account : null;
+}
+
+export function useSosAccount(): Account {
+  const account = useOptionalSosAccount();
+  if (!account) throw new Error('useSosAccount requires a signed-in or revoked citizen');
+  return account;
+}
+
+export function useSosState(): SosState {
+  return useStore(useSosAccount().sosSender.store);
+}

@@ -1,0 +1,352 @@
+import { acknowledgeSosAlert, signOut } from '@civic/contract';
+import { waitFor } from '@testing-library/react-native';
+import { FAKE_LAST_KNOWN_POSITION, FAKE_POSITION } from '../../dev/fakes/fakeLocation';
+import { getPhase } from '../../src/features/sos/delivery/localAlert';
+import { signInUser } from '../support/api';
+import { createFakeDevice, dropResponse, failRequest, injectFault } from '../support/fakeDevice';
+import { startSessionHarness } from '../support/sessionHarness';
+import { createSosCitizen, getOperator, installAdjustableClock, listServerAlerts, suspendGps } from '../support/sos';
+
+const RAISE_LINE = 'POST /sos-alerts';
+const RETRY_WINDOW_MS = 5 * 60_000;
+
+async function startSender(settings = {}) {
+  const citizen = await createSosCitizen();
+  const device = createFakeDevice(settings);
+  const advanceClock = installAdjustableClock(device);
+  const harness = await startSessionHarness(citizen, device);
+  const testContext = {
+    ...harness,
+    citizen,
+    advanceClock,
+    getSender: () => harness.getState().account.sosSender,
+    getAlert: () => testContext.getSender().store.getState().alert,
+    getPhase: () => getPhase(testContext.getAlert()),
+    countAttempts: () => device.requestLines.filter((line) => line === RAISE_LINE).length,
+    listServerAlerts: () => listServerAlerts(citizen),
+    startHold: () => testContext.getSender().locator.requestFix(),
+    chooseType: (type = 'dogBite') => testContext.getSender().raiseAlert(type, citizen.user),
+    cancelAlert: () => testContext.getSender().cancelAlert(testContext.getAlert().id),
+
+    /** Resolves when the first attempt has ended. */
+    async raiseAlert(type) {
+      await testContext.startHold();
+      await testContext.chooseType(type);
+    },
+
+    restoreNetwork() {
+      device.settings.setState({ network: 'online' });
+      return testContext.getSender().synchronize();
+    },
+  };
+  return testContext;
+}
+
+/** The server has the alert, and the phone does not know. */
+async function raiseWithLostResponse(testContext) {
+  const removeFault = injectFault(testContext.device, RAISE_LINE, dropResponse);
+  await testContext.raiseAlert();
+  removeFault();
+}
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+describe('position', () => {
+  test('waits for GPS until 10 s after the start of the hold', async () => {
+    const { device, startHold, chooseType, countAttempts } = await startSender();
+    suspendGps(device);
+    injectFault(device, RAISE_LINE, failRequest);
+    jest.useFakeTimers();
+    startHold();
+    await jest.advanceTimersByTimeAsync(4_000);
+    await chooseType();
+
+    await jest.advanceTimersByTimeAsync(5_999);
+    expect(countAttempts()).toBe(0);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(countAttempts()).toBe(1);
+  });
+
+  test('sends as soon as the fresh fix arrives, in place of the last known one', async () => {
+    const { device, startHold, chooseType, listServerAlerts } = await startSender({ lastKnownFix: 'old' });
+    const resolveFix = suspendGps(device);
+    startHold();
+    await chooseType();
+
+    resolveFix({ ...FAKE_POSITION, accuracyM: 8 });
+
+    await waitFor(async () => expect(await listServerAlerts()).toMatchObject([FAKE_POSITION]), { timeout: 8_000 });
+  });
+
+  test('sends the last known fix with its age if GPS has no answer', async () => {
+    const { device, raiseAlert, listServerAlerts } = await startSender({ lastKnownFix: 'old' });
+    device.services.location.getCurrentFix = async () => null;
+
+    await raiseAlert();
+
+    const [alert] = await listServerAlerts();
+    expect(alert).toMatchObject(FAKE_LAST_KNOWN_POSITION);
+    expect((new Date(alert.createdAt) - new Date(alert.locatedAt)) / 60_000).toBeCloseTo(20, 0);
+  });
+
+  test('sends no position if there is no fix at all', async () => {
+    const { raiseAlert, listServerAlerts } = await startSender({ location: 'switchedOff' });
+
+    await raiseAlert();
+
+    expect(await listServerAlerts()).toMatchObject([{ status: 'Sent', lat: null, lng: null }]);
+  });
+
+  test('updates a sent alert with a fix that arrives later', async () => {
+    const { device, chooseType, listServerAlerts } = await startSender();
+    const resolveFix = suspendGps(device);
+    await chooseType();
+
+    resolveFix({ ...FAKE_POSITION, accuracyM: 8 });
+
+    await waitFor(async () => expect(await listServerAlerts()).toMatchObject([FAKE_POSITION]));
+  });
+
+  test('delivers a fix that only a repeated attempt had', async () => {
+    const testContext = await startSender({ location: 'denied' });
+    await raiseWithLostResponse(testContext);
+    testContext.device.settings.setState({ location: 'allowed' });
+    await testContext.startHold();
+
+    await testContext.restoreNetwork();
+
+    await waitFor(async () => expect(await testContext.listServerAlerts()).toMatchObject([FAKE_POSITION]));
+  });
+
+  test('does not move an alert when the button is touched later in another place', async () => {
+    const { device, raiseAlert, advanceClock, startHold, getSender, listServerAlerts } = await startSender();
+    await raiseAlert();
+    advanceClock(600_000);
+    device.services.location.getCurrentFix = async () => ({ lat: 17.8, lng: 83.36, accuracyM: 5 });
+
+    await startHold();
+    await getSender().synchronize();
+
+    expect(await listServerAlerts()).toMatchObject([FAKE_POSITION]);
+  });
+});
+
+describe('retrying', () => {
+  test.each([
+    ['fail at once', failRequest],
+    ['get no answer', () => new Promise(() => undefined)],
+  ])('makes an attempt every 15 s while requests %s', async (_description, fault) => {
+    const { device, raiseAlert, countAttempts } = await startSender();
+    injectFault(device, RAISE_LINE, fault);
+    jest.useFakeTimers();
+    raiseAlert();
+
+    await jest.advanceTimersByTimeAsync(44_999);
+    expect(countAttempts()).toBe(3);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(countAttempts()).toBe(4);
+  });
+
+  test('ends after 5 minutes', async () => {
+    const { raiseAlert, getPhase } = await startSender({ network: 'offline' });
+    jest.useFakeTimers();
+    await raiseAlert();
+
+    await jest.advanceTimersByTimeAsync(RETRY_WINDOW_MS - 1);
+    expect(getPhase()).toBe('retrying');
+    await jest.advanceTimersByTimeAsync(1);
+    expect(getPhase()).toBe('notDelivered');
+  });
+
+  test('stores the alert before the first attempt', async () => {
+    const { device, raiseAlert, getAlert } = await startSender();
+    let storedText;
+    injectFault(device, RAISE_LINE, (sendRequest) => {
+      storedText = JSON.stringify(device.disk);
+      return sendRequest();
+    });
+
+    await raiseAlert();
+
+    expect(storedText).toContain(getAlert().id);
+  });
+
+  test('sends the alert although storage is full', async () => {
+    const { device, raiseAlert, getPhase } = await startSender();
+    const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
+    device.services.storage.setItem = () => Promise.reject(new Error('Disk is full'));
+
+    await raiseAlert();
+    consoleWarn.mockRestore();
+
+    expect(getPhase()).toBe('Sent');
+  });
+
+  test('sends the alert although the phone’s clock has been set back', async () => {
+    const { raiseAlert, advanceClock, restoreNetwork, getPhase } = await startSender({ network: 'offline' });
+    await raiseAlert();
+
+    advanceClock(-3_600_000);
+    await restoreNetwork();
+
+    expect(getPhase()).toBe('Sent');
+  });
+
+  test('creates one alert after a lost response', async () => {
+    const testContext = await startSender();
+    await raiseWithLostResponse(testContext);
+
+    await testContext.restoreNetwork();
+
+    expect(testContext.getPhase()).toBe('Sent');
+    expect(await testContext.listServerAlerts()).toHaveLength(1);
+  });
+
+  test('creates one alert if the citizen repeats it while it is being retried', async () => {
+    const testContext = await startSender();
+    await raiseWithLostResponse(testContext);
+
+    await testContext.raiseAlert();
+
+    expect(await testContext.listServerAlerts()).toHaveLength(1);
+  });
+
+  test('continues after the app was killed, and reports the delay', async () => {
+    const { raiseAlert, advanceClock, restart, restoreNetwork, listServerAlerts } = await startSender({
+      network: 'offline',
+    });
+    await raiseAlert();
+
+    advanceClock(120_000);
+    await restart();
+    await restoreNetwork();
+
+    const [{ createdAt, raisedAt }] = await listServerAlerts();
+    expect((new Date(createdAt) - new Date(raisedAt)) / 60_000).toBeCloseTo(2, 0);
+  });
+
+  test('sends nothing if the app restarts after the 5 minutes', async () => {
+    const testContext = await startSender({ network: 'offline' });
+    await testContext.raiseAlert();
+
+    testContext.advanceClock(RETRY_WINDOW_MS);
+    await testContext.restart();
+    await testContext.restoreNetwork();
+
+    expect(testContext.getPhase()).toBe('notDelivered');
+    expect(await testContext.listServerAlerts()).toEqual([]);
+  });
+
+  test('finds out after the 5 minutes that only the responses were lost', async () => {
+    const testContext = await startSender();
+    await raiseWithLostResponse(testContext);
+
+    testContext.advanceClock(RETRY_WINDOW_MS);
+    await testContext.restoreNetwork();
+
+    expect(testContext.getPhase()).toBe('Sent');
+  });
+
+  test('sends nothing by itself after a revoked session and a new sign-in', async () => {
+    const { citizen, raiseAlert, getState, getSender, getPhase, listServerAlerts } = await startSender();
+    await signOut(citizen.connection);
+    await raiseAlert();
+    await waitFor(() => expect(getState().isRevoked).toBe(true));
+
+    await getState().startSession(await signInUser(citizen.user.username));
+    await getSender().synchronize();
+
+    expect(getPhase()).toBe('notDelivered');
+    expect(await listServerAlerts()).toEqual([]);
+  });
+
+  test('leaves no alert on the phone after sign-out', async () => {
+    const { device, raiseAlert, getState } = await startSender({ network: 'offline' });
+    await raiseAlert();
+
+    await getState().endSession();
+
+    expect(JSON.stringify(device.disk)).not.toContain('dogBite');
+  });
+});
+
+describe('stopping', () => {
+  test('sends no further attempt', async () => {
+    const { raiseAlert, cancelAlert, restoreNetwork, listServerAlerts } = await startSender({ network: 'offline' });
+    await raiseAlert();
+
+    await cancelAlert();
+    await restoreNetwork();
+
+    expect(await listServerAlerts()).toEqual([]);
+  });
+
+  test('cancels an alert that had arrived, even after a restart', async () => {
+    const testContext = await startSender();
+    await raiseWithLostResponse(testContext);
+    testContext.device.settings.setState({ network: 'offline' });
+    await testContext.cancelAlert();
+
+    await testContext.restart();
+    await testContext.restoreNetwork();
+
+    expect(await testContext.listServerAlerts()).toMatchObject([{ status: 'Cancelled' }]);
+  });
+
+  test('cancels the stopped alert and not the one that follows it', async () => {
+    const testContext = await startSender();
+    await raiseWithLostResponse(testContext);
+    testContext.device.settings.setState({ network: 'offline' });
+    await testContext.cancelAlert();
+    await testContext.raiseAlert('medical');
+
+    await testContext.restoreNetwork();
+
+    expect(await testContext.listServerAlerts()).toMatchObject([
+      { type: 'medical', status: 'Sent' },
+      { type: 'dogBite', status: 'Cancelled' },
+    ]);
+  });
+
+  test('cancels an attempt that reaches the server after its cancellation', async () => {
+    const { device, raiseAlert, cancelAlert, getSender, listServerAlerts } = await startSender();
+    const fault = jest.fn(failRequest);
+    injectFault(device, RAISE_LINE, fault);
+    await raiseAlert();
+    await cancelAlert();
+
+    const [sendDelayedRequest] = fault.mock.lastCall;
+    await (await sendDelayedRequest()).text();
+    await getSender().synchronize();
+
+    expect(await listServerAlerts()).toMatchObject([{ status: 'Cancelled' }]);
+  });
+
+  test('drops the cancellation of an alert that never arrived', async () => {
+    const { raiseAlert, cancelAlert, advanceClock, restoreNetwork, getSender } = await startSender({
+      network: 'offline',
+    });
+    await raiseAlert();
+    await cancelAlert();
+
+    advanceClock(60_000);
+    await restoreNetwork();
+
+    expect(getSender().cancellationQueue.store.getState().cancellations).toEqual([]);
+  });
+});
+
+test('ignores a late response with an earlier status', async () => {
+  const { device, raiseAlert, getAlert, getSender, getPhase } = await startSender();
+  await raiseAlert();
+  const { id, receipt: sentAlert } = getAlert();
+  await acknowledgeSosAlert((await getOperator()).connection, id);
+  await getSender().synchronize();
+
+  injectFault(device, `GET /sos-alerts/${id}`, () => ({ status: 200, text: async () => JSON.stringify(sentAlert) }));
+  await getSender().synchronize();
+
+  expect(getPhase()).toBe('Acknowledged');
+});
