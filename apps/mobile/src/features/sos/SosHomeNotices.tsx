@@ -1,36 +1,20 @@
 import { radius, spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { PHASE_APPEARANCES } from './appearance';
 import { getPhase, isActive, type LocalAlert } from './delivery/localAlert';
-import { logStorageFailure } from './delivery/logStorageFailure';
 import { LocationOffer } from './LocationOffer';
-import { useSosAccount, useSosState } from './useSos';
+import { useSosState } from './useSos';
 
-const OFFER_DISMISSED_KEY = 'sos.isLocationOfferDismissed';
-
-/** The way back to an active alert. Without one, offers the location permission, which no alert stops to ask for. */
-export function SosHomeNotices(): ReactElement | null {
-  const { userStorage } = useSosAccount();
+export function SosHomeNotices(): ReactElement {
   const { alert } = useSosState();
-  const [isOfferDismissed, setIsOfferDismissed] = useState(() =>
-    userStorage.getValue(OFFER_DISMISSED_KEY, z.boolean()),
-  );
-
-  function dismissOffer(): void {
-    setIsOfferDismissed(true);
-    userStorage.setValue(OFFER_DISMISSED_KEY, true).catch(logStorageFailure);
-  }
-
-  if (alert && isActive(alert)) return <ActiveAlertBanner alert={alert} />;
-  return isOfferDismissed ? null : <LocationOffer onDismiss={dismissOffer} />;
+  return alert && isActive(alert) ? <ActiveAlertBanner alert={alert} /> : <LocationOffer />;
 }
 
 function ActiveAlertBanner({ alert }: { alert: LocalAlert }): ReactElement {

@@ -30,7 +30,7 @@ export const PHASE_APPEARANCES: Record<AlertPhase, { icon: Icon; tone: Tone }> =
   locating: { icon: GpsFixIcon, tone: 'info' },
   sending: { icon: PaperPlaneTiltIcon, tone: 'info' },
   retrying: { icon: CloudSlashIcon, tone: 'warning' },
-  notDelivered: { icon: WarningIcon, tone: 'danger' },
+  notDelivered: { icon: WarningIcon, tone: 'warning' },
   stopped: { icon: XIcon, tone: 'neutral' },
   Sent: { icon: BroadcastIcon, tone: 'danger' },
   Acknowledged: { icon: CheckIcon, tone: 'success' },

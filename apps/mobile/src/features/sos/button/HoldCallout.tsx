@@ -18,11 +18,9 @@ export function HoldCallout({ isHolding }: { isHolding: boolean }): ReactElement
   const message = t(isHolding ? 'sos.keepHolding' : 'sos.holdExplanation');
   useAnnouncement(message);
   return (
-    <Row gap="md" style={styles.callout}>
+    <Row gap="md" justify="center" style={styles.callout}>
       {isHolding ? <HoldRing size={ICON_SIZE} /> : <IconTile icon={HandTapIcon} tone="danger" size={ICON_SIZE} />}
-      <Text variant={isHolding ? 'heading' : 'label'} style={styles.message}>
-        {message}
-      </Text>
+      <Text variant={isHolding ? 'heading' : 'label'}>{message}</Text>
     </Row>
   );
 }
@@ -41,5 +39,4 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: `0 6px 20px 6px ${colors.shadow}`,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
 }));

@@ -48,6 +48,8 @@ export function SosButton({ children }: { children: ReactNode }): ReactElement {
         cancelable={false}
         onPressIn={handlePressIn}
         onPressOut={endHold}
+        // Pressable delays a quick tap's press-out and drops it at the next press-in, so taps could add up to a hold.
+        onPress={endHold}
         style={styles.button}
       >
         <View style={[styles.circle, styles.ring]}>

@@ -5,11 +5,10 @@ import { StatusBar } from 'expo-status-bar';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '../../../ui/ActionBar';
 import { TouchableCard } from '../../../ui/Card';
-import { Grid } from '../../../ui/Grid';
 import { IconButton } from '../../../ui/IconButton';
 import { IconTile } from '../../../ui/IconTile';
 import { Column, Row } from '../../../ui/layout';
@@ -22,10 +21,14 @@ import { useIsShortWindow } from '../useIsShortWindow';
 import { useSosAccount } from '../useSos';
 import { LocationPill } from './LocationPill';
 
+/** At 100% text size. Large text gets one column. */
+const MIN_TILE_WIDTH = 100;
+
 export function SosPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const isShortWindow = useIsShortWindow();
   const closeSos = useCloseSos();
   const { sosSender, user } = useSosAccount();
@@ -46,35 +49,33 @@ export function SosPickerScreen(): ReactElement {
     <View style={styles.screen}>
       <StatusBar style="light" />
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
-      <ScrollView bounces={false}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <Column style={[styles.header, !isShortWindow && styles.tallHeader]}>
           <Row justify="space-between">
             <LocationPill />
             <IconButton variant="header" icon={XIcon} label={t('common.close')} onPress={closeSos} />
           </Row>
-          <Text role="heading" variant={isShortWindow ? 'heading' : 'display'} color="onHeader" style={styles.title}>
+          <Text role="heading" variant={isShortWindow ? 'title' : 'display'} color="onHeader" style={styles.title}>
             {t('sos.pickerTitle')}
           </Text>
           <Text variant={isShortWindow ? 'label' : 'body'} color="onHeader">
             {t('sos.pickerMessage')}
           </Text>
         </Column>
-        <View style={styles.sheet}>
-          <Grid columnCount={2} minColumnWidth={100}>
-            {sosTypeSchema.options.map((type) => (
-              <TouchableCard
-                key={type}
-                onPress={() => raiseAlert(type)}
-                style={[styles.tile, isShortWindow && styles.shortTile]}
-              >
-                <IconTile icon={TYPE_ICONS[type]} tone="danger" size={isShortWindow ? 52 : 72} />
-                <Text variant={isShortWindow ? 'label' : 'bodyStrong'} align="center">
-                  {t(`sos.types.${type}`)}
-                </Text>
-              </TouchableCard>
-            ))}
-          </Grid>
-        </View>
+        <Row gap="md" align="stretch" canWrap style={styles.sheet}>
+          {sosTypeSchema.options.map((type) => (
+            <TouchableCard
+              key={type}
+              onPress={() => raiseAlert(type)}
+              style={[styles.tile, { minWidth }, isShortWindow && styles.shortTile]}
+            >
+              <IconTile icon={TYPE_ICONS[type]} tone="danger" size={isShortWindow ? 56 : 72} />
+              <Text variant={isShortWindow ? 'label' : 'bodyStrong'} align="center">
+                {t(`sos.types.${type}`)}
+              </Text>
+            </TouchableCard>
+          ))}
+        </Row>
       </ScrollView>
       <ActionBar isPlain>
         <CallButton variant="neutral" />
@@ -85,6 +86,7 @@ export function SosPickerScreen(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
   statusBarBackground: { backgroundColor: colors.sos },
   header: {
     paddingLeft: spacing.xl,
@@ -94,7 +96,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   tallHeader: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: radius.sheet + spacing.xl },
   title: { maxWidth: 320 },
+  // The tiles share all free space, so each is as large a target as the phone allows.
   sheet: {
+    flexGrow: 1,
+    alignContent: 'stretch',
     marginTop: -radius.sheet,
     padding: spacing.lg,
     paddingBottom: spacing.xs,
@@ -102,6 +107,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
   },
-  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: spacing.xl },
-  shortTile: { gap: spacing.xs, paddingVertical: spacing.md },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xl,
+  },
+  shortTile: { gap: spacing.xs, paddingVertical: spacing.sm },
 }));

@@ -7,7 +7,7 @@ import { useTimeFormat } from '../../../i18n/useTimeFormat';
 import { Card } from '../../../ui/Card';
 import { DetailRow } from '../../../ui/DetailRow';
 import { TYPE_ICONS } from '../appearance';
-import { findUnsentFix, hasFreshFix, isActive, type LocalAlert } from '../delivery/localAlert';
+import { findUnsentFix, hasFreshFix, type LocalAlert } from '../delivery/localAlert';
 
 export function AlertDetailsCard({ alert }: { alert: LocalAlert }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +25,6 @@ function PositionRow({ alert }: { alert: LocalAlert }): ReactElement {
   const { t } = useTranslation();
   const { formatRecentTime } = useTimeFormat();
   const { fix, receipt } = alert;
-  if (!fix && isActive(alert)) return <DetailRow icon={MapPinIcon} color="warning" text={t('sos.noLocationAdvice')} />;
   if (!fix) return <DetailRow icon={MapPinIcon} text={t('sos.noLocation')} />;
 
   const coordinates = formatCoordinates(fix);

@@ -1,9 +1,12 @@
+import { radius, spacing, type Tone } from '@civic/theme';
+import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../device/useIsOnline';
+import { Entrance } from '../../../ui/Entrance';
 import { HaloIcon } from '../../../ui/HaloIcon';
-import { IconTile } from '../../../ui/IconTile';
 import { StateMessage } from '../../../ui/StateMessage';
+import { useColors, useToneColors } from '../../../ui/theme';
 import { useCityConfig } from '../../city/cityQueries';
 import { PHASE_APPEARANCES } from '../appearance';
 import { getPhase, type LocalAlert } from '../delivery/localAlert';
@@ -15,7 +18,7 @@ export function AlertHeadline({ alert }: { alert: LocalAlert }): ReactElement {
   const { emergencyNumber: phoneNumber } = useCityConfig();
   const { isSessionRevoked } = useSosState();
   const isOnline = useIsOnline();
-  const Illustration = useIsShortWindow() ? IconTile : HaloIcon;
+  const Illustration = useIsShortWindow() ? DiscIcon : HaloIcon;
   const phase = getPhase(alert);
 
   function getMessage(): string {
@@ -31,5 +34,19 @@ export function AlertHeadline({ alert }: { alert: LocalAlert }): ReactElement {
       title={t(`sos.phases.${phase}.title`)}
       message={getMessage()}
     />
+  );
+}
+
+function DiscIcon({ icon: CenterIcon, tone }: { icon: Icon; tone: Tone }): ReactElement {
+  const { surface } = useColors();
+  const { foreground: backgroundColor } = useToneColors(tone);
+  return (
+    <Entrance
+      aria-hidden
+      effect="scale"
+      style={{ backgroundColor, padding: spacing.lg, marginVertical: -spacing.md, borderRadius: radius.pill }}
+    >
+      <CenterIcon size={32} weight="bold" color={surface} />
+    </Entrance>
   );
 }

@@ -8,7 +8,6 @@ import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { ScrollScreen } from '../../../ui/Screen';
 import { getPhase, isActive, isBeingSent } from '../delivery/localAlert';
-import { LocationOffer } from '../LocationOffer';
 import { useCloseSos } from '../useCloseSos';
 import { useSosState } from '../useSos';
 import { AlertActions } from './AlertActions';
@@ -17,6 +16,7 @@ import { AlertHeadline } from './AlertHeadline';
 import { AlertIdCard } from './AlertIdCard';
 import { CancelSheet } from './CancelSheet';
 import { DeliveryProgressCard } from './DeliveryProgressCard';
+import { MissingLocationNotice } from './MissingLocationNotice';
 import { OpenAlertNotice } from './OpenAlertNotice';
 
 export function SosAlertScreen(): ReactElement {
@@ -40,10 +40,9 @@ export function SosAlertScreen(): ReactElement {
       <AlertHeadline alert={alert} />
       {isBeingSent(alert) && <DeliveryProgressCard alert={alert} />}
       {receipt && isActive(alert) && <OpenAlertNotice receipt={receipt} isCancelRequested={isCancelRequested} />}
+      {!fix && isActive(alert) && !isBeingSent(alert) && <MissingLocationNotice />}
       {receipt && <AlertIdCard receipt={receipt} />}
       <AlertDetailsCard alert={alert} />
-      {/* A permission dialog would stop the retry timer. */}
-      {!fix && isActive(alert) && !isBeingSent(alert) && <LocationOffer />}
       {canDismiss && <Button isCompact variant="text" label={t('sos.noLongerNeeded')} onPress={openCancelSheet} />}
       {isConfirmingCancel && <CancelSheet id={alert.id} onClose={() => setIsConfirmingCancel(false)} />}
     </ScrollScreen>
