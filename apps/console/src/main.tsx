@@ -9,6 +9,7 @@ import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { createQueryClient } from './createQueryClient';
 import { expireSession } from './features/session/queries';
+import { createAlarm } from './features/sos/live/alarm';
 import { routes } from './routes';
 import { ServicesContext } from './services';
 import { ThemeProvider } from './ui/ThemeProvider';
@@ -22,7 +23,7 @@ if (!rootElement) throw new Error('index.html has no element with id=root');
 
 createRoot(rootElement).render(
   <StrictMode>
-    <ServicesContext value={{ connection, clock: systemClock }}>
+    <ServicesContext value={{ connection, clock: systemClock, alarm: createAlarm() }}>
       <QueryClientProvider client={queryClient}>
         <ThemeProvider>
           <RouterProvider router={router} />

@@ -1,14 +1,18 @@
-import { Navigate, type RouteObject } from 'react-router';
+import type { RouteObject } from 'react-router';
 import { ComplaintsPage } from './features/complaints/ComplaintsPage';
 import { HealthUpdatesPage } from './features/health/HealthUpdatesPage';
 import { ConsoleLayout } from './features/layout/ConsoleLayout';
 import { CrashPage } from './features/layout/CrashPage';
 import { NotFoundPage } from './features/layout/NotFoundPage';
+import { StartPage } from './features/layout/StartPage';
 import { SessionGuard } from './features/session/SessionGuard';
+import { SessionEndAlarm } from './features/sos/live/SessionEndAlarm';
+import { SosDeskPage } from './features/sos/SosDeskPage';
 
 const pageRoutes: RouteObject[] = [
-  { index: true, element: <Navigate to="/complaints" replace /> },
+  { index: true, Component: StartPage },
   { path: 'complaints/:id?', Component: ComplaintsPage },
+  { path: 'sos/:id?', Component: SosDeskPage },
   { path: 'health-updates/:uid?', Component: HealthUpdatesPage },
   { path: '*', Component: NotFoundPage },
 ];
@@ -16,9 +20,12 @@ const pageRoutes: RouteObject[] = [
 export const routes: RouteObject[] = [
   {
     element: (
-      <SessionGuard>
-        <ConsoleLayout />
-      </SessionGuard>
+      <>
+        <SessionEndAlarm />
+        <SessionGuard>
+          <ConsoleLayout />
+        </SessionGuard>
+      </>
     ),
     ErrorBoundary: CrashPage,
     // The inner boundary keeps the sidebar usable when a page crashes.

@@ -1,11 +1,13 @@
 import type { Clock, Connection } from '@civic/contract';
 import { createContext, use, useEffect, useState } from 'react';
+import type { Alarm } from './features/sos/live/alarm';
 
-const CLOCK_TICK_MS = 15_000;
+const DEFAULT_TICK_MS = 15_000;
 
 interface Services {
   connection: Connection;
   clock: Clock;
+  alarm: Alarm;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
@@ -16,13 +18,13 @@ export function useServices(): Services {
   return services;
 }
 
-/** Returns the injected clock's time, and renders the caller again every CLOCK_TICK_MS. */
-export function useNow(): Date {
+/** Returns the injected clock's time, and renders the caller again every `tickMs`. */
+export function useNow(tickMs = DEFAULT_TICK_MS): Date {
   const { clock } = useServices();
   const [now, setNow] = useState(clock.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), CLOCK_TICK_MS);
+    const timer = setInterval(() => setNow(clock.now()), tickMs);
     return () => clearInterval(timer);
-  }, [clock]);
+  }, [clock, tickMs]);
   return now;
 }

@@ -1,3 +1,5 @@
+import type { SosStatus } from './schemas';
+
 /** How long an alert waits for a fresh GPS fix, counted from the start of the hold. */
 export const SOS_FIX_TIMEOUT_MS = 10_000;
 export const SOS_RETRY_INTERVAL_MS = 15_000;
@@ -6,6 +8,7 @@ export const SOS_RETRY_WINDOW_MS = 300_000;
 export const SOS_CANCEL_WINDOW_MS = 60_000;
 export const SOS_HEARTBEAT_INTERVAL_MS = 5_000;
 export const MAX_ACTIVE_SOS_ALERT_COUNT = 500;
+export const OPEN_SOS_STATUSES: SosStatus[] = ['Sent', 'Acknowledged'];
 
 const REFERENCE_LENGTH = 8;
 

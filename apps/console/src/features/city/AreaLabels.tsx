@@ -14,7 +14,7 @@ const ZOOM_CONTROL_BOX = bounds([0, 0], [40, 66]);
 /** The height of the scale and the attribution. */
 const FOOTER_HEIGHT_PX = 20;
 
-export function AreaLabels({ pinPosition }: { pinPosition: Coordinates }): ReactElement[] {
+export function AreaLabels({ pinPosition }: { pinPosition?: Coordinates }): ReactElement[] {
   const areas = useAreas();
   const map = useMapEvent('moveend', useForceUpdate());
   return selectLabelledAreas(map, areas, pinPosition).map((area) => (
@@ -24,15 +24,14 @@ export function AreaLabels({ pinPosition }: { pinPosition: Coordinates }): React
   ));
 }
 
-/** Selects the areas, nearest to the pin first, whose labels are in view and overlap nothing. */
-function selectLabelledAreas(map: LeafletMap, areas: Area[], pinPosition: Coordinates): Area[] {
+/** Selects the areas, nearest to the pin or else the centre first, whose labels are in view and overlap nothing. */
+function selectLabelledAreas(map: LeafletMap, areas: Area[], pinPosition: Coordinates | undefined): Area[] {
   const viewport = bounds([0, 0], map.getSize().subtract([0, FOOTER_HEIGHT_PX]));
-  const occupiedBoxes = [
-    ZOOM_CONTROL_BOX,
-    createBox(map.latLngToContainerPoint(pinPosition), PIN_SIZE_PX, PIN_SIZE_PX),
-  ];
+  const occupiedBoxes = [ZOOM_CONTROL_BOX];
+  if (pinPosition) occupiedBoxes.push(createBox(map.latLngToContainerPoint(pinPosition), PIN_SIZE_PX, PIN_SIZE_PX));
+  const origin = pinPosition ?? map.getCenter();
   const labelledAreas: Area[] = [];
-  for (const area of areas.toSorted((a, b) => getDistanceM(a, pinPosition) - getDistanceM(b, pinPosition))) {
+  for (const area of areas.toSorted((a, b) => getDistanceM(a, origin) - getDistanceM(b, origin))) {
     const box = createBox(map.latLngToContainerPoint(area), area.name.length * CHARACTER_WIDTH_PX, LABEL_HEIGHT_PX);
     if (!viewport.contains(box) || occupiedBoxes.some((occupiedBox) => occupiedBox.overlaps(box))) continue;
     occupiedBoxes.push(box);

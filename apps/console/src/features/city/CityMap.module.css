@@ -1,8 +1,6 @@
 .map {
   /* Keeps Leaflet's z-index values, which reach 1000, below dialogs. */
   isolation: isolate;
-  height: 190px;
-  border-radius: var(--mantine-radius-md);
   background: var(--color-mapLand);
   font: inherit;
   font-size: 11px;
@@ -46,6 +44,11 @@
     font-size: 10px;
     text-shadow: none;
   }
+}
+
+.inset {
+  height: 190px;
+  border-radius: var(--mantine-radius-md);
 }
 
 .area {

@@ -19,12 +19,13 @@ export function Sidebar(): ReactElement {
         <CityLogo />
       </div>
       <nav aria-label="Pages" className={classes.navigation}>
-        {getNavigationItems(official).map(({ path, label, icon: ItemIcon }) => (
+        {getNavigationItems(official).map(({ path, label, icon: ItemIcon, badge: ItemBadge }) => (
           <NavLink key={path} to={path} className={classes.item}>
             {({ isActive }) => (
               <>
                 <ItemIcon size={20} weight={isActive ? 'fill' : 'regular'} />
                 {label}
+                {ItemBadge && <ItemBadge />}
               </>
             )}
           </NavLink>

@@ -1,4 +1,5 @@
 import {
+  OPEN_SOS_STATUSES,
   type RaiseSosRequest,
   SOS_CANCEL_WINDOW_MS,
   type SosPosition,
@@ -13,7 +14,7 @@ import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, RequestError } from '../../http/RequestError';
 import { findAddress } from '../city/geocoding';
 import { enqueueForwarding, forwardAlert, getLeaseExpiry, REQUEST_FORWARD_TIMEOUT_MS } from './forwarding';
-import { getOwnAlert, OPEN_STATUSES } from './queries';
+import { getOwnAlert } from './queries';
 import type { SosAlertRow } from './tables';
 
 /** Counts one user's new alerts, not retries. */
@@ -51,7 +52,7 @@ export async function updatePosition(
       .updateTable('sosAlerts')
       .set({ ...positionColumns, ...NEXT_REVISION })
       .where((eb) => eb.and({ id, uid: citizen.uid }))
-      .where('status', 'in', OPEN_STATUSES)
+      .where('status', 'in', OPEN_SOS_STATUSES)
       .executeTakeFirstOrThrow();
     if (numUpdatedRows > 0) await enqueueForwarding(transaction, id, dependencies.clock.now());
   });

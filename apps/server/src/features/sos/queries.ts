@@ -2,10 +2,10 @@ import {
   convertTeluguDigits,
   MAX_ACTIVE_SOS_ALERT_COUNT,
   mobileSchema,
+  OPEN_SOS_STATUSES,
   type Page,
   SOS_CANCEL_WINDOW_MS,
   type SosHistoryQuery,
-  type SosStatus,
   type User,
 } from '@civic/contract';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
@@ -18,7 +18,6 @@ import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { createNotFoundError } from '../../http/RequestError';
 import type { SosAlertRow } from './tables';
 
-export const OPEN_STATUSES: SosStatus[] = ['Sent', 'Acknowledged'];
 /** A cancellation may have been forced, so operators keep seeing the alert for this long. */
 const CANCELLED_VISIBILITY_HOURS = 1;
 /** The search vector has spaces in place of these characters. */
@@ -48,7 +47,10 @@ export function selectActiveAlerts({ database, clock }: Dependencies): Promise<S
   const cancelledSince = subHours(clock.now(), CANCELLED_VISIBILITY_HOURS);
   return buildStaffQuery(database)
     .where((eb) =>
-      eb.or([eb('status', 'in', OPEN_STATUSES), eb('status', '=', 'Cancelled').and('createdAt', '>', cancelledSince)]),
+      eb.or([
+        eb('status', 'in', OPEN_SOS_STATUSES),
+        eb('status', '=', 'Cancelled').and('createdAt', '>', cancelledSince),
+      ]),
     )
     .orderBy(sql`array_position(array['Sent', 'Acknowledged', 'Cancelled'], status)`)
     .orderBy('sequenceNo')

@@ -1,0 +1,48 @@
+import { formatCityTime, formatCoordinates, formatMobile, type StaffSosAlert } from '@civic/contract';
+import { Anchor } from '@mantine/core';
+import type { ReactElement, ReactNode } from 'react';
+import { ElapsedTime } from '../ElapsedTime';
+import { formatInterval, getAreaLabel } from '../labels';
+import classes from './AlertFacts.module.css';
+
+export function AlertFacts({ alert }: { alert: StaffSosAlert }): ReactElement {
+  const { name, mobile, lat, lng, accuracyM, locatedAt, acknowledgedAt, closedAt } = alert;
+  const accuracy = accuracyM === null ? 'accuracy unknown' : `within ${Math.ceil(accuracyM)} m`;
+  return (
+    <dl className={classes.facts}>
+      <Fact label="Citizen">{name || 'Account deleted'}</Fact>
+      <Fact label="Mobile">
+        {mobile === null ? (
+          'None'
+        ) : (
+          <Anchor href={`tel:+91${mobile}`} inherit>
+            {formatMobile(mobile)}
+          </Anchor>
+        )}
+      </Fact>
+      <Fact label="Area">{getAreaLabel(alert)}</Fact>
+      {lat !== null && lng !== null && <Fact label={`Position, ${accuracy}`}>{formatCoordinates({ lat, lng })}</Fact>}
+      {locatedAt && (
+        <Fact label="Position age">
+          <ElapsedTime since={locatedAt} />
+        </Fact>
+      )}
+      <Fact label="Delivery delay">{formatInterval(alert.raisedAt, alert.createdAt)}</Fact>
+      {acknowledgedAt && (
+        <Fact label={`Acknowledged ${formatCityTime(acknowledgedAt, 'en')}`}>{alert.acknowledgedByName}</Fact>
+      )}
+      {closedAt && (
+        <Fact label={`Closed after ${formatInterval(alert.createdAt, closedAt)}`}>{alert.closedByName}</Fact>
+      )}
+    </dl>
+  );
+}
+
+function Fact({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <div>
+      <dt>{label}</dt>
+      <dd>{children}</dd>
+    </div>
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  closeSosAlert,
+  type CloseSosRequest,
+  closeSosRequestSchema,
+  getSosReference,
+  hasErrorCode,
+  MAX_REMARK_LENGTH,
+  sosOutcomeSchema,
+  type StaffSosAlert,
+} from '@civic/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Radio, Stack, Textarea } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useLocation, useNavigate } from 'react-router';
+import { getErrorMessage, getFieldErrorMessage } from '../../../ui/errorMessages';
+import { FormDialog } from '../../../ui/FormDialog';
+import { Notice } from '../../../ui/Notice';
+import { showConfirmation } from '../../../ui/showConfirmation';
+import { OUTCOME_LABELS, TYPE_LABELS } from '../labels';
+import { useAlertMutation } from '../queries';
+
+export function CloseAlertDialog({ alert, onClose }: { alert: StaffSosAlert; onClose: () => void }): ReactElement {
+  const navigate = useNavigate();
+  const { search } = useLocation();
+  const mutation = useAlertMutation((connection, body: CloseSosRequest) => closeSosAlert(connection, alert.id, body));
+  const { control, register, handleSubmit, formState } = useForm<CloseSosRequest>({
+    resolver: zodResolver(closeSosRequestSchema),
+    defaultValues: { outcome: undefined, remark: '' },
+  });
+  const { field: outcomeField } = useController({ control, name: 'outcome' });
+  const isAlreadyClosed = hasErrorCode(mutation.error, 'invalidTransition');
+
+  function showNextAlert(): void {
+    showConfirmation(`${getSosReference(alert)} closed`);
+    void navigate({ pathname: '/sos', search });
+  }
+
+  return (
+    <FormDialog
+      title="Close alert"
+      subtitle={`${TYPE_LABELS[alert.type]} · ${getSosReference(alert)}`}
+      submitLabel="Close alert"
+      canSubmit={!isAlreadyClosed}
+      isSubmitting={mutation.isPending}
+      hasUnsavedInput={formState.isDirty}
+      onSubmit={handleSubmit((values) => mutation.mutate(values, { onSuccess: showNextAlert }))}
+      onClose={onClose}
+    >
+      <Radio.Group
+        {...outcomeField}
+        value={outcomeField.value ?? null}
+        label="Outcome"
+        description="The citizen sees the outcome."
+        error={formState.errors.outcome && 'Choose an outcome.'}
+      >
+        <Stack gap="md" my="sm">
+          {sosOutcomeSchema.options.map((outcome) => (
+            <Radio key={outcome} value={outcome} label={OUTCOME_LABELS[outcome]} />
+          ))}
+        </Stack>
+      </Radio.Group>
+      <Textarea
+        {...register('remark')}
+        label="Note (optional)"
+        description={`Only operators see this. Up to ${MAX_REMARK_LENGTH} characters.`}
+        error={getFieldErrorMessage(formState.errors.remark, 'Enter a note.')}
+        size="md"
+        rows={3}
+      />
+      {mutation.error && (
+        <Notice tone="danger" title={isAlreadyClosed ? 'Already closed' : 'Not confirmed'}>
+          {isAlreadyClosed ? 'This alert was closed while you were working on it.' : getErrorMessage(mutation.error)}
+        </Notice>
+      )}
+    </FormDialog>
+  );
+}

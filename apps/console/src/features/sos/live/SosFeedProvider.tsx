@@ -1,0 +1,58 @@
+import { hasErrorCode, hasPermission } from '@civic/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useServices } from '../../../services';
+import { useOfficial } from '../../session/officialContext';
+import { useSessionQuery } from '../../session/queries';
+import { ACTIVE_ALERTS_KEY, reloadAlerts, reloadQueries, useActiveAlertsQuery } from '../queries';
+import { type FeedState, FeedStateContext } from './feedState';
+import { openAlertStream } from './openAlertStream';
+
+/** Keeps the alert queries current on every page, for an official who handles SOS. */
+export function SosFeedProvider({ children }: PropsWithChildren): ReactNode {
+  return hasPermission(useOfficial(), 'handleSos') ? <OperatorFeed>{children}</OperatorFeed> : children;
+}
+
+function OperatorFeed({ children }: PropsWithChildren): ReactElement {
+  const streamState = useAlertStream();
+  const { error, isSuccess, errorUpdatedAt, dataUpdatedAt } = useActiveAlertsQuery();
+  const { refetch: reloadSession } = useSessionQuery();
+
+  const hasLostPermission = hasErrorCode(error, 'forbidden');
+  useEffect(() => {
+    if (hasLostPermission) void reloadSession();
+  }, [hasLostPermission, reloadSession]);
+
+  function getFeedState(): FeedState {
+    // `error` alone would not do: a query that has never had data clears it during each new attempt.
+    if (streamState === 'lost' || errorUpdatedAt > dataUpdatedAt) return 'lost';
+    return isSuccess ? streamState : 'connecting';
+  }
+
+  return <FeedStateContext value={getFeedState()}>{children}</FeedStateContext>;
+}
+
+function useAlertStream(): FeedState {
+  const { connection } = useServices();
+  const queryClient = useQueryClient();
+  const [streamState, setStreamState] = useState<FeedState>('connecting');
+
+  useEffect(
+    () =>
+      openAlertStream(connection.baseUrl, {
+        onEvent(name, isFirstEvent) {
+          setStreamState('live');
+          // Reloading at each heartbeat too limits the delay of an alert whose event was lost.
+          if (name === 'alertChanged' || isFirstEvent) reloadAlerts(queryClient);
+          else void reloadQueries(queryClient, ACTIVE_ALERTS_KEY);
+        },
+        onLoss() {
+          setStreamState('lost');
+          // This request still finds alerts if only the stream is broken, and reveals an ended session or permission.
+          void reloadQueries(queryClient, ACTIVE_ALERTS_KEY);
+        },
+      }),
+    [connection, queryClient],
+  );
+  return streamState;
+}

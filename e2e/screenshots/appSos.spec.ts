@@ -1,0 +1,91 @@
+import { signOut } from '@civic/contract';
+import { createCitizen } from '../support/api';
+import { defineAppScreenshots } from '../support/appScreenshots';
+import {
+  acknowledgeOpenAlerts,
+  closeOpenAlerts,
+  holdSosButton,
+  pressSosButton,
+  resetSosState,
+  setCommandCentreOutage,
+} from '../support/sos';
+import { test } from '../support/test';
+
+async function raiseAlert(app, type) {
+  await holdSosButton(app);
+  await app.getButton(`sos.types.${type}`).click();
+}
+
+function getPhaseTitle(app, phase) {
+  return app.getByRole('heading', `sos.phases.${phase}.title`);
+}
+
+function getCancelButton(app) {
+  const [labelPrefix] = app.t('sos.cancelFalseAlarm', { seconds: 0 }).split('(');
+  return app.page.getByRole('button', { name: labelPrefix });
+}
+
+test.afterEach(resetSosState);
+
+defineAppScreenshots('sos', async (app, capture) => {
+  await app.launch({ user: await createCitizen(app.serverUrl) });
+  await app.getButton('sos.buttonLabel').click();
+  await capture('short-tap', app.getText('sos.holdExplanation'));
+  await pressSosButton(app);
+  await capture('holding', app.getText('sos.keepHolding'));
+  await capture('picker', app.getText('sos.pickerTitle'));
+  await app.page.mouse.up();
+
+  await app.getButton('sos.types.dogBite').click();
+  await capture('sent', getPhaseTitle(app, 'Sent'));
+  await app.getButton('common.back').click();
+  await capture('home-banner', app.getText('home.tellCity'));
+  await app.getText('sos.phases.Sent.title').click();
+  await acknowledgeOpenAlerts(app.serverUrl);
+  await capture('acknowledged', getPhaseTitle(app, 'Acknowledged'));
+  await closeOpenAlerts(app.serverUrl);
+  await capture('closed', getPhaseTitle(app, 'Closed'));
+});
+
+defineAppScreenshots('sos-no-location', async (app, capture) => {
+  await setCommandCentreOutage(app.serverUrl, true);
+  await app.launch({ user: await createCitizen(app.serverUrl), settings: { location: 'denied' } });
+  await capture('offer', app.getText('sos.locationOffer.title'));
+  await raiseAlert(app, 'womenSafety');
+  await capture('sent-without-id', app.getText('sos.alertIdPending'));
+
+  await getCancelButton(app).click();
+  await capture('confirm-cancel', app.getText('sos.confirmCancel.title'));
+  await app.changeSetting('network', 'offline');
+  await app.getButton('sos.confirmCancel.confirm').click();
+  await capture('cancel-pending', app.getText('sos.cancelPending'));
+  await app.changeSetting('network', 'online');
+  await capture('cancelled', getPhaseTitle(app, 'Cancelled'));
+});
+
+defineAppScreenshots('sos-unsent', async (app, capture) => {
+  const { page, serverUrl } = app;
+  const user = await createCitizen(serverUrl);
+  await page.clock.install();
+  await app.launch({ user, settings: { location: 'noSignal', lastKnownFix: 'old' } });
+  const pendingRoute = new Promise((resolve) => page.route(`${serverUrl}/sos-alerts`, resolve, { times: 1 }));
+  await raiseAlert(app, 'medical');
+  await capture('locating', getPhaseTitle(app, 'locating'));
+  await capture('sending', getPhaseTitle(app, 'sending'));
+
+  await app.changeSetting('network', 'offline');
+  await (await pendingRoute).abort();
+  await page.clock.fastForward(6_000);
+  await capture('retrying', getPhaseTitle(app, 'retrying'));
+  await page.clock.fastForward('05:00');
+  await capture('not-delivered', getPhaseTitle(app, 'notDelivered'));
+  await app.getButton('sos.noLongerNeeded').click();
+  await app.getButton('sos.confirmCancel.confirm').click();
+  await capture('stopped', getPhaseTitle(app, 'stopped'));
+
+  await app.launch({ user });
+  await holdSosButton(app);
+  await signOut(user.connection);
+  await app.getButton('sos.types.crime').click();
+  await capture('signed-out', getPhaseTitle(app, 'notDelivered'));
+});

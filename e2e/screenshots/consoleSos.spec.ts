@@ -1,0 +1,18 @@
+import { setColorScheme } from '../support/console';
+import { saveScreenshot } from '../support/screenshots';
+import { resetSosState } from '../support/sos';
+import { test } from '../support/test';
+import { SOS_STATES } from '../tests/console/sosStates';
+
+test.afterEach(resetSosState);
+
+for (const [name, openState] of Object.entries(SOS_STATES)) {
+  test(`console: ${name}`, async ({ page, serverUrl }) => {
+    await openState(page, serverUrl);
+    await saveScreenshot(page, `console/${name}-1440-light`);
+
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await setColorScheme(page, 'dark');
+    await saveScreenshot(page, `console/${name}-1024-dark`);
+  });
+}

@@ -1,0 +1,88 @@
+import { cancelSosAlert } from '@civic/contract';
+import { expect } from '@playwright/test';
+import { abortRequests, signInToConsole, suspendRequests } from '../../support/console';
+import {
+  acknowledgeOpenAlerts,
+  ACTIVE_ALERTS_URL_PATTERN,
+  blockAudio,
+  createAlert,
+  getAlertDetails,
+  openSosDesk,
+  POSITION,
+  setCommandCentreOutage,
+  stubEmptyActiveList,
+} from '../../support/sos';
+
+/** Each function brings a new page to one state of the SOS desk. Call `resetSosState` after it. */
+export const SOS_STATES = {
+  'sos-desk': async (page, serverUrl) => {
+    const cancelledAlert = await createAlert(serverUrl, { type: 'crime', position: { ...POSITION, lng: 83.3221 } });
+    await cancelSosAlert(cancelledAlert.connection, cancelledAlert.id);
+    await createAlert(serverUrl, { type: 'residentialFire', ageMs: 280_000, position: { ...POSITION, lat: 17.7602 } });
+    await createAlert(serverUrl, {
+      type: 'medical',
+      ageMs: 120_000,
+      position: { ...POSITION, lat: 17.69, lng: 83.21 },
+    });
+    await acknowledgeOpenAlerts(serverUrl);
+    await createAlert(serverUrl, { ageMs: 3_000 });
+    await openSosDesk(page, serverUrl);
+    await expect(getAlertDetails(page)).toContainText('Dog bite');
+  },
+  'sos-banner': async (page, serverUrl) => {
+    await createAlert(serverUrl);
+    await signInToConsole(page, serverUrl, 'admin');
+    await expect(page.getByRole('link', { name: 'Open SOS desk' })).toBeVisible();
+  },
+  'sos-old-position-false-alarm': async (page, serverUrl) => {
+    const position = { ...POSITION, accuracyM: 900, ageMs: 1_200_000 };
+    const alert = await createAlert(serverUrl, { type: 'womenSafety', position });
+    await acknowledgeOpenAlerts(serverUrl);
+    await expect(cancelSosAlert(alert.connection, alert.id)).rejects.toThrow();
+    await openSosDesk(page, serverUrl);
+    await expect(getAlertDetails(page)).toContainText('20 min old');
+  },
+  'sos-no-position-not-forwarded': async (page, serverUrl) => {
+    await setCommandCentreOutage(serverUrl, true);
+    await createAlert(serverUrl, { type: 'medical', position: null });
+    await openSosDesk(page, serverUrl);
+    await expect(getAlertDetails(page)).toContainText('does not have this alert yet');
+  },
+  'sos-close-dialog': async (page, serverUrl) => {
+    await createAlert(serverUrl);
+    await acknowledgeOpenAlerts(serverUrl);
+    await openSosDesk(page, serverUrl);
+    await page.getByRole('button', { name: 'Close alert' }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Close alert' }).click();
+    await expect(page.getByText('Choose an outcome.')).toBeVisible();
+  },
+  'sos-history': async (page, serverUrl) => {
+    await openSosDesk(page, serverUrl, 'sos?view=history&search=Ravi');
+    await page
+      .getByRole('listitem')
+      .getByRole('link', { name: /Medical emergency/ })
+      .click();
+    await expect(getAlertDetails(page)).toContainText('Help provided');
+  },
+  'sos-history-no-match': async (page, serverUrl) => {
+    await openSosDesk(page, serverUrl, 'sos/unknown?view=history&search=12e4a6f0');
+    await expect(page.getByText('No alerts match')).toBeVisible();
+    await expect(page.getByText('Alert not found')).toBeVisible();
+  },
+  'sos-loading': async (page, serverUrl) => {
+    await suspendRequests(page, ACTIVE_ALERTS_URL_PATTERN);
+    await signInToConsole(page, serverUrl, 'operator', 'sos');
+    await expect(page.getByRole('status', { name: 'Loading alerts' })).toBeVisible();
+  },
+  'sos-empty-sound-blocked': async (page, serverUrl) => {
+    await stubEmptyActiveList(page);
+    await blockAudio(page);
+    await openSosDesk(page, serverUrl);
+    await expect(page.getByRole('button', { name: 'Sound off' })).toBeVisible();
+  },
+  'sos-connection-lost': async (page, serverUrl) => {
+    await abortRequests(page, /\/staff\/sos-alerts/);
+    await signInToConsole(page, serverUrl, 'operator', 'sos');
+    await expect(page.getByText("Can't check for alerts")).toBeVisible();
+  },
+};
