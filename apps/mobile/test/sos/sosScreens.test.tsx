@@ -1,67 +1,22 @@
-import { acknowledgeSosAlert, closeSosAlert, signOut } from '@civic/contract';
-import { focusManager } from '@tanstack/react-query';
+import { acknowledgeSosAlert, closeSosAlert } from '@civic/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_POSITION } from '../../dev/fakes/fakeLocation';
-import { createFakeDevice, failRequest, injectFault } from '../support/fakeDevice';
-import { changeSettings, pressButton, renderSignedInApp, restartApp, waitUntilCached } from '../support/renderApp';
-import { createSosCitizen, getOperator, installAdjustableClock, listServerAlerts, suspendGps } from '../support/sos';
-
-const RAISE_LINE = 'POST /sos-alerts';
-const RETRY_WINDOW_MS = 5 * 60_000;
-const SMS_LINE = '+910000000000';
-
-async function renderHome(settings = {}) {
-  const citizen = await createSosCitizen();
-  const device = createFakeDevice(settings);
-  const advanceClock = installAdjustableClock(device);
-  await renderSignedInApp(citizen, { device });
-  await screen.findByText('Hello, Lakshmi');
-  return { citizen, device, advanceClock };
-}
-
-function fireSosEvent(eventName, event) {
-  return act(async () => fireEvent(screen.getByRole('button', { name: 'Emergency SOS' }), eventName, event));
-}
-
-function activateWithScreenReader() {
-  return fireSosEvent('accessibilityAction', { nativeEvent: { actionName: 'activate' } });
-}
-
-async function raiseDogBite(expectedTitle) {
-  await activateWithScreenReader();
-  await pressButton('Dog bite');
-  await findHeading(expectedTitle);
-}
-
-function findHeading(name) {
-  return screen.findByRole('heading', { name });
-}
+import { injectFault } from '../support/fakeDevice';
+import { changeSettings, pressButton, restartApp } from '../support/renderApp';
+import { getOperator, listServerAlerts, RAISE_LINE, suspendGps } from '../support/sos';
+import {
+  activateWithScreenReader,
+  findHeading,
+  fireSosEvent,
+  raiseDogBite,
+  renderHome,
+  setInForeground,
+} from '../support/sosScreens';
 
 async function acknowledgeAlert(citizen) {
   const [{ id }] = await listServerAlerts(citizen);
   return acknowledgeSosAlert((await getOperator()).connection, id);
 }
-
-function setInForeground(isInForeground) {
-  return act(async () => focusManager.setFocused(isInForeground));
-}
-
-function listComposedMessages(device) {
-  return device.systemActions.filter((action) => action.startsWith('openComposer'));
-}
-
-/** Raises an alert offline, and returns from the background after the 5 minutes. */
-async function renderUndeliveredAlert() {
-  const testContext = await renderHome({ network: 'offline' });
-  await raiseDogBite('Alert not sent yet');
-  await setInForeground(false);
-  testContext.advanceClock(RETRY_WINDOW_MS);
-  await setInForeground(true);
-  await findHeading('Not delivered');
-  return testContext;
-}
-
-afterEach(() => focusManager.setFocused(undefined));
 
 test('acceptance check 10, SOS: a long press and Dog bite create a Sent alert with name, mobile and coordinates', async () => {
   const { citizen } = await renderHome();
@@ -73,16 +28,6 @@ test('acceptance check 10, SOS: a long press and Dog bite create a Sent alert wi
   const [alert] = await listServerAlerts(citizen);
   expect(alert).toMatchObject({ type: 'dogBite', name: 'Lakshmi Rao', mobile: citizen.user.mobile, ...FAKE_POSITION });
   expect(screen.getByText(alert.alertId)).toBeOnTheScreen();
-});
-
-test('acceptance check 11, Offline SOS: shows the retry state and the call option', async () => {
-  const { device } = await renderHome({ network: 'offline' });
-
-  await raiseDogBite('Alert not sent yet');
-  await pressButton('Call 112');
-
-  expect(screen.getByText(/^Trying again in \d+ s$/)).toBeOnTheScreen();
-  expect(device.systemActions).toEqual(['openUrl tel:112']);
 });
 
 describe('the button', () => {
@@ -141,6 +86,16 @@ describe('location', () => {
 
     expect(screen.getByText('No location. Call to say where you are.')).toBeOnTheScreen();
     expect(requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('a permission that is granted afterwards adds the position to the alert', async () => {
+    const { citizen, device } = await renderHome({ location: 'denied' });
+    device.services.location.requestPermission = async () => device.settings.setState({ location: 'allowed' });
+    await raiseDogBite('Alert sent');
+
+    await pressButton('Share location');
+
+    await waitFor(async () => expect(await listServerAlerts(citizen)).toMatchObject([FAKE_POSITION]));
   });
 
   test('leaving the app ends the wait for GPS', async () => {
@@ -244,134 +199,5 @@ describe('a sent alert', () => {
     await pressButton(/Alert sent/);
 
     expect(await screen.findByText(/^SOS-\d+$/)).toBeOnTheScreen();
-  });
-});
-
-describe('an unsent alert', () => {
-  test('is sent when the network returns', async () => {
-    const { device } = await renderHome({ network: 'offline' });
-    await raiseDogBite('Alert not sent yet');
-
-    await changeSettings(device, { network: 'online' });
-
-    expect(device.requestLines).toContain(RAISE_LINE);
-    expect(await findHeading('Alert sent')).toBeOnTheScreen();
-  });
-
-  test('does not blame the phone’s internet if the server is down', async () => {
-    const { device } = await renderHome();
-    injectFault(device, RAISE_LINE, failRequest);
-
-    await raiseDogBite('Alert not sent yet');
-
-    expect(screen.getByText(/^The city cannot be reached/)).toBeOnTheScreen();
-  });
-
-  test('is not sent silently after 5 minutes in the background', async () => {
-    const { device } = await renderUndeliveredAlert();
-
-    await changeSettings(device, { network: 'online' });
-
-    expect(device.requestLines).not.toContain(RAISE_LINE);
-  });
-
-  test('keeps the reference of its SMS when it is sent again', async () => {
-    const { citizen, device } = await renderUndeliveredAlert();
-    await changeSettings(device, { network: 'online' });
-
-    await pressButton('Send again');
-    await findHeading('Alert sent');
-
-    const [{ id }] = await listServerAlerts(citizen);
-    expect(listComposedMessages(device)).toEqual([expect.stringContaining(`SOS ${id.slice(0, 8)}`)]);
-  });
-
-  test('is shown at launch if its retries ran out while the app was closed', async () => {
-    const { device, advanceClock } = await renderHome({ network: 'offline' });
-    await raiseDogBite('Alert not sent yet');
-
-    advanceClock(RETRY_WINDOW_MS);
-    restartApp(device);
-
-    expect(await findHeading('Not delivered')).toBeOnTheScreen();
-  });
-});
-
-describe('the SMS backup', () => {
-  test('is addressed to the command centre line', async () => {
-    const { device } = await renderHome();
-    await waitUntilCached(device, SMS_LINE);
-    await raiseDogBite('Alert sent');
-
-    await pressButton('Also send by SMS');
-
-    expect(listComposedMessages(device)).toEqual([expect.stringContaining(`openComposer ${SMS_LINE} SOS-`)]);
-  });
-
-  test('opens by itself only the first time that the retries run out', async () => {
-    const { device, advanceClock } = await renderUndeliveredAlert();
-    await pressButton('Send again');
-    await findHeading('Alert not sent yet');
-
-    advanceClock(RETRY_WINDOW_MS);
-    restartApp(device);
-    await screen.findByText('Not delivered');
-
-    expect(listComposedMessages(device)).toHaveLength(1);
-  });
-
-  test('logs a failure and leaves the alert as it is', async () => {
-    await renderHome({ sms: 'unavailable' });
-    await raiseDogBite('Alert sent');
-    const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
-
-    await pressButton('Also send by SMS');
-
-    await waitFor(() => expect(consoleWarn).toHaveBeenCalledWith('Opening the SMS composer failed', expect.any(Error)));
-    expect(screen.getByText('Sent')).toBeOnTheScreen();
-    consoleWarn.mockRestore();
-  });
-});
-
-describe('a revoked session', () => {
-  async function renderRevokedAlert() {
-    const { citizen, device } = await renderHome();
-    await waitUntilCached(device, SMS_LINE);
-    await activateWithScreenReader();
-    await signOut(citizen.connection);
-    await pressButton('Dog bite');
-    await screen.findByText(/^You have been signed out. Call 112/);
-    return { device };
-  }
-
-  test('leaves Call and SMS on the screen', async () => {
-    const { device } = await renderRevokedAlert();
-
-    await pressButton('Call 112');
-    await pressButton('Send by SMS');
-
-    expect(device.systemActions).toEqual([
-      'openUrl tel:112',
-      expect.stringMatching(/^openComposer \+91.*Lakshmi Rao$/s),
-    ]);
-  });
-
-  test('leads on to signing in', async () => {
-    await renderRevokedAlert();
-
-    await pressButton('Back to the app');
-
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-  });
-
-  test('shows a pending alert at launch, instead of Welcome', async () => {
-    const { citizen, device } = await renderHome({ network: 'offline' });
-    await raiseDogBite('Alert not sent yet');
-    await signOut(citizen.connection);
-
-    restartApp(device);
-    device.settings.setState({ network: 'online' });
-
-    expect(await screen.findByText(/^You have been signed out. Call 112/)).toBeOnTheScreen();
   });
 });

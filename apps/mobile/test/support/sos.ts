@@ -1,6 +1,9 @@
 import { listStaffSosAlerts } from '@civic/contract';
 import { createCitizen, signInUser } from './api';
 
+export const RAISE_LINE = 'POST /sos-alerts';
+export const RETRY_WINDOW_MS = 5 * 60_000;
+
 let operatorSignIn;
 
 export function getOperator() {

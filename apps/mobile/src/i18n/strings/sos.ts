@@ -26,7 +26,7 @@ export const sos = defineStrings(
     locationNotSent: 'This location has not been sent',
     noLocation: 'No location',
     noLocationAdvice: 'No location. Call to say where you are.',
-    position: '{{coordinates}} · within {{accuracyM}} m',
+    position: '{{coordinates}} · within\u00a0{{accuracyM}}\u00a0m',
     phases: {
       locating: { title: 'Finding your location', message: 'The alert goes out in a few seconds, with or without it.' },
       sending: {
@@ -123,7 +123,7 @@ export const sos = defineStrings(
     locationNotSent: 'ఈ లొకేషన్ పంపబడలేదు',
     noLocation: 'లొకేషన్ లేదు',
     noLocationAdvice: 'లొకేషన్ లేదు. కాల్ చేసి మీరు ఎక్కడ ఉన్నారో చెప్పండి.',
-    position: '{{coordinates}} · {{accuracyM}} మీ. లోపు',
+    position: '{{coordinates}} · {{accuracyM}}\u00a0మీ.\u00a0లోపు',
     phases: {
       locating: { title: 'లొకేషన్ వెతుకుతున్నాం', message: 'లొకేషన్ దొరికినా దొరకకపోయినా కొన్ని సెకన్లలో అలర్ట్ పంపుతాం.' },
       sending: { title: 'అలర్ట్ పంపుతున్నాం', message: 'ఇది ఇంకా నగరానికి చేరలేదు. మీరు {{phoneNumber}} కు కాల్ కూడా చేయవచ్చు.' },
