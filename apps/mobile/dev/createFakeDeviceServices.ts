@@ -35,5 +35,6 @@ export function createFakeDeviceServices(options: FakeDeviceOptions): DeviceServ
     sms: createFakeSms(settings, onSystemAction),
     storage: createFakeStorage(disk, 'storage/'),
     system: createFakeSystem(onSystemAction),
+    wakeLock: { acquireLock: () => () => undefined },
   };
 }

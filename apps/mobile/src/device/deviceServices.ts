@@ -9,6 +9,7 @@ import type { PhotoService } from './photos';
 import type { SmsService } from './sms';
 import type { SecureStorage, Storage } from './storage';
 import type { SystemService } from './system';
+import type { WakeLockService } from './wakeLock';
 
 /** Everything that the app needs from the phone. Only entry points construct it. */
 export interface DeviceServices {
@@ -24,6 +25,7 @@ export interface DeviceServices {
   sms: SmsService;
   storage: Storage;
   system: SystemService;
+  wakeLock: WakeLockService;
 }
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

@@ -49,6 +49,18 @@ describe('an unsent alert', () => {
     expect(await findHeading('Alert sent')).toBeOnTheScreen();
   });
 
+  test('keeps the screen on until it is sent', async () => {
+    const { device } = await renderHome({ network: 'offline' });
+    const releaseLock = jest.fn();
+    jest.spyOn(device.services.wakeLock, 'acquireLock').mockReturnValue(releaseLock);
+    await raiseDogBite('Alert not sent yet');
+    expect(releaseLock).not.toHaveBeenCalled();
+
+    await changeSettings(device, { network: 'online' });
+
+    await waitFor(() => expect(releaseLock).toHaveBeenCalledTimes(1));
+  });
+
   test('does not blame the phone’s internet if the server is down', async () => {
     const { device } = await renderHome();
     injectFault(device, RAISE_LINE, failRequest);

@@ -10,6 +10,7 @@ import { nativePhotos } from './nativePhotos';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSms } from './nativeSms';
 import { nativeSystem } from './nativeSystem';
+import { nativeWakeLock } from './nativeWakeLock';
 
 export function createNativeDeviceServices(): DeviceServices {
   return {
@@ -24,5 +25,6 @@ export function createNativeDeviceServices(): DeviceServices {
     sms: nativeSms,
     storage: AsyncStorage,
     system: nativeSystem,
+    wakeLock: nativeWakeLock,
   };
 }

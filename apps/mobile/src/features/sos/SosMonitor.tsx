@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useDeviceServices } from '../../device/deviceServices';
-import { type AlertPhase, getPhase } from './delivery/localAlert';
+import { type AlertPhase, getPhase, isBeingSent } from './delivery/localAlert';
 import { useSmsBackup } from './useSmsBackup';
 import { useOptionalSosAccount, useSosAccount, useSosState } from './useSos';
 
@@ -20,6 +20,7 @@ export function SosMonitor(): ReactElement | null {
 
 function CitizenSosMonitor(): null {
   useSynchronizationTriggers();
+  useWakeLock();
   usePhaseHaptics();
   useRevocationRedirect();
   useAutomaticSms();
@@ -32,6 +33,14 @@ function useSynchronizationTriggers(): void {
   useEffect(() => void sosSender.synchronize(), [sosSender]);
   useEffect(() => focusManager.subscribe(() => void sosSender.synchronize()), [sosSender]);
   useEffect(() => onlineManager.subscribe(() => void sosSender.synchronize()), [sosSender]);
+}
+
+/** A screen timeout, often 30 s, would suspend the app and its retries. */
+function useWakeLock(): void {
+  const { wakeLock } = useDeviceServices();
+  const { alert } = useSosState();
+  const isSending = alert !== null && isBeingSent(alert);
+  useEffect(() => (isSending ? wakeLock.acquireLock() : undefined), [isSending, wakeLock]);
 }
 
 function usePhaseHaptics(): void {
