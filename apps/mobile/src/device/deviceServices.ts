@@ -6,8 +6,10 @@ import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NetworkService } from './network';
 import type { PhotoService } from './photos';
+import type { SmsService } from './sms';
 import type { SecureStorage, Storage } from './storage';
 import type { SystemService } from './system';
+import type { WakeLockService } from './wakeLock';
 
 /** Everything that the app needs from the phone. Only entry points construct it. */
 export interface DeviceServices {
@@ -20,8 +22,10 @@ export interface DeviceServices {
   network: NetworkService;
   photos: PhotoService;
   secureStorage: SecureStorage;
+  sms: SmsService;
   storage: Storage;
   system: SystemService;
+  wakeLock: WakeLockService;
 }
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

@@ -8,7 +8,9 @@ import { createNativeMap } from './nativeMap';
 import { createNativeNetwork } from './nativeNetwork';
 import { nativePhotos } from './nativePhotos';
 import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSms } from './nativeSms';
 import { nativeSystem } from './nativeSystem';
+import { nativeWakeLock } from './nativeWakeLock';
 
 export function createNativeDeviceServices(): DeviceServices {
   return {
@@ -20,7 +22,9 @@ export function createNativeDeviceServices(): DeviceServices {
     network: createNativeNetwork(),
     photos: nativePhotos,
     secureStorage: nativeSecureStorage,
+    sms: nativeSms,
     storage: AsyncStorage,
     system: nativeSystem,
+    wakeLock: nativeWakeLock,
   };
 }
