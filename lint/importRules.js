@@ -15,8 +15,8 @@ const contractDependencies = {
 
 const deviceModules = {
   regex:
-    '^(expo-(camera|clipboard|crypto|file-system|haptics|image-manipulator|image-picker|localization|location|' +
-    'notifications|secure-store|sms)|react-native-maps|@react-native-community/(netinfo|datetimepicker)|' +
+    '^(expo-(camera|clipboard|crypto|file-system|haptics|image-manipulator|image-picker|keep-awake|localization|' +
+    'location|notifications|secure-store|sms)|react-native-maps|@react-native-community/(netinfo|datetimepicker)|' +
     '@react-native-async-storage/async-storage)(/|$)',
   message: 'Only src/device imports device APIs. Call useDeviceServices().',
 };

@@ -6,13 +6,14 @@ const APPLICATION_ID = 'org.citizencivic.visakhapatnam';
 
 const permissionTexts = {
   en: {
-    NSCameraUsageDescription: 'The camera lets you add photos of a problem to your complaint.',
-    NSLocationWhenInUseUsageDescription: 'Your location shows the city where a problem is.',
+    NSCameraUsageDescription: "The camera lets you photograph a problem and scan a bin's code.",
+    NSLocationWhenInUseUsageDescription:
+      'Your location shows the city where a problem is, and where to send help after an SOS.',
     NSPhotoLibraryUsageDescription: 'The photos that you choose are added to your complaint.',
   },
   te: {
-    NSCameraUsageDescription: 'మీ ఫిర్యాదుకు సమస్య ఫోటోలను జోడించడానికి కెమెరా అవసరం.',
-    NSLocationWhenInUseUsageDescription: 'సమస్య ఎక్కడ ఉందో మీ లొకేషన్ ద్వారా నగరానికి తెలుస్తుంది.',
+    NSCameraUsageDescription: 'సమస్యను ఫోటో తీయడానికి, చెత్త కుండీ కోడ్‌ను స్కాన్ చేయడానికి కెమెరా అవసరం.',
+    NSLocationWhenInUseUsageDescription: 'సమస్య ఎక్కడ ఉందో, SOS పంపినప్పుడు సహాయం ఎక్కడికి పంపాలో మీ లొకేషన్ ద్వారా నగరానికి తెలుస్తుంది.',
     NSPhotoLibraryUsageDescription: 'మీరు ఎంచుకున్న ఫోటోలు మీ ఫిర్యాదుకు జోడించబడతాయి.',
   },
 };

@@ -1,6 +1,7 @@
 import { DEFAULT_CITY_CONFIG } from '@civic/contract';
 import { createLiveEvents } from '../src/database/liveEvents';
 import type { Dependencies } from '../src/dependencies';
+import { createReservedDatabase } from '../src/features/sos/reservedPool';
 import { CONSOLE_DIRECTORY } from '../src/paths';
 import { createFakeCommandCentre } from './fakes/fakeCommandCentre';
 import type { FakeContext } from './fakes/fakeContext';
@@ -29,6 +30,7 @@ export function createDevDependencies({
   const context: FakeContext = { ...infrastructure, outages: {} };
   return {
     ...context,
+    reservedDatabase: createReservedDatabase(databaseUrl, context.logger),
     liveEvents: createLiveEvents(databaseUrl, context.logger),
     cityConfig: {
       ...DEFAULT_CITY_CONFIG,

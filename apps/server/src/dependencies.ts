@@ -12,6 +12,8 @@ import type { TaxSystem } from './integrations/taxSystem';
 /** Everything that routes and jobs need from outside. Only entry points construct it. */
 export interface Dependencies {
   database: Database;
+  /** A pool that only SOS uses, so that an alert never waits for a connection that a slow query holds. */
+  reservedDatabase: Database;
   liveEvents: LiveEvents;
   clock: Clock;
   logger: Logger;

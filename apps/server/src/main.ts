@@ -8,6 +8,7 @@ import { checkConnection, createDatabase } from './database/connection';
 import { createLiveEvents } from './database/liveEvents';
 import { migrateDatabase } from './database/migrate';
 import type { Dependencies } from './dependencies';
+import { createReservedDatabase } from './features/sos/reservedPool';
 import { createCommandCentreClient } from './integrations/commandCentre';
 import { createGrievanceClient } from './integrations/grievanceSystem';
 import { createSmtpMailer } from './integrations/mailer';
@@ -28,6 +29,7 @@ async function main(): Promise<void> {
 
   const dependencies: Dependencies = {
     database: createDatabase(databaseUrl, logger),
+    reservedDatabase: createReservedDatabase(databaseUrl, logger),
     liveEvents: createLiveEvents(databaseUrl, logger),
     clock: systemClock,
     logger,

@@ -18,14 +18,14 @@ interface ServerOptions {
 /** Serves `app` and runs jobs. `stop` ends event streams, lets requests and jobs finish, then closes the pools. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { app, dependencies, databaseUrl, port, host } = options;
-  const { database, liveEvents } = dependencies;
+  const { database, reservedDatabase, liveEvents } = dependencies;
   const httpServer = await startHttpServer(app, { port, host });
   const jobRunners = await startJobRunners(dependencies, databaseUrl);
   return {
     port: httpServer.port,
     async stop() {
       await Promise.all([httpServer.stop(), liveEvents.stopListening(), ...jobRunners.map((runner) => runner.stop())]);
-      await Promise.all([database.destroy(), liveEvents.reservedDatabase.destroy()]);
+      await Promise.all([database.destroy(), reservedDatabase.destroy()]);
     },
   };
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '../session/useSession';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Notice } from '../ui/Notice';
 
 /** Grows to fill the free space of its row. */
 export function DeleteDraftButton({ draftId, onDeleted }: { draftId: string; onDeleted?: () => void }): ReactElement {
@@ -28,11 +29,12 @@ export function DeleteDraftButton({ draftId, onDeleted }: { draftId: string; onD
         <ConfirmSheet
           title={t('drafts.deleteTitle')}
           message={t('drafts.deleteMessage')}
-          warningMessage={canHaveArrived ? t('drafts.mayHaveArrived') : undefined}
           confirmLabel={t('drafts.confirmDelete')}
           onConfirm={() => draftQueue.deleteDraft(draftId).then(onDeleted)}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          {canHaveArrived && <Notice tone="warning" message={t('drafts.mayHaveArrived')} />}
+        </ConfirmSheet>
       )}
     </>
   );

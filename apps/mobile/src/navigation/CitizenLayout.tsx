@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { LanguageSynchronizer } from '../features/profile/LanguageSynchronizer';
+import { useCityInformationPrefetch } from '../features/city/useCityInformationPrefetch';
 import { MissingDetailsPrompt } from '../features/profile/MissingDetailsPrompt';
 import { StackLayout } from './StackLayout';
-
-import { useCityInformationPrefetch } from '../features/city/useCityInformationPrefetch';
 
 /** A component of its own, so that the queries do not re-render the stack. */
 function CityInformationPrefetcher(): null {
@@ -15,7 +13,6 @@ export function CitizenLayout(): ReactElement {
   return (
     <>
       <StackLayout />
-      <LanguageSynchronizer />
       <CityInformationPrefetcher />
       <MissingDetailsPrompt />
     </>

@@ -6,6 +6,8 @@ import { type StoreApi, useStore } from 'zustand';
 import { useDeviceServices } from '../device/deviceServices';
 import { useDraftTriggers } from '../drafts/useDrafts';
 import { useAreasQuery, useCategoriesQuery, useCityConfig } from '../features/city/cityQueries';
+import { useLanguageSynchronization } from '../features/profile/useLanguageSynchronization';
+import { CURRENT_USER_QUERY_KEY } from '../features/profile/useStoreUser';
 import type { SessionState } from './sessionStore';
 import { SessionContext, useSession } from './useSession';
 
@@ -34,13 +36,18 @@ export function SessionProvider({ sessionStore, children }: SessionProviderProps
   );
 }
 
-/** While a user is signed in: refreshes the profile, sends the drafts, and caches what the forms need offline. */
+/** While a user is signed in: synchronises the profile, sends the drafts, and caches what the forms need offline. */
 function AccountSynchronizer(): null {
   const { connection, updateUser } = useSession();
-  const { data: user } = useQuery({ queryKey: ['currentUser'], queryFn: () => getCurrentUser(connection), gcTime: 0 });
+  const { data: user } = useQuery({
+    queryKey: CURRENT_USER_QUERY_KEY,
+    queryFn: () => getCurrentUser(connection),
+    gcTime: 0,
+  });
   useEffect(() => {
     if (user) void updateUser(user);
   }, [user, updateUser]);
+  useLanguageSynchronization();
   useDraftTriggers();
   useCityConfig();
   useAreasQuery();

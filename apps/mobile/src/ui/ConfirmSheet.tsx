@@ -1,17 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../i18n/errorMessages';
 import { ActionBar } from './ActionBar';
 import { Button } from './Button';
-import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 interface ConfirmSheetProps {
   title: string;
   message: string;
-  warningMessage?: string;
+  /** Shown above `message`. */
+  children?: ReactNode;
   confirmLabel: string;
   onConfirm: () => Promise<void>;
   onClose: () => void;
@@ -21,7 +21,7 @@ interface ConfirmSheetProps {
 export function ConfirmSheet({
   title,
   message,
-  warningMessage,
+  children,
   confirmLabel,
   onConfirm,
   onClose,
@@ -36,7 +36,7 @@ export function ConfirmSheet({
   );
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
-      {warningMessage !== undefined && <Notice tone="warning" message={warningMessage} />}
+      {children}
       <Text color="textMuted">{message}</Text>
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { acknowledgeSosAlert, closeSosAlert } from '@civic/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_POSITION } from '../../dev/fakes/fakeLocation';
 import { injectFault } from '../support/fakeDevice';
-import { changeSettings, pressButton, restartApp } from '../support/renderApp';
+import { changeSettings, pressButton, pressControl, restartApp } from '../support/renderApp';
 import { getOperator, listServerAlerts, RAISE_LINE, suspendGps } from '../support/sos';
 import {
   activateWithScreenReader,
@@ -200,4 +200,15 @@ describe('a sent alert', () => {
 
     expect(await screen.findByText(/^SOS-\d+$/)).toBeOnTheScreen();
   });
+});
+
+test('sign-out warns about an open alert', async () => {
+  const { device } = await renderHome();
+  await raiseDogBite('Alert sent');
+  restartApp(device);
+  await pressControl('tab', 'Profile');
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^Your SOS is still open/)).toBeOnTheScreen();
 });

@@ -1,10 +1,9 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { connectClient, createDatabase, type Database } from './connection';
+import { connectClient } from './connection';
 
 /** The triggers of the `sos_alerts` table notify this channel with the alert's `id`. */
 const CHANNEL = 'sos_alert_changed';
-const RESERVED_POOL_OPTIONS = { poolSize: 4, statementTimeoutMs: 5_000 };
 
 interface Subscriber {
   onAlertChange: (id: string) => void;
@@ -12,13 +11,11 @@ interface Subscriber {
   onEnd: () => void;
 }
 
-/** The database connections that keep SOS live, which no other feature shares. */
+/** Changes of SOS alerts, received through PostgreSQL's LISTEN. */
 export interface LiveEvents {
-  /** A pool for SOS queries, so that they never wait for a connection that a slow query holds. */
-  reservedDatabase: Database;
   /** Reports each change that any instance commits after this resolves. Resolves with an unsubscribe function. */
   subscribe: (subscriber: Subscriber) => Promise<() => void>;
-  /** Ends every subscription, later ones included. `reservedDatabase` stays open for running requests. */
+  /** Ends every subscription, later ones included. */
   stopListening: () => Promise<void>;
 }
 
@@ -52,7 +49,6 @@ export function createLiveEvents(databaseUrl: string, logger: Logger): LiveEvent
   }
 
   return {
-    reservedDatabase: createDatabase(databaseUrl, logger, RESERVED_POOL_OPTIONS),
     async subscribe(subscriber) {
       if (isStopped) {
         subscriber.onEnd();

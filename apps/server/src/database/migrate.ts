@@ -26,9 +26,9 @@ const migrations = {
   '0009_city_information': cityInformation,
 };
 
-/** Applies the job queue's and our pending migrations. Instances that start together take turns. */
+/** Applies the job queue's and our pending migrations. An advisory lock serialises concurrent calls. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
-  const database = createDatabase(databaseUrl, logger);
+  const database = createDatabase(databaseUrl, logger, { statementTimeoutMs: 0 });
   try {
     // Closing the pool releases this session-level lock.
     await sql`select pg_advisory_lock(hashtext('migrateDatabase'))`.execute(database);

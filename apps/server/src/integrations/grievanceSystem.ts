@@ -15,7 +15,9 @@ export interface Grievance {
   lat: number;
   lng: number;
   address: string | null;
+  landmark: string | null;
   wardNo: number | null;
+  binId: string | null;
   createdAt: Date;
 }
 

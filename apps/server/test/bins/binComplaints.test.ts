@@ -1,6 +1,6 @@
 import { createComplaint, getStaffComplaint, listBins, listComplaints, lookUpBin } from '@civic/contract';
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { getEventStatuses } from '../support/complaints';
 import { test } from '../support/testServer';
 import { createCitizen, createOfficial, deactivateUser } from '../support/users';
@@ -32,6 +32,15 @@ test("assigns a bin complaint to the bin's officer", async ({ testServer }) => {
     category: 'binClearance',
     binId: BIN.id,
   });
+});
+
+test("forwards the bin's ID to the grievance system", async ({ testServer }) => {
+  const registerGrievance = vi.spyOn(testServer.grievanceSystem, 'registerGrievance');
+  const { citizen } = await createBin(testServer);
+
+  await reportBin(citizen);
+
+  expect(registerGrievance.mock.lastCall[0]).toMatchObject({ binId: BIN.id });
 });
 
 test('takes the ward from the bin', async ({ testServer }) => {

@@ -1,10 +1,11 @@
 import { listToiletComments, listToiletRatings, rateToilet } from '@civic/contract';
 import { expect } from 'vitest';
+import { submitFeedback } from '../../src/features/toilets/submitFeedback';
 import { eraseToiletUserData } from '../../src/features/toilets/userData';
 import { buildFeedback, createPoi, updatePoi } from '../support/cityInformation';
 import { fetchRaw } from '../support/http';
 import { test as serverTest } from '../support/testServer';
-import { createCitizen, createOfficial } from '../support/users';
+import { createCitizen, createOfficial, deactivateUser } from '../support/users';
 
 const test = serverTest
   .extend('toilet', ({ testServer }) => createPoi(testServer, { kind: 'toilet', name: 'Park toilet' }))
@@ -125,4 +126,12 @@ test("erasing a user's data removes only that user's comments, and keeps the sta
 
   expect((await listToiletComments(editor.connection)).items).toMatchObject([{ comment: 'No water.' }]);
   expect((await listToiletRatings(editor.connection)).items).toMatchObject([{ ratingCount: 2 }]);
+});
+
+test('stores nothing for an account that was deleted during the request', async ({ testServer, toilet, citizen }) => {
+  await deactivateUser(testServer, citizen);
+
+  const submission = submitFeedback(testServer, { ...buildFeedback(), toiletId: toilet.id, uid: citizen.uid });
+
+  await expect(submission).rejects.toMatchObject({ code: 'invalidSession' });
 });

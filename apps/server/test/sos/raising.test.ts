@@ -8,12 +8,12 @@ import {
   updateSosPosition,
 } from '@civic/contract';
 import { expect } from 'vitest';
-import { SOS_FLOOD_LIMIT } from '../../src/features/sos/citizenActions';
+import { raiseAlert, SOS_FLOOD_LIMIT } from '../../src/features/sos/citizenActions';
 import { eraseSosUserData } from '../../src/features/sos/userData';
 import { enforceRateLimit } from '../../src/http/rateLimit';
 import { buildAlertRequest, createOperator, createSentAlert, POSITION } from '../support/sos';
 import { test } from '../support/testServer';
-import { createCitizen } from '../support/users';
+import { createCitizen, deactivateUser } from '../support/users';
 
 /** Returns an alert that is the last one which the flood limit admits. */
 async function reachFloodLimit(testServer) {
@@ -173,4 +173,11 @@ test('strips name and mobile from a deleted account’s alerts only', async ({ t
     { name: '', mobile: null },
     { name: 'Lakshmi Rao', mobile: '9000000017' },
   ]);
+});
+
+test('stores nothing for an account that was deleted during the request', async ({ testServer }) => {
+  const citizen = await createCitizen(testServer);
+  await deactivateUser(testServer, citizen);
+
+  await expect(raiseAlert(testServer, citizen, buildAlertRequest())).rejects.toMatchObject({ code: 'invalidSession' });
 });

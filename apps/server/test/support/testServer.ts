@@ -39,7 +39,7 @@ async function startTestServer(databaseUrl) {
   const database = createDatabase(databaseUrl, logger);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'civic-photos-'));
   const dependencies = createDevDependencies({ database, databaseUrl, clock, logger, photoDirectory });
-  await sql`truncate users, graphile_worker._private_jobs restart identity cascade`.execute(database);
+  await sql`truncate users, rate_limits, graphile_worker._private_jobs restart identity cascade`.execute(database);
   const server = await startHttpServer(createApp(dependencies), { port: 0, host: '127.0.0.1' });
 
   return {
@@ -68,7 +68,7 @@ async function startTestServer(databaseUrl) {
 
     async stop() {
       await Promise.all([server.stop(), dependencies.liveEvents.stopListening()]);
-      await Promise.all([database.destroy(), dependencies.liveEvents.reservedDatabase.destroy()]);
+      await Promise.all([database.destroy(), dependencies.reservedDatabase.destroy()]);
       await rm(photoDirectory, { recursive: true });
     },
   };

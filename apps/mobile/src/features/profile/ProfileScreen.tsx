@@ -7,7 +7,6 @@ import { ScrollScreen } from '../../ui/Screen';
 import { LargeHeader, ScreenHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
 import { LanguageSwitch } from '../accounts/LanguageSwitch';
-import { LanguageSynchronizer } from './LanguageSynchronizer';
 import { hasMissingDetails } from './missingDetails';
 import { ProfileCard } from './ProfileCard';
 import { ProfileMenu } from './ProfileMenu';
@@ -33,8 +32,6 @@ export function ProfileScreen(): ReactElement {
       <Section title={t('common.language')}>
         <LanguageSwitch />
       </Section>
-      {/* CitizenLayout does this for citizens. */}
-      {!isCitizen && <LanguageSynchronizer />}
       <Section title={t('profile.account')}>
         <ProfileMenu isCitizen={isCitizen} />
       </Section>

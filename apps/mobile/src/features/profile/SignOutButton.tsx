@@ -6,11 +6,14 @@ import { useDraftCount } from '../../drafts/useDrafts';
 import { useSession } from '../../session/useSession';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { Notice } from '../../ui/Notice';
+import { useHasActiveAlert } from '../sos/useSos';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { endSession } = useSession();
   const draftCount = useDraftCount();
+  const hasActiveAlert = useHasActiveAlert();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -25,11 +28,13 @@ export function SignOutButton(): ReactElement {
         <ConfirmSheet
           title={t('profile.signOutTitle')}
           message={t('profile.signOutMessage')}
-          warningMessage={draftCount > 0 ? t('profile.unsentWarning', { count: draftCount }) : undefined}
           confirmLabel={t('profile.confirmSignOut')}
           onConfirm={endSession}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          {hasActiveAlert && <Notice tone="danger" message={t('profile.activeAlertWarning')} />}
+          {draftCount > 0 && <Notice tone="warning" message={t('profile.unsentWarning', { count: draftCount })} />}
+        </ConfirmSheet>
       )}
     </>
   );

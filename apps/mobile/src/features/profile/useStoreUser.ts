@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../session/useSession';
 
 /** The query with which SessionProvider refreshes the profile. */
-const CURRENT_USER_QUERY_KEY = ['currentUser'];
+export const CURRENT_USER_QUERY_KEY = ['currentUser'];
 
 /** Returns a function that shows and stores the profile that the server has returned for a change. */
 export function useStoreUser(): (user: User) => Promise<void> {

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import type { Account } from '../../session/account';
-import { useSession } from '../../session/useSession';
+import { useAccount, useSession } from '../../session/useSession';
+import { isActive } from './delivery/localAlert';
 import type { SosState } from './delivery/SosSender';
 
 /** Returns the signed-in citizen's account, or that of a citizen whose session has just been revoked. */
@@ -18,4 +19,8 @@ export function useSosAccount(): Account {
 
 export function useSosState(): SosState {
   return useStore(useSosAccount().sosSender.store);
+}
+
+export function useHasActiveAlert(): boolean {
+  return useStore(useAccount().sosSender.store, ({ alert }) => alert !== null && isActive(alert));
 }

@@ -97,6 +97,8 @@ export const profile = defineStrings(
     signOutTitle: 'Sign out?',
     signOutMessage: 'Your details will be removed from this phone. Everything that you have sent stays with the city.',
     confirmSignOut: 'Yes, sign out',
+    activeAlertWarning:
+      'Your SOS is still open. After signing out, this phone stops sending it and showing its status.',
     unsentWarning_one: '{{count}} item has not been sent yet. Signing out deletes it.',
     unsentWarning_other: '{{count}} items have not been sent yet. Signing out deletes them.',
   },
@@ -126,6 +128,7 @@ export const profile = defineStrings(
     signOutTitle: 'సైన్ అవుట్ చేయాలా?',
     signOutMessage: 'మీ వివరాలు ఈ ఫోన్ నుండి తొలగిపోతాయి. మీరు పంపినవన్నీ నగరం వద్దే ఉంటాయి.',
     confirmSignOut: 'అవును, సైన్ అవుట్ చేయండి',
+    activeAlertWarning: 'మీ SOS ఇంకా ముగియలేదు. సైన్ అవుట్ చేస్తే ఈ ఫోన్ దాన్ని పంపడం, దాని స్థితిని చూపడం ఆపేస్తుంది.',
     unsentWarning_one: '{{count}} అంశం ఇంకా పంపబడలేదు. సైన్ అవుట్ చేస్తే అది తొలగిపోతుంది.',
     unsentWarning_other: '{{count}} అంశాలు ఇంకా పంపబడలేదు. సైన్ అవుట్ చేస్తే అవి తొలగిపోతాయి.',
   },

@@ -1,6 +1,7 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Dependencies } from '../../dependencies';
 import { CitySystemError } from '../../integrations/citySystem';
+import type { Grievance } from '../../integrations/grievanceSystem';
 import { enqueueJob } from '../../jobs/job';
 import type { ComplaintRow } from './tables';
 
@@ -24,19 +25,23 @@ export async function forwardComplaint(
   complaint: ComplaintRow,
   timeoutMs: number,
 ): Promise<void> {
-  const { id, kind, category, description, name, mobile, lat, lng, address, wardNo, createdAt } = complaint;
-  const grievance = { id, kind, category, description, name, mobile, lat, lng, address, wardNo, createdAt };
   try {
-    const { complaintId } = await dependencies.grievanceSystem.registerGrievance(grievance, timeoutMs);
+    const { complaintId } = await dependencies.grievanceSystem.registerGrievance(buildGrievance(complaint), timeoutMs);
     await dependencies.database
       .updateTable('complaints')
       .set({ complaintId, forwardState: 'delivered', forwardLeaseExpiresAt: null })
-      .where('id', '=', id)
+      .where('id', '=', complaint.id)
       .execute();
   } catch (error) {
     if (!(error instanceof CitySystemError)) throw error;
     await recordFailure(dependencies, complaint, error);
   }
+}
+
+function buildGrievance(complaint: ComplaintRow): Grievance {
+  const { id, kind, category, description, name, mobile, createdAt } = complaint;
+  const { lat, lng, address, landmark, wardNo, binId } = complaint;
+  return { id, kind, category, description, name, mobile, createdAt, lat, lng, address, landmark, wardNo, binId };
 }
 
 async function recordFailure(

@@ -12,6 +12,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, RequestError } from '../../http/RequestError';
+import { lockActiveUser } from '../accounts/lockActiveUser';
 import { findAddress } from '../city/geocoding';
 import { enqueueForwarding, forwardAlert, getLeaseExpiry, REQUEST_FORWARD_TIMEOUT_MS } from './forwarding';
 import { getOwnAlert } from './queries';
@@ -101,6 +102,7 @@ async function insertAlert(
   const positionColumns = position && (await buildPositionColumns(dependencies, position));
 
   return dependencies.database.transaction().execute(async (transaction) => {
+    await lockActiveUser(transaction, uid);
     const alert = await transaction
       .insertInto('sosAlerts')
       .values({

@@ -3,6 +3,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, createNotFoundError, RequestError } from '../../http/RequestError';
+import { lockActiveUser } from '../accounts/lockActiveUser';
 
 /** Limits the effect that one account can have on the city's average. */
 const FEEDBACK_RATE_LIMIT = { name: 'toiletFeedback', maxRequestCount: 10, windowMinutes: 15 };
@@ -17,12 +18,15 @@ export async function submitFeedback(dependencies: Dependencies, feedback: Feedb
   await requireActiveToilet(database, toiletId);
   await enforceRateLimit(dependencies, FEEDBACK_RATE_LIMIT, uid);
 
-  const insertedRow = await database
-    .insertInto('toiletFeedback')
-    .values({ ...feedback, comment: comment || null, at: clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
+  const insertedRow = await database.transaction().execute(async (transaction) => {
+    await lockActiveUser(transaction, uid);
+    return transaction
+      .insertInto('toiletFeedback')
+      .values({ ...feedback, comment: comment || null, at: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+  });
   // The conflicting row is either a concurrent repeat of this request or an earlier rating of the same day.
   if (insertedRow || (await isRepeatedRequest(database, feedback))) return;
   throw new RequestError('toiletAlreadyRated', `Toilet already rated by this user today: toiletId=${toiletId}`);

@@ -6,7 +6,7 @@ import { FilterBar } from './FilterBar';
 import classes from './Queue.module.css';
 import { formatFilters, useQueueFilters } from './queueFilters';
 import { QueueResults, type QueueResultsProps } from './QueueResults';
-import { ViewChips } from './ViewChips';
+import { QueueViews } from './QueueViews';
 
 export function Queue({ query, onAction }: QueueResultsProps): ReactElement {
   const { filters, setFilters } = useQueueFilters();
@@ -21,7 +21,7 @@ export function Queue({ query, onAction }: QueueResultsProps): ReactElement {
         />
       </Group>
       <Group justify="space-between" gap="sm">
-        <ViewChips />
+        <QueueViews />
         <FilterBar />
       </Group>
       {query.isRefetchError && <StaleDataNotice query={query} />}

@@ -1,9 +1,9 @@
 import { sosHistoryQuerySchema } from '@civic/contract';
 import { Group, Title } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { Link, useSearchParams } from 'react-router';
+import { useSearchParams } from 'react-router';
 import { SearchField } from '../../../ui/SearchField';
-import chipClasses from '../../complaints/queue/ViewChips.module.css';
+import { ViewChips } from '../../../ui/ViewChips';
 import { ActiveAlerts } from './ActiveAlerts';
 import classes from './AlertColumn.module.css';
 import { AlertHistory } from './AlertHistory';
@@ -26,14 +26,12 @@ export function AlertColumn(): ReactElement {
           <Title order={1}>SOS desk</Title>
           <FeedIndicators />
         </Group>
-        <nav aria-label="Views" className={chipClasses.chips}>
-          <Link to="/sos" aria-current={!isHistory} className={chipClasses.chip}>
-            Active
-          </Link>
-          <Link to={{ search: 'view=history' }} aria-current={isHistory} className={chipClasses.chip}>
-            History
-          </Link>
-        </nav>
+        <ViewChips
+          views={[
+            { label: 'Active', to: '/sos', isCurrent: !isHistory },
+            { label: 'History', to: { search: 'view=history' }, isCurrent: isHistory },
+          ]}
+        />
         {isHistory && (
           <SearchField label="Search ID, mobile, name or area" value={search ?? ''} onChange={changeSearch} />
         )}

@@ -5,7 +5,7 @@ import { useAccount, useConnection } from '../../session/useSession';
 import { useStoreUser } from './useStoreUser';
 
 /** Copies the app's language to the server. As a query, it is retried at launch, foreground and reconnection. */
-export function LanguageSynchronizer(): null {
+export function useLanguageSynchronization(): void {
   const { user } = useAccount();
   const connection = useConnection();
   const language = useLanguage();
@@ -21,5 +21,4 @@ export function LanguageSynchronizer(): null {
     staleTime: 0,
     gcTime: 0,
   });
-  return null;
 }

@@ -1,10 +1,9 @@
 import type { QueueView } from '@civic/contract';
 import type { ReactElement } from 'react';
-import { Link } from 'react-router';
+import { ViewChips } from '../../../ui/ViewChips';
 import { useOfficial } from '../../session/officialContext';
 import { useQueueCountsQuery } from '../queries';
 import { formatFilters, getAvailableViews, getEffectiveView, selectView, useQueueFilters } from './queueFilters';
-import classes from './ViewChips.module.css';
 
 const VIEW_LABELS: Record<QueueView, string> = {
   open: 'Open',
@@ -14,23 +13,16 @@ const VIEW_LABELS: Record<QueueView, string> = {
   all: 'All',
 };
 
-export function ViewChips(): ReactElement {
+export function QueueViews(): ReactElement {
   const official = useOfficial();
   const { filters } = useQueueFilters();
   const { data: counts } = useQueueCountsQuery();
 
-  return (
-    <nav aria-label="Views" className={classes.chips}>
-      {getAvailableViews(official).map((view) => (
-        <Link
-          key={view}
-          to={{ search: formatFilters(selectView(filters, view)) }}
-          aria-current={view === getEffectiveView(filters)}
-          className={classes.chip}
-        >
-          {VIEW_LABELS[view]} {view !== 'all' && counts?.[view].toLocaleString('en-IN')}
-        </Link>
-      ))}
-    </nav>
-  );
+  const views = getAvailableViews(official).map((view) => ({
+    label: VIEW_LABELS[view],
+    count: view === 'all' ? undefined : counts?.[view],
+    to: { search: formatFilters(selectView(filters, view)) },
+    isCurrent: view === getEffectiveView(filters),
+  }));
+  return <ViewChips views={views} />;
 }
