@@ -7,7 +7,7 @@ import { readDevSettings } from './settings';
 
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop: () => Promise<void>;
 }

@@ -10,5 +10,5 @@ export const fakeSettingsSchema = z.object({
   sms: z.enum(['available', 'unavailable']).default('available'),
 });
 
-export type FakeSettings = z.infer<typeof fakeSettingsSchema>;
+type FakeSettings = z.infer<typeof fakeSettingsSchema>;
 export type FakeSettingsStore = StoreApi<FakeSettings>;

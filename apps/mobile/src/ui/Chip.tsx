@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
 import { Touchable } from './Touchable';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
 }

@@ -3,7 +3,7 @@ import type { Duration } from 'date-fns';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { milliseconds } from 'date-fns/milliseconds';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   advanceBy: (duration: Duration) => void;
 }
 

@@ -1,7 +1,7 @@
 import { type Coordinates, getDistanceM } from '../geo/coordinates';
 
 /** No point of the city is farther than 7.1 km from an area centre. */
-export const MAX_AREA_DISTANCE_M = 8_000;
+const MAX_AREA_DISTANCE_M = 8_000;
 
 /** Returns the area whose centre is nearest to `position`, or null if none is within MAX_AREA_DISTANCE_M. */
 export function findNearestArea<AreaType extends Coordinates>(

@@ -3,7 +3,7 @@ import type { DraftOfType } from '../../drafts/draft';
 
 export type UpdateDraft = DraftOfType<'statusUpdate'>;
 
-export interface TaskReport extends TaskComplaint {
+interface TaskReport extends TaskComplaint {
   /** The status that the complaint will have when its unsent updates arrive. */
   expectedStatus: ComplaintStatus;
   /** Unsent and not refused, oldest first. */
