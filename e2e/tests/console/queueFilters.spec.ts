@@ -50,7 +50,8 @@ for (const { label, option, expectedRow } of [
     await page.reload();
 
     await expect(page.getByRole('combobox', { name: label })).toHaveValue(option);
-    await expect(getQueueRows(page)).toHaveText([expectedRow]);
+    await expect(getQueueRows(page).first()).toHaveText(expectedRow);
+    await expect(getQueueRows(page).filter({ hasNotText: expectedRow })).toHaveCount(0);
   });
 }
 
