@@ -6,7 +6,7 @@ import { CrashPage } from './features/layout/CrashPage';
 import { NotFoundPage } from './features/layout/NotFoundPage';
 import { StartPage } from './features/layout/StartPage';
 import { SessionGuard } from './features/session/SessionGuard';
-import { SessionEndAlarm } from './features/sos/live/SessionEndAlarm';
+import { CrashAlarm, SessionEndAlarm } from './features/sos/live/feedEndAlarms';
 import { SosDeskPage } from './features/sos/SosDeskPage';
 
 const pageRoutes: RouteObject[] = [
@@ -27,7 +27,12 @@ export const routes: RouteObject[] = [
         </SessionGuard>
       </>
     ),
-    ErrorBoundary: CrashPage,
+    errorElement: (
+      <>
+        <CrashAlarm />
+        <CrashPage />
+      </>
+    ),
     // The inner boundary keeps the sidebar usable when a page crashes.
     children: [{ ErrorBoundary: CrashPage, children: pageRoutes }],
   },

@@ -59,6 +59,31 @@ test('updates a sent alert with a fix that arrives later', async () => {
   await waitFor(async () => expect(await listServerAlerts()).toMatchObject([FAKE_POSITION]));
 });
 
+test.each([
+  ['a more accurate fix', 8, 17.8],
+  ['no less accurate fix', 900, FAKE_POSITION.lat],
+])('replaces a fix within 350 m with %s', async (_description, accuracyM, expectedLat) => {
+  const { device, raiseAlert, advanceClock, getSender, getAlert } = await startSender({ location: 'inaccurate' });
+  await raiseAlert();
+  device.services.location.getCurrentFix = async () => ({ lat: 17.8, lng: 83.36, accuracyM });
+
+  advanceClock(6_000);
+  await getSender().synchronize();
+
+  expect(getAlert().fix.lat).toBe(expectedLat);
+});
+
+test('treats the fix of an earlier hold as last known', async () => {
+  const { device, startHold, advanceClock, raiseAlert, getAlert } = await startSender();
+  await startHold();
+  advanceClock(3_600_000);
+  device.settings.setState({ location: 'switchedOff' });
+
+  await raiseAlert();
+
+  expect(getAlert().fix).toMatchObject({ ...FAKE_POSITION, isLastKnown: true });
+});
+
 test('delivers a fix that only a repeated attempt had', async () => {
   const testContext = await startSender({ location: 'denied' });
   await raiseWithLostResponse(testContext);

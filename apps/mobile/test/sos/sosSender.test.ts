@@ -121,6 +121,20 @@ describe('retrying', () => {
     expect(testContext.getPhase()).toBe('Sent');
   });
 
+  test('delays the automatic SMS by 2 s while the final look-up has no answer', async () => {
+    const { device, raiseAlert, advanceClock, restoreNetwork, getAlert } = await startSender({ network: 'offline' });
+    await raiseAlert();
+    injectFault(device, `GET /sos-alerts/${getAlert().id}`, () => new Promise(() => undefined));
+    jest.useFakeTimers();
+    advanceClock(RETRY_WINDOW_MS);
+    restoreNetwork();
+
+    await jest.advanceTimersByTimeAsync(1_999);
+    expect(getAlert().automaticSms).toBe('notDue');
+    await jest.advanceTimersByTimeAsync(1);
+    expect(getAlert().automaticSms).toBe('due');
+  });
+
   test('sends nothing by itself after a revoked session and a new sign-in', async () => {
     const { citizen, raiseAlert, getState, getSender, getPhase, listServerAlerts } = await startSender();
     await signOut(citizen.connection);
@@ -194,6 +208,20 @@ describe('stopping', () => {
     await getSender().synchronize();
 
     expect(await listServerAlerts()).toMatchObject([{ status: 'Cancelled' }]);
+  });
+
+  test('resumes polling if the cancellation came too late', async () => {
+    const testContext = await startSender();
+    await raiseWithLostResponse(testContext);
+    const { id } = testContext.getAlert();
+    await acknowledgeSosAlert((await getOperator()).connection, id);
+    jest.useFakeTimers({ advanceTimers: true });
+    await testContext.cancelAlert();
+    testContext.device.requestLines.length = 0;
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(testContext.device.requestLines).toContain(`GET /sos-alerts/${id}`);
   });
 
   test('drops the cancellation of an alert that never arrived', async () => {

@@ -1,4 +1,12 @@
-import { cancelSosAlert, getSosAlert, getStaffSosAlert, listActiveSosAlerts, updateSosPosition } from '@civic/contract';
+import {
+  acknowledgeSosAlert,
+  cancelSosAlert,
+  closeSosAlert,
+  getSosAlert,
+  getStaffSosAlert,
+  listActiveSosAlerts,
+  updateSosPosition,
+} from '@civic/contract';
 import { expect, onTestFinished, vi } from 'vitest';
 import { CitySystemError } from '../../src/integrations/citySystem';
 import { createRegisteredComplaint } from '../support/complaints';
@@ -39,6 +47,20 @@ test('gets the ID within 5 s of the end of a long outage', async ({ testServer }
   await runJobsAfter(testServer, 5);
 
   expect(await getSosAlert(citizen.connection, alert.id)).toMatchObject({ alertId: 'SOS-88121' });
+});
+
+test('forwards the status of an alert that was closed during an outage', async ({ testServer }) => {
+  const updateAlert = vi.spyOn(testServer.commandCentre, 'updateAlert');
+  testServer.outages.commandCentre = true;
+  const { operator, alert } = await createSentAlert(testServer);
+  await acknowledgeSosAlert(operator.connection, alert.id);
+  await closeSosAlert(operator.connection, alert.id, { outcome: 'helpProvided' });
+
+  testServer.outages.commandCentre = false;
+  await runJobsAfter(testServer, 5);
+  await runJobsAfter(testServer, 0);
+
+  expect(updateAlert.mock.lastCall[1]).toMatchObject({ status: 'Closed' });
 });
 
 test('recovers within 5 s from an attempt that stored no result', async ({ testServer }) => {

@@ -19,6 +19,7 @@ import { useNavigate } from 'react-router';
 import { useServices } from '../../services';
 
 const SESSION_KEY = 'session';
+const SESSION_RETRY_INTERVAL_MS = 5_000;
 
 type SessionState = { status: 'signedIn'; official: User } | { status: 'signedOut' | 'expired' };
 
@@ -44,7 +45,14 @@ export function expireSession(queryClient: QueryClient): void {
 
 export function useSessionQuery(): UseQueryResult<SessionState> {
   const { connection } = useServices();
-  return useQuery({ queryKey: [SESSION_KEY], queryFn: () => fetchSession(connection), staleTime: Infinity });
+  return useQuery({
+    queryKey: [SESSION_KEY],
+    queryFn: () => fetchSession(connection),
+    staleTime: Infinity,
+    // An unattended SOS desk must recover from an outage by itself.
+    refetchInterval: ({ state }) => state.data === undefined && SESSION_RETRY_INTERVAL_MS,
+    refetchIntervalInBackground: true,
+  });
 }
 
 export function useSignInMutation(): UseMutationResult<User, Error, SignInRequest> {

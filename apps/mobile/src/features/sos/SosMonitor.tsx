@@ -2,7 +2,14 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useDeviceServices } from '../../device/deviceServices';
-import { type AlertPhase, getPhase, isBeingSent } from './delivery/localAlert';
+import {
+  type AlertPhase,
+  getPhase,
+  getRetryDeadlineMs,
+  isBeingSent,
+  type LocalAlert,
+  needsBetterFix,
+} from './delivery/localAlert';
 import { useSmsBackup } from './useSmsBackup';
 import { useOptionalSosAccount, useSosAccount, useSosState } from './useSos';
 
@@ -35,12 +42,17 @@ function useSynchronizationTriggers(): void {
   useEffect(() => onlineManager.subscribe(() => void sosSender.synchronize()), [sosSender]);
 }
 
-/** A screen timeout, often 30 s, would suspend the app and its retries. */
+/** A screen timeout, often 30 s, would suspend the app, its retries and its GPS request. */
 function useWakeLock(): void {
-  const { wakeLock } = useDeviceServices();
-  const { alert } = useSosState();
-  const isSending = alert !== null && isBeingSent(alert);
-  useEffect(() => (isSending ? wakeLock.acquireLock() : undefined), [isSending, wakeLock]);
+  const { wakeLock, clock } = useDeviceServices();
+  // Each status poll changes this state, so the deadline is checked again.
+  const { alert, isSessionRevoked } = useSosState();
+  const isNeeded = alert !== null && !isSessionRevoked && needsWakeLock(alert, clock.now().getTime());
+  useEffect(() => (isNeeded ? wakeLock.acquireLock() : undefined), [isNeeded, wakeLock]);
+}
+
+function needsWakeLock(alert: LocalAlert, nowMs: number): boolean {
+  return isBeingSent(alert) || (needsBetterFix(alert, nowMs) && nowMs < getRetryDeadlineMs(alert));
 }
 
 function usePhaseHaptics(): void {
@@ -77,7 +89,7 @@ function useAutomaticSms(): void {
   const openComposer = useEffectEvent(async () => {
     if (!alert) return;
     router.navigate('/sos-alert');
-    await sosSender.recordAutomaticSms(alert.id);
+    await sosSender.recordSmsOpened(alert.id);
     openSmsBackup(alert);
   });
   useEffect(() => {

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/deviceServices';
 import type { LocationService } from '../../device/location';
+import { requestPermissionOrOpenSettings } from '../../device/permission';
 
 type LocationRemedy = 'requestPermission' | 'openSettings' | 'enableLocation';
 
@@ -18,9 +19,8 @@ export function useLocationRemedy(): { label: string; onPress: () => void } | un
   });
 
   async function applyRemedy(): Promise<void> {
-    if (remedy === 'requestPermission') await location.requestPermission();
-    if (remedy === 'openSettings') await system.openSettings();
     if (remedy === 'enableLocation') await location.promptToEnable();
+    else await requestPermissionOrOpenSettings(location, system.openSettings);
     await refetch();
   }
 

@@ -21,6 +21,10 @@ export function useSosState(): SosState {
   return useStore(useSosAccount().sosSender.store);
 }
 
+export function useUnsentCancellationCount(): number {
+  return useStore(useAccount().sosSender.cancellationQueue.store, ({ cancellations }) => cancellations.length);
+}
+
 export function useHasActiveAlert(): boolean {
   return useStore(useAccount().sosSender.store, ({ alert }) => alert !== null && isActive(alert));
 }

@@ -25,6 +25,7 @@ export const sos = defineStrings(
     lastKnownAt: 'Last known location, {{time}}',
     locationNotSent: 'This location has not been sent',
     noLocation: 'No location',
+    earlierLocationAdvice: 'This is an earlier location. Call to say where you are.',
     noLocationAdvice: 'No location. Call to say where you are.',
     position: '{{coordinates}} · within\u00a0{{accuracyM}}\u00a0m',
     phases: {
@@ -122,6 +123,7 @@ export const sos = defineStrings(
     lastKnownAt: 'చివరిగా తెలిసిన లొకేషన్, {{time}}',
     locationNotSent: 'ఈ లొకేషన్ పంపబడలేదు',
     noLocation: 'లొకేషన్ లేదు',
+    earlierLocationAdvice: 'ఇది ఇంతకు ముందటి లొకేషన్. కాల్ చేసి మీరు ఎక్కడ ఉన్నారో చెప్పండి.',
     noLocationAdvice: 'లొకేషన్ లేదు. కాల్ చేసి మీరు ఎక్కడ ఉన్నారో చెప్పండి.',
     position: '{{coordinates}} · {{accuracyM}}\u00a0మీ.\u00a0లోపు',
     phases: {

@@ -1,4 +1,5 @@
 import type { CloseSosRequest, SosStatus, User } from '@civic/contract';
+import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
 import { RequestError } from '../../http/RequestError';
 import { getStaffAlert, type StaffAlertRow } from './queries';
@@ -27,9 +28,11 @@ export async function closeAlert(
   id: string,
   { outcome, remark = '' }: CloseSosRequest,
 ): Promise<StaffAlertRow> {
+  // An alert that reaches the command centre after it was closed must not look like a new emergency there.
+  const revision = sql<number>`case when forward_state = 'pending' then revision + 1 else revision end`;
   await database
     .updateTable('sosAlerts')
-    .set({ status: 'Closed', closedAt: clock.now(), closedBy: operator.uid, outcome, remark })
+    .set({ status: 'Closed', closedAt: clock.now(), closedBy: operator.uid, outcome, remark, revision })
     .where((eb) => eb.and({ id, status: 'Acknowledged' }))
     .execute();
 

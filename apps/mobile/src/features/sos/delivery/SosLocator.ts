@@ -32,7 +32,8 @@ export class SosLocator {
     if (this.isRequestRunning || canReuseFix) return;
 
     this.isRequestRunning = true;
-    this.store.setState({ isWaiting: true });
+    // The phone may have moved since the previous request.
+    this.store.setState({ isWaiting: true, fix: fix && !fix.isLastKnown ? { ...fix, isLastKnown: true } : fix });
     const timer = setTimeout(() => this.store.setState({ isWaiting: false }), SOS_FIX_TIMEOUT_MS);
     const lastKnownLookup = this.loadLastKnownFix(startMs);
 

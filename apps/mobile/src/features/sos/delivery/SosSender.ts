@@ -20,10 +20,11 @@ import {
   getRetryDeadlineMs,
   isActive,
   isBeingSent,
+  isBetterFix,
   type LocalAlert,
   localAlertSchema,
   mergeReceipt,
-  needsFreshFix,
+  needsBetterFix,
 } from './localAlert';
 import { logStorageFailure } from './logStorageFailure';
 import { SosLocator } from './SosLocator';
@@ -35,6 +36,9 @@ const ACKNOWLEDGED_POLL_INTERVAL_MS = 10_000;
 const MAX_RESTORED_AGE_MS = millisecondsInDay;
 /** An app that is reopened later than this after the last retry does not open the composer by itself. */
 const MAX_AUTOMATIC_SMS_DELAY_MS = millisecondsInHour;
+
+/** The longest that the automatic SMS waits to learn whether the server has the alert after all. */
+const FINAL_LOOKUP_TIMEOUT_MS = 2_000;
 
 interface SosSenderDependencies extends CancellationDependencies {
   location: LocationService;
@@ -66,7 +70,11 @@ export class SosSender {
       isStatusStale: false,
       isSessionRevoked: false,
     }));
-    this.cancellationQueue = new CancellationQueue(dependencies, (serverAlert) => void this.saveReceipt(serverAlert));
+    this.cancellationQueue = new CancellationQueue(dependencies, (serverAlert) => {
+      void this.saveReceipt(serverAlert);
+      // A cancellation that came too late leaves the alert open.
+      this.schedulePoll(serverAlert.id);
+    });
     this.locator = new SosLocator(dependencies.location, dependencies.clock);
     this.locator.store.subscribe(() => this.handleLocatorChange());
   }
@@ -107,7 +115,7 @@ export class SosSender {
     await this.cancellationQueue.sendCancellations();
   }
 
-  recordAutomaticSms(id: string): Promise<void> {
+  recordSmsOpened(id: string): Promise<void> {
     return this.updateAlert(id, { automaticSms: 'opened' });
   }
 
@@ -134,7 +142,7 @@ export class SosSender {
     clearTimeout(this.timer);
     const { alert, isSessionRevoked } = this.store.getState();
     if (this.isStopped || !alert || !isActive(alert)) return;
-    if (needsFreshFix(alert, this.getNowMs())) void this.locator.requestFix();
+    if (needsBetterFix(alert, this.getNowMs())) void this.locator.requestFix();
 
     if (isSessionRevoked) return this.updateAlert(alert.id, { delivery: 'notDelivered' });
     if (!isBeingSent(alert)) return this.refreshStatus(alert);
@@ -162,10 +170,17 @@ export class SosSender {
   }
 
   private async expireAlert(alert: LocalAlert): Promise<void> {
-    const isSmsDue =
-      alert.automaticSms === 'notDue' && this.getNowMs() < getRetryDeadlineMs(alert) + MAX_AUTOMATIC_SMS_DELAY_MS;
-    await this.updateAlert(alert.id, { delivery: 'notDelivered', ...(isSmsDue && { automaticSms: 'due' }) });
+    const isRecent = this.getNowMs() < getRetryDeadlineMs(alert) + MAX_AUTOMATIC_SMS_DELAY_MS;
+    await this.updateAlert(alert.id, { delivery: 'notDelivered' });
+
+    const markSmsDue = async (): Promise<void> => {
+      const isNotDueYet = this.findAlert(alert.id)?.automaticSms === 'notDue';
+      if (isRecent && isNotDueYet) await this.updateAlert(alert.id, { automaticSms: 'due' });
+    };
+    const lookupTimer = setTimeout(() => void markSmsDue(), FINAL_LOOKUP_TIMEOUT_MS);
     await this.refreshStatus(alert);
+    clearTimeout(lookupTimer);
+    await markSmsDue();
   }
 
   /** For an undelivered alert this is only a look-up, which finds it if just the responses were lost. */
@@ -186,7 +201,7 @@ export class SosSender {
     if (!alert) return;
     const { fix, isWaiting } = this.locator.store.getState();
     const isLocating = getPhase(alert) === 'locating';
-    const hasNewFix = fix !== null && fix !== alert.fix && needsFreshFix(alert, this.getNowMs());
+    const hasNewFix = fix !== null && needsBetterFix(alert, this.getNowMs()) && isBetterFix(alert, fix);
     if (hasNewFix) void this.updateAlert(alert.id, { fix });
     if ((isLocating && !isWaiting) || (hasNewFix && alert.receipt)) void this.advanceAlert();
   }

@@ -14,6 +14,8 @@ import * as z from 'zod';
 const MAX_FRESH_FIX_AGE_MS = 30_000;
 /** A fix that arrives after this no longer shows where the emergency was. */
 const LATE_FIX_WINDOW_MS = 30 * millisecondsInMinute;
+/** A less accurate fix is probably a cell tower's position, so the phone asks for a better one. */
+const MAX_FINAL_ACCURACY_M = 100;
 const STATUS_ORDER: Record<SosStatus, number> = { Sent: 0, Acknowledged: 1, Cancelled: 2, Closed: 2 };
 
 const sosFixSchema = sosPositionSchema.omit({ ageMs: true }).extend({
@@ -68,8 +70,15 @@ export function hasFreshFix({ fix, retryWindowStartMs }: LocalAlert): boolean {
   return fix !== null && !fix.isLastKnown && fix.takenAtMs >= retryWindowStartMs - MAX_FRESH_FIX_AGE_MS;
 }
 
-export function needsFreshFix(alert: LocalAlert, nowMs: number): boolean {
-  return !hasFreshFix(alert) && isActive(alert) && nowMs < alert.retryWindowStartMs + LATE_FIX_WINDOW_MS;
+export function needsBetterFix(alert: LocalAlert, nowMs: number): boolean {
+  const hasFinalFix = hasFreshFix(alert) && (alert.fix?.accuracyM ?? 0) <= MAX_FINAL_ACCURACY_M;
+  return !hasFinalFix && isActive(alert) && nowMs < alert.retryWindowStartMs + LATE_FIX_WINDOW_MS;
+}
+
+/** Only a fresh, more accurate fix replaces a fresh one. */
+export function isBetterFix(alert: LocalAlert, newestFix: SosFix): boolean {
+  if (!hasFreshFix(alert)) return newestFix !== alert.fix;
+  return !newestFix.isLastKnown && (newestFix.accuracyM ?? Infinity) < (alert.fix?.accuracyM ?? 0);
 }
 
 /** Returns the alert's fix unless the server already has it. */

@@ -22,6 +22,7 @@ export function AlertActions({ alert, onCancel }: { alert: LocalAlert; onCancel:
   function sendSms(): void {
     // The composer suspends the app, so a waiting alert is sent first.
     void sosSender.synchronize();
+    void sosSender.recordSmsOpened(alert.id);
     openSmsBackup(alert);
   }
 

@@ -5,8 +5,9 @@ import { Notice } from '../../../ui/Notice';
 import { useLocationRemedy } from '../useLocationRemedy';
 
 /** Only for an alert that is no longer being sent, because a permission dialog stops the retry timer. */
-export function MissingLocationNotice(): ReactElement {
+export function MissingLocationNotice({ hasEarlierFix }: { hasEarlierFix: boolean }): ReactElement {
   const { t } = useTranslation();
   const remedy = useLocationRemedy();
-  return <Notice tone="warning" icon={GpsSlashIcon} message={t('sos.noLocationAdvice')} action={remedy} />;
+  const message = t(hasEarlierFix ? 'sos.earlierLocationAdvice' : 'sos.noLocationAdvice');
+  return <Notice tone="warning" icon={GpsSlashIcon} message={message} action={remedy} />;
 }

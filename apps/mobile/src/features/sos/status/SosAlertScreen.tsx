@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { ScrollScreen } from '../../../ui/Screen';
-import { getPhase, isActive, isBeingSent } from '../delivery/localAlert';
+import { getPhase, hasFreshFix, isActive, isBeingSent } from '../delivery/localAlert';
 import { useCloseSos } from '../useCloseSos';
 import { useSosState } from '../useSos';
 import { AlertActions } from './AlertActions';
@@ -40,7 +40,9 @@ export function SosAlertScreen(): ReactElement {
       <AlertHeadline alert={alert} />
       {isBeingSent(alert) && <DeliveryProgressCard alert={alert} />}
       {receipt && isActive(alert) && <OpenAlertNotice receipt={receipt} isCancelRequested={isCancelRequested} />}
-      {!fix && isActive(alert) && !isBeingSent(alert) && <MissingLocationNotice />}
+      {!hasFreshFix(alert) && isActive(alert) && !isBeingSent(alert) && (
+        <MissingLocationNotice hasEarlierFix={fix !== null} />
+      )}
       {receipt && <AlertIdCard receipt={receipt} />}
       <AlertDetailsCard alert={alert} />
       {canDismiss && <Button isCompact variant="text" label={t('sos.noLongerNeeded')} onPress={openCancelSheet} />}

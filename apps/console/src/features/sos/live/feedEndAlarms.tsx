@@ -15,6 +15,12 @@ export function SessionEndAlarm(): ReactElement | null {
   return wasOperator && session?.status === 'expired' ? <AlarmUntilInput /> : null;
 }
 
+/** Calls an operator back if a rendering error has unmounted the alert feed. */
+export function CrashAlarm(): ReactElement | null {
+  const { data: session } = useSessionQuery();
+  return session?.status === 'signedIn' && hasPermission(session.official, 'handleSos') ? <AlarmUntilInput /> : null;
+}
+
 function AlarmUntilInput(): null {
   const [hasInput, setHasInput] = useState(false);
   useWindowEvent('click', () => setHasInput(true));
