@@ -1,7 +1,7 @@
 import { listNearbyPois } from '@civic/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Button } from 'react-native';
-import { FAKE_POSITION } from '../../dev/fakes/fakeLocation';
+import { FAKE_LAST_KNOWN_POSITION, FAKE_POSITION } from '../../dev/fakes/fakeLocation';
 import { createCitizen } from '../support/api';
 import { createDeviceWithUnaskedPermission, createPrefetchedDevice, replaceResponse } from '../support/cityInformation';
 import { createFakeDevice } from '../support/fakeDevice';
@@ -15,6 +15,7 @@ import {
   restartApp,
   waitUntilCached,
 } from '../support/renderApp';
+import { installAdjustableClock, suspendGps } from '../support/sos';
 
 let citizen;
 
@@ -67,6 +68,29 @@ test('measures from the home area without a position, and says so', async () => 
 
   expect(await screen.findByText('10 m · Nearest')).toBeOnTheScreen();
   expect(screen.getByText('Distances are from your home area, MVP Colony.')).toBeOnTheScreen();
+});
+
+test('measures from the last known location while the GPS has no answer, and says so', async () => {
+  const device = createFakeDevice({ lastKnownFix: 'old' });
+  suspendGps(device);
+
+  await renderNearby([buildPoi('Park', 0, FAKE_LAST_KNOWN_POSITION)], device);
+
+  expect(await screen.findByText('10 m · Nearest')).toBeOnTheScreen();
+  expect(screen.getByText(/Distances are from your last known location.$/)).toBeOnTheScreen();
+});
+
+test('stops presenting an hour-old fix as the current position', async () => {
+  const device = createFakeDevice();
+  const advanceClock = installAdjustableClock(device);
+  await renderNearby([buildPoi('Park', 240)], device);
+  await screen.findByText('240 m · Nearest');
+  suspendGps(device);
+  advanceClock(3_600_000);
+
+  await pressButton('Use my location');
+
+  expect(await screen.findByText(/^Finding your location/)).toBeOnTheScreen();
 });
 
 test('asks for the location permission at first use, and then measures from the fix', async () => {

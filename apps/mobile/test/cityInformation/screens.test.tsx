@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { FAKE_POSITION } from '../../dev/fakes/fakeLocation';
 import { createCitizen, signInUser } from '../support/api';
 import { createDeviceWithUnaskedPermission, createPrefetchedDevice, replaceResponse } from '../support/cityInformation';
-import { createFakeDevice, failRequest, injectFault } from '../support/fakeDevice';
+import { createFakeDevice, dropResponse, failRequest, injectFault } from '../support/fakeDevice';
 import { buildPoi } from '../support/pois';
 import {
   changeSettings,
@@ -109,6 +109,7 @@ describe('Toilets', () => {
     await pressButton('Rate');
     await pressControl('radio', '2 stars');
     await fillField('Comment', 'The tap is broken.');
+    return device;
   }
 
   test('sends a rating with its comment', async () => {
@@ -140,6 +141,18 @@ describe('Toilets', () => {
     });
     await fillRatingSheet();
 
+    await pressButton('Send rating');
+
+    expect(await screen.findByText('You have already rated this toilet today.')).toBeOnTheScreen();
+  });
+
+  test('does not accept changed stars after a lost response', async () => {
+    const removeFault = injectFault(await fillRatingSheet(), `POST /toilets/${toilet.id}/feedback`, dropResponse);
+    await pressButton('Send rating');
+    await screen.findByRole('alert');
+    removeFault();
+
+    await pressControl('radio', '4 stars');
     await pressButton('Send rating');
 
     expect(await screen.findByText('You have already rated this toilet today.')).toBeOnTheScreen();

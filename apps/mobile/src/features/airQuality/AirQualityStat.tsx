@@ -25,7 +25,8 @@ function AqiFigure(): ReactElement {
   const { sensorsQuery, match } = useAirQuality();
 
   if (!match?.isRecent) {
-    if (sensorsQuery.isPending || sensorsQuery.isFetching) return <SkeletonBlock width={96} height={22} />;
+    const isFirstFetch = sensorsQuery.isFetching && !sensorsQuery.isFetchedAfterMount;
+    if (sensorsQuery.isPending || isFirstFetch) return <SkeletonBlock width={96} height={22} />;
     return (
       <Text variant="label" color="textMuted">
         {t(sensorsQuery.data ? 'airQuality.noRecentReading' : 'airQuality.unavailable')}

@@ -11,12 +11,13 @@ import type { DistanceOrigin } from './useDistanceOrigin';
 export function DistanceOriginNotice({ origin }: { origin: DistanceOrigin }): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { fix, failure, homeArea, requestFix } = origin;
+  const { fix, failure, lastKnownFix, homeArea, requestFix } = origin;
   if (fix) return null;
 
-  const originText = homeArea
+  const areaText = homeArea
     ? t('distanceOrigin.homeArea', { area: getLocalName(homeArea, language) })
     : t('distanceOrigin.cityCenter');
+  const originText = lastKnownFix ? t('distanceOrigin.lastKnownFix') : areaText;
   if (!failure)
     return <Notice tone="info" icon={GpsFixIcon} message={`${t('distanceOrigin.locating')} ${originText}`} />;
   const action = { label: t(`location.failures.${failure}.action`), onPress: () => void requestFix() };

@@ -1,5 +1,6 @@
 import { MAX_ACCURATE_RADIUS_M } from '@civic/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useDeviceServices } from '../../device/deviceServices';
@@ -10,6 +11,8 @@ import { type PermissionState, requestPermissionOnce, requestPermissionOrOpenSet
 const FIX_TIMEOUT_MS = 90_000;
 const REFINEMENT_INTERVAL_MS = 5_000;
 const MAX_FIX_COUNT = 12;
+/** While it is being replaced, an older fix is not shown as the current position. */
+const MAX_SHOWN_FIX_AGE_MS = 5 * millisecondsInMinute;
 
 type LocationFailure = 'denied' | 'blocked' | 'disabled' | 'timeout';
 
@@ -52,7 +55,7 @@ export function useCurrentLocation(): CurrentLocation {
 
 /** A fix that the screens which measure distances share. Tabs stay mounted, so it is too old for a form. */
 export function useRecentLocation({ maxAgeMs, canAskPermission }: RecentLocationOptions): CurrentLocation {
-  const { location } = useDeviceServices();
+  const { location, clock } = useDeviceServices();
   const locationQuery = useQuery({
     queryKey: ['recentLocation'],
     queryFn: async () => locateDevice(location, await location.getPermission()),
@@ -74,7 +77,9 @@ export function useRecentLocation({ maxAgeMs, canAskPermission }: RecentLocation
     if (isPermissionNeeded) void askPermission();
   }, [isPermissionNeeded, location, refetch]);
 
-  return useLocationState(locationQuery);
+  const state = useLocationState(locationQuery);
+  const isOutdated = state.isLocating && clock.now().getTime() - locationQuery.dataUpdatedAt > MAX_SHOWN_FIX_AGE_MS;
+  return isOutdated ? { ...state, fix: undefined } : state;
 }
 
 function useLocationState({ data, isFetching, refetch }: UseQueryResult<LocationResult>): CurrentLocation {

@@ -36,10 +36,15 @@ export function RatingSheet({ toilet, isOpen, onClose, onRated }: RatingSheetPro
   const { t } = useTranslation();
   const connection = useConnection();
   const queryClient = useQueryClient();
-  const [id] = useState(useDeviceServices().system.createUuid);
+  const { system } = useDeviceServices();
   const [rating, setRating] = useState<StarCount | null>(null);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { comment: '' } });
-  const { mutate, isPending, error } = useMutation({
+  const {
+    mutate,
+    isPending,
+    error,
+    variables: previousFeedback,
+  } = useMutation({
     mutationFn: (feedback: ToiletFeedbackRequest) => rateToilet(connection, toilet.id, feedback),
     onSuccess(toiletRating) {
       cacheToiletRating(queryClient, toiletRating);
@@ -49,7 +54,12 @@ export function RatingSheet({ toilet, isOpen, onClose, onRated }: RatingSheetPro
   });
   if (!isOpen) return null;
 
-  const submitForm = form.handleSubmit(({ comment }) => rating && mutate({ id, rating, comment }));
+  const submitForm = form.handleSubmit(({ comment }) => {
+    if (!rating) return;
+    // The server ignores a repeated `id`, so changed values need a new one.
+    const isRepeat = previousFeedback?.rating === rating && previousFeedback.comment === comment;
+    mutate({ id: isRepeat ? previousFeedback.id : system.createUuid(), rating, comment });
+  });
   const errorMessage = hasErrorCode(error, 'notFound') ? t('toilets.removed') : translateError(t, error);
   const footer = (
     <ActionBar

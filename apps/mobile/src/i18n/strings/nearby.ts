@@ -60,11 +60,13 @@ export const nearby = defineStrings(
 export const distanceOrigin = defineStrings(
   {
     locating: 'Finding your location.',
+    lastKnownFix: 'Distances are from your last known location.',
     homeArea: 'Distances are from your home area, {{area}}.',
     cityCenter: 'Distances are from the city centre.',
   },
   {
     locating: 'మీ లొకేషన్ వెతుకుతున్నాం.',
+    lastKnownFix: 'దూరాలు చివరిగా తెలిసిన మీ లొకేషన్ నుండి.',
     homeArea: 'దూరాలు మీ ప్రాంతం {{area}} నుండి.',
     cityCenter: 'దూరాలు నగర కేంద్రం నుండి.',
   },
