@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getPaymentState, isBillStale, sumRupees } from '../src';
+import { buildTaxSummary, getPaymentState, isBillStale, sumRupees } from '../src';
 
 test('sums rupees without floating-point error', () => {
   expect(sumRupees([0.1, 0.2, 1.15])).toBe(1.45);
@@ -20,4 +20,10 @@ test('a bill is stale only after 24 hours', () => {
 
   expect(isBillStale(bill, new Date('2027-01-06T04:00:00Z'))).toBe(false);
   expect(isBillStale(bill, new Date('2027-01-06T04:00:01Z'))).toBe(true);
+});
+
+test("one account's credit does not reduce the total", () => {
+  const accounts = [{ bill: { outstanding: -5000 } }, { bill: { outstanding: 4210 } }];
+
+  expect(buildTaxSummary(accounts).totalOutstanding).toBe(4210);
 });

@@ -14,8 +14,9 @@ export function getUnpaidAmount({ demand, paid }: BillLine): number {
   return sumRupees([demand, -paid]);
 }
 
+/** An advance payment on one account does not reduce the total, because it does not pay another account's dues. */
 export function buildTaxSummary(accounts: TaxAccount[]): TaxSummary {
-  const amounts = accounts.flatMap(({ bill }) => (bill ? [bill.outstanding] : []));
+  const amounts = accounts.flatMap(({ bill }) => (bill ? [Math.max(0, bill.outstanding)] : []));
   return { items: accounts, totalOutstanding: sumRupees(amounts), missingBillCount: accounts.length - amounts.length };
 }
 

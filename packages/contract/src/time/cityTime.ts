@@ -26,10 +26,10 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 export function formatInstant(instant: Instant, style: keyof typeof FORMAT_OPTIONS, language: Language): string {
   const key = `${language} ${style}`;
   const formatter =
-    formatters.get(key) ??
-    new Intl.DateTimeFormat(`${language}-IN`, { ...FORMAT_OPTIONS[style], timeZone: CITY_TIME_ZONE });
+    formatters.get(key) ?? new Intl.DateTimeFormat(`${language}-IN`, { ...FORMAT_OPTIONS[style], timeZone: 'UTC' });
   formatters.set(key, formatter);
-  return formatter.format(new Date(instant));
+  // Some Hermes releases for iOS reject the name "Asia/Kolkata".
+  return formatter.format(shiftToCityTime(instant));
 }
 
 /** Returns a Date whose UTC fields equal the city's wall-clock fields at `instant`. */
