@@ -203,3 +203,9 @@ describe('form', () => {
     expect(screen.queryByRole('button', { name: 'Start over' })).toBeNull();
   });
 });
+
+test('fills a form that opened before the history had loaded', async () => {
+  await renderSignedInApp(await createQuarantinedCitizen(), { path: '/health-form' });
+
+  expect(await screen.findByDisplayValue('42')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { getCurrentUser, signIn } from '@civic/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildRegistration, createCitizen, guestConnection, PASSWORD, signInUser } from './support/api';
-import { createFakeDevice } from './support/fakeDevice';
+import { createFakeDevice, dropResponse, injectFault } from './support/fakeDevice';
 import {
   changeSettings,
   fillField,
@@ -55,6 +55,16 @@ describe('editing the details', () => {
     restartApp(device, '/profile');
 
     expect(await screen.findByText('Padma Reddy')).toBeOnTheScreen();
+  });
+
+  test('asks before going back discards a change', async () => {
+    await openProfile();
+    await pressButton('Edit details');
+    await fillField('Name', 'Padma Reddy');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('keeps the entry when the network fails', async () => {
@@ -149,6 +159,20 @@ describe('deleting the account', () => {
     const { citizen, device } = await openProfile();
 
     await submitDeletion(PASSWORD);
+
+    await screen.findByRole('button', { name: 'Register' });
+    expect(JSON.stringify(device.disk)).not.toContain(citizen.user.uid);
+  });
+
+  test('removes it from the phone at the next start if the response was lost', async () => {
+    const { citizen, device } = await openProfile();
+    const fault = jest.fn(dropResponse);
+    injectFault(device, 'POST /auth/delete-account', fault);
+    await device.services.storage.setItem(`user.${citizen.user.uid}.form.healthUpdate`, '{}');
+    await submitDeletion(PASSWORD);
+    await waitFor(() => expect(fault.mock.results[0].value).rejects.toThrow());
+
+    restartApp(device);
 
     await screen.findByRole('button', { name: 'Register' });
     expect(JSON.stringify(device.disk)).not.toContain(citizen.user.uid);

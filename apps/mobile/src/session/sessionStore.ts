@@ -1,9 +1,22 @@
-import { type Connection, type Session, signOut, type User } from '@civic/contract';
+import {
+  type Connection,
+  deleteAccount,
+  type DeleteAccountRequest,
+  hasErrorCode,
+  isTransientError,
+  type Session,
+  signOut,
+  type User,
+} from '@civic/contract';
+import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { DeviceServices } from '../device/deviceServices';
 import { type Account, deleteAccountData, openAccount } from './account';
 import { copyCityQueries, openQueryCache, type QueryCache } from './queryCache';
 import { deleteSession, loadSession, saveSession, saveUser } from './storedSession';
+
+/** Set while the server may have deleted the account without the phone knowing. */
+const DELETION_PENDING_KEY = 'isDeletionPending';
 
 /** Replaced as a whole at each sign-in and sign-out, so that a late response cannot reach the next user. */
 interface SessionScope {
@@ -22,6 +35,8 @@ export interface SessionState extends SessionScope {
   updateUser: (user: User) => Promise<void>;
   /** Signs out and deletes all of the user's data from the phone, unsent drafts included. Works offline. */
   endSession: () => Promise<void>;
+  /** Deletes the account on the server, then ends the session. */
+  eraseAccount: (request: DeleteAccountRequest) => Promise<void>;
   /** Ends the background work and keeps the stored data. */
   closeStore: () => void;
 }
@@ -69,25 +84,42 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
     (account ?? revokedAccount)?.sosSender.stop();
   }
 
-  /** Keeps the user's drafts, which are sent after that user's next sign-in. */
+  /** Keeps the user's drafts for that user's next sign-in, unless the session ended with the account's deletion. */
   async function handleRevocation(token: string | undefined): Promise<void> {
-    if (token !== undefined && token === activeToken) await replaceScope(null, true);
+    if (token === undefined || token !== activeToken) return;
+    activeToken = undefined;
+    const isDeleted = store.getState().account?.userStorage.getValue(DELETION_PENDING_KEY, z.boolean());
+    await (isDeleted ? endSession() : replaceScope(null, true));
   }
 
   async function updateUser(user: User): Promise<void> {
     const { account } = store.getState();
     if (activeToken === undefined || account?.user.uid !== user.uid) return;
     store.setState({ account: { ...account, user } });
-    await saveUser(deviceServices, user);
+    await Promise.all([saveUser(deviceServices, user), account.userStorage.removeValue(DELETION_PENDING_KEY)]);
   }
 
   async function endSession(): Promise<void> {
-    const { connection, account } = store.getState();
+    const { connection, account, revokedAccount } = store.getState();
+    const endedAccount = account ?? revokedAccount;
     stopBackgroundWork();
-    if (account) await deleteAccountData(account);
+    if (endedAccount) await deleteAccountData(endedAccount);
     await replaceScope(null, false);
     // If this fails the token stays valid on the server, but no copy of it remains.
     signOut(connection).catch(() => undefined);
+  }
+
+  async function eraseAccount(request: DeleteAccountRequest): Promise<void> {
+    const { connection, account } = store.getState();
+    await account?.userStorage.setValue(DELETION_PENDING_KEY, true);
+    try {
+      await deleteAccount(connection, request);
+    } catch (error) {
+      const isRefused = !isTransientError(error) && !hasErrorCode(error, 'invalidSession');
+      if (isRefused) await account?.userStorage.removeValue(DELETION_PENDING_KEY);
+      throw error;
+    }
+    await endSession();
   }
 
   function closeStore(): void {
@@ -104,6 +136,7 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
     startSession: (session) => replaceScope(session, false),
     updateUser,
     endSession,
+    eraseAccount,
     closeStore,
   }));
   return store;

@@ -8,6 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../session/useSession';
 import { Button } from '../../ui/Button';
+import { DiscardGuard } from '../../ui/DiscardGuard';
 import { TextField } from '../../ui/fields/TextField';
 import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Text } from '../../ui/Text';
@@ -50,6 +51,7 @@ export function RegisterScreen(): ReactElement {
       />
       <NewPasswordFields name="password" onSubmit={accountForm.submitForm} />
       <PrivacyNoticeButton />
+      {accountForm.isUnsent && <DiscardGuard />}
     </AccountFormScreen>
   );
 }

@@ -22,6 +22,8 @@ export interface AccountForm<Values> {
   form: UseFormReturn<StringValues, unknown, Values>;
   submitForm: () => Promise<void>;
   isSubmitting: boolean;
+  /** False from the start of a request, unless that fails. */
+  isUnsent: boolean;
   /** A failure that belongs to no field. */
   errorMessage: string | undefined;
 }
@@ -31,7 +33,7 @@ export function useAccountForm<Values>(options: AccountFormOptions<Values>): Acc
   const { schema, defaultValues, sendRequest, onSuccess, translateFailure = translateError } = options;
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(schema), mode: 'onTouched', defaultValues });
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: sendRequest,
     onError(error) {
       const hasFieldErrors = showServerFieldErrors(error, Object.keys(defaultValues), form.setError);
@@ -46,6 +48,7 @@ export function useAccountForm<Values>(options: AccountFormOptions<Values>): Acc
     form,
     submitForm: () => submitValues(),
     isSubmitting: isPending,
+    isUnsent: !isPending && !isSuccess,
     errorMessage: form.formState.errors.root?.message,
   };
 }

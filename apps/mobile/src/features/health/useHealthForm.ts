@@ -1,7 +1,7 @@
 import type { HealthUpdateContent } from '@civic/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useDeviceServices } from '../../device/deviceServices';
 import { useFormStorage } from '../../drafts/useFormStorage';
@@ -25,7 +25,7 @@ export function useHealthForm(): HealthForm {
   const { userStorage, draftQueue } = useAccount();
   const { drafts, latestContent } = useHealthHistory();
   const [id] = useState(useDeviceServices().system.createUuid);
-  const [latestValues] = useState(() => convertToFormValues(latestContent));
+  const latestValues = useMemo(() => convertToFormValues(latestContent), [latestContent]);
   const [restoredValues, setRestoredValues] = useState(() => userStorage.getValue(STORAGE_KEY, formValuesSchema));
   const form = useForm<HealthFormValues, unknown, HealthUpdateContent>({
     resolver: zodResolver(validFormSchema),
@@ -37,6 +37,13 @@ export function useHealthForm(): HealthForm {
     STORAGE_KEY,
     (values) => JSON.stringify(values) !== JSON.stringify(latestValues),
   );
+
+  // The history can arrive after the form has opened.
+  const hasUserInput = form.formState.isDirty || restoredValues !== undefined;
+  const applyLatestValues = useEffectEvent((values: HealthFormValues) => {
+    if (!hasUserInput) form.reset(values);
+  });
+  useEffect(() => applyLatestValues(latestValues), [latestValues]);
 
   function resetForm(): void {
     form.reset(latestValues);

@@ -1,4 +1,4 @@
-import { deleteAccount, deleteAccountRequestSchema } from '@civic/contract';
+import { deleteAccountRequestSchema } from '@civic/contract';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,17 +12,18 @@ import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { CurrentPasswordField } from '../accounts/accountFields';
 import { useAccountForm } from '../accounts/useAccountForm';
+import { useHasActiveAlert } from '../sos/useSos';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { connection, endSession } = useSession();
+  const { eraseAccount } = useSession();
+  const hasActiveAlert = useHasActiveAlert();
   const draftCount = useDraftCount();
   const { form, submitForm, isSubmitting, errorMessage } = useAccountForm({
     schema: deleteAccountRequestSchema,
     defaultValues: { password: '' },
     async sendRequest(request) {
-      await deleteAccount(connection, request);
-      await endSession();
+      await eraseAccount(request);
       showToast('success', t('accountDeletion.done'));
     },
   });
@@ -34,6 +35,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
 
   return (
     <Sheet title={t('accountDeletion.confirmTitle')} onClose={onClose} footer={footer}>
+      {hasActiveAlert && <Notice tone="danger" message={t('accountDeletion.activeAlertWarning')} />}
       {draftCount > 0 && <Notice tone="warning" message={t('accountDeletion.unsentWarning', { count: draftCount })} />}
       <Text color="textMuted">{t('accountDeletion.confirmMessage')}</Text>
       <FormProvider {...form}>

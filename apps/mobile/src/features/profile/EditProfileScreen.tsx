@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '../../ui/DiscardGuard';
 import { Text } from '../../ui/Text';
 import { ContactFields, NameField } from '../accounts/accountFields';
 import { AccountFormScreen } from '../accounts/AccountFormScreen';
@@ -14,6 +15,7 @@ export function EditProfileScreen(): ReactElement {
       <Text color="textMuted">{t('profile.editIntro')}</Text>
       <NameField />
       <ContactFields />
+      {accountForm.isUnsent && <DiscardGuard />}
     </AccountFormScreen>
   );
 }

@@ -7,12 +7,12 @@ import { useSession } from '../../session/useSession';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Notice } from '../../ui/Notice';
-import { useHasActiveAlert } from '../sos/useSos';
+import { useHasActiveAlert, useUnsentCancellationCount } from '../sos/useSos';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { endSession } = useSession();
-  const draftCount = useDraftCount();
+  const unsentCount = useDraftCount() + useUnsentCancellationCount();
   const hasActiveAlert = useHasActiveAlert();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -33,7 +33,7 @@ export function SignOutButton(): ReactElement {
           onClose={() => setIsConfirming(false)}
         >
           {hasActiveAlert && <Notice tone="danger" message={t('profile.activeAlertWarning')} />}
-          {draftCount > 0 && <Notice tone="warning" message={t('profile.unsentWarning', { count: draftCount })} />}
+          {unsentCount > 0 && <Notice tone="warning" message={t('profile.unsentWarning', { count: unsentCount })} />}
         </ConfirmSheet>
       )}
     </>
