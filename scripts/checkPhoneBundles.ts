@@ -19,7 +19,8 @@ for (const [platform, { bundle }] of Object.entries(readExportedJson('metadata.j
   const { sources } = readExportedJson(`${bundle}.map`, sourceMapSchema);
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
   if (forbiddenSources.length > 0) throw new Error(`The ${platform} bundle contains:\n${forbiddenSources.join('\n')}`);
-  if (!sources.some((source) => source.endsWith(REQUIRED_SOURCE))) throw new Error(`The ${platform} bundle lacks ${REQUIRED_SOURCE}`);
+  if (!sources.some((source) => source.endsWith(REQUIRED_SOURCE)))
+    throw new Error(`The ${platform} bundle lacks ${REQUIRED_SOURCE}`);
 
   const sizeMb = statSync(new URL(bundle, EXPORT_DIRECTORY)).size / 1_000_000;
   console.log(`${platform}: ${sources.length} modules, ${sizeMb.toFixed(2)} MB of Hermes bytecode`);

@@ -6,11 +6,17 @@ defineAppScreenshots('complaints', async (app, capture) => {
   await app.launch({ user: await signInDemoUser(app.serverUrl, 'citizen'), path: '/complaints' });
   await capture('list', app.getText('complaints.statuses.Closed'));
 
-  await page.getByRole('button', { name: t('complaints.statuses.InProgress') }).first().click();
+  await page
+    .getByRole('button', { name: t('complaints.statuses.InProgress') })
+    .first()
+    .click();
   await capture('detail-open', page.getByRole('listitem'));
   await app.getButton('common.back').click();
 
-  await page.getByRole('button', { name: t('complaints.statuses.Resolved') }).first().click();
+  await page
+    .getByRole('button', { name: t('complaints.statuses.Resolved') })
+    .first()
+    .click();
   await capture('detail-resolved', app.getText('complaints.after'));
   await app.getText('complaints.after').click();
   await capture('photo-viewer', app.getButton('photos.next'));

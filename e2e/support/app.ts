@@ -7,7 +7,12 @@ const strings = createRequire(import.meta.url)('../../apps/mobile/src/i18n/strin
 function createTranslator(language) {
   const translation = Object.fromEntries(Object.entries(strings).map(([name, section]) => [name, section[language]]));
   const i18n = createInstance();
-  i18n.init({ lng: language, resources: { [language]: { translation } }, initAsync: false, interpolation: { escapeValue: false } });
+  i18n.init({
+    lng: language,
+    resources: { [language]: { translation } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
   return i18n.t;
 }
 
@@ -25,8 +30,16 @@ export function createAppDriver({ page, previewUrl, serverUrl, language = 'en' }
 
     /** Starts the app on a phone with empty storage. With `user`, that user is already signed in. */
     async launch({ user, path = '/', settings = {} } = {}) {
-      const disk = { apiUrl: serverUrl, 'storage/language': language, fakeSettings: JSON.stringify({ state: settings, version: 0 }) };
-      if (user) Object.assign(disk, { 'secure/session.token': user.connection.token, 'storage/session.user': JSON.stringify(user) });
+      const disk = {
+        apiUrl: serverUrl,
+        'storage/language': language,
+        fakeSettings: JSON.stringify({ state: settings, version: 0 }),
+      };
+      if (user)
+        Object.assign(disk, {
+          'secure/session.token': user.connection.token,
+          'storage/session.user': JSON.stringify(user),
+        });
       // A static file of the preview's origin, which gives access to localStorage without starting the app.
       await page.goto(`${previewUrl}/metadata.json`);
       await page.evaluate((entries) => {
