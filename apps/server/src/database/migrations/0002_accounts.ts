@@ -21,6 +21,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create unique index users_username_key on users (lower(username));
     create unique index users_email_key on users (lower(email));
+    create index users_area_index on users (area_id) include (uid);
     create index users_officials_index on users (name) where role = 'official';
 
     create table sessions (

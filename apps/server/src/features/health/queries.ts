@@ -39,18 +39,23 @@ export function selectLatestHealthUpdates(
     const sortKey = sql`has_breathlessness, sequence_no`;
     query = query.where(sql<SqlBool>`(${sortKey}) < (select ${sortKey} from health_updates where id = ${cursor})`);
   }
-  return selectPage(query, wardNo);
+  if (wardNo) {
+    const residentUids = database
+      .selectFrom('users')
+      .innerJoin('areas', 'areas.id', 'users.areaId')
+      .select('uid')
+      .where('areas.wardNo', '=', wardNo);
+    // Given a join, the planner scans the whole city's entries for a ward that has few.
+    query = query.where(sql<SqlBool>`health_updates.uid = any(array(${residentUids}))`);
+  }
+  return selectPage(query);
 }
 
-async function selectPage(
-  orderedQuery: SelectQueryBuilder<Tables, 'healthUpdates', object>,
-  wardNo?: number,
-): Promise<EntryPage> {
-  let query = orderedQuery
+async function selectPage(orderedQuery: SelectQueryBuilder<Tables, 'healthUpdates', object>): Promise<EntryPage> {
+  const query = orderedQuery
     .innerJoin('users', 'users.uid', 'healthUpdates.uid')
     .leftJoin('areas', 'areas.id', 'users.areaId')
     .select([...ENTRY_COLUMNS, 'users.name', 'users.mobile', 'areas.name as area', 'areas.wardNo'])
     .limit(PAGE_QUERY_LIMIT);
-  if (wardNo) query = query.where('areas.wardNo', '=', wardNo);
   return createPage(await query.execute());
 }
