@@ -42,3 +42,16 @@ test('drops the oldest queries beyond the size limit', async () => {
 
   expect(restoredClient.getQueriesData({ queryKey: ['item'] }).map(([queryKey]) => queryKey[1])).toEqual([3, 2]);
 });
+
+test('drops a throttled write after stopPersisting', async () => {
+  const disk = {};
+  const queryCache = await openQueryCache(createFakeStorage(disk, ''), 'first');
+  jest.useFakeTimers();
+  queryCache.queryClient.setQueryData(['healthUpdates'], 'fever');
+
+  queryCache.stopPersisting();
+  await jest.advanceTimersByTimeAsync(5_000);
+  jest.useRealTimers();
+
+  expect(disk).toEqual({});
+});

@@ -22,8 +22,14 @@ export interface QueryCache {
 /** Restores the server data that `ownerId` (a uid, or "guest") has cached, and persists each change. */
 export async function openQueryCache(storage: Storage, ownerId: string): Promise<QueryCache> {
   const queryClient = createQueryClient();
-  const persister = createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serializeQueryCache });
-  const [stopPersisting, restoration] = persistQueryClient({
+  let isStopped = false;
+  const persister = createAsyncStoragePersister({
+    key: 'queryCache',
+    serialize: serializeQueryCache,
+    // Unsubscribing does not cancel a throttled write, which would overwrite the cache that is opened next.
+    storage: { ...storage, setItem: (key, value) => (isStopped ? undefined : storage.setItem(key, value)) },
+  });
+  const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
     persister,
     // Another owner's cache is deleted instead of restored.
@@ -34,6 +40,12 @@ export async function openQueryCache(storage: Storage, ownerId: string): Promise
   });
   // The library has deleted an unreadable cache before it rejects. The server has all of its data.
   await restoration.catch(() => undefined);
+
+  function stopPersisting(): void {
+    isStopped = true;
+    unsubscribe();
+  }
+
   return {
     queryClient,
     stopPersisting,
