@@ -19,6 +19,11 @@ interface PoolOptions {
 }
 
 export function createDatabase(databaseUrl: string, logger: Logger, options: PoolOptions = {}): Database {
+  const pool = createPool(databaseUrl, logger, options);
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+export function createPool(databaseUrl: string, logger: Logger, options: PoolOptions): pg.Pool {
   const { poolSize = DEFAULT_POOL_SIZE, statementTimeoutMs = REQUEST_TIMEOUT_MS } = options;
   const pool = new pg.Pool({
     ...CONNECTION_OPTIONS,
@@ -33,7 +38,7 @@ export function createDatabase(databaseUrl: string, logger: Logger, options: Poo
     client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost')),
   );
   pool.on('error', () => undefined);
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return pool;
 }
 
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
