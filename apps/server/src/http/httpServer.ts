@@ -5,6 +5,8 @@ import * as z from 'zod';
 import { StartupError } from '../StartupError';
 
 const IDLE_CONNECTION_POLL_MS = 50;
+/** Longer than a proxy's usual 60 s. A request fails if it is sent on a connection that the server is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface RunningServer {
   port: number;
@@ -16,7 +18,7 @@ export async function startHttpServer(
   listener: RequestListener,
   address: { port: number; host?: string },
 ): Promise<RunningServer> {
-  const server = createServer(listener).listen(address);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener).listen(address);
   await once(server, 'listening').catch((cause: unknown) => {
     throw new StartupError(`Cannot listen on port ${address.port}: ${String(cause)}\nSet PORT to a free port.`);
   });

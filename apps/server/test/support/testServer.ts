@@ -58,6 +58,8 @@ async function startTestServer(databaseUrl) {
         taskList,
         logger: createJobLogger(logger),
         noHandleSignals: true,
+        // Only with batching does runOnce wait until the jobs' results are stored.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       });
     },
 
