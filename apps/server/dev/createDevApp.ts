@@ -22,6 +22,10 @@ export function createDevApp(dependencies: DevDependencies): Express {
     response.json({ items: dependencies.mailer.sentMessages, nextCursor: null });
   });
 
+  app.get('/dev/push', (_request, response) => {
+    response.json({ items: dependencies.pushService.sentMessages, nextCursor: null });
+  });
+
   app.get('/dev/bins', async (_request, response) => {
     response.send(await renderBinLabelsPage(dependencies.database));
   });

@@ -8,11 +8,13 @@ import type { FakeContext } from './fakes/fakeContext';
 import { createFakeGrievanceSystem } from './fakes/fakeGrievanceSystem';
 import { createFakeMailer, type FakeMailer } from './fakes/fakeMailer';
 import { createFakePortal } from './fakes/fakePortal';
+import { createFakePushService, type FakePushService } from './fakes/fakePushService';
 import { createFakeSensorFeed } from './fakes/fakeSensorFeed';
 import { createFakeTaxSystem } from './fakes/fakeTaxSystem';
 
 export interface DevDependencies extends Dependencies, FakeContext {
   mailer: FakeMailer;
+  pushService: FakePushService;
 }
 
 interface DevOptions extends Pick<Dependencies, 'database' | 'clock' | 'logger' | 'photoDirectory'> {
@@ -46,6 +48,7 @@ export function createDevDependencies({
     grievanceSystem: createFakeGrievanceSystem(context),
     mailer: createFakeMailer(context),
     portal: createFakePortal(context),
+    pushService: createFakePushService(context),
     sensorFeed: createFakeSensorFeed(context),
     taxSystem: createFakeTaxSystem(context),
   };

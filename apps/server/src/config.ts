@@ -30,6 +30,7 @@ export const settingsSchema = z.object({
   SENSORS_API_KEY: z.string(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.email('expected an email address'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
 });
 
 /** Parses the environment with `schema`. An empty variable counts as unset. The error names every bad setting. */

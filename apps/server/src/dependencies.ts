@@ -6,6 +6,7 @@ import type { CommandCentre } from './integrations/commandCentre';
 import type { GrievanceSystem } from './integrations/grievanceSystem';
 import type { Mailer } from './integrations/mailer';
 import type { Portal } from './integrations/portal';
+import type { PushService } from './integrations/pushService';
 import type { SensorFeed } from './integrations/sensorFeed';
 import type { TaxSystem } from './integrations/taxSystem';
 
@@ -30,6 +31,8 @@ export interface Dependencies {
   grievanceSystem: GrievanceSystem;
   mailer: Mailer;
   portal: Portal;
+  /** Null if push is not configured. */
+  pushService: PushService | null;
   sensorFeed: SensorFeed;
   taxSystem: TaxSystem;
 }

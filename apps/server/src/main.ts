@@ -13,6 +13,7 @@ import { createCommandCentreClient } from './integrations/commandCentre';
 import { createGrievanceClient } from './integrations/grievanceSystem';
 import { createSmtpMailer } from './integrations/mailer';
 import { createPortalClient } from './integrations/portal';
+import { createExpoPushService } from './integrations/pushService';
 import { createSensorFeedClient } from './integrations/sensorFeed';
 import { createTaxClient } from './integrations/taxSystem';
 import { createLogger } from './logger';
@@ -52,6 +53,7 @@ async function main(): Promise<void> {
     }),
     mailer: createSmtpMailer({ smtpUrl: settings.SMTP_URL, senderAddress: settings.MAIL_FROM }),
     portal: createPortalClient({ baseUrl: settings.PORTAL_URL, apiKey: settings.PORTAL_API_KEY }),
+    pushService: settings.EXPO_ACCESS_TOKEN ? createExpoPushService({ accessToken: settings.EXPO_ACCESS_TOKEN }) : null,
     sensorFeed: createSensorFeedClient({ baseUrl: settings.SENSORS_URL, apiKey: settings.SENSORS_API_KEY }),
     taxSystem: createTaxClient({ baseUrl: settings.TAX_URL, apiKey: settings.TAX_API_KEY }),
     grievanceSystem: createGrievanceClient({ baseUrl: settings.GRIEVANCE_URL, apiKey: settings.GRIEVANCE_API_KEY }),

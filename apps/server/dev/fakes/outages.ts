@@ -7,6 +7,7 @@ export const outagesSchema = z
     commandCentre: z.boolean(),
     grievance: z.boolean(),
     portal: z.boolean(),
+    push: z.boolean(),
     sensors: z.boolean(),
     tax: z.boolean(),
   })

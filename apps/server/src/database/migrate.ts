@@ -12,6 +12,7 @@ import * as identity from './migrations/0006_identity';
 import * as tax from './migrations/0007_tax';
 import * as health from './migrations/0008_health';
 import * as cityInformation from './migrations/0009_city_information';
+import * as followThrough from './migrations/0010_follow_through';
 
 /** Applied in the order of their names. A released migration is never edited, renamed or removed. */
 const migrations = {
@@ -24,6 +25,7 @@ const migrations = {
   '0007_tax': tax,
   '0008_health': health,
   '0009_city_information': cityInformation,
+  '0010_follow_through': followThrough,
 };
 
 /** Applies the job queue's and our pending migrations. An advisory lock serialises concurrent calls. */

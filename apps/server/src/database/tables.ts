@@ -6,9 +6,12 @@ import type { CityTables } from '../features/city/tables';
 import type { ComplaintTables } from '../features/complaints/tables';
 import type { ContactTables } from '../features/contacts/tables';
 import type { DashboardTables } from '../features/dashboard/tables';
+import type { FollowingTables } from '../features/following/tables';
 import type { HealthTables } from '../features/health/tables';
+import type { NotificationTables } from '../features/notifications/tables';
 import type { PhotoTables } from '../features/photos/tables';
 import type { PoiTables } from '../features/pois/tables';
+import type { PushTables } from '../features/push/tables';
 import type { SosTables } from '../features/sos/tables';
 import type { TaxTables } from '../features/tax/tables';
 import type { ToiletTables } from '../features/toilets/tables';
@@ -24,9 +27,12 @@ export interface Tables
     ComplaintTables,
     ContactTables,
     DashboardTables,
+    FollowingTables,
     HealthTables,
+    NotificationTables,
     PhotoTables,
     PoiTables,
+    PushTables,
     SosTables,
     TaxTables,
     ToiletTables {}

@@ -12,7 +12,7 @@ export function getSessionCookieOptions({ isCookieSecure }: Dependencies): Cooki
 }
 
 /** Returns the app's bearer token, else the console's cookie token. */
-export function readSessionToken(request: Request): string | undefined {
+function readSessionToken(request: Request): string | undefined {
   const { authorization, cookie = '' } = request.headers;
   if (authorization !== undefined) return /^Bearer (\S+)$/i.exec(authorization)?.[1];
   // SameSite still sends the cookie with requests from sibling subdomains, which other departments may run.
@@ -20,10 +20,15 @@ export function readSessionToken(request: Request): string | undefined {
   return isCrossOrigin ? undefined : parseCookie(cookie)[SESSION_COOKIE_NAME];
 }
 
-export async function requireUser(dependencies: Dependencies, request: Request): Promise<User> {
+export function requireSessionToken(request: Request): string {
   const token = readSessionToken(request);
-  const user = token === undefined ? undefined : await findSessionUser(dependencies, token);
-  if (!user) throw new RequestError('invalidSession', 'Session token is missing, expired or revoked');
+  if (token === undefined) throw new RequestError('invalidSession', 'Session token is missing');
+  return token;
+}
+
+export async function requireUser(dependencies: Dependencies, request: Request): Promise<User> {
+  const user = await findSessionUser(dependencies, requireSessionToken(request));
+  if (!user) throw new RequestError('invalidSession', 'Session token is unknown, expired or revoked');
   return user;
 }
 

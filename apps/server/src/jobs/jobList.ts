@@ -2,7 +2,9 @@ import { accountJobs } from '../features/accounts/jobs';
 import { airQualityJobs } from '../features/airQuality/jobs';
 import { complaintJobs } from '../features/complaints/jobs';
 import { dashboardJobs } from '../features/dashboard/jobs';
+import { notificationJobs } from '../features/notifications/jobs';
 import { photoJobs } from '../features/photos/jobs';
+import { pushJobs } from '../features/push/jobs';
 import { sosJobs } from '../features/sos/jobs';
 import { taxJobs } from '../features/tax/jobs';
 import type { Job } from './job';
@@ -10,6 +12,8 @@ import type { Job } from './job';
 export const JOBS: Job[] = [
   ...accountJobs,
   ...complaintJobs,
+  ...notificationJobs,
+  ...pushJobs,
   ...photoJobs,
   ...sosJobs,
   ...taxJobs,

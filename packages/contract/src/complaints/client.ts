@@ -1,5 +1,6 @@
 import { type Connection, sendRequest } from '../http/connection';
 import type { Page } from '../http/pagination';
+import type { RatingRequest } from './schemas';
 import {
   type Complaint,
   type ComplaintListQuery,
@@ -29,7 +30,12 @@ export function reopenComplaint(connection: Connection, id: string, body: Reopen
   return sendRequest(connection, { method: 'POST', path: `${getComplaintPath(id)}/reopen`, body }, complaintSchema);
 }
 
+/** Rates the latest resolution. A later call replaces the rating. */
+export function rateComplaint(connection: Connection, id: string, body: RatingRequest): Promise<Complaint> {
+  return sendRequest(connection, { method: 'PUT', path: `${getComplaintPath(id)}/rating`, body }, complaintSchema);
+}
+
 /** `id` can come from a deep link, so it is encoded. */
-function getComplaintPath(id: string): string {
+export function getComplaintPath(id: string): string {
   return `/complaints/${encodeURIComponent(id)}`;
 }

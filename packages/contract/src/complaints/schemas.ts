@@ -6,6 +6,7 @@ import { createPageSchema, pageQuerySchema } from '../http/pagination';
 import { photoIdsSchema } from '../photos/schemas';
 import { reportAs } from '../validation/fieldErrors';
 import { timestampSchema, uuidSchema } from '../validation/primitives';
+import { ratingSchema } from '../validation/rating';
 import { createTextSchema } from '../validation/text';
 import { complaintStatusSchema, resolutionCodeSchema } from './statusFlow';
 
@@ -71,6 +72,8 @@ export const reopenRequestSchema = z.object({
   reason: createTextSchema(1, MAX_REMARK_LENGTH),
 });
 
+export const ratingRequestSchema = z.object({ rating: ratingSchema });
+
 export const complaintListQuerySchema = pageQuerySchema.extend({
   /** `resolved` includes Closed. */
   filter: z.enum(['all', 'open', 'resolved']).default('all'),
@@ -86,6 +89,9 @@ export const complaintEventSchema = z.object({
   /** Citizens see the acting official's designation, never the name. */
   byDesignation: z.string().nullable(),
 });
+
+/** A complaint is escalated to supervisors at most once for each reason. */
+const escalationSchema = z.object({ at: timestampSchema, reason: z.enum(['overdue', 'secondReopen']) });
 
 /** A complaint in its owner's list. */
 export const complaintSummarySchema = z.object({
@@ -123,8 +129,13 @@ export const complaintSchema = complaintSummarySchema.extend({
   postcode: z.string().nullable(),
   resolutionCode: resolutionCodeSchema.nullable(),
   canReopen: z.boolean(),
+  /** The owner's rating of the latest resolution. Reopening clears it. */
+  rating: z.number().nullable(),
+  followerCount: z.number(),
   /** Oldest first. */
   events: z.array(complaintEventSchema),
+  /** Oldest first. */
+  escalations: z.array(escalationSchema),
 });
 
 export const complaintPageSchema = createPageSchema(complaintSummarySchema);
@@ -132,6 +143,9 @@ export const complaintPageSchema = createPageSchema(complaintSummarySchema);
 export type ComplaintContent = z.infer<typeof complaintContentSchema>;
 export type CreateComplaintRequest = z.infer<typeof createComplaintRequestSchema>;
 export type ReopenRequest = z.infer<typeof reopenRequestSchema>;
+export type RatingRequest = z.infer<typeof ratingRequestSchema>;
+export type Escalation = z.infer<typeof escalationSchema>;
+export type EscalationReason = Escalation['reason'];
 export type ComplaintListQuery = z.infer<typeof complaintListQuerySchema>;
 export type ComplaintFilter = ComplaintListQuery['filter'];
 export type ComplaintEvent = z.infer<typeof complaintEventSchema>;

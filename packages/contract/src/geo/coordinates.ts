@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 const EARTH_RADIUS_M = 6_371_000;
+export const METRES_PER_LATITUDE_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 /** A GPS fix whose accuracy radius exceeds this shows a warning. */
 export const MAX_ACCURATE_RADIUS_M = 100;

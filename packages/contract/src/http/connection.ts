@@ -17,7 +17,7 @@ export interface Connection {
 type QueryParameters = Record<string, string | number | undefined>;
 
 interface ApiRequest {
-  method: 'GET' | 'POST';
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
   query?: QueryParameters;
   /** FormData is sent as multipart, any other object as JSON. */

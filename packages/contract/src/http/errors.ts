@@ -3,6 +3,7 @@ import { type FieldErrors, parseFieldErrorCode } from '../validation/fieldErrors
 
 export const HTTP_STATUS_BY_ERROR_CODE = {
   invalidInput: 400,
+  invalidFile: 400,
   invalidSession: 401,
   invalidCredentials: 401,
   forbidden: 403,
@@ -15,12 +16,15 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   portalEmailTaken: 409,
   invalidTransition: 409,
   complaintNotResolved: 409,
+  complaintNotOpen: 409,
+  ownComplaint: 409,
   reopenLimitReached: 409,
   reopenWindowExpired: 409,
   binAlreadyReported: 409,
   cancelTooLate: 409,
   duplicateTaxAccount: 409,
   toiletAlreadyRated: 409,
+  lastAdministrator: 409,
   payloadTooLarge: 413,
   rateLimited: 429,
   internalError: 500,

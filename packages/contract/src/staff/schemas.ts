@@ -58,6 +58,7 @@ const staffOnlyFields = {
   uid: z.string(),
   assignedTo: z.string().nullable(),
   assigneeName: z.string().nullable(),
+  followerCount: z.number(),
 };
 
 const staffComplaintSummarySchema = complaintSummarySchema.extend(staffOnlyFields);
@@ -90,6 +91,7 @@ export const taskComplaintSchema = complaintSummarySchema.extend({
   mobile: z.string().nullable(),
   /** The citizen's reason for the latest reopen. */
   reopenReason: z.string().nullable(),
+  followerCount: z.number(),
 });
 
 export const taskPageSchema = createPageSchema(taskComplaintSchema);

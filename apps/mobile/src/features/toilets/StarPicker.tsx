@@ -1,4 +1,4 @@
-import { TOILET_RATING_VALUES, type ToiletFeedbackRequest } from '@civic/contract';
+import { RATING_VALUES, type ToiletFeedbackRequest } from '@civic/contract';
 import { spacing } from '@civic/theme';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import type { ReactElement } from 'react';
@@ -23,7 +23,7 @@ export function StarPicker({
   return (
     <Column align="center">
       <Row role="radiogroup" aria-label={t('toilets.question')}>
-        {TOILET_RATING_VALUES.map((starCount) => {
+        {RATING_VALUES.map((starCount) => {
           const isFilled = value !== null && starCount <= value;
           return (
             <Touchable

@@ -1,4 +1,4 @@
-import { TOILET_RATING_VALUES } from '@civic/contract';
+import { RATING_VALUES } from '@civic/contract';
 import { spacing } from '@civic/theme';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import type { ReactElement } from 'react';
@@ -46,7 +46,7 @@ function AverageRating({ toiletId }: { toiletId: string }): ReactElement {
           {countText}
         </Text>
       </Row>
-      <Meter fraction={rating.averageRating / TOILET_RATING_VALUES.length} fill={colors.rating} />
+      <Meter fraction={rating.averageRating / RATING_VALUES.length} fill={colors.rating} />
     </Column>
   );
 }

@@ -1,6 +1,8 @@
 import type { Dependencies } from '../../dependencies';
 import { RequestError } from '../../http/RequestError';
+import { eraseFollowingUserData } from '../following/userData';
 import { eraseHealthUserData } from '../health/userData';
+import { eraseNotificationUserData } from '../notifications/userData';
 import { deletePhotoFiles } from '../photos/photoFiles';
 import { deleteUnattachedUploads } from '../photos/service';
 import { eraseSosUserData } from '../sos/userData';
@@ -25,6 +27,8 @@ export async function eraseAccount(
     await deleteUserSessions(transaction, uid);
     await deletePasswordReset(transaction, uid);
     await transaction.updateTable('complaints').set({ name: '', mobile: null }).where('uid', '=', uid).execute();
+    await eraseFollowingUserData(transaction, uid);
+    await eraseNotificationUserData(transaction, uid);
     await eraseSosUserData(transaction, uid);
     await eraseTaxUserData(transaction, uid);
     await eraseHealthUserData(transaction, uid);

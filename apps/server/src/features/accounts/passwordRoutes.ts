@@ -1,7 +1,7 @@
 import { changePasswordRequestSchema, forgotPasswordRequestSchema, resetPasswordRequestSchema } from '@civic/contract';
 import { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
-import { readSessionToken, requireUser } from '../../http/authentication';
+import { requireSessionToken, requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { enforceRateLimit, getClientAddress } from '../../http/rateLimit';
 import { queueResetMail, redeemResetCode } from './passwordReset';
@@ -31,7 +31,7 @@ export function createPasswordRoutes(dependencies: Dependencies): Router {
   router.post('/auth/change-password', async (request, response) => {
     const { uid } = await requireUser(dependencies, request);
     const body = parseRequest(changePasswordRequestSchema, request.body);
-    await replacePassword(dependencies, { uid, token: readSessionToken(request) }, body);
+    await replacePassword(dependencies, { uid, token: requireSessionToken(request) }, body);
     response.sendStatus(204);
   });
 

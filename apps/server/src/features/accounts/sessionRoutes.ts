@@ -1,7 +1,7 @@
 import { registerRequestSchema, sessionSchema, signInRequestSchema, userSchema } from '@civic/contract';
 import { type Request, Router } from 'express';
 import type { Dependencies } from '../../dependencies';
-import { getSessionCookieOptions, readSessionToken, SESSION_COOKIE_NAME } from '../../http/authentication';
+import { getSessionCookieOptions, requireSessionToken, SESSION_COOKIE_NAME } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { enforceRateLimit, getClientAddress } from '../../http/rateLimit';
 import { RequestError } from '../../http/RequestError';
@@ -46,9 +46,7 @@ export function createSessionRoutes(dependencies: Dependencies): Router {
   });
 
   router.post('/auth/logout', async (request, response) => {
-    const token = readSessionToken(request);
-    if (token === undefined) throw new RequestError('invalidSession', 'Session token is missing');
-    await deleteSession(dependencies, token);
+    await deleteSession(dependencies, requireSessionToken(request));
     response.clearCookie(SESSION_COOKIE_NAME, cookieOptions).sendStatus(204);
   });
 

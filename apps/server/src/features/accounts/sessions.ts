@@ -61,6 +61,6 @@ export async function deleteExpiredSessions({ database, clock }: Dependencies): 
   await database.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
 }
 
-function hashToken(token: string): Buffer {
+export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }

@@ -1,8 +1,10 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { CitySystemError } from '../../integrations/citySystem';
 import type { Grievance } from '../../integrations/grievanceSystem';
 import { enqueueJob } from '../../jobs/job';
+import { notifyOwner } from '../notifications/complaintNotifications';
 import type { ComplaintRow } from './tables';
 
 // Only the holder of a complaint's lease calls the grievance system: first the submitting request, then each retry.
@@ -19,23 +21,37 @@ export function getLeaseExpiry(now: Date, timeoutMs: number): Date {
   return addMilliseconds(now, timeoutMs + LEASE_MARGIN_MS);
 }
 
-/** Makes one attempt, stores its result and releases the lease, which the caller must hold. */
-export async function forwardComplaint(
+/** Makes the submitting request's attempt, stores its result and releases the lease, which the caller must hold. */
+export async function forwardComplaint(dependencies: Dependencies, complaint: ComplaintRow): Promise<void> {
+  const complaintId = await requestComplaintId(dependencies, complaint, REQUEST_FORWARD_TIMEOUT_MS);
+  if (complaintId !== null) await storeComplaintId(dependencies.database, complaint.id, complaintId);
+}
+
+/** Returns null after it has recorded a failure of the grievance system. */
+async function requestComplaintId(
   dependencies: Dependencies,
   complaint: ComplaintRow,
   timeoutMs: number,
-): Promise<void> {
+): Promise<string | null> {
   try {
     const { complaintId } = await dependencies.grievanceSystem.registerGrievance(buildGrievance(complaint), timeoutMs);
-    await dependencies.database
-      .updateTable('complaints')
-      .set({ complaintId, forwardState: 'delivered', forwardLeaseExpiresAt: null })
-      .where('id', '=', complaint.id)
-      .execute();
+    return complaintId;
   } catch (error) {
     if (!(error instanceof CitySystemError)) throw error;
     await recordFailure(dependencies, complaint, error);
+    return null;
   }
+}
+
+/** Returns false if the complaint already has its ID, from a process that took over an expired lease. */
+async function storeComplaintId(database: Database, id: string, complaintId: string): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('complaints')
+    .set({ complaintId, forwardState: 'delivered', forwardLeaseExpiresAt: null })
+    .where('id', '=', id)
+    .where('complaintId', 'is', null)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
 }
 
 function buildGrievance(complaint: ComplaintRow): Grievance {
@@ -80,7 +96,12 @@ export async function retryForwarding(dependencies: Dependencies, id: string): P
     .where((eb) => eb('forwardLeaseExpiresAt', 'is', null).or('forwardLeaseExpiresAt', '<=', now))
     .returningAll()
     .executeTakeFirst();
-  if (complaint) await forwardComplaint(dependencies, complaint, JOB_FORWARD_TIMEOUT_MS);
+  const complaintId = complaint && (await requestComplaintId(dependencies, complaint, JOB_FORWARD_TIMEOUT_MS));
+  if (!complaintId) return;
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const isStored = await storeComplaintId(transaction, id, complaintId);
+    if (isStored) await notifyOwner({ ...dependencies, database: transaction }, id, 'complaintIdIssued');
+  });
 }
 
 /** Queues a retry for each complaint whose lease holder terminated before it stored a result. */

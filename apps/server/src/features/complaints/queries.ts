@@ -14,6 +14,7 @@ import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { createNotFoundError } from '../../http/RequestError';
+import { FOLLOWER_COUNT } from '../following/queries';
 
 /** Every field that any audience sees. The route's response schema selects its audience's fields. */
 type ComplaintRecord = z.input<typeof staffComplaintSchema>;
@@ -50,6 +51,12 @@ const EVENTS_SUBQUERY = expressionBuilder<Tables, 'complaints'>()
   .whereRef('complaintUuid', '=', 'complaints.id')
   .orderBy('event.sequenceNo');
 
+const ESCALATIONS_SUBQUERY = expressionBuilder<Tables, 'complaints'>()
+  .selectFrom('complaintEscalations')
+  .select(['at', 'reason'])
+  .whereRef('complaintUuid', '=', 'complaints.id')
+  .orderBy('at');
+
 export function addPhotoUrls<Row extends { photoIds: string[] }>(row: Row): Row & { photoUrls: string[] } {
   return { ...row, photoUrls: row.photoIds.map(getPhotoUrl) };
 }
@@ -80,6 +87,7 @@ export async function getComplaintRecord(database: Database, id: string): Promis
     .leftJoin('users', 'users.uid', 'complaints.assignedTo')
     .selectAll('complaints')
     .select(['users.name as assigneeName', jsonArrayFrom(EVENTS_SUBQUERY).as('events')])
+    .select([FOLLOWER_COUNT, jsonArrayFrom(ESCALATIONS_SUBQUERY).as('escalations')])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => createNotFoundError('Complaint', id));
   const events = row.events.map((event) => ({ ...event, photoUrl: event.photoId && getPhotoUrl(event.photoId) }));

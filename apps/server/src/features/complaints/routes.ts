@@ -5,6 +5,7 @@ import {
   createComplaintRequestSchema,
   getReopenError,
   idParamsSchema,
+  ratingRequestSchema,
   reopenRequestSchema,
   type User,
 } from '@civic/contract';
@@ -14,6 +15,7 @@ import { requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
 import { getReadableComplaint, selectOwnComplaints } from './queries';
+import { saveRating } from './saveRating';
 import { submitComplaint } from './submitComplaint';
 import { transitionComplaint } from './transitionComplaint';
 
@@ -52,6 +54,13 @@ export function createComplaintRoutes(dependencies: Dependencies): Router {
       actor: citizen,
       change: { toStatus: 'Reopened', requestId, remark },
     });
+    await sendComplaint(response, citizen, id);
+  });
+
+  router.put('/complaints/:id/rating', async (request, response) => {
+    const citizen = await requireRole(dependencies, request, 'citizen');
+    const { id } = parseRequest(idParamsSchema, request.params);
+    await saveRating(database, citizen, id, parseRequest(ratingRequestSchema, request.body));
     await sendComplaint(response, citizen, id);
   });
 

@@ -25,7 +25,7 @@ export async function submitComplaint(
   const complaint = await insertComplaint(dependencies, citizen, request);
   // A concurrent request has committed this id since the check above, which now gives the answer.
   if (!complaint) return submitComplaint(dependencies, citizen, request);
-  await forwardComplaint(dependencies, complaint, REQUEST_FORWARD_TIMEOUT_MS);
+  await forwardComplaint(dependencies, complaint);
 }
 
 /** Throws if `id` is another user's complaint. */

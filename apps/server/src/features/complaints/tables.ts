@@ -1,4 +1,4 @@
-import type { ComplaintKind, ComplaintStatus, ForwardState, ResolutionCode } from '@civic/contract';
+import type { ComplaintKind, ComplaintStatus, EscalationReason, ForwardState, ResolutionCode } from '@civic/contract';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface ComplaintTables {
@@ -31,6 +31,9 @@ export interface ComplaintTables {
     resolutionCode: ResolutionCode | null;
     /** Null exactly while the complaint is open. The indexes of open complaints have this condition. */
     resolvedAt: Date | null;
+    rating: number | null;
+    /** When the owner was reminded that the latest resolution will close. */
+    remindedAt: Date | null;
     dueAt: Date | null;
     /** `dueAt`, or infinity if that is null: the queue's sort key. */
     dueOrder: GeneratedAlways<Date>;
@@ -57,6 +60,7 @@ export interface ComplaintTables {
     resolutionCode: ResolutionCode | null;
     photoId: string | null;
   };
+  complaintEscalations: { complaintUuid: string; reason: EscalationReason; at: Date };
 }
 
 export type ComplaintRow = Selectable<ComplaintTables['complaints']>;

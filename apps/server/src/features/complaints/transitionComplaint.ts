@@ -4,15 +4,19 @@ import {
   getReopenDeadline,
   getReopenError,
   getTransitionError,
+  MAX_REOPEN_COUNT,
   type ResolutionCode,
   type User,
 } from '@civic/contract';
+import type { Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
 import { isUniqueViolation } from '../../database/errors';
 import type { Dependencies } from '../../dependencies';
 import { createIdConflictError, createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
+import { notifyStatusChange } from '../notifications/complaintNotifications';
 import { attachPhotos } from '../photos/service';
-import type { ComplaintRow } from './tables';
+import { escalateComplaint } from './escalation';
+import type { ComplaintRow, ComplaintTables } from './tables';
 
 /** Each field is a column of the event that the change writes. `requestId` is the idempotency key. */
 export type StatusChange = { requestId?: string; remark?: string; photoId?: string } & (
@@ -36,10 +40,11 @@ type ComplaintState = Pick<ComplaintRow, (typeof STATE_COLUMNS)[number]>;
  * If `database` is a transaction, the change becomes part of it.
  */
 export async function transitionComplaint(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   id: string,
   transition: Transition,
 ): Promise<void> {
+  const { database, clock } = dependencies;
   async function applyTransition(transaction: Database): Promise<void> {
     let complaint = await lockComplaint(transaction, id);
     if (await isRepeatedRequest(transaction, id, transition)) return;
@@ -54,8 +59,16 @@ export async function transitionComplaint(
     }
 
     const now = clock.now();
-    for (const step of await planSteps(transaction, complaint, transition, now)) {
-      complaint = await applyStep(transaction, complaint, step, now);
+    const fromStatus = complaint.status;
+    const steps = await planSteps(transaction, complaint, transition, now);
+    if (steps.length === 0) return;
+    for (const step of steps) complaint = await applyStep(transaction, complaint, step, now);
+
+    const { toStatus } = transition.change;
+    const transactionDependencies = { ...dependencies, database: transaction };
+    await notifyStatusChange(transactionDependencies, id, { fromStatus, toStatus, actorUid: getActorUid(transition) });
+    if (toStatus === 'Reopened' && complaint.reopenCount === MAX_REOPEN_COUNT) {
+      await escalateComplaint(transactionDependencies, id, 'secondReopen');
     }
   }
   await (database.isTransaction ? applyTransition(database) : database.transaction().execute(applyTransition));
@@ -76,6 +89,10 @@ async function isRepeatedRequest(transaction: Database, id: string, { actor, cha
     .executeTakeFirst();
   if (event && (event.byUid !== actor.uid || event.complaintUuid !== id)) throw createIdConflictError(change.requestId);
   return event !== undefined;
+}
+
+function getActorUid({ actor }: Transition): string | null {
+  return actor === 'system' ? null : actor.uid;
 }
 
 function getRoles({ actor }: Transition, complaint: ComplaintState): ActorRole[] {
@@ -131,7 +148,7 @@ async function applyStep(
   const errorCode = getTransitionError(fromStatus, toStatus, getRoles(step, complaint));
   if (errorCode) throw new RequestError(errorCode, `Status transition refused: from=${fromStatus}, to=${toStatus}`);
 
-  const byUid = step.actor === 'system' ? null : step.actor.uid;
+  const byUid = getActorUid(step);
   if (photoId && byUid) {
     await attachPhotos(transaction, { photoIds: [photoId], uploaderUid: byUid, complaintUuid, fieldName: 'photoId' });
   }
@@ -150,14 +167,25 @@ async function applyStep(
   return { ...complaint, ...columns };
 }
 
-function getChangedColumns(complaint: ComplaintState, change: StatusChange, now: Date): Partial<ComplaintState> {
+function getChangedColumns(
+  complaint: ComplaintState,
+  change: StatusChange,
+  now: Date,
+): Updateable<ComplaintTables['complaints']> {
   switch (change.toStatus) {
     case 'Assigned':
       return { assignedTo: change.assignedTo };
     case 'Resolved':
       return { resolvedAt: now, resolutionCode: change.resolutionCode };
     case 'Reopened':
-      return { assignedTo: null, resolvedAt: null, resolutionCode: null, reopenCount: complaint.reopenCount + 1 };
+      return {
+        assignedTo: null,
+        resolvedAt: null,
+        resolutionCode: null,
+        rating: null,
+        remindedAt: null,
+        reopenCount: complaint.reopenCount + 1,
+      };
     case 'InProgress':
     case 'Closed':
       return {};

@@ -4,7 +4,7 @@ import {
   GRIEVANCE_OUTCOMES,
   GRIEVANCE_WINDOW_DAYS,
   type MetricSeries,
-  TOILET_RATING_VALUES,
+  RATING_VALUES,
 } from '@civic/contract';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
@@ -41,7 +41,7 @@ export async function countToiletRatings(dependencies: Dependencies): Promise<Me
     .select([sql<string>`rating::text`.as('label'), sql<number>`count(*)::integer`.as('value')])
     .groupBy('rating')
     .execute();
-  return completeSeries(TOILET_RATING_VALUES.map(String).reverse(), counts);
+  return completeSeries(RATING_VALUES.map(String).reverse(), counts);
 }
 
 /** Averages each sensor's day first, so that a sensor that reports more often has no more weight. */

@@ -15,6 +15,7 @@ import type { Tables } from '../../database/tables';
 import type { Dependencies } from '../../dependencies';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { addPhotoUrls, SUMMARY_COLUMNS } from '../complaints/queries';
+import { FOLLOWER_COUNT } from '../following/queries';
 
 /** How many complaints a search reads in order before it turns to the full-text index. */
 export const SEARCH_SCAN_ROW_COUNT = 20_000;
@@ -108,7 +109,7 @@ function orderByDueTime(query: ComplaintsQuery, cursor: string | undefined): Com
 
 async function selectPage(orderedQuery: ComplaintsQuery): Promise<QueuePage> {
   const rows = await orderedQuery
-    .select([...SUMMARY_COLUMNS, 'uid', 'assignedTo'])
+    .select([...SUMMARY_COLUMNS, 'uid', 'assignedTo', FOLLOWER_COUNT])
     .select((eb) =>
       eb.selectFrom('users').select('users.name').whereRef('users.uid', '=', 'assignedTo').as('assigneeName'),
     )

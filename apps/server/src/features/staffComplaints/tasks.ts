@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import type { Database } from '../../database/connection';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { addPhotoUrls, SUMMARY_COLUMNS } from '../complaints/queries';
+import { FOLLOWER_COUNT } from '../following/queries';
 
 const REOPEN_REASON = sql<string | null>`(
   select remark from complaint_events
@@ -18,7 +19,7 @@ export async function selectTasks(
 ): Promise<z.input<typeof taskPageSchema>> {
   const query = database
     .selectFrom('complaints')
-    .select([...SUMMARY_COLUMNS, 'name', 'mobile', REOPEN_REASON.as('reopenReason')])
+    .select([...SUMMARY_COLUMNS, 'name', 'mobile', FOLLOWER_COUNT, REOPEN_REASON.as('reopenReason')])
     .where('assignedTo', '=', officerUid);
 
   if (state === 'open') {

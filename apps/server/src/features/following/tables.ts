@@ -1,0 +1,3 @@
+export interface FollowingTables {
+  complaintFollowers: { complaintUuid: string; uid: string };
+}

@@ -1,0 +1,42 @@
+import type { Language, MarkReadRequest, notificationPageSchema } from '@civic/contract';
+import { sql } from 'kysely';
+import type * as z from 'zod';
+import type { Database } from '../../database/connection';
+import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
+
+export async function selectNotifications(
+  database: Database,
+  uid: string,
+  { language, cursor }: { language: Language; cursor?: string },
+): Promise<z.input<typeof notificationPageSchema>> {
+  const ownNotifications = database.selectFrom('notifications').where('uid', '=', uid);
+  let query = ownNotifications
+    .select(['id', 'type', 'audience', 'complaintUuid', 'isRead', 'createdAt'])
+    .select(sql<string>`texts -> ${language} ->> 'title'`.as('title'))
+    .select(sql<string>`texts -> ${language} ->> 'body'`.as('body'))
+    .orderBy('sequenceNo', 'desc')
+    .limit(PAGE_QUERY_LIMIT);
+  if (cursor) query = query.where('sequenceNo', '<', ownNotifications.select('sequenceNo').where('id', '=', cursor));
+  return createPage(await query.execute());
+}
+
+/** Does nothing if `id` is not a notification of `uid`. */
+export async function markRead(
+  database: Database,
+  uid: string,
+  id: string,
+  { includesOlder }: MarkReadRequest,
+): Promise<void> {
+  const sequenceNo = database
+    .selectFrom('notifications')
+    .select('sequenceNo')
+    .where('id', '=', id)
+    .where('uid', '=', uid);
+  await database
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('uid', '=', uid)
+    .where('sequenceNo', includesOlder ? '<=' : '=', sequenceNo)
+    .where('isRead', '=', false)
+    .execute();
+}

@@ -1,0 +1,32 @@
+import {
+  idParamsSchema,
+  markReadRequestSchema,
+  notificationListQuerySchema,
+  notificationPageSchema,
+} from '@civic/contract';
+import { Router } from 'express';
+import type { Dependencies } from '../../dependencies';
+import { requireUser } from '../../http/authentication';
+import { parseRequest } from '../../http/parseRequest';
+import { sendJson } from '../../http/sendJson';
+import { markRead, selectNotifications } from './queries';
+
+export function createNotificationRoutes(dependencies: Dependencies): Router {
+  const { database } = dependencies;
+  const router = Router();
+
+  router.get('/notifications', async (request, response) => {
+    const user = await requireUser(dependencies, request);
+    const { language = user.language, cursor } = parseRequest(notificationListQuerySchema, request.query);
+    sendJson(response, notificationPageSchema, await selectNotifications(database, user.uid, { language, cursor }));
+  });
+
+  router.post('/notifications/:id/read', async (request, response) => {
+    const user = await requireUser(dependencies, request);
+    const { id } = parseRequest(idParamsSchema, request.params);
+    await markRead(database, user.uid, id, parseRequest(markReadRequestSchema, request.body));
+    response.sendStatus(204);
+  });
+
+  return router;
+}

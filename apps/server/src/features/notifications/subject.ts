@@ -1,0 +1,39 @@
+import type { Language, ResolutionCode } from '@civic/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { ComplaintRow } from '../complaints/tables';
+
+/** The facts of a complaint that notifications quote. A push message passes through third parties, so none is a user's text. */
+export interface NotificationSubject extends Pick<
+  ComplaintRow,
+  'id' | 'complaintId' | 'status' | 'reopenCount' | 'wardNo' | 'dueAt' | 'resolvedAt'
+> {
+  resolutionCode: ResolutionCode | null;
+  categoryNames: Record<Language, string>;
+  localityNames: Record<Language, string | null>;
+  ownerUids: string[];
+  followerUids: string[];
+  assigneeUids: string[];
+}
+
+export function selectSubject(database: Database, complaintUuid: string): Promise<NotificationSubject> {
+  return database
+    .selectFrom('complaints')
+    .innerJoin('categories', 'categories.code', 'complaints.category')
+    .leftJoin('areas', 'areas.id', 'complaints.areaId')
+    .select(['complaints.id', 'complaints.wardNo', 'complaintId', 'status', 'reopenCount'])
+    .select(['dueAt', 'resolvedAt', 'resolutionCode'])
+    .select([
+      sql<Record<Language, string>>`json_build_object('en', categories.name, 'te', categories.name_telugu)`.as(
+        'categoryNames',
+      ),
+      sql<Record<Language, string | null>>`json_build_object('en', areas.locality, 'te', locality_telugu)`.as(
+        'localityNames',
+      ),
+      sql<string[]>`array(select uid from users where uid = complaints.uid and active)`.as('ownerUids'),
+      sql<string[]>`array(select uid from complaint_followers where complaint_uuid = complaints.id)`.as('followerUids'),
+      sql<string[]>`array_remove(array[assigned_to], null)`.as('assigneeUids'),
+    ])
+    .where('complaints.id', '=', complaintUuid)
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,19 @@
+import { pushTokenRequestSchema } from '@civic/contract';
+import { Router } from 'express';
+import type { Dependencies } from '../../dependencies';
+import { requireSessionToken, requireUser } from '../../http/authentication';
+import { parseRequest } from '../../http/parseRequest';
+import { savePushToken } from './tokens';
+
+export function createPushRoutes(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.put('/me/push-token', async (request, response) => {
+    await requireUser(dependencies, request);
+    const { pushToken } = parseRequest(pushTokenRequestSchema, request.body);
+    await savePushToken(dependencies.database, requireSessionToken(request), pushToken);
+    response.sendStatus(204);
+  });
+
+  return router;
+}
