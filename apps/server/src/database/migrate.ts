@@ -13,6 +13,12 @@ import * as tax from './migrations/0007_tax';
 import * as health from './migrations/0008_health';
 import * as cityInformation from './migrations/0009_city_information';
 import * as followThrough from './migrations/0010_follow_through';
+import * as queue from './migrations/0011_queue';
+import * as cityData from './migrations/0012_city_data';
+import * as wardBoundaries from './migrations/0013_ward_boundaries';
+import * as officials from './migrations/0014_officials';
+import * as overview from './migrations/0015_overview';
+import * as systemStatus from './migrations/0016_system_status';
 
 /** Applied in the order of their names. A released migration is never edited, renamed or removed. */
 const migrations = {
@@ -26,6 +32,12 @@ const migrations = {
   '0008_health': health,
   '0009_city_information': cityInformation,
   '0010_follow_through': followThrough,
+  '0011_queue': queue,
+  '0012_city_data': cityData,
+  '0013_ward_boundaries': wardBoundaries,
+  '0014_officials': officials,
+  '0015_overview': overview,
+  '0016_system_status': systemStatus,
 };
 
 /** Applies the job queue's and our pending migrations. An advisory lock serialises concurrent calls. */

@@ -1,19 +1,25 @@
 import { getQuarantineDayNo, type StaffHealthUpdate } from '@civic/contract';
-import { Box, Button, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { HeartbeatIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
-import { NavLink, useLocation } from 'react-router';
+import { useLocation } from 'react-router';
 import { useNow } from '../../services';
+import { DataTable, RowLink, TableSkeleton } from '../../ui/DataTable';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { formatDuration } from '../../ui/formatDuration';
-import { ListSkeleton } from '../../ui/ListSkeleton';
 import { NextPageButton } from '../../ui/NextPageButton';
-import tableClasses from '../complaints/queue/QueueTable.module.css';
 import { getAreaLabel } from './areaLabel';
 import classes from './LatestUpdates.module.css';
 import type { HealthQueryResult } from './queries';
 import { Symptoms } from './Symptoms';
+
+const COLUMNS = [
+  { header: 'Resident', className: classes.resident },
+  { header: 'Area', className: classes.area },
+  { header: 'Symptoms' },
+  { header: 'Updated', className: classes.updated },
+];
 
 interface LatestUpdatesProps {
   query: HealthQueryResult;
@@ -22,12 +28,7 @@ interface LatestUpdatesProps {
 }
 
 export function LatestUpdates({ query, wardNo, onClearFilter }: LatestUpdatesProps): ReactElement {
-  if (query.isPending)
-    return (
-      <Box p="lg">
-        <ListSkeleton label="Loading health updates" rowCount={8} />
-      </Box>
-    );
+  if (query.isPending) return <TableSkeleton label="Health updates" columns={COLUMNS} />;
   if (!query.data) return <ErrorState title="Can't load health updates" error={query.error} onRetry={query.refetch} />;
   if (query.data.length === 0) {
     return (
@@ -47,27 +48,11 @@ export function LatestUpdates({ query, wardNo, onClearFilter }: LatestUpdatesPro
 
   return (
     <>
-      <table aria-label="Health updates" className={tableClasses.table}>
-        <thead>
-          <tr>
-            <th scope="col" className={classes.resident}>
-              Resident
-            </th>
-            <th scope="col" className={classes.area}>
-              Area
-            </th>
-            <th scope="col">Symptoms</th>
-            <th scope="col" className={classes.updated}>
-              Updated
-            </th>
-          </tr>
-        </thead>
-        <tbody>
-          {query.data.map((entry) => (
-            <UpdateRow key={entry.id} entry={entry} />
-          ))}
-        </tbody>
-      </table>
+      <DataTable label="Health updates" columns={COLUMNS}>
+        {query.data.map((entry) => (
+          <UpdateRow key={entry.id} entry={entry} />
+        ))}
+      </DataTable>
       <NextPageButton query={query} />
     </>
   );
@@ -78,14 +63,13 @@ function UpdateRow({ entry }: { entry: StaffHealthUpdate }): ReactElement {
   const ageMs = useNow().getTime() - Date.parse(entry.updatedAt);
 
   return (
-    <tr className={tableClasses.row}>
+    <tr>
       <td>
-        <NavLink to={{ pathname: `/health-updates/${entry.uid}`, search }} className={tableClasses.link}>
-          <Text fw={600}>{entry.name}</Text>
-          <Text size="sm" c="dimmed">
-            Age {entry.age}
-          </Text>
-        </NavLink>
+        <RowLink
+          to={{ pathname: `/health-updates/${entry.uid}`, search }}
+          title={entry.name}
+          subtitle={`Age ${entry.age}`}
+        />
       </td>
       <td className={classes.area}>{getAreaLabel(entry)}</td>
       <td>

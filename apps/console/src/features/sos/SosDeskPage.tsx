@@ -4,7 +4,6 @@ import { useElementSize } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { Navigate, useLocation, useParams } from 'react-router';
 import { PageTitle } from '../../ui/PageTitle';
-import { RequirePermission } from '../session/RequirePermission';
 import { AlertDetails } from './detail/AlertDetails';
 import { AlertPlaceholder } from './detail/AlertPlaceholder';
 import { AlertColumn } from './list/AlertColumn';
@@ -13,14 +12,6 @@ import { useActiveAlertsQuery, useAlertQuery } from './queries';
 import classes from './SosDeskPage.module.css';
 
 export function SosDeskPage(): ReactElement {
-  return (
-    <RequirePermission permission="handleSos">
-      <SosDesk />
-    </RequirePermission>
-  );
-}
-
-function SosDesk(): ReactElement {
   const { id } = useParams();
   const { search } = useLocation();
   const { ref: overlayRef, height: overlayHeightPx } = useElementSize<HTMLDivElement>();

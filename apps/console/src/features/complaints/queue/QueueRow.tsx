@@ -1,8 +1,9 @@
 import { formatCityDate, isOverdue, type StaffComplaintSummary } from '@civic/contract';
 import { Text, UnstyledButton } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { NavLink, useLocation } from 'react-router';
+import { useLocation } from 'react-router';
 import { useNow } from '../../../services';
+import { RowLink } from '../../../ui/DataTable';
 import { useCategoryName } from '../../city/queries';
 import { useOfficial } from '../../session/officialContext';
 import { type ActionTriggerProps, getAvailableActions } from '../actions/availableActions';
@@ -17,14 +18,13 @@ export function QueueRow({ complaint, onAction }: ActionTriggerProps): ReactElem
   const canAssign = getAvailableActions(useOfficial(), complaint).includes('assign');
 
   return (
-    <tr className={classes.row}>
+    <tr>
       <td>
-        <NavLink to={{ pathname: `/complaints/${complaint.id}`, search }} className={classes.link}>
-          <div className={classes.category}>{categoryName}</div>
-          <Text size="sm" c="dimmed">
-            {getIdLabel(complaint)}
-          </Text>
-        </NavLink>
+        <RowLink
+          to={{ pathname: `/complaints/${complaint.id}`, search }}
+          title={categoryName}
+          subtitle={getIdLabel(complaint)}
+        />
       </td>
       <td className={classes.location}>{getAddressLabel(complaint)}</td>
       <td>

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { assignToDemoOfficer, resolveAsDemoOfficer } from '../../support/api';
+import { assignToDemoOfficer, resolveAsDemoOfficer } from '../../../support/api';
 import {
   abortRequests,
   choosePhoto,
@@ -16,8 +16,7 @@ import {
   signInToConsole,
   submitSignInForm,
   suspendRequests,
-} from '../../support/console';
-import { HEALTH_STATES } from './healthStates';
+} from '../../../support/console';
 
 async function openQueue(page, serverUrl, query = '') {
   await signInToConsole(page, serverUrl, 'supervisor', `complaints${query}`);
@@ -39,8 +38,7 @@ function waitForText(page, text) {
 }
 
 /** Each function brings a new page to one state of the console. The accessibility tests and screenshots visit all. */
-export const CONSOLE_STATES = {
-  ...HEALTH_STATES,
+export const CORE_STATES = {
   'sign-in': async (page, serverUrl) => {
     await page.goto(`${serverUrl}/console/`);
     await waitForText(page, 'Username or email');

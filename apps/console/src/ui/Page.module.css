@@ -1,4 +1,4 @@
-.queue {
+.content {
   container-type: inline-size;
   display: flex;
   flex: 1;

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
-import { abortRequests, getTimelineEvents, suspendRequests } from '../../support/console';
+import { abortRequests, getTimelineEvents, suspendRequests } from '../../../support/console';
 import {
   HEALTH_HISTORY_URL_PATTERN,
   HEALTH_LIST_URL_PATTERN,
   openHealthHistory,
   openHealthPage,
-} from '../../support/health';
+} from '../../../support/health';
 
 /** The health page's part of CONSOLE_STATES. */
 export const HEALTH_STATES = {

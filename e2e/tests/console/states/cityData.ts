@@ -1,0 +1,1 @@
+export const CITY_DATA_STATES = {};
