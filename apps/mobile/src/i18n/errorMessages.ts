@@ -1,4 +1,4 @@
-import { ApiError, type ErrorCode, parseFieldErrorCode } from '@civic/contract';
+import { ApiError, type ErrorCode, parseAppFieldErrorCode } from '@civic/contract';
 import type { TFunction } from 'i18next';
 import { errors } from './strings';
 
@@ -12,7 +12,7 @@ export function translateErrorCode(t: TFunction, code: string): string {
 }
 
 export function translateFieldError(t: TFunction, code: string | undefined): string {
-  return t(`fieldErrors.${parseFieldErrorCode(code)}`);
+  return t(`fieldErrors.${parseAppFieldErrorCode(code)}`);
 }
 
 function hasTranslation(code: string): code is ErrorCode & keyof typeof errors.en {

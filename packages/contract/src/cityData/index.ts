@@ -1,1 +1,4 @@
-export {};
+export * from './figures';
+export * from './identifiers';
+export * from './inputs';
+export * from './position';

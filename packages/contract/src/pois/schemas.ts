@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { coordinatesQuerySchema } from '../geo/coordinates';
 import { createPageSchema } from '../http/pagination';
 
-const poiKindSchema = z.enum(['wifi', 'callbox', 'toilet', 'keyLocation']);
+export const poiKindSchema = z.enum(['wifi', 'callbox', 'toilet', 'keyLocation']);
 
-const poiSchema = z.object({
+export const poiSchema = z.object({
   id: z.string(),
   kind: poiKindSchema,
   name: z.string(),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-const fieldErrorCodeSchema = z.enum([
+/** The codes that the phone app can meet, and translates. */
+const appFieldErrorCodeSchema = z.enum([
   'required',
   'invalid',
   'tooShort',
@@ -29,6 +30,25 @@ const fieldErrorCodeSchema = z.enum([
   'tooLarge',
 ]);
 
+const fieldErrorCodeSchema = z.enum([
+  ...appFieldErrorCodeSchema.options,
+  'duplicateRecord',
+  'immutable',
+  'invalidBinId',
+  'invalidWardNo',
+  'invalidCoordinates',
+  'swappedCoordinates',
+  'outsideCity',
+  'invalidPhone',
+  'phoneOrEmailRequired',
+  'invalidPostcode',
+  'invalidDueHours',
+  'invalidMonth',
+  'futureMonth',
+  'invalidAmount',
+  'invalidCount',
+]);
+
 export type FieldErrorCode = z.infer<typeof fieldErrorCodeSchema>;
 export type FieldErrors = Record<string, FieldErrorCode>;
 
@@ -40,4 +60,9 @@ export function reportAs(code: FieldErrorCode): { error: FieldErrorCode } {
 /** Maps a validation message to its code. Messages of zod's own checks, and unknown codes, become `invalid`. */
 export function parseFieldErrorCode(message: string | undefined): FieldErrorCode {
   return fieldErrorCodeSchema.safeParse(message).data ?? 'invalid';
+}
+
+/** Like `parseFieldErrorCode`, but the codes of the console's forms also become `invalid`. */
+export function parseAppFieldErrorCode(message: string | undefined): z.infer<typeof appFieldErrorCodeSchema> {
+  return appFieldErrorCodeSchema.safeParse(message).data ?? 'invalid';
 }

@@ -1,9 +1,4 @@
-import {
-  BIN_REPORT_INTERVAL_HOURS,
-  type complaintSummarySchema,
-  convertTeluguDigits,
-  type Page,
-} from '@civic/contract';
+import { BIN_REPORT_INTERVAL_HOURS, type complaintSummarySchema, getBinIdKey, type Page } from '@civic/contract';
 import { subHours } from 'date-fns/subHours';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
@@ -12,15 +7,12 @@ import { RequestError } from '../../http/RequestError';
 import { addPhotoUrls, SUMMARY_COLUMNS } from '../complaints/queries';
 import type { BinRow } from './tables';
 
-/** Finds an active bin by its exact QR payload, or by its ID as people type it: "18-032", "bin 18 032" or "18032". */
+/** Finds an active bin by its exact QR payload, or by its ID as people type it. */
 export async function getBinByCode(database: Database, code: string): Promise<BinRow> {
-  const idKey = convertTeluguDigits(code)
-    .toUpperCase()
-    .replace(/^BIN|[\s./_\p{Pd}]/gu, '');
   return database
     .selectFrom('bins')
     .selectAll()
-    .where((eb) => eb('qrPayload', '=', code).or('idKey', '=', idKey))
+    .where((eb) => eb('qrPayload', '=', code).or('idKey', '=', getBinIdKey(code)))
     .where('active', '=', true)
     .orderBy((eb) => eb('qrPayload', '=', code), 'desc')
     .executeTakeFirstOrThrow(() => new RequestError('binNotFound', 'No active bin has this QR payload or ID'));

@@ -9,7 +9,12 @@ export function createContactRoutes(dependencies: Dependencies): Router {
 
   router.get('/contacts', async (request, response) => {
     await requireUser(dependencies, request);
-    const items = await dependencies.database.selectFrom('contacts').selectAll().orderBy('sortOrder').execute();
+    const items = await dependencies.database
+      .selectFrom('contacts')
+      .selectAll()
+      .where('active', '=', true)
+      .orderBy('sortOrder')
+      .execute();
     sendJson(response, contactListSchema, { items, nextCursor: null });
   });
 

@@ -1,0 +1,95 @@
+import * as z from 'zod';
+import { emailSchema } from '../accounts/fields';
+import { complaintKindSchema } from '../city/schemas';
+import { coordinatesSchema } from '../geo/coordinates';
+import { poiKindSchema } from '../pois/schemas';
+import { reportAs } from '../validation/fieldErrors';
+import { createIntegerSchema, parseGroupedNumber } from '../validation/numbers';
+import { uuidSchema } from '../validation/primitives';
+import { convertTeluguDigits, createTextSchema } from '../validation/text';
+import { getBinIdKey } from './identifiers';
+
+const MAX_BIN_ID_LENGTH = 24;
+const MAX_LINE_LENGTH = 150;
+const MAX_DETAILS_LENGTH = 500;
+const MAX_DUE_HOURS = 365 * 24;
+
+const BIN_ID = /^[a-z\d]+(?:[ ./_-]+[a-z\d]+)*$/i;
+/** One number of 3 to 13 digits. The app dials every digit, so an extension or a second number would misdial. */
+const PHONE_NUMBER = /^\(?\+?(?:\d[ ().-]*){3,13}$/;
+
+function createLineSchema(minLength: number, maxLength = MAX_LINE_LENGTH): z.ZodString {
+  return createTextSchema(minLength, maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
+}
+
+function normalizeDigitsAndDashes(text: string): string {
+  return convertTeluguDigits(text).replace(/\p{Pd}/gu, '-');
+}
+
+const requiredLineSchema = createLineSchema(1);
+
+const wardNoSchema = createIntegerSchema({ min: 1, max: 999 }, 'invalidWardNo', (text) =>
+  parseGroupedNumber(text.replace(/^(?:ward(?: no)?|వార్డు)[\s.:-]*/i, '')),
+);
+
+export const binInputSchema = coordinatesSchema.extend({
+  /** The number on the label. It never changes. */
+  id: createLineSchema(1, MAX_BIN_ID_LENGTH)
+    .overwrite(normalizeDigitsAndDashes)
+    .refine((id) => BIN_ID.test(id) && getBinIdKey(id) !== '', reportAs('invalidBinId')),
+  wardNo: wardNoSchema,
+  /** If null, the bin's complaints go to the unassigned queue. */
+  officerUid: uuidSchema.nullable(),
+});
+
+export const poiInputSchema = coordinatesSchema.extend({
+  kind: poiKindSchema,
+  name: requiredLineSchema,
+  details: createTextSchema(0, MAX_DETAILS_LENGTH),
+});
+
+export const contactInputSchema = z
+  .object({
+    department: requiredLineSchema,
+    designation: requiredLineSchema,
+    phone: createLineSchema(0)
+      .overwrite(normalizeDigitsAndDashes)
+      .refine((phone) => phone === '' || PHONE_NUMBER.test(phone), reportAs('invalidPhone')),
+    email: createLineSchema(0)
+      .overwrite(convertTeluguDigits)
+      .toLowerCase()
+      .refine((email) => email === '' || emailSchema.safeParse(email).success, reportAs('invalidEmail')),
+  })
+  .refine(({ phone, email }) => phone !== '' || email !== '', { ...reportAs('phoneOrEmailRequired'), path: ['phone'] });
+
+export const areaInputSchema = coordinatesSchema.extend({
+  name: requiredLineSchema,
+  nameTelugu: requiredLineSchema,
+  locality: requiredLineSchema,
+  localityTelugu: requiredLineSchema,
+  wardNo: wardNoSchema,
+  postcode: requiredLineSchema
+    .overwrite((postcode) => convertTeluguDigits(postcode).replace(/[ -]/g, ''))
+    .regex(/^[1-9]\d{5}$/, reportAs('invalidPostcode')),
+});
+
+export const categoryInputSchema = z
+  .object({
+    /** It never changes. */
+    kind: complaintKindSchema,
+    name: requiredLineSchema,
+    nameTelugu: requiredLineSchema,
+    department: requiredLineSchema,
+    /** Null for requests for new works, and only for those. */
+    dueHours: createIntegerSchema({ min: 1, max: MAX_DUE_HOURS }, 'invalidDueHours').nullable(),
+  })
+  .refine(({ kind, dueHours }) => (kind === 'request') === (dueHours === null), {
+    ...reportAs('invalidDueHours'),
+    path: ['dueHours'],
+  });
+
+export type BinInput = z.infer<typeof binInputSchema>;
+export type PoiInput = z.infer<typeof poiInputSchema>;
+export type ContactInput = z.infer<typeof contactInputSchema>;
+export type AreaInput = z.infer<typeof areaInputSchema>;
+export type CategoryInput = z.infer<typeof categoryInputSchema>;
