@@ -1,0 +1,93 @@
+import {
+  type ImportChoices,
+  importCityData,
+  type ImportDataset,
+  type ImportResult,
+  MAX_IMPORT_MEGABYTES,
+  MAX_IMPORT_ROW_COUNT,
+} from '@civic/contract';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useServices } from '../../services';
+import { showConfirmation } from '../../ui/showConfirmation';
+import { ColumnGuide } from './ColumnGuide';
+import { ImportPreview } from './ImportPreview';
+import { DATASET_LABELS, formatQuantity } from './labels';
+import { FileField, type SelectedFile } from './upload/FileField';
+import { PreviewPlaceholder } from './upload/PreviewPlaceholder';
+import { UploadDialog } from './upload/UploadDialog';
+import { usePreviewQuery } from './upload/usePreviewQuery';
+
+/** Includes .xls, so that the server can say how to save such a file. */
+const FILE_EXTENSIONS = '.csv,.tsv,.txt,.xlsx,.xls,.geojson,.json';
+
+interface ImportDialogProps {
+  dataset: ImportDataset;
+  onImported: () => unknown;
+  onClose: () => void;
+}
+
+export function ImportDialog({ dataset, onImported, onClose }: ImportDialogProps): ReactElement {
+  const { connection } = useServices();
+  const [file, setFile] = useState<SelectedFile>();
+  const [choices, setChoices] = useState<ImportChoices>({});
+  const previewQuery = usePreviewQuery(file, choices, (previewConnection, content) =>
+    importCityData(previewConnection, dataset, { file: content, ...choices, dryRun: true }),
+  );
+  const mutation = useMutation({
+    mutationFn: (content: Blob) => importCityData(connection, dataset, { file: content, ...choices }),
+    onSuccess: showResult,
+    // An import whose response was lost may have been saved.
+    onSettled: () => void onImported(),
+  });
+  const preview = previewQuery.data;
+  const changeCount = preview?.errors.length === 0 ? preview.createdCount + preview.updatedCount : 0;
+  const formats = dataset === 'contacts' || dataset === 'metrics' ? 'Excel or CSV' : 'Excel, CSV or GeoJSON';
+
+  function showResult({ isImported, createdCount, updatedCount }: ImportResult): void {
+    // Someone's edit since the preview has made a row invalid.
+    if (!isImported) return void previewQuery.refetch();
+    showConfirmation(
+      `Imported ${DATASET_LABELS[dataset]}: ${createdCount.toLocaleString('en-IN')} new, ${updatedCount.toLocaleString('en-IN')} changed`,
+    );
+    onClose();
+  }
+
+  function selectFile(selectedFile: SelectedFile): void {
+    // A corrected copy of the same file keeps the sheet and columns that were chosen for it.
+    if (selectedFile.name !== file?.name || previewQuery.isError) setChoices({});
+    setFile(selectedFile);
+    mutation.reset();
+  }
+
+  function getStatus(): string {
+    if (previewQuery.isFetching) return 'Checking the file…';
+    if (!preview) return 'Choose a file to see a preview.';
+    if (preview.isChoiceRequired)
+      return preview.sheet === null ? 'Choose a sheet first.' : 'Choose the missing columns first.';
+    if (preview.invalidCount > 0) return 'Nothing is imported until every row is valid.';
+    return changeCount > 0 ? 'Every row is valid. Nothing is saved yet.' : 'Everything in this file is already saved.';
+  }
+
+  return (
+    <UploadDialog
+      title={`Import ${DATASET_LABELS[dataset]}`}
+      subtitle="Adds new rows and updates the ones that exist. Empty cells keep what is saved."
+      status={getStatus()}
+      submitLabel={changeCount > 0 ? `Import ${formatQuantity(changeCount, 'row')}` : 'Import'}
+      mutation={mutation}
+      onSubmit={file && changeCount > 0 && !previewQuery.isFetching ? () => mutation.mutate(file.content) : undefined}
+      onClose={onClose}
+    >
+      <FileField
+        accept={FILE_EXTENSIONS}
+        hint={`${formats}, up to ${MAX_IMPORT_MEGABYTES} MB and ${formatQuantity(MAX_IMPORT_ROW_COUNT, 'row')}`}
+        value={file}
+        onChange={selectFile}
+      />
+      {file && !preview && <PreviewPlaceholder query={previewQuery} />}
+      {preview && <ImportPreview dataset={dataset} preview={preview} choices={choices} onChange={setChoices} />}
+      {!preview && !previewQuery.isFetching && <ColumnGuide dataset={dataset} />}
+    </UploadDialog>
+  );
+}

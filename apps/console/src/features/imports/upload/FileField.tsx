@@ -1,0 +1,95 @@
+import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '@civic/contract';
+import { Button, FileButton, Text } from '@mantine/core';
+import { randomId } from '@mantine/hooks';
+import { FileArrowUpIcon, FileTextIcon } from '@phosphor-icons/react';
+import { type DragEvent, type ReactElement, useRef, useState } from 'react';
+import { Notice } from '../../../ui/Notice';
+import classes from './FileField.module.css';
+
+export interface SelectedFile {
+  /** Differs each time that a file is chosen, so that a corrected file is checked again. */
+  id: string;
+  name: string;
+  /** A copy, so that what is saved is what was previewed, even if the file changes on disk. */
+  content: Blob;
+}
+
+interface FileFieldProps {
+  accept: string;
+  /** Names the formats and limits. */
+  hint: string;
+  value: SelectedFile | undefined;
+  onChange: (file: SelectedFile) => void;
+}
+
+export function FileField({ accept, hint, value, onChange }: FileFieldProps): ReactElement {
+  const resetInputRef = useRef<() => void>(null);
+  const [isDragging, setIsDragging] = useState(false);
+  const [refusal, setRefusal] = useState<{ title: string; message: string }>();
+  const TileIcon = value ? FileTextIcon : FileArrowUpIcon;
+
+  async function selectFile(file: File | null | undefined): Promise<void> {
+    if (!file) return;
+    // A file input fires no change event when the file that it already holds is chosen again.
+    resetInputRef.current?.();
+    if (file.size > MAX_IMPORT_BYTES) {
+      return setRefusal({
+        title: `${file.name} is too large`,
+        message: `Choose a file of up to ${MAX_IMPORT_MEGABYTES} MB.`,
+      });
+    }
+    try {
+      onChange({ id: randomId(), name: file.name, content: new Blob([await file.arrayBuffer()]) });
+      setRefusal(undefined);
+    } catch {
+      setRefusal({ title: `Can't open ${file.name}`, message: 'Close it in other programs and choose it again.' });
+    }
+  }
+
+  function handleDrag(event: DragEvent): void {
+    event.preventDefault();
+    setIsDragging(event.type === 'dragover');
+    if (event.type === 'drop') void selectFile(event.dataTransfer.files[0]);
+  }
+
+  return (
+    <>
+      <div
+        className={classes.dropArea}
+        data-empty={!value}
+        data-dragging={isDragging}
+        onDragOver={handleDrag}
+        onDragLeave={handleDrag}
+        onDrop={handleDrag}
+      >
+        <span className={classes.tile}>
+          <TileIcon size={value ? 22 : 30} weight="duotone" />
+        </span>
+        {value ? (
+          <Text fw={600} flex={1} truncate>
+            {value.name}
+          </Text>
+        ) : (
+          <div>
+            <Text fw={600}>Drop a file here</Text>
+            <Text size="sm" c="dimmed">
+              {hint}
+            </Text>
+          </div>
+        )}
+        <FileButton accept={accept} resetRef={resetInputRef} onChange={(file) => void selectFile(file)}>
+          {(buttonProps) => (
+            <Button {...buttonProps} data-autofocus variant={value ? 'light' : 'filled'} size={value ? 'sm' : 'md'}>
+              {value ? 'Change file' : 'Choose file'}
+            </Button>
+          )}
+        </FileButton>
+      </div>
+      {refusal && (
+        <Notice tone="danger" title={refusal.title}>
+          {refusal.message}
+        </Notice>
+      )}
+    </>
+  );
+}

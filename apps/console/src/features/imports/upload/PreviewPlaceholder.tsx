@@ -1,0 +1,30 @@
+import { hasErrorCode } from '@civic/contract';
+import { Button } from '@mantine/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../../ui/errorMessages';
+import { ListSkeleton } from '../../../ui/ListSkeleton';
+import { Notice } from '../../../ui/Notice';
+
+/** Replaces a preview that is loading or has failed. */
+export function PreviewPlaceholder({ query }: { query: UseQueryResult }): ReactElement {
+  const { error } = query;
+  if (!error) return <ListSkeleton label="Checking the file" rowCount={4} />;
+  if (hasErrorCode(error, 'invalidFile')) {
+    return (
+      <Notice tone="danger" title="Can't use this file">
+        {error.message}
+      </Notice>
+    );
+  }
+  const retryButton = (
+    <Button variant="default" size="xs" onClick={() => void query.refetch()}>
+      Retry
+    </Button>
+  );
+  return (
+    <Notice tone="danger" title="Can't check the file" action={retryButton}>
+      {getErrorMessage(error)}
+    </Notice>
+  );
+}

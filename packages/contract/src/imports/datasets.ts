@@ -1,0 +1,84 @@
+import * as z from 'zod';
+
+export const importDatasetSchema = z.enum([
+  'bins',
+  'wifi',
+  'callbox',
+  'toilet',
+  'keyLocation',
+  'contacts',
+  'areas',
+  'metrics',
+]);
+
+export type ImportDataset = z.infer<typeof importDatasetSchema>;
+
+export interface ImportField {
+  name: string;
+  /** The column's heading in the template. */
+  label: string;
+  /** Whether a file must have the column, and each row a value in it. */
+  isRequired: boolean;
+  example: string;
+}
+
+const POSITION_FIELDS: ImportField[] = [
+  { name: 'lat', label: 'Latitude', isRequired: true, example: '17.7412' },
+  { name: 'lng', label: 'Longitude', isRequired: true, example: '83.3385' },
+];
+const WARD_FIELD: ImportField = { name: 'wardNo', label: 'Ward', isRequired: true, example: '18' };
+const ACTIVE_FIELD: ImportField = { name: 'active', label: 'Active', isRequired: false, example: 'Yes or No' };
+
+function createPoiFields(nameExample: string): ImportField[] {
+  return [
+    { name: 'name', label: 'Name', isRequired: true, example: nameExample },
+    ...POSITION_FIELDS,
+    { name: 'details', label: 'Details', isRequired: false, example: 'Beside the main gate' },
+    ACTIVE_FIELD,
+  ];
+}
+
+export const IMPORT_FIELDS: Record<ImportDataset, ImportField[]> = {
+  bins: [
+    { name: 'id', label: 'Bin ID', isRequired: true, example: '18-032' },
+    WARD_FIELD,
+    ...POSITION_FIELDS,
+    { name: 'officerUid', label: 'Officer', isRequired: false, example: 'The officer’s username, email or name' },
+    {
+      name: 'qrPayload',
+      label: 'QR payload',
+      isRequired: false,
+      example: 'Only for labels that were printed elsewhere',
+    },
+    ACTIVE_FIELD,
+  ],
+  wifi: createPoiFields('RK Beach promenade'),
+  callbox: createPoiFields('Jagadamba Junction'),
+  toilet: createPoiFields('MVP Rythu Bazaar'),
+  keyLocation: createPoiFields('King George Hospital'),
+  contacts: [
+    { name: 'department', label: 'Department', isRequired: true, example: 'Public Health' },
+    { name: 'designation', label: 'Designation', isRequired: true, example: 'Chief Medical Officer' },
+    { name: 'phone', label: 'Phone', isRequired: true, example: '0891 200 0101' },
+    { name: 'email', label: 'Email', isRequired: true, example: 'health@example.org' },
+  ],
+  areas: [
+    { name: 'name', label: 'Name', isRequired: true, example: 'MVP Sector 4' },
+    { name: 'nameTelugu', label: 'Name in Telugu', isRequired: false, example: 'ఎంవీపీ సెక్టార్ 4' },
+    { name: 'locality', label: 'Locality', isRequired: true, example: 'MVP Colony' },
+    { name: 'localityTelugu', label: 'Locality in Telugu', isRequired: false, example: 'ఎంవీపీ కాలనీ' },
+    WARD_FIELD,
+    ...POSITION_FIELDS,
+    { name: 'postcode', label: 'PIN code', isRequired: false, example: '530017' },
+  ],
+  metrics: [
+    { name: 'key', label: 'Figure', isRequired: false, example: 'Revenue or Street lighting' },
+    {
+      name: 'label',
+      label: 'Month or status',
+      isRequired: true,
+      example: 'Dec 2026 for revenue, Working or Faulty for lights',
+    },
+    { name: 'value', label: 'Value', isRequired: true, example: '₹4,12,50,000, or the number of lights' },
+  ],
+};
