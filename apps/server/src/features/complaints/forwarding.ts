@@ -86,22 +86,38 @@ async function recordFailure(
 }
 
 /** Does nothing if the complaint is no longer pending or another process holds its lease. */
-export async function retryForwarding(dependencies: Dependencies, id: string): Promise<void> {
+export async function retryForwarding(
+  dependencies: Dependencies,
+  id: string,
+  timeoutMs = JOB_FORWARD_TIMEOUT_MS,
+): Promise<void> {
   const now = dependencies.clock.now();
   const complaint = await dependencies.database
     .updateTable('complaints')
-    .set({ forwardLeaseExpiresAt: getLeaseExpiry(now, JOB_FORWARD_TIMEOUT_MS) })
+    .set({ forwardLeaseExpiresAt: getLeaseExpiry(now, timeoutMs) })
     .where('id', '=', id)
     .where('forwardState', '=', 'pending')
     .where((eb) => eb('forwardLeaseExpiresAt', 'is', null).or('forwardLeaseExpiresAt', '<=', now))
     .returningAll()
     .executeTakeFirst();
-  const complaintId = complaint && (await requestComplaintId(dependencies, complaint, JOB_FORWARD_TIMEOUT_MS));
+  const complaintId = complaint && (await requestComplaintId(dependencies, complaint, timeoutMs));
   if (!complaintId) return;
   await dependencies.database.transaction().execute(async (transaction) => {
     const isStored = await storeComplaintId(transaction, id, complaintId);
     if (isStored) await notifyOwner({ ...dependencies, database: transaction }, id, 'complaintIdIssued');
   });
+}
+
+/** Makes the refused complaints among `ids` pending, and returns their number. The caller starts their next attempt. */
+export async function clearRefusals({ database, clock }: Dependencies, ids: string[]): Promise<number> {
+  const { numUpdatedRows } = await database
+    .updateTable('complaints')
+    // The lease has already expired, so recoverExpiredLeases takes over if the caller terminates.
+    .set({ forwardState: 'pending', forwardRefusalStatus: null, forwardLeaseExpiresAt: clock.now() })
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
+    .where('forwardState', '=', 'refused')
+    .executeTakeFirst();
+  return Number(numUpdatedRows);
 }
 
 /** Queues a retry for each complaint whose lease holder terminated before it stored a result. */

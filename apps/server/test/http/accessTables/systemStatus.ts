@@ -1,0 +1,3 @@
+export default {
+  'POST /staff/complaints/:id/resend': ['assignComplaints'],
+};
