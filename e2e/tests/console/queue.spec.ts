@@ -1,4 +1,4 @@
-import { getStaffComplaint, PAGE_SIZE } from '@civic/contract';
+import { getStaffComplaint } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { assignToDemoOfficer, createCitizen, reportIssue, signInDemoUser } from '../../support/api';
@@ -12,6 +12,8 @@ import {
   signInToConsole,
 } from '../../support/console';
 import { test } from '../../support/test';
+
+const PAGE_SIZE = 50;
 
 /** Opens a search that matches one complaint more than a page holds. */
 async function openTwoPageQueue(page, serverUrl) {

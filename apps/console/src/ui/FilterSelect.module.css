@@ -14,7 +14,12 @@
     }
   }
 
-  &:not(:placeholder-shown) {
+  &:is(button) {
+    max-width: none;
+    white-space: nowrap;
+  }
+
+  &:not(:placeholder-shown, [data-empty='true']) {
     background: var(--color-primaryTint);
     color: var(--color-primary);
   }

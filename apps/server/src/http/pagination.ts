@@ -3,9 +3,9 @@ import { type Page, PAGE_SIZE } from '@civic/contract';
 /** The row after a full page shows that a next page exists. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 
-/** Builds a page from at most PAGE_QUERY_LIMIT `rows`. The cursor is the `id` of the page's last row. */
-export function createPage<Row extends { id: string }>(rows: Row[]): Page<Row> {
-  const items = rows.slice(0, PAGE_SIZE);
-  const cursorRow = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+/** Builds a page from at most `pageSize` + 1 `rows`. The cursor is the `id` of the page's last row. */
+export function createPage<Row extends { id: string }>(rows: Row[], pageSize = PAGE_SIZE): Page<Row> {
+  const items = rows.slice(0, pageSize);
+  const cursorRow = rows.length > pageSize ? items.at(-1) : undefined;
   return { items, nextCursor: cursorRow?.id ?? null };
 }

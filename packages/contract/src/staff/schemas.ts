@@ -7,26 +7,52 @@ import {
   MAX_REMARK_LENGTH,
 } from '../complaints/schemas';
 import { complaintStatusSchema, resolutionCodeSchema } from '../complaints/statusFlow';
-import { createPageSchema, pageQuerySchema } from '../http/pagination';
+import { coordinatesQuerySchema } from '../geo/coordinates';
+import { createPageSchema, PAGE_SIZE, pageQuerySchema } from '../http/pagination';
+import { reportAs } from '../validation/fieldErrors';
 import { uuidSchema } from '../validation/primitives';
 import { createTextSchema } from '../validation/text';
+import { correctionSchema } from './corrections';
 
 export const MAX_SEARCH_LENGTH = 200;
+const MAX_QUEUE_PAGE_SIZE = 100;
 const MAX_WARD_NO = 999;
 
 /** `all` lists every status, newest first. The other views list open complaints, earliest due time first. */
 export const queueViewSchema = z.enum(['open', 'unassigned', 'overdue', 'mine', 'all']);
 
-export const queueQuerySchema = pageQuerySchema.extend({
+const cityDaySchema = z.iso.date(reportAs('invalidDate'));
+
+/** Selects the same complaints for the list, the counts, the map and the export. */
+export const queueFiltersSchema = z.object({
   view: queueViewSchema.default('all'),
   wardNo: z.coerce.number().int().min(1).max(MAX_WARD_NO).optional(),
   category: referenceCodeSchema.optional(),
   status: complaintStatusSchema.optional(),
-  /** A complaint ID, a mobile number, or words of the description or address. */
+  officerUid: uuidSchema.optional(),
+  /** The first city day of registration, as YYYY-MM-DD. */
+  from: cityDaySchema.optional(),
+  /** The last city day of registration, inclusive. */
+  to: cityDaySchema.optional(),
+  /** A complaint ID or its last digits, a reference, a mobile number, or words of the description or address. */
   search: createTextSchema(0, MAX_SEARCH_LENGTH).optional(),
 });
 
-export const assignRequestSchema = z.object({ officerUid: uuidSchema });
+const { lat: latSchema, lng: lngSchema } = coordinatesQuerySchema.shape;
+export const boundsQuerySchema = z.object({ south: latSchema, west: lngSchema, north: latSchema, east: lngSchema });
+
+export const queueQuerySchema = queueFiltersSchema.extend({
+  ...pageQuerySchema.shape,
+  ...boundsQuerySchema.partial().shape,
+  limit: z.coerce.number().int().min(1).max(MAX_QUEUE_PAGE_SIZE).default(PAGE_SIZE),
+});
+
+export const queueCountsSchema = z.object({
+  open: z.number(),
+  unassigned: z.number(),
+  overdue: z.number(),
+  mine: z.number(),
+});
 
 const startWorkContentSchema = z.object({
   status: z.literal('InProgress'),
@@ -71,11 +97,19 @@ const staffComplaintEventSchema = complaintEventSchema.extend({
   assigneeName: z.string().nullable(),
 });
 
+export const feedPhotoParamsSchema = z.object({ id: uuidSchema, photoId: uuidSchema });
+export const feedPhotoRequestSchema = z.object({ isHidden: z.boolean() });
+const feedPhotoSchema = feedPhotoRequestSchema.extend({ photoId: z.string() });
+
 export const staffComplaintSchema = complaintSchema.omit({ canReopen: true }).extend({
   ...staffOnlyFields,
   /** The HTTP status with which the grievance system refused the complaint. */
   forwardRefusalStatus: z.number().nullable(),
   events: z.array(staffComplaintEventSchema),
+  /** Oldest first. */
+  corrections: z.array(correctionSchema),
+  /** The citizen's photos if the complaint belongs to a locality feed, otherwise empty. */
+  feedPhotos: z.array(feedPhotoSchema),
 });
 
 export const staffComplaintPageSchema = createPageSchema(staffComplaintSummarySchema);
@@ -96,29 +130,11 @@ export const taskComplaintSchema = complaintSummarySchema.extend({
 
 export const taskPageSchema = createPageSchema(taskComplaintSchema);
 
-export const queueCountsSchema = z.object({
-  open: z.number(),
-  unassigned: z.number(),
-  overdue: z.number(),
-  mine: z.number(),
-});
-
-const officerSchema = z.object({
-  uid: z.string(),
-  name: z.string(),
-  department: z.string().nullable(),
-  designation: z.string().nullable(),
-  openComplaintCount: z.number(),
-  isInWard: z.boolean(),
-  isInDepartment: z.boolean(),
-});
-
-export const officerListSchema = createPageSchema(officerSchema);
-
 export type QueueView = z.infer<typeof queueViewSchema>;
+export type QueueFilters = z.infer<typeof queueFiltersSchema>;
+export type QueueBounds = z.infer<typeof boundsQuerySchema>;
 export type QueueQuery = z.infer<typeof queueQuerySchema>;
 export type QueueCounts = z.infer<typeof queueCountsSchema>;
-export type AssignRequest = z.infer<typeof assignRequestSchema>;
 export type StatusUpdateRequest = z.infer<typeof statusUpdateRequestSchema>;
 export type ForwardState = StaffComplaint['forwardState'];
 export type StaffComplaintSummary = z.infer<typeof staffComplaintSummarySchema>;
@@ -127,4 +143,8 @@ export type StaffComplaint = z.infer<typeof staffComplaintSchema>;
 export type StatusUpdateContent = z.infer<typeof statusUpdateContentSchema>;
 export type TaskListQuery = z.infer<typeof taskListQuerySchema>;
 export type TaskComplaint = z.infer<typeof taskComplaintSchema>;
-export type Officer = z.infer<typeof officerSchema>;
+export type FeedPhoto = z.infer<typeof feedPhotoSchema>;
+
+export function isOrderedDateRange({ from, to }: Pick<QueueFilters, 'from' | 'to'>): boolean {
+  return !from || !to || from <= to;
+}

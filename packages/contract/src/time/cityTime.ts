@@ -46,6 +46,21 @@ export function getCityHourStart(instant: Instant): Date {
   return new Date(new Date(instant).getTime() - (shiftToCityTime(instant).getTime() % millisecondsInHour));
 }
 
+/** Returns the instant at which the city's calendar day `isoDate` (YYYY-MM-DD) starts. */
+export function parseCityIsoDate(isoDate: string): Date {
+  return new Date(Date.parse(isoDate) - CITY_UTC_OFFSET_MS);
+}
+
+/** Example: "2027-01-05". */
+export function formatCityIsoDate(instant: Instant): string {
+  return formatCityTimestamp(instant).slice(0, 10);
+}
+
+/** Example: "2027-01-05 14:10:00", which a spreadsheet reads as a date and time in every locale. */
+export function formatCityTimestamp(instant: Instant): string {
+  return shiftToCityTime(instant).toISOString().slice(0, 19).replace('T', ' ');
+}
+
 /** Counts the city's calendar days from `now` to `instant`: 0 is today, 1 tomorrow and -1 yesterday. */
 export function getCityDayOffset(instant: Instant, now: Date): number {
   return getCityDayNumber(instant) - getCityDayNumber(now);

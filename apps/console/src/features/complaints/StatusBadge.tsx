@@ -1,9 +1,8 @@
-import type { ComplaintStatus } from '@civic/contract';
+import { STATUS_LABELS, type ComplaintStatus } from '@civic/contract';
 import { statusAppearances } from '@civic/theme';
 import type { ReactElement } from 'react';
 import { ToneBadge } from '../../ui/ToneBadge';
 import { STATUS_ICONS } from './icons';
-import { STATUS_LABELS } from './labels';
 
 export function StatusBadge({ status }: { status: ComplaintStatus }): ReactElement {
   const { tone, iconName } = statusAppearances[status];

@@ -1,20 +1,9 @@
-import type { ComplaintStatus, ResolutionCode, StaffComplaintEvent, StaffComplaintSummary } from '@civic/contract';
-
-export const STATUS_LABELS: Record<ComplaintStatus, string> = {
-  Registered: 'Registered',
-  Assigned: 'Assigned',
-  InProgress: 'In progress',
-  Resolved: 'Resolved',
-  Reopened: 'Reopened',
-  Closed: 'Closed',
-};
-
-export const RESOLUTION_LABELS: Record<ResolutionCode, string> = {
-  fixed: 'Fixed',
-  duplicate: 'Already reported',
-  notFound: 'Not found at the location',
-  outOfScope: "Not the city's responsibility",
-};
+import {
+  RESOLUTION_LABELS,
+  type StaffComplaintEvent,
+  type StaffComplaintSummary,
+  STATUS_LABELS,
+} from '@civic/contract';
 
 export function getIdLabel({ complaintId, forwardState }: StaffComplaintSummary): string {
   return complaintId ?? (forwardState === 'refused' ? 'No ID issued' : 'No ID yet');

@@ -2,10 +2,14 @@ import {
   getQueueCounts,
   getStaffComplaint,
   listOfficers,
+  listOfficerWorkloads,
   listStaffComplaints,
   type Officer,
+  type OfficerWorkload,
   type Page,
+  type QueueBounds,
   type QueueCounts,
+  type QueueFilters,
   type StaffComplaint,
   type StaffComplaintSummary,
 } from '@civic/contract';
@@ -18,16 +22,17 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '../../services';
-import { getEffectiveView, type QueueFilters } from './queue/queueFilters';
+import { getEffectiveFilters } from './queue/queueFilters';
 
 const COMPLAINTS_KEY = 'complaints';
 const REFRESH_INTERVAL_MS = 30_000;
+const QUEUE_PAGE_SIZE = 50;
 
 export type QueueQueryResult = UseInfiniteQueryResult<StaffComplaintSummary[]>;
 
-export function useQueueQuery(filters: QueueFilters): QueueQueryResult {
+export function useQueueQuery(filters: QueueFilters, bounds?: QueueBounds): QueueQueryResult {
   const { connection } = useServices();
-  const query = { ...filters, view: getEffectiveView(filters) };
+  const query = { ...getEffectiveFilters(filters), ...bounds, limit: QUEUE_PAGE_SIZE };
   return useInfiniteQuery({
     queryKey: [COMPLAINTS_KEY, 'queue', query],
     queryFn: ({ pageParam }) => listStaffComplaints(connection, { ...query, cursor: pageParam || undefined }),
@@ -42,11 +47,11 @@ function flattenPages({ pages }: InfiniteData<Page<StaffComplaintSummary>>): Sta
   return pages.flatMap((page) => page.items);
 }
 
-export function useQueueCountsQuery(): UseQueryResult<QueueCounts> {
+export function useQueueCountsQuery(filters: QueueFilters): UseQueryResult<QueueCounts> {
   const { connection } = useServices();
   return useQuery({
-    queryKey: [COMPLAINTS_KEY, 'counts'],
-    queryFn: () => getQueueCounts(connection),
+    queryKey: [COMPLAINTS_KEY, 'counts', filters],
+    queryFn: () => getQueueCounts(connection, filters),
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 }
@@ -69,6 +74,17 @@ export function useOfficersQuery(id: string): UseQueryResult<Officer[]> {
     gcTime: 0,
     staleTime: Infinity,
   });
+}
+
+/** Returns every official, or none until they have loaded. */
+export function useOfficerDirectory(): OfficerWorkload[] {
+  const { connection } = useServices();
+  const { data } = useQuery({
+    queryKey: ['officerDirectory'],
+    queryFn: () => listOfficerWorkloads(connection),
+    refetchInterval: ({ state }) => state.status === 'error' && REFRESH_INTERVAL_MS,
+  });
+  return data?.items ?? [];
 }
 
 export function getComplaintKey(id: string): string[] {

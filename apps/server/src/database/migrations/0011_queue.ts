@@ -1,5 +1,28 @@
 import { type Kysely, sql } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
-  await sql`select`.execute(database);
+  await sql`
+    alter table complaints
+      add column hidden_photo_ids uuid[] not null default '{}',
+      add column submitted_kind text;
+
+    create table complaint_corrections (
+      complaint_uuid uuid not null references complaints,
+      sequence_no bigint generated always as identity,
+      at timestamptz not null,
+      by_uid uuid not null references users,
+      field text not null check (field in ('wardNo', 'category')),
+      from_value text,
+      to_value text not null,
+      primary key (complaint_uuid, sequence_no)
+    );
+
+    create index complaints_registration_index on complaints (created_at, sequence_no);
+    create index complaints_position_index on complaints (lat, lng);
+
+    -- Reversed, so that a search for the last digits of an ID is a prefix search.
+    drop index complaints_complaint_id_index;
+    create index complaints_id_suffix_index
+      on complaints (reverse(upper(translate(complaint_id, '-/ ', ''))) text_pattern_ops);
+  `.execute(database);
 }

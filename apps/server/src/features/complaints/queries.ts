@@ -7,7 +7,7 @@ import {
   type staffComplaintSchema,
   type User,
 } from '@civic/contract';
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
@@ -15,6 +15,7 @@ import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { createNotFoundError } from '../../http/RequestError';
 import { FOLLOWER_COUNT } from '../following/queries';
+import type { ComplaintRow } from './tables';
 
 /** Every field that any audience sees. The route's response schema selects its audience's fields. */
 type ComplaintRecord = z.input<typeof staffComplaintSchema>;
@@ -42,6 +43,15 @@ export const SUMMARY_COLUMNS = [
   'updatedAt',
 ] as const;
 
+export const ASSIGNEE_NAME = sql<string | null>`(
+  select name from users where users.uid = complaints.assigned_to
+)`.as('assigneeName');
+
+/** Only the sanitation form tells a citizen that neighbours see the photos, so no correction adds others to a feed. */
+export const IS_FEED_COMPLAINT = sql<boolean>`(
+  kind = 'sanitation' and (submitted_kind is null or submitted_kind = 'sanitation')
+)`;
+
 const EVENTS_SUBQUERY = expressionBuilder<Tables, 'complaints'>()
   .selectFrom('complaintEvents as event')
   .leftJoin('users as actor', 'actor.uid', 'event.byUid')
@@ -56,6 +66,13 @@ const ESCALATIONS_SUBQUERY = expressionBuilder<Tables, 'complaints'>()
   .select(['at', 'reason'])
   .whereRef('complaintUuid', '=', 'complaints.id')
   .orderBy('at');
+
+const CORRECTIONS_SUBQUERY = expressionBuilder<Tables, 'complaints'>()
+  .selectFrom('complaintCorrections as correction')
+  .innerJoin('users as actor', 'actor.uid', 'correction.byUid')
+  .select(['at', 'field', 'fromValue', 'toValue', 'actor.name as byName', 'actor.designation as byDesignation'])
+  .whereRef('complaintUuid', '=', 'complaints.id')
+  .orderBy('correction.sequenceNo');
 
 export function addPhotoUrls<Row extends { photoIds: string[] }>(row: Row): Row & { photoUrls: string[] } {
   return { ...row, photoUrls: row.photoIds.map(getPhotoUrl) };
@@ -84,12 +101,25 @@ export async function getReadableComplaint(database: Database, user: User, id: s
 export async function getComplaintRecord(database: Database, id: string): Promise<ComplaintRecord> {
   const row = await database
     .selectFrom('complaints')
-    .leftJoin('users', 'users.uid', 'complaints.assignedTo')
-    .selectAll('complaints')
-    .select(['users.name as assigneeName', jsonArrayFrom(EVENTS_SUBQUERY).as('events')])
-    .select([FOLLOWER_COUNT, jsonArrayFrom(ESCALATIONS_SUBQUERY).as('escalations')])
+    .selectAll()
+    .select([
+      ASSIGNEE_NAME,
+      FOLLOWER_COUNT,
+      IS_FEED_COMPLAINT.as('isFeedComplaint'),
+      jsonArrayFrom(EVENTS_SUBQUERY).as('events'),
+      jsonArrayFrom(ESCALATIONS_SUBQUERY).as('escalations'),
+      jsonArrayFrom(CORRECTIONS_SUBQUERY).as('corrections'),
+    ])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => createNotFoundError('Complaint', id));
   const events = row.events.map((event) => ({ ...event, photoUrl: event.photoId && getPhotoUrl(event.photoId) }));
-  return { ...addPhotoUrls(row), events };
+  const feedPhotoIds = row.isFeedComplaint ? row.photoIds : [];
+  const feedPhotos = feedPhotoIds.map((photoId) => ({ photoId, isHidden: row.hiddenPhotoIds.includes(photoId) }));
+  return { ...addPhotoUrls(row), events, feedPhotos };
+}
+
+/** Makes no access check. Other changes of the complaint wait until `transaction` ends. */
+export function lockComplaintRow(transaction: Database, id: string): Promise<ComplaintRow> {
+  const query = transaction.selectFrom('complaints').selectAll().where('id', '=', id).forNoKeyUpdate();
+  return query.executeTakeFirstOrThrow(() => createNotFoundError('Complaint', id));
 }

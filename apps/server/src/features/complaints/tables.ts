@@ -1,4 +1,11 @@
-import type { ComplaintKind, ComplaintStatus, EscalationReason, ForwardState, ResolutionCode } from '@civic/contract';
+import type {
+  ComplaintKind,
+  ComplaintStatus,
+  Correction,
+  EscalationReason,
+  ForwardState,
+  ResolutionCode,
+} from '@civic/contract';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface ComplaintTables {
@@ -12,9 +19,13 @@ export interface ComplaintTables {
     name: string;
     mobile: string | null;
     kind: ComplaintKind;
+    /** The kind of the form that the citizen filled in. Null until a supervisor corrects the category. */
+    submittedKind: ComplaintKind | null;
     category: string;
     description: string;
     photoIds: string[];
+    /** The members of `photoIds` that a supervisor has hidden from the locality feed. */
+    hiddenPhotoIds: Generated<string[]>;
     lat: number;
     lng: number;
     address: string | null;
@@ -61,6 +72,12 @@ export interface ComplaintTables {
     photoId: string | null;
   };
   complaintEscalations: { complaintUuid: string; reason: EscalationReason; at: Date };
+  complaintCorrections: Pick<Correction, 'field' | 'fromValue' | 'toValue'> & {
+    complaintUuid: string;
+    sequenceNo: GeneratedAlways<string>;
+    at: Date;
+    byUid: string;
+  };
 }
 
 export type ComplaintRow = Selectable<ComplaintTables['complaints']>;

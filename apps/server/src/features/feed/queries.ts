@@ -1,10 +1,14 @@
-import type { feedPageSchema, FeedQuery, User } from '@civic/contract';
-import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type feedPageSchema, type FeedQuery, type User } from '@civic/contract';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
-import { addPhotoUrls } from '../complaints/queries';
+import { addPhotoUrls, IS_FEED_COMPLAINT } from '../complaints/queries';
+
+const VISIBLE_PHOTO_IDS = sql<string[]>`array(
+  select photo_id from unnest(photo_ids) as photo_id where photo_id <> all(hidden_photo_ids)
+)`;
 
 /** The cursor is a photo's id, which the page shows anyway, so that no complaint's `id` reaches a neighbour. */
 export async function selectFeedPage(
@@ -13,32 +17,36 @@ export async function selectFeedPage(
   { status, cursor }: FeedQuery,
 ): Promise<z.input<typeof feedPageSchema>> {
   let query = buildFeedQuery(database, citizen)
-    .select([sql<string>`photo_ids[1]`.as('id'), 'photoIds', 'status', 'createdAt'])
+    .select([sql<string>`(${VISIBLE_PHOTO_IDS})[1]`.as('id'), VISIBLE_PHOTO_IDS.as('photoIds'), 'status', 'createdAt'])
+    .where(sql<SqlBool>`not photo_ids <@ hidden_photo_ids`)
     .orderBy('sequenceNo', 'desc')
     .limit(PAGE_QUERY_LIMIT);
   if (status) query = query.where('status', '=', status);
-  if (cursor) query = query.where('sequenceNo', '<', buildPhotoQuery(database, citizen, cursor).select('sequenceNo'));
+  if (cursor) {
+    // The cursor's complaint may have left the feed since the previous page.
+    const cursorComplaint = database.selectFrom('complaints').where(hasAttachedPhoto(cursor));
+    query = query.where('sequenceNo', '<', cursorComplaint.select('sequenceNo'));
+  }
   return createPage((await query.execute()).map(addPhotoUrls));
 }
 
 /** Whether the feed of `user` shows the photo `photoId`. It shows citizens' photos, not those that officials add. */
 export async function isFeedPhoto(database: Database, user: User, photoId: string): Promise<boolean> {
   if (user.role !== 'citizen') return false;
-  return (await buildPhotoQuery(database, user, photoId).select('id').executeTakeFirst()) !== undefined;
+  const complaint = await buildFeedQuery(database, user)
+    .select('id')
+    .where(hasAttachedPhoto(photoId))
+    .where(sql<SqlBool>`${photoId} = any(${VISIBLE_PHOTO_IDS})`)
+    .executeTakeFirst();
+  return complaint !== undefined;
 }
 
 /** Selects the sanitation complaints in the locality of the citizen's area. */
 function buildFeedQuery(database: Database, { areaId }: User): SelectQueryBuilder<Tables, 'complaints', object> {
   const locality = database.selectFrom('areas').select('areas.locality').where('areas.id', '=', areaId);
-  return database.selectFrom('complaints').where('kind', '=', 'sanitation').where('locality', '=', locality);
+  return database.selectFrom('complaints').where(IS_FEED_COMPLAINT).where('locality', '=', locality);
 }
 
-function buildPhotoQuery(
-  database: Database,
-  citizen: User,
-  photoId: string,
-): SelectQueryBuilder<Tables, 'complaints', object> {
-  return buildFeedQuery(database, citizen)
-    .where('id', '=', database.selectFrom('photos').select('complaintUuid').where('photos.id', '=', photoId))
-    .where(sql<SqlBool>`${photoId} = any(photo_ids)`);
+function hasAttachedPhoto(photoId: string): Expression<SqlBool> {
+  return sql`id = (select complaint_uuid from photos where photos.id = ${photoId})`;
 }

@@ -1,9 +1,18 @@
 import {
+  assignmentResultListSchema,
   assignRequestSchema,
+  bulkAssignRequestSchema,
+  complaintClusterListSchema,
+  correctionRequestSchema,
+  feedPhotoParamsSchema,
+  feedPhotoRequestSchema,
   getActorRoles,
   idParamsSchema,
   officerListSchema,
+  officerWorkloadListSchema,
   queueCountsSchema,
+  queueFiltersSchema,
+  queueMapQuerySchema,
   queueQuerySchema,
   staffComplaintPageSchema,
   staffComplaintSchema,
@@ -19,8 +28,13 @@ import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
 import { getComplaintRecord, getReadableComplaint } from '../complaints/queries';
 import { type StatusChange, transitionComplaint } from '../complaints/transitionComplaint';
-import { selectOfficers } from './officers';
+import { setPhotoVisibility } from '../feed/visibility';
+import { assignOfficer, assignOfficers } from './assignment';
+import { selectClusters } from './clusters';
+import { applyCorrection } from './corrections';
+import { selectOfficers, selectOfficerWorkloads } from './officers';
 import { countQueueViews, selectQueuePage } from './queue';
+import { sendExport } from './sendExport';
 import { selectTasks } from './tasks';
 
 export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
@@ -35,7 +49,31 @@ export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
 
   router.get('/staff/complaints/counts', async (request, response) => {
     const official = await requireRole(dependencies, request, 'official');
-    sendJson(response, queueCountsSchema, await countQueueViews(dependencies, official));
+    const filters = parseRequest(queueFiltersSchema, request.query);
+    sendJson(response, queueCountsSchema, await countQueueViews(dependencies, official, filters));
+  });
+
+  router.get('/staff/complaints/map', async (request, response) => {
+    const official = await requireRole(dependencies, request, 'official');
+    const items = await selectClusters(dependencies, official, parseRequest(queueMapQuerySchema, request.query));
+    sendJson(response, complaintClusterListSchema, { items, nextCursor: null });
+  });
+
+  router.get('/staff/complaints/export', async (request, response) => {
+    const actor = await requirePermission(dependencies, request, 'assignComplaints');
+    await sendExport(dependencies, actor, parseRequest(queueFiltersSchema, request.query), response);
+  });
+
+  router.get('/staff/complaints/officers', async (request, response) => {
+    await requirePermission(dependencies, request, 'assignComplaints');
+    sendJson(response, officerWorkloadListSchema, { items: await selectOfficerWorkloads(database), nextCursor: null });
+  });
+
+  router.post('/staff/complaints/assignments', async (request, response) => {
+    const actor = await requirePermission(dependencies, request, 'assignComplaints');
+    const { assignments } = parseRequest(bulkAssignRequestSchema, request.body);
+    const items = await assignOfficers(dependencies, actor, assignments);
+    sendJson(response, assignmentResultListSchema, { items, nextCursor: null });
   });
 
   router.get('/staff/complaints/:id', async (request, response) => {
@@ -53,8 +91,22 @@ export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
   router.post('/staff/complaints/:id/assign', async (request, response) => {
     const actor = await requirePermission(dependencies, request, 'assignComplaints');
     const { id } = parseRequest(idParamsSchema, request.params);
-    const { officerUid } = parseRequest(assignRequestSchema, request.body);
-    await transitionComplaint(dependencies, id, { actor, change: { toStatus: 'Assigned', assignedTo: officerUid } });
+    await assignOfficer(dependencies, actor, { id, ...parseRequest(assignRequestSchema, request.body) });
+    sendJson(response, staffComplaintSchema, await getComplaintRecord(database, id));
+  });
+
+  router.post('/staff/complaints/:id/correct', async (request, response) => {
+    const actor = await requirePermission(dependencies, request, 'assignComplaints');
+    const { id } = parseRequest(idParamsSchema, request.params);
+    await applyCorrection(dependencies, actor, id, parseRequest(correctionRequestSchema, request.body));
+    sendJson(response, staffComplaintSchema, await getComplaintRecord(database, id));
+  });
+
+  router.put('/staff/complaints/:id/feed-photos/:photoId', async (request, response) => {
+    const actor = await requirePermission(dependencies, request, 'assignComplaints');
+    const { id, photoId } = parseRequest(feedPhotoParamsSchema, request.params);
+    const { isHidden } = parseRequest(feedPhotoRequestSchema, request.body);
+    await setPhotoVisibility(dependencies, actor, id, { photoId, isHidden });
     sendJson(response, staffComplaintSchema, await getComplaintRecord(database, id));
   });
 
@@ -68,7 +120,8 @@ export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
     // The repeat of an accepted update succeeds after a reassignment too, but reveals no person or later event.
     if (getActorRoles(actor, complaint).length === 0) {
       const events = complaint.events.filter(({ byUid }) => byUid === actor.uid);
-      Object.assign(complaint, { name: '', mobile: null, assignedTo: null, assigneeName: null, events });
+      const personFields = { name: '', mobile: null, assignedTo: null, assigneeName: null };
+      Object.assign(complaint, personFields, { events, corrections: [] });
     }
     sendJson(response, staffComplaintSchema, complaint);
   });

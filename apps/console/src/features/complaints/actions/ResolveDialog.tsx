@@ -1,11 +1,10 @@
-import { resolutionCodeSchema, resolveRequestSchema } from '@civic/contract';
+import { RESOLUTION_LABELS, resolutionCodeSchema, resolveRequestSchema } from '@civic/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Radio, SimpleGrid } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import type * as z from 'zod';
 import { PhotoField, type SelectedPhoto } from '../../../ui/PhotoField';
-import { RESOLUTION_LABELS } from '../labels';
 import { type ActionDialogProps, ActionForm } from './ActionForm';
 import { useStatusMutation } from './mutations';
 import { RemarkField } from './RemarkField';

@@ -5,6 +5,7 @@ import {
   isTransientError,
   type ResolutionCode,
   type StaffComplaint,
+  STATUS_LABELS,
   updateComplaintStatus,
   uploadPhoto,
 } from '@civic/contract';
@@ -13,7 +14,6 @@ import { useRef } from 'react';
 import { useServices } from '../../../services';
 import type { SelectedPhoto } from '../../../ui/PhotoField';
 import { showConfirmation } from '../../../ui/showConfirmation';
-import { STATUS_LABELS } from '../labels';
 import { getComplaintKey, refreshComplaints } from '../queries';
 
 type ComplaintMutation<Variables> = UseMutationResult<StaffComplaint, Error, Variables>;

@@ -19,8 +19,8 @@ export function EmptyQueue(): ReactElement {
 
   if (Object.values(conditions).some(Boolean)) {
     const message = filters.search
-      ? 'Search for a full complaint ID, a 10-digit mobile number or whole words.'
-      : 'Try another view, ward, category or status.';
+      ? 'Search for a complaint ID or its last digits, a 10-digit mobile number or whole words.'
+      : 'Try another view or fewer filters.';
     return (
       <EmptyState icon={MagnifyingGlassIcon} title="No complaints match" message={message}>
         <Button variant="light" onClick={() => setFilters({ view })}>

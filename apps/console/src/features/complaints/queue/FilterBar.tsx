@@ -1,15 +1,18 @@
-import { complaintStatusSchema } from '@civic/contract';
+import { complaintStatusSchema, hasPermission, STATUS_LABELS } from '@civic/contract';
 import { Group } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { FilterSelect } from '../../../ui/FilterSelect';
 import { useCategories } from '../../city/queries';
 import { WardFilter } from '../../city/WardFilter';
-import { STATUS_LABELS } from '../labels';
+import { useOfficial } from '../../session/officialContext';
+import { DateFilter } from './DateFilter';
+import { OfficerFilter } from './OfficerFilter';
 import { useQueueFilters } from './queueFilters';
 
 const STATUS_OPTIONS = complaintStatusSchema.options.map((status) => ({ value: status, label: STATUS_LABELS[status] }));
 
 export function FilterBar(): ReactElement {
+  const official = useOfficial();
   const { filters, setFilters } = useQueueFilters();
   const categoryOptions = useCategories()
     .map(({ code, name }) => ({ value: code, label: name }))
@@ -32,6 +35,10 @@ export function FilterBar(): ReactElement {
         value={filters.status}
         onChange={(status) => setFilters({ ...filters, status })}
       />
+      {hasPermission(official, 'assignComplaints') && (
+        <OfficerFilter value={filters.officerUid} onChange={(officerUid) => setFilters({ ...filters, officerUid })} />
+      )}
+      <DateFilter value={filters} onChange={(dateRange) => setFilters({ ...filters, ...dateRange })} />
     </Group>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ViewChips } from '../../../ui/ViewChips';
 import { useOfficial } from '../../session/officialContext';
 import { useQueueCountsQuery } from '../queries';
-import { formatFilters, getAvailableViews, getEffectiveView, selectView, useQueueFilters } from './queueFilters';
+import { formatFilters, getAvailableViews, getEffectiveFilters, selectView, useQueueFilters } from './queueFilters';
 
 const VIEW_LABELS: Record<QueueView, string> = {
   open: 'Open',
@@ -15,14 +15,15 @@ const VIEW_LABELS: Record<QueueView, string> = {
 
 export function QueueViews(): ReactElement {
   const official = useOfficial();
-  const { filters } = useQueueFilters();
-  const { data: counts } = useQueueCountsQuery();
+  const { filters, layout } = useQueueFilters();
+  // Each count is the length of the list that its link opens.
+  const { data: counts } = useQueueCountsQuery(selectView(filters, 'open'));
 
   const views = getAvailableViews(official).map((view) => ({
     label: VIEW_LABELS[view],
     count: view === 'all' ? undefined : counts?.[view],
-    to: { search: formatFilters(selectView(filters, view)) },
-    isCurrent: view === getEffectiveView(filters),
+    to: { search: formatFilters(selectView(filters, view), layout) },
+    isCurrent: view === getEffectiveFilters(filters).view,
   }));
   return <ViewChips views={views} />;
 }

@@ -1,0 +1,51 @@
+import type { ComplaintCluster, QueueBounds, QueueMapQuery, User } from '@civic/contract';
+import { sql } from 'kysely';
+import type { Dependencies } from '../../dependencies';
+import { buildFilteredQuery } from './filters';
+
+/** A web map shows 360 degrees of longitude in this width at zoom 0, and doubles it with each level. */
+const WORLD_WIDTH_PX = 256;
+const CELL_SIZE_PX = 80;
+/** Limits the size of the response for bounds that are larger than a screen. */
+const MAX_CELLS_PER_SIDE = 50;
+
+/** Groups every match within the bounds by the cells of a grid. The grid is fixed, so panning keeps the groups. */
+export async function selectClusters(
+  dependencies: Dependencies,
+  official: User,
+  request: QueueMapQuery,
+): Promise<ComplaintCluster[]> {
+  const cellSize = getCellSizeDegrees(request);
+  const isOverdue = sql`resolved_at is null and due_order < ${dependencies.clock.now()}`;
+  const cells = buildFilteredQuery(dependencies, official, request)
+    .select([
+      sql<number>`avg(lat)`.as('lat'),
+      sql<number>`avg(lng)`.as('lng'),
+      sql<QueueBounds>`json_build_object(
+        'south', min(lat), 'west', min(lng), 'north', max(lat), 'east', max(lng)
+      )`.as('bounds'),
+      sql<number>`count(*)::integer`.as('complaintCount'),
+      sql<number>`count(*) filter (where ${isOverdue})::integer`.as('overdueCount'),
+      sql<string>`min(sequence_no)`.as('oldestSequenceNo'),
+    ])
+    .groupBy([sql`floor(lat / ${cellSize})`, sql`floor(lng / ${cellSize})`])
+    // Never reached. Without it PostgreSQL expects a cell for each complaint, and reads the whole table for the join.
+    .limit((MAX_CELLS_PER_SIDE + 2) ** 2);
+
+  const rows = await dependencies.database
+    .selectFrom(cells.as('cell'))
+    .innerJoin('complaints', 'complaints.sequenceNo', 'cell.oldestSequenceNo')
+    .selectAll('cell')
+    .select(['id', 'complaintId', 'category'])
+    .orderBy('cell.lat', 'desc')
+    .execute();
+  return rows.map(({ id, complaintId, category, ...cell }) => ({
+    ...cell,
+    oldestComplaint: { id, complaintId, category },
+  }));
+}
+
+function getCellSizeDegrees({ south, west, north, east, zoom }: QueueMapQuery): number {
+  const degreesPerPixel = 360 / (WORLD_WIDTH_PX * 2 ** zoom);
+  return Math.max(CELL_SIZE_PX * degreesPerPixel, Math.max(north - south, east - west) / MAX_CELLS_PER_SIDE);
+}

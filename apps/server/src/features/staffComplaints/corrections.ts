@@ -1,0 +1,92 @@
+import {
+  type Correction,
+  type CorrectionRequest,
+  getDueAt,
+  isCorrectableKind,
+  sortByDistance,
+  type User,
+} from '@civic/contract';
+import type { Updateable } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Dependencies } from '../../dependencies';
+import { createInputError, RequestError } from '../../http/RequestError';
+import { buildAddress } from '../city/geocoding';
+import { findCategory, selectAreas } from '../city/queries';
+import { lockComplaintRow } from '../complaints/queries';
+import type { ComplaintRow, ComplaintTables } from '../complaints/tables';
+
+interface PlannedCorrection extends Pick<Correction, 'field' | 'fromValue' | 'toValue'> {
+  columns: Updateable<ComplaintTables['complaints']>;
+}
+
+/** Changes the ward or the category of an open complaint. The position, the status and the officer stay. */
+export async function applyCorrection(
+  { database, clock }: Dependencies,
+  actor: User,
+  id: string,
+  { wardNo, category }: CorrectionRequest,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    const complaint = await lockComplaintRow(transaction, id);
+    // A correction would rewrite whether a finished complaint was on time, and in which ward.
+    if (complaint.resolvedAt) throw new RequestError('complaintNotOpen', `Complaint is not open: id=${id}`);
+
+    const corrections: PlannedCorrection[] = [];
+    if (wardNo !== undefined && wardNo !== complaint.wardNo) {
+      corrections.push(await planWardCorrection(transaction, complaint, wardNo));
+    }
+    if (category !== undefined && category !== complaint.category) {
+      corrections.push(await planCategoryCorrection(transaction, complaint, category));
+    }
+
+    const now = clock.now();
+    for (const { columns, ...correction } of corrections) {
+      await transaction
+        .updateTable('complaints')
+        .set({ ...columns, updatedAt: now })
+        .where('id', '=', id)
+        .execute();
+      await transaction
+        .insertInto('complaintCorrections')
+        .values({ ...correction, complaintUuid: id, at: now, byUid: actor.uid })
+        .execute();
+    }
+  });
+}
+
+/** The address and the locality become those of the ward's area that is nearest to the complaint. */
+async function planWardCorrection(
+  database: Database,
+  complaint: ComplaintRow,
+  wardNo: number,
+): Promise<PlannedCorrection> {
+  const wardAreas = (await selectAreas(database)).filter((area) => area.wardNo === wardNo);
+  const [nearestArea] = sortByDistance(wardAreas, complaint);
+  if (!nearestArea) throw createInputError({ wardNo: 'unknownArea' });
+  const columns = buildAddress(nearestArea);
+  return { field: 'wardNo', fromValue: complaint.address, toValue: columns.address, columns };
+}
+
+/** The kind and the due time become what they would be had the citizen chosen the category `code`. */
+async function planCategoryCorrection(
+  database: Database,
+  complaint: ComplaintRow,
+  code: string,
+): Promise<PlannedCorrection> {
+  const category = await findCategory(database, code);
+  if (!category || !isCorrectableKind(category.kind) || !isCorrectableKind(complaint.kind)) {
+    throw createInputError({ category: 'unknownCategory' });
+  }
+  const previousCategory = await database
+    .selectFrom('categories')
+    .select('name')
+    .where('code', '=', complaint.category)
+    .executeTakeFirstOrThrow();
+  const columns = {
+    category: code,
+    kind: category.kind,
+    submittedKind: complaint.submittedKind ?? complaint.kind,
+    dueAt: getDueAt(category, complaint.createdAt),
+  };
+  return { field: 'category', fromValue: previousCategory.name, toValue: category.name, columns };
+}
