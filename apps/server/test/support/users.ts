@@ -58,6 +58,11 @@ export function signInAs(testServer, identifier, password = PASSWORD) {
 /** Returns the code in the mail that the request causes. */
 export async function requestResetCode(testServer, { email }) {
   await requestPasswordReset(testServer.guestConnection, { email });
+  return readMailedCode(testServer);
+}
+
+/** Sends the queued mail, and returns the code in the latest message. */
+export async function readMailedCode(testServer) {
   await testServer.runDueJobs();
   return /^\d{8}$/m.exec(testServer.mailer.sentMessages[0].text)[0];
 }

@@ -7,16 +7,27 @@ export const resolutionCodeSchema = z.enum(['fixed', 'duplicate', 'notFound', 'o
 export type ComplaintStatus = z.infer<typeof complaintStatusSchema>;
 export type ResolutionCode = z.infer<typeof resolutionCodeSchema>;
 
-/** A user's relation to one complaint. `system` is the server acting without a user. */
-export type ActorRole = 'owner' | 'assignee' | 'supervisor' | 'system';
+/**
+ * A user's relation to one complaint. `administrator` is the user who is deactivating its assignee, and `system` is
+ * the server acting without a user.
+ */
+export type ActorRole = 'owner' | 'assignee' | 'supervisor' | 'administrator' | 'system';
 
 export const OPEN_STATUSES: readonly ComplaintStatus[] = ['Registered', 'Assigned', 'InProgress', 'Reopened'];
 
 /** TRANSITIONS[fromStatus][toStatus] lists the roles that may make the change. */
 const TRANSITIONS: Record<ComplaintStatus, Partial<Record<ComplaintStatus, ActorRole[]>>> = {
   Registered: { Assigned: ['supervisor', 'system'] },
-  Assigned: { Assigned: ['supervisor'], InProgress: ['assignee', 'supervisor'] },
-  InProgress: { Assigned: ['supervisor'], Resolved: ['assignee', 'supervisor'] },
+  Assigned: {
+    Registered: ['administrator'],
+    Assigned: ['supervisor', 'administrator'],
+    InProgress: ['assignee', 'supervisor'],
+  },
+  InProgress: {
+    Registered: ['administrator'],
+    Assigned: ['supervisor', 'administrator'],
+    Resolved: ['assignee', 'supervisor'],
+  },
   Resolved: { Reopened: ['owner'], Closed: ['system'] },
   Reopened: { Assigned: ['supervisor', 'system'] },
   Closed: {},

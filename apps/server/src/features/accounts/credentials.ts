@@ -44,15 +44,15 @@ export async function confirmPassword(
   return verifiedUser;
 }
 
-/** Locks the row of `verifiedUser`, and throws if its password has been replaced since it was verified. */
+/** Locks the row of `verifiedUser`, and throws if it has been deactivated or got another password since. */
 export async function lockVerifiedUser(transaction: Database, verifiedUser: UserRow): Promise<void> {
-  const { passwordHash } = await transaction
+  const { passwordHash, active } = await transaction
     .selectFrom('users')
-    .select('passwordHash')
+    .select(['passwordHash', 'active'])
     .where('uid', '=', verifiedUser.uid)
     .forUpdate()
     .executeTakeFirstOrThrow();
-  if (passwordHash !== verifiedUser.passwordHash) throw createCredentialsError();
+  if (!active || passwordHash !== verifiedUser.passwordHash) throw createCredentialsError();
 }
 
 /** Applies the sign-in limits. An unknown identifier, a wrong password and a deactivated account get the same error. */

@@ -48,9 +48,7 @@ export async function sendResetCode({ database, clock, cityConfig, mailer }: Dep
     .executeTakeFirst();
   if (!pendingReset) return;
 
-  const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
-  // With a fast hash, a reader of the database could try every code within its lifetime.
-  const codeHash = await hashPassword(code);
+  const { code, codeHash } = await generateResetCode();
   const recipient = await database
     .updateTable('passwordResets')
     .from('users')
@@ -60,6 +58,25 @@ export async function sendResetCode({ database, clock, cityConfig, mailer }: Dep
     .returning(['users.email', 'users.username', 'users.language'])
     .executeTakeFirst();
   if (recipient) await mailer.sendMail(buildResetMail(cityConfig, recipient, code));
+}
+
+export async function generateResetCode(): Promise<{ code: string; codeHash: string }> {
+  const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
+  // With a fast hash, a reader of the database could try every code within its lifetime.
+  return { code, codeHash: await hashPassword(code) };
+}
+
+/** Stores a code that `uid` did not request. Cancels a queued reset mail, whose retry would replace this code. */
+export async function saveResetCode(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  { uid, codeHash, ttlMinutes }: { uid: string; codeHash: string; ttlMinutes: number },
+): Promise<void> {
+  const columns = { requestedAt: null, codeHash, expiresAt: addMinutes(clock.now(), ttlMinutes), attemptCount: 0 };
+  await database
+    .insertInto('passwordResets')
+    .values({ ...columns, uid })
+    .onConflict((conflict) => conflict.column('uid').doUpdateSet(columns))
+    .execute();
 }
 
 /** An unknown email and a wrong, expired, exhausted or used code get the same error. */
@@ -99,7 +116,10 @@ export function deletePasswordReset(database: Database, uid: string): Promise<{ 
 
 export async function deleteExpiredPasswordResets({ database, clock }: Dependencies): Promise<void> {
   const cutoffTime = subMinutes(clock.now(), DELIVERY_TIMEOUT_MINUTES + RESET_CODE_TTL_MINUTES);
-  await database.deleteFrom('passwordResets').where('requestedAt', '<=', cutoffTime).execute();
+  await database
+    .deleteFrom('passwordResets')
+    .where((eb) => eb.fn.coalesce('requestedAt', 'expiresAt'), '<=', cutoffTime)
+    .execute();
 }
 
 function selectActiveUid(database: Database, email: string): SelectQueryBuilder<Tables, 'users', { uid: string }> {

@@ -5,7 +5,7 @@ export interface AccountTables {
   users: {
     uid: Generated<string>;
     username: string;
-    /** Null once the account is deleted. */
+    /** Null until an invited official sets a password, and once a citizen's account is deleted. */
     passwordHash: string | null;
     /** Set on accounts that were migrated from the citizen portal. */
     portalUserId: string | null;
@@ -24,7 +24,8 @@ export interface AccountTables {
   };
   passwordResets: {
     uid: string;
-    requestedAt: Date;
+    /** Null for the code of an invitation or of the create-admin command. */
+    requestedAt: Date | null;
     // Null until the mail job has generated a code.
     codeHash: string | null;
     expiresAt: Date | null;

@@ -22,7 +22,7 @@ import type { ComplaintRow, ComplaintTables } from './tables';
 export type StatusChange = { requestId?: string; remark?: string; photoId?: string } & (
   | { toStatus: 'Assigned'; assignedTo: string }
   | { toStatus: 'Resolved'; resolutionCode: ResolutionCode }
-  | { toStatus: 'InProgress' | 'Reopened' | 'Closed' }
+  | { toStatus: 'Registered' | 'InProgress' | 'Reopened' | 'Closed' }
 );
 
 interface Transition {
@@ -30,6 +30,8 @@ interface Transition {
   change: StatusChange;
   /** If present, the change is refused unless the complaint has this `reopenCount`. */
   expectedReopenCount?: number;
+  /** Whether `actor` is deactivating the assignee. That can change hundreds of complaints, so nobody is notified. */
+  isHandover?: boolean;
 }
 
 const STATE_COLUMNS = ['id', 'uid', 'status', 'assignedTo', 'reopenCount', 'resolvedAt', 'resolutionCode'] as const;
@@ -63,6 +65,7 @@ export async function transitionComplaint(
     const steps = await planSteps(transaction, complaint, transition, now);
     if (steps.length === 0) return;
     for (const step of steps) complaint = await applyStep(transaction, complaint, step, now);
+    if (transition.isHandover) return;
 
     const { toStatus } = transition.change;
     const transactionDependencies = { ...dependencies, database: transaction };
@@ -95,7 +98,8 @@ function getActorUid({ actor }: Transition): string | null {
   return actor === 'system' ? null : actor.uid;
 }
 
-function getRoles({ actor }: Transition, complaint: ComplaintState): ActorRole[] {
+function getRoles({ actor, isHandover }: Transition, complaint: ComplaintState): ActorRole[] {
+  if (isHandover) return ['administrator'];
   return actor === 'system' ? ['system'] : getActorRoles(actor, complaint);
 }
 
@@ -114,6 +118,7 @@ async function planSteps(
       if (await isActiveOfficial(transaction, change.assignedTo)) return [transition];
       throw createInputError({ officerUid: 'unknownOfficer' });
     }
+    case 'Registered':
     case 'InProgress':
       return [transition];
     case 'Resolved':
@@ -173,6 +178,8 @@ function getChangedColumns(
   now: Date,
 ): Updateable<ComplaintTables['complaints']> {
   switch (change.toStatus) {
+    case 'Registered':
+      return { assignedTo: null };
     case 'Assigned':
       return { assignedTo: change.assignedTo };
     case 'Resolved':

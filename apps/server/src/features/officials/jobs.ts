@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import type { Job } from '../../jobs/job';
+import { EMAIL_CHANGE_JOB_NAME, sendEmailChangeNotice } from './emailChangeNotice';
+import { INVITATION_JOB_NAME, sendInvitation } from './invitations';
+
+const payloadSchema = z.object({ id: z.string() });
+
+export const officialJobs: Job[] = [
+  {
+    name: INVITATION_JOB_NAME,
+    run: (dependencies, payload) => sendInvitation(dependencies, payloadSchema.parse(payload).id),
+  },
+  {
+    name: EMAIL_CHANGE_JOB_NAME,
+    run: (dependencies, payload) => sendEmailChangeNotice(dependencies, payloadSchema.parse(payload).id),
+  },
+];

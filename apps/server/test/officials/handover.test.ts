@@ -1,0 +1,214 @@
+import {
+  assignComplaint,
+  createComplaint,
+  deactivateOfficial,
+  getComplaint,
+  getQueueCounts,
+  getStaffComplaint,
+  listNotifications,
+  reopenComplaint,
+  updateComplaintStatus,
+  updateLanguage,
+} from '@civic/contract';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { describe, expect } from 'vitest';
+import { transitionComplaint } from '../../src/features/complaints/transitionComplaint';
+import {
+  buildComplaintRequest,
+  buildResolution,
+  buildStartOfWork,
+  createAssignedComplaint,
+} from '../support/complaints';
+import { sendConcurrently } from '../support/concurrency';
+import { createAdministrator, findOfficial, readAuditLog } from '../support/officials';
+import { test } from '../support/testServer';
+import { createOfficial, deactivateUser } from '../support/users';
+
+const BIN = { id: '18-032', qrPayload: 'CITYBIN:18032', wardNo: 18, lat: 17.7431, lng: 83.3381 };
+
+/** An officer with one assigned complaint and one bin. */
+async function createHandover(testServer) {
+  const scenario = await createAssignedComplaint(testServer);
+  const { citizen, supervisor, officer } = scenario;
+  await testServer.database
+    .insertInto('bins')
+    .values({ ...BIN, officerUid: officer.uid })
+    .execute();
+  const administrator = await createAdministrator(testServer);
+  return {
+    ...scenario,
+    administrator,
+    successor: await createOfficial(testServer, { name: 'K. Raju' }),
+    deactivateOfficer: (successorUid) => deactivateOfficial(administrator.connection, officer.uid, { successorUid }),
+    async addTask(overrides) {
+      const { id } = await createComplaint(citizen.connection, buildComplaintRequest(overrides));
+      return assignComplaint(supervisor.connection, id, { officerUid: officer.uid });
+    },
+  };
+}
+
+function waitForBlockedQueries({ database }, expectedCount) {
+  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return expect.poll(async () => (await query.execute(database)).rows, { timeout: 10_000 }).toHaveLength(expectedCount);
+}
+
+describe('with a successor', () => {
+  test('hands over the open tasks and the bins', async ({ testServer }) => {
+    const { administrator, successor, deactivateOfficer } = await createHandover(testServer);
+
+    const officer = await deactivateOfficer(successor.uid);
+
+    expect(officer).toMatchObject({ state: 'deactivated', openTaskCount: 0, binCount: 0 });
+    expect(await findOfficial(administrator, successor.uid)).toMatchObject({ openTaskCount: 1, binCount: 1 });
+  });
+
+  test('names the administrator and the successor in the timeline', async ({ testServer }) => {
+    const { officer, successor, complaint, deactivateOfficer } = await createHandover(testServer);
+    await updateComplaintStatus(officer.connection, complaint.id, buildStartOfWork());
+
+    await deactivateOfficer(successor.uid);
+
+    const { events } = await getStaffComplaint(successor.connection, complaint.id);
+    expect(events.at(-1)).toMatchObject({
+      fromStatus: 'InProgress',
+      toStatus: 'Assigned',
+      byName: 'G. Murthy',
+      assigneeName: 'K. Raju',
+    });
+  });
+
+  test('leaves resolved complaints with the officer who resolved them', async ({ testServer }) => {
+    const { supervisor, officer, successor, complaint, deactivateOfficer } = await createHandover(testServer);
+    await updateComplaintStatus(officer.connection, complaint.id, buildResolution());
+
+    await deactivateOfficer(successor.uid);
+
+    expect(await getStaffComplaint(supervisor.connection, complaint.id)).toMatchObject({
+      status: 'Resolved',
+      assignedTo: officer.uid,
+    });
+  });
+
+  test('notifies the successor of only the 10 most urgent tasks', async ({ testServer }) => {
+    const { successor, addTask, deactivateOfficer } = await createHandover(testServer);
+    await addTask({ category: 'encroachment' });
+    await sendConcurrently(9, () => addTask());
+
+    await deactivateOfficer(successor.uid);
+
+    const { items } = await listNotifications(successor.connection);
+    expect(items.map(({ title }) => title)).toEqual(Array(10).fill('New task: Garbage not collected'));
+  });
+
+  test('logs what was handed to whom', async ({ testServer }) => {
+    const { administrator, successor, deactivateOfficer } = await createHandover(testServer);
+
+    await deactivateOfficer(successor.uid);
+
+    expect(await readAuditLog(administrator)).toMatchObject([
+      { action: 'deactivateOfficial', details: { openTaskCount: 1, binCount: 1, successorName: 'K. Raju' } },
+    ]);
+  });
+
+  test.for([
+    ['the officer', 'officer'],
+    ['a citizen', 'citizen'],
+    ['deactivated', 'successor'],
+  ])('changes nothing if the successor is %s', async ([_description, userKey], { testServer }) => {
+    const handover = await createHandover(testServer);
+    await deactivateUser(testServer, handover.successor);
+
+    const request = handover.deactivateOfficer(handover[userKey].uid);
+
+    await expect(request).rejects.toMatchObject({ fields: { successorUid: 'unknownOfficer' } });
+    expect(await findOfficial(handover.administrator, handover.officer.uid)).toMatchObject({
+      state: 'active',
+      openTaskCount: 1,
+      binCount: 1,
+    });
+  });
+});
+
+describe('without a successor', () => {
+  test('returns the open tasks to the unassigned queue and frees the bins', async ({ testServer }) => {
+    const { supervisor, officer, addTask, deactivateOfficer } = await createHandover(testServer);
+    await updateComplaintStatus(officer.connection, (await addTask()).id, buildStartOfWork());
+
+    const { binCount } = await deactivateOfficer(null);
+
+    expect(binCount).toBe(0);
+    expect(await getQueueCounts(supervisor.connection)).toMatchObject({ open: 2, unassigned: 2 });
+  });
+
+  test.for([
+    ['en', 'The previous officer no longer handles this complaint.'],
+    ['te', 'మునుపటి అధికారి ఇకపై ఈ ఫిర్యాదును చూడరు.'],
+  ])('tells an owner with language=%s why the status went back', async ([language, remark], { testServer }) => {
+    const { citizen, complaint, deactivateOfficer } = await createHandover(testServer);
+    await updateLanguage(citizen.connection, { language });
+
+    await deactivateOfficer(null);
+
+    const { events } = await getComplaint(citizen.connection, complaint.id);
+    expect(events.at(-1)).toMatchObject({ toStatus: 'Registered', remark });
+  });
+});
+
+describe('under concurrent requests', () => {
+  test('hands over a complaint whose assignment commits during the deactivation', async ({ testServer }) => {
+    const { administrator, citizen, supervisor, officer, successor, deactivateOfficer } =
+      await createHandover(testServer);
+    const { id } = await createComplaint(citizen.connection, buildComplaintRequest());
+    let deactivation;
+
+    await testServer.database.transaction().execute(async (database) => {
+      const change = { toStatus: 'Assigned', assignedTo: officer.uid };
+      await transitionComplaint({ ...testServer, database }, id, { actor: supervisor, change });
+      deactivation = deactivateOfficer(successor.uid);
+      await waitForBlockedQueries(testServer, 1);
+    });
+    await deactivation;
+
+    expect(await findOfficial(administrator, successor.uid)).toMatchObject({ openTaskCount: 2 });
+  });
+
+  test('an assignment, a reopen and a bin report that arrive meanwhile skip the officer', async ({ testServer }) => {
+    const { citizen, supervisor, officer, successor, complaint, addTask, deactivateOfficer } =
+      await createHandover(testServer);
+    const newComplaint = await createComplaint(citizen.connection, buildComplaintRequest());
+    const resolvedComplaint = await updateComplaintStatus(officer.connection, (await addTask()).id, buildResolution());
+    const requests = [];
+
+    // The lock on the officer's task stops the deactivation after it has locked the officer.
+    await testServer.database.transaction().execute(async (transaction) => {
+      await transaction.selectFrom('complaints').where('id', '=', complaint.id).forUpdate().execute();
+      requests.push(deactivateOfficer(successor.uid));
+      await waitForBlockedQueries(testServer, 1);
+      requests.push(
+        assignComplaint(supervisor.connection, newComplaint.id, { officerUid: officer.uid }).catch((error) => error),
+        reopenComplaint(citizen.connection, resolvedComplaint.id, { reason: 'The bin is still full.' }),
+        createComplaint(citizen.connection, { id: randomUUID(), kind: 'bin', qrPayload: BIN.qrPayload }),
+      );
+      await waitForBlockedQueries(testServer, 4);
+    });
+
+    expect(await Promise.all(requests)).toMatchObject([
+      { openTaskCount: 0 },
+      { fields: { officerUid: 'unknownOfficer' } },
+      { status: 'Reopened' },
+      { status: 'Registered' },
+    ]);
+  });
+
+  test('two officers cannot succeed each other', async ({ testServer }) => {
+    const { administrator, officer, successor } = await createHandover(testServer);
+    const uids = [officer.uid, successor.uid];
+
+    const outcomes = await sendConcurrently(2, (index) =>
+      deactivateOfficial(administrator.connection, uids[index], { successorUid: uids[1 - index] }),
+    );
+
+    expect(outcomes).toEqual(['accepted', 'invalidInput']);
+  });
+});

@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { userSchema } from '../accounts/schemas';
+import { createPageSchema } from '../http/pagination';
+import { timestampSchema, uuidSchema } from '../validation/primitives';
+
+const { permissions } = userSchema.shape;
+
+/** Each action, with the details that the log shows. Stored entries must keep parsing, so a new field is optional. */
+const auditContentSchema = z.discriminatedUnion('action', [
+  z.object({ action: z.literal('addOfficial'), details: z.object({ permissions }) }),
+  z.object({ action: z.literal('editOfficial'), details: z.object({ fieldNames: z.array(z.string()) }) }),
+  z.object({ action: z.literal('changePermissions'), details: z.object({ before: permissions, after: permissions }) }),
+  z.object({ action: z.literal('changeOfficialEmail'), details: z.object({ before: z.string(), after: z.string() }) }),
+  z.object({ action: z.literal('resendInvitation'), details: z.object({}) }),
+  z.object({
+    action: z.literal('deactivateOfficial'),
+    details: z.object({ openTaskCount: z.number(), binCount: z.number(), successorName: z.string().nullable() }),
+  }),
+  z.object({ action: z.literal('reactivateOfficial'), details: z.object({}) }),
+  z.object({ action: z.literal('issueAdministratorCode'), details: z.object({}) }),
+  z.object({ action: z.literal('listHealthUpdates'), details: z.object({ wardNo: z.number().optional() }) }),
+  z.object({ action: z.literal('readHealthHistory'), details: z.object({}) }),
+  z.object({ action: z.literal('exportComplaints'), details: z.looseObject({}) }),
+  z.object({ action: z.literal('hideFeedPhoto'), details: z.looseObject({}) }),
+  z.object({ action: z.literal('showFeedPhoto'), details: z.looseObject({}) }),
+  z.object({
+    action: z.literal('saveCityRecord'),
+    details: z.object({ dataset: z.string(), name: z.string(), change: z.string() }),
+  }),
+  z.object({
+    action: z.literal('importCityData'),
+    details: z.object({ dataset: z.string(), createdCount: z.number(), updatedCount: z.number() }),
+  }),
+  z.object({ action: z.literal('replaceWardBoundaries'), details: z.object({ wardCount: z.number() }) }),
+  z.object({
+    action: z.literal('retryDeliveries'),
+    details: z.object({ system: z.string(), deliveryCount: z.number() }),
+  }),
+]);
+
+export const AUDIT_ACTIONS = auditContentSchema.options.map(({ shape }) => shape.action.value);
+
+const auditEntrySchema = z
+  .object({
+    id: z.string(),
+    at: timestampSchema,
+    /** Null for a command that ran on the server. */
+    actorName: z.string().nullable(),
+    /** The user whose data the action read or changed. Null if there is none, or if the reader may not know who. */
+    subjectName: z.string().nullable(),
+  })
+  .and(auditContentSchema);
+
+export const auditPageSchema = createPageSchema(auditEntrySchema);
+
+export const auditQuerySchema = z.object({
+  action: z.enum(AUDIT_ACTIONS).optional(),
+  /** Matches what the official did, and what was done to their account. */
+  officialUid: uuidSchema.optional(),
+  // The city's calendar days. Both are included.
+  from: z.iso.date().optional(),
+  to: z.iso.date().optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,18}$/)
+    .optional(),
+});
+
+export type AuditEntry = z.infer<typeof auditEntrySchema>;
+export type AuditAction = AuditEntry['action'];
+export type AuditQuery = z.infer<typeof auditQuerySchema>;
