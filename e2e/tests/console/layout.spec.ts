@@ -9,7 +9,34 @@ import {
   resolveOpenComplaint,
   signInToConsole,
 } from '../../support/console';
+import { createOfficial, getSidebarLinks } from '../../support/staff';
 import { test } from '../../support/test';
+
+for (const [permissions, expectedPages] of [
+  [[], ['Complaints']],
+  [['assignComplaints'], ['Overview', 'Complaints']],
+  [['handleSos'], ['Complaints', /^SOS desk/]],
+  [['readHealth'], ['Complaints', 'Health updates']],
+  [['editCityData'], ['Complaints', 'Bins', 'Places', 'Contacts', 'City figures', 'Settings']],
+  [['manageStaff'], ['Complaints', 'Staff', 'Settings']],
+]) {
+  test(`lists only the pages of ${permissions[0] ?? 'an official without permissions'}`, async ({
+    page,
+    serverUrl,
+  }) => {
+    const { username } = await createOfficial(serverUrl, { permissions });
+
+    await signInToConsole(page, serverUrl, username);
+
+    await expect(getSidebarLinks(page)).toHaveText(expectedPages);
+  });
+}
+
+test('treats the address of a page without its permission as unknown', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor', 'staff/audit-log');
+
+  await expect(page.getByRole('link', { name: 'Go to complaints' })).toBeVisible();
+});
 
 test('leads from an unknown address back to the complaints', async ({ page, serverUrl }) => {
   await signInToConsole(page, serverUrl, 'supervisor', 'unknown');

@@ -86,7 +86,7 @@ test.describe('password reset', () => {
     await requestConsoleResetCode(page, email);
 
     await submitConsoleReset(page, await waitForResetCode(serverUrl, email), 'harbour2099');
-    await expect(page.getByText('Password changed')).toBeVisible();
+    await expect(page.getByText('Password saved')).toBeVisible();
     await submitSignInForm(page, email, 'harbour2099');
 
     await expect(page.getByRole('banner')).toContainText('R. Varma');

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { userSchema } from '../accounts/schemas';
 import { createPageSchema } from '../http/pagination';
+import { importDatasetSchema } from '../imports/datasets';
+import { queueFiltersSchema } from '../staff/schemas';
 import { timestampSchema, uuidSchema } from '../validation/primitives';
 
 const { permissions } = userSchema.shape;
@@ -20,31 +22,41 @@ const auditContentSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('issueAdministratorCode'), details: z.object({}) }),
   z.object({ action: z.literal('listHealthUpdates'), details: z.object({ wardNo: z.number().optional() }) }),
   z.object({ action: z.literal('readHealthHistory'), details: z.object({}) }),
-  z.object({ action: z.literal('exportComplaints'), details: z.looseObject({}) }),
-  z.object({ action: z.literal('hideFeedPhoto'), details: z.looseObject({}) }),
-  z.object({ action: z.literal('showFeedPhoto'), details: z.looseObject({}) }),
+  z.object({
+    action: z.literal('exportComplaints'),
+    details: queueFiltersSchema.omit({ search: true }).extend({ hasSearch: z.boolean() }),
+  }),
+  z.object({
+    action: z.literal(['hideFeedPhoto', 'showFeedPhoto']),
+    details: z.object({ complaintUuid: z.string(), complaintId: z.string().nullable(), photoId: z.string() }),
+  }),
   z.object({
     action: z.literal('saveCityRecord'),
-    details: z.object({ dataset: z.string(), name: z.string(), change: z.string() }),
+    details: z.object({
+      dataset: importDatasetSchema.or(z.literal('categories')),
+      name: z.string(),
+      change: z.enum(['created', 'edited', 'deactivated', 'reactivated']),
+    }),
   }),
   z.object({
     action: z.literal('importCityData'),
-    details: z.object({ dataset: z.string(), createdCount: z.number(), updatedCount: z.number() }),
+    details: z.object({ dataset: importDatasetSchema, createdCount: z.number(), updatedCount: z.number() }),
   }),
   z.object({ action: z.literal('replaceWardBoundaries'), details: z.object({ wardCount: z.number() }) }),
   z.object({
     action: z.literal('retryDeliveries'),
-    details: z.object({ system: z.string(), deliveryCount: z.number() }),
+    details: z.object({ system: z.enum(['commandCentre', 'grievance', 'mail', 'push']), deliveryCount: z.number() }),
   }),
 ]);
 
-export const AUDIT_ACTIONS = auditContentSchema.options.map(({ shape }) => shape.action.value);
+export const AUDIT_ACTIONS = auditContentSchema.options.flatMap(({ shape }) => [...shape.action.values]);
 
 const auditEntrySchema = z
   .object({
     id: z.string(),
     at: timestampSchema,
-    /** Null for a command that ran on the server. */
+    // Null for a command that ran on the server.
+    actorUid: z.string().nullable(),
     actorName: z.string().nullable(),
     /** The user whose data the action read or changed. Null if there is none, or if the reader may not know who. */
     subjectName: z.string().nullable(),
@@ -67,5 +79,7 @@ export const auditQuerySchema = z.object({
 });
 
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
-export type AuditAction = AuditEntry['action'];
+export type AuditContent = z.infer<typeof auditContentSchema>;
+export type AuditAction = AuditContent['action'];
+export type AuditDetails<Action extends AuditAction> = Extract<AuditContent, { action: Action }>['details'];
 export type AuditQuery = z.infer<typeof auditQuerySchema>;

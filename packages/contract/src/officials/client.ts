@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { type Connection, sendRequest } from '../http/connection';
 import type { Page } from '../http/pagination';
 import {
@@ -31,8 +30,8 @@ export function editOfficial(connection: Connection, uid: string, body: Official
   return sendRequest(connection, { method: 'POST', path: getOfficialPath(uid), body }, officialSchema);
 }
 
-export function resendInvitation(connection: Connection, uid: string): Promise<void> {
-  return sendRequest(connection, { method: 'POST', path: `${getOfficialPath(uid)}/invitation` }, z.void());
+export function resendInvitation(connection: Connection, uid: string): Promise<Official> {
+  return sendRequest(connection, { method: 'POST', path: `${getOfficialPath(uid)}/invitation` }, officialSchema);
 }
 
 export function deactivateOfficial(connection: Connection, uid: string, body: DeactivationRequest): Promise<Official> {

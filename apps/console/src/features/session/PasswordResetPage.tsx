@@ -6,38 +6,41 @@ import { GuestLayout } from './GuestLayout';
 import { ResetPasswordForm } from './ResetPasswordForm';
 
 interface PasswordResetPageProps {
+  /** Whether the official already has a code, such as that of an invitation. */
+  hasInitialCode: boolean;
   onComplete: () => void;
   onCancel: () => void;
 }
 
-export function PasswordResetPage({ onComplete, onCancel }: PasswordResetPageProps): ReactElement {
-  const [{ email, isCodeRequested }, setStep] = useState({ email: '', isCodeRequested: false });
+export function PasswordResetPage({ hasInitialCode, onComplete, onCancel }: PasswordResetPageProps): ReactElement {
+  const [{ email, hasCode }, setStep] = useState({ email: '', hasCode: hasInitialCode });
   const cancelButton = (
     <Button variant="subtle" onClick={onCancel}>
       Back to sign in
     </Button>
   );
 
-  if (!isCodeRequested) {
+  if (!hasCode) {
     return (
       <GuestLayout title="Forgot password" description="Get a code by email, then choose a new password.">
-        <ForgotPasswordForm
-          defaultEmail={email}
-          onSuccess={(request) => setStep({ ...request, isCodeRequested: true })}
-        />
+        <ForgotPasswordForm defaultEmail={email} onSuccess={(request) => setStep({ ...request, hasCode: true })} />
         {cancelButton}
       </GuestLayout>
     );
   }
   return (
     <GuestLayout
-      title="Reset password"
-      description={`If ${email} has an account, a code is on its way. It works for ${RESET_CODE_TTL_MINUTES} minutes.`}
+      title="Set your password"
+      description={
+        email === ''
+          ? 'Enter the code from your invitation, or the latest one that you were sent.'
+          : `If ${email} has an account, a code is on its way. It works for ${RESET_CODE_TTL_MINUTES} minutes.`
+      }
     >
       <ResetPasswordForm email={email} onSuccess={onComplete} />
       <Group grow>
         {cancelButton}
-        <Button variant="subtle" onClick={() => setStep({ email, isCodeRequested: false })}>
+        <Button variant="subtle" onClick={() => setStep({ email, hasCode: false })}>
           Get a new code
         </Button>
       </Group>

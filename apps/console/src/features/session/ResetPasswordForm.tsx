@@ -1,4 +1,10 @@
-import { ApiError, resetPassword, resetPasswordFormSchema, type ResetPasswordRequest } from '@civic/contract';
+import {
+  ApiError,
+  emailSchema,
+  resetPassword,
+  resetPasswordFormSchema,
+  type ResetPasswordRequest,
+} from '@civic/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Stack, TextInput } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
@@ -9,11 +15,19 @@ import { getErrorMessage, getFieldErrorMessage } from '../../ui/errorMessages';
 import { Notice } from '../../ui/Notice';
 import { PasswordField } from './PasswordField';
 
-export function ResetPasswordForm({ email, onSuccess }: { email: string; onSuccess: () => void }): ReactElement {
+const formSchema = resetPasswordFormSchema.safeExtend({ email: emailSchema });
+
+interface ResetPasswordFormProps {
+  /** If empty, the form asks for it. */
+  email: string;
+  onSuccess: () => void;
+}
+
+export function ResetPasswordForm({ email, onSuccess }: ResetPasswordFormProps): ReactElement {
   const { connection } = useServices();
   const { register, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(resetPasswordFormSchema),
-    defaultValues: { code: '', newPassword: '', repeatedPassword: '' },
+    resolver: zodResolver(formSchema),
+    defaultValues: { email, code: '', newPassword: '', repeatedPassword: '' },
   });
   const { mutate, isPending } = useMutation({
     mutationFn: (request: ResetPasswordRequest) => resetPassword(connection, request),
@@ -27,13 +41,24 @@ export function ResetPasswordForm({ email, onSuccess }: { email: string; onSucce
   const { errors } = formState;
 
   return (
-    <form noValidate onSubmit={handleSubmit(({ code, newPassword }) => mutate({ email, code, newPassword }))}>
+    <form noValidate onSubmit={handleSubmit(({ repeatedPassword, ...request }) => mutate(request))}>
       <Stack gap="lg">
+        {email === '' && (
+          <TextInput
+            {...register('email')}
+            type="email"
+            label="Email"
+            size="lg"
+            autoFocus
+            autoComplete="username"
+            error={getFieldErrorMessage(errors.email, 'Enter the address that the code was sent to.')}
+          />
+        )}
         <TextInput
           {...register('code')}
           label="8-digit code"
           size="lg"
-          autoFocus
+          autoFocus={email !== ''}
           inputMode="numeric"
           autoComplete="one-time-code"
           error={getFieldErrorMessage(errors.code, 'Enter the code from the email.')}

@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { CheckCircleIcon, ClockIcon } from '@phosphor-icons/react';
 import { type ReactElement, useState } from 'react';
 import { Notice } from '../../ui/Notice';
@@ -7,15 +7,21 @@ import { PasswordResetPage } from './PasswordResetPage';
 import { SignInForm } from './SignInForm';
 
 export function SignInPage({ hasSessionExpired }: { hasSessionExpired: boolean }): ReactElement {
-  const [resetState, setResetState] = useState<'idle' | 'inProgress' | 'completed'>('idle');
+  const [resetState, setResetState] = useState<'idle' | 'withoutCode' | 'withCode' | 'completed'>('idle');
 
-  if (resetState === 'inProgress') {
-    return <PasswordResetPage onComplete={() => setResetState('completed')} onCancel={() => setResetState('idle')} />;
+  if (resetState === 'withoutCode' || resetState === 'withCode') {
+    return (
+      <PasswordResetPage
+        hasInitialCode={resetState === 'withCode'}
+        onComplete={() => setResetState('completed')}
+        onCancel={() => setResetState('idle')}
+      />
+    );
   }
   return (
     <GuestLayout title="Sign in" description="For city officials. Residents use the phone app.">
       {resetState === 'completed' && (
-        <Notice tone="success" icon={CheckCircleIcon} title="Password changed">
+        <Notice tone="success" icon={CheckCircleIcon} title="Password saved">
           Sign in with your new password.
         </Notice>
       )}
@@ -25,9 +31,14 @@ export function SignInPage({ hasSessionExpired }: { hasSessionExpired: boolean }
         </Notice>
       )}
       <SignInForm />
-      <Button variant="subtle" onClick={() => setResetState('inProgress')}>
-        Forgot password?
-      </Button>
+      <Group grow>
+        <Button variant="subtle" onClick={() => setResetState('withoutCode')}>
+          Forgot password?
+        </Button>
+        <Button variant="subtle" onClick={() => setResetState('withCode')}>
+          I have a code
+        </Button>
+      </Group>
     </GuestLayout>
   );
 }

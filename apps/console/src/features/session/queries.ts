@@ -23,12 +23,13 @@ const SESSION_RETRY_INTERVAL_MS = 5_000;
 
 type SessionState = { status: 'signedIn'; official: User } | { status: 'signedOut' | 'expired' };
 
-async function fetchSession(connection: Connection): Promise<SessionState> {
+async function fetchSession(connection: Connection, queryClient: QueryClient): Promise<SessionState> {
   try {
     return { status: 'signedIn', official: await getCurrentUser(connection) };
   } catch (error) {
-    if (hasErrorCode(error, 'invalidSession')) return { status: 'signedOut' };
-    throw error;
+    if (!hasErrorCode(error, 'invalidSession')) throw error;
+    // If an official was signed in, the connection has just called `expireSession`.
+    return queryClient.getQueryData<SessionState>([SESSION_KEY]) ?? { status: 'signedOut' };
   }
 }
 
@@ -43,12 +44,18 @@ export function expireSession(queryClient: QueryClient): void {
   if (session?.status === 'signedIn') replaceSession(queryClient, { status: 'expired' });
 }
 
+export function updateSessionOfficial(queryClient: QueryClient, official: User): void {
+  queryClient.setQueryData<SessionState>([SESSION_KEY], { status: 'signedIn', official });
+}
+
 export function useSessionQuery(): UseQueryResult<SessionState> {
   const { connection } = useServices();
   return useQuery({
     queryKey: [SESSION_KEY],
-    queryFn: () => fetchSession(connection),
+    queryFn: ({ client }) => fetchSession(connection, client),
     staleTime: Infinity,
+    // An administrator may have changed the official's permissions.
+    refetchOnWindowFocus: ({ state }) => state.data?.status === 'signedIn' && 'always',
     // An unattended SOS desk must recover from an outage by itself.
     refetchInterval: ({ state }) => state.data === undefined && SESSION_RETRY_INTERVAL_MS,
     refetchIntervalInBackground: true,

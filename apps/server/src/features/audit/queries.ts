@@ -1,4 +1,4 @@
-import { type AuditQuery, hasPermission, type Page, type Role, type User } from '@civic/contract';
+import { type AuditQuery, hasPermission, type Page, parseCityIsoDate, type Role, type User } from '@civic/contract';
 import { addHours } from 'date-fns/addHours';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection';
@@ -16,7 +16,8 @@ export async function selectAuditPage(database: Database, reader: User, query: A
     .leftJoin('users as subject', (join) =>
       join.on('subject.uid', '=', FIRST_SUBJECT_UID).on('subject.role', 'in', visibleRoles),
     )
-    .select(['sequenceNo as id', 'at', 'action', 'details', 'actor.name as actorName', 'subject.name as subjectName'])
+    .select(['sequenceNo as id', 'at', 'action', 'details', 'actorUid'])
+    .select(['actor.name as actorName', 'subject.name as subjectName'])
     .where('sequenceNo', 'in', buildKeyQuery(database, query))
     .orderBy('at', 'desc')
     .orderBy('sequenceNo', 'desc')
@@ -34,8 +35,8 @@ function buildKeyQuery(database: Database, { action, officialUid, from, to, curs
     .orderBy('sequenceNo', 'desc')
     .limit(PAGE_QUERY_LIMIT);
   if (action) query = query.where('action', '=', action);
-  if (from) query = query.where('at', '>=', getCityDayStart(from));
-  if (to) query = query.where('at', '<', addHours(getCityDayStart(to), 24));
+  if (from) query = query.where('at', '>=', parseCityIsoDate(from));
+  if (to) query = query.where('at', '<', addHours(parseCityIsoDate(to), 24));
   if (cursor) {
     query = query.where(
       sql<SqlBool>`(at, sequence_no) < (select at, sequence_no from audit_events where sequence_no = ${cursor})`,
@@ -47,8 +48,4 @@ function buildKeyQuery(database: Database, { action, officialUid, from, to, curs
   const subjectUid = sql<string>`(select uid from users where uid = ${officialUid} and role = 'official')`;
   // Each side reads one index in order. With OR, PostgreSQL would sort all of the official's events.
   return sql`(${query.where('actorUid', '=', officialUid)} union ${query.where(FIRST_SUBJECT_UID, '=', subjectUid)})`;
-}
-
-function getCityDayStart(date: string): Date {
-  return new Date(`${date}T00:00+05:30`);
 }

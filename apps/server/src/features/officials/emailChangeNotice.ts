@@ -8,10 +8,13 @@ import { buildEmailChangeMail } from './mails';
 
 export const EMAIL_CHANGE_JOB_NAME = 'sendEmailChangeNotice';
 
-/** Call it directly after recording `changeOfficialEmail`, in the same transaction. The job reads that event. */
-export async function queueEmailChangeNotice({ database, clock }: Dependencies): Promise<void> {
+/** Queues the notice of the latest logged change of `uid`. The job reads the addresses from that audit event. */
+export async function queueEmailChangeNotice({ database, clock }: Dependencies, uid: string): Promise<void> {
   const { id } = await database
-    .selectNoFrom(sql<string>`currval('audit_events_sequence_no_seq')`.as('id'))
+    .selectFrom('auditEvents')
+    .select((eb) => eb.fn.max('sequenceNo').as('id'))
+    .where('action', '=', 'changeOfficialEmail')
+    .where('subjectUids', '=', sql.val([uid]))
     .executeTakeFirstOrThrow();
   await enqueueJob(database, { name: EMAIL_CHANGE_JOB_NAME, id, runAt: clock.now() });
 }

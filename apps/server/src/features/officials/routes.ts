@@ -44,8 +44,9 @@ export function createOfficialRoutes(dependencies: Dependencies): Router {
   });
 
   router.post('/staff/officials/:uid/invitation', async (request, response) => {
-    await repeatInvitation(dependencies, await authorizeAction(request));
-    response.sendStatus(204);
+    const action = await authorizeAction(request);
+    await repeatInvitation(dependencies, action);
+    sendJson(response, officialSchema, await getOfficial(database, action.uid));
   });
 
   router.post('/staff/officials/:uid/deactivate', async (request, response) => {

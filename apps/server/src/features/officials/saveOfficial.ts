@@ -65,7 +65,7 @@ export async function updateOfficial(
       await deletePasswordReset(database, uid);
       // An invitation's address is changed because it was mistyped, so the previous one may be a stranger's.
       if (official.passwordHash === null) await queueInvitation(dependencies, uid);
-      else await queueEmailChangeNotice(dependencies);
+      else await queueEmailChangeNotice(dependencies, uid);
     }
   });
 }

@@ -1,0 +1,29 @@
+import { Group, Stack, Text, ThemeIcon } from '@mantine/core';
+import type { Icon } from '@phosphor-icons/react';
+import type { ReactElement } from 'react';
+
+export interface IconListItem {
+  icon: Icon;
+  label: string;
+  description: string;
+}
+
+export function IconList({ items }: { items: IconListItem[] }): ReactElement {
+  return (
+    <Stack component="ul" gap="md" m={0} p={0}>
+      {items.map(({ icon: ItemIcon, label, description }) => (
+        <Group key={label} component="li" align="flex-start" wrap="nowrap">
+          <ThemeIcon variant="light" size={38}>
+            <ItemIcon size={20} weight="duotone" />
+          </ThemeIcon>
+          <div>
+            <Text fw={600}>{label}</Text>
+            <Text size="sm" c="dimmed">
+              {description}
+            </Text>
+          </div>
+        </Group>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,80 @@
+import { Button } from '@mantine/core';
+import { ClockCounterClockwiseIcon, PlusIcon } from '@phosphor-icons/react';
+import { type ReactElement, useState } from 'react';
+import { Link, useLocation, useNavigate, useParams } from 'react-router';
+import { Page, ResultsCard } from '../../ui/Page';
+import { PageTitle } from '../../ui/PageTitle';
+import { SearchField } from '../../ui/SearchField';
+import { StaleDataNotice } from '../../ui/StaleDataNotice';
+import { DeactivateDialog } from './actions/DeactivateDialog';
+import { OfficialDialog } from './actions/OfficialDialog';
+import { ReactivateDialog } from './actions/ReactivateDialog';
+import { OfficialPanel, type StaffDialog } from './detail/OfficialPanel';
+import { StaffFilterBar } from './list/StaffFilterBar';
+import { useStaffFilters } from './list/staffFilters';
+import { StaffResults } from './list/StaffResults';
+import { useOfficialsQuery } from './queries';
+
+export function StaffPage(): ReactElement {
+  const { uid } = useParams();
+  const { search } = useLocation();
+  const navigate = useNavigate();
+  const { filters, setFilters } = useStaffFilters();
+  const query = useOfficialsQuery();
+  // The page owns the dialogs, so their input survives a refresh that changes the panel.
+  const [dialog, setDialog] = useState<StaffDialog | null>(null);
+
+  function closeDialog(): void {
+    setDialog(null);
+  }
+
+  const actions = (
+    <>
+      <SearchField
+        label="Search staff"
+        value={filters.search ?? ''}
+        onChange={(search) => setFilters({ ...filters, search }, { replace: Boolean(filters.search) })}
+      />
+      {!uid && (
+        <Button
+          component={Link}
+          to="/staff/audit-log"
+          variant="light"
+          flex="none"
+          leftSection={<ClockCounterClockwiseIcon size={18} weight="bold" />}
+        >
+          Audit log
+        </Button>
+      )}
+      <Button
+        flex="none"
+        leftSection={<PlusIcon size={18} weight="bold" />}
+        onClick={() => setDialog({ type: 'form' })}
+      >
+        Add official
+      </Button>
+    </>
+  );
+  const panel = uid && (
+    <OfficialPanel
+      key={uid}
+      uid={uid}
+      onOpenDialog={setDialog}
+      onClose={() => navigate({ pathname: '/staff', search })}
+    />
+  );
+
+  return (
+    <Page title="Staff" actions={actions} panel={panel}>
+      <PageTitle title="Staff" />
+      <StaffFilterBar officials={query.data} />
+      {query.isRefetchError && <StaleDataNotice query={query} />}
+      <ResultsCard key={search}>
+        <StaffResults query={query} />
+      </ResultsCard>
+      {dialog?.type === 'form' && <OfficialDialog official={dialog.official} onClose={closeDialog} />}
+      {dialog?.type === 'deactivation' && <DeactivateDialog official={dialog.official} onClose={closeDialog} />}
+      {dialog?.type === 'reactivation' && <ReactivateDialog official={dialog.official} onClose={closeDialog} />}
+    </Page>
+  );
+}

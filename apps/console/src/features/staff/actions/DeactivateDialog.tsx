@@ -1,0 +1,91 @@
+import { deactivateOfficial, hasPermission, type Official, type Permission } from '@civic/contract';
+import { ArrowsLeftRightIcon, ClockCounterClockwiseIcon, SignOutIcon } from '@phosphor-icons/react';
+import { type ReactElement, useState } from 'react';
+import { FormDialog } from '../../../ui/FormDialog';
+import { Notice } from '../../../ui/Notice';
+import { showConfirmation } from '../../../ui/showConfirmation';
+import { useOfficial } from '../../session/officialContext';
+import { IconList, type IconListItem } from '../IconList';
+import { formatPermissions, formatWorkload } from '../labels';
+import { useOfficialMutation, useOfficialsQuery } from '../queries';
+import { LAST_ADMINISTRATOR_MESSAGE, StaffErrorNotice } from './StaffErrorNotice';
+import { SuccessorField } from './SuccessorField';
+
+export function DeactivateDialog({ official, onClose }: { official: Official; onClose: () => void }): ReactElement {
+  const { uid, name } = official;
+  const isSignedIn = useOfficial().uid === uid;
+  // Mounting this query reloads the list, so the counts are current.
+  const { data: officials = [] } = useOfficialsQuery();
+  const workload = formatWorkload(officials.find((candidate) => candidate.uid === uid) ?? official);
+  const colleagues = officials.filter((candidate) => candidate.uid !== uid && candidate.state !== 'deactivated');
+  const uniquePermissions = findUniquePermissions(official, colleagues);
+  const isLastAdministrator = uniquePermissions.includes('manageStaff');
+
+  const [successorUid, setSuccessorUid] = useState<string | null>(null);
+  const { mutate, isPending, error } = useOfficialMutation({
+    sendChange: (connection) => deactivateOfficial(connection, uid, { successorUid }),
+    onSuccess() {
+      showConfirmation(`Deactivated ${name}`);
+      onClose();
+    },
+  });
+
+  return (
+    <FormDialog
+      title={isSignedIn ? 'Deactivate your own account?' : `Deactivate ${name}?`}
+      subtitle={official.email}
+      submitLabel="Deactivate"
+      canSubmit={!isLastAdministrator}
+      isSubmitting={isPending}
+      onSubmit={mutate}
+      onClose={onClose}
+    >
+      <IconList items={listEffects(workload)} />
+      {workload !== '' && (
+        <SuccessorField official={official} colleagues={colleagues} value={successorUid} onChange={setSuccessorUid} />
+      )}
+      {isLastAdministrator && (
+        <Notice tone="warning" title="The last administrator must stay">
+          {LAST_ADMINISTRATOR_MESSAGE}
+        </Notice>
+      )}
+      {!isLastAdministrator && uniquePermissions.length > 0 && (
+        <Notice tone="warning" title={`No other active official has ${formatPermissions(uniquePermissions)}`}>
+          Nobody will do that work until you give someone the permission.
+        </Notice>
+      )}
+      {error && <StaffErrorNotice error={error} />}
+    </FormDialog>
+  );
+}
+
+/** Returns the permissions of `official` that none of the `colleagues` who can sign in has. */
+function findUniquePermissions(official: Official, colleagues: Official[]): Permission[] {
+  return official.permissions.filter(
+    (permission) =>
+      !colleagues.some((colleague) => colleague.state === 'active' && hasPermission(colleague, permission)),
+  );
+}
+
+function listEffects(workload: string): IconListItem[] {
+  const handover =
+    workload === ''
+      ? { label: 'No work to hand over', description: 'The account has no open tasks and no bins.' }
+      : {
+          label: `${workload} to hand over`,
+          description: 'A resolved complaint that is reopened later goes to the unassigned queue.',
+        };
+  return [
+    {
+      icon: SignOutIcon,
+      label: 'Signed out at once',
+      description: 'On every phone and computer, with no way to sign in again.',
+    },
+    {
+      icon: ClockCounterClockwiseIcon,
+      label: 'The history stays',
+      description: 'Past complaints and the audit log keep the name. The account can be reactivated.',
+    },
+    { icon: ArrowsLeftRightIcon, ...handover },
+  ];
+}

@@ -1,0 +1,86 @@
+import {
+  addOfficial,
+  ApiError,
+  editOfficial,
+  formatWardRanges,
+  getOfficialChanges,
+  type Official,
+  officialFormSchema,
+  type OfficialFormValues,
+  type OfficialRequest,
+} from '@civic/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useLocation, useNavigate } from 'react-router';
+import { FormDialog } from '../../../ui/FormDialog';
+import { showConfirmation } from '../../../ui/showConfirmation';
+import { useOfficialMutation } from '../queries';
+import { EditWarnings } from './EditWarnings';
+import { OfficialFields } from './OfficialFields';
+import { StaffErrorNotice } from './StaffErrorNotice';
+
+const FIELD_NAMES = officialFormSchema.keyof().options;
+
+interface OfficialDialogProps {
+  /** If absent, the dialog adds an official. */
+  official?: Official;
+  onClose: () => void;
+}
+
+export function OfficialDialog({ official, onClose }: OfficialDialogProps): ReactElement {
+  const { search } = useLocation();
+  const navigate = useNavigate();
+  const form = useForm({ resolver: zodResolver(officialFormSchema), defaultValues: getFormValues(official) });
+  const { mutate, isPending, error } = useOfficialMutation({
+    sendChange: (connection, values: OfficialRequest) =>
+      official
+        ? editOfficial(connection, official.uid, getOfficialChanges(official, values))
+        : addOfficial(connection, values),
+    onSuccess({ uid, name, email }) {
+      showConfirmation(official ? `Saved ${name}` : `Added ${name}. An invitation is on its way to ${email}`);
+      onClose();
+      if (!official) void navigate({ pathname: `/staff/${uid}`, search });
+    },
+  });
+
+  function showFieldErrors(saveError: Error): void {
+    for (const name of FIELD_NAMES) {
+      const code = saveError instanceof ApiError ? saveError.fields[name] : undefined;
+      if (code) form.setError(name, { message: code }, { shouldFocus: true });
+    }
+  }
+
+  const isFieldError = error instanceof ApiError && FIELD_NAMES.some((name) => error.fields[name]);
+  return (
+    <FormDialog
+      title={official ? 'Edit official' : 'Add official'}
+      subtitle={official?.name ?? 'They get an email, and choose their own password.'}
+      submitLabel={official ? 'Save' : 'Add and invite'}
+      canSubmit
+      isSubmitting={isPending}
+      hasUnsavedInput={form.formState.isDirty}
+      onSubmit={form.handleSubmit((values) => mutate(values, { onError: showFieldErrors }))}
+      onClose={onClose}
+    >
+      <FormProvider {...form}>
+        <OfficialFields />
+        {official && <EditWarnings official={official} />}
+      </FormProvider>
+      {error && !isFieldError && <StaffErrorNotice error={error} />}
+    </FormDialog>
+  );
+}
+
+function getFormValues(official: Partial<Official> = {}): OfficialFormValues {
+  return {
+    name: official.name ?? '',
+    designation: official.designation ?? '',
+    username: official.username ?? '',
+    mobile: official.mobile ?? '',
+    email: official.email ?? '',
+    department: official.department ?? '',
+    wardNos: formatWardRanges(official.wardNos ?? []),
+    permissions: official.permissions ?? [],
+  };
+}

@@ -1,0 +1,120 @@
+import {
+  type FieldErrorCode,
+  formatWardRanges,
+  type OfficialFormValues,
+  parseFieldErrorCode,
+  PERMISSIONS,
+} from '@civic/contract';
+import { Autocomplete, Checkbox, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { Controller, useFormContext } from 'react-hook-form';
+import { getColor } from '../../../ui/cssVariables';
+import { getFieldErrorMessage } from '../../../ui/errorMessages';
+import { useAreas, useCategories } from '../../city/queries';
+import { PERMISSION_DETAILS } from '../labels';
+import { listDepartments } from '../listDepartments';
+
+/** The form describes another person, so the browser must not offer the administrator's own details. */
+const INPUT_PROPS = { size: 'md', autoComplete: 'off', spellCheck: false };
+
+const FIELD_ERROR_MESSAGES: Partial<Record<FieldErrorCode, string>> = {
+  invalidName: 'Use letters, spaces and full stops.',
+  invalidUsername: 'Use 4 to 20 letters, digits or underscores.',
+  invalidMobile: 'Enter 10 digits, starting with 6 to 9.',
+  usernameTaken: 'This username is taken. Choose another.',
+  emailTaken: 'Another account has this email, perhaps their own as a resident. Use a different address.',
+};
+
+export function OfficialFields(): ReactElement {
+  const { control, register, formState } = useFormContext<OfficialFormValues>();
+  const { errors } = formState;
+  const departments = listDepartments(useCategories());
+  const cityWards = formatWardRanges(useAreas().map(({ wardNo }) => wardNo));
+
+  function getError(name: keyof OfficialFormValues): string | undefined {
+    const code = parseFieldErrorCode(errors[name]?.message);
+    return FIELD_ERROR_MESSAGES[code] ?? getFieldErrorMessage(errors[name], `Enter their ${name}.`);
+  }
+
+  const wardError =
+    errors.wardNos?.message === 'invalidWardNo'
+      ? `The city’s wards are ${cityWards}.`
+      : 'Type numbers and ranges, like 14-22, 26.';
+  return (
+    <>
+      <SimpleGrid cols={2} verticalSpacing="md">
+        <TextInput {...INPUT_PROPS} {...register('name')} label="Name" data-autofocus error={getError('name')} />
+        <TextInput {...INPUT_PROPS} {...register('designation')} label="Designation" error={getError('designation')} />
+        <TextInput {...INPUT_PROPS} {...register('username')} label="Username" error={getError('username')} />
+        <TextInput
+          {...INPUT_PROPS}
+          {...register('mobile')}
+          type="tel"
+          label="Mobile (optional)"
+          error={getError('mobile')}
+        />
+        <TextInput
+          {...INPUT_PROPS}
+          {...register('email')}
+          type="email"
+          label="Email"
+          style={{ gridColumn: 'span 2' }}
+          error={getError('email')}
+        />
+        <Controller
+          control={control}
+          name="department"
+          render={({ field }) => (
+            <Autocomplete
+              {...INPUT_PROPS}
+              {...field}
+              value={field.value ?? ''}
+              label="Department (optional)"
+              data={departments}
+              error={getError('department')}
+            />
+          )}
+        />
+        <TextInput
+          {...INPUT_PROPS}
+          {...register('wardNos')}
+          label="Wards (optional)"
+          placeholder="For example 14-22, 26"
+          error={errors.wardNos && wardError}
+        />
+      </SimpleGrid>
+      <Text size="sm" c="dimmed" mt="-sm">
+        Supervisors get them suggested for complaints of a listed department in these wards.
+      </Text>
+      <Controller
+        control={control}
+        name="permissions"
+        render={({ field }) => (
+          <Checkbox.Group
+            {...field}
+            label="Permissions"
+            description="A field officer needs none: everyone sees the complaints assigned to them."
+            descriptionProps={{ fz: 'sm' }}
+          >
+            <Stack gap="sm" mt="md">
+              {PERMISSIONS.map((permission) => (
+                <Checkbox
+                  key={permission}
+                  value={permission}
+                  label={PERMISSION_DETAILS[permission].label}
+                  description={PERMISSION_DETAILS[permission].description}
+                  radius={5}
+                  iconColor={getColor('onPrimary')}
+                  styles={{
+                    label: { fontSize: 'var(--mantine-font-size-md)' },
+                    description: { marginTop: 0, fontSize: 'var(--mantine-font-size-sm)' },
+                  }}
+                />
+              ))}
+            </Stack>
+          </Checkbox.Group>
+        )}
+      />
+    </>
+  );
+}

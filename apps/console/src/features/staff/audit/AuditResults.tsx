@@ -1,0 +1,102 @@
+import { type AuditEntry, formatCityDateTime } from '@civic/contract';
+import { Anchor, Button, Group, Text, ThemeIcon } from '@mantine/core';
+import { ClockCounterClockwiseIcon } from '@phosphor-icons/react';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { useNow } from '../../../services';
+import { DataTable, TableSkeleton } from '../../../ui/DataTable';
+import { EmptyState } from '../../../ui/EmptyState';
+import { ErrorState } from '../../../ui/ErrorState';
+import { NextPageButton } from '../../../ui/NextPageButton';
+import { useCategories } from '../../city/queries';
+import { formatPermissions } from '../labels';
+import { useOfficialsQuery } from '../queries';
+import { ACTION_DETAILS } from './actionDetails';
+import classes from './AuditResults.module.css';
+import { describeAction, type DescriptionContext } from './describeAction';
+
+const COLUMNS = [
+  { header: 'What happened' },
+  { header: 'Action', className: classes.action },
+  { header: 'When', className: classes.time },
+];
+
+interface AuditResultsProps {
+  query: UseInfiniteQueryResult<AuditEntry[]>;
+  isFiltered: boolean;
+  onClearFilters: () => void;
+}
+
+export function AuditResults({ query, isFiltered, onClearFilters }: AuditResultsProps): ReactElement {
+  const context = { now: useNow(), categories: useCategories(), officials: useOfficialsQuery().data ?? [] };
+
+  if (query.isPending) return <TableSkeleton label="Audit log" columns={COLUMNS} />;
+  if (!query.data) return <ErrorState title="Can't load the audit log" error={query.error} onRetry={query.refetch} />;
+  if (query.data.length === 0 && isFiltered) {
+    return (
+      <EmptyState
+        icon={ClockCounterClockwiseIcon}
+        title="No entries match"
+        message="Try other dates, or fewer filters."
+      >
+        <Button variant="light" onClick={onClearFilters}>
+          Show all entries
+        </Button>
+      </EmptyState>
+    );
+  }
+  if (query.data.length === 0) {
+    return (
+      <EmptyState
+        icon={ClockCounterClockwiseIcon}
+        title="Nothing logged yet"
+        message="Entries appear as officials work. Nobody can change or remove them here."
+      />
+    );
+  }
+
+  return (
+    <>
+      <DataTable label="Audit log" columns={COLUMNS}>
+        {query.data.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} context={context} />
+        ))}
+      </DataTable>
+      <NextPageButton query={query} />
+    </>
+  );
+}
+
+function EntryRow({ entry, context }: { entry: AuditEntry; context: DescriptionContext }): ReactElement {
+  const { label, icon: ActionIcon } = ACTION_DETAILS[entry.action];
+  const actor = entry.actorUid && (
+    <Anchor component={Link} to={`/staff/${entry.actorUid}`} inherit fw={600}>
+      {entry.actorName}
+    </Anchor>
+  );
+
+  return (
+    <tr>
+      <td>
+        <Group wrap="nowrap">
+          <ThemeIcon variant="light" size={34}>
+            <ActionIcon size={18} weight="duotone" />
+          </ThemeIcon>
+          <div style={{ overflowWrap: 'anywhere' }}>
+            {actor ?? 'The server’s operator'} {describeAction(entry, context)}.
+            {entry.action === 'changePermissions' && (
+              <Text size="sm" c="dimmed">
+                Before: {formatPermissions(entry.details.before)}. After: {formatPermissions(entry.details.after)}.
+              </Text>
+            )}
+          </div>
+        </Group>
+      </td>
+      <td className={classes.action}>{label}</td>
+      <td>
+        <time dateTime={entry.at}>{formatCityDateTime(entry.at, context.now, 'en')}</time>
+      </td>
+    </tr>
+  );
+}
