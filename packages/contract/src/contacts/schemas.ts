@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { createPageSchema } from '../http/pagination';
 
 /** `phone` or `email` is empty if the office has none. */
-const contactSchema = z.object({
+export const contactSchema = z.object({
   id: z.string(),
   department: z.string(),
   designation: z.string(),

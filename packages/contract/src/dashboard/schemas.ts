@@ -3,6 +3,8 @@ import { createPageSchema } from '../http/pagination';
 import { timestampSchema } from '../validation/primitives';
 
 export const GRIEVANCE_WINDOW_DAYS = 90;
+/** The dashboard holds the latest months of revenue, as many as a phone's bar chart can label. */
+export const DASHBOARD_REVENUE_MONTH_COUNT = 12;
 
 export const METRIC_KEYS = [
   'revenue',

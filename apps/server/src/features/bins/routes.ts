@@ -1,11 +1,11 @@
-import { binListQuerySchema, binLookupQuerySchema, binLookupSchema, staffBinPageSchema } from '@civic/contract';
+import { binLookupQuerySchema, binLookupSchema } from '@civic/contract';
 import { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
-import { requirePermission, requireRole } from '../../http/authentication';
+import { requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
 import { findAddress } from '../city/geocoding';
-import { findRecentBinComplaint, getBinByCode, selectBinPage } from './queries';
+import { findRecentBinComplaint, getBinByCode } from './queries';
 
 export function createBinRoutes(dependencies: Dependencies): Router {
   const { database, clock } = dependencies;
@@ -17,12 +17,6 @@ export function createBinRoutes(dependencies: Dependencies): Router {
     const { address = null, areaId = null } = (await findAddress(database, bin, bin.wardNo)) ?? {};
     const recentComplaint = await findRecentBinComplaint(database, { binId: bin.id, uid, now: clock.now() });
     sendJson(response, binLookupSchema, { ...bin, address, areaId, recentComplaint });
-  });
-
-  router.get('/staff/bins', async (request, response) => {
-    await requirePermission(dependencies, request, 'editCityData');
-    const { cursor } = parseRequest(binListQuerySchema, request.query);
-    sendJson(response, staffBinPageSchema, await selectBinPage(database, cursor));
   });
 
   return router;

@@ -1,4 +1,4 @@
-import { dashboardSchema, METRIC_KEYS } from '@civic/contract';
+import { DASHBOARD_REVENUE_MONTH_COUNT, dashboardSchema, METRIC_KEYS } from '@civic/contract';
 import { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireUser } from '../../http/authentication';
@@ -10,7 +10,10 @@ export function createDashboardRoutes(dependencies: Dependencies): Router {
   router.get('/dashboard', async (request, response) => {
     await requireUser(dependencies, request);
     const rows = await dependencies.database.selectFrom('dashboardMetrics').selectAll().execute();
-    const items = METRIC_KEYS.map((key) => rows.find((row) => row.key === key) ?? { key, series: [], updatedAt: null });
+    const items = METRIC_KEYS.map((key) => {
+      const { series = [], updatedAt = null } = rows.find((row) => row.key === key) ?? {};
+      return { key, series: key === 'revenue' ? series.slice(-DASHBOARD_REVENUE_MONTH_COUNT) : series, updatedAt };
+    });
     sendJson(response, dashboardSchema, { items, nextCursor: null });
   });
 

@@ -12,27 +12,30 @@ import type { Tables } from '../../database/tables';
 import type { Dependencies } from '../../dependencies';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 
-/** The feedback that counts towards ratings: recent, and about an active toilet. */
-export function buildCountedFeedbackQuery({
+export const AVERAGE_RATING = sql<number | null>`round(avg(rating), 1)::float`.as('averageRating');
+export const RATING_COUNT = sql<number>`count(*)::integer`.as('ratingCount');
+
+export function buildRecentFeedbackQuery({
   database,
   clock,
-}: Dependencies): SelectQueryBuilder<Tables, 'toiletFeedback' | 'pois', object> {
-  return database
-    .selectFrom('toiletFeedback')
+}: Dependencies): SelectQueryBuilder<Tables, 'toiletFeedback', object> {
+  return database.selectFrom('toiletFeedback').where('at', '>', subHours(clock.now(), TOILET_RATING_WINDOW_DAYS * 24));
+}
+
+/** The feedback that counts towards ratings: recent, and about an active toilet. */
+export function buildCountedFeedbackQuery(
+  dependencies: Dependencies,
+): SelectQueryBuilder<Tables, 'toiletFeedback' | 'pois', object> {
+  return buildRecentFeedbackQuery(dependencies)
     .innerJoin('pois', 'pois.id', 'toiletFeedback.toiletId')
     .where('pois.kind', '=', 'toilet')
-    .where('pois.active', '=', true)
-    .where('at', '>', subHours(clock.now(), TOILET_RATING_WINDOW_DAYS * 24));
+    .where('pois.active', '=', true);
 }
 
 /** Omits toilets without counted feedback. */
 export function selectToiletRatings(dependencies: Dependencies, toiletId?: string): Promise<ToiletRating[]> {
   let query = buildCountedFeedbackQuery(dependencies)
-    .select([
-      'toiletId',
-      sql<number>`round(avg(rating), 1)::float`.as('averageRating'),
-      sql<number>`count(*)::integer`.as('ratingCount'),
-    ])
+    .select(['toiletId', AVERAGE_RATING, RATING_COUNT])
     .groupBy('toiletId');
   if (toiletId) query = query.where('toiletId', '=', toiletId);
   return query.execute();

@@ -1,0 +1,27 @@
+import { type CityFilters, convertTeluguDigits } from '@civic/contract';
+import { type AliasedExpression, type Expression, sql, type SqlBool } from 'kysely';
+import type { Tables } from '../../database/tables';
+
+/** A hash of the row itself, so that imports and other writers have no version to maintain. */
+export function buildVersionColumn(tableName: keyof Tables): AliasedExpression<string, 'version'> {
+  return sql<string>`md5(${sql.table(tableName)}::text)`.as('version');
+}
+
+export function buildStatusCondition(status: CityFilters['status']): Expression<SqlBool> {
+  return status ? sql`active = ${status === 'active'}` : sql`true`;
+}
+
+/** Matches the rows whose `columns` contain every word of `search`, in any order and letter case. */
+export function buildSearchCondition(columns: Expression<unknown>, search = ''): Expression<SqlBool> {
+  if (search === '') return sql`true`;
+  const patterns = convertTeluguDigits(search)
+    .split(/\s+/)
+    .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return sql`concat_ws(' ', ${columns}) ilike all (${patterns})`;
+}
+
+/** Matches the rows that have `values` in their text columns, in any letter case. */
+export function buildSameTextCondition(values: Record<string, string>): Expression<SqlBool> {
+  const conditions = Object.entries(values).map(([column, text]) => sql`lower(${sql.ref(column)}) = lower(${text})`);
+  return sql`${sql.join(conditions, sql` and `)}`;
+}

@@ -1,0 +1,44 @@
+import { type CityListQuery, type CityRecord, type CityRecordPage, DEFAULT_CITY_PAGE_SIZE } from '@civic/contract';
+import { type RawBuilder, sql } from 'kysely';
+import type { Dependencies } from '../../dependencies';
+import { createNotFoundError } from '../../http/RequestError';
+import type { RecordStore } from './recordStore';
+
+/** The cursor is the `id` of the page's first record. */
+export async function selectRecordPage<Row extends CityRecord, Input>(
+  dependencies: Dependencies,
+  store: RecordStore<Row, Input>,
+  { cursor, pageSize = DEFAULT_CITY_PAGE_SIZE, ...filters }: CityListQuery,
+): Promise<CityRecordPage<Row>> {
+  const matches = store.buildQuery(dependencies, filters);
+  const sortKey = sql.join(store.sortColumns.map((column) => sql.ref(column)));
+  const isOnOrAfterCursor = cursor
+    ? sql`(${sortKey}) >= (select ${sortKey} from (${buildRecordQuery(dependencies, store, cursor)}) as first_record)`
+    : sql`true`;
+
+  const { rows } = await sql<Row>`
+    select * from ${matches} as records where ${isOnOrAfterCursor} order by ${sortKey} limit ${pageSize + 1}
+  `.execute(dependencies.database);
+  const { totalCount } = await dependencies.database
+    .selectNoFrom(sql<number>`(select count(*)::integer from ${matches} as records)`.as('totalCount'))
+    .executeTakeFirstOrThrow();
+  return { items: rows.slice(0, pageSize), nextCursor: rows[pageSize]?.id ?? null, totalCount };
+}
+
+export async function getRecord<Row extends CityRecord, Input>(
+  dependencies: Dependencies,
+  store: RecordStore<Row, Input>,
+  id: string,
+): Promise<Row> {
+  const [record] = (await buildRecordQuery(dependencies, store, id).execute(dependencies.database)).rows;
+  if (!record) throw createNotFoundError('Record', id);
+  return record;
+}
+
+function buildRecordQuery<Row extends CityRecord, Input>(
+  dependencies: Dependencies,
+  store: RecordStore<Row, Input>,
+  id: string,
+): RawBuilder<Row> {
+  return sql`select * from ${store.buildQuery(dependencies, {})} as records where id = ${id}`;
+}

@@ -1,0 +1,47 @@
+import {
+  type AreaInput,
+  type AreaRecord,
+  areaResource,
+  createAreaId,
+  getPositionError,
+  referenceCodeSchema,
+} from '@civic/contract';
+import { sql } from 'kysely';
+import { selectAreas } from '../../city/queries';
+import { checkUniqueness } from '../checkUniqueness';
+import { buildSearchCondition, buildVersionColumn } from '../expressions';
+import type { RecordStore } from '../recordStore';
+
+export const areaStore: RecordStore<AreaRecord, AreaInput> = {
+  resource: areaResource,
+  idSchema: referenceCodeSchema,
+  sortColumns: ['name', 'id'],
+
+  buildQuery({ database }, { search, wardNo }) {
+    const query = database
+      .selectFrom('areas')
+      .selectAll()
+      .select(buildVersionColumn('areas'))
+      .where(buildSearchCondition(sql`name, name_telugu, locality, locality_telugu, postcode`, search));
+    return wardNo ? query.where('wardNo', '=', wardNo) : query;
+  },
+
+  async checkFields(transaction, input, record) {
+    const areas = await selectAreas(transaction);
+    const equalAreas = areas.filter(({ name }) => name.toLowerCase() === input.name.toLowerCase());
+    return { name: checkUniqueness(equalAreas, record), position: getPositionError(areas, input) };
+  },
+
+  async insert(transaction, input) {
+    const id = createAreaId(input.name, new Set((await selectAreas(transaction)).map((area) => area.id)));
+    await transaction
+      .insertInto('areas')
+      .values({ ...input, id })
+      .execute();
+    return { id };
+  },
+
+  // areas_locality_trigger moves the area's sanitation complaints to the feed of a changed locality.
+  update: (transaction, id, input) => transaction.updateTable('areas').set(input).where('id', '=', id).execute(),
+  getAuditSubject: ({ name }) => ({ dataset: 'areas', name }),
+};

@@ -1,0 +1,100 @@
+import {
+  areaResource,
+  createCityRecord,
+  createComplaint,
+  getCityRecord,
+  getComplaint,
+  listAreas,
+  listSanitationFeed,
+  updateCityRecord,
+} from '@civic/contract';
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { buildComplaintRequest } from '../support/complaints';
+import { uploadTestPhoto } from '../support/photos';
+import { createCitizen } from '../support/users';
+import { test } from './support';
+
+// Areas outlive a test, so each test changes areas of its own.
+
+async function editArea(editor, id, changes) {
+  const area = await getCityRecord(editor.connection, areaResource, id);
+  return updateCityRecord(editor.connection, areaResource, area, { ...area, ...changes });
+}
+
+async function reportSanitation(citizen) {
+  const { name, mobile, areaId, connection } = citizen;
+  const photoIds = [(await uploadTestPhoto(citizen)).id];
+  const fields = { kind: 'sanitation', category: 'garbageDump', name, mobile, areaId, photoIds };
+  return createComplaint(connection, buildComplaintRequest(fields));
+}
+
+async function countFeedItems(citizen) {
+  return (await listSanitationFeed(citizen.connection, {})).items.length;
+}
+
+async function countBlockedQueries({ database }) {
+  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return (await query.execute(database)).rows.length;
+}
+
+test('offers a new area to residents who register', async ({ testServer, editor }) => {
+  const neighbour = await getCityRecord(editor.connection, areaResource, 'rushikonda');
+
+  await createCityRecord(editor.connection, areaResource, { ...neighbour, name: 'IT Hill', lat: 17.8 });
+
+  const { items } = await listAreas(testServer.guestConnection);
+  expect(items).toContainEqual(expect.objectContaining({ id: 'it-hill', name: 'IT Hill', locality: 'Rushikonda' }));
+});
+
+test("refuses another area's name", async ({ editor }) => {
+  const request = editArea(editor, 'rushikonda', { name: 'madhurawada' });
+
+  await expect(request).rejects.toMatchObject({ fields: { name: 'duplicateRecord' } });
+});
+
+test('keeps the feed of a renamed locality', async ({ testServer, editor }) => {
+  const citizen = await createCitizen(testServer, { areaId: 'kommadi' });
+  await reportSanitation(citizen);
+
+  await editArea(editor, 'kommadi', { name: 'Kommadi Junction', locality: 'Kommadi Junction' });
+
+  expect(await countFeedItems(citizen)).toBe(1);
+});
+
+test('moves only its own complaints when an area leaves a shared locality', async ({ testServer, editor }) => {
+  await editArea(editor, 'chittivalasa', { locality: 'Bheemili' });
+  const movingCitizen = await createCitizen(testServer, { areaId: 'chittivalasa' });
+  const stayingCitizen = await createCitizen(testServer, { areaId: 'bheemili' });
+  for (const citizen of [movingCitizen, stayingCitizen, stayingCitizen]) await reportSanitation(citizen);
+
+  await editArea(editor, 'chittivalasa', { locality: 'Chittivalasa' });
+
+  expect([await countFeedItems(movingCitizen), await countFeedItems(stayingCitizen)]).toEqual([1, 2]);
+});
+
+test('keeps a complaint in the feed if it arrives while its locality is being renamed', async ({ testServer }) => {
+  const citizen = await createCitizen(testServer, { areaId: 'paradesipalem' });
+  const rename = await testServer.database.startTransaction().execute();
+  await rename.updateTable('areas').set({ locality: 'Paradesi Palem' }).where('id', '=', 'paradesipalem').execute();
+
+  const submission = reportSanitation(citizen);
+  try {
+    await expect.poll(() => countBlockedQueries(testServer), { timeout: 10_000 }).toBe(1);
+  } finally {
+    await rename.commit().execute();
+  }
+  await submission;
+
+  expect(await countFeedItems(citizen)).toBe(1);
+});
+
+test("gives an area's new ward only to later complaints", async ({ testServer, editor }) => {
+  const citizen = await createCitizen(testServer, { areaId: 'chepaluppada' });
+  const earlierComplaint = await reportSanitation(citizen);
+
+  await editArea(editor, 'chepaluppada', { wardNo: 99 });
+
+  expect(await getComplaint(citizen.connection, earlierComplaint.id)).toMatchObject({ wardNo: 4 });
+  expect(await reportSanitation(citizen)).toMatchObject({ wardNo: 99 });
+});
