@@ -15,6 +15,20 @@ const FIELD_ERROR_MESSAGES: Partial<Record<FieldErrorCode, string>> = {
   wrongResetCode: 'This code is wrong or no longer works. Check it, or ask for a new one.',
   tooLong: 'This is too long. Shorten it.',
   invalidCharacters: 'This has characters that cannot be saved. Type it instead of pasting.',
+  unknownOfficer: 'This officer is no longer active. Choose another.',
+  duplicateRecord: 'This is already in the list.',
+  invalidBinId: 'Use English letters and digits, like 18-032.',
+  invalidWardNo: 'Enter a ward number, like 18.',
+  invalidCoordinates: 'Enter the latitude and longitude, like 17.7431, 83.3381. A short map link does not hold them.',
+  swappedCoordinates: 'The latitude and longitude are swapped. The latitude comes first.',
+  outsideCity: 'This position is outside the city.',
+  invalidPhone: 'Enter one phone number without an extension, like 0891 256 1234.',
+  phoneOrEmailRequired: 'Enter a phone number, an email address or both.',
+  invalidPostcode: 'Enter the 6 digits of the PIN code.',
+  invalidDueHours: 'Enter a whole number of hours, from 1 to 8,760.',
+  futureMonth: 'This month has not begun yet.',
+  invalidAmount: 'Enter an amount in rupees, like 48,20,00,000 or 48.2 crore.',
+  invalidCount: 'Enter a whole number, like 1,08,130.',
 };
 
 export function getErrorMessage(error: unknown): string {
@@ -25,7 +39,7 @@ export function getErrorMessage(error: unknown): string {
 /** Translates the code that a contract schema reports as `error.message`. */
 export function getFieldErrorMessage(
   error: { message?: string } | undefined,
-  requiredMessage: string,
+  requiredMessage = 'Fill this in.',
 ): string | undefined {
   if (!error) return undefined;
   const code = parseFieldErrorCode(error.message);

@@ -1,0 +1,67 @@
+import { type AreaInput, areaInputSchema, type AreaRecord, positionTextSchema } from '@civic/contract';
+import { SimpleGrid } from '@mantine/core';
+import { InfoIcon } from '@phosphor-icons/react';
+import type { ReactElement } from 'react';
+import { Notice } from '../../../ui/Notice';
+import { useAreas } from '../../city/queries';
+import { EditDialog } from '../form/EditDialog';
+import { PositionField } from '../form/PositionField';
+import { flattenPosition, formatPositionValue } from '../form/positionValue';
+import { SuggestionField } from '../form/SuggestionField';
+import { TextField } from '../form/TextField';
+import { useRecordForm } from '../form/useRecordForm';
+import type { RecordDialogProps } from '../recordType';
+
+const EMPTY_TEXT_FIELDS = { name: '', nameTelugu: '', locality: '', localityTelugu: '', postcode: '' };
+
+const formSchema = areaInputSchema
+  .omit({ lat: true, lng: true })
+  .extend({ position: positionTextSchema })
+  .transform(flattenPosition);
+
+export function AreaDialog(props: RecordDialogProps<AreaRecord, AreaInput>): ReactElement {
+  const areas = useAreas();
+  const { form, dialogProps } = useRecordForm(props, formSchema, (area) => ({
+    ...(area ?? EMPTY_TEXT_FIELDS),
+    wardNo: String(area?.wardNo ?? ''),
+    position: formatPositionValue(area),
+  }));
+  const { control } = form;
+  const changedFields = props.record && form.formState.dirtyFields;
+
+  function copyTeluguLocality(locality: string): void {
+    const area = areas.find((candidate) => candidate.locality === locality);
+    if (area) form.setValue('localityTelugu', area.localityTelugu, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <EditDialog {...dialogProps}>
+      <SimpleGrid cols={2} spacing="lg">
+        <TextField control={control} name="name" label="Name" data-autofocus />
+        <TextField control={control} name="nameTelugu" label="Name in Telugu" lang="te" />
+        <SuggestionField
+          control={control}
+          name="locality"
+          label="Locality"
+          suggestions={areas.map(({ locality }) => locality)}
+          onOptionSubmit={copyTeluguLocality}
+        />
+        <TextField control={control} name="localityTelugu" label="Locality in Telugu" lang="te" />
+        <TextField
+          control={control}
+          name="wardNo"
+          label="Ward"
+          inputMode="numeric"
+          description={changedFields?.wardNo && 'Existing complaints keep their ward.'}
+        />
+        <TextField control={control} name="postcode" label="PIN code" inputMode="numeric" />
+      </SimpleGrid>
+      {changedFields?.locality && (
+        <Notice tone="info" icon={InfoIcon} title="The areas of one locality share a sanitation feed">
+          This area’s residents and its sanitation complaints will move to the new locality’s feed.
+        </Notice>
+      )}
+      <PositionField control={control} name="position" pinIcon={props.recordType.icon} />
+    </EditDialog>
+  );
+}

@@ -1,0 +1,73 @@
+import { type BinInput, binInputSchema, type BinRecord, positionTextSchema } from '@civic/contract';
+import { Group } from '@mantine/core';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { getFieldErrorMessage } from '../../../ui/errorMessages';
+import { EditDialog } from '../form/EditDialog';
+import { PositionField, useCityPosition } from '../form/PositionField';
+import { flattenPosition, formatPositionValue } from '../form/positionValue';
+import { TextField } from '../form/TextField';
+import { useRecordForm } from '../form/useRecordForm';
+import type { RecordDialogProps } from '../recordType';
+import { OfficerSelect } from './OfficerSelect';
+import { useSuggestedWardNo } from './queries';
+
+const formSchema = binInputSchema
+  .omit({ lat: true, lng: true })
+  .extend({ position: positionTextSchema })
+  .transform(flattenPosition);
+
+export function BinDialog(props: RecordDialogProps<BinRecord, BinInput>): ReactElement {
+  const { record, recordType } = props;
+  const { form, dialogProps } = useRecordForm(props, formSchema, (bin) => ({
+    id: bin?.id ?? '',
+    position: formatPositionValue(bin),
+    wardNo: String(bin?.wardNo ?? ''),
+    officerUid: bin?.officerUid ?? null,
+  }));
+  const { control, setValue } = form;
+  const [positionText, wardText] = useWatch({ control, name: ['position', 'wardNo'] });
+  const wardNo = binInputSchema.shape.wardNo.safeParse(wardText).data;
+  const suggestedWardNo = useSuggestedWardNo(useCityPosition(positionText));
+
+  // Focus on the ward field ends this, so that a late suggestion cannot mix with what the user types.
+  const [isWardAutomatic, setIsWardAutomatic] = useState(!record);
+  useEffect(() => {
+    if (isWardAutomatic && suggestedWardNo) setValue('wardNo', String(suggestedWardNo), { shouldValidate: true });
+  }, [isWardAutomatic, suggestedWardNo, setValue]);
+
+  const wardHint = suggestedWardNo && suggestedWardNo !== wardNo && `The pin suggests ${suggestedWardNo}.`;
+
+  return (
+    <EditDialog {...dialogProps} title={record ? `Edit bin ${record.id}` : dialogProps.title}>
+      {!record && (
+        <TextField
+          control={control}
+          name="id"
+          label="Bin number"
+          description="It is printed on the label, like 18-032, and cannot be changed later."
+          data-autofocus
+        />
+      )}
+      <PositionField control={control} name="position" pinIcon={recordType.icon} />
+      <Group align="flex-start" gap="lg">
+        <TextField
+          control={control}
+          name="wardNo"
+          label="Ward"
+          inputMode="numeric"
+          description={wardHint}
+          w={150}
+          onFocus={() => setIsWardAutomatic(false)}
+        />
+        <Controller
+          control={control}
+          name="officerUid"
+          render={({ field, fieldState }) => (
+            <OfficerSelect {...field} wardNo={wardNo} error={getFieldErrorMessage(fieldState.error)} />
+          )}
+        />
+      </Group>
+    </EditDialog>
+  );
+}

@@ -1,0 +1,113 @@
+import { type Area, type BinInput, type BinRecord, binResource } from '@civic/contract';
+import { Button, Group, Title } from '@mantine/core';
+import { PrinterIcon, TrashIcon } from '@phosphor-icons/react';
+import { type ReactElement, useState } from 'react';
+import { FilterSelect } from '../../../ui/FilterSelect';
+import { useAreas } from '../../city/queries';
+import { WardFilter } from '../../city/WardFilter';
+import { formatQuantity } from '../formatQuantity';
+import { RecordListPage } from '../list/RecordListPage';
+import { RecordMap } from '../list/RecordMap';
+import { useCityFilters } from '../list/useCityFilters';
+import { useRecordListQuery } from '../queries';
+import { COORDINATES_PROPERTY, createNearestAreaProperty, type RecordType } from '../recordType';
+import { BinDialog } from './BinDialog';
+import { LabelPreview } from './LabelSheets';
+import { type LabelSource, PrintLabelsDialog } from './PrintLabelsDialog';
+import { useBinOfficersQuery } from './queries';
+import { useBinSelection } from './useBinSelection';
+
+function createBinType(areas: Area[]): RecordType<BinRecord, BinInput> {
+  return {
+    resource: binResource,
+    pagePath: '/bins',
+    importDataset: 'bins',
+    icon: TrashIcon,
+    noun: 'bin',
+    pluralNoun: 'bins',
+    purpose: 'Residents scan a bin’s label, and its officer gets the complaint.',
+    deactivationEffect: 'The app will no longer accept its label. Its open complaints stay open.',
+    searchLabel: 'Search bin number',
+    title: { label: 'Bin number', format: ({ id }) => id },
+    properties: [
+      createNearestAreaProperty(areas),
+      { label: 'Ward', column: 'secondary', format: ({ wardNo }) => String(wardNo) },
+      { label: 'Officer', column: 'primary', format: ({ officerName }) => officerName ?? 'No officer' },
+      COORDINATES_PROPERTY,
+    ],
+    dialog: BinDialog,
+  };
+}
+
+export function BinsPage(): ReactElement {
+  const recordType = createBinType(useAreas());
+  const { filters } = useCityFilters();
+  const { selectedBins, selectionColumn } = useBinSelection(useRecordListQuery(binResource, filters).data?.records);
+  const [labelSource, setLabelSource] = useState<LabelSource | null>(null);
+  const hasSelection = selectedBins.length > 0;
+
+  const printButton = (
+    <Button
+      variant="light"
+      flex="none"
+      leftSection={<PrinterIcon weight="bold" />}
+      onClick={() => setLabelSource(hasSelection ? { bins: selectedBins } : { filters })}
+    >
+      Print {hasSelection ? formatQuantity(selectedBins.length, 'label') : 'labels'}
+    </Button>
+  );
+
+  function renderDetails(bin: BinRecord): ReactElement {
+    return (
+      <>
+        <RecordMap position={bin} icon={TrashIcon} />
+        {bin.active && (
+          <div>
+            <Group justify="space-between" mb="xs">
+              <Title order={3}>Label</Title>
+              <Button variant="subtle" size="compact-md" onClick={() => setLabelSource({ bins: [bin] })}>
+                Print this label
+              </Button>
+            </Group>
+            <LabelPreview bin={bin} />
+          </div>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <RecordListPage
+        title="Bins"
+        recordType={recordType}
+        extraAction={printButton}
+        extraFilters={<BinFilters />}
+        selectionColumn={selectionColumn}
+        renderDetails={renderDetails}
+      />
+      {labelSource && <PrintLabelsDialog source={labelSource} onClose={() => setLabelSource(null)} />}
+    </>
+  );
+}
+
+function BinFilters(): ReactElement {
+  const { filters, setFilter } = useCityFilters();
+  const officers = useBinOfficersQuery().data ?? [];
+
+  return (
+    <>
+      <WardFilter value={filters.wardNo} onChange={(wardNo) => setFilter('wardNo', wardNo)} />
+      <FilterSelect
+        label="Officer"
+        resetLabel="All officers"
+        options={[
+          { value: 'none', label: 'No officer' },
+          ...officers.map(({ uid, name }) => ({ value: uid, label: name })),
+        ]}
+        value={filters.officerUid}
+        onChange={(officerUid) => setFilter('officerUid', officerUid)}
+      />
+    </>
+  );
+}

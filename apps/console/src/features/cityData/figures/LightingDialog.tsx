@@ -1,0 +1,47 @@
+import { getCityFigures, type LightingInput, lightingInputSchema, saveLightingFigures } from '@civic/contract';
+import { SimpleGrid } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { useServices } from '../../../services';
+import { showConfirmation } from '../../../ui/showConfirmation';
+import { EditDialog } from '../form/EditDialog';
+import { TextField } from '../form/TextField';
+import { useEditForm } from '../form/useEditForm';
+
+interface LightingDialogProps {
+  counts: LightingInput | null;
+  onClose: () => void;
+}
+
+function formatCount(count: number | undefined): string {
+  return count?.toLocaleString('en-IN') ?? '';
+}
+
+export function LightingDialog({ counts, onClose }: LightingDialogProps): ReactElement {
+  const { connection } = useServices();
+  const { form, editState } = useEditForm({
+    schema: lightingInputSchema,
+    initialData: counts,
+    getFormValues: (data) => ({ working: formatCount(data?.working), faulty: formatCount(data?.faulty) }),
+    describeData: (data) => [`Working: ${formatCount(data?.working)}`, `Faulty: ${formatCount(data?.faulty)}`],
+    saveData: (input, previousCounts) => saveLightingFigures(connection, { ...input, previousCounts }),
+    fetchLatestData: async () => (await getCityFigures(connection)).streetLighting,
+    onSaved() {
+      showConfirmation('Street lighting saved.');
+      onClose();
+    },
+  });
+
+  return (
+    <EditDialog
+      {...editState}
+      title="Street lighting"
+      subtitle="The number of lights in the whole city."
+      onClose={onClose}
+    >
+      <SimpleGrid cols={2} spacing="lg">
+        <TextField control={form.control} name="working" label="Working" inputMode="numeric" data-autofocus />
+        <TextField control={form.control} name="faulty" label="Faulty" inputMode="numeric" />
+      </SimpleGrid>
+    </EditDialog>
+  );
+}

@@ -1,0 +1,29 @@
+import { Autocomplete, type AutocompleteProps } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { getFieldErrorMessage } from '../../../ui/errorMessages';
+import { DROPDOWN_PROPS } from './dropdownProps';
+import { type FieldProps } from './TextField';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+/** A text field that offers the values in use, so that one group of records does not get two spellings. */
+export function SuggestionField<Values extends FieldValues, Output>({
+  control,
+  name,
+  suggestions,
+  ...inputProps
+}: FieldProps<Values, Output> & AutocompleteProps & { suggestions: string[] }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+
+  return (
+    <Autocomplete
+      {...field}
+      {...DROPDOWN_PROPS}
+      data={[...new Set(suggestions)].sort()}
+      limit={MAX_SUGGESTION_COUNT}
+      error={getFieldErrorMessage(fieldState.error)}
+      {...inputProps}
+    />
+  );
+}

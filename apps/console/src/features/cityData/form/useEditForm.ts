@@ -1,0 +1,96 @@
+import { ApiError, isEditConflictError } from '@civic/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod';
+import { useRefreshCityData } from '../queries';
+
+/** `Stored` is what the server holds, `Values` what the fields hold, and `Output` the validated values. */
+interface EditFormOptions<Stored, Values, Output, Result> {
+  schema: z.ZodType<Output, Values>;
+  initialData: Stored;
+  getFormValues: (data: Stored) => DefaultValues<NoInfer<Values>>;
+  /** Returns one line for each property, from which a conflict's changes are listed. */
+  describeData: (data: Stored) => string[];
+  /** Must reject with an edit conflict if the server no longer holds `baseData`. */
+  saveData: (output: Output, baseData: Stored) => Promise<Result>;
+  fetchLatestData: (output: Output) => Promise<Stored>;
+  onSaved: (result: Result) => void;
+}
+
+export interface EditState {
+  isSubmitting: boolean;
+  hasUnsavedInput: boolean;
+  /** What someone else changed before the last attempt to save, or null if it met no conflict. */
+  conflictingChanges: string[] | null;
+  /** A failure that neither a field's error nor `conflictingChanges` explains. */
+  failure: Error | null;
+  onSubmit: () => unknown;
+}
+
+interface EditForm<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  editState: EditState;
+}
+
+/** After an edit conflict the form takes the other person's values, except in the fields that this user has changed. */
+export function useEditForm<Stored, Values extends FieldValues, Output, Result>(
+  options: EditFormOptions<Stored, Values, Output, Result>,
+): EditForm<Values, Output> {
+  const { schema, initialData, getFormValues, describeData, saveData, fetchLatestData, onSaved } = options;
+  const refreshCityData = useRefreshCityData();
+  const [baseData, setBaseData] = useState(initialData);
+  const [conflictingChanges, setConflictingChanges] = useState<string[] | null>(null);
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: getFormValues(initialData),
+  });
+
+  function mergeLatestData(latestData: Stored): void {
+    const baseLines = describeData(baseData);
+    setConflictingChanges(describeData(latestData).filter((line) => !baseLines.includes(line)));
+    setBaseData(latestData);
+    form.reset(getFormValues(latestData), { keepDirtyValues: true });
+    void refreshCityData();
+  }
+
+  function isFieldName(name: string): name is Path<Values> {
+    return name in form.getValues();
+  }
+
+  /** Rethrows an `error` that names no field of the form. */
+  function showFieldErrors(error: unknown): void {
+    const fieldErrors = error instanceof ApiError ? error.fields : {};
+    const fieldNames = Object.keys(fieldErrors).filter(isFieldName);
+    if (fieldNames.length === 0) throw error;
+    fieldNames.forEach((name, index) =>
+      form.setError(name, { message: fieldErrors[name] }, { shouldFocus: index === 0 }),
+    );
+  }
+
+  async function submitForm(output: Output): Promise<void> {
+    setConflictingChanges(null);
+    try {
+      const result = await saveData(output, baseData);
+      await refreshCityData();
+      onSaved(result);
+    } catch (error) {
+      if (isEditConflictError(error)) mergeLatestData(await fetchLatestData(output));
+      else showFieldErrors(error);
+    }
+  }
+
+  const mutation = useMutation({ mutationFn: submitForm });
+  return {
+    form,
+    editState: {
+      isSubmitting: mutation.isPending,
+      // keepDirtyValues works only if `dirtyFields` is read during rendering.
+      hasUnsavedInput: Object.values(form.formState.dirtyFields).some(Boolean),
+      conflictingChanges,
+      failure: mutation.error,
+      onSubmit: form.handleSubmit((output) => mutation.mutate(output)),
+    },
+  };
+}

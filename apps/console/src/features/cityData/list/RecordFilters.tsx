@@ -1,0 +1,47 @@
+import type { CityRecord } from '@civic/contract';
+import { Group, Text } from '@mantine/core';
+import type { ReactElement, ReactNode } from 'react';
+import { FilterSelect } from '../../../ui/FilterSelect';
+import { SearchField } from '../../../ui/SearchField';
+import { formatQuantity } from '../formatQuantity';
+import type { RecordType } from '../recordType';
+import { useCityFilters } from './useCityFilters';
+
+interface RecordFiltersProps<Row extends CityRecord, Input> {
+  recordType: RecordType<Row, Input>;
+  totalCount: number | undefined;
+  /** Further filters. */
+  children: ReactNode;
+}
+
+export function RecordFilters<Row extends CityRecord, Input>({
+  recordType: { searchLabel, noun, pluralNoun, deactivationEffect },
+  totalCount,
+  children,
+}: RecordFiltersProps<Row, Input>): ReactElement {
+  const { filters, setFilter } = useCityFilters();
+
+  return (
+    <Group gap="sm">
+      <SearchField label={searchLabel} value={filters.search ?? ''} onChange={(text) => setFilter('search', text)} />
+      <Text aria-live="polite" c="dimmed" flex="auto" pl="xs">
+        {totalCount !== undefined && formatQuantity(totalCount, noun, pluralNoun)}
+      </Text>
+      <Group gap="sm">
+        {children}
+        {deactivationEffect && (
+          <FilterSelect
+            label="Status"
+            resetLabel="All statuses"
+            options={[
+              { value: 'active', label: 'Active' },
+              { value: 'inactive', label: 'Inactive' },
+            ]}
+            value={filters.status}
+            onChange={(status) => setFilter('status', status)}
+          />
+        )}
+      </Group>
+    </Group>
+  );
+}

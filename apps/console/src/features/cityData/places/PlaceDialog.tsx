@@ -1,0 +1,40 @@
+import { type PoiInput, poiInputSchema, type PoiRecord, positionTextSchema } from '@civic/contract';
+import { Textarea } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { getFieldErrorMessage } from '../../../ui/errorMessages';
+import { EditDialog } from '../form/EditDialog';
+import { PositionField } from '../form/PositionField';
+import { flattenPosition, formatPositionValue } from '../form/positionValue';
+import { TextField } from '../form/TextField';
+import { useRecordForm } from '../form/useRecordForm';
+import type { RecordDialogProps } from '../recordType';
+
+const formSchema = poiInputSchema
+  .omit({ lat: true, lng: true })
+  .extend({ position: positionTextSchema })
+  .transform(flattenPosition);
+
+export function PlaceDialog(props: RecordDialogProps<PoiRecord, PoiInput>): ReactElement {
+  const { icon, fixedFilters } = props.recordType;
+  const { form, dialogProps } = useRecordForm(props, formSchema, (place) => ({
+    kind: place?.kind ?? fixedFilters?.kind,
+    name: place?.name ?? '',
+    details: place?.details ?? '',
+    position: formatPositionValue(place),
+  }));
+
+  return (
+    <EditDialog {...dialogProps}>
+      <TextField control={form.control} name="name" label="Name" data-autofocus />
+      <Textarea
+        {...form.register('details')}
+        label="Details (optional)"
+        placeholder="Opening hours, or how to find it"
+        size="md"
+        rows={2}
+        error={getFieldErrorMessage(form.formState.errors.details)}
+      />
+      <PositionField control={form.control} name="position" pinIcon={icon} />
+    </EditDialog>
+  );
+}

@@ -1,0 +1,129 @@
+import { binResource, DEFAULT_CITY_PAGE_SIZE, getCityRecord } from '@civic/contract';
+import { expect } from '@playwright/test';
+import {
+  BIN_LIST_URL_PATTERN,
+  causeEditConflict,
+  clickSave,
+  connectAsEditor,
+  createBins,
+  fillFields,
+  getField,
+  openCityDialog,
+  saveDialog,
+} from '../../support/cityData';
+import { abortRequests, getQueueRows, selectFilter, signInToConsole } from '../../support/console';
+import { test } from '../../support/test';
+
+function getBinPanel(page) {
+  return page.getByRole('region', { name: 'Bin details' });
+}
+
+test('adds a bin in the ward of its pasted coordinates', async ({ page, serverUrl }) => {
+  const dialog = await openCityDialog(page, serverUrl, 'bins', 'Add bin');
+
+  await fillFields(dialog, { 'Bin number': '07/101', Coordinates: 'https://www.google.com/maps/@17.811,83.3648,17z' });
+  await expect(getField(dialog, 'Ward')).toHaveValue('7');
+  await selectFilter(page, 'Responsible officer', 'K. Raju, Sanitary Inspector');
+  await saveDialog(dialog);
+
+  await expect(getBinPanel(page).getByRole('definition')).toHaveText([
+    'Madhurawada',
+    '7',
+    'K. Raju',
+    '17.81100, 83.36480',
+  ]);
+});
+
+test('keeps a typed ward when the pin moves', async ({ page, serverUrl }) => {
+  const dialog = await openCityDialog(page, serverUrl, 'bins', 'Add bin');
+
+  await fillFields(dialog, { Ward: '6', Coordinates: '17.811, 83.3648' });
+
+  await expect(dialog.getByText('The pin suggests 7.')).toBeVisible();
+  await expect(getField(dialog, 'Ward')).toHaveValue('6');
+});
+
+test('places the pin with a click on the map', async ({ page, serverUrl }) => {
+  const dialog = await openCityDialog(page, serverUrl, 'bins', 'Add bin');
+
+  await dialog.getByRole('group', { name: 'Map' }).click();
+
+  await expect(getField(dialog, 'Coordinates')).toHaveValue(/^17\.72\d{3}, 83\.30\d{3}$/);
+});
+
+test('places the pin with the keyboard', async ({ page, serverUrl }) => {
+  const dialog = await openCityDialog(page, serverUrl, 'bins', 'Add bin');
+
+  await getField(dialog, 'Coordinates').press('Tab');
+  await page.keyboard.press('ArrowUp');
+
+  // The map pans with an animation.
+  await expect(async () => {
+    await page.keyboard.press('Enter');
+    expect(await getField(dialog, 'Coordinates').inputValue()).toMatch(/^17\.75\d{3}, 83\.30\d{3}$/);
+  }).toPass();
+});
+
+test('says that the coordinates are swapped', async ({ page, serverUrl }) => {
+  const dialog = await openCityDialog(page, serverUrl, 'bins', 'Add bin');
+
+  await fillFields(dialog, { 'Bin number': '18-102', Coordinates: '83.3381, 17.7431', Ward: '18' });
+  await clickSave(dialog);
+
+  await expect(getField(dialog, 'Coordinates')).toHaveAccessibleDescription(/swapped/);
+});
+
+test('saves the same input again after a network failure', async ({ page, serverUrl }) => {
+  const dialog = await openCityDialog(page, serverUrl, 'bins', 'Add bin');
+  await fillFields(dialog, { 'Bin number': '18-103', Coordinates: '17.7431, 83.3381', Ward: '18' });
+  await abortRequests(page, BIN_LIST_URL_PATTERN, { times: 1 });
+  await clickSave(dialog);
+  await expect(dialog.getByRole('alert')).toContainText("Can't reach the server");
+
+  await saveDialog(dialog);
+
+  await expect(getBinPanel(page).getByRole('heading', { name: '18-103' })).toBeVisible();
+});
+
+test("shows another editor's change, and then saves both", async ({ page, serverUrl }) => {
+  const dialog = await causeEditConflict(page, serverUrl, '18-104');
+  await expect(dialog.getByRole('listitem')).toHaveText(['Officer: S. Naidu']);
+
+  await saveDialog(dialog);
+
+  const bin = await getCityRecord(await connectAsEditor(serverUrl), binResource, '18-104');
+  expect(bin).toMatchObject({ wardNo: 19, officerName: 'S. Naidu', lat: 17.7431234 });
+});
+
+test('deactivates and reactivates a bin', async ({ page, serverUrl }) => {
+  await createBins(serverUrl, ['18-105']);
+  const dialog = await openCityDialog(page, serverUrl, 'bins/18-105?search=18-105', 'Deactivate');
+
+  await dialog.getByRole('button', { name: 'Deactivate' }).click();
+  await expect(getQueueRows(page)).toHaveText([/Inactive/]);
+
+  await getBinPanel(page).getByRole('button', { name: 'Reactivate' }).click();
+  await dialog.getByRole('button', { name: 'Reactivate' }).click();
+  await expect(getQueueRows(page)).toHaveText([/Active/]);
+});
+
+test('keeps the filters after a reload', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'admin', 'bins');
+
+  await selectFilter(page, 'Officer', 'S. Naidu');
+  await selectFilter(page, 'Ward', 'Ward 27');
+  await page.reload();
+
+  await expect(page.getByRole('combobox', { name: 'Officer' })).toHaveValue('S. Naidu');
+  await expect(getQueueRows(page)).toHaveText([/27-021/]);
+});
+
+test('loads the rest of a long list', async ({ page, serverUrl }) => {
+  const ids = Array.from({ length: DEFAULT_CITY_PAGE_SIZE + 1 }, (_value, index) => `90-${100 + index}`);
+  await createBins(serverUrl, ids, { wardNo: 90 });
+  await signInToConsole(page, serverUrl, 'admin', 'bins?wardNo=90');
+
+  await page.getByRole('button', { name: 'Show more' }).click();
+
+  await expect(getQueueRows(page).getByRole('link')).toHaveText(ids);
+});
