@@ -25,6 +25,11 @@ export function createInputError(fields: FieldErrors): RequestError {
   return new RequestError('invalidInput', `Invalid input: ${details.join(', ')}`, fields);
 }
 
+/** Refuses an uploaded file as a whole. The console shows `message`, so it is in users' words. */
+export function createFileError(message: string): RequestError {
+  return new RequestError('invalidFile', message);
+}
+
 /** An absent record and another user's record get this same error. */
 export function createNotFoundError(recordType: string, id: string): RequestError {
   return new RequestError('notFound', `${recordType} not found: id=${id}`);

@@ -3,7 +3,7 @@ import multer, { MulterError } from 'multer';
 import { promisify } from 'node:util';
 import { createInputError, RequestError } from './RequestError';
 
-const TEXT_FIELD_LIMITS = { fields: 10, fieldSize: 1_000, fieldNestingDepth: 0 };
+const TEXT_FIELD_LIMITS = { fields: 10, fieldSize: 4_000, fieldNestingDepth: 0 };
 /** An allowance for boundaries, part headers and text fields. */
 const MULTIPART_OVERHEAD_BYTES = 50_000;
 

@@ -19,6 +19,8 @@ export interface ImportField {
   label: string;
   /** Whether a file must have the column, and each row a value in it. */
   isRequired: boolean;
+  /** When a row needs a field that is not always required. */
+  condition?: string;
   example: string;
 }
 
@@ -59,17 +61,29 @@ export const IMPORT_FIELDS: Record<ImportDataset, ImportField[]> = {
   contacts: [
     { name: 'department', label: 'Department', isRequired: true, example: 'Public Health' },
     { name: 'designation', label: 'Designation', isRequired: true, example: 'Chief Medical Officer' },
-    { name: 'phone', label: 'Phone', isRequired: true, example: '0891 200 0101' },
-    { name: 'email', label: 'Email', isRequired: true, example: 'health@example.org' },
+    { name: 'phone', label: 'Phone', isRequired: false, condition: 'This or email', example: '0891 200 0101' },
+    { name: 'email', label: 'Email', isRequired: false, condition: 'This or phone', example: 'health@example.org' },
   ],
   areas: [
     { name: 'name', label: 'Name', isRequired: true, example: 'MVP Sector 4' },
-    { name: 'nameTelugu', label: 'Name in Telugu', isRequired: false, example: 'ఎంవీపీ సెక్టార్ 4' },
+    {
+      name: 'nameTelugu',
+      label: 'Name in Telugu',
+      isRequired: false,
+      condition: 'For new areas',
+      example: 'ఎంవీపీ సెక్టార్ 4',
+    },
     { name: 'locality', label: 'Locality', isRequired: true, example: 'MVP Colony' },
-    { name: 'localityTelugu', label: 'Locality in Telugu', isRequired: false, example: 'ఎంవీపీ కాలనీ' },
+    {
+      name: 'localityTelugu',
+      label: 'Locality in Telugu',
+      isRequired: false,
+      condition: 'For new areas',
+      example: 'ఎంవీపీ కాలనీ',
+    },
     WARD_FIELD,
     ...POSITION_FIELDS,
-    { name: 'postcode', label: 'PIN code', isRequired: false, example: '530017' },
+    { name: 'postcode', label: 'PIN code', isRequired: false, condition: 'For new areas', example: '530017' },
   ],
   metrics: [
     { name: 'key', label: 'Figure', isRequired: false, example: 'Revenue or Street lighting' },

@@ -6,7 +6,7 @@ export const MAX_IMPORT_MEGABYTES = 10;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 2 ** 20;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
 /** The longest list of errors, or of skipped rows, in a result. */
-export const MAX_REPORTED_ROW_COUNT = 100;
+export const MAX_REPORTED_ROW_COUNT = 1_000;
 
 export const importParamsSchema = z.object({ dataset: importDatasetSchema });
 /** Strict, so that a misspelt `dryRun` cannot write. */

@@ -34,12 +34,12 @@ export function ColumnGuide({ dataset }: { dataset: ImportDataset }): ReactEleme
       </Group>
       <div className={classes.frame}>
         <DataTable label="Columns" columns={COLUMNS}>
-          {IMPORT_FIELDS[dataset].map(({ name, label, isRequired, example }) => (
+          {IMPORT_FIELDS[dataset].map(({ name, label, isRequired, condition = 'Optional', example }) => (
             <tr key={name}>
               <Text component="td" fw={600}>
                 {label}
               </Text>
-              <td>{isRequired ? 'Required' : 'Optional'}</td>
+              <td>{isRequired ? 'Required' : condition}</td>
               <Text component="td" c="dimmed">
                 {example}
               </Text>

@@ -4,6 +4,7 @@ import { InfoIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { Notice } from '../../ui/Notice';
 import { ColumnMatches } from './ColumnMatches';
+import { formatShortList } from './labels';
 import { RowCounts } from './RowCounts';
 import { RowErrors } from './RowErrors';
 
@@ -47,7 +48,7 @@ export function ImportPreview({ dataset, preview, choices, onChange }: ImportPre
       )}
       {skippedRows.length > 0 && (
         <Notice tone="neutral" icon={InfoIcon} title="Totals, notes and repeated headings are left out">
-          {skippedRows.map(({ rowNumber, text }) => `Row ${rowNumber}: ${text}`).join(' · ')}
+          {formatShortList(skippedRows.map(({ rowNumber, text }) => `“${text}” (row ${rowNumber})`))}
         </Notice>
       )}
     </>

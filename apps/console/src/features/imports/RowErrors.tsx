@@ -18,7 +18,8 @@ export function RowErrors({ preview: { errors, invalidCount, format } }: { previ
         <Title order={3}>{formatQuantity(invalidCount, rowLabel.toLowerCase())} to correct</Title>
         <Text size="sm" c="dimmed">
           Correct the file, save it and choose it again.
-          {errors.length === MAX_REPORTED_ROW_COUNT && ` These are the first ${MAX_REPORTED_ROW_COUNT} problems.`}
+          {errors.length === MAX_REPORTED_ROW_COUNT &&
+            ` These are the first ${formatQuantity(MAX_REPORTED_ROW_COUNT, 'problem')}.`}
         </Text>
       </div>
       <Box role="group" aria-label="List of problems" tabIndex={0} className={classes.frame} mah={236}>

@@ -1,0 +1,47 @@
+import { formatInstant, LANGUAGES } from '@civic/contract';
+import { millisecondsInDay } from 'date-fns/constants';
+import { CellProblem } from './cellSchema';
+
+/** Spreadsheets store a date as the number of days since this one. */
+const SERIAL_DATE_EPOCH_MS = Date.UTC(1899, 11, 30);
+const TIME_OF_DAY = /[t ]\d{1,2}:\d\d.*$/;
+const MIN_MONTH_NAME_LENGTH = 3;
+const MONTH_NAMES = Array.from({ length: 12 }, (_, index) =>
+  LANGUAGES.map((language) => formatInstant(new Date(Date.UTC(2000, index)), 'month', language).toLowerCase()),
+);
+
+/** In these patterns a space stands for any separator. */
+const MONTH_PATTERNS = [
+  /^(?<year>\d{4}) (?<month>\S+)(?: \d\d?)?$/, // 2026-03, 2026/03/31, 2026 March
+  /^(?<month>\S+) (?<year>\d{4})$/, // 03/2026, March 2026
+  /^(?<month>\D+) (?<year>\d\d)$/, // Mar-26
+  /^(?<month>\D+) \d\d? (?<year>\d{4})$/, // March 31, 2026
+  /^\d\d? (?<month>\S+) (?<year>\d\d|\d{4})$/, // 31/03/2026, 31-Mar-26
+  /^(?<month>\d\d?) \d\d? (?<year>\d\d|\d{4})$/, // 3/31/2026
+];
+
+/** Returns the month of a date or a month as "2026-03". */
+export function parseMonth(text: string): string | CellProblem {
+  if (/^\d{5}$/.test(text))
+    return new Date(SERIAL_DATE_EPOCH_MS + Number(text) * millisecondsInDay).toISOString().slice(0, 7);
+  const words = text
+    .toLowerCase()
+    .replace(TIME_OF_DAY, '')
+    .replace(/[\s,./'’-]+/g, ' ');
+  const [month, otherMonth] = new Set(MONTH_PATTERNS.flatMap((pattern) => matchMonth(pattern, words) ?? []));
+  if (otherMonth)
+    return new CellProblem('could have the day or the month first. Write the month’s name, like Mar 2026.');
+  return month ?? new CellProblem('invalidMonth');
+}
+
+function matchMonth(pattern: RegExp, words: string): string | null {
+  const { year, month } = pattern.exec(words)?.groups ?? {};
+  if (!year || !month) return null;
+  const monthNumber =
+    month.length < MIN_MONTH_NAME_LENGTH
+      ? Number(month)
+      : MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(month))) + 1;
+  return monthNumber >= 1 && monthNumber <= 12
+    ? `${year.padStart(4, '20')}-${String(monthNumber).padStart(2, '0')}`
+    : null;
+}

@@ -1,0 +1,42 @@
+import { areaInputSchema, createAreaId } from '@civic/contract';
+import type { Dependencies } from '../../../dependencies';
+import { selectAreas } from '../../city/queries';
+import type { AreaRow } from '../../city/tables';
+import { enqueueWifiMetricRefresh } from '../../dashboard/jobs';
+import { createCellSchema } from '../cells/cellSchema';
+import { createPositionSchema } from '../cells/coordinates';
+import { restoreDigits } from '../cells/numbers';
+import { wardNoCellSchema } from '../cells/wardNo';
+import { getFieldProblems, type Importer, joinKey } from '../rows/importer';
+import { upsertRecords } from './upsertRecords';
+
+type ImportedArea = Partial<AreaRow> & Pick<AreaRow, 'name' | 'locality' | 'wardNo' | 'lat' | 'lng'>;
+
+const cellsSchema = areaInputSchema
+  .omit({ lat: true, lng: true })
+  .extend({ wardNo: wardNoCellSchema, postcode: createCellSchema(restoreDigits).pipe(areaInputSchema.shape.postcode) })
+  .partial({ nameTelugu: true, localityTelugu: true, postcode: true });
+
+export async function createAreaImporter(dependencies: Dependencies): Promise<Importer<ImportedArea, AreaRow>> {
+  const storedRecords = await selectAreas(dependencies.database);
+  const takenIds = new Set(storedRecords.map(({ id }) => id));
+  return {
+    rowSchema: cellsSchema.and(createPositionSchema(storedRecords)),
+    storedRecords,
+    getKey: ({ name, wardNo }) => joinKey(name, wardNo),
+    keyDescription: { fieldName: 'name', text: 'name and ward' },
+    getPartialKey: ({ name, locality }) => joinKey(name, locality),
+    buildRecord(row, storedArea) {
+      if (storedArea) return { ...storedArea, ...row };
+      const id = createAreaId(row.name, takenIds);
+      takenIds.add(id);
+      return { id, nameTelugu: '', localityTelugu: '', postcode: '', ...row };
+    },
+    // A new area needs the fields that a stored one may leave out.
+    checkRecord: (area) => getFieldProblems(areaInputSchema.safeParse(area).error),
+    async saveRecords(areas) {
+      await upsertRecords(dependencies.database, 'areas', areas);
+      await enqueueWifiMetricRefresh(dependencies);
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import { binCodeSchema, binInputSchema, createBinQrPayload, getBinIdKey } from '@civic/contract';
+import * as z from 'zod';
+import type { Database } from '../../../database/connection';
+import type { Dependencies } from '../../../dependencies';
+import type { BinRow } from '../../bins/tables';
+import { selectAreas } from '../../city/queries';
+import { activeCellSchema, CellProblem, createCellSchema } from '../cells/cellSchema';
+import { createPositionSchema } from '../cells/coordinates';
+import { restoreDigits } from '../cells/numbers';
+import { wardNoCellSchema } from '../cells/wardNo';
+import { mapInSlices } from '../mapInSlices';
+import type { Importer } from '../rows/importer';
+import { upsertRecords } from './upsertRecords';
+
+/** What a spreadsheet makes of an ID such as 1-12: a date cell, or "01-Dec" or "Jan-12" in a CSV file. */
+const MONTH_NAME = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+const CONVERTED_DATE = new RegExp(
+  String.raw`^(?:(?:19|20)\d\d-[01]\d-[0-3]\d|\d\d?-${MONTH_NAME}|${MONTH_NAME}-\d\d)$`,
+);
+
+type StoredBin = Omit<BinRow, 'idKey'>;
+type ImportedBin = Partial<StoredBin> & Pick<StoredBin, 'id' | 'wardNo' | 'lat' | 'lng'>;
+
+const idCellSchema = createCellSchema((text) =>
+  CONVERTED_DATE.test(text)
+    ? new CellProblem('is a date: the spreadsheet has converted the ID. Format the column as Text and type it again.')
+    : restoreDigits(text),
+).pipe(binInputSchema.shape.id);
+
+export async function createBinImporter({ database }: Dependencies): Promise<Importer<ImportedBin, StoredBin>> {
+  const storedRecords = await database
+    .selectFrom('bins')
+    .select(['id', 'qrPayload', 'wardNo', 'lat', 'lng', 'officerUid', 'active'])
+    .execute();
+  const storedIdsByKey = new Map(await mapInSlices(storedRecords, ({ id }) => [getBinIdKey(id), id] as const));
+  const binIdsByPayload = new Map(storedRecords.map(({ id, qrPayload }) => [qrPayload, id]));
+
+  const idSchema = idCellSchema.superRefine((id, context) => {
+    const storedId = storedIdsByKey.get(getBinIdKey(id));
+    if (storedId && isGroupedDifferently(id, storedId))
+      context.addIssue(`cannot be told from bin ${storedId} when it is typed. Use that ID or another one.`);
+  });
+
+  return {
+    rowSchema: z
+      .object({
+        id: idSchema,
+        wardNo: wardNoCellSchema,
+        officerUid: (await createOfficerCellSchema(database)).optional(),
+        qrPayload: binCodeSchema.optional(),
+        active: activeCellSchema,
+      })
+      .and(createPositionSchema(await selectAreas(database))),
+    storedRecords,
+    getKey: ({ id }) => getBinIdKey(id),
+    keyDescription: { fieldName: 'id', text: 'bin ID' },
+    buildRecord: (row, storedBin) =>
+      storedBin
+        ? { ...storedBin, ...row, id: storedBin.id }
+        : { qrPayload: createBinQrPayload(row.id), officerUid: null, active: true, ...row },
+    checkRecord({ id, qrPayload }) {
+      const ownerId = binIdsByPayload.get(qrPayload) ?? id;
+      binIdsByPayload.set(qrPayload, ownerId);
+      return ownerId === id ? [] : [{ fieldName: 'id', message: `would have the same QR payload as bin ${ownerId}.` }];
+    },
+    saveRecords: (bins) => upsertRecords(database, 'bins', bins),
+  };
+}
+
+/** 1-11 and 11-1 have one key, but whoever wrote them means two bins. */
+function isGroupedDifferently(firstId: string, secondId: string): boolean {
+  const [firstGroups, secondGroups] = [firstId, secondId].map((id) =>
+    /\d+(?:\D+\d+)+/.exec(id)?.[0].replace(/\D+/g, '-'),
+  );
+  return firstGroups !== undefined && secondGroups !== undefined && firstGroups !== secondGroups;
+}
+
+/** Builds the schema that converts an active official's username, email, uid or name to their uid. */
+async function createOfficerCellSchema(database: Database): Promise<z.ZodType<string, string>> {
+  const officials = await database
+    .selectFrom('users')
+    .select(['uid', 'username', 'email', 'name'])
+    .where('role', '=', 'official')
+    .where('active', '=', true)
+    .execute();
+  const getNameKey = (name: string): string => name.toLowerCase().replace(/[\s.]/g, '');
+  const uidsByIdentifier = new Map(
+    officials.flatMap(({ uid, username, email }) =>
+      [uid, username, email].map((identifier) => [identifier.toLowerCase(), uid]),
+    ),
+  );
+  const uidsByName = new Map<string, string | CellProblem>();
+  for (const { uid, name } of officials) {
+    const isShared = uidsByName.has(getNameKey(name));
+    uidsByName.set(
+      getNameKey(name),
+      isShared ? new CellProblem('is the name of several officials. Give the username or email.') : uid,
+    );
+  }
+  return createCellSchema(
+    (text) =>
+      uidsByIdentifier.get(text.toLowerCase()) ??
+      uidsByName.get(getNameKey(text)) ??
+      new CellProblem('is not the username, email or name of an active official.'),
+  );
+}

@@ -1,0 +1,41 @@
+import { normalizeText } from '@civic/contract';
+
+const MAX_EXCERPT_LENGTH = 60;
+const SAMPLE_COUNT = 3;
+
+export interface SheetRow {
+  rowNumber: number;
+  cells: string[];
+  /** Why the row as a whole cannot be imported. */
+  error?: string;
+}
+
+export interface Sheet {
+  /** Empty for formats without sheets. */
+  name: string;
+  /** Excludes empty rows. */
+  rows: SheetRow[];
+}
+
+/** Also unwraps `'0891` and `="0891"`, with which exports keep a spreadsheet from converting text to a number. */
+export function normalizeCell(text: string): string {
+  return normalizeText(text)
+    .replace(/^'(?=[\d+-])|^="(.*)"$/, '$1')
+    .replace(/\p{Zs}/gu, ' ');
+}
+
+export function getFilledCells({ cells }: SheetRow): string[] {
+  return cells.filter((cell) => cell !== '');
+}
+
+/** Bounds a file's text for a response. */
+export function getExcerpt(text: string): string {
+  return (text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text).replace(/\s+/g, ' ');
+}
+
+export function getSamples(values: string[]): string[] {
+  return values
+    .filter((value) => value !== '')
+    .slice(0, SAMPLE_COUNT)
+    .map(getExcerpt);
+}

@@ -1,0 +1,87 @@
+import { IMPORT_FIELDS, type ImportDataset, type ImportField } from '@civic/contract';
+import { splitPosition } from '../cells/coordinates';
+import { GEOMETRY_HEADINGS } from '../files/geoJson';
+import { getExcerpt } from '../files/sheet';
+
+const POSITION_SYNONYMS =
+  'lat lng, lat long, lat lon, latitude longitude, coordinates, gps, gps coordinates, gps location, geo coordinates, geo location, geo tag, position';
+
+/** The usual headings of each field besides its label, best first. A final * stands for any ending. */
+const SYNONYMS: Record<string, string> = {
+  id: 'bin no, bin code, dustbin id, dustbin no, container id, container no, bin, asset id, id, code',
+  wardNo: 'ward no, ward id, ward code, వార్డు*',
+  lat: `${GEOMETRY_HEADINGS.lat}, latitude, lat, lattitude, gps lat, gps latitude, అక్షాంశం, y, ${POSITION_SYNONYMS}`,
+  lng: `${GEOMETRY_HEADINGS.lng}, longitude, lng, lon, long, longtitude, gps lng, gps long, gps longitude, రేఖాంశం, x, ${POSITION_SYNONYMS}`,
+  officerUid:
+    'officer uid, officer username, officer email, officer name, ward officer, responsible officer, assigned to, in charge',
+  qrPayload: 'qr, qr code, qr text, qr data, payload',
+  active: 'is active, in use, enabled',
+  name: 'location name*, place name, site name, hotspot name, toilet name, call box name, facility name, name of location, name of place, name of toilet, title, పేరు, hotspot, toilet, call box, place, site, location',
+  details: 'detail, description, address, location address, notes, remarks, landmark, వివరాలు',
+  department: 'dept, department name, dept name, name of department, wing, section, శాఖ, విభాగం',
+  designation: 'post, job title, title, role, position, హోదా',
+  phone:
+    'phone no, ph no, telephone, telephone no, tel, contact no, office phone, landline, mobile, mobile no, cell no, contact, ఫోన్*',
+  email: 'email id, email address, mail, mail id, ఇమెయిల్',
+  nameTelugu: 'name telugu, telugu name, area telugu, area name telugu, పేరు',
+  locality: 'locality name',
+  localityTelugu: 'locality telugu, telugu locality, locality name telugu',
+  postcode: 'postcode, postal code, pin, zip, zip code, పిన్ కోడ్',
+  key: 'key, metric, metric key, indicator, series',
+  label: 'label, month, month year, period, date, status, నెల',
+  value: 'amount*, revenue*, collection*, rupees, count, no of lights, lights, total*',
+};
+const AREA_SYNONYMS: Record<string, string> = { ...SYNONYMS, name: 'area name, name of area, area, colony' };
+
+export interface Column {
+  /** Unique in its table. */
+  name: string;
+  heading: string;
+  samples: string[];
+}
+
+/** Drops case, punctuation, filler words and units: "Ward Number" and "ward_no." are equal, as are "Lat (°N)" and "lat". */
+function normalizeHeading(heading: string): string {
+  return getExcerpt(heading)
+    .toLowerCase()
+    .replace(/\((?!.*telugu).*\)|\[.*\]/g, '')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+    .replace(/\bnum(?:ber)?\b/g, 'no')
+    .replace(/\b(?:the|and)\b| /g, '');
+}
+
+/** Each matcher takes a normalized heading. */
+function createMatchers(dataset: ImportDataset, { name, label }: ImportField): ((heading: string) => boolean)[] {
+  const synonyms = (dataset === 'areas' ? AREA_SYNONYMS : SYNONYMS)[name]?.split(', ') ?? [];
+  // The label ranks first unless the synonyms give it another rank.
+  if (!synonyms.includes(label.toLowerCase())) synonyms.unshift(label);
+  return synonyms.map((synonym) => {
+    const expected = normalizeHeading(synonym);
+    return (heading) => (synonym.endsWith('*') ? heading.startsWith(expected) : heading === expected);
+  });
+}
+
+/** Returns a function that counts the fields of `dataset` that have a heading among `cells`. */
+export function createHeaderScorer(dataset: ImportDataset): (cells: string[]) => number {
+  const fieldMatchers = IMPORT_FIELDS[dataset].map((field) => createMatchers(dataset, field));
+  return (cells) => {
+    const headings = cells.map(normalizeHeading);
+    return fieldMatchers.filter((matchers) => matchers.some((isMatch) => headings.some(isMatch))).length;
+  };
+}
+
+/** Returns the columns that have the best heading for `field`. More than one is an ambiguity. */
+export function findColumns(dataset: ImportDataset, field: ImportField, columns: Column[]): Column[] {
+  const candidates = columns.map((column) => ({ column, heading: interpretHeading(column) }));
+  for (const isMatch of createMatchers(dataset, field)) {
+    const matches = candidates.filter(({ heading }) => isMatch(heading));
+    if (matches.length > 0) return matches.map(({ column }) => column);
+  }
+  return [];
+}
+
+/** A "Location" column holds names in some files and coordinates in others. */
+function interpretHeading({ heading, samples }: Column): string {
+  const normalizedHeading = normalizeHeading(heading);
+  return normalizedHeading === 'location' && samples.some(splitPosition) ? 'coordinates' : normalizedHeading;
+}

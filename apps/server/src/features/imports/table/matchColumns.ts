@@ -1,0 +1,42 @@
+import { type ColumnMapping, IMPORT_FIELDS, type ImportDataset, type ImportField } from '@civic/contract';
+import { type Column, findColumns } from './headings';
+
+export interface ColumnMatch {
+  /** Has every field of the dataset. */
+  mapping: ColumnMapping;
+  /** Says what the user must choose before the rows can be checked. */
+  choiceMessage: string | undefined;
+}
+
+/** Matches each field to a column by its heading, unless `chosenMapping` names one. */
+export function matchColumns(
+  dataset: ImportDataset,
+  columns: Column[],
+  chosenMapping: ColumnMapping = {},
+): ColumnMatch {
+  const mapping: ColumnMapping = {};
+  const missingFields: ImportField[] = [];
+  let choiceMessage: string | undefined;
+  for (const field of IMPORT_FIELDS[dataset]) {
+    const chosenName = chosenMapping[field.name];
+    const [column, otherColumn] =
+      chosenName === undefined
+        ? findColumns(dataset, field, columns)
+        : columns.filter(({ name }) => name === chosenName);
+    mapping[field.name] = column && !otherColumn ? column.name : null;
+    if (otherColumn) choiceMessage ??= `More than one column could be ${field.label}. Choose the one to import.`;
+    if (chosenName && !column)
+      choiceMessage ??= `The column that was chosen for ${field.label} is not in this file. Choose another.`;
+    if (field.isRequired && !column) missingFields.push(field);
+  }
+  return { mapping, choiceMessage: choiceMessage ?? describeMissingFields(missingFields) };
+}
+
+function describeMissingFields(fields: ImportField[]): string | undefined {
+  if (fields.length === 0) return undefined;
+  const labels = fields
+    .map(({ label }) => label)
+    .join(', ')
+    .replace('Latitude, Longitude', 'the coordinates (Latitude and Longitude)');
+  return `No column was found for ${labels}. Choose from the file’s columns, or add what is missing to the file.`;
+}
