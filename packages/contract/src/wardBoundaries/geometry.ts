@@ -4,14 +4,15 @@ import type { Ring, WardOutline } from './schemas';
 /** The latitudes that are tried for a label, as fractions of a polygon's height. */
 const LABEL_HEIGHT_FRACTIONS = [0.5, 0.35, 0.65];
 
-interface Span {
+/** A west-to-east line inside a ward. */
+export interface WardSpan {
   lat: number;
   west: number;
   east: number;
 }
 
 /** Returns the parts of the parallel at `lat` that lie inside `polygon`. */
-function getInteriorSpans(polygon: Ring[], lat: number): Span[] {
+function getInteriorSpans(polygon: Ring[], lat: number): WardSpan[] {
   const crossingLngs = polygon
     .flatMap((ring) =>
       ring.flatMap(([fromLat, fromLng], index) => {
@@ -33,7 +34,7 @@ export function isInsideWard({ polygons }: WardOutline, { lat, lng }: Coordinate
 }
 
 /** Returns a wide line across the ward. Unlike a centroid, its middle lies inside a concave ward too. */
-export function findLabelSpan({ polygons }: WardOutline): Span | undefined {
+export function findLabelSpan({ polygons }: WardOutline): WardSpan | undefined {
   const spans = polygons.flatMap((polygon) => {
     const lats = polygon.flat().map(([lat]) => lat);
     const south = lats.reduce((a, b) => Math.min(a, b));

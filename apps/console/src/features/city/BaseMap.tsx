@@ -1,4 +1,4 @@
-import { type Area, type Coordinates, SEA_POLYGON, SHORELINE } from '@civic/contract';
+import { type Area, type Coordinates, isInsideWard, SEA_POLYGON, SHORELINE, type WardOutline } from '@civic/contract';
 import type { ReactElement, ReactNode } from 'react';
 import {
   AttributionControl,
@@ -10,15 +10,17 @@ import {
   ScaleControl,
   TileLayer,
 } from 'react-leaflet';
-import { AreaLabels } from './AreaLabels';
 import classes from './CityMap.module.css';
-import { useAreas, useCityConfig } from './queries';
+import { MapLabels } from './MapLabels';
+import { useAreas, useCityConfig, useWards } from './queries';
 
 const SHORELINE_ATTRIBUTION =
   'Shoreline © <a href="https://www.openstreetmap.org/copyright" target="_blank">OpenStreetMap</a>';
 /** Below Leaflet's tile pane (200), so the schematic map shows wherever a tile has not loaded. */
 const SCHEMATIC_Z_INDEX = 100;
-/** Areas have a centre but no outline, so each is drawn as a disc. */
+/** Above the tile pane, because street tiles show no wards. */
+const WARD_Z_INDEX = 250;
+/** Areas have a centre but no outline. Until there are ward boundaries, each is drawn as a disc. */
 const AREA_RADIUS_M = 650;
 
 interface BaseMapProps {
@@ -29,21 +31,37 @@ interface BaseMapProps {
   /** Labels keep clear of it. */
   pinPosition: Coordinates | undefined;
   highlightedArea?: Area | null;
+  /** Makes these wards the map's subject, in place of the saved ones. */
+  featuredWards?: WardOutline[];
+  /** The zoom is a multiple of this. */
+  zoomSnap?: number;
   children: ReactNode;
 }
 
-/** The city's areas and shoreline, under the street tiles if any are configured. */
+/** The city's areas and shoreline, under the street tiles if any are configured, and its wards. */
 export function BaseMap(props: BaseMapProps): ReactElement {
-  const { className, initialCenter, initialZoom, pinPosition, highlightedArea, children } = props;
+  const {
+    className,
+    initialCenter,
+    initialZoom,
+    pinPosition,
+    highlightedArea,
+    featuredWards,
+    zoomSnap = 1,
+    children,
+  } = props;
   const config = useCityConfig();
   const areas = useAreas();
+  const savedWards = useWards();
+  const wards = featuredWards ?? savedWards;
 
   return (
     <MapContainer
       className={`${classes.map} ${className}`}
       center={initialCenter}
       zoom={initialZoom}
-      minZoom={10}
+      zoomSnap={zoomSnap}
+      minZoom={9}
       maxZoom={18}
       scrollWheelZoom={false}
       // Leaflet throws if the map is removed during a zoom animation.
@@ -53,10 +71,16 @@ export function BaseMap(props: BaseMapProps): ReactElement {
       <AttributionControl prefix={false} />
       <ScaleControl imperial={false} maxWidth={70} />
       <Pane name="areas" style={{ zIndex: SCHEMATIC_Z_INDEX }}>
-        {areas.map((area) => (
-          <Circle key={area.id} center={area} radius={AREA_RADIUS_M} className={classes.area} interactive={false} />
-        ))}
-        {highlightedArea && (
+        {wards.length === 0 &&
+          areas.map((area) => (
+            <Circle key={area.id} center={area} radius={AREA_RADIUS_M} className={classes.area} interactive={false} />
+          ))}
+        {(featuredWards ?? wards.filter((ward) => pinPosition && isInsideWard(ward, pinPosition))).map(
+          ({ wardNo, polygons }) => (
+            <Polygon key={wardNo} positions={polygons} className={classes.wardFill} interactive={false} />
+          ),
+        )}
+        {wards.length === 0 && highlightedArea && (
           <Circle center={highlightedArea} radius={AREA_RADIUS_M} className={classes.nearestArea} interactive={false} />
         )}
       </Pane>
@@ -69,9 +93,18 @@ export function BaseMap(props: BaseMapProps): ReactElement {
           attribution={SHORELINE_ATTRIBUTION}
         />
       </Pane>
-      <Pane name="areaLabels" style={{ zIndex: SCHEMATIC_Z_INDEX + 2 }}>
-        <AreaLabels pinPosition={pinPosition} />
+      <Pane name="wards" style={{ zIndex: WARD_Z_INDEX }}>
+        {wards.map(({ wardNo, polygons }) => (
+          <Polygon key={wardNo} positions={polygons} className={classes.wardOutline} interactive={false} />
+        ))}
       </Pane>
+      <MapLabels
+        wards={wards}
+        pinPosition={pinPosition}
+        hasWardPriority={featuredWards !== undefined}
+        areaZIndex={SCHEMATIC_Z_INDEX + 2}
+        wardZIndex={WARD_Z_INDEX + 1}
+      />
       {config?.mapTileUrl && (
         <TileLayer url={config.mapTileUrl} attribution={config.mapTileAttribution} referrerPolicy="origin" />
       )}

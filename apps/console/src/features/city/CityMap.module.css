@@ -62,6 +62,31 @@
   fill: var(--color-mapSelection);
 }
 
+.wardFill {
+  fill: color-mix(in srgb, var(--color-mapSelection) 70%, var(--color-mapLand));
+  fill-opacity: 1;
+  stroke: none;
+}
+
+.wardOutline {
+  fill: none;
+  stroke: var(--color-primary);
+  stroke-opacity: 0.3;
+  stroke-width: 1px;
+}
+
+.wardLabel {
+  position: absolute;
+  padding: 0 5px;
+  border-radius: var(--mantine-radius-xl);
+  background: var(--color-surface);
+  color: var(--color-primary);
+  font-size: 10px;
+  font-weight: 700;
+  white-space: nowrap;
+  translate: -50% -50%;
+}
+
 .beach {
   stroke: var(--color-mapBeach);
   stroke-width: 22px;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FilterSelect } from '../../ui/FilterSelect';
-import { useAreas } from './queries';
+import { useAreas, useWards } from './queries';
 
 interface WardFilterProps {
   value: number | undefined;
@@ -8,7 +8,7 @@ interface WardFilterProps {
 }
 
 export function WardFilter({ value, onChange }: WardFilterProps): ReactElement {
-  const wardNos = new Set(useAreas().map((area) => area.wardNo));
+  const wardNos = new Set([...useAreas(), ...useWards()].map(({ wardNo }) => wardNo));
   // An active filter must be visible even if no area lies in its ward.
   if (value) wardNos.add(value);
   const options = [...wardNos].sort((a, b) => a - b).map((wardNo) => ({ value: wardNo, label: `Ward ${wardNo}` }));

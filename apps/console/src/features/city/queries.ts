@@ -4,14 +4,20 @@ import {
   type CityConfig,
   type Connection,
   getCityConfig,
+  getWardBoundaries,
   listAreas,
   listCategories,
+  type WardBoundaries,
+  type WardOutline,
 } from '@civic/contract';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../../services';
 
 const STALE_TIME_MS = 3_600_000;
 const RETRY_INTERVAL_MS = 5_000;
+const WARD_BOUNDARIES_NAME = 'wardBoundaries';
+
+export const WARD_BOUNDARIES_QUERY_KEY = ['city', WARD_BOUNDARIES_NAME];
 
 /** Pages stay usable without reference data, so a failed request is repeated in the background. */
 function useReferenceData<Data>(name: string, fetchData: (connection: Connection) => Promise<Data>): Data | undefined {
@@ -30,6 +36,16 @@ export function useCityConfig(): CityConfig | undefined {
 
 export function useAreas(): Area[] {
   return useReferenceData('areas', listAreas)?.items ?? [];
+}
+
+export function useWards(): WardOutline[] {
+  return useReferenceData(WARD_BOUNDARIES_NAME, getWardBoundaries)?.wards ?? [];
+}
+
+/** Shares the cache of `useWards`, but loads again on mount and exposes failures. */
+export function useWardBoundariesQuery(): UseQueryResult<WardBoundaries> {
+  const { connection } = useServices();
+  return useQuery({ queryKey: WARD_BOUNDARIES_QUERY_KEY, queryFn: () => getWardBoundaries(connection) });
 }
 
 export function useCategories(): Category[] {

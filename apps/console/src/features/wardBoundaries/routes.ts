@@ -1,3 +1,4 @@
 import type { RouteObject } from 'react-router';
+import { WardBoundariesPage } from './WardBoundariesPage';
 
-export const wardBoundaryRoutes: RouteObject[] = [];
+export const wardBoundaryRoutes: RouteObject[] = [{ path: 'settings/ward-boundaries', Component: WardBoundariesPage }];

@@ -15,14 +15,18 @@ interface AddressFields {
   wardNo: number;
 }
 
-/** Returns the address of the area nearest to `position`, or null outside the city. A known `wardNo` replaces the area's. */
+/**
+ * Inside a ward boundary, returns that ward with its nearest area, or with the nearest of all if it has none.
+ * Elsewhere returns the nearest area with its ward, or null outside the city. A known `wardNo` replaces either ward.
+ */
 export async function findAddress(
   database: Database,
   position: Coordinates,
   wardNo?: number,
 ): Promise<AddressFields | null> {
-  const nearestArea = findNearestArea(await selectNearbyAreas(database, position, CANDIDATE_AREA_COUNT), position);
-  return nearestArea && buildAddress({ ...nearestArea, wardNo: wardNo ?? nearestArea.wardNo });
+  const candidates = await selectNearbyAreas(database, position, CANDIDATE_AREA_COUNT);
+  const area = candidates[0]?.containingWardNo ? candidates[0] : findNearestArea(candidates, position);
+  return area && buildAddress({ ...area, wardNo: wardNo ?? area.containingWardNo ?? area.wardNo });
 }
 
 export function buildAddress({ id, name, locality, wardNo, postcode }: AreaRow): AddressFields {

@@ -1,16 +1,34 @@
 import type { Category, Coordinates } from '@civic/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { buildContainingWardQuery } from '../wardBoundaries/queries';
 import type { AreaRow } from './tables';
+
+/** `containingWardNo` is null if no ward boundary contains the position. */
+type NearbyArea = AreaRow & { containingWardNo: number | null };
 
 export function selectAreas(database: Database): Promise<AreaRow[]> {
   return database.selectFrom('areas').selectAll().orderBy('name').execute();
 }
 
-/** Orders by distance on a flat map, which can swap areas whose true distances differ by a few metres. */
-export function selectNearbyAreas(database: Database, { lat, lng }: Coordinates, limit: number): Promise<AreaRow[]> {
+/**
+ * Returns the areas of the ward that contains `position` first, and then the others. Each group is ordered by distance
+ * on a flat map, which can swap areas whose true distances differ by a few metres.
+ */
+export async function selectNearbyAreas(
+  database: Database,
+  position: Coordinates,
+  limit: number,
+): Promise<NearbyArea[]> {
+  const { lat, lng } = position;
   const squaredDistance = sql`(lat - ${lat}) ^ 2 + ((lng - ${lng}) * cosd(lat)) ^ 2`;
-  return database.selectFrom('areas').selectAll().orderBy(squaredDistance).limit(limit).execute();
+  const { rows } = await sql<NearbyArea>`
+    with ward as materialized (select ${buildContainingWardQuery(position)} as containing_ward_no)
+    select * from ward, areas
+    order by ward_no = containing_ward_no desc, ${squaredDistance}
+    limit ${limit}
+  `.execute(database);
+  return rows;
 }
 
 export function findArea(database: Database, id: string): Promise<AreaRow | undefined> {

@@ -1,0 +1,35 @@
+import { isInsideWard, type WardOutline } from '@civic/contract';
+import { CheckCircleIcon } from '@phosphor-icons/react';
+import type { ReactElement } from 'react';
+import { Notice } from '../../ui/Notice';
+import { useAreas } from '../city/queries';
+import { formatQuantity, formatShortList } from '../imports/labels';
+
+/** Compares `wards` with the city's areas, which reveals a wrong ward property or an outdated file. */
+export function AreaCheck({ wards }: { wards: WardOutline[] }): ReactElement | null {
+  const areas = useAreas();
+  if (areas.length === 0) return null;
+  const misplacedAreas = areas.filter(
+    (area) => !wards.some((ward) => ward.wardNo === area.wardNo && isInsideWard(ward, area)),
+  );
+  const emptyWards = wards.filter((ward) => !areas.some((area) => area.wardNo === ward.wardNo));
+
+  return (
+    <>
+      {misplacedAreas.length === 0 ? (
+        <Notice tone="success" icon={CheckCircleIcon} title={`All ${areas.length} areas lie inside their own ward`} />
+      ) : (
+        <Notice tone="warning" title={`Outside their own ward: ${misplacedAreas.length} of ${areas.length} areas`}>
+          {formatShortList(misplacedAreas.map(({ name }) => name))}. Check the file’s ward numbers, or correct these
+          under Areas.
+        </Notice>
+      )}
+      {emptyWards.length > 0 && (
+        <Notice tone="warning" title={`${formatQuantity(emptyWards.length, 'ward')} without an area`}>
+          Add an area to {formatShortList(emptyWards.map(({ wardNo }) => `Ward ${wardNo}`))}. Until then, sanitation
+          complaints from there go to a neighbouring ward.
+        </Notice>
+      )}
+    </>
+  );
+}
