@@ -1,106 +1,114 @@
-import { getDueAt, getReopenDeadline } from '@civic/contract';
+import { type Category, getDueAt, getReopenDeadline } from '@civic/contract';
 import { addHours } from 'date-fns/addHours';
+import type { Insertable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../src/dependencies';
 import { buildAddress } from '../../src/features/city/geocoding';
 import { selectAreas, selectCategories } from '../../src/features/city/queries';
+import type { AreaRow } from '../../src/features/city/tables';
+import type { ComplaintTables } from '../../src/features/complaints/tables';
 import { attachPhotos } from '../../src/features/photos/service';
 import type { DemoUserLookup } from './accounts';
+import { HISTORY_ENTRIES, type HistoryEntry, pickItem } from './historyEntries';
 import { uploadDemoPhoto } from './photos';
 
-const TEMPLATES = [
-  {
-    category: 'garbageDump',
-    photoName: 'garbageDump',
-    officer: 'k_raju',
-    description: 'Garbage is dumped at the corner.',
-  },
-  {
-    category: 'streetLightFault',
-    photoName: 'streetLightOff',
-    officer: 'm_khan',
-    description: 'The street light is off.',
-  },
-  { category: 'waterLeak', photoName: 'waterLeak', officer: 'p_devi', description: 'పైపు నుండి నీరు కారుతోంది.' },
-  { category: 'garbageNotCollected', photoName: 'binFull', officer: 'officer', description: 'The cart has not come.' },
-  {
-    category: 'drainBlockage',
-    photoName: 'drainOverflow',
-    officer: 'p_devi',
-    description: 'The drain is overflowing.',
-  },
-];
+/** The history's numbers stay below those of the fake grievance system. */
+const FIRST_COMPLAINT_NUMBER = 3_900;
 
-/** Oldest first: from about 6 months to 11 days ago, more frequent towards the present. */
-const AGES_HOURS = Array.from({ length: 75 }, (_age, index) => 11 * 24 + 19 * (74 - index) ** 1.25);
+type ResolvedComplaint = Insertable<ComplaintTables['complaints']> & { resolvedAt: Date };
+type NewEvent = Insertable<ComplaintTables['complaintEvents']>;
 
-/** Inserts the part of a history of closed complaints whose ages lie in the given range. */
+interface ReferenceData {
+  areas: AreaRow[];
+  categories: Category[];
+  getUser: DemoUserLookup;
+  now: Date;
+}
+
+/** Inserts the history's complaints whose ages lie in the given range. None is open; the newest are still Resolved. */
 export async function insertClosedComplaints(
   dependencies: Dependencies,
   getUser: DemoUserLookup,
   { minAgeHours, maxAgeHours }: { minAgeHours: number; maxAgeHours: number },
 ): Promise<void> {
   const { database, clock } = dependencies;
+  const now = clock.now();
   const [areas, categories] = await Promise.all([selectAreas(database), selectCategories(database)]);
 
-  for (const [index, ageHours] of AGES_HOURS.entries()) {
-    if (ageHours < minAgeHours || ageHours >= maxAgeHours) continue;
-    const template = TEMPLATES[index % TEMPLATES.length];
-    const area = areas[(index * 13) % areas.length];
-    const category = categories.find(({ code }) => code === template?.category);
-    if (!template || !area || !category) throw new Error(`Invalid demo history entry: index=${index}`);
-
-    const { uid, name, mobile } = getUser(index % 2 === 0 ? 'ravi_teja' : 'sujatha');
-    const assignedTo = getUser(template.officer).uid;
-    const createdAt = addHours(clock.now(), -ageHours);
-    // Every seventh complaint is resolved after its due time.
-    const resolvedAt = addHours(createdAt, index % 7 === 3 ? 60 : 6 + (index % 16));
-    const closedAt = getReopenDeadline(resolvedAt);
-    const photoIds = [await uploadDemoPhoto(dependencies, uid, template.photoName)];
-    const complaintUuid = randomUUID();
-
-    await database
-      .insertInto('complaints')
-      .values({
-        id: complaintUuid,
-        complaintId: `GR-${createdAt.getUTCFullYear()}-00${4_000 + index}`,
-        forwardState: 'delivered',
-        uid,
-        name,
-        mobile,
-        kind: category.kind,
-        category: category.code,
-        description: template.description,
-        photoIds,
-        lat: area.lat,
-        lng: area.lng,
-        ...buildAddress(area),
-        status: 'Closed',
-        assignedTo,
-        resolutionCode: 'fixed',
-        resolvedAt,
-        dueAt: getDueAt(category, createdAt),
-        createdAt,
-        updatedAt: closedAt,
-      })
-      .execute();
-    await attachPhotos(database, { photoIds, uploaderUid: uid, complaintUuid, fieldName: 'photoIds' });
-    await database
-      .insertInto('complaintEvents')
-      .values([
-        { complaintUuid, at: createdAt, byUid: uid, toStatus: 'Registered' },
-        { complaintUuid, at: addHours(createdAt, 1), fromStatus: 'Registered', toStatus: 'Assigned', assignedTo },
-        { complaintUuid, at: resolvedAt, byUid: assignedTo, fromStatus: 'Assigned', toStatus: 'InProgress' },
-        {
-          complaintUuid,
-          at: resolvedAt,
-          byUid: assignedTo,
-          fromStatus: 'InProgress',
-          toStatus: 'Resolved',
-          resolutionCode: 'fixed',
-        },
-        { complaintUuid, at: closedAt, fromStatus: 'Resolved', toStatus: 'Closed' },
-      ])
-      .execute();
+  const complaints: ResolvedComplaint[] = [];
+  for (const entry of HISTORY_ENTRIES.filter(({ ageHours }) => ageHours >= minAgeHours && ageHours < maxAgeHours)) {
+    const complaint = buildComplaint(entry, { areas, categories, getUser, now });
+    if (complaint.resolvedAt > now) continue;
+    if (entry.photoName) complaint.photoIds = [await uploadDemoPhoto(dependencies, complaint.uid, entry.photoName)];
+    complaints.push(complaint);
   }
+  if (complaints.length === 0) return;
+
+  await database.insertInto('complaints').values(complaints).execute();
+  await database.insertInto('complaintEvents').values(complaints.flatMap(buildEvents)).execute();
+  for (const { id, uid, photoIds } of complaints.filter(({ photoIds }) => photoIds.length > 0)) {
+    await attachPhotos(database, { photoIds, uploaderUid: uid, complaintUuid: id, fieldName: 'photoIds' });
+  }
+}
+
+function buildComplaint(entry: HistoryEntry, { areas, categories, getUser, now }: ReferenceData): ResolvedComplaint {
+  const { index, description, resolutionCode, rating } = entry;
+  const category = categories.find(({ code }) => code === entry.category);
+  if (!category?.dueHours) throw new Error(`Demo history needs a due time: category=${entry.category}`);
+  const { uid, name, mobile } = getUser(index % 2 === 0 ? 'ravi_teja' : 'sujatha');
+  const officer = getUser(entry.officer);
+  const officerAreas = areas.filter(({ wardNo }) => officer.wardNos.includes(wardNo));
+  const area = pickItem(officerAreas, `area ${index}`);
+  const createdAt = addHours(now, -entry.ageHours);
+  const resolvedAt = addHours(createdAt, category.dueHours * entry.dueTimeShare);
+  const closesAt = getReopenDeadline(resolvedAt);
+
+  return {
+    id: randomUUID(),
+    complaintId: `GR-${createdAt.getUTCFullYear()}-00${FIRST_COMPLAINT_NUMBER + index}`,
+    forwardState: 'delivered',
+    uid,
+    name,
+    mobile,
+    kind: category.kind,
+    category: category.code,
+    description,
+    photoIds: [],
+    lat: area.lat,
+    lng: area.lng,
+    ...buildAddress(area),
+    assignedTo: officer.uid,
+    reopenCount: Number(entry.isReopened),
+    resolutionCode,
+    resolvedAt,
+    rating,
+    dueAt: getDueAt(category, createdAt),
+    createdAt,
+    ...(closesAt <= now ? { status: 'Closed', updatedAt: closesAt } : { status: 'Resolved', updatedAt: resolvedAt }),
+  };
+}
+
+/** Spaces the events up to the latest resolution evenly. */
+function buildEvents(complaint: ResolvedComplaint): NewEvent[] {
+  const { id: complaintUuid, uid, assignedTo, resolutionCode, createdAt, resolvedAt, updatedAt } = complaint;
+  type Step = Omit<NewEvent, 'complaintUuid' | 'at'>;
+  const workSteps: Step[] = [
+    { toStatus: 'Assigned', assignedTo },
+    { toStatus: 'InProgress', byUid: assignedTo },
+    { toStatus: 'Resolved', byUid: assignedTo, resolutionCode },
+  ];
+  const steps: Step[] = [{ toStatus: 'Registered', byUid: uid }, ...workSteps];
+  if (complaint.reopenCount)
+    steps.push({ toStatus: 'Reopened', byUid: uid, remark: 'The problem came back.' }, ...workSteps);
+
+  const stepMs = (resolvedAt.getTime() - createdAt.getTime()) / (steps.length - 1);
+  const events: NewEvent[] = steps.map((step, index) => ({
+    ...step,
+    complaintUuid,
+    at: new Date(createdAt.getTime() + Math.round(index * stepMs)),
+    fromStatus: steps[index - 1]?.toStatus,
+  }));
+  if (complaint.status === 'Closed')
+    events.push({ complaintUuid, at: updatedAt, fromStatus: 'Resolved', toStatus: 'Closed' });
+  return events;
 }
