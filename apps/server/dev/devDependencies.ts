@@ -2,6 +2,7 @@ import { DEFAULT_CITY_CONFIG } from '@civic/contract';
 import { createLiveEvents } from '../src/database/liveEvents';
 import type { Dependencies } from '../src/dependencies';
 import { createReservedDatabase } from '../src/features/sos/reservedPool';
+import { addCallRecording } from '../src/features/systemStatus/addCallRecording';
 import { CONSOLE_DIRECTORY } from '../src/paths';
 import { createFakeCommandCentre } from './fakes/fakeCommandCentre';
 import type { FakeContext } from './fakes/fakeContext';
@@ -30,7 +31,7 @@ export function createDevDependencies({
   ...infrastructure
 }: DevOptions): DevDependencies {
   const context: FakeContext = { ...infrastructure, outages: {} };
-  return {
+  return addCallRecording({
     ...context,
     reservedDatabase: createReservedDatabase(databaseUrl, context.logger),
     liveEvents: createLiveEvents(databaseUrl, context.logger),
@@ -51,5 +52,5 @@ export function createDevDependencies({
     pushService: createFakePushService(context),
     sensorFeed: createFakeSensorFeed(context),
     taxSystem: createFakeTaxSystem(context),
-  };
+  });
 }

@@ -3,10 +3,13 @@ import * as z from 'zod';
 import { StartupError } from './StartupError';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' });
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 const phoneNumberSchema = z.string().regex(/^\+?\d{3,15}$/, 'expected 3 to 15 digits with an optional leading +');
 
 export const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: portSchema.default(4000),
+  METRICS_PORT: portSchema.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected postgres://user:password@host:port/database' }),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0),

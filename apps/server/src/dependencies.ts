@@ -2,6 +2,7 @@ import type { CityConfig, Clock } from '@civic/contract';
 import type { Logger } from 'pino';
 import type { Database } from './database/connection';
 import type { LiveEvents } from './database/liveEvents';
+import type { CallRecorder } from './features/systemStatus/callRecorder';
 import type { CommandCentre } from './integrations/commandCentre';
 import type { GrievanceSystem } from './integrations/grievanceSystem';
 import type { Mailer } from './integrations/mailer';
@@ -27,6 +28,8 @@ export interface Dependencies {
   isCookieSecure: boolean;
   /** The number of reverse proxies whose X-Forwarded-For entries lead to the client's address. */
   trustedProxyCount: number;
+  /** The clients below report their calls to it. */
+  callRecorder: CallRecorder;
   commandCentre: CommandCentre;
   grievanceSystem: GrievanceSystem;
   mailer: Mailer;

@@ -7,8 +7,8 @@ import { createApp } from './createApp';
 import { checkConnection, createDatabase } from './database/connection';
 import { createLiveEvents } from './database/liveEvents';
 import { migrateDatabase } from './database/migrate';
-import type { Dependencies } from './dependencies';
 import { createReservedDatabase } from './features/sos/reservedPool';
+import { addCallRecording } from './features/systemStatus/addCallRecording';
 import { createCommandCentreClient } from './integrations/commandCentre';
 import { createGrievanceClient } from './integrations/grievanceSystem';
 import { createSmtpMailer } from './integrations/mailer';
@@ -28,7 +28,7 @@ async function main(): Promise<void> {
   await checkConnection(databaseUrl);
   await migrateDatabase(databaseUrl, logger);
 
-  const dependencies: Dependencies = {
+  const dependencies = addCallRecording({
     database: createDatabase(databaseUrl, logger),
     reservedDatabase: createReservedDatabase(databaseUrl, logger),
     liveEvents: createLiveEvents(databaseUrl, logger),
@@ -57,14 +57,21 @@ async function main(): Promise<void> {
     sensorFeed: createSensorFeedClient({ baseUrl: settings.SENSORS_URL, apiKey: settings.SENSORS_API_KEY }),
     taxSystem: createTaxClient({ baseUrl: settings.TAX_URL, apiKey: settings.TAX_API_KEY }),
     grievanceSystem: createGrievanceClient({ baseUrl: settings.GRIEVANCE_URL, apiKey: settings.GRIEVANCE_API_KEY }),
-  };
-  const server = await startServer({ app: createApp(dependencies), dependencies, databaseUrl, port: settings.PORT });
+  });
+  const server = await startServer({
+    app: createApp(dependencies),
+    dependencies,
+    databaseUrl,
+    port: settings.PORT,
+    metricsAddress:
+      settings.METRICS_PORT === undefined ? undefined : { host: settings.METRICS_HOST, port: settings.METRICS_PORT },
+  });
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
     logger[err ? 'fatal' : 'info']({ signal, err }, 'Server stopping');
     await server.stop();
   });
-  logger.info({ port: server.port }, 'Server listening');
+  logger.info({ port: server.port, metricsPort: server.metricsPort }, 'Server listening');
 }
 
 await main().catch(exitOnStartupError);

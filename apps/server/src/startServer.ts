@@ -1,5 +1,7 @@
 import type { Express } from 'express';
 import type { Dependencies } from './dependencies';
+import { type MetricsAddress, startMetricsServer } from './features/metrics/metricsServer';
+import { measureRequests } from './features/metrics/requestMetrics';
 import { type RunningServer, startHttpServer } from './http/httpServer';
 import { startJobRunners } from './jobs/jobRunner';
 
@@ -13,18 +15,24 @@ interface ServerOptions {
   port: number;
   /** Every interface if absent. */
   host?: string;
+  /** No metrics are collected or served if absent. */
+  metricsAddress?: MetricsAddress;
 }
 
 /** Serves `app` and runs jobs. `stop` ends event streams, lets requests and jobs finish, then closes the pools. */
-export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { app, dependencies, databaseUrl, port, host } = options;
-  const { database, reservedDatabase, liveEvents } = dependencies;
-  const httpServer = await startHttpServer(app, { port, host });
+export async function startServer(options: ServerOptions): Promise<RunningServer & { metricsPort?: number }> {
+  const { app, dependencies, databaseUrl, port, host, metricsAddress } = options;
+  const { database, reservedDatabase, liveEvents, callRecorder } = dependencies;
+  const metricsServer = metricsAddress && (await startMetricsServer(dependencies, metricsAddress));
+  const listener = metricsServer ? measureRequests(app, metricsServer.registry) : app;
+  const httpServer = await startHttpServer(listener, { port, host });
   const jobRunners = await startJobRunners(dependencies, databaseUrl);
   return {
     port: httpServer.port,
+    metricsPort: metricsServer?.port,
     async stop() {
       await Promise.all([httpServer.stop(), liveEvents.stopListening(), ...jobRunners.map((runner) => runner.stop())]);
+      await Promise.all([metricsServer?.stop(), callRecorder.flush()]);
       await Promise.all([database.destroy(), reservedDatabase.destroy()]);
     },
   };

@@ -8,7 +8,7 @@ const ALERT_NUMBER_OFFSET = 88_120;
 export function createFakeCommandCentre({ database, outages }: FakeContext): CommandCentre {
   return {
     async raiseAlert({ id }) {
-      if (outages.commandCentre) throw createOutageError('commandCentre');
+      if (outages.commandCentre) throw createOutageError('commandCentre', outages);
       const { sequenceNo } = await database
         .selectFrom('sosAlerts')
         .select('sequenceNo')
@@ -16,6 +16,7 @@ export function createFakeCommandCentre({ database, outages }: FakeContext): Com
         .executeTakeFirstOrThrow();
       return { alertId: `SOS-${ALERT_NUMBER_OFFSET + Number(sequenceNo)}` };
     },
-    updateAlert: () => (outages.commandCentre ? Promise.reject(createOutageError('commandCentre')) : Promise.resolve()),
+    updateAlert: () =>
+      outages.commandCentre ? Promise.reject(createOutageError('commandCentre', outages)) : Promise.resolve(),
   };
 }

@@ -9,7 +9,7 @@ const COMPLAINT_NUMBER_OFFSET = 4_511;
 export function createFakeGrievanceSystem({ database, outages }: FakeContext): GrievanceSystem {
   return {
     async registerGrievance({ id, createdAt }) {
-      if (outages.grievance) throw createOutageError('grievance');
+      if (outages.grievance) throw createOutageError('grievance', outages);
       const { complaintNumber } = await database
         .selectFrom('complaints')
         .select(sql<string>`sequence_no + ${COMPLAINT_NUMBER_OFFSET}`.as('complaintNumber'))

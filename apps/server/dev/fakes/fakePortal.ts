@@ -8,7 +8,7 @@ const IDENTIFIER_PATTERN = new RegExp(`^(${PORTAL_ACCOUNT.username}\\d*)(?:@exam
 
 export function createFakePortal({ outages }: FakeContext): Portal {
   function findUser(identifier: string): Promise<PortalUser | undefined> {
-    if (outages.portal) return Promise.reject(createOutageError('portal'));
+    if (outages.portal) return Promise.reject(createOutageError('portal', outages));
     const username = IDENTIFIER_PATTERN.exec(identifier.toLowerCase())?.[1];
     return Promise.resolve(username === undefined ? undefined : buildPortalUser(username));
   }

@@ -13,12 +13,12 @@ export function createFakePushService({ outages }: FakeContext): FakePushService
   return {
     sentMessages,
     sendMessages(messages) {
-      if (outages.push) return Promise.reject(createOutageError('push'));
+      if (outages.push) return Promise.reject(createOutageError('push', outages));
       sentMessages.unshift(...messages.toReversed());
       return Promise.resolve(messages.map(() => ({ ticketId: randomUUID() })));
     },
     getReceipts(ticketIds) {
-      if (outages.push) return Promise.reject(createOutageError('push'));
+      if (outages.push) return Promise.reject(createOutageError('push', outages));
       return Promise.resolve(new Map(ticketIds.map((ticketId) => [ticketId, { errorCode: null }])));
     },
   };

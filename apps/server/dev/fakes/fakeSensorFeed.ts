@@ -21,7 +21,7 @@ export function createFakeSensorFeed({ clock, outages }: FakeContext): SensorFee
   return {
     fetchReadings: () =>
       outages.sensors
-        ? Promise.reject(createOutageError('sensors'))
+        ? Promise.reject(createOutageError('sensors', outages))
         : Promise.resolve({ readings: simulateReadings(clock.now()), malformedCount: 0 }),
   };
 }

@@ -14,7 +14,7 @@ export const FAKE_ASSESSMENT_KEYS = {
 export function createFakeTaxSystem({ clock, outages }: FakeContext): TaxSystem {
   return {
     findAssessment(key) {
-      if (outages.tax) return Promise.reject(createOutageError('tax'));
+      if (outages.tax) return Promise.reject(createOutageError('tax', outages));
       const assessment = listAssessments(clock.now()).find(
         ({ type, assessmentNo }) => type === key.type && assessmentNo === key.assessmentNo,
       );

@@ -1,8 +1,14 @@
 import type { RequestHandler } from 'express';
+import type { IncomingMessage } from 'node:http';
 import type { Logger } from 'pino';
 import * as z from 'zod';
 
-const matchedRouteSchema = z.object({ path: z.string() }).optional();
+const routedRequestSchema = z.object({ route: z.object({ path: z.string() }).optional() });
+
+/** Returns the pattern of the Express route that matched `request`, such as "/complaints/:id". */
+export function getRoutePattern(request: IncomingMessage): string | undefined {
+  return routedRequestSchema.parse(request).route?.path;
+}
 
 /** Logs the route's pattern. URLs, headers and bodies hold tokens, positions and search terms, and are never logged. */
 export function logRequests(logger: Logger): RequestHandler {
@@ -12,7 +18,7 @@ export function logRequests(logger: Logger): RequestHandler {
       logger.info(
         {
           method: request.method,
-          route: matchedRouteSchema.parse(request.route)?.path,
+          route: getRoutePattern(request),
           status: response.headersSent ? response.statusCode : undefined,
           durationMs: Math.round(performance.now() - startTimeMs),
         },

@@ -1,4 +1,4 @@
-import { isRefusalStatus } from '@civic/contract';
+import { type FailureCause, getFailureCause, isRefusalStatus } from '@civic/contract';
 import type * as z from 'zod';
 
 export interface CitySystemEndpoint {
@@ -16,15 +16,24 @@ interface CitySystemRequest {
   timeoutMs: number;
 }
 
+interface CitySystemErrorDetails {
+  status?: number;
+  /** Applies if there is no `status`. */
+  failureCause?: FailureCause;
+  cause?: unknown;
+}
+
 /** The message never quotes a parameter, a request body or a response body. */
 export class CitySystemError extends Error {
   /** The HTTP status, if the system answered with one other than 2xx. */
   readonly status: number | undefined;
   /** `refused`: a retry would get the same answer. */
   readonly reason: 'refused' | 'unavailable';
+  readonly failureCause: FailureCause;
 
-  constructor(message: string, { status, cause }: { status?: number; cause?: unknown } = {}) {
+  constructor(message: string, { status, failureCause = 'unknown', cause }: CitySystemErrorDetails = {}) {
     super(message, { cause });
+    this.failureCause = status === undefined ? failureCause : getFailureCause(status);
     this.status = status;
     this.reason = status !== undefined && isRefusalStatus(status) ? 'refused' : 'unavailable';
   }
@@ -42,7 +51,8 @@ export async function callCitySystem<Output>(
   try {
     return responseSchema.parse(text === '' ? undefined : JSON.parse(text));
   } catch {
-    throw new CitySystemError(`${method} ${path} returned a malformed body: status=${status}`);
+    const message = `${method} ${path} returned a malformed body: status=${status}`;
+    throw new CitySystemError(message, { failureCause: 'malformedResponse' });
   }
 }
 
@@ -70,6 +80,7 @@ async function fetchText(
     return { status: response.status, text: await response.text() };
   } catch (cause) {
     const detail = signal.aborted ? `timed out: timeoutMs=${timeoutMs}` : 'could not connect';
-    throw new CitySystemError(`${method} ${path} ${detail}`, { cause });
+    const failureCause = signal.aborted ? 'timeout' : 'unreachable';
+    throw new CitySystemError(`${method} ${path} ${detail}`, { failureCause, cause });
   }
 }

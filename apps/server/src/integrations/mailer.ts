@@ -1,3 +1,4 @@
+import type { FailureCause } from '@civic/contract';
 import { createTransport } from 'nodemailer';
 import * as z from 'zod';
 
@@ -15,6 +16,19 @@ export interface Mailer {
   /** Rejects unless the mail server accepts `message`. The error never quotes the message or its recipient. */
   sendMail: (message: MailMessage) => Promise<void>;
 }
+
+/** The keys are nodemailer's error codes. */
+const FAILURE_CAUSES: Partial<Record<string, FailureCause>> = {
+  ETIMEDOUT: 'timeout',
+  EDNS: 'unreachable',
+  ECONNECTION: 'unreachable',
+  ESOCKET: 'unreachable',
+  ETLS: 'unreachable',
+  EAUTH: 'accessDenied',
+  EENVELOPE: 'refused',
+  EMESSAGE: 'refused',
+  EPROTOCOL: 'malformedResponse',
+};
 
 const smtpErrorSchema = z.object({ code: z.string(), responseCode: z.number() }).partial().catch({});
 
@@ -34,7 +48,8 @@ export function createSmtpMailer({ smtpUrl, senderAddress }: { smtpUrl: string; 
       await transport.sendMail(mail).catch((error: unknown) => {
         // The server's reply can quote the recipient, and a job's error is logged and stored.
         const { code, responseCode } = smtpErrorSchema.parse(error);
-        throw new Error(`SMTP delivery failed: code=${code}, responseCode=${responseCode}`);
+        const cause = code && FAILURE_CAUSES[code];
+        throw new Error(`SMTP delivery failed: code=${code}, responseCode=${responseCode}`, { cause });
       });
     },
   };

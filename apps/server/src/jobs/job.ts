@@ -26,11 +26,19 @@ interface JobRequest {
 const RECORD_JOB_PRIORITY = 1;
 
 /** Queues a job with the payload `{ id }`. Pass a transaction to commit the job with the change that needs it. */
-export async function enqueueJob(database: Database, { name, id, runAt }: JobRequest): Promise<void> {
+export function enqueueJob(database: Database, { id, ...request }: JobRequest): Promise<void> {
+  return enqueueJobs(database, { ...request, ids: [id] });
+}
+
+/** Does what `enqueueJob` does for each of `ids`, in one statement. */
+export async function enqueueJobs(
+  database: Database,
+  { name, ids, runAt }: Omit<JobRequest, 'id'> & { ids: string[] },
+): Promise<void> {
   await sql`
-    select from graphile_worker.add_job(
-      ${name}, ${JSON.stringify({ id })},
-      run_at => ${runAt}, job_key => ${`${name}:${id}`}, priority => ${RECORD_JOB_PRIORITY}
+    select from unnest(${ids}::text[]) as record_id, graphile_worker.add_job(
+      ${name}, json_build_object('id', record_id),
+      run_at => ${runAt}, job_key => ${name} || ':' || record_id, priority => ${RECORD_JOB_PRIORITY}
     )
   `.execute(database);
 }

@@ -3,6 +3,7 @@ import { airQualityJobs } from '../features/airQuality/jobs';
 import { complaintJobs } from '../features/complaints/jobs';
 import { dashboardJobs } from '../features/dashboard/jobs';
 import { notificationJobs } from '../features/notifications/jobs';
+import { overviewJobs } from '../features/overview/jobs';
 import { photoJobs } from '../features/photos/jobs';
 import { pushJobs } from '../features/push/jobs';
 import { sosJobs } from '../features/sos/jobs';
@@ -19,4 +20,5 @@ export const JOBS: Job[] = [
   ...taxJobs,
   ...airQualityJobs,
   ...dashboardJobs,
+  ...overviewJobs,
 ];

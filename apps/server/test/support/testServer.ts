@@ -39,7 +39,10 @@ async function startTestServer(databaseUrl) {
   const database = createDatabase(databaseUrl, logger);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'civic-photos-'));
   const dependencies = createDevDependencies({ database, databaseUrl, clock, logger, photoDirectory });
-  await sql`truncate users, rate_limits, graphile_worker._private_jobs restart identity cascade`.execute(database);
+  await sql`
+    truncate users, rate_limits, latest_system_calls, overview_snapshots, graphile_worker._private_jobs
+    restart identity cascade
+  `.execute(database);
   const server = await startHttpServer(createApp(dependencies), { port: 0, host: '127.0.0.1' });
 
   return {
@@ -70,6 +73,7 @@ async function startTestServer(databaseUrl) {
 
     async stop() {
       await Promise.all([server.stop(), dependencies.liveEvents.stopListening()]);
+      await dependencies.callRecorder.flush();
       await Promise.all([database.destroy(), dependencies.reservedDatabase.destroy()]);
       await rm(photoDirectory, { recursive: true });
     },

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { test } from '../support/testServer';
 import { createSupervisor } from '../support/users';
-import { createRefusedComplaint, REFUSAL } from './refusals';
+import { createRefusedComplaint, REFUSAL } from './support';
 
 test('returns the ID of a refused complaint that is now accepted', async ({ testServer }) => {
   const { complaint } = await createRefusedComplaint(testServer);

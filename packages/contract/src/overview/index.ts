@@ -1,1 +1,2 @@
-export {};
+export * from './client';
+export * from './schemas';

@@ -59,6 +59,11 @@ export function closeSosAlert(connection: Connection, id: string, body: CloseSos
   return sendRequest(connection, { method: 'POST', path, body }, staffSosAlertSchema);
 }
 
+/** Queues an open alert that the command centre refused for another attempt. */
+export function resendSosAlert(connection: Connection, id: string): Promise<StaffSosAlert> {
+  return sendRequest(connection, { method: 'POST', path: `/staff${getAlertPath(id)}/resend` }, staffSosAlertSchema);
+}
+
 function getAlertPath(id: string): string {
   return `/sos-alerts/${encodeURIComponent(id)}`;
 }

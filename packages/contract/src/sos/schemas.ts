@@ -85,8 +85,8 @@ export const staffSosAlertSchema = commonAlertSchema.extend({
   acknowledgedByName: z.string().nullable(),
   closedByName: z.string().nullable(),
   remark: z.string(),
-  /** Delivery of the alert's latest state to the command centre. */
-  forwardState: staffComplaintSchema.shape.forwardState,
+  /** Delivery of the alert's latest state to the command centre. `expired`: it ended long before it could be sent. */
+  forwardState: z.enum([...staffComplaintSchema.shape.forwardState.options, 'expired']),
   /** The HTTP status with which the command centre refused it. */
   forwardRefusalStatus: z.number().nullable(),
 });
@@ -102,3 +102,4 @@ export type CloseSosRequest = z.infer<typeof closeSosRequestSchema>;
 export type SosHistoryQuery = z.infer<typeof sosHistoryQuerySchema>;
 export type SosAlert = z.infer<typeof sosAlertSchema>;
 export type StaffSosAlert = z.infer<typeof staffSosAlertSchema>;
+export type SosForwardState = StaffSosAlert['forwardState'];

@@ -1,10 +1,11 @@
-import type { ForwardState } from '@civic/contract';
+import { type ForwardState, OPEN_SOS_STATUSES } from '@civic/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addMinutes } from 'date-fns/addMinutes';
 import { type Expression, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { CitySystemError } from '../../integrations/citySystem';
-import { enqueueJob } from '../../jobs/job';
+import { enqueueJob, enqueueJobs } from '../../jobs/job';
 import type { SosAlertRow } from './tables';
 
 // Only the holder of an alert's lease calls the command centre: first the request that raised it, then jobs.
@@ -18,6 +19,8 @@ const JOB_FORWARD_TIMEOUT_MS = 10_000;
 const LEASE_MARGIN_MS = 3_000;
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 5_000;
+/** How long after its cancellation or closing an alert can still be raised at the command centre. */
+const ENDED_ALERT_TTL_MINUTES = 15;
 
 /** What the command centre is known to have. */
 interface Delivery {
@@ -31,6 +34,24 @@ export function getLeaseExpiry(now: Date, timeoutMs: number): Date {
 
 export function enqueueForwarding(database: Database, id: string, runAt: Date): Promise<void> {
   return enqueueJob(database, { name: FORWARD_JOB_NAME, id, runAt });
+}
+
+/** Queues an attempt now for each of `ids` that is pending, or refused and still open. Returns their number. */
+export async function requeueAlerts({ database, clock }: Dependencies, ids: string[]): Promise<number> {
+  const alerts = await database
+    .updateTable('sosAlerts')
+    .set({ forwardState: 'pending', forwardRefusalStatus: null })
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
+    .where((eb) =>
+      eb.or([
+        eb('forwardState', '=', 'pending'),
+        eb('forwardState', '=', 'refused').and('status', 'in', OPEN_SOS_STATUSES),
+      ]),
+    )
+    .returning('id')
+    .execute();
+  await enqueueJobs(database, { name: FORWARD_JOB_NAME, ids: alerts.map(({ id }) => id), runAt: clock.now() });
+  return alerts.length;
 }
 
 /** Makes no attempt if the alert is no longer pending or another process holds its lease. */
@@ -65,11 +86,21 @@ function acquireLease({ database, clock }: Dependencies, id: string): Promise<So
       await enqueueForwarding(transaction, id, alert.forwardLeaseExpiresAt);
       return undefined;
     }
+    if (isTooLateToRaise(alert, now)) {
+      await transaction.updateTable('sosAlerts').set({ forwardState: 'expired' }).where('id', '=', id).execute();
+      return undefined;
+    }
     const forwardLeaseExpiresAt = getLeaseExpiry(now, JOB_FORWARD_TIMEOUT_MS);
     await transaction.updateTable('sosAlerts').set({ forwardLeaseExpiresAt }).where('id', '=', id).execute();
     await enqueueForwarding(transaction, id, forwardLeaseExpiresAt);
     return alert;
   });
+}
+
+/** The first call carries no status, so the command centre would take a long-finished alert for a new emergency. */
+function isTooLateToRaise({ alertId, status, falseAlarmReportedAt, closedAt }: SosAlertRow, now: Date): boolean {
+  const endedAt = status === 'Cancelled' ? falseAlarmReportedAt : closedAt;
+  return alertId === null && endedAt !== null && now >= addMinutes(endedAt, ENDED_ALERT_TTL_MINUTES);
 }
 
 async function callCommandCentre(

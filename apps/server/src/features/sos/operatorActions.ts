@@ -1,7 +1,9 @@
-import type { CloseSosRequest, SosStatus, User } from '@civic/contract';
+import { type CloseSosRequest, OPEN_SOS_STATUSES, type SosStatus, type User } from '@civic/contract';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
 import { RequestError } from '../../http/RequestError';
+import { auditRetry } from '../systemStatus/auditRetry';
+import { requeueAlerts } from './forwarding';
 import { getStaffAlert, type StaffAlertRow } from './queries';
 
 /** The first acknowledgement counts, and a later one by any operator returns it. A cancelled alert is refused. */
@@ -39,6 +41,18 @@ export async function closeAlert(
   const alert = await getStaffAlert(database, id);
   const isSaved = alert.closedBy === operator.uid && alert.outcome === outcome && alert.remark === remark;
   if (!isSaved) throw createTransitionError(alert.status, 'Closed');
+  return alert;
+}
+
+/** Queues an undelivered alert for the command centre again. A refused alert that has ended is not sent. */
+export async function resendAlert(dependencies: Dependencies, operator: User, id: string): Promise<StaffAlertRow> {
+  await auditRetry(dependencies, { actor: operator, system: 'commandCentre' }, (transactionDependencies) =>
+    requeueAlerts(transactionDependencies, [id]),
+  );
+  const alert = await getStaffAlert(dependencies.database, id);
+  if (alert.forwardState === 'refused' && !OPEN_SOS_STATUSES.includes(alert.status)) {
+    throw new RequestError('invalidTransition', `Only an open alert can be resent: id=${id}, status=${alert.status}`);
+  }
   return alert;
 }
 

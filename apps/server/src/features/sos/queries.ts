@@ -58,6 +58,12 @@ export function selectActiveAlerts({ database, clock }: Dependencies): Promise<S
     .execute();
 }
 
+/** Returns the `createdAt` of the alert that has waited longest for an acknowledgement, or null if none waits. */
+export async function findOldestUnacknowledgedTime(database: Database): Promise<Date | null> {
+  const query = database.selectFrom('sosAlerts').select('createdAt').where('status', '=', 'Sent');
+  return (await query.orderBy('sequenceNo').limit(1).executeTakeFirst())?.createdAt ?? null;
+}
+
 export async function selectAlertHistory(
   database: Database,
   { cursor, search }: SosHistoryQuery,

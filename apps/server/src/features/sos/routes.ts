@@ -16,7 +16,7 @@ import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
 import { cancelAlert, raiseAlert, updatePosition } from './citizenActions';
 import { streamAlertEvents } from './eventStream';
-import { acknowledgeAlert, closeAlert } from './operatorActions';
+import { acknowledgeAlert, closeAlert, resendAlert } from './operatorActions';
 import { getOwnAlert, getStaffAlert, selectActiveAlerts, selectAlertHistory } from './queries';
 import { switchToReservedPool } from './reservedPool';
 
@@ -82,6 +82,12 @@ export function createSosRoutes(sharedDependencies: Dependencies): Router {
     const { id } = parseRequest(idParamsSchema, request.params);
     const body = parseRequest(closeSosRequestSchema, request.body);
     sendJson(response, staffSosAlertSchema, await closeAlert(dependencies, operator, id, body));
+  });
+
+  router.post('/staff/sos-alerts/:id/resend', async (request, response) => {
+    const operator = await requirePermission(dependencies, request, 'handleSos');
+    const { id } = parseRequest(idParamsSchema, request.params);
+    sendJson(response, staffSosAlertSchema, await resendAlert(dependencies, operator, id));
   });
 
   return router;

@@ -1,4 +1,4 @@
-import type { ForwardState, SosOutcome, SosStatus, SosType } from '@civic/contract';
+import type { SosForwardState, SosOutcome, SosStatus, SosType } from '@civic/contract';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface SosTables {
@@ -31,7 +31,7 @@ export interface SosTables {
     /** Counts the citizen's later changes, which the command centre also needs. */
     revision: Generated<number>;
     /** `delivered` means that the command centre has the current `revision`. */
-    forwardState: Generated<ForwardState>;
+    forwardState: Generated<SosForwardState>;
     /** Set while a request or a job is calling the command centre. */
     forwardLeaseExpiresAt: Date | null;
     forwardFailureCount: Generated<number>;

@@ -1,0 +1,92 @@
+import {
+  acknowledgeSosAlert,
+  cancelSosAlert,
+  closeSosAlert,
+  getStaffSosAlert,
+  resendSosAlert,
+  retryDeliveries,
+} from '@civic/contract';
+import { expect, vi } from 'vitest';
+import { createSentAlert } from '../support/sos';
+import { test } from '../support/testServer';
+import { connectAdministrator, createRefusedAlert } from '../systemStatus/support';
+
+async function closeAlert({ operator, alert }) {
+  await acknowledgeSosAlert(operator.connection, alert.id);
+  await closeSosAlert(operator.connection, alert.id, { outcome: 'helpProvided' });
+}
+
+function cancelAlert({ citizen, alert }) {
+  return cancelSosAlert(citizen.connection, alert.id);
+}
+
+test('lets an operator resend a refused open alert', async ({ testServer }) => {
+  const { operator, alert } = await createRefusedAlert(testServer);
+
+  await resendSosAlert(operator.connection, alert.id);
+  await testServer.runDueJobs();
+
+  expect(await getStaffSosAlert(operator.connection, alert.id)).toMatchObject({
+    alertId: 'SOS-88121',
+    forwardState: 'delivered',
+  });
+});
+
+test('rejects a resend of a closed alert', async ({ testServer }) => {
+  const scenario = await createRefusedAlert(testServer);
+  await closeAlert(scenario);
+
+  const request = resendSosAlert(scenario.operator.connection, scenario.alert.id);
+
+  await expect(request).rejects.toMatchObject({ status: 409, code: 'invalidTransition' });
+});
+
+test('leaves a closed alert out of a retry of all deliveries', async ({ testServer }) => {
+  const scenario = await createRefusedAlert(testServer);
+  await closeAlert(scenario);
+
+  await retryDeliveries(await connectAdministrator(testServer), 'commandCentre');
+  await testServer.runDueJobs();
+
+  expect(scenario.raiseAlert).not.toHaveBeenCalled();
+});
+
+test.for([
+  ['closed', closeAlert],
+  ['cancelled', cancelAlert],
+])('never raises a waiting alert that was %s 15 minutes ago', async ([, endAlert], { testServer }) => {
+  testServer.outages.commandCentre = true;
+  const { citizen, operator, alert } = await createSentAlert(testServer);
+  await endAlert({ citizen, operator, alert });
+  testServer.clock.advanceBy({ minutes: 15 });
+  testServer.outages.commandCentre = false;
+
+  await retryDeliveries(await connectAdministrator(testServer), 'commandCentre');
+  await testServer.runDueJobs();
+
+  expect(await getStaffSosAlert(operator.connection, alert.id)).toMatchObject({
+    alertId: null,
+    forwardState: 'expired',
+  });
+});
+
+test('raises an alert that is still open after a long outage', async ({ testServer }) => {
+  testServer.outages.commandCentre = true;
+  const { operator, alert } = await createSentAlert(testServer);
+  testServer.clock.advanceBy({ hours: 3 });
+  testServer.outages.commandCentre = false;
+
+  await testServer.runDueJobs();
+
+  expect((await getStaffSosAlert(operator.connection, alert.id)).alertId).toBe('SOS-88121');
+});
+
+test('forwards an old cancellation of an alert that the command centre has', async ({ testServer }) => {
+  const updateAlert = vi.spyOn(testServer.commandCentre, 'updateAlert');
+  await cancelAlert(await createSentAlert(testServer));
+  testServer.clock.advanceBy({ hours: 3 });
+
+  await testServer.runDueJobs();
+
+  expect(updateAlert.mock.lastCall[1]).toMatchObject({ status: 'Cancelled' });
+});
