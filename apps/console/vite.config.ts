@@ -24,8 +24,9 @@ export default defineConfig(({ mode }) => {
             groups: [
               { name: 'react', test: /node_modules[\\/](react|react-dom|react-router)[\\/]/ },
               { name: 'leaflet', test: /node_modules[\\/]leaflet[\\/]/ },
-              { name: 'mantine', test: /node_modules[\\/]@mantine[\\/]/ },
-              { name: 'vendor', test: /node_modules/ },
+              // The tag leaves a library that only a dynamic import needs in that import's chunk.
+              { name: 'mantine', test: /node_modules[\\/]@mantine[\\/]/, tags: ['$initial'] },
+              { name: 'vendor', test: /node_modules/, tags: ['$initial'] },
             ],
           },
         },

@@ -1,3 +1,4 @@
 import type { RouteObject } from 'react-router';
+import { OverviewPage } from './OverviewPage';
 
-export const overviewRoutes: RouteObject[] = [];
+export const overviewRoutes: RouteObject[] = [{ path: 'overview', Component: OverviewPage }];

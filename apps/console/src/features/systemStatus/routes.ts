@@ -1,3 +1,6 @@
 import type { RouteObject } from 'react-router';
+import { SystemStatusPage } from './SystemStatusPage';
 
-export const systemStatusRoutes: RouteObject[] = [];
+export const systemStatusRoutes: RouteObject[] = [
+  { path: 'settings/system-status/:system?', Component: SystemStatusPage },
+];

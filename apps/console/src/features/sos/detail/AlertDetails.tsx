@@ -1,10 +1,10 @@
 import {
   acknowledgeSosAlert,
   formatCityDateTime,
-  type ForwardState,
   getSosReference,
   hasErrorCode,
   OPEN_SOS_STATUSES,
+  type SosForwardState,
   type StaffSosAlert,
 } from '@civic/contract';
 import { Box, Button, Group, Text, Title } from '@mantine/core';
@@ -23,10 +23,11 @@ import { AlertFacts } from './AlertFacts';
 import { AlertNotices } from './AlertNotices';
 import { CloseAlertDialog } from './CloseAlertDialog';
 
-const FORWARD_STATE_LABELS: Record<ForwardState, string> = {
+const FORWARD_STATE_LABELS: Record<SosForwardState, string> = {
   delivered: 'Delivered to the command centre system',
   pending: 'Sending to the command centre system',
   refused: 'Refused by the command centre system',
+  expired: 'Ended before it could reach the command centre system',
 };
 
 export function AlertDetails({ alert }: { alert: StaffSosAlert }): ReactElement {

@@ -5,6 +5,7 @@ import { useNow } from '../../../services';
 import { Notice } from '../../../ui/Notice';
 import { UserText } from '../../../ui/UserText';
 import { formatInterval, getIntervalMs, OUTCOME_LABELS } from '../labels';
+import { RefusalNotice } from './RefusalNotice';
 
 /** A position that is older than this when it arrives gets a warning. */
 const MAX_CURRENT_POSITION_AGE_MS = 120_000;
@@ -32,11 +33,7 @@ export function AlertNotices({ alert }: { alert: StaffSosAlert }): ReactElement 
           It is sent again every few seconds. Do not wait for it.
         </Notice>
       )}
-      {alert.forwardState === 'refused' && (
-        <Notice tone="danger" title={`The command centre system refused ${alert.alertId ? 'an update' : 'this alert'}`}>
-          Pass it on yourself, and tell your administrator (HTTP status {alert.forwardRefusalStatus}).
-        </Notice>
-      )}
+      <RefusalNotice alert={alert} />
       {outcome && (
         <Notice tone="neutral" icon={ChecksIcon} title={OUTCOME_LABELS[outcome]}>
           {remark !== '' && <UserText text={remark} />}

@@ -1,0 +1,63 @@
+import type { Overview } from '@civic/contract';
+import { Box, Skeleton } from '@mantine/core';
+import { ChartBarIcon } from '@phosphor-icons/react';
+import { lazy, type ReactElement, Suspense } from 'react';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Notice } from '../../../ui/Notice';
+import { Card } from '../Card';
+import { formatCount } from '../figures';
+import { useOverviewOptions } from '../overviewOptions';
+import { buildTrendViewProps, type TrendViewProps } from './trendRows';
+import { TrendTable } from './TrendTable';
+
+const CHART_HEIGHT_PX = 270;
+
+// The chart library is large and no other page uses it.
+const TrendChart = lazy<(props: TrendViewProps) => ReactElement>(() =>
+  import('./TrendChart').catch(() => ({ default: ChartLoadError })),
+);
+
+export function Trend({ overview }: { overview: Overview }): ReactElement {
+  const { options, setOptions } = useOverviewOptions();
+  const { receivedCount, resolvedCount } = overview.city;
+
+  return (
+    <Card
+      title="Received and resolved"
+      subtitle={`${formatCount(receivedCount)} received and ${formatCount(resolvedCount)} resolved in this period`}
+      views={[
+        { value: 'chart', label: 'Chart' },
+        { value: 'table', label: 'Table' },
+      ]}
+      view={options.trend}
+      onViewChange={(trend) => setOptions({ trend })}
+    >
+      <TrendContent overview={overview} isTable={options.trend === 'table'} />
+    </Card>
+  );
+}
+
+function TrendContent({ overview, isTable }: { overview: Overview; isTable: boolean }): ReactElement {
+  if (overview.city.receivedCount + overview.city.resolvedCount === 0) {
+    return (
+      <EmptyState icon={ChartBarIcon} title="Nothing in this period" message="No complaint was received or resolved." />
+    );
+  }
+  const viewProps = buildTrendViewProps(overview);
+  if (isTable) return <TrendTable {...viewProps} />;
+  return (
+    <Box h={CHART_HEIGHT_PX} px={18} pb="sm">
+      <Suspense fallback={<Skeleton role="status" aria-label="Loading the chart" height="100%" />}>
+        <TrendChart {...viewProps} />
+      </Suspense>
+    </Box>
+  );
+}
+
+function ChartLoadError(): ReactElement {
+  return (
+    <Notice tone="warning" title="Can't load the chart">
+      Reload the page, or choose Table for the same figures.
+    </Notice>
+  );
+}

@@ -1,0 +1,29 @@
+import { OPEN_SOS_STATUSES, resendSosAlert, type StaffSosAlert } from '@civic/contract';
+import { Button, Text } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../../ui/errorMessages';
+import { Notice } from '../../../ui/Notice';
+import { useAlertMutation } from '../queries';
+
+/** Stays mounted while the alert is sent again, so that it can tell a repeated refusal from the first. */
+export function RefusalNotice({ alert }: { alert: StaffSosAlert }): ReactElement | null {
+  const resend = useAlertMutation((connection) => resendSosAlert(connection, alert.id));
+  if (alert.forwardState !== 'refused') return null;
+
+  const subject = alert.alertId ? 'an update' : 'this alert';
+  const resendButton = OPEN_SOS_STATUSES.includes(alert.status) && (
+    <Button variant="default" size="xs" loading={resend.isPending} onClick={() => resend.mutate()}>
+      Send again
+    </Button>
+  );
+  return (
+    <Notice
+      tone="danger"
+      title={`The command centre system refused ${subject}${resend.isSuccess ? ' again' : ''}`}
+      action={resendButton}
+    >
+      Pass it on yourself, and tell your administrator (HTTP status {alert.forwardRefusalStatus}).
+      {resend.error && resendButton && <Text fw={600}>{getErrorMessage(resend.error)}</Text>}
+    </Notice>
+  );
+}
