@@ -28,6 +28,12 @@ test('pages through records that share a name without a gap or a repeat', async 
   expect(secondPage).toMatchObject({ nextCursor: null, totalCount: 3 });
 });
 
+test('orders names without regard to letter case', async ({ testServer, editor }) => {
+  for (const name of ['beach', 'AKC Colony', 'Abid Nagar', 'Zoo']) await createPoi(testServer, { name });
+
+  expect((await listPois(editor)).items.map(({ name }) => name)).toEqual(['Abid Nagar', 'AKC Colony', 'beach', 'Zoo']);
+});
+
 test('continues from a cursor whose record no longer matches the filters', async ({ testServer, editor }) => {
   for (const name of ['A', 'B', 'C']) await createPoi(testServer, { name });
   const { nextCursor } = await listPois(editor, { status: 'active', pageSize: 1 });

@@ -6,8 +6,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create index bins_ward_list_index on bins (ward_no, id);
     create index bins_officer_list_index on bins (officer_uid, id);
-    create index pois_list_index on pois (kind, name, id);
-    create index contacts_list_index on contacts (department, sort_order, id);
+    create index pois_list_index on pois (kind, lower(name), id);
+    create index contacts_list_index on contacts (lower(department), sort_order, id);
 
     -- The catch-all categories stay last when the city adds others.
     update categories set sort_order = sort_order + 1000000 where code in ('otherIssue', 'otherSanitation');

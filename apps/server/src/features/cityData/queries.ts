@@ -11,7 +11,7 @@ export async function selectRecordPage<Row extends CityRecord, Input>(
   { cursor, pageSize = DEFAULT_CITY_PAGE_SIZE, ...filters }: CityListQuery,
 ): Promise<CityRecordPage<Row>> {
   const matches = store.buildQuery(dependencies, filters);
-  const sortKey = sql.join(store.sortColumns.map((column) => sql.ref(column)));
+  const { sortKey } = store;
   const isOnOrAfterCursor = cursor
     ? sql`(${sortKey}) >= (select ${sortKey} from (${buildRecordQuery(dependencies, store, cursor)}) as first_record)`
     : sql`true`;

@@ -14,8 +14,8 @@ export interface RecordStore<Row extends CityRecord, Input> {
   idSchema: z.ZodType<string>;
   /** Selects the records that match `filters`, in any order. */
   buildQuery: (dependencies: Dependencies, filters: CityFilters) => Expression<Row>;
-  /** The columns of `buildQuery` that order the list. Together they are unique. */
-  sortColumns: string[];
+  /** A list of expressions on the columns of `buildQuery`. Together they are unique. */
+  sortKey: Expression<unknown>;
   /** Checks the rules that need the database. `record` is null for a new record. */
   checkFields: (transaction: Database, input: Input, record: Row | null) => Promise<FieldChecks>;
   insert: (transaction: Database, input: Input) => Promise<{ id: string }>;

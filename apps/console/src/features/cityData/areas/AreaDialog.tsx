@@ -29,9 +29,13 @@ export function AreaDialog(props: RecordDialogProps<AreaRecord, AreaInput>): Rea
   const { control } = form;
   const changedFields = props.record && form.formState.dirtyFields;
 
-  function copyTeluguLocality(locality: string): void {
-    const area = areas.find((candidate) => candidate.locality === locality);
-    if (area) form.setValue('localityTelugu', area.localityTelugu, { shouldDirty: true, shouldValidate: true });
+  /** Takes both spellings of the locality that the area joins, since another spelling would be another feed. */
+  function adoptLocality(text: string): void {
+    const area = areas.find(({ locality }) => locality.toLowerCase() === text.trim().toLowerCase());
+    if (!area || area.locality === props.record?.locality) return;
+    for (const name of ['locality', 'localityTelugu'] as const) {
+      form.setValue(name, area[name], { shouldDirty: true, shouldValidate: true });
+    }
   }
 
   return (
@@ -44,7 +48,8 @@ export function AreaDialog(props: RecordDialogProps<AreaRecord, AreaInput>): Rea
           name="locality"
           label="Locality"
           suggestions={areas.map(({ locality }) => locality)}
-          onOptionSubmit={copyTeluguLocality}
+          onOptionSubmit={adoptLocality}
+          onBlur={(event) => adoptLocality(event.currentTarget.value)}
         />
         <TextField control={control} name="localityTelugu" label="Locality in Telugu" lang="te" />
         <TextField

@@ -66,7 +66,13 @@
 }
 
 .labelPreview {
+  display: grid;
+  justify-content: center;
   zoom: 0.82;
+
+  @media (width >= 1440px) {
+    zoom: 0.92;
+  }
 }
 
 .sheetPreview {

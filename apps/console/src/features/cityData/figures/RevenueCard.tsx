@@ -114,7 +114,13 @@ function RevenueRow({ figure: { month, amount }, maxAmount, onEdit, onRemove }: 
         </Text>
       </td>
       <td className={classes.bar}>
-        <Progress aria-label={monthName} size="lg" bg="none" value={(100 * amount) / maxAmount} />
+        <Progress
+          aria-label={monthName}
+          size="lg"
+          bg="none"
+          styles={{ section: { borderRadius: 'inherit' } }}
+          value={(100 * amount) / maxAmount}
+        />
       </td>
       <td>
         <Group gap="xs" justify="flex-end" wrap="nowrap">

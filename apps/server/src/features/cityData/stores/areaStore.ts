@@ -15,7 +15,7 @@ import type { RecordStore } from '../recordStore';
 export const areaStore: RecordStore<AreaRecord, AreaInput> = {
   resource: areaResource,
   idSchema: referenceCodeSchema,
-  sortColumns: ['name', 'id'],
+  sortKey: sql`lower(name), id`,
 
   buildQuery({ database }, { search, wardNo }) {
     const query = database

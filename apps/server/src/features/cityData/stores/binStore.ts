@@ -19,7 +19,7 @@ import type { RecordStore } from '../recordStore';
 export const binStore: RecordStore<BinRecord, BinInput> = {
   resource: binResource,
   idSchema: referenceCodeSchema,
-  sortColumns: ['id'],
+  sortKey: sql`id`,
 
   buildQuery({ database }, { search, status, wardNo, officerUid }) {
     let query = database

@@ -14,7 +14,7 @@ import type { RecordStore } from '../recordStore';
 export const categoryStore: RecordStore<CategoryRecord, CategoryInput> = {
   resource: categoryResource,
   idSchema: referenceCodeSchema,
-  sortColumns: ['name', 'id'],
+  sortKey: sql`lower(name), id`,
 
   buildQuery: ({ database }, { search }) =>
     database

@@ -10,7 +10,7 @@ const SEARCH_COLUMNS = sql`department, designation, email, phone, translate(phon
 export const contactStore: RecordStore<ContactRecord, ContactInput> = {
   resource: contactResource,
   idSchema: uuidSchema,
-  sortColumns: ['department', 'sortOrder', 'id'],
+  sortKey: sql`lower(department), sort_order, id`,
 
   buildQuery: ({ database }, { search, status }) =>
     database

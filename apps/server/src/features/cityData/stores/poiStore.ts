@@ -10,7 +10,7 @@ import type { RecordStore } from '../recordStore';
 export const poiStore: RecordStore<PoiRecord, PoiInput> = {
   resource: poiResource,
   idSchema: uuidSchema,
-  sortColumns: ['name', 'id'],
+  sortKey: sql`lower(name), id`,
 
   buildQuery(dependencies, { search, status, kind }) {
     const feedback = buildRecentFeedbackQuery(dependencies).where('toiletId', '=', sql.ref<string>('pois.id'));
