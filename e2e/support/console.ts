@@ -6,7 +6,18 @@ import { fileURLToPath } from 'node:url';
 import { assignToDemoOfficer, createCitizen, DEMO_PASSWORD, reportIssue } from './api';
 
 export const QUEUE_URL_PATTERN = /\/staff\/complaints\?/;
+export const MAP_URL_PATTERN = /\/staff\/complaints\/map\?/;
 export const COMPLAINT_URL_PATTERN = /\/staff\/complaints\/[\da-f-]{36}$/;
+
+/** The options of `createIssue` for a complaint in the locality feed of MVP Colony. */
+export const SANITATION_FIELDS = {
+  kind: 'sanitation',
+  category: 'streetNotSwept',
+  areaId: 'mvp-colony',
+  name: 'Lakshmi Rao',
+  mobile: '9000000017',
+  photoNames: ['garbageDump'],
+};
 
 export function getPanel(page) {
   return page.getByRole('region', { name: 'Complaint details' });
@@ -51,6 +62,12 @@ export async function searchQueue(page, text) {
 
 export async function selectFilter(page, label, optionName) {
   await page.getByRole('combobox', { name: label }).click();
+  await page.getByRole('option', { name: optionName, exact: true }).click();
+}
+
+/** Chooses an option of the open dialog's select `label`. */
+export async function chooseOption(page, label, optionName) {
+  await page.getByRole('dialog').getByRole('combobox', { name: label }).click();
   await page.getByRole('option', { name: optionName, exact: true }).click();
 }
 
@@ -118,6 +135,29 @@ export async function openAssignedIssue(page, serverUrl, username) {
   await signInToConsole(page, serverUrl, username);
   await openComplaint(page, complaint.complaintId);
   return complaint;
+}
+
+/** Creates an issue for each entry of `fieldSets`, and lists only those, newest first, to the supervisor. */
+export async function openNewIssueList(page, serverUrl, fieldSets) {
+  const citizen = await createCitizen(serverUrl);
+  const keyword = `lane${randomUUID().slice(0, 8)}`;
+  const complaints = [];
+  for (const fields of fieldSets) {
+    complaints.push(await reportIssue(citizen, { description: `At the end of ${keyword}`, ...fields }));
+  }
+  await signInToConsole(page, serverUrl, 'supervisor', `complaints?search=${keyword}`);
+  await expect(getQueueRows(page).first()).toBeVisible();
+  return complaints.reverse();
+}
+
+export async function openBulkDialog(page) {
+  await page.getByRole('checkbox', { name: 'Select all' }).check();
+  await page.getByRole('button', { name: /^Assign \d+ complaint/ }).click();
+  return page.getByRole('dialog');
+}
+
+export function getQueueMap(page) {
+  return page.getByRole('group', { name: 'Map of complaints' });
 }
 
 export function abortRequests(page, urlPattern, options = {}) {

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { assignToDemoOfficer } from '../../support/api';
 import {
   abortRequests,
   assignOpenComplaint,
@@ -92,4 +93,15 @@ test('offers no reassignment to the assigned officer', async ({ page, serverUrl 
     'Start work',
     'Resolve',
   ]);
+});
+
+test('refuses to take over a complaint that was assigned while the dialog was open', async ({ page, serverUrl }) => {
+  const complaint = await openNewIssue(page, serverUrl);
+  const dialog = await openActionDialog(page, 'Assign');
+  await dialog.getByRole('radio', { name: 'K. Raju' }).check();
+  await assignToDemoOfficer(serverUrl, complaint);
+
+  await dialog.getByRole('button', { name: 'Assign to K. Raju' }).click();
+
+  await expect(dialog.getByRole('alert')).toContainText('changed this complaint to “Assigned to S. Naidu”');
 });

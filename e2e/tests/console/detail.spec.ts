@@ -1,5 +1,6 @@
+import { followComplaint } from '@civic/contract';
 import { expect } from '@playwright/test';
-import { resolveAsDemoOfficer } from '../../support/api';
+import { createCitizen, resolveAsDemoOfficer } from '../../support/api';
 import {
   abortRequests,
   COMPLAINT_URL_PATTERN,
@@ -127,6 +128,65 @@ test('gives the cause of a refusal by the grievance system', async ({ page, serv
   await openNewIssue(page, serverUrl);
 
   await expect(getPanel(page).getByRole('alert')).toContainText("It did not accept the city's access key.");
+});
+
+test('sends a refused complaint again', async ({ page, serverUrl }) => {
+  await overrideResponseFields(page, COMPLAINT_URL_PATTERN, { forwardState: 'refused', forwardRefusalStatus: 401 });
+  const { complaintId } = await openNewIssue(page, serverUrl);
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Send again' }).click();
+
+  await expect(page.getByText(`The grievance system accepted it as ${complaintId}.`)).toBeVisible();
+  await expect(getPanel(page).getByRole('alert')).toBeHidden();
+});
+
+test('says so when a complaint is refused again', async ({ page, serverUrl }) => {
+  await overrideResponseFields(page, /\/staff\/complaints\/[\da-f-]{36}/, {
+    complaintId: null,
+    forwardState: 'refused',
+  });
+  await signInToConsole(page, serverUrl, 'supervisor', `complaints/${(await createIssue(serverUrl)).id}`);
+
+  await page.getByRole('button', { name: 'Send again' }).click();
+
+  await expect(getPanel(page).getByRole('alert')).toContainText('It was refused again.');
+  await page.unrouteAll({ behavior: 'wait' });
+});
+
+test('shows the number of followers in the row and the panel', async ({ page, serverUrl }) => {
+  const complaint = await openNewIssue(page, serverUrl);
+  await followComplaint((await createCitizen(serverUrl)).connection, complaint.id);
+
+  await page.reload();
+
+  await expect(getQueueRows(page)).toContainText('1 other resident has this problem too');
+  await expect(getPanel(page)).toContainText('1 other resident has this problem too');
+});
+
+test('lists an escalation and its reason in the timeline', async ({ page, serverUrl }) => {
+  const escalations = [{ at: '2099-01-05T04:00:00Z', reason: 'overdue' }];
+  await overrideResponseFields(page, COMPLAINT_URL_PATTERN, { escalations });
+
+  await openNewIssue(page, serverUrl);
+
+  await expect(getTimelineEvents(page)).toHaveText([/Escalated to supervisor.*The due time passed/, /Registered/]);
+});
+
+test("shows the citizen's rating", async ({ page, serverUrl }) => {
+  await overrideResponseFields(page, COMPLAINT_URL_PATTERN, { rating: 4 });
+
+  await openNewIssue(page, serverUrl);
+
+  await expect(getPanel(page)).toContainText('Rated 4 of 5');
+});
+
+test('shows the photos before and after a resolution together', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor', 'complaints?search=Sector 4 scooters');
+
+  await getQueueRows(page).getByRole('link').click();
+
+  await expect(page.getByRole('button', { name: 'Before and after' })).toHaveText(['Before', 'After']);
 });
 
 test("shows the row's data while the timeline loads", async ({ page, serverUrl }) => {

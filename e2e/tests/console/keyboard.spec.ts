@@ -5,6 +5,7 @@ import {
   openActionDialog,
   openAssignedIssue,
   openNewIssue,
+  openNewIssueList,
   resolveOpenComplaint,
   signInToConsole,
 } from '../../support/console';
@@ -54,4 +55,23 @@ test('selects a filter by typing and Enter', async ({ page, serverUrl }) => {
   await page.keyboard.press('Enter');
 
   await expect(page).toHaveURL(/status=InProgress/);
+});
+
+test('moves between rows with the arrow keys', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor');
+
+  await getQueueRows(page).first().getByRole('link').press('ArrowDown');
+
+  await expect(getQueueRows(page).nth(1).getByRole('link')).toBeFocused();
+});
+
+test('selects and assigns rows without the mouse', async ({ page, serverUrl }) => {
+  await openNewIssueList(page, serverUrl, [{}, {}, {}]);
+  await page.getByRole('checkbox', { name: 'Select all' }).focus();
+
+  for (const key of ['ArrowDown', 'Space', 'ArrowDown', 'Space', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByRole('combobox', { name: 'Assign all to' })).toBeFocused();
+  await page.keyboard.press('Enter');
+
+  await expect(getQueueRows(page)).toHaveText([/S\. Naidu/, /S\. Naidu/, /Registered/]);
 });

@@ -1,12 +1,13 @@
 import { getStaffComplaint } from '@civic/contract';
 import { expect } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
-import { assignToDemoOfficer, createCitizen, reportIssue, signInDemoUser } from '../../support/api';
+import { readFile } from 'node:fs/promises';
+import { assignToDemoOfficer, signInDemoUser } from '../../support/api';
 import {
   abortRequests,
   createIssue,
   getQueueRows,
   openNewIssue,
+  openNewIssueList,
   overrideResponseFields,
   QUEUE_URL_PATTERN,
   signInToConsole,
@@ -17,12 +18,7 @@ const PAGE_SIZE = 50;
 
 /** Opens a search that matches one complaint more than a page holds. */
 async function openTwoPageQueue(page, serverUrl) {
-  const citizen = await createCitizen(serverUrl);
-  const keyword = `lane${randomUUID().slice(0, 8)}`;
-  for (let index = 0; index <= PAGE_SIZE; index++) {
-    await reportIssue(citizen, { category: 'encroachment', description: `A stall blocks ${keyword}` });
-  }
-  await signInToConsole(page, serverUrl, 'supervisor', `complaints?search=${keyword}`);
+  await openNewIssueList(page, serverUrl, Array(PAGE_SIZE + 1).fill({ category: 'encroachment' }));
   await expect(getQueueRows(page)).toHaveCount(PAGE_SIZE);
 }
 
@@ -105,4 +101,22 @@ test('loads the queue on Retry after a failure', async ({ page, serverUrl }) => 
   await page.getByRole('button', { name: 'Retry' }).click();
 
   await expect(getQueueRows(page).first()).toBeVisible();
+});
+
+test('exports every match, including the pages that are not loaded', async ({ page, serverUrl }) => {
+  await openTwoPageQueue(page, serverUrl);
+  const downloadEvent = page.waitForEvent('download');
+
+  await page.getByRole('link', { name: 'Export as CSV' }).click();
+
+  const csvText = await readFile(await (await downloadEvent).path(), 'utf8');
+  expect(csvText.match(/^"GR-/gm)).toHaveLength(PAGE_SIZE + 1);
+});
+
+test('offers neither selection nor export to an official who cannot assign', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'officer');
+  await expect(getQueueRows(page).first()).toBeVisible();
+
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
+  await expect(page.getByRole('link', { name: 'Export as CSV' })).toBeHidden();
 });

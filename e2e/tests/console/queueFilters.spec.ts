@@ -18,6 +18,13 @@ function getCurrentView(page) {
   return getViews(page).and(page.locator('[aria-current=true]'));
 }
 
+async function applyDateRange(page, from, to) {
+  await page.getByRole('button', { name: 'Date' }).click();
+  await page.getByLabel('Registered from').fill(from);
+  await page.getByLabel('Registered to').fill(to);
+  await page.getByRole('button', { name: 'Apply' }).click();
+}
+
 test('offers a supervisor every view, with counts', async ({ page, serverUrl }) => {
   await signInToConsole(page, serverUrl, 'supervisor');
 
@@ -42,6 +49,7 @@ for (const { label, option, expectedRow } of [
   { label: 'Ward', option: 'Ward 96', expectedRow: /Pendurthi, Ward 96/ },
   { label: 'Category', option: 'Fallen tree', expectedRow: /Fallen tree/ },
   { label: 'Status', option: 'Closed', expectedRow: /Closed/ },
+  { label: 'Officer', option: 'P. Devi', expectedRow: /P\. Devi/ },
 ]) {
   test(`keeps the ${label} filter after a reload`, async ({ page, serverUrl }) => {
     await signInToConsole(page, serverUrl, 'supervisor');
@@ -65,7 +73,12 @@ test('removes a filter through its first option', async ({ page, serverUrl }) =>
 });
 
 test('ignores invalid values in the URL', async ({ page, serverUrl }) => {
-  await signInToConsole(page, serverUrl, 'supervisor', 'complaints?view=x&wardNo=-1&category=x&status=x&search=%00');
+  await signInToConsole(
+    page,
+    serverUrl,
+    'supervisor',
+    'complaints?view=x&wardNo=-1&category=x&status=x&search=%00&officerUid=x&from=2027-02-30',
+  );
 
   await expect(page.getByRole('link', { name: 'Fallen tree' })).toBeVisible();
   await expect(getCurrentView(page)).toContainText('Open');
@@ -117,4 +130,40 @@ test('offers to clear the filters when nothing matches', async ({ page, serverUr
   await page.getByRole('button', { name: 'Clear filters' }).click();
 
   await expect(page.getByRole('link', { name: 'Fallen tree' })).toBeVisible();
+});
+
+test('counts only the matches of the filters in each view', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor');
+
+  await selectFilter(page, 'Category', 'Fallen tree');
+
+  await expect(getViews(page)).toHaveText(['Open 1', 'Unassigned 1', 'Overdue 0', 'Mine 0', 'All']);
+});
+
+test('keeps a date range after a reload', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor');
+
+  await applyDateRange(page, '2001-03-05', '2001-03-09');
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: 'Date: 5 Mar 2001 – 9 Mar 2001' })).toBeVisible();
+  await expect(page.getByText('No complaints match')).toBeVisible();
+});
+
+test('refuses a date range that ends before it starts', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor');
+
+  await applyDateRange(page, '2027-01-09', '2027-01-05');
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('The last day cannot be before the first.');
+});
+
+test("counts the last 7 days in the city's calendar", async ({ page, serverUrl }) => {
+  await page.clock.setFixedTime('2027-01-08T00:30+05:30');
+  await signInToConsole(page, serverUrl, 'supervisor');
+  await page.getByRole('button', { name: 'Date' }).click();
+
+  await page.getByRole('button', { name: 'Last 7 days' }).click();
+
+  await expect(page).toHaveURL(/from=2027-01-02&to=2027-01-08/);
 });

@@ -43,12 +43,12 @@
     background: var(--color-background);
   }
 
-  &:has([aria-current='page']) {
+  &:has([aria-current='page'], :checked) {
     background: color-mix(in srgb, var(--color-primaryTint) 50%, var(--color-surface));
+  }
 
-    td:first-child {
-      box-shadow: inset 3px 0 var(--color-primary);
-    }
+  &:has([aria-current='page']) td:first-child {
+    box-shadow: inset 3px 0 var(--color-primary);
   }
 }
 

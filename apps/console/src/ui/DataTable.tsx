@@ -1,9 +1,11 @@
 import { Skeleton, Text } from '@mantine/core';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { KeyboardEvent, PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { NavLink, type To } from 'react-router';
 import classes from './DataTable.module.css';
 
 const SKELETON_ROW_COUNT = 8;
+const ROW_CONTROL_SELECTOR = 'a, input[type="checkbox"]';
+const ROW_OFFSETS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
 
 export interface TableColumn {
   header: ReactNode;
@@ -18,7 +20,7 @@ interface TableProps {
 
 export function DataTable({ label, columns, children }: PropsWithChildren<TableProps>): ReactElement {
   return (
-    <table aria-label={label} className={classes.table}>
+    <table aria-label={label} className={classes.table} onKeyDown={moveFocusBetweenRows}>
       <thead>
         <tr>
           {columns.map(({ header, className }, columnIndex) => (
@@ -31,6 +33,19 @@ export function DataTable({ label, columns, children }: PropsWithChildren<TableP
       <tbody>{children}</tbody>
     </table>
   );
+}
+
+/** Up and Down move from a link or a checkbox to the nearest one in the same column. */
+function moveFocusBetweenRows(event: KeyboardEvent<HTMLTableElement>): void {
+  const { key, target, currentTarget: table } = event;
+  const offset = ROW_OFFSETS[key];
+  if (!offset || !(target instanceof HTMLElement) || !target.matches(ROW_CONTROL_SELECTOR)) return;
+  const columnIndex = target.closest<HTMLTableCellElement>('td, th')?.cellIndex ?? 0;
+  const controls = [...table.rows].flatMap((row) => [
+    ...(row.cells[columnIndex]?.querySelectorAll<HTMLElement>(ROW_CONTROL_SELECTOR) ?? []),
+  ]);
+  event.preventDefault();
+  controls[controls.indexOf(target) + offset]?.focus();
 }
 
 export function TableSkeleton({ label, columns }: TableProps): ReactElement {

@@ -1,7 +1,8 @@
 .input {
   field-sizing: content;
-  min-width: 84px;
+  min-width: 68px;
   max-width: 200px;
+  padding-left: clamp(10px, 2cqi, 14px);
   font-weight: 600;
   text-overflow: ellipsis;
   cursor: pointer;

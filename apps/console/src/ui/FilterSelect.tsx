@@ -1,13 +1,42 @@
-import { Input, Select } from '@mantine/core';
+import { Input, Select, type SelectProps } from '@mantine/core';
 import { CaretDownIcon } from '@phosphor-icons/react';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, KeyboardEvent, ReactElement } from 'react';
 import { getColor } from './cssVariables';
 import classes from './FilterSelect.module.css';
 
 const CARET_PROPS = {
   rightSection: <CaretDownIcon size={14} weight="bold" color={getColor('text')} />,
-  rightSectionWidth: 34,
+  rightSectionWidth: 'clamp(26px, 5cqi, 34px)',
 };
+
+const OPTION_CLASSES = { options: classes.options, option: classes.option };
+
+/** A select whose options are found by typing. */
+export function SearchSelect<Value extends string | number = string>(props: SelectProps<Value>): ReactElement {
+  return (
+    <Select<Value>
+      size="md"
+      searchable
+      selectFirstOptionOnChange
+      openOnFocus={false}
+      allowDeselect={false}
+      nothingFoundMessage="No match"
+      checkIconPosition="right"
+      withScrollArea={false}
+      comboboxProps={{ shadow: 'md', keepMounted: false }}
+      classNames={OPTION_CLASSES}
+      onFocus={(event) => event.currentTarget.select()}
+      onKeyDown={preventSubmitWhileOpen}
+      {...CARET_PROPS}
+      {...props}
+    />
+  );
+}
+
+/** If no option matches the typed text, Enter would submit the enclosing form with the previous value. */
+function preventSubmitWhileOpen(event: KeyboardEvent): void {
+  if (event.key === 'Enter' && event.currentTarget.hasAttribute('data-expanded')) event.preventDefault();
+}
 
 interface FilterSelectProps<Value> {
   label: string;
@@ -26,23 +55,14 @@ export function FilterSelect<Value extends string | number>({
   onChange,
 }: FilterSelectProps<Value>): ReactElement {
   return (
-    <Select<Value | ''>
+    <SearchSelect<Value | ''>
       aria-label={label}
       placeholder={label}
-      size="md"
-      searchable
-      selectFirstOptionOnChange
-      allowDeselect={false}
-      nothingFoundMessage="No match"
-      checkIconPosition="right"
-      withScrollArea={false}
       comboboxProps={{ width: 260, position: 'bottom-end', shadow: 'md' }}
-      classNames={{ input: classes.input, options: classes.options, option: classes.option }}
-      {...CARET_PROPS}
+      classNames={{ ...OPTION_CLASSES, input: classes.input }}
       data={[{ value: '', label: resetLabel }, ...options]}
       value={value ?? null}
       onChange={(selectedValue) => onChange(options.find((option) => option.value === selectedValue)?.value)}
-      onFocus={(event) => event.currentTarget.select()}
     />
   );
 }

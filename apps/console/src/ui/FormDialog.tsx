@@ -5,6 +5,8 @@ import { Dialog } from './Dialog';
 export interface FormDialogProps {
   title: string;
   subtitle: string;
+  /** The dialog's width in pixels. */
+  size?: number;
   submitLabel: string;
   canSubmit: boolean;
   isSubmitting: boolean;
@@ -31,7 +33,13 @@ export function FormDialog(props: FormDialogProps): ReactElement {
   }
 
   return (
-    <Dialog title={title} subtitle={subtitle} size={580} closeOnClickOutside={false} onClose={requestClose}>
+    <Dialog
+      title={title}
+      subtitle={subtitle}
+      size={props.size ?? 580}
+      closeOnClickOutside={false}
+      onClose={requestClose}
+    >
       <form noValidate onSubmit={submitForm}>
         <Stack gap="lg">{children}</Stack>
         {isConfirmingDiscard ? (

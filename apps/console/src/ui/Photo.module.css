@@ -4,6 +4,7 @@
 }
 
 .thumbnail {
+  position: relative;
   flex: 1;
   aspect-ratio: 1;
   overflow: hidden;
@@ -15,6 +16,18 @@
   &:only-child {
     aspect-ratio: 2;
   }
+}
+
+.caption {
+  position: absolute;
+  bottom: 6px;
+  left: 6px;
+  padding: 1px 8px;
+  border-radius: var(--mantine-radius-xl);
+  background: var(--color-mediaControl);
+  color: var(--color-onMedia);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
 }
 
 .enlarged {

@@ -8,15 +8,18 @@ import { PhotoViewer } from './PhotoViewer';
 interface PhotoGalleryProps {
   title: string;
   photoUrls: string[];
+  /** One for each photo. */
+  captions?: string[];
 }
 
-export function PhotoGallery({ title, photoUrls }: PhotoGalleryProps): ReactElement {
+export function PhotoGallery({ title, photoUrls, captions }: PhotoGalleryProps): ReactElement {
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   return (
     <div className={classes.gallery}>
       {photoUrls.map((photoUrl, index) => (
         <UnstyledButton key={photoUrl} className={classes.thumbnail} onClick={() => setOpenIndex(index)}>
           <Photo url={getThumbnailUrl(photoUrl)} label={`${title} ${index + 1}`} />
+          {captions && <span className={classes.caption}>{captions[index]}</span>}
         </UnstyledButton>
       ))}
       {openIndex !== null && (

@@ -5,7 +5,7 @@ import classes from './SidePanel.module.css';
 import { useRestoreFocus } from './useRestoreFocus';
 
 /** Matches the elements that have their own use for Escape. */
-const ESCAPE_HANDLER_SELECTOR = '[role="dialog"], input:focus';
+const ESCAPE_HANDLER_SELECTOR = '[role="dialog"], input:focus:not([type="checkbox"])';
 
 interface SidePanelProps {
   label: string;

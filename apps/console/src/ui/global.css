@@ -31,3 +31,8 @@ body {
 .mantine-Input-input:focus-within {
   box-shadow: 0 0 0 1px var(--input-bd);
 }
+
+/* Mantine's track of a switch that is off has too little contrast with the surface. */
+.mantine-Switch-input:not(:checked, :disabled) + .mantine-Switch-track {
+  background: var(--color-inputBorder);
+}

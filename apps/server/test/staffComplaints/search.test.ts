@@ -59,3 +59,11 @@ test.for(['road', 'please', 'drain', 'drain/culvert', 'street-light', '12-3/4'])
     expect(getItemIds(await listStaffComplaints(connection, { search }))).toEqual([complaint.id]);
   },
 );
+
+test('finds Telugu words that have a case ending in the description', async ({ testServer }) => {
+  const { complaint } = await createRegisteredComplaint(testServer, { description: 'మా వీధిలో చెత్తను తీయలేదు' });
+  await createRegisteredComplaint(testServer, { description: 'మా వీధిలో దీపం వెలగడం లేదు' });
+  const { connection } = await createSupervisor(testServer);
+
+  expect(getItemIds(await listStaffComplaints(connection, { search: 'వీధి చెత్త' }))).toEqual([complaint.id]);
+});

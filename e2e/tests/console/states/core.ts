@@ -1,18 +1,26 @@
+import { followComplaint } from '@civic/contract';
 import { expect } from '@playwright/test';
-import { assignToDemoOfficer, resolveAsDemoOfficer } from '../../../support/api';
+import { assignToDemoOfficer, createCitizen, resolveAsDemoOfficer } from '../../../support/api';
 import {
   abortRequests,
+  chooseOption,
   choosePhoto,
   COMPLAINT_URL_PATTERN,
   createIssue,
   fillResolveDialog,
   getDemoPhotoPath,
+  getQueueMap,
   getQueueRows,
   getTimelineEvents,
   injectRenderError,
+  MAP_URL_PATTERN,
   openActionDialog,
+  openBulkDialog,
+  openNewIssue,
+  openNewIssueList,
   overrideResponseFields,
   QUEUE_URL_PATTERN,
+  SANITATION_FIELDS,
   signInToConsole,
   submitSignInForm,
   suspendRequests,
@@ -31,6 +39,18 @@ async function openRow(page, serverUrl, rowText, query = '') {
 async function openDetails(page, serverUrl, rowText, query = '') {
   await openRow(page, serverUrl, rowText, query);
   await expect(getTimelineEvents(page).first()).toBeVisible();
+}
+
+/** Opens the bulk dialog with one row of each kind: suggested, from another ward, and without an officer. */
+async function openBulkPlan(page, serverUrl) {
+  const complaints = await openNewIssueList(page, serverUrl, [
+    { category: 'encroachment' },
+    { category: 'pothole', lat: 17.8902, lng: 83.4413 },
+    { category: 'pothole' },
+    { category: 'mosquitoes' },
+    { category: 'strayAnimals', lat: 17.6899, lng: 83.2104 },
+  ]);
+  return { complaints, dialog: await openBulkDialog(page) };
 }
 
 function waitForText(page, text) {
@@ -90,6 +110,63 @@ export const CORE_STATES = {
     await openQueue(page, serverUrl);
     await waitForText(page, "Can't load complaints");
   },
+  'queue-dates': async (page, serverUrl) => {
+    await openQueue(page, serverUrl, '?from=2020-01-05');
+    await page.getByRole('button', { name: 'Date' }).click();
+    await waitForText(page, 'Last 7 days');
+  },
+  'queue-selection': async (page, serverUrl) => {
+    await openQueue(page, serverUrl);
+    await getQueueRows(page).getByRole('checkbox').nth(1).click();
+    await getQueueRows(page)
+      .getByRole('checkbox')
+      .nth(4)
+      .click({ modifiers: ['Shift'] });
+    await waitForText(page, '4 selected');
+  },
+  'queue-map': async (page, serverUrl) => {
+    await openQueue(page, serverUrl, '?layout=map');
+    await waitForText(page, 'complaints in view');
+  },
+  'queue-map-detail': async (page, serverUrl) => {
+    await openQueue(page, serverUrl, '?layout=map&view=overdue');
+    await getQueueMap(page).getByRole('link', { name: 'Drain blocked' }).first().click();
+    await expect(getTimelineEvents(page).first()).toBeVisible();
+    await waitForText(page, 'in view');
+  },
+  'queue-map-spot': async (page, serverUrl) => {
+    await openNewIssueList(page, serverUrl, [{ category: 'pothole' }, { category: 'mosquitoes' }]);
+    await page.getByRole('button', { name: 'Show map' }).click();
+    await page.getByRole('button', { name: '2 complaints' }).click();
+    await expect(getQueueRows(page)).toHaveCount(2);
+  },
+  'queue-map-error': async (page, serverUrl) => {
+    await abortRequests(page, MAP_URL_PATTERN);
+    await openQueue(page, serverUrl, '?layout=map');
+    await waitForText(page, "Can't load the map");
+  },
+  'bulk-assign': async (page, serverUrl) => {
+    await openBulkPlan(page, serverUrl);
+    await waitForText(page, 'No officer in Town Planning');
+  },
+  'bulk-assign-error': async (page, serverUrl) => {
+    await abortRequests(page, '**/assignments');
+    const { dialog } = await openBulkPlan(page, serverUrl);
+    await dialog.getByRole('button', { name: 'Assign 4 complaints' }).click();
+    await waitForText(page, 'Not confirmed');
+  },
+  'bulk-assign-done': async (page, serverUrl) => {
+    const { complaints, dialog } = await openBulkPlan(page, serverUrl);
+    await followComplaint((await createCitizen(serverUrl)).connection, complaints[1].id);
+    await dialog.getByRole('button', { name: 'Assign 4 complaints' }).click();
+    await expect(getQueueRows(page).first()).toContainText('K. Raju');
+  },
+  'bulk-assign-results': async (page, serverUrl) => {
+    const { complaints, dialog } = await openBulkPlan(page, serverUrl);
+    await assignToDemoOfficer(serverUrl, complaints[0]);
+    await dialog.getByRole('button', { name: 'Assign 4 complaints' }).click();
+    await waitForText(page, 'Someone assigned it to S. Naidu first');
+  },
   offline: async (page, serverUrl) => {
     await page.clock.install();
     await openDetails(page, serverUrl, 'Water leak');
@@ -104,6 +181,22 @@ export const CORE_STATES = {
   'detail-closed': async (page, serverUrl) => {
     await openDetails(page, serverUrl, 'Pothole', '?status=Closed');
     await getTimelineEvents(page).last().scrollIntoViewIfNeeded();
+  },
+  'detail-before-after': async (page, serverUrl) => {
+    await overrideResponseFields(page, COMPLAINT_URL_PATTERN, { rating: 4, followerCount: 3 });
+    await openDetails(page, serverUrl, 'Street not swept', '?search=market lane swept week');
+  },
+  'detail-hidden-photo': async (page, serverUrl) => {
+    await openNewIssue(page, serverUrl, { ...SANITATION_FIELDS, photoNames: ['garbageDump', 'binFull'] });
+    await page.getByRole('switch', { name: 'Show photo 2 to neighbours' }).click();
+    await waitForText(page, 'The photo is now hidden');
+  },
+  correct: async (page, serverUrl) => {
+    await openDetails(page, serverUrl, 'Water leak');
+    await openActionDialog(page, 'Correct ward or category');
+    await chooseOption(page, 'Ward', 'Ward 8');
+    await chooseOption(page, 'Category', 'Mosquitoes');
+    await waitForText(page, 'What changes');
   },
   'detail-loading': async (page, serverUrl) => {
     await suspendRequests(page, COMPLAINT_URL_PATTERN);

@@ -9,7 +9,7 @@ export const queueMapQuerySchema = queueFiltersSchema.extend({
   zoom: z.coerce.number().int().min(1).max(MAX_MAP_ZOOM),
 });
 
-/** The matching complaints in one cell of the map's grid, at their mean position. */
+/** The matching complaints that share one marker on the map. */
 const complaintClusterSchema = z.object({
   lat: z.number(),
   lng: z.number(),
@@ -17,7 +17,8 @@ const complaintClusterSchema = z.object({
   bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
   complaintCount: z.number(),
   overdueCount: z.number(),
-  oldestComplaint: z.object({ id: z.string(), complaintId: z.string().nullable(), category: z.string() }),
+  /** One of the complaints. */
+  sampleComplaint: z.object({ id: z.string(), complaintId: z.string().nullable(), category: z.string() }),
 });
 
 export const complaintClusterListSchema = createPageSchema(complaintClusterSchema);

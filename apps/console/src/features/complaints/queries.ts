@@ -1,6 +1,8 @@
 import {
+  type ComplaintCluster,
   getQueueCounts,
   getStaffComplaint,
+  listComplaintClusters,
   listOfficers,
   listOfficerWorkloads,
   listStaffComplaints,
@@ -15,7 +17,9 @@ import {
 } from '@civic/contract';
 import {
   type InfiniteData,
+  keepPreviousData,
   type QueryClient,
+  skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -27,7 +31,10 @@ import { getEffectiveFilters } from './queue/queueFilters';
 const COMPLAINTS_KEY = 'complaints';
 const REFRESH_INTERVAL_MS = 30_000;
 const QUEUE_PAGE_SIZE = 50;
+/** A background refresh could change a suggested officer just before the user confirms. */
+const SUGGESTION_QUERY_OPTIONS = { gcTime: 0, staleTime: Infinity };
 
+export type MapViewport = QueueBounds & { zoom: number };
 export type QueueQueryResult = UseInfiniteQueryResult<StaffComplaintSummary[]>;
 
 export function useQueueQuery(filters: QueueFilters, bounds?: QueueBounds): QueueQueryResult {
@@ -56,6 +63,21 @@ export function useQueueCountsQuery(filters: QueueFilters): UseQueryResult<Queue
   });
 }
 
+export function useClustersQuery(
+  filters: QueueFilters,
+  viewport: MapViewport | undefined,
+): UseQueryResult<ComplaintCluster[]> {
+  const { connection } = useServices();
+  const query = viewport && { ...getEffectiveFilters(filters), ...viewport };
+  return useQuery({
+    queryKey: [COMPLAINTS_KEY, 'clusters', query],
+    queryFn: query ? async () => (await listComplaintClusters(connection, query)).items : skipToken,
+    placeholderData: keepPreviousData,
+    // The map of `all` can read every complaint that the city has ever had.
+    refetchInterval: query?.view !== 'all' && REFRESH_INTERVAL_MS,
+  });
+}
+
 export function useComplaintQuery(id: string): UseQueryResult<StaffComplaint> {
   const { connection } = useServices();
   return useQuery({
@@ -70,9 +92,17 @@ export function useOfficersQuery(id: string): UseQueryResult<Officer[]> {
   return useQuery({
     queryKey: [COMPLAINTS_KEY, 'officers', id],
     queryFn: async () => (await listOfficers(connection, id)).items,
-    // A background refresh could change the suggested officer just before the user confirms.
-    gcTime: 0,
-    staleTime: Infinity,
+    ...SUGGESTION_QUERY_OPTIONS,
+  });
+}
+
+/** Returns the active officials. Its key is outside COMPLAINTS_KEY, so a retry repeats the same assignments. */
+export function useWorkloadsQuery(): UseQueryResult<OfficerWorkload[]> {
+  const { connection } = useServices();
+  return useQuery({
+    queryKey: ['officerWorkloads'],
+    queryFn: async () => (await listOfficerWorkloads(connection)).items.filter(({ active }) => active),
+    ...SUGGESTION_QUERY_OPTIONS,
   });
 }
 

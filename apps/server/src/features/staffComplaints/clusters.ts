@@ -6,6 +6,8 @@ import { buildFilteredQuery } from './filters';
 /** A web map shows 360 degrees of longitude in this width at zoom 0, and doubles it with each level. */
 const WORLD_WIDTH_PX = 256;
 const CELL_SIZE_PX = 80;
+/** The width of the largest marker, as a fraction of a cell. */
+const MARKER_SIZE_CELLS = 0.7;
 /** Limits the size of the response for bounds that are larger than a screen. */
 const MAX_CELLS_PER_SIDE = 50;
 
@@ -26,7 +28,7 @@ export async function selectClusters(
       )`.as('bounds'),
       sql<number>`count(*)::integer`.as('complaintCount'),
       sql<number>`count(*) filter (where ${isOverdue})::integer`.as('overdueCount'),
-      sql<string>`min(sequence_no)`.as('oldestSequenceNo'),
+      sql<string>`min(sequence_no)`.as('sampleSequenceNo'),
     ])
     .groupBy([sql`floor(lat / ${cellSize})`, sql`floor(lng / ${cellSize})`])
     // Never reached. Without it PostgreSQL expects a cell for each complaint, and reads the whole table for the join.
@@ -34,15 +36,40 @@ export async function selectClusters(
 
   const rows = await dependencies.database
     .selectFrom(cells.as('cell'))
-    .innerJoin('complaints', 'complaints.sequenceNo', 'cell.oldestSequenceNo')
+    .innerJoin('complaints', 'complaints.sequenceNo', 'cell.sampleSequenceNo')
     .selectAll('cell')
     .select(['id', 'complaintId', 'category'])
-    .orderBy('cell.lat', 'desc')
+    .orderBy('complaintCount', 'desc')
+    .orderBy('sampleSequenceNo')
     .execute();
-  return rows.map(({ id, complaintId, category, ...cell }) => ({
+  const clusters = rows.map(({ id, complaintId, category, ...cell }) => ({
     ...cell,
-    oldestComplaint: { id, complaintId, category },
+    sampleComplaint: { id, complaintId, category },
   }));
+  return mergeOverlappingClusters(clusters, cellSize * MARKER_SIZE_CELLS);
+}
+
+/** Clusters on both sides of a cell's edge can be close together. The earlier one absorbs the other and keeps its position. */
+function mergeOverlappingClusters(clusters: ComplaintCluster[], minDistanceDegrees: number): ComplaintCluster[] {
+  const mergedClusters: ComplaintCluster[] = [];
+  for (const cluster of clusters) {
+    const target = mergedClusters.find(
+      ({ lat, lng }) => Math.hypot(lat - cluster.lat, lng - cluster.lng) < minDistanceDegrees,
+    );
+    if (!target) {
+      mergedClusters.push({ ...cluster });
+      continue;
+    }
+    target.complaintCount += cluster.complaintCount;
+    target.overdueCount += cluster.overdueCount;
+    target.bounds = {
+      south: Math.min(target.bounds.south, cluster.bounds.south),
+      west: Math.min(target.bounds.west, cluster.bounds.west),
+      north: Math.max(target.bounds.north, cluster.bounds.north),
+      east: Math.max(target.bounds.east, cluster.bounds.east),
+    };
+  }
+  return mergedClusters;
 }
 
 function getCellSizeDegrees({ south, west, north, east, zoom }: QueueMapQuery): number {

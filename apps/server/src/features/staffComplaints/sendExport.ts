@@ -8,7 +8,8 @@ import { EXPORT_COLUMNS, selectExportRows } from './exportRows';
 import { buildFilteredQuery, type ComplaintsQuery } from './filters';
 import { orderByNewest } from './queue';
 
-export const EXPORT_BATCH_SIZE = 500;
+/** The rows of a larger batch survive minor garbage collections, and the old generation of the heap then grows. */
+export const EXPORT_BATCH_SIZE = 100;
 
 // Text is always quoted, because a spreadsheet that also splits at ";" or a tab could find a formula inside it.
 const CSV_OPTIONS: Options = { record_delimiter: 'windows', escape_formulas: true, quoted_string: true };

@@ -1,4 +1,4 @@
-import type { Officer } from '@civic/contract';
+import { findSuggestedOfficer, type Officer } from '@civic/contract';
 import { TextInput } from '@mantine/core';
 import { MagnifyingGlassIcon } from '@phosphor-icons/react';
 import { type ReactElement, useState } from 'react';
@@ -19,8 +19,7 @@ export function AssignDialog({ complaint, onClose }: ActionDialogProps): ReactEl
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const candidates = officersQuery.data?.filter(({ uid }) => uid !== complaint.assignedTo) ?? [];
-  // The server lists the best candidate first. Nobody is suggested from another department.
-  const suggestedUid = candidates.find(({ isInDepartment }) => isInDepartment)?.uid;
+  const suggestedUid = findSuggestedOfficer(candidates)?.uid;
   const listedOfficers = candidates.filter((officer) => matchesSearch(officer, search));
   const selectedOfficer =
     listedOfficers.length === 1
@@ -29,7 +28,9 @@ export function AssignDialog({ complaint, onClose }: ActionDialogProps): ReactEl
 
   function assignOfficer(): void {
     setHasSubmitted(true);
-    if (selectedOfficer) mutation.mutate({ officerUid: selectedOfficer.uid }, { onSuccess: onClose });
+    if (!selectedOfficer) return;
+    const request = { officerUid: selectedOfficer.uid, expectedOfficerUid: complaint.assignedTo };
+    mutation.mutate(request, { onSuccess: onClose });
   }
 
   return (

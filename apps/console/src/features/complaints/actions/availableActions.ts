@@ -3,7 +3,7 @@ import { getActorRoles, getTransitionError, type StaffComplaintSummary, type Use
 export type ActionKind = 'assign' | 'reassign' | 'startWork' | 'resolve';
 
 export interface ComplaintAction {
-  kind: ActionKind;
+  kind: ActionKind | 'correct';
   complaint: StaffComplaintSummary;
 }
 

@@ -1,12 +1,17 @@
 import {
   assignComplaint,
   type AssignRequest,
+  correctComplaint,
+  type CorrectionRequest,
+  type FeedPhoto,
   hasErrorCode,
   isTransientError,
+  resendComplaint,
   type ResolutionCode,
   type StaffComplaint,
   STATUS_LABELS,
   updateComplaintStatus,
+  updateFeedPhoto,
   uploadPhoto,
 } from '@civic/contract';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
@@ -16,6 +21,8 @@ import type { SelectedPhoto } from '../../../ui/PhotoField';
 import { showConfirmation } from '../../../ui/showConfirmation';
 import { getComplaintKey, refreshComplaints } from '../queries';
 
+const CONFLICT_ERROR_CODES = ['invalidTransition', 'complaintNotOpen', 'notFound'] as const;
+
 type ComplaintMutation<Variables> = UseMutationResult<StaffComplaint, Error, Variables>;
 
 type StatusSubmission = { remark: string; photo?: SelectedPhoto } & (
@@ -24,12 +31,37 @@ type StatusSubmission = { remark: string; photo?: SelectedPhoto } & (
 
 /** Whether the server refused a change because the complaint's status or officer changed first. */
 export function isConflictError(error: unknown): boolean {
-  return hasErrorCode(error, 'invalidTransition') || hasErrorCode(error, 'notFound');
+  return CONFLICT_ERROR_CODES.some((code) => hasErrorCode(error, code));
 }
 
 export function useAssignMutation(id: string): ComplaintMutation<AssignRequest> {
   const { connection } = useServices();
   return useComplaintMutation((request) => assignComplaint(connection, id, request));
+}
+
+export function useCorrectMutation(id: string): ComplaintMutation<CorrectionRequest> {
+  const { connection } = useServices();
+  return useComplaintMutation(
+    (request) => correctComplaint(connection, id, request),
+    () => 'The correction is saved.',
+  );
+}
+
+export function useFeedPhotoMutation(id: string): ComplaintMutation<FeedPhoto> {
+  const { connection } = useServices();
+  return useComplaintMutation(
+    (photo) => updateFeedPhoto(connection, id, photo),
+    (_complaint, { isHidden }) =>
+      isHidden ? 'The photo is now hidden from the locality feed.' : 'The photo is back in the locality feed.',
+  );
+}
+
+export function useResendMutation(id: string): ComplaintMutation<void> {
+  const { connection } = useServices();
+  return useComplaintMutation(
+    () => resendComplaint(connection, id),
+    ({ complaintId }) => complaintId && `The grievance system accepted it as ${complaintId}.`,
+  );
 }
 
 export function useStatusMutation(id: string): ComplaintMutation<StatusSubmission> {
@@ -56,14 +88,16 @@ export function useStatusMutation(id: string): ComplaintMutation<StatusSubmissio
 
 function useComplaintMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<StaffComplaint>,
+  formatConfirmation: (complaint: StaffComplaint, variables: Variables) => string | null = formatStatusConfirmation,
 ): ComplaintMutation<Variables> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: (complaint) => {
+    onSuccess: (complaint, variables) => {
       queryClient.setQueryData(getComplaintKey(complaint.id), complaint);
       void refreshComplaints(queryClient);
-      showConfirmation(formatConfirmation(complaint));
+      const confirmation = formatConfirmation(complaint, variables);
+      if (confirmation) showConfirmation(confirmation);
     },
     // The error is shown after the refresh, so its message can say what changed.
     onError: async (error) => {
@@ -72,7 +106,7 @@ function useComplaintMutation<Variables>(
   });
 }
 
-function formatConfirmation({ complaintId, status, assigneeName }: StaffComplaint): string {
+function formatStatusConfirmation({ complaintId, status, assigneeName }: StaffComplaint): string {
   const outcome = status === 'Assigned' ? `assigned to ${assigneeName}` : STATUS_LABELS[status].toLowerCase();
   return `${complaintId ?? 'The complaint'} is now ${outcome}.`;
 }

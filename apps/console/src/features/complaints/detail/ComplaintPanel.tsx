@@ -81,7 +81,11 @@ export function ComplaintPanel({ id, listedComplaint, onAction, onClose }: Compl
           {getErrorMessage(query.error)}
         </Notice>
       )}
-      <ComplaintDetails summary={summary} complaint={query.data} />
+      <ComplaintDetails
+        summary={summary}
+        complaint={query.data}
+        onCorrect={() => onAction({ kind: 'correct', complaint: summary })}
+      />
       {query.isPending && <ListSkeleton label="Loading the timeline" rowCount={3} />}
     </SidePanel>
   );

@@ -1,14 +1,19 @@
-import type { ForwardState } from '@civic/contract';
+import { type ForwardState, hasPermission } from '@civic/contract';
+import { Button, Text } from '@mantine/core';
 import { HourglassIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../../ui/errorMessages';
 import { Notice } from '../../../ui/Notice';
+import { useOfficial } from '../../session/officialContext';
+import { useResendMutation } from '../actions/mutations';
 
 interface ForwardingNoticeProps {
+  id: string;
   forwardState: ForwardState;
   refusalStatus: number | null | undefined;
 }
 
-export function ForwardingNotice({ forwardState, refusalStatus }: ForwardingNoticeProps): ReactElement | null {
+export function ForwardingNotice({ id, forwardState, refusalStatus }: ForwardingNoticeProps): ReactElement | null {
   switch (forwardState) {
     case 'delivered':
       return null;
@@ -23,9 +28,39 @@ export function ForwardingNotice({ forwardState, refusalStatus }: ForwardingNoti
         <Notice tone="danger" title="Refused by the grievance system">
           {refusalStatus && describeRefusal(refusalStatus)} Tell your administrator. You can still work on this
           complaint.
+          <ResendButton id={id} />
         </Notice>
       );
   }
+}
+
+function ResendButton({ id }: { id: string }): ReactElement | null {
+  const mutation = useResendMutation(id);
+  if (!hasPermission(useOfficial(), 'assignComplaints')) return null;
+  return (
+    <>
+      {mutation.error && (
+        <Text fw={600} mt="xs">
+          {getErrorMessage(mutation.error)}
+        </Text>
+      )}
+      {mutation.data?.forwardState === 'refused' && (
+        <Text fw={600} mt="xs">
+          It was refused again.
+        </Text>
+      )}
+      <Button
+        variant="default"
+        size="xs"
+        display="block"
+        mt="sm"
+        loading={mutation.isPending}
+        onClick={() => mutation.mutate()}
+      >
+        Send again
+      </Button>
+    </>
+  );
 }
 
 function describeRefusal(refusalStatus: number): string {

@@ -1,37 +1,37 @@
-import { formatCityDateTime, formatCityTime, getCityDayOffset, type StaffComplaintEvent } from '@civic/contract';
+import { formatCityDateTime, formatCityTime, getCityDayOffset, type StaffComplaint } from '@civic/contract';
 import { Box, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useNow } from '../../../services';
 import { PhotoGallery } from '../../../ui/PhotoGallery';
 import { UserText } from '../../../ui/UserText';
-import { getEventTitle } from '../labels';
 import classes from './Timeline.module.css';
+import { listTimelineEntries, type TimelineEntry } from './timelineEntries';
 
-/** Takes `events` oldest first and shows them newest first. */
-export function Timeline({ events }: { events: StaffComplaintEvent[] }): ReactElement {
+/** Shows the newest entry first. */
+export function Timeline({ complaint }: { complaint: StaffComplaint }): ReactElement {
+  const entries = listTimelineEntries(complaint);
   return (
     <ol aria-label="Timeline" className={classes.timeline}>
-      {events.map((event, index) => <TimelineItem key={index} event={event} />).reverse()}
+      {entries.map((entry, index) => <TimelineItem key={index} entry={entry} />).reverse()}
     </ol>
   );
 }
 
-function TimelineItem({ event }: { event: StaffComplaintEvent }): ReactElement {
+function TimelineItem({ entry }: { entry: TimelineEntry }): ReactElement {
   const now = useNow();
-  const { at, byName, byDesignation, remark, photoUrl } = event;
+  const { at, title, cause, remark, photoUrl } = entry;
   const isToday = getCityDayOffset(at, now) === 0;
 
   return (
     <li className={classes.event}>
       <div className={classes.heading}>
-        <Text fw={600}>{getEventTitle(event)}</Text>
+        <Text fw={600}>{title}</Text>
         <time dateTime={at} className={classes.time}>
           {isToday ? formatCityTime(at, 'en') : formatCityDateTime(at, now, 'en')}
         </time>
       </div>
       <Text size="sm" c="dimmed">
-        {byName ? `By ${byName}` : 'Automatically'}
-        {byDesignation && `, ${byDesignation}`}
+        {cause}
       </Text>
       {remark && <UserText text={remark} />}
       {photoUrl && (

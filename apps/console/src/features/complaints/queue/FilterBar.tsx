@@ -5,6 +5,7 @@ import { FilterSelect } from '../../../ui/FilterSelect';
 import { useCategories } from '../../city/queries';
 import { WardFilter } from '../../city/WardFilter';
 import { useOfficial } from '../../session/officialContext';
+import { getCategoryOptions } from '../labels';
 import { DateFilter } from './DateFilter';
 import { OfficerFilter } from './OfficerFilter';
 import { useQueueFilters } from './queueFilters';
@@ -14,9 +15,7 @@ const STATUS_OPTIONS = complaintStatusSchema.options.map((status) => ({ value: s
 export function FilterBar(): ReactElement {
   const official = useOfficial();
   const { filters, setFilters } = useQueueFilters();
-  const categoryOptions = useCategories()
-    .map(({ code, name }) => ({ value: code, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const categoryOptions = getCategoryOptions(useCategories());
 
   return (
     <Group gap="sm">

@@ -7,23 +7,39 @@ import { RowLink } from '../../../ui/DataTable';
 import { useCategoryName } from '../../city/queries';
 import { useOfficial } from '../../session/officialContext';
 import { type ActionTriggerProps, getAvailableActions } from '../actions/availableActions';
+import { RowCheckbox } from '../bulk/SelectionControls';
+import type { Selection } from '../bulk/useSelection';
+import { FollowerBadge } from '../FollowerBadge';
 import { formatDueTime } from '../formatDueTime';
 import { getAddressLabel, getIdLabel } from '../labels';
 import { StatusBadge } from '../StatusBadge';
 import classes from './QueueTable.module.css';
 
-export function QueueRow({ complaint, onAction }: ActionTriggerProps): ReactElement {
+interface QueueRowProps extends ActionTriggerProps {
+  selection: Selection | undefined;
+}
+
+export function QueueRow({ complaint, selection, onAction }: QueueRowProps): ReactElement {
   const { search } = useLocation();
   const categoryName = useCategoryName(complaint.category);
   const canAssign = getAvailableActions(useOfficial(), complaint).includes('assign');
 
   return (
     <tr>
+      {selection && (
+        <td>
+          <RowCheckbox selection={selection} complaint={complaint} />
+        </td>
+      )}
       <td>
         <RowLink
           to={{ pathname: `/complaints/${complaint.id}`, search }}
           title={categoryName}
-          subtitle={getIdLabel(complaint)}
+          subtitle={
+            <>
+              {getIdLabel(complaint)} <FollowerBadge followerCount={complaint.followerCount} />
+            </>
+          }
         />
       </td>
       <td className={classes.location}>{getAddressLabel(complaint)}</td>

@@ -1,5 +1,10 @@
+.selection {
+  width: 42px;
+}
+
 .location {
-  width: 25%;
+  width: 23%;
+  text-wrap: balance;
 }
 
 .status {
