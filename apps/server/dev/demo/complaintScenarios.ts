@@ -1,3 +1,5 @@
+import type { Rating } from '@civic/contract';
+
 export interface ComplaintScenario {
   ageHours: number;
   reporter: string;
@@ -6,6 +8,9 @@ export interface ComplaintScenario {
   description: string;
   photoName?: string;
   landmark?: string;
+  /** Defaults to a point near the area's centre. */
+  position?: { lat: number; lng: number };
+  followers?: string[];
   /** Makes it a bin complaint, which is assigned automatically. */
   binId?: string;
   /** Each of the following fields adds the next status change to the complaint's history. */
@@ -13,6 +18,7 @@ export interface ComplaintScenario {
   progressRemark?: string;
   resolution?: { remark: string; photoName?: string };
   reopenReason?: string;
+  rating?: Rating;
 }
 
 /** Oldest first. */
@@ -20,7 +26,7 @@ export interface ComplaintScenario {
 export const COMPLAINT_SCENARIOS: ComplaintScenario[] = [
   { ageHours: 890, reporter: 'citizen', category: 'pothole', areaId: 'mvp-colony', photoName: 'pothole',
     description: 'Deep pothole outside the Sector 4 bus stop. Two scooters have fallen.',
-    assignee: 'm_khan', resolution: { remark: 'Filled and levelled with hot mix.', photoName: 'roadRepaired' } },
+    assignee: 'm_khan', resolution: { remark: 'Filled and levelled with hot mix.', photoName: 'roadRepaired' }, rating: 5 },
   { ageHours: 430, reporter: 'citizen', category: 'newRoad', areaId: 'mvp-colony',
     description: 'The lane behind the school is still a mud track and floods in every rain.', assignee: 'm_khan' },
   { ageHours: 300, reporter: 'ravi_teja', category: 'newStreetLight', areaId: 'rushikonda',
@@ -35,14 +41,14 @@ export const COMPLAINT_SCENARIOS: ComplaintScenario[] = [
   { ageHours: 60, reporter: 'sujatha', category: 'encroachment', areaId: 'new-gajuwaka',
     description: 'A shop has built its steps across the footpath near the market.' },
   { ageHours: 26, reporter: 'ravi_teja', category: 'garbageNotCollected', areaId: 'peda-waltair', photoName: 'garbageDump',
-    description: 'Garbage is piling up at the corner of the temple street.',
+    description: 'Garbage is piling up at the corner of the temple street.', followers: ['citizen', 'sujatha'],
     assignee: 'officer', resolution: { remark: 'Cleared this morning.' }, reopenReason: 'Only half of it was taken away.' },
   { ageHours: 24.7, reporter: 'sujatha', category: 'drainBlockage', areaId: 'old-gajuwaka', photoName: 'drainOverflow',
     description: 'మా వీధిలో కాలువ పొంగి మురుగు నీరు రోడ్డు మీదకు వస్తోంది.',
     assignee: 'p_devi', progressRemark: 'Jetting machine has been sent.' },
   { ageHours: 22, reporter: 'citizen', category: 'streetLightFault', areaId: 'mvp-colony', photoName: 'streetLightOff',
     description: 'The light opposite the library has been off for three nights.',
-    assignee: 'm_khan', progressRemark: 'A new LED driver is being fitted.' },
+    assignee: 'm_khan', progressRemark: 'A new LED driver is being fitted.', followers: ['ravi_teja', 'sujatha'] },
   { ageHours: 21, reporter: 'ravi_teja', category: 'fallenTree', areaId: 'seethammadhara', photoName: 'fallenTree',
     description: 'A neem tree has fallen and blocks half of the road.' },
   { ageHours: 20, reporter: 'ravi_teja', category: 'binClearance', areaId: 'mvp-colony', binId: '18-014', photoName: 'binFull',
@@ -53,7 +59,9 @@ export const COMPLAINT_SCENARIOS: ComplaintScenario[] = [
   { ageHours: 14, reporter: 'sujatha', category: 'garbageDump', areaId: 'mvp-colony', photoName: 'binFull',
     description: 'Bags are left beside the bin every night.', landmark: 'Park gate', assignee: 'officer' },
   { ageHours: 12, reporter: 'ravi_teja', category: 'mosquitoes', areaId: 'mvp-colony',
-    description: 'Water is standing in the empty plot and mosquitoes are breeding.', assignee: 'officer' },
+    description: 'Water is standing in the empty plot and mosquitoes are breeding.', assignee: 'officer',
+    // Near the preview's fake GPS position, so that reporting mosquitoes there offers "Me too".
+    position: { lat: 17.745, lng: 83.3367 } },
   { ageHours: 7, reporter: 'sujatha', category: 'waterLeak', areaId: 'madhurawada', photoName: 'waterLeak',
     description: 'The main pipe beside the compound wall is leaking at a joint.', assignee: 'p_devi' },
   { ageHours: 5, reporter: 'sujatha', category: 'strayAnimals', areaId: 'pendurthi',

@@ -3,8 +3,11 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../src/dependencies';
 import { findArea, findCategory } from '../../src/features/city/queries';
+import { escalateOverdueComplaints } from '../../src/features/complaints/escalation';
+import { saveRating } from '../../src/features/complaints/saveRating';
 import { submitComplaint } from '../../src/features/complaints/submitComplaint';
 import { type StatusChange, transitionComplaint } from '../../src/features/complaints/transitionComplaint';
+import { addFollower } from '../../src/features/following/followers';
 import { createFakeClock } from '../fakes/fakeClock';
 import type { DemoUserLookup } from './accounts';
 import { insertClosedComplaints } from './complaintHistory';
@@ -28,6 +31,7 @@ export async function createDemoComplaints(dependencies: Dependencies, getUser: 
     await runScenario(dependencies, getUser, scenario);
     previousAgeHours = scenario.ageHours;
   }
+  await escalateOverdueComplaints(dependencies);
 }
 
 async function runScenario(base: Dependencies, getUser: DemoUserLookup, scenario: ComplaintScenario): Promise<void> {
@@ -41,7 +45,8 @@ async function runScenario(base: Dependencies, getUser: DemoUserLookup, scenario
     await transitionComplaint(dependencies, id, { actor, change });
   }
 
-  const { assignee, progressRemark, resolution, reopenReason } = scenario;
+  const { assignee, progressRemark, resolution, reopenReason, followers = [], rating } = scenario;
+  for (const username of followers) await addFollower(dependencies, getUser(username).uid, id);
   if (!assignee) return;
   const officer = getUser(assignee);
   await applyChange(getUser('supervisor'), { toStatus: 'Assigned', assignedTo: officer.uid });
@@ -50,6 +55,7 @@ async function runScenario(base: Dependencies, getUser: DemoUserLookup, scenario
   if (!resolution) return;
   const photoId = resolution.photoName && (await uploadDemoPhoto(dependencies, officer.uid, resolution.photoName));
   await applyChange(officer, { toStatus: 'Resolved', resolutionCode: 'fixed', remark: resolution.remark, photoId });
+  if (rating) await saveRating(dependencies.database, reporter, id, { rating });
   if (reopenReason) await applyChange(reporter, { toStatus: 'Reopened', remark: reopenReason });
 
   if (scenario.ageHours < CLOSED_AGE_HOURS) return;
@@ -76,6 +82,7 @@ async function submitScenario(
     qrPayload: scenario.binId,
     lat: area.lat + POSITION_OFFSET_DEGREES * Math.sin(ageHours),
     lng: area.lng + POSITION_OFFSET_DEGREES * Math.cos(ageHours),
+    ...scenario.position,
     photoIds: photoName ? [await uploadDemoPhoto(dependencies, reporter.uid, photoName)] : [],
   });
   await submitComplaint(dependencies, reporter, request);
