@@ -33,6 +33,7 @@
   text-decoration: none;
 
   &:hover,
+  &[aria-expanded='true'],
   &[aria-current='page'] {
     background: var(--color-headerControl);
     color: var(--color-onHeader);

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { NavLink } from 'react-router';
 import { Notice } from '../../ui/Notice';
 import { CityLogo } from '../city/CityLogo';
+import { NotificationsMenu } from '../notifications/NotificationsMenu';
 import { useOfficial } from '../session/officialContext';
 import { useSignOutMutation } from '../session/queries';
 import { getNavigationItems } from './navigation';
@@ -31,6 +32,7 @@ export function Sidebar(): ReactElement {
           </NavLink>
         ))}
       </nav>
+      <NotificationsMenu className={classes.item} />
       {signOutMutation.isError && (
         <Notice tone="danger" title="Can't sign out">
           You are still signed in. Try again.
