@@ -19,6 +19,8 @@ const permissionTexts = {
 };
 
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+/** Push tokens are issued to an EAS project. Without one the app has no push. */
+const easProjectId = process.env.EAS_PROJECT_ID;
 
 const config: ExpoConfig = {
   name: 'Vizag Citizen',
@@ -36,6 +38,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // A backup would copy cached complaints and drafts to the user's cloud account.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
@@ -54,11 +57,12 @@ const config: ExpoConfig = {
       { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
     ],
     ['expo-localization', { supportedLocales: ['en', 'te'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
   ],
-  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey), ...(easProjectId && { eas: { projectId: easProjectId } }) },
 };
 
 export default config;

@@ -103,7 +103,7 @@ defineAppScreenshots('toilets', async (app, capture) => {
   await app.launch({ user: await createCitizen(app.serverUrl), path: '/toilets' });
   await capture('list', app.getButton('toilets.rate'));
   await app.getButton('toilets.rate').first().click();
-  await app.getByRole('radio', 'toilets.starCount', { count: 4 }).click();
+  await app.getByRole('radio', 'rating.starCount', { count: 4 }).click();
   await capture('rating', app.getButton('toilets.submit'));
   await app.changeSetting('network', 'offline');
   await app.getButton('toilets.submit').click();

@@ -6,6 +6,7 @@ import { fakeDatePicker } from './fakes/fakeDatePicker';
 import { createFakeLocation } from './fakes/fakeLocation';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import { createFakePhotos } from './fakes/fakePhotos';
+import { createFakePush } from './fakes/fakePush';
 import type { FakeSettingsStore } from './fakes/fakeSettings';
 import { createFakeSms } from './fakes/fakeSms';
 import { createFakeStorage, type FakeDisk } from './fakes/fakeStorage';
@@ -31,6 +32,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions): DeviceServ
     map: null,
     network: createFakeNetwork(settings, apiUrl, fetch),
     photos: createFakePhotos(disk, galleryUris, fetch),
+    push: createFakePush(settings),
     secureStorage: createFakeStorage(disk, 'secure/'),
     sms: createFakeSms(settings, onSystemAction),
     storage: createFakeStorage(disk, 'storage/'),

@@ -6,6 +6,7 @@ export const fakeSettingsSchema = z.object({
   location: z.enum(['allowed', 'inaccurate', 'denied', 'blocked', 'switchedOff', 'noSignal']).default('allowed'),
   lastKnownFix: z.enum(['none', 'old']).default('none'),
   camera: z.enum(['allowed', 'denied', 'blocked']).default('allowed'),
+  notifications: z.enum(['notAsked', 'allowed', 'denied', 'blocked']).default('notAsked'),
   network: z.enum(['online', 'offline']).default('online'),
   sms: z.enum(['available', 'unavailable']).default('available'),
 });

@@ -6,6 +6,7 @@ import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NetworkService } from './network';
 import type { PhotoService } from './photos';
+import type { PushService } from './push';
 import type { SmsService } from './sms';
 import type { SecureStorage, Storage } from './storage';
 import type { SystemService } from './system';
@@ -21,6 +22,8 @@ export interface DeviceServices {
   map: MapService | null;
   network: NetworkService;
   photos: PhotoService;
+  /** Null if this build cannot receive push messages. */
+  push: PushService | null;
   secureStorage: SecureStorage;
   sms: SmsService;
   storage: Storage;

@@ -1,4 +1,5 @@
 import { formatCityDate, formatCityDateTime, formatCityTime, getCityDayOffset, type Instant } from '@civic/contract';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../device/useNow';
@@ -14,6 +15,8 @@ interface TimeFormat {
   formatListDate: (instant: Instant) => string;
   /** "9:41 am today", "9:41 am tomorrow" or "12 Jan, 9:41 am". */
   formatDeadline: (instant: Instant) => string;
+  /** The time between now and `instant`, in either direction: "40 min", "2 h" or "3 days". */
+  formatTimeDistance: (instant: Instant) => string;
 }
 
 /** Formats instants in the city's time zone and the app's language. */
@@ -43,5 +46,12 @@ export function useTimeFormat(): TimeFormat {
     return t(dayOffset === 0 ? 'time.todayAt' : 'time.tomorrowAt', { time: formatCityTime(instant, language) });
   }
 
-  return { now, formatDateTime, formatRecentTime, formatListDate, formatDeadline };
+  function formatTimeDistance(instant: Instant): string {
+    const minutes = Math.abs(differenceInMinutes(instant, now));
+    if (minutes < minutesInHour) return t('time.minutes', { duration: Math.max(1, minutes) });
+    if (minutes < 2 * minutesInDay) return t('time.hours', { duration: Math.round(minutes / minutesInHour) });
+    return t('time.days', { duration: Math.round(minutes / minutesInDay) });
+  }
+
+  return { now, formatDateTime, formatRecentTime, formatListDate, formatDeadline, formatTimeDistance };
 }

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PushMonitor } from '../features/notifications/PushMonitor';
 import { SosMonitor } from '../features/sos/SosMonitor';
 import { useOptionalSosAccount } from '../features/sos/useSos';
 import { SessionProvider } from '../session/SessionProvider';
@@ -24,6 +25,7 @@ export function RootLayout(): ReactElement | null {
           <SessionProvider sessionStore={sessionStore}>
             <GuardedStack />
             <SosMonitor />
+            <PushMonitor />
           </SessionProvider>
           <ToastHost />
         </ThemeProvider>

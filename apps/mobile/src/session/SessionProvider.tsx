@@ -1,6 +1,6 @@
 import { getCurrentUser } from '@civic/contract';
 import { focusManager, onlineManager, QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 import { useDeviceServices } from '../device/deviceServices';
@@ -9,6 +9,7 @@ import { useAreasQuery, useCategoriesQuery, useCityConfig } from '../features/ci
 import { useLanguageSynchronization } from '../features/profile/useLanguageSynchronization';
 import { CURRENT_USER_QUERY_KEY } from '../features/profile/useStoreUser';
 import type { SessionState } from './sessionStore';
+import { sendQueuedSignOuts } from './signOutQueue';
 import { SessionContext, useSession } from './useSession';
 
 interface SessionProviderProps {
@@ -29,11 +30,25 @@ export function SessionProvider({ sessionStore, children }: SessionProviderProps
   return (
     <SessionContext value={sessionState}>
       <QueryClientProvider client={sessionState.queryCache.queryClient}>
-        {sessionState.account && <AccountSynchronizer key={sessionState.connection.token} />}
+        <Fragment key={sessionState.connection.token}>
+          <SignOutSender />
+          {sessionState.account && <AccountSynchronizer />}
+        </Fragment>
         {children}
       </QueryClientProvider>
     </SessionContext>
   );
+}
+
+/** As a query, this is retried at launch, foreground and reconnection. */
+function SignOutSender(): null {
+  const deviceServices = useDeviceServices();
+  useQuery({
+    queryKey: ['queuedSignOuts'],
+    queryFn: () => sendQueuedSignOuts(deviceServices).then(() => null),
+    gcTime: 0,
+  });
+  return null;
 }
 
 /** While a user is signed in: synchronises the profile, sends the drafts, and caches what the forms need offline. */

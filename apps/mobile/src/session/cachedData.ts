@@ -1,4 +1,5 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Page } from '@civic/contract';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 /** Changes part of a cached response, if there is one. It keeps its age, because the rest is no newer than before. */
 export function patchQueryData<Data>(
@@ -9,4 +10,32 @@ export function patchQueryData<Data>(
   const state = queryClient.getQueryState<Data>(queryKey);
   if (state?.data !== undefined)
     queryClient.setQueryData(queryKey, patchData(state.data), { updatedAt: state.dataUpdatedAt });
+}
+
+/** Applies `patchItems` to each cached page of a paged list. */
+export function patchPagedItems<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  patchItems: (items: Item[], pageIndex: number) => Item[],
+): void {
+  patchQueryData<InfiniteData<Page<Item>>>(queryClient, queryKey, (data) => ({
+    ...data,
+    pages: data.pages.map((page, pageIndex) => ({ ...page, items: patchItems(page.items, pageIndex) })),
+  }));
+}
+
+export interface CachedItem<Item> {
+  item: Item;
+  /** When its list was fetched. */
+  dataUpdatedAt: number;
+}
+
+export function findCachedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  listQueryKey: QueryKey,
+  id: string,
+): CachedItem<Item> | undefined {
+  const state = queryClient.getQueryState<InfiniteData<Page<Item>>>(listQueryKey);
+  const item = state?.data?.pages.flatMap((page) => page.items).find((candidate) => candidate.id === id);
+  return state && item && { item, dataUpdatedAt: state.dataUpdatedAt };
 }

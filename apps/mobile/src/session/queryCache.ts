@@ -6,7 +6,7 @@ import type { Storage } from '../device/storage';
 import { serializeQueryCache } from './serializeQueryCache';
 
 /** Increment this when a cached response changes shape. The next start then discards the cache and refetches. */
-export const CACHE_VERSION = '1';
+export const CACHE_VERSION = '2';
 const DEFAULT_STALE_TIME_MS = 10_000;
 
 /** Queries whose key starts with this hold no personal data, and are kept across sign-in and sign-out. */

@@ -13,6 +13,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { DeviceServices } from '../device/deviceServices';
 import { type Account, deleteAccountData, openAccount } from './account';
 import { copyCityQueries, openQueryCache, type QueryCache } from './queryCache';
+import { enqueueSignOut } from './signOutQueue';
 import { deleteSession, loadSession, saveSession, saveUser } from './storedSession';
 
 /** Set while the server may have deleted the account without the phone knowing. */
@@ -43,7 +44,7 @@ export interface SessionState extends SessionScope {
 
 /** Restores the stored session without a network request. */
 export async function openSessionStore(deviceServices: DeviceServices): Promise<StoreApi<SessionState>> {
-  const { network, storage, photos } = deviceServices;
+  const { network, storage, photos, push } = deviceServices;
   let activeToken: string | undefined;
 
   async function openScope(session: Session | null): Promise<SessionScope> {
@@ -104,9 +105,13 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
     const endedAccount = account ?? revokedAccount;
     stopBackgroundWork();
     if (endedAccount) await deleteAccountData(endedAccount);
+    // SessionProvider sends the queue. If it cannot be stored, one attempt is made now.
+    if (connection.token)
+      await enqueueSignOut(deviceServices, connection.token).catch(
+        () => void signOut(connection).catch(() => undefined),
+      );
+    void push?.unregister();
     await replaceScope(null, false);
-    // If this fails the token stays valid on the server, but no copy of it remains.
-    signOut(connection).catch(() => undefined);
   }
 
   async function eraseAccount(request: DeleteAccountRequest): Promise<void> {

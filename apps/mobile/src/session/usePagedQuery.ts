@@ -7,9 +7,11 @@ import { useConnection } from './useSession';
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (connection: Connection, cursor: string | undefined) => Promise<Page<Item>>,
+  options: { staleTime?: number; refetchInterval?: number } = {},
 ): UseInfiniteQueryResult<Item[]> {
   const connection = useConnection();
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
+    ...options,
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(connection, pageParam ?? undefined),
     initialPageParam: null,

@@ -18,6 +18,8 @@ export interface Pagination {
 interface CardListProps<Item> {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
+  /** Scrolls with the items, and is absent while there are none. */
+  header?: ReactElement;
   /** The skeleton, error or empty state, shown while there are no items. */
   placeholder: ReactElement;
   onRefresh: () => Promise<unknown>;
@@ -27,7 +29,7 @@ interface CardListProps<Item> {
 
 /** A virtualised list of cards with pull to refresh and endless scrolling. */
 export function CardList<Item extends { id: string }>(props: CardListProps<Item>): ReactElement {
-  const { items, renderItem, placeholder, onRefresh, pagination } = props;
+  const { items, renderItem, header, placeholder, onRefresh, pagination } = props;
   const refreshControl = useRefreshControl(onRefresh);
   const contentStyle = useScrollContentStyle();
   if (items.length === 0) {
@@ -48,6 +50,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onEndReached={() => pagination?.hasNextPage && !pagination.isFetching && pagination.fetchNextPage()}
+      ListHeaderComponent={header}
       ListFooterComponent={pagination?.hasNextPage ? <NextPageFooter {...pagination} /> : null}
     />
   );

@@ -7,6 +7,7 @@ import { nativeLocation } from './nativeLocation';
 import { createNativeMap } from './nativeMap';
 import { createNativeNetwork } from './nativeNetwork';
 import { nativePhotos } from './nativePhotos';
+import { createNativePush } from './nativePush';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSms } from './nativeSms';
 import { nativeSystem } from './nativeSystem';
@@ -21,6 +22,7 @@ export function createNativeDeviceServices(): DeviceServices {
     map: createNativeMap(),
     network: createNativeNetwork(),
     photos: nativePhotos,
+    push: createNativePush(),
     secureStorage: nativeSecureStorage,
     sms: nativeSms,
     storage: AsyncStorage,

@@ -1,7 +1,7 @@
 import type { Area, ComplaintKind, Language } from '@civic/contract';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
-import { useArea, useCategoriesQuery } from './cityQueries';
+import { useArea, useAreasQuery, useCategoriesQuery } from './cityQueries';
 
 export function getLocalName(record: { name: string; nameTelugu: string }, language: Language): string {
   return language === 'te' ? record.nameTelugu : record.name;
@@ -32,10 +32,18 @@ export function useAddressLabel(match: {
   return t('city.address', { locality: getLocalityName(area, language), wardNo: match.wardNo });
 }
 
+/** Translates the English `locality` of a complaint, which is null outside the city. */
+export function useLocalityLabel(locality: string | null): string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const area = useAreasQuery().data?.find((candidate) => candidate.locality === locality);
+  return area ? getLocalityName(area, language) : (locality ?? t('city.outsideCity'));
+}
+
 /** The name of the complaint's kind is used until the categories load. */
-export function useCategoryName(complaint: { kind: ComplaintKind; category: string }): string {
+export function useCategoryName(complaint: { kind?: ComplaintKind; category: string }): string {
   const { t } = useTranslation();
   const language = useLanguage();
   const category = useCategoriesQuery().data?.find(({ code }) => code === complaint.category);
-  return category ? getLocalName(category, language) : t(`complaints.kinds.${complaint.kind}`);
+  return category ? getLocalName(category, language) : t(`complaints.kinds.${complaint.kind ?? 'issue'}`);
 }

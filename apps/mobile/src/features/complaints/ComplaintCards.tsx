@@ -1,8 +1,16 @@
-import { type ComplaintKind, type ComplaintSummary, getCategoryCode } from '@civic/contract';
+import {
+  type ComplaintKind,
+  type ComplaintSummary,
+  type FollowedComplaint,
+  getCategoryCode,
+  isOverdue,
+} from '@civic/contract';
 import { spacing } from '@civic/theme';
 import { router } from 'expo-router';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '../../device/useNow';
 import type { DraftOfType } from '../../drafts/draft';
 import { useDraftStatus } from '../../drafts/useDraftStatus';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
@@ -12,21 +20,44 @@ import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { getCategoryTile } from '../city/categoryTiles';
-import { useCategoryName } from '../city/cityLabels';
+import { useCategoryName, useLocalityLabel } from '../city/cityLabels';
 import { getIdLabel } from './idLabel';
 import { StatusBadge } from './StatusBadge';
 
 export function ComplaintCard({ complaint }: { complaint: ComplaintSummary }): ReactElement {
   const { t } = useTranslation();
-  const { id, kind, status, createdAt } = complaint;
+  const { id, kind, createdAt } = complaint;
   return (
     <ListCard
       subject={complaint}
       description={`${t(`complaints.kinds.${kind}`)} · ${getIdLabel(t, complaint)}`}
-      badge={<StatusBadge status={status} />}
+      badge={<ComplaintBadges complaint={complaint} />}
       createdAt={createdAt}
       path={`/complaint/${id}`}
     />
+  );
+}
+
+export function FollowedCard({ complaint }: { complaint: FollowedComplaint }): ReactElement {
+  return (
+    <ListCard
+      subject={complaint}
+      description={useLocalityLabel(complaint.locality)}
+      badge={<ComplaintBadges complaint={complaint} />}
+      createdAt={complaint.createdAt}
+      path={`/followed/${complaint.id}`}
+    />
+  );
+}
+
+function ComplaintBadges({ complaint }: { complaint: Pick<ComplaintSummary, 'status' | 'dueAt'> }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  return (
+    <Row gap="xs" canWrap style={{ flexShrink: 1 }}>
+      <StatusBadge status={complaint.status} />
+      {isOverdue(complaint, now) && <Badge icon={ClockIcon} tone="danger" label={t('complaints.overdueBadge')} />}
+    </Row>
   );
 }
 
@@ -45,7 +76,7 @@ export function DraftCard({ draft }: { draft: DraftOfType<'complaint'> }): React
 }
 
 interface ListCardProps {
-  subject: { kind: ComplaintKind; category: string };
+  subject: { kind?: ComplaintKind; category: string };
   description: string;
   badge: ReactNode;
   createdAt: string;

@@ -16,6 +16,7 @@ import { ComplaintPlaceholderScreen } from './ComplaintPlaceholderScreen';
 import { useComplaintQuery } from './complaintQueries';
 import { getIdLabel } from './idLabel';
 import { LocationCard } from './LocationCard';
+import { RatingCard } from './RatingCard';
 import { ReopenBar } from './ReopenBar';
 import { Timeline } from './Timeline';
 
@@ -27,7 +28,7 @@ export function ComplaintDetailScreen(): ReactElement {
   const { data: complaint, isError } = complaintQuery;
   // A list item has everything but the timeline, so the screen opens without waiting.
   const listEntry = complaint ? undefined : findCachedSummary(queryClient, id);
-  const summary = complaint ?? listEntry?.summary;
+  const summary = complaint ?? listEntry?.item;
   if (!summary) return <ComplaintPlaceholderScreen query={complaintQuery} />;
 
   return (
@@ -37,8 +38,15 @@ export function ComplaintDetailScreen(): ReactElement {
       onRefresh={complaintQuery.refetch}
     >
       <StaleDataNotice query={{ isError, dataUpdatedAt: (listEntry ?? complaintQuery).dataUpdatedAt }} />
-      <ComplaintOverview complaint={summary} events={complaint?.events} descriptionLabel={t('complaints.yourReport')} />
-      <Timeline events={complaint?.events} query={complaintQuery} />
+      <ComplaintOverview
+        complaint={summary}
+        events={complaint?.events}
+        followerCount={complaint?.followerCount}
+        descriptionLabel={t('complaints.yourReport')}
+      >
+        {complaint && complaint.resolvedAt !== null && <RatingCard key={complaint.id} complaint={complaint} />}
+      </ComplaintOverview>
+      <Timeline events={complaint?.events} escalations={complaint?.escalations} query={complaintQuery} />
       <LocationCard complaint={summary} />
     </ScrollScreen>
   );

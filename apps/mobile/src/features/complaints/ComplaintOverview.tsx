@@ -1,6 +1,7 @@
 import type { ComplaintEvent, ComplaintSummary } from '@civic/contract';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
-import type { ReactElement } from 'react';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/Card';
 import { DetailRow } from '../../ui/DetailRow';
@@ -14,11 +15,20 @@ import { useDueText } from './useDueText';
 interface ComplaintOverviewProps {
   complaint: ComplaintSummary;
   events: ComplaintEvent[] | undefined;
+  followerCount: number | undefined;
   descriptionLabel: string;
+  /** The rating, shown below the photos. */
+  children: ReactNode;
 }
 
-/** The title, status, photos, description and due time. */
-export function ComplaintOverview({ complaint, events = [], descriptionLabel }: ComplaintOverviewProps): ReactElement {
+/** The title, status, photos, description, due time and followers. */
+export function ComplaintOverview({
+  complaint,
+  events = [],
+  followerCount = 0,
+  descriptionLabel,
+  children,
+}: ComplaintOverviewProps): ReactElement {
   const { t } = useTranslation();
   const categoryName = useCategoryName(complaint);
   const addressLabel = useAddressLabel(complaint);
@@ -27,6 +37,7 @@ export function ComplaintOverview({ complaint, events = [], descriptionLabel }: 
     ? t('bins.name', { binId: complaint.binId })
     : t(`complaints.kinds.${complaint.kind}`);
   const hasDescription = complaint.description !== '';
+  const hasFacts = dueText !== null || followerCount > 0;
   // After a reopen, the earlier resolution's photo no longer shows a result.
   const resolution =
     complaint.resolvedAt === null ? undefined : events.findLast(({ toStatus }) => toStatus === 'Resolved');
@@ -42,7 +53,8 @@ export function ComplaintOverview({ complaint, events = [], descriptionLabel }: 
         </Row>
       </Column>
       <ComplaintPhotos photoUrls={complaint.photoUrls} resolutionPhotoUrl={resolution?.photoUrl ?? null} />
-      {(hasDescription || dueText) && (
+      {children}
+      {(hasDescription || hasFacts) && (
         <Card>
           {hasDescription && (
             <Column gap="xs">
@@ -54,8 +66,11 @@ export function ComplaintOverview({ complaint, events = [], descriptionLabel }: 
               </Text>
             </Column>
           )}
-          {hasDescription && dueText && <Divider />}
+          {hasDescription && hasFacts && <Divider />}
           {dueText && <DetailRow icon={ClockIcon} {...dueText} />}
+          {followerCount > 0 && (
+            <DetailRow icon={UsersThreeIcon} text={t('following.followerCount', { count: followerCount })} />
+          )}
         </Card>
       )}
     </>

@@ -10,14 +10,14 @@ interface ComplaintPhotosProps {
   resolutionPhotoUrl: string | null;
 }
 
-/** Two photos to a row. With a resolution photo they are labelled Before and After. */
+/** Two photos to a row. A resolution photo is labelled After, and lies beside the first Before photo. */
 export function ComplaintPhotos({ photoUrls, resolutionPhotoUrl }: ComplaintPhotosProps): ReactElement | null {
   const { t } = useTranslation();
   const sources = photoUrls.map((url) => ({
     url,
     caption: resolutionPhotoUrl ? String(t('complaints.before')) : undefined,
   }));
-  if (resolutionPhotoUrl) sources.push({ url: resolutionPhotoUrl, caption: t('complaints.after') });
+  if (resolutionPhotoUrl) sources.splice(1, 0, { url: resolutionPhotoUrl, caption: t('complaints.after') });
   if (sources.length === 0) return null;
   return (
     <Row gap="sm" canWrap>

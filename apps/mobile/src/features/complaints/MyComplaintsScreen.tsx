@@ -1,4 +1,3 @@
-import type { ComplaintFilter } from '@civic/contract';
 import { router } from 'expo-router';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { type ReactElement, useState } from 'react';
@@ -12,15 +11,22 @@ import { Screen } from '../../ui/Screen';
 import { LargeHeader } from '../../ui/ScreenHeader';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { getCategoryTile } from '../city/categoryTiles';
+import { FollowedList } from '../following/FollowedList';
+import { useFollowedListQuery } from '../following/followingQueries';
 import { COMPLAINT_FILTERS } from './complaintCache';
 import { ComplaintCard, DraftCard } from './ComplaintCards';
 import { useMyComplaints } from './useMyComplaints';
 
+const VIEWS = [...COMPLAINT_FILTERS, 'following'] as const;
+
 export function MyComplaintsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<ComplaintFilter>('all');
+  const [view, setView] = useState<(typeof VIEWS)[number]>('all');
+  const filter = view === 'following' ? 'all' : view;
+  // Loaded in every view, so that it is on the phone when the network is gone.
+  const followedQuery = useFollowedListQuery();
   const { items, listQuery, dataUpdatedAt } = useMyComplaints(filter);
-  const filterOptions = COMPLAINT_FILTERS.map((value) => ({ value, label: t(`complaints.filters.${value}`) }));
+  const viewOptions = VIEWS.map((value) => ({ value, label: t(`complaints.filters.${value}`) }));
 
   const placeholder = (
     <QueryPlaceholder query={listQuery} errorTitle={t('complaints.listFailed')}>
@@ -40,17 +46,23 @@ export function MyComplaintsScreen(): ReactElement {
   return (
     <Screen header={<LargeHeader title={t('complaints.title')} />}>
       <ListToolbar>
-        <StaleDataNotice query={{ isError: listQuery.isError, dataUpdatedAt }} />
-        <ChipGroup label={t('complaints.filterLabel')} options={filterOptions} value={filter} onChange={setFilter} />
+        <StaleDataNotice query={view === 'following' ? followedQuery : { isError: listQuery.isError, dataUpdatedAt }} />
+        <ChipGroup label={t('complaints.filterLabel')} options={viewOptions} value={view} onChange={setView} />
       </ListToolbar>
-      <CardList
-        key={filter}
-        items={items}
-        renderItem={(item) => ('draft' in item ? <DraftCard draft={item.draft} /> : <ComplaintCard complaint={item} />)}
-        placeholder={placeholder}
-        onRefresh={listQuery.refetch}
-        pagination={listQuery}
-      />
+      {view === 'following' ? (
+        <FollowedList query={followedQuery} />
+      ) : (
+        <CardList
+          key={filter}
+          items={items}
+          renderItem={(item) =>
+            'draft' in item ? <DraftCard draft={item.draft} /> : <ComplaintCard complaint={item} />
+          }
+          placeholder={placeholder}
+          onRefresh={listQuery.refetch}
+          pagination={listQuery}
+        />
+      )}
     </Screen>
   );
 }

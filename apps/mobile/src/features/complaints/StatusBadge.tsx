@@ -10,6 +10,7 @@ import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/Badge';
+import type { IconTileProps } from '../../ui/IconTile';
 
 const ICONS: Record<StatusIconName, Icon> = {
   ArrowCounterClockwise: ArrowCounterClockwiseIcon,
@@ -20,8 +21,12 @@ const ICONS: Record<StatusIconName, Icon> = {
   Wrench: WrenchIcon,
 };
 
+export function getStatusTile(status: ComplaintStatus): IconTileProps {
+  const { iconName, tone } = statusAppearances[status];
+  return { icon: ICONS[iconName], tone };
+}
+
 export function StatusBadge({ status }: { status: ComplaintStatus }): ReactElement {
   const { t } = useTranslation();
-  const { iconName, tone } = statusAppearances[status];
-  return <Badge icon={ICONS[iconName]} tone={tone} label={t(`complaints.statuses.${status}`)} />;
+  return <Badge {...getStatusTile(status)} label={t(`complaints.statuses.${status}`)} />;
 }

@@ -1,6 +1,6 @@
-import type { ComplaintEvent } from '@civic/contract';
+import type { ComplaintEvent, Escalation } from '@civic/contract';
 import { radius, spacing } from '@civic/theme';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
@@ -13,16 +13,20 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { PhotoTile } from '../photos/PhotoTile';
 
-/** Shows `events` newest first, or the state of the `query` that loads them. */
-export function Timeline({
-  events,
-  query,
-}: {
-  events: ComplaintEvent[] | undefined;
+/** A follower's events have only the time and the status. */
+type TimelineEvent = Pick<ComplaintEvent, 'at' | 'toStatus'> & Partial<ComplaintEvent>;
+
+interface TimelineProps {
+  events: TimelineEvent[] | undefined;
+  escalations?: Escalation[];
   query: QueryStatus;
-}): ReactElement {
+}
+
+/** Shows `events` and `escalations` newest first, or the state of the `query` that loads them. */
+export function Timeline({ events, escalations = [], query }: TimelineProps): ReactElement {
   const { t } = useTranslation();
-  if (query.isLoadingError) {
+
+  if (!events && query.error) {
     const action = { label: t('common.retry'), onPress: () => void query.refetch() };
     return <Notice tone="neutral" message={t('complaints.timelineFailed')} action={action} />;
   }
@@ -33,28 +37,46 @@ export function Timeline({
       </Skeleton>
     );
 
-  const entries = events.map((event, index) => (
-    <TimelineEntry key={index} event={event} isOldest={index === 0} isNewest={index === events.length - 1} />
-  ));
+  const eventEntries = events.map((event) => ({
+    at: event.at,
+    title: t(`complaints.statuses.${event.toStatus}`),
+    details: <EventDetails event={event} />,
+  }));
+  const escalationEntries = escalations.map(({ at, reason }) => ({
+    at,
+    title: t('complaints.escalated'),
+    details: (
+      <Text variant="caption" color="textMuted">
+        {t(`complaints.escalationReasons.${reason}`)}
+      </Text>
+    ),
+  }));
+  // One change can write several entries at one instant. The index orders those.
+  const entries = [...eventEntries, ...escalationEntries]
+    .map((entry, index) => ({ ...entry, index }))
+    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at) || second.index - first.index);
+
   return (
     <Card role="list" style={{ gap: 0 }}>
-      {entries.reverse()}
+      {entries.map(({ index, ...entry }, rowIndex) => (
+        <TimelineEntry key={index} {...entry} isNewest={rowIndex === 0} isOldest={rowIndex === entries.length - 1} />
+      ))}
     </Card>
   );
 }
 
 interface TimelineEntryProps {
-  event: ComplaintEvent;
+  at: string;
+  title: string;
+  details: ReactNode;
   isOldest: boolean;
   isNewest: boolean;
 }
 
-function TimelineEntry({ event, isOldest, isNewest }: TimelineEntryProps): ReactElement {
-  const { t } = useTranslation();
+function TimelineEntry({ at, title, details, isOldest, isNewest }: TimelineEntryProps): ReactElement {
   const { formatDateTime } = useTimeFormat();
   const styles = useStyles();
-  const { at, toStatus, remark, resolutionCode, byDesignation, photoUrl } = event;
-  const photoSource = photoUrl === null ? null : { url: photoUrl };
+
   return (
     <Row role="listitem" gap="sm" align="stretch">
       <Column align="center">
@@ -64,26 +86,39 @@ function TimelineEntry({ event, isOldest, isNewest }: TimelineEntryProps): React
         {!isOldest && <View style={styles.connector} />}
       </Column>
       <Column isFlexible style={[styles.content, isOldest && styles.oldestContent]}>
-        <Row justify="space-between" canWrap>
-          <Text variant="label">{t(`complaints.statuses.${toStatus}`)}</Text>
+        <Row justify="space-between" canWrap style={{ columnGap: spacing.sm }}>
+          <Text variant="label">{title}</Text>
           <Text variant="caption" color="textMuted">
             {formatDateTime(at)}
           </Text>
         </Row>
-        {resolutionCode !== null && <Text variant="caption">{t(`complaints.resolutions.${resolutionCode}`)}</Text>}
-        {remark !== '' && (
-          <Text isUserText variant="caption" color="textMuted">
-            {t('complaints.quotation', { text: remark })}
-          </Text>
-        )}
-        {remark !== '' && byDesignation !== null && (
-          <Text variant="caption" color="textMuted">
-            {byDesignation}
-          </Text>
-        )}
-        {photoSource && <PhotoTile source={photoSource} allSources={[photoSource]} style={styles.photo} />}
+        {details}
       </Column>
     </Row>
+  );
+}
+
+function EventDetails({ event }: { event: TimelineEvent }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { remark = '', resolutionCode = null, byDesignation = null, photoUrl = null } = event;
+  const photoSource = photoUrl === null ? null : { url: photoUrl };
+
+  return (
+    <>
+      {resolutionCode !== null && <Text variant="caption">{t(`complaints.resolutions.${resolutionCode}`)}</Text>}
+      {remark !== '' && (
+        <Text isUserText variant="caption" color="textMuted">
+          {t('complaints.quotation', { text: remark })}
+        </Text>
+      )}
+      {remark !== '' && byDesignation !== null && (
+        <Text variant="caption" color="textMuted">
+          {byDesignation}
+        </Text>
+      )}
+      {photoSource && <PhotoTile source={photoSource} allSources={[photoSource]} style={styles.photo} />}
+    </>
   );
 }
 

@@ -4,16 +4,14 @@ import {
   type ComplaintSummary,
   complaintSummarySchema,
   isOpenStatus,
-  type Page,
 } from '@civic/contract';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-
-import { patchQueryData } from '../../session/patchQueryData';
-
-type ComplaintPages = InfiniteData<Page<ComplaintSummary>>;
+import type { QueryClient } from '@tanstack/react-query';
+import { type CachedItem, findCachedItem, patchPagedItems } from '../../session/cachedData';
 
 export const COMPLAINT_FILTERS: ComplaintFilter[] = ['all', 'open', 'resolved'];
 const LIST_QUERY_KEY = ['complaintList'];
+const DETAIL_QUERY_KEY = ['complaint'];
+export const COMPLAINT_QUERY_KEYS = [LIST_QUERY_KEY, DETAIL_QUERY_KEY];
 /** Under LIST_QUERY_KEY, so that a new complaint also refreshes the locality feed. */
 export const FEED_QUERY_KEY = [...LIST_QUERY_KEY, 'feed'];
 
@@ -22,7 +20,7 @@ export function getListQueryKey(filter: ComplaintFilter): string[] {
 }
 
 export function getComplaintQueryKey(id: string): string[] {
-  return ['complaint', id];
+  return [...DETAIL_QUERY_KEY, id];
 }
 
 export function matchesFilter({ status }: ComplaintSummary, filter: ComplaintFilter): boolean {
@@ -42,30 +40,21 @@ export async function cacheComplaint(queryClient: QueryClient, complaint: Compla
 export function updateCachedLists(queryClient: QueryClient, complaint: Complaint): void {
   const summary = complaintSummarySchema.parse(complaint);
   for (const filter of COMPLAINT_FILTERS) {
-    patchQueryData<ComplaintPages>(queryClient, getListQueryKey(filter), (data) => updatePages(data, summary, filter));
+    patchPagedItems<ComplaintSummary>(queryClient, getListQueryKey(filter), (items, pageIndex) =>
+      mergeSummary(items, summary, pageIndex).filter((item) => matchesFilter(item, filter)),
+    );
   }
 }
 
-/** Replaces or removes `summary` where it is listed, and adds it at the top if it is the newest. */
-function updatePages(data: ComplaintPages, summary: ComplaintSummary, filter: ComplaintFilter): ComplaintPages {
-  const isNewest = summary.createdAt > (data.pages[0]?.items[0]?.createdAt ?? '');
-  const pages = data.pages.map((page, pageIndex) => {
-    const items = page.items.map((item) => (item.id === summary.id ? summary : item));
-    if (isNewest && pageIndex === 0 && !items.includes(summary)) items.unshift(summary);
-    return { ...page, items: items.filter((item) => matchesFilter(item, filter)) };
-  });
-  return { ...data, pages };
+/** Replaces `summary` where the page lists it, and adds it at the top if it is the newest. */
+function mergeSummary(items: ComplaintSummary[], summary: ComplaintSummary, pageIndex: number): ComplaintSummary[] {
+  const isNewest = pageIndex === 0 && summary.createdAt > (items[0]?.createdAt ?? '');
+  return isNewest ? [summary, ...items] : items.map((item) => (item.id === summary.id ? summary : item));
 }
 
-/** Returns the complaint as a cached list has it, with that list's age. */
-export function findCachedSummary(
-  queryClient: QueryClient,
-  id: string,
-): { summary: ComplaintSummary; dataUpdatedAt: number } | undefined {
-  for (const filter of COMPLAINT_FILTERS) {
-    const state = queryClient.getQueryState<ComplaintPages>(getListQueryKey(filter));
-    const summary = state?.data?.pages.flatMap((page) => page.items).find((item) => item.id === id);
-    if (state && summary) return { summary, dataUpdatedAt: state.dataUpdatedAt };
-  }
-  return undefined;
+/** Returns the complaint as a cached list has it. */
+export function findCachedSummary(queryClient: QueryClient, id: string): CachedItem<ComplaintSummary> | undefined {
+  return COMPLAINT_FILTERS.map((filter) =>
+    findCachedItem<ComplaintSummary>(queryClient, getListQueryKey(filter), id),
+  ).find(Boolean);
 }

@@ -48,7 +48,7 @@ export function buildToiletFeedbackView(series: MetricSeries, { t }: MetricConte
     qualifier: t('dashboard.toiletFeedback.outOfFive'),
     unitLabel: t('dashboard.toiletFeedback.unit'),
     points: series.map(({ label, value }) => ({
-      ...createCountPoint(t, t('toilets.starCount', { count: Number(label) }), value, totalCount),
+      ...createCountPoint(t, t('rating.starCount', { count: Number(label) }), value, totalCount),
       axisLabel: label,
     })),
   };

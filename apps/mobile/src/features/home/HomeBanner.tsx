@@ -2,7 +2,7 @@ import { spacing } from '@civic/theme';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../session/useSession';
 import { Coastline } from '../../ui/Coastline';
 import { Column, Row } from '../../ui/layout';
@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { getGivenName } from '../accounts/givenName';
 import { useAreaLabel } from '../city/cityLabels';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 /** Pulls the first row of cards over the banner's sea. */
 export const BANNER_OVERLAP_STYLE = { marginTop: -30 };
@@ -20,7 +21,7 @@ export function HomeBanner(): ReactElement {
   const { user } = useAccount();
   const areaLabel = useAreaLabel(user.areaId);
   return (
-    <>
+    <View>
       <Column style={styles.greeting}>
         <Text role="heading" variant="title" color="onHeader">
           {t('home.greeting', { name: getGivenName(user.name) })}
@@ -35,11 +36,15 @@ export function HomeBanner(): ReactElement {
         )}
       </Column>
       <Coastline style={styles.coastline} />
-    </>
+      <View style={styles.bell}>
+        <NotificationBell variant="header" />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   greeting: { minHeight: 66, paddingTop: spacing.lg, paddingLeft: spacing.lg + 2, paddingRight: 64 },
+  bell: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   coastline: { marginTop: -36 },
 });

@@ -1,21 +1,17 @@
-import { type ComplaintStatus, type ComplaintSummary, isOpenStatus } from '@civic/contract';
-import { radius } from '@civic/theme';
+import { type ComplaintSummary, isOpenStatus } from '@civic/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDrafts } from '../../drafts/useDrafts';
 import { TouchableCard } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
 import { useCategoryName } from '../city/cityLabels';
 import { DraftCard } from '../complaints/ComplaintCards';
 import { useComplaintList } from '../complaints/complaintQueries';
+import { ProgressSteps } from '../complaints/ProgressSteps';
 import { StatusBadge } from '../complaints/StatusBadge';
 import { useDueText } from '../complaints/useDueText';
-
-const PROGRESS_STEPS: ComplaintStatus[] = ['Registered', 'Assigned', 'InProgress', 'Resolved'];
 
 /** The newest unsent complaint, else the progress of the newest open one. */
 export function LatestComplaint(): ReactElement | null {
@@ -33,11 +29,9 @@ export function LatestComplaint(): ReactElement | null {
 }
 
 function ProgressCard({ complaint }: { complaint: ComplaintSummary }): ReactElement {
-  const colors = useColors();
   const categoryName = useCategoryName(complaint);
   const dueText = useDueText(complaint);
-  // A reopened complaint without an officer is back at the first step.
-  const stepIndex = Math.max(0, PROGRESS_STEPS.indexOf(complaint.status));
+
   return (
     <TouchableCard onPress={() => router.navigate(`/complaint/${complaint.id}`)}>
       <Column>
@@ -51,16 +45,7 @@ function ProgressCard({ complaint }: { complaint: ComplaintSummary }): ReactElem
           </Text>
         )}
       </Column>
-      <Row gap="xs">
-        {PROGRESS_STEPS.map((step, index) => (
-          <View
-            key={step}
-            style={[styles.step, { backgroundColor: index <= stepIndex ? colors.primary : colors.surfaceMuted }]}
-          />
-        ))}
-      </Row>
+      <ProgressSteps status={complaint.status} />
     </TouchableCard>
   );
 }
-
-const styles = StyleSheet.create({ step: { flex: 1, height: 6, borderRadius: radius.pill } });

@@ -1,3 +1,4 @@
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BroomIcon } from 'phosphor-react-native/src/icons/Broom';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { HeartbeatIcon } from 'phosphor-react-native/src/icons/Heartbeat';
@@ -20,6 +21,7 @@ const TOPICS = [
   { name: 'account', icon: UserCircleIcon, tone: 'primary' },
   { name: 'complaints', icon: MegaphoneIcon, tone: 'warning' },
   { name: 'neighbours', icon: BroomIcon, tone: 'success' },
+  { name: 'notifications', icon: BellIcon, tone: 'accent' },
   { name: 'sos', icon: SirenIcon, tone: 'danger' },
   { name: 'location', icon: MapPinIcon, tone: 'info' },
   { name: 'tax', icon: ReceiptIcon, tone: 'primary' },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SimilarComplaintHint } from '../following/SimilarComplaintHint';
 import { LocationField } from '../location/LocationField';
 import { PhotosField } from '../photos/PhotosField';
 import { CategoryField } from './CategoryField';
@@ -18,6 +19,7 @@ export function ReportIssueScreen(): ReactElement {
     >
       <CategoryField kind="issue" />
       <LocationField />
+      <SimilarComplaintHint complaintForm={complaintForm} />
       <DescriptionField />
       <PhotosField />
     </ComplaintFormScreen>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SimilarComplaintHint } from '../following/SimilarComplaintHint';
 import { LocationField } from '../location/LocationField';
 import { PhotosField } from '../photos/PhotosField';
 import { CategoryGrid } from './CategoryGrid';
@@ -18,6 +19,7 @@ export function ServiceRequestScreen(): ReactElement {
     >
       <CategoryGrid kind="request" label={t('serviceRequest.categoryLabel')} minTileWidth={84} />
       <LocationField />
+      <SimilarComplaintHint complaintForm={complaintForm} />
       <DescriptionField
         label={t('serviceRequest.descriptionLabel')}
         placeholder={t('serviceRequest.descriptionPlaceholder')}

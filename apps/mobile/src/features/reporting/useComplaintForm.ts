@@ -25,6 +25,8 @@ export interface ComplaintForm {
   /** Whether the form edits a draft. Such input is not stored until it is submitted. */
   isEditingDraft: boolean;
   resetForm: () => void;
+  /** Call this before leaving a form whose input is no longer needed. */
+  discardStoredValues: () => Promise<void>;
   /** Queues valid values as a draft and opens its submission screen. Rejects if the phone cannot store it. */
   submitForm: () => Promise<void>;
 }
@@ -72,6 +74,7 @@ export function useComplaintForm(
     isRestored: restoredValues !== undefined,
     isEditingDraft: draftId !== undefined,
     resetForm,
+    discardStoredValues,
     submitForm: () => form.handleSubmit(queueComplaint)(),
   };
 }

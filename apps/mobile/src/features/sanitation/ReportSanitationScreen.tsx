@@ -5,6 +5,7 @@ import { useAccount } from '../../session/useSession';
 import { MobileField } from '../../ui/fields/MobileField';
 import { TextField } from '../../ui/fields/TextField';
 import { Section } from '../../ui/Section';
+import { SimilarComplaintHint } from '../following/SimilarComplaintHint';
 import { LocationField } from '../location/LocationField';
 import { PhotosField } from '../photos/PhotosField';
 import { CategoryField } from '../reporting/CategoryField';
@@ -31,6 +32,7 @@ export function ReportSanitationScreen(): ReactElement {
       submitLabel={t('reporting.submit')}
     >
       <CategoryField kind="sanitation" />
+      <SimilarComplaintHint complaintForm={complaintForm} />
       <PhotosField note={t('sanitation.photoNote', { maxCount: MAX_PHOTO_COUNT })} hint={t('sanitation.photoHint')} />
       <DescriptionField label={t('sanitation.details')} />
       <LocationField />

@@ -25,6 +25,7 @@ import { useAddressLabel, useCategoryName } from '../city/cityLabels';
 import { ComplaintPlaceholderScreen } from '../complaints/ComplaintPlaceholderScreen';
 import { useComplaintQuery } from '../complaints/complaintQueries';
 import { useDueText } from '../complaints/useDueText';
+import { PushOffer } from '../notifications/PushOffer';
 
 export function AcceptedSubmission({ id }: { id: string }): ReactElement {
   const complaintQuery = useComplaintQuery(id);
@@ -65,6 +66,7 @@ function Confirmation({ complaint }: { complaint: Complaint }): ReactElement {
           <DetailRow icon={MapPinIcon} text={addressLabel} />
           {dueText && <DetailRow icon={ClockIcon} {...dueText} />}
         </Card>
+        <PushOffer />
       </Column>
     </ScrollScreen>
   );

@@ -3,6 +3,7 @@ import { radius, spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { ArrowBendUpRightIcon } from 'phosphor-react-native/src/icons/ArrowBendUpRight';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -72,13 +73,17 @@ export function TaskCard({ task, position }: { task: Task; position: Coordinates
 }
 
 function TaskBadges({ task, isReopened }: { task: Task; isReopened: boolean }): ReactElement {
-  const [{ expectedStatus, dueAt }] = task.reports;
+  const { t } = useTranslation();
+  const [{ expectedStatus, dueAt, followerCount }] = task.reports;
   const pendingUpdate = task.reports.flatMap(({ pendingUpdates }) => pendingUpdates)[0];
   return (
     <Row gap="xs" canWrap style={{ marginTop: 6 }}>
       {!(isReopened && expectedStatus === 'Assigned') && <StatusBadge status={expectedStatus} />}
       {isReopened && <StatusBadge status="Reopened" />}
       {task.state === 'open' && dueAt !== null && <DueBadge dueAt={dueAt} />}
+      {followerCount > 0 && (
+        <Badge icon={UsersThreeIcon} tone="neutral" label={t('following.followerBadge', { followerCount })} />
+      )}
       {pendingUpdate && <PendingBadge draft={pendingUpdate} />}
     </Row>
   );

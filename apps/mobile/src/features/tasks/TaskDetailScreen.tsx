@@ -2,13 +2,16 @@ import { formatMobile, hasErrorCode, type TaskComplaint } from '@civic/contract'
 import { router, useLocalSearchParams } from 'expo-router';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../session/useSession';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ChipGroup } from '../../ui/Chip';
+import { DetailRow } from '../../ui/DetailRow';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { ScrollScreen } from '../../ui/Screen';
@@ -30,12 +33,15 @@ import { useTask } from './useTask';
 export function TaskDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { uid } = useAccount().user;
   const openDirections = useDirections();
   const { task, detailQuery, dataUpdatedAt } = useTask(id);
   const report = task?.reports.find((candidate) => candidate.id === id);
   if (!task || !report) return <ComplaintPlaceholderScreen query={detailQuery} />;
 
-  const events = detailQuery.data?.events;
+  const { events, escalations, rating = null, assignedTo = uid, assigneeName } = detailQuery.data ?? {};
+  // An escalation opens a complaint that is not the supervisor's own task.
+  const isOwnTask = assignedTo === uid;
   const isReassigned = hasErrorCode(detailQuery.error, 'notFound');
   const reportOptions = task.reports.map((option, index) => ({
     value: option.id,
@@ -44,13 +50,20 @@ export function TaskDetailScreen(): ReactElement {
   return (
     <ScrollScreen
       header={<ScreenHeader title={getIdLabel(t, report)} />}
-      footer={task.state === 'open' && !isReassigned && <UpdateButtons task={task} />}
+      footer={task.state === 'open' && isOwnTask && !isReassigned && <UpdateButtons task={task} />}
       onRefresh={detailQuery.refetch}
     >
       {isReassigned ? (
         <Notice tone="warning" message={t('tasks.notAssigned')} />
       ) : (
         <StaleDataNotice query={{ isError: detailQuery.isError, dataUpdatedAt }} />
+      )}
+      {!isOwnTask && !isReassigned && (
+        <Notice
+          tone="info"
+          icon={UserIcon}
+          message={assigneeName ? t('tasks.assignedToOther', { name: assigneeName }) : t('tasks.unassigned')}
+        />
       )}
       {reportOptions.length > 1 && (
         <ChipGroup
@@ -71,13 +84,24 @@ export function TaskDetailScreen(): ReactElement {
       {report.pendingUpdates.map((draft) => (
         <UpdateDraftCard key={draft.id} draft={draft} />
       ))}
-      <ComplaintOverview complaint={report} events={events} descriptionLabel={t('tasks.citizenWrote')} />
+      <ComplaintOverview
+        complaint={report}
+        events={events}
+        followerCount={report.followerCount}
+        descriptionLabel={t('tasks.citizenWrote')}
+      >
+        {rating !== null && (
+          <Card>
+            <DetailRow icon={StarIcon} text={t('rating.byCitizen', { rating })} />
+          </Card>
+        )}
+      </ComplaintOverview>
       <LocationCard
         complaint={report}
         action={{ label: t('common.directions'), onPress: () => void openDirections(report) }}
       />
       {!isReassigned && <ReporterCard complaint={report} />}
-      {!isReassigned && <Timeline events={events} query={detailQuery} />}
+      {!isReassigned && <Timeline events={events} escalations={escalations} query={detailQuery} />}
     </ScrollScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { type Coordinates, getDistanceM } from '@civic/contract';
+import { spacing } from '@civic/theme';
 import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { Notice } from '../../ui/Notice';
 import { QueryPlaceholder, type QueryStatus } from '../../ui/QueryPlaceholder';
 import { getCategoryTile } from '../city/categoryTiles';
 import { useCurrentLocation } from '../location/useCurrentLocation';
+import { PushOffer } from '../notifications/PushOffer';
 import type { Task } from './groupTasks';
 import { TaskCard } from './TaskCard';
 import { UpdateDraftCard } from './UpdateDraftCard';
@@ -41,6 +43,7 @@ export function TaskList({ state, tasks, query, pagination, position }: TaskList
       renderItem={(item) =>
         'reports' in item ? <TaskCard task={item} position={position} /> : <UpdateDraftCard draft={item} />
       }
+      header={<PushOffer style={{ marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm }} />}
       placeholder={placeholder}
       onRefresh={query.refetch}
       pagination={pagination}

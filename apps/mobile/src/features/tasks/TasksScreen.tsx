@@ -13,6 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { LargeHeader } from '../../ui/ScreenHeader';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
+import { NotificationBell } from '../notifications/NotificationBell';
 import type { Task } from './groupTasks';
 import { NearestTaskList, TaskList } from './TaskList';
 import { useTasks } from './taskQueries';
@@ -72,11 +73,14 @@ function TasksHeader(): ReactElement {
       title={t('tasks.title')}
       subtitle={[designation ?? name, ...wardLabels].join(', ')}
       actions={
-        <IconButton
-          icon={UserCircleIcon}
-          label={t('navigation.profile')}
-          onPress={() => router.navigate('/official-profile')}
-        />
+        <>
+          <NotificationBell variant="plain" />
+          <IconButton
+            icon={UserCircleIcon}
+            label={t('navigation.profile')}
+            onPress={() => router.navigate('/official-profile')}
+          />
+        </>
       }
     />
   );

@@ -1,13 +1,15 @@
-import { type Page, type StaffComplaint, type TaskComplaint, taskComplaintSchema } from '@civic/contract';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { patchQueryData } from '../../session/patchQueryData';
+import { type StaffComplaint, type TaskComplaint, taskComplaintSchema } from '@civic/contract';
+import type { QueryClient } from '@tanstack/react-query';
+import { patchPagedItems, patchQueryData } from '../../session/cachedData';
 
 const TASKS_QUERY_KEY = ['tasks'];
+const DETAIL_QUERY_KEY = ['taskDetail'];
+export const TASK_QUERY_KEYS = [TASKS_QUERY_KEY, DETAIL_QUERY_KEY];
 export const OPEN_TASKS_QUERY_KEY = [...TASKS_QUERY_KEY, 'open'];
 export const DONE_TASKS_QUERY_KEY = [...TASKS_QUERY_KEY, 'done'];
 
 export function getTaskDetailQueryKey(id: string): string[] {
-  return ['taskDetail', id];
+  return [...DETAIL_QUERY_KEY, id];
 }
 
 export function convertToTaskComplaint(complaint: StaffComplaint): TaskComplaint {
@@ -29,13 +31,10 @@ export async function cacheTask(queryClient: QueryClient, staffComplaint: StaffC
     items.map((item) => (item.id === complaint.id ? complaint : item)).filter(({ resolvedAt }) => resolvedAt === null),
   );
   if (complaint.resolvedAt !== null) {
-    patchQueryData<InfiniteData<Page<TaskComplaint>>>(queryClient, DONE_TASKS_QUERY_KEY, (data) => ({
-      ...data,
-      pages: data.pages.map((page, index) => {
-        const items = page.items.filter(({ id }) => id !== complaint.id);
-        return { ...page, items: index === 0 ? [complaint, ...items] : items };
-      }),
-    }));
+    patchPagedItems<TaskComplaint>(queryClient, DONE_TASKS_QUERY_KEY, (items, pageIndex) => {
+      const otherItems = items.filter(({ id }) => id !== complaint.id);
+      return pageIndex === 0 ? [complaint, ...otherItems] : otherItems;
+    });
   }
   void queryClient.invalidateQueries({ queryKey: TASKS_QUERY_KEY });
 }

@@ -1,7 +1,7 @@
 import { buildTaxSummary, getTaxSummary, type TaxAccount, type TaxSummary } from '@civic/contract';
 import { type QueryClient, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { patchQueryData } from '../../session/patchQueryData';
+import { patchQueryData } from '../../session/cachedData';
 import { useConnection } from '../../session/useSession';
 
 const SUMMARY_QUERY_KEY = ['taxSummary'];

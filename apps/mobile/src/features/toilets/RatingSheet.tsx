@@ -1,3 +1,4 @@
+import type { Rating } from '@civic/contract';
 import {
   hasErrorCode,
   MAX_TOILET_COMMENT_LENGTH,
@@ -17,9 +18,11 @@ import { useConnection } from '../../session/useSession';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields/TextField';
+import { Column } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
+import { StarPicker } from '../../ui/StarPicker';
+import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
-import { type StarCount, StarPicker } from './StarPicker';
 import { cacheToiletRating } from './toiletRatings';
 
 const formSchema = toiletFeedbackRequestSchema.pick({ comment: true });
@@ -37,7 +40,7 @@ export function RatingSheet({ toilet, isOpen, onClose, onRated }: RatingSheetPro
   const connection = useConnection();
   const queryClient = useQueryClient();
   const { system } = useDeviceServices();
-  const [rating, setRating] = useState<StarCount | null>(null);
+  const [rating, setRating] = useState<Rating | null>(null);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { comment: '' } });
   const {
     mutate,
@@ -49,7 +52,7 @@ export function RatingSheet({ toilet, isOpen, onClose, onRated }: RatingSheetPro
     onSuccess(toiletRating) {
       cacheToiletRating(queryClient, toiletRating);
       onRated();
-      showToast('success', t('toilets.thanks'));
+      showToast('success', t('rating.thanks'));
     },
   });
   if (!isOpen) return null;
@@ -74,7 +77,12 @@ export function RatingSheet({ toilet, isOpen, onClose, onRated }: RatingSheetPro
   return (
     <FormProvider {...form}>
       <Sheet title={toilet.name} onClose={onClose} footer={footer}>
-        <StarPicker value={rating} onChange={setRating} />
+        <Column>
+          <StarPicker label={t('toilets.question')} size={40} value={rating} onChange={setRating} />
+          <Text variant="bodyStrong" color={rating ? 'text' : 'textMuted'} align="center">
+            {rating ? t(`toilets.ratingNames.stars${rating}`) : t('toilets.question')}
+          </Text>
+        </Column>
         <TextField
           multiline
           name="comment"

@@ -18,6 +18,7 @@ export const common = defineStrings(
     language: 'Language',
     loading: 'Loading',
     noInternet: 'There is no internet. Check your connection and try again.',
+    notNow: 'Not now',
     offline: 'You are offline. Last updated {{time}}.',
     openSettings: 'Open settings',
     refreshFailed: 'Could not refresh. Last updated {{time}}.',
@@ -43,6 +44,7 @@ export const common = defineStrings(
     language: 'భాష',
     loading: 'లోడ్ అవుతోంది',
     noInternet: 'ఇంటర్నెట్ లేదు. కనెక్షన్ చూసుకుని మళ్లీ ప్రయత్నించండి.',
+    notNow: 'ఇప్పుడు వద్దు',
     offline: 'మీరు ఆఫ్‌లైన్‌లో ఉన్నారు. చివరి అప్‌డేట్: {{time}}.',
     openSettings: 'సెట్టింగ్స్ తెరవండి',
     refreshFailed: 'తాజా సమాచారం రాలేదు. చివరి అప్‌డేట్: {{time}}.',
@@ -54,8 +56,24 @@ export const common = defineStrings(
 );
 
 export const time = defineStrings(
-  { justNow: 'Just now', yesterday: 'Yesterday', todayAt: '{{time}} today', tomorrowAt: '{{time}} tomorrow' },
-  { justNow: 'ఇప్పుడే', yesterday: 'నిన్న', todayAt: 'ఈరోజు {{time}}', tomorrowAt: 'రేపు {{time}}' },
+  {
+    justNow: 'Just now',
+    yesterday: 'Yesterday',
+    minutes: '{{duration}} min',
+    hours: '{{duration}} h',
+    days: '{{duration}} days',
+    todayAt: '{{time}} today',
+    tomorrowAt: '{{time}} tomorrow',
+  },
+  {
+    justNow: 'ఇప్పుడే',
+    yesterday: 'నిన్న',
+    minutes: '{{duration}} నిమి.',
+    hours: '{{duration}} గం.',
+    days: '{{duration}} రోజులు',
+    todayAt: 'ఈరోజు {{time}}',
+    tomorrowAt: 'రేపు {{time}}',
+  },
 );
 
 export const navigation = defineStrings(

@@ -18,6 +18,10 @@ export const privacy = defineStrings(
       title: 'What neighbours see',
       text: 'People in the locality see the photos, date and status of a sanitation complaint. Someone who reports a similar problem nearby may see a complaint’s type, locality, rough distance, dates and status. Other residents never see your name, mobile number or text.',
     },
+    notifications: {
+      title: 'Notifications and following',
+      text: 'We keep your notifications for 90 days, and the list of complaints that you follow. Others see only how many people follow a complaint. If you turn alerts on, they pass through Expo and Google or Apple. They name the type of problem and its status, never you or what you wrote.',
+    },
     sos: {
       title: 'SOS alerts',
       text: 'Your name, mobile number, location and the kind of emergency go to the city’s command centre and its operators. The backup SMS has the same details, and leaves your phone only if you send it.',
@@ -58,6 +62,10 @@ export const privacy = defineStrings(
     neighbours: {
       title: 'ఇరుగుపొరుగు వారికి కనిపించేవి',
       text: 'పారిశుధ్య ఫిర్యాదు ఫోటోలు, తేదీ, స్థితి ఆ ప్రాంతం వారికి కనిపిస్తాయి. దగ్గర్లో అలాంటి సమస్యే తెలిపేవారికి ఫిర్యాదు రకం, ప్రాంతం, సుమారు దూరం, తేదీలు, స్థితి కనిపించవచ్చు. మీ పేరు, మొబైల్ నంబర్, వివరణ ఇతర నివాసితులకు ఎప్పుడూ కనిపించవు.',
+    },
+    notifications: {
+      title: 'నోటిఫికేషన్లు, అనుసరణ',
+      text: 'మీ నోటిఫికేషన్లను 90 రోజులు ఉంచుతాం. మీరు అనుసరించే ఫిర్యాదుల జాబితానూ ఉంచుతాం. ఇతరులకు ఎంతమంది అనుసరిస్తున్నారో మాత్రమే కనిపిస్తుంది. అలర్ట్‌లు ఆన్ చేస్తే అవి Expo, Google లేదా Apple ద్వారా వస్తాయి. వాటిలో సమస్య రకం, స్థితి ఉంటాయి. మీ పేరు గానీ, మీరు రాసింది గానీ ఉండవు.',
     },
     sos: {
       title: 'SOS హెచ్చరికలు',

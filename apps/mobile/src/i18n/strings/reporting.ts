@@ -72,7 +72,7 @@ export const submission = defineStrings(
   {
     registeredTitle: 'Complaint registered',
     receivedTitle: 'Complaint received',
-    thanks: 'Thank you, {{name}}. You can follow every step in My complaints.',
+    thanks: 'Thank you, {{name}}. We will tell you each time something changes.',
     idLabel: 'Complaint ID',
     idFollows: 'The city has it. Its ID will follow shortly.',
     idRefused: 'Officials have it and can work on it, but no ID was issued.',
@@ -88,7 +88,7 @@ export const submission = defineStrings(
   {
     registeredTitle: 'ఫిర్యాదు నమోదైంది',
     receivedTitle: 'ఫిర్యాదు అందింది',
-    thanks: 'ధన్యవాదాలు, {{name}}. ప్రతి దశను “నా ఫిర్యాదులు”లో చూడవచ్చు.',
+    thanks: 'ధన్యవాదాలు, {{name}}. ప్రతి మార్పునూ మీకు తెలియజేస్తాం.',
     idLabel: 'ఫిర్యాదు నంబర్',
     idFollows: 'ఇది నగరానికి చేరింది. నంబర్ త్వరలో వస్తుంది.',
     idRefused: 'ఇది అధికారులకు చేరింది, కానీ నంబర్ జారీ కాలేదు.',

@@ -97,7 +97,6 @@ export const sos = defineStrings(
       requestPermission: 'Share location',
       openSettings: 'Allow in Settings',
       enableLocation: 'Turn on location',
-      dismiss: 'Not now',
     },
   },
   {
@@ -192,7 +191,6 @@ export const sos = defineStrings(
       requestPermission: 'లొకేషన్ ఇవ్వండి',
       openSettings: 'సెట్టింగ్స్‌లో అనుమతించండి',
       enableLocation: 'లొకేషన్ ఆన్ చేయండి',
-      dismiss: 'ఇప్పుడు వద్దు',
     },
   },
 );

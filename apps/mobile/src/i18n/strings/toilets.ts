@@ -11,8 +11,6 @@ export const toilets = defineStrings(
     average: '{{average}} out of 5',
     ratingCount_one: '{{count}} rating',
     ratingCount_other: '{{count}} ratings',
-    starCount_one: '{{count}} star',
-    starCount_other: '{{count}} stars',
     unrated: 'No recent ratings',
     ratingUnavailable: 'Rating not available',
     rate: 'Rate',
@@ -22,7 +20,6 @@ export const toilets = defineStrings(
     commentHint: 'Only city officials read comments.',
     missingRating: 'Choose 1 to 5 stars to continue.',
     submit: 'Send rating',
-    thanks: 'Thank you for your rating.',
     removed: 'This toilet is no longer on the city’s list.',
   },
   {
@@ -35,8 +32,6 @@ export const toilets = defineStrings(
     average: '5కి {{average}}',
     ratingCount_one: '{{count}} రేటింగ్',
     ratingCount_other: '{{count}} రేటింగ్‌లు',
-    starCount_one: '{{count}} స్టార్',
-    starCount_other: '{{count}} స్టార్లు',
     unrated: 'ఇటీవలి రేటింగ్‌లు లేవు',
     ratingUnavailable: 'రేటింగ్ అందుబాటులో లేదు',
     rate: 'రేటింగ్',
@@ -46,7 +41,6 @@ export const toilets = defineStrings(
     commentHint: 'దీన్ని నగర అధికారులు మాత్రమే చదువుతారు.',
     missingRating: 'కొనసాగడానికి 1 నుండి 5 స్టార్లు ఎంచుకోండి.',
     submit: 'రేటింగ్ పంపండి',
-    thanks: 'మీ రేటింగ్‌కు ధన్యవాదాలు.',
     removed: 'ఈ టాయిలెట్ ఇప్పుడు నగర జాబితాలో లేదు.',
   },
 );

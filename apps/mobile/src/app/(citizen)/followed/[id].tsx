@@ -1,0 +1,1 @@
+export { FollowedComplaintScreen as default } from '../../../features/following/FollowedComplaintScreen';

@@ -1,0 +1,51 @@
+import { PUSH_CHANNEL_ID } from '@civic/contract';
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import * as Notifications from 'expo-notifications';
+import type { PushService } from '../push';
+import { convertPermission } from './nativePermission';
+
+/** Returns null in Expo Go, where token calls throw on Android, and in a build without push credentials. */
+export function createNativePush(): PushService | null {
+  if (isRunningInExpoGo() || !Constants.expoConfig?.extra?.eas) return null;
+
+  // Without a handler, a message that arrives while the app is in front is not displayed.
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  });
+
+  return {
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+    requestPermission: async () => convertPermission(await Notifications.requestPermissionsAsync()),
+    getToken: async () => (await Notifications.getExpoPushTokenAsync()).data,
+
+    async setChannelName(name) {
+      const importance = Notifications.AndroidImportance.DEFAULT;
+      await Notifications.setNotificationChannelAsync(PUSH_CHANNEL_ID, { name, importance });
+    },
+
+    subscribe({ onReceive, onOpen }) {
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
+        if (!response) return;
+        Notifications.clearLastNotificationResponse();
+        onOpen(response.notification.request.content.data);
+      }
+      const subscriptions = [
+        Notifications.addNotificationReceivedListener(onReceive),
+        Notifications.addNotificationResponseReceivedListener(handleResponse),
+      ];
+      handleResponse(Notifications.getLastNotificationResponse());
+      return () => subscriptions.forEach((subscription) => subscription.remove());
+    },
+
+    async unregister() {
+      await Promise.allSettled([
+        Notifications.dismissAllNotificationsAsync(),
+        // Otherwise the library registers the phone again at the next launch.
+        Notifications.setAutoServerRegistrationEnabledAsync(false),
+        Notifications.unregisterForNotificationsAsync(),
+      ]);
+    },
+  };
+}

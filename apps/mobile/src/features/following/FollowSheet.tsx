@@ -1,0 +1,60 @@
+import type { SimilarComplaint } from '@civic/contract';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { translateError } from '../../i18n/errorMessages';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { Divider } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { showToast } from '../../ui/toast';
+import { hasUserInput } from '../reporting/formValues';
+import type { ComplaintForm } from '../reporting/useComplaintForm';
+import { FollowedSummary } from './FollowedSummary';
+import { useFollowActions } from './followingQueries';
+
+interface FollowSheetProps {
+  complaint: SimilarComplaint;
+  /** The form that following replaces. */
+  complaintForm: ComplaintForm;
+  onClose: () => void;
+}
+
+export function FollowSheet({ complaint, complaintForm, onClose }: FollowSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { mutate, isPending, error } = useMutation({ mutationFn: useFollowActions().startFollowing });
+
+  /** Not called if the sheet was closed during the request, so a form that the citizen returned to keeps its input. */
+  function replaceForm(): void {
+    onClose();
+    // At worst the form is restored at its next visit.
+    complaintForm.discardStoredValues().catch(() => undefined);
+    router.replace(`/followed/${complaint.id}`);
+    showToast('success', t('following.started'));
+  }
+
+  const footer = (
+    <ActionBar
+      isPlain
+      hint={hasUserInput(complaintForm.form.getValues()) ? t('following.discardsInput') : undefined}
+      errorMessage={error ? translateError(t, error) : undefined}
+    >
+      <Button
+        label={t('following.confirm')}
+        isBusy={isPending}
+        onPress={() => mutate(complaint, { onSuccess: replaceForm })}
+      />
+      <Button variant="text" label={t('following.decline')} onPress={onClose} />
+    </ActionBar>
+  );
+
+  return (
+    <Sheet title={t('following.question')} onClose={onClose} footer={footer}>
+      <FollowedSummary complaint={complaint} />
+      <Divider />
+      <Text color="textMuted">{t('following.explanation')}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { hasErrorCode, isOpenStatus } from '@civic/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { DetailRow } from '../../ui/DetailRow';
+import { Notice } from '../../ui/Notice';
+import { ScrollScreen } from '../../ui/Screen';
+import { goBack, ScreenHeader } from '../../ui/ScreenHeader';
+import { StaleDataNotice } from '../../ui/StaleDataNotice';
+import { ComplaintPlaceholderScreen } from '../complaints/ComplaintPlaceholderScreen';
+import { Timeline } from '../complaints/Timeline';
+import { PushOffer } from '../notifications/PushOffer';
+import { FollowedSummary } from './FollowedSummary';
+import { useFollowActions, useFollowedComplaintQuery } from './followingQueries';
+
+export function FollowedComplaintScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useFollowedComplaintQuery(id);
+  const complaint = query.data;
+  if (!complaint) return <ComplaintPlaceholderScreen query={query} />;
+
+  const isFollowed = !hasErrorCode(query.error, 'notFound');
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={t('following.title')} />}
+      footer={isFollowed && <UnfollowBar id={id} />}
+      onRefresh={query.refetch}
+    >
+      {isFollowed ? <StaleDataNotice query={query} /> : <Notice tone="warning" message={t('following.ended')} />}
+      <Card>
+        <FollowedSummary complaint={complaint} />
+      </Card>
+      {isOpenStatus(complaint.status) && <PushOffer />}
+      <Timeline events={complaint.events} query={query} />
+      <Card>
+        <DetailRow icon={ShieldCheckIcon} color="textMuted" text={t('following.privacy')} />
+      </Card>
+    </ScrollScreen>
+  );
+}
+
+function UnfollowBar({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const { stopFollowing } = useFollowActions();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <ActionBar>
+      <Button variant="secondary" label={t('following.stop')} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <ConfirmSheet
+          title={t('following.stopTitle')}
+          message={t('following.stopMessage')}
+          confirmLabel={t('following.stopConfirm')}
+          onConfirm={() => stopFollowing(id).then(goBack)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </ActionBar>
+  );
+}
