@@ -13,7 +13,7 @@
   gap: var(--mantine-spacing-sm);
   max-height: min(640px, 90vh);
   padding: var(--mantine-spacing-md) var(--mantine-spacing-sm) var(--mantine-spacing-sm);
-  border-color: var(--color-border);
+  border-color: var(--color-inputBorder);
   background: var(--color-surface);
 }
 

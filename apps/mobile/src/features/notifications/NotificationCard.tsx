@@ -1,6 +1,7 @@
 import type { ComplaintNotification, NotificationType } from '@civic/contract';
 import { radius } from '@civic/theme';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
@@ -18,7 +19,7 @@ import { openNotification } from './openNotification';
 const TILES: Partial<Record<string, IconTileProps>> = {
   assigned: getStatusTile('Assigned'),
   inProgress: getStatusTile('InProgress'),
-  resolved: getStatusTile('Resolved'),
+  resolved: { icon: CheckCircleIcon, tone: 'success' },
   reopened: getStatusTile('Reopened'),
   complaintIdIssued: getStatusTile('Registered'),
   newTask: getStatusTile('Assigned'),
