@@ -51,9 +51,11 @@ function buildUnescalatedQuery(
     .select('id')
     .where('resolvedAt', 'is', null)
     .where('dueOrder', '<', now)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(selectFrom('complaintEscalations').whereRef('complaintUuid', '=', 'id').where('reason', '=', 'overdue')),
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb.selectFrom('complaintEscalations').whereRef('complaintUuid', '=', 'id').where('reason', '=', 'overdue'),
+        ),
       ),
     );
 }
