@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { createPositionSchema, splitPosition } from '../../src/features/imports/cells/coordinates';
-import { parseMonth } from '../../src/features/imports/cells/months';
+import { createMonthParser } from '../../src/features/imports/cells/months';
 import { wardNoCellSchema } from '../../src/features/imports/cells/wardNo';
 
+const parseMonth = createMonthParser([]);
 const positionSchema = createPositionSchema([{ lat: 17.74, lng: 83.33 }]);
 
 test.for([
@@ -68,4 +69,12 @@ test.for(['March', '26-Mar', '2025-26', '13/2026', 'Q1 2026'])('refuses the mont
 
 test('does not guess the order of day and month', () => {
   expect(parseMonth('01/03/2026').message).toContain('day or the month first');
+});
+
+test.for([
+  ['01/03/2026', '01/04/2026'],
+  ['3/1/2026', '4/1/2026'],
+  ['05-03-2026', '30-04-2026'],
+])('reads %s as March in a column that also has %s', (columnTexts) => {
+  expect(createMonthParser(columnTexts)(columnTexts[0])).toBe('2026-03');
 });

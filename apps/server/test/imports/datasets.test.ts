@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { describe, expect } from 'vitest';
 import { selectLighting, selectRevenue } from '../../src/features/dashboard/enteredFigures';
 import { DATA_DIRECTORY } from '../../src/paths';
-import { buildXlsx, test } from '../support/imports';
+import { buildXlsx } from '../support/importFiles';
+import { test } from '../support/imports';
 import { createOfficial } from '../support/users';
 
 describe('bins', () => {

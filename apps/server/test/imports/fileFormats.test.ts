@@ -2,7 +2,8 @@ import { IMPORT_FIELDS, MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@civic/co
 import { strToU8, zipSync } from 'fflate';
 import { expect } from 'vitest';
 import { fetchRaw } from '../support/http';
-import { buildGeoJson, buildXlsx, test } from '../support/imports';
+import { buildGeoJson, buildXlsx } from '../support/importFiles';
+import { test } from '../support/imports';
 
 const HEADER = ['Name', 'Latitude', 'Longitude'];
 const ROW = ['ఆర్కే బీచ్', 17.7142, 83.3237];
@@ -21,6 +22,8 @@ test.for([
   ['Telugu headings and digits', 'పేరు,అక్షాంశం,రేఖాంశం\nఆర్కే బీచ్,౧౭.౭౧౪౨,౮౩.౩౨౩౭'],
   ['titles and empty rows', `Hotspots, Zone 3\nName,GVMC export\n\n${HEADER}\n,,\n${ROW}\n,,\n`],
   ['a total and notes', `${CSV}Total,1,\nChecked by the zonal office\n\nSource: survey`],
+  ['a row of units', `${HEADER}\n,(degrees),(degrees)\n${ROW}`],
+  ['a row of column numbers', `${HEADER}\n(1),(2),(3)\n${ROW}`],
   ['a repeated header', `${CSV}${HEADER}`],
   ['one column of coordinates', 'Name,Location\nఆర్కే బీచ్,"17.7142, 83.3237"'],
   ['degree signs', `${HEADER}\nఆర్కే బీచ్,17.7142° N,83.3237° E`],
@@ -48,6 +51,7 @@ test.for([
 
 test.for([
   ['Windows-1252 text', Buffer.from(`${HEADER}\nCafé,17.7,83.3`, 'latin1'), 'Save As and the type “CSV UTF-8”'],
+  ['Windows-1252 text without coordinates', Buffer.from('Name,Address\nCafé,Main Road', 'latin1'), 'coordinates'],
   ['UTF-16 text', Buffer.from(`${HEADER}\nPark,17.7,83.3`, 'utf16le'), 'not UTF-8'],
   ['an .xls file', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'old Excel file'],
   ['an HTML table', '<html><table></table></html>', 'web page'],
@@ -104,7 +108,7 @@ test('imports a place whose name starts with Total', async ({ editor }) => {
 test('does not mistake an unfinished last row for a note', async ({ editor }) => {
   const { errors } = await editor.importFile('wifi', `${CSV}Zoo Park`);
 
-  expect(errors.map(({ message }) => message)).toEqual(['Latitude is missing.', 'Longitude is missing.']);
+  expect(errors.map(({ message }) => message)).toEqual(['Latitude has no value.', 'Longitude has no value.']);
 });
 
 test('asks which sheet to import when two fit', async ({ editor }) => {

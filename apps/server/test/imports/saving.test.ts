@@ -1,7 +1,8 @@
 import { MAX_REPORTED_ROW_COUNT } from '@civic/contract';
 import { expect } from 'vitest';
 import { fetchRaw } from '../support/http';
-import { buildGeoJson, buildXlsx, test } from '../support/imports';
+import { buildGeoJson, buildXlsx } from '../support/importFiles';
+import { test } from '../support/imports';
 
 const TOILETS = 'Name,Latitude,Longitude\nMarket,17.72,83.31\nBeach,17.7142,83.3237\n';
 
@@ -110,9 +111,15 @@ test.for([
   ['contacts', 'a phone number or an email', 'Dept,Post,Phone\nHealth,Officer,N/A', 'Phone'],
   [
     'areas',
-    'PIN code is missing',
+    'PIN code has no value',
     'Area,Name (Telugu),Locality,Locality (Telugu),Ward,GPS\nA,అ,B,బ,18,17.74 83.33',
     null,
+  ],
+  [
+    'areas',
+    'already the name of an area in Ward 18',
+    'Area,Locality,Ward,GPS\nMVP Colony,Gajuwaka,67,17.69 83.2',
+    'Area',
   ],
   ['metrics', 'has not begun', 'Month,Amount\nFeb 2099,10', 'Month'],
   ['metrics', 'decimals or thousands', 'Month,Amount\nJan 2026,12.500', 'Amount'],

@@ -1,6 +1,5 @@
 import { importCityData } from '@civic/contract';
 import { sql } from 'kysely';
-import writeXlsxFile from 'write-excel-file/node';
 import { test as serverTest } from './testServer';
 import { createOfficial } from './users';
 
@@ -18,20 +17,3 @@ export const test = serverTest.extend('editor', async ({ testServer }) => {
     selectRows: (tableName) => database.selectFrom(tableName).selectAll().execute(),
   };
 });
-
-export function buildXlsx(rowsBySheetName) {
-  const sheets = Object.entries(rowsBySheetName).map(([sheet, data]) => ({ sheet, data, dateFormat: 'mmm-yy' }));
-  return writeXlsxFile(sheets).toBuffer();
-}
-
-/** Each feature is `[properties, geometryType, coordinates]`. */
-export function buildGeoJson(...features) {
-  return JSON.stringify({
-    type: 'FeatureCollection',
-    features: features.map(([properties, type, coordinates]) => ({
-      type: 'Feature',
-      properties,
-      geometry: { type, coordinates },
-    })),
-  });
-}

@@ -9,7 +9,8 @@ import {
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { fetchRaw } from '../support/http';
-import { buildGeoJson, test } from '../support/imports';
+import { buildGeoJson } from '../support/importFiles';
+import { test } from '../support/imports';
 import { createCitizen } from '../support/users';
 
 /** The nearest area is MVP Colony, in ward 18. Ward 17 has the area Adarsh Nagar. */

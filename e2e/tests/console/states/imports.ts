@@ -1,1 +1,84 @@
-export const IMPORT_STATES = {};
+import { previewWardBoundaries } from '@civic/contract';
+import { signInDemoUser } from '../../../support/api';
+import { abortRequests, getPanel, openNewIssue, suspendRequests } from '../../../support/console';
+import {
+  BOUNDARIES_URL_PATTERN,
+  buildBoundaryFile,
+  chooseFile,
+  IMPORT_PREVIEW_URL_PATTERN,
+  IMPORT_SAVE_URL_PATTERN,
+  openBoundariesPage,
+  openImportDialog,
+  previewBoundaryFile,
+} from '../../../support/imports';
+
+const BINS = `Dustbins of Zone 3
+S.No;Bin No.;Ward;Lat;Long;In charge
+1;18-401;Ward 18;17,7412;83,3385;S. Naidu
+2;18-402;Ward 18;17,7431;83,3361;S. Naidu
+3;27-403;Ward 27;17,7281;83,3086;K. Raju
+`;
+const INVALID_BINS = `${BINS}4;27-404;Ward 27;83,3091;17,7275;K. Raju\n5;27-405;East;17,3616;78,4747;\n6;;27;17,73;83,31;Ravi`;
+
+async function previewBins(page, serverUrl, content, expectedText) {
+  const dialog = await openImportDialog(page, serverUrl, 'bins');
+  await chooseFile(page, content, 'Zone 3 dustbins.csv');
+  await dialog.getByText(expectedText).waitFor();
+}
+
+/** Shows boundaries without saving them, because they would change the wards of other tests' complaints. */
+async function stubBoundaries(page, serverUrl) {
+  const { connection } = await signInDemoUser(serverUrl, 'admin');
+  const { wards } = await previewWardBoundaries(connection, { file: new Blob([await buildBoundaryFile(serverUrl)]) });
+  await page.route(BOUNDARIES_URL_PATTERN, (route) => route.fulfill({ json: { wards, updatedAt: new Date() } }));
+}
+
+/** The imports' and the ward boundaries' part of CONSOLE_STATES. */
+export const IMPORT_STATES = {
+  import: async (page, serverUrl) => {
+    await openImportDialog(page, serverUrl, 'bins');
+    await page.getByText('Drop a file here').waitFor();
+  },
+  'import-checking': async (page, serverUrl) => {
+    await suspendRequests(page, IMPORT_PREVIEW_URL_PATTERN);
+    await previewBins(page, serverUrl, BINS, 'Checking the file');
+  },
+  'import-preview': (page, serverUrl) => previewBins(page, serverUrl, `${BINS}Total;3`, 'Import 3 rows'),
+  'import-row-errors': (page, serverUrl) => previewBins(page, serverUrl, INVALID_BINS, '3 rows to correct'),
+  'import-missing-column': (page, serverUrl) =>
+    previewBins(page, serverUrl, BINS.replace('Bin No.', 'Tag'), 'No column was found'),
+  'import-refused': (page, serverUrl) => previewBins(page, serverUrl, Buffer.from(BINS, 'utf16le'), 'not UTF-8'),
+  'import-save-error': async (page, serverUrl) => {
+    await abortRequests(page, IMPORT_SAVE_URL_PATTERN);
+    await previewBins(page, serverUrl, BINS, 'Import 3 rows');
+    await page.getByRole('button', { name: 'Import 3 rows' }).click();
+    await page.getByText('Not confirmed').waitFor();
+  },
+  'ward-boundaries': async (page, serverUrl) => {
+    await stubBoundaries(page, serverUrl);
+    await openBoundariesPage(page, serverUrl);
+    await page.getByRole('group', { name: 'Map of the wards' }).waitFor();
+  },
+  'ward-boundaries-loading': async (page, serverUrl) => {
+    await suspendRequests(page, BOUNDARIES_URL_PATTERN);
+    await openBoundariesPage(page, serverUrl);
+  },
+  'ward-boundaries-empty': async (page, serverUrl) => {
+    await openBoundariesPage(page, serverUrl);
+    await page.getByText('No ward boundaries yet').waitFor();
+  },
+  'ward-boundaries-error': async (page, serverUrl) => {
+    await abortRequests(page, BOUNDARIES_URL_PATTERN);
+    await openBoundariesPage(page, serverUrl);
+    await page.getByText("Can't load ward boundaries").waitFor();
+  },
+  'ward-boundaries-preview': async (page, serverUrl) => {
+    await openBoundariesPage(page, serverUrl);
+    await previewBoundaryFile(page, serverUrl);
+  },
+  'ward-boundaries-complaint': async (page, serverUrl) => {
+    await stubBoundaries(page, serverUrl);
+    await openNewIssue(page, serverUrl);
+    await getPanel(page).locator('.leaflet-wards-pane path').first().waitFor({ state: 'attached' });
+  },
+};

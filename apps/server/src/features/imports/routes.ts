@@ -14,7 +14,7 @@ import { parseRequest } from '../../http/parseRequest';
 import { readUpload } from '../../http/readUpload';
 import { sendJson } from '../../http/sendJson';
 import { IMPORT_UPLOAD } from './files/limits';
-import { parseJson } from './files/text';
+import { parseJson } from './files/parseJson';
 import { runImport } from './runImport';
 
 const choicesSchema = z.object({

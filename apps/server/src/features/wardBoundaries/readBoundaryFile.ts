@@ -1,8 +1,8 @@
 import { type Coordinates, getPositionError } from '@civic/contract';
+import { isUtf8 } from 'node:buffer';
 import * as z from 'zod';
 import { createFileError } from '../../http/RequestError';
 import { type Feature, positionSchema, readFeatures } from '../imports/files/geoJson';
-import { decodeUtf8 } from '../imports/files/text';
 import { mapInSlices } from '../imports/mapInSlices';
 
 const EXPORT_ADVICE = 'Export the layer as GeoJSON in WGS 84 (EPSG:4326).';
@@ -29,9 +29,8 @@ const geometrySchema = surfaceSchema.or(
 
 /** Throws unless every feature of `upload` is a polygon, and one of them lies in the city that `areas` cover. */
 export async function readBoundaryFile(upload: Buffer, areas: Coordinates[]): Promise<BoundaryFile> {
-  const text = decodeUtf8(upload);
-  if (text === null) throw createFileError(`This file is not UTF-8 text. ${EXPORT_ADVICE}`);
-  const file = await readFeatures(text);
+  if (!isUtf8(upload)) throw createFileError(`This file is not UTF-8 text. ${EXPORT_ADVICE}`);
+  const file = await readFeatures(new TextDecoder().decode(upload));
   const features = await mapInSlices(file.features, ({ properties, geometry }, index) => ({
     properties,
     polygons: parseGeometry(geometry, index + 1),

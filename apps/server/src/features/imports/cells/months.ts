@@ -16,19 +16,39 @@ const MONTH_PATTERNS = [
   /^(?<month>\S+) (?<year>\d{4})$/, // 03/2026, March 2026
   /^(?<month>\D+) (?<year>\d\d)$/, // Mar-26
   /^(?<month>\D+) \d\d? (?<year>\d{4})$/, // March 31, 2026
-  /^\d\d? (?<month>\S+) (?<year>\d\d|\d{4})$/, // 31/03/2026, 31-Mar-26
-  /^(?<month>\d\d?) \d\d? (?<year>\d\d|\d{4})$/, // 3/31/2026
+  /^\d\d? (?<month>\D+) (?<year>\d\d|\d{4})$/, // 31-Mar-26
+];
+const NUMERIC_DATE_PATTERNS = [
+  /^(?<day>\d\d?) (?<month>\d\d?) (?<year>\d\d|\d{4})$/, // 31/03/2026
+  /^(?<month>\d\d?) (?<day>\d\d?) (?<year>\d\d|\d{4})$/, // 3/31/2026
 ];
 
-/** Returns the month of a date or a month as "2026-03". */
-export function parseMonth(text: string): string | CellProblem {
-  if (/^\d{5}$/.test(text))
-    return new Date(SERIAL_DATE_EPOCH_MS + Number(text) * millisecondsInDay).toISOString().slice(0, 7);
-  const words = text
+/** Returns a function that converts a date or a month among `columnTexts` to "2026-03". */
+export function createMonthParser(columnTexts: string[]): (text: string) => string | CellProblem {
+  const evidentPatterns = NUMERIC_DATE_PATTERNS.filter((pattern) => isEvidentOrder(pattern, columnTexts));
+  const patterns = [...MONTH_PATTERNS, ...(evidentPatterns.length === 1 ? evidentPatterns : NUMERIC_DATE_PATTERNS)];
+  return (text) => parseMonth(text, patterns);
+}
+
+/** Read in the other order, the column would have a month above 12, or every row in January. */
+function isEvidentOrder(pattern: RegExp, columnTexts: string[]): boolean {
+  const dates = columnTexts.flatMap((text) => pattern.exec(normalizeDate(text))?.groups ?? []);
+  const hasSeveralMonths = new Set(dates.map(({ month }) => Number(month))).size > 1;
+  return dates.some(({ day }) => Number(day) > 12) || (hasSeveralMonths && dates.every(({ day }) => Number(day) === 1));
+}
+
+function normalizeDate(text: string): string {
+  return text
     .toLowerCase()
     .replace(TIME_OF_DAY, '')
     .replace(/[\s,./'’-]+/g, ' ');
-  const [month, otherMonth] = new Set(MONTH_PATTERNS.flatMap((pattern) => matchMonth(pattern, words) ?? []));
+}
+
+function parseMonth(text: string, patterns: RegExp[]): string | CellProblem {
+  if (/^\d{5}$/.test(text))
+    return new Date(SERIAL_DATE_EPOCH_MS + Number(text) * millisecondsInDay).toISOString().slice(0, 7);
+
+  const [month, otherMonth] = new Set(patterns.flatMap((pattern) => matchMonth(pattern, normalizeDate(text)) ?? []));
   if (otherMonth)
     return new CellProblem('could have the day or the month first. Write the month’s name, like Mar 2026.');
   return month ?? new CellProblem('invalidMonth');

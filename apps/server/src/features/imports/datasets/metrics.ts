@@ -4,8 +4,9 @@ import type { Dependencies } from '../../../dependencies';
 import { saveLighting, saveRevenue, selectLighting, selectRevenue } from '../../dashboard/enteredFigures';
 import { createAmountCellSchema } from '../cells/amounts';
 import { CellProblem, createCellSchema } from '../cells/cellSchema';
-import { parseMonth } from '../cells/months';
+import { createMonthParser } from '../cells/months';
 import { normalizeQuantity } from '../cells/numbers';
+import { LEADING_ROW_COUNT } from '../files/limits';
 import type { Importer } from '../rows/importer';
 import type { MatchedTable } from '../table/readTable';
 
@@ -44,6 +45,10 @@ export async function createMetricImporter(
   const { database, clock } = dependencies;
   const storedRevenue = await selectRevenue(database);
   const storedLighting = await selectLighting(database);
+  const labelIndex = table.columns.findIndex(({ name }) => name === table.mapping.label);
+  const parseMonth = createMonthParser(
+    table.dataRows.slice(0, LEADING_ROW_COUNT).map(({ cells }) => cells[labelIndex] ?? ''),
+  );
   const revenueRowSchema = z.object({
     key: z.literal('revenue'),
     label: createCellSchema(parseMonth)

@@ -3,8 +3,8 @@ import * as z from 'zod';
 import { createFileError } from '../../../http/RequestError';
 import { mapInSlices } from '../mapInSlices';
 import { createColumnLimitError, createRowLimitError, MAX_COLUMN_COUNT } from './limits';
+import { parseJson } from './parseJson';
 import { normalizeCell, type SheetRow } from './sheet';
-import { parseJson } from './text';
 
 export const GEOMETRY_HEADINGS = { lat: 'Latitude of the point', lng: 'Longitude of the point' };
 

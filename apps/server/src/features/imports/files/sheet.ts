@@ -2,6 +2,8 @@ import { normalizeText } from '@civic/contract';
 
 const MAX_EXCERPT_LENGTH = 60;
 const SAMPLE_COUNT = 3;
+/** Bounds the time that patterns spend on a cell. No field accepts text this long, so a cut cell is never saved. */
+const MAX_CELL_LENGTH = 2_000;
 
 export interface SheetRow {
   rowNumber: number;
@@ -19,7 +21,7 @@ export interface Sheet {
 
 /** Also unwraps `'0891` and `="0891"`, with which exports keep a spreadsheet from converting text to a number. */
 export function normalizeCell(text: string): string {
-  return normalizeText(text)
+  return normalizeText(text.trim().slice(0, MAX_CELL_LENGTH))
     .replace(/^'(?=[\d+-])|^="(.*)"$/, '$1')
     .replace(/\p{Zs}/gu, ' ');
 }

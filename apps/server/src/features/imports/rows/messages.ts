@@ -21,6 +21,6 @@ const PROBLEM_PHRASES: Partial<Record<string, string>> = {
 /** Words the `message` of a FieldProblem. `cellText` is undefined for an empty cell. */
 export function describeProblem(message: string, fieldLabel: string, cellText: string | undefined): string {
   if (message === 'phoneOrEmailRequired') return 'Give a phone number or an email address.';
-  if (cellText === undefined) return `${fieldLabel} is missing.`;
+  if (cellText === undefined) return `${fieldLabel} has no value.`;
   return `“${getExcerpt(cellText)}” ${PROBLEM_PHRASES[message] ?? message}`;
 }

@@ -13,6 +13,9 @@ const TOTAL_LABEL =
 const NOTE_START =
   /^(?:[*#]|(?:notes?|source|n\.b)\b\s*[:.-]|(?:prepared|compiled|generated|printed|exported|updated|last updated|as) (?:by|on|of|at)\b|page \d|end of (?:report|list))/i;
 
+/** Examples: "(degrees)", "[₹]", "Rs. in lakhs". */
+const UNIT_LABEL = /^(?:[([]\D*[)\]]|(?:rs\.? |₹ ?)?in \D+|°[ne]?|deg(?:rees)?|rs\.?|₹|nos?\.?)$/i;
+
 export interface Table {
   sheetName: string;
   /** Undefined if the first row already holds data. */
@@ -20,7 +23,7 @@ export interface Table {
   columns: Column[];
   titleRows: SheetRow[];
   dataRows: SheetRow[];
-  /** Totals, notes and repeated headings. */
+  /** Totals, notes, units and repeated headings. */
   skippedRows: SheetRow[];
 }
 
@@ -32,7 +35,11 @@ export async function extractTable({ name, rows }: Sheet, scoreHeader: HeaderSco
   const notesIndex = findNotesIndex(bodyRows);
   const skipFlags = await mapInSlices(
     bodyRows,
-    (row, index) => index >= notesIndex || isTotalRow(row) || isDeepStrictEqual(row.cells, header?.cells),
+    (row, index) =>
+      index >= notesIndex ||
+      (index === 0 && isSubheader(row)) ||
+      isTotalRow(row) ||
+      isDeepStrictEqual(row.cells, header?.cells),
   );
   const dataRows = bodyRows.filter((_row, index) => !skipFlags[index]);
   return {
@@ -54,6 +61,14 @@ function findTableStart(rows: SheetRow[], scoreHeader: HeaderScorer): { startInd
   const startIndex = widths.indexOf(Math.max(...widths));
   const hasNumber = rows[startIndex]?.cells.some((cell) => /^\P{L}{0,3}\p{Nd}/u.test(cell));
   return { startIndex, hasHeader: !hasNumber };
+}
+
+/** Official statements put units, or the column numbers (1) (2) (3), under the headings. */
+function isSubheader(row: SheetRow): boolean {
+  const cells = getFilledCells(row);
+  const hasColumnNumbers =
+    cells.length > 1 && cells.every((cell, index) => cell.replace(/[()]/g, '') === String(index + 1));
+  return hasColumnNumbers || cells.every((cell) => UNIT_LABEL.test(cell));
 }
 
 function isTotalRow(row: SheetRow): boolean {

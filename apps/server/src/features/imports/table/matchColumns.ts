@@ -4,6 +4,8 @@ import { type Column, findColumns } from './headings';
 export interface ColumnMatch {
   /** Has every field of the dataset. */
   mapping: ColumnMapping;
+  /** The required fields without a column. */
+  missingFields: ImportField[];
   /** Says what the user must choose before the rows can be checked. */
   choiceMessage: string | undefined;
 }
@@ -29,14 +31,16 @@ export function matchColumns(
       choiceMessage ??= `The column that was chosen for ${field.label} is not in this file. Choose another.`;
     if (field.isRequired && !column) missingFields.push(field);
   }
-  return { mapping, choiceMessage: choiceMessage ?? describeMissingFields(missingFields) };
+  if (missingFields.length > 0) {
+    choiceMessage ??= `${describeMissingFields(missingFields)} Choose from the file’s columns, or add what is missing to the file.`;
+  }
+  return { mapping, missingFields, choiceMessage };
 }
 
-function describeMissingFields(fields: ImportField[]): string | undefined {
-  if (fields.length === 0) return undefined;
+export function describeMissingFields(fields: ImportField[]): string {
   const labels = fields
     .map(({ label }) => label)
     .join(', ')
     .replace('Latitude, Longitude', 'the coordinates (Latitude and Longitude)');
-  return `No column was found for ${labels}. Choose from the file’s columns, or add what is missing to the file.`;
+  return `No column was found for ${labels}.`;
 }

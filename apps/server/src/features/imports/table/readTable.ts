@@ -1,14 +1,17 @@
 import { type ImportChoices, type ImportDataset, type ImportResult, MAX_IMPORT_ROW_COUNT } from '@civic/contract';
+import { isUtf8 } from 'node:buffer';
 import { createFileError } from '../../../http/RequestError';
 import { createRowLimitError } from '../files/limits';
-import { readSheets } from '../files/readSheets';
+import { ENCODING_MESSAGE, readSheets } from '../files/readSheets';
 import { getExcerpt, type SheetRow } from '../files/sheet';
 import { mapInSlices } from '../mapInSlices';
 import { extractTable, type Table } from './extractTable';
 import { createHeaderScorer } from './headings';
-import { type ColumnMatch, matchColumns } from './matchColumns';
+import { type ColumnMatch, describeMissingFields, matchColumns } from './matchColumns';
 
-export type MatchedTable = Table & ColumnMatch & Pick<ImportResult, 'format' | 'sheet' | 'sheetNames'>;
+export type MatchedTable = Table &
+  Omit<ColumnMatch, 'missingFields'> &
+  Pick<ImportResult, 'format' | 'sheet' | 'sheetNames'>;
 
 /** Finds the table of `dataset` in `file`, and the column of each field. */
 export async function readTable(dataset: ImportDataset, file: Buffer, choices: ImportChoices): Promise<MatchedTable> {
@@ -25,7 +28,13 @@ export async function readTable(dataset: ImportDataset, file: Buffer, choices: I
   const [table, otherTable] = await findCandidateTables(dataset, tables, choices.sheet);
   if (!table) throw createFileError(`This file has no rows on a sheet named “${getExcerpt(choices.sheet ?? '')}”.`);
   if (table.dataRows.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
-  const { mapping, choiceMessage } = matchColumns(dataset, table.columns, choices.mapping);
+  const { mapping, choiceMessage, missingFields } = matchColumns(dataset, table.columns, choices.mapping);
+  if (format !== 'xlsx' && !isUtf8(file)) {
+    // Saving the file again is not enough if it also lacks a column.
+    throw createFileError(
+      missingFields.length > 0 ? `${describeMissingFields(missingFields)} ${ENCODING_MESSAGE}` : ENCODING_MESSAGE,
+    );
+  }
   return {
     ...table,
     dataRows: format === 'csv' ? markShiftedRows(table) : table.dataRows,
