@@ -1,11 +1,14 @@
 import {
+  addOfficial,
   assignComplaint,
   createComplaint,
   listComplaints,
   registerCitizen,
+  resetPassword,
   signIn,
   updateComplaintStatus,
 } from '@civic/contract';
+import { waitFor } from '@testing-library/react-native';
 
 export const PASSWORD = 'demo1234';
 
@@ -38,7 +41,23 @@ export async function signInUser(identifier) {
 }
 
 export async function createOfficer() {
-  return signInUser(await (await guestConnection.fetch(process.env.TEST_OFFICIAL_FACTORY_URL)).text());
+  const { username, email } = await addOfficial((await signInUser('admin')).connection, {
+    ...buildRegistration({ name: 'S. Naidu' }),
+    designation: 'Sanitary Inspector',
+    department: 'Public Health',
+    wardNos: [18],
+    permissions: [],
+  });
+  await resetPassword(guestConnection, { email, code: await waitForResetCode(email), newPassword: PASSWORD });
+  return signInUser(username);
+}
+
+/** Returns the code in the latest mail to `email`. */
+function waitForResetCode(email) {
+  return waitFor(async () => {
+    const { items } = await (await guestConnection.fetch(`${guestConnection.baseUrl}/dev/mail`)).json();
+    return /^\d{8}$/m.exec(items.find(({ to }) => to === email).text)[0];
+  });
 }
 
 export function reportBin(citizen, qrPayload) {

@@ -2,6 +2,5 @@ const { startTemporaryServer } = require('@civic/server/temporaryServer');
 
 module.exports = async function setup() {
   globalThis.temporaryServer = await startTemporaryServer();
-  process.env.TEST_OFFICIAL_FACTORY_URL = globalThis.temporaryServer.officialFactoryUrl;
   process.env.TEST_SERVER_URL = globalThis.temporaryServer.url;
 };
