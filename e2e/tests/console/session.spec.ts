@@ -1,5 +1,7 @@
+import { editOfficial } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { requestConsoleResetCode, submitConsoleReset, waitForResetCode } from '../../support/accounts';
+import { signInDemoUser } from '../../support/api';
 import {
   abortRequests,
   createIssue,
@@ -11,6 +13,7 @@ import {
   submitSignInForm,
   suspendRequests,
 } from '../../support/console';
+import { createOfficial, getSidebarLinks } from '../../support/staff';
 import { test } from '../../support/test';
 
 test('opens the complaint queue after sign-in', async ({ page, serverUrl }) => {
@@ -39,6 +42,16 @@ test('opens by itself after a session check that got no response', async ({ page
   await page.unrouteAll();
 
   await expect(page.getByRole('heading', { name: 'Complaints' })).toBeVisible();
+});
+
+test('shows a newly granted page when the official returns to the tab', async ({ page, serverUrl }) => {
+  const { uid, username } = await createOfficial(serverUrl);
+  await signInToConsole(page, serverUrl, username);
+  await editOfficial((await signInDemoUser(serverUrl, 'admin')).connection, uid, { permissions: ['readHealth'] });
+
+  await page.dispatchEvent('body', 'visibilitychange');
+
+  await expect(getSidebarLinks(page)).toHaveText(['Complaints', 'Health updates']);
 });
 
 test.describe('the sign-in form', () => {

@@ -76,13 +76,13 @@ test.describe('the form', () => {
   });
 
   test('saves a suggested department and ranges of wards', async ({ page }) => {
-    await page.getByRole('combobox', { name: 'Department (optional)' }).fill('town');
-    await page.getByRole('option', { name: 'Town Planning' }).click();
+    await page.getByRole('combobox', { name: 'Department (optional)' }).fill('horti');
+    await page.getByRole('option', { name: 'Horticulture' }).click();
     await page.getByLabel('Wards (optional)').fill('58, 50 - 53');
 
     await page.keyboard.press('Enter');
 
-    await expect(getOfficialPanel(page)).toContainText(/Town Planning.*50–53, 58/);
+    await expect(getOfficialPanel(page)).toContainText(/Horticulture.*50–53, 58/);
   });
 
   for (const [label, text, expectedError] of [

@@ -3,9 +3,12 @@ import { userSchema } from '../accounts/schemas';
 import { createPageSchema } from '../http/pagination';
 import { importDatasetSchema } from '../imports/datasets';
 import { queueFiltersSchema } from '../staff/schemas';
+import { systemNameSchema } from '../systemStatus/schemas';
 import { timestampSchema, uuidSchema } from '../validation/primitives';
 
 const { permissions } = userSchema.shape;
+/** Drops whatever was recorded. */
+const noDetailsSchema: z.ZodType<object, object> = z.object({});
 
 /** Each action, with the details that the log shows. Stored entries must keep parsing, so a new field is optional. */
 const auditContentSchema = z.discriminatedUnion('action', [
@@ -13,15 +16,15 @@ const auditContentSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('editOfficial'), details: z.object({ fieldNames: z.array(z.string()) }) }),
   z.object({ action: z.literal('changePermissions'), details: z.object({ before: permissions, after: permissions }) }),
   z.object({ action: z.literal('changeOfficialEmail'), details: z.object({ before: z.string(), after: z.string() }) }),
-  z.object({ action: z.literal('resendInvitation'), details: z.object({}) }),
+  z.object({ action: z.literal('resendInvitation'), details: noDetailsSchema }),
   z.object({
     action: z.literal('deactivateOfficial'),
     details: z.object({ openTaskCount: z.number(), binCount: z.number(), successorName: z.string().nullable() }),
   }),
-  z.object({ action: z.literal('reactivateOfficial'), details: z.object({}) }),
-  z.object({ action: z.literal('issueAdministratorCode'), details: z.object({}) }),
+  z.object({ action: z.literal('reactivateOfficial'), details: noDetailsSchema }),
+  z.object({ action: z.literal('issueAdministratorCode'), details: noDetailsSchema }),
   z.object({ action: z.literal('listHealthUpdates'), details: z.object({ wardNo: z.number().optional() }) }),
-  z.object({ action: z.literal('readHealthHistory'), details: z.object({}) }),
+  z.object({ action: z.literal('readHealthHistory'), details: noDetailsSchema }),
   z.object({
     action: z.literal('exportComplaints'),
     details: queueFiltersSchema.omit({ search: true }).extend({ hasSearch: z.boolean() }),
@@ -45,7 +48,7 @@ const auditContentSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('replaceWardBoundaries'), details: z.object({ wardCount: z.number() }) }),
   z.object({
     action: z.literal('retryDeliveries'),
-    details: z.object({ system: z.enum(['commandCentre', 'grievance', 'mail', 'push']), deliveryCount: z.number() }),
+    details: z.object({ system: systemNameSchema, deliveryCount: z.number() }),
   }),
 ]);
 
@@ -58,7 +61,7 @@ const auditEntrySchema = z
     // Null for a command that ran on the server.
     actorUid: z.string().nullable(),
     actorName: z.string().nullable(),
-    /** The user whose data the action read or changed. Null if there is none, or if the reader may not know who. */
+    /** The user whose data the action read or changed. Null unless there is exactly one, whom the reader may know. */
     subjectName: z.string().nullable(),
   })
   .and(auditContentSchema);

@@ -1,5 +1,5 @@
 import { type NavigateOptions, useSearchParams } from 'react-router';
-import * as z from 'zod';
+import type * as z from 'zod';
 
 type FilterValues = Record<string, string | number | undefined>;
 

@@ -14,7 +14,10 @@ export async function selectAuditPage(database: Database, reader: User, query: A
     .selectFrom('auditEvents')
     .leftJoin('users as actor', 'actor.uid', 'actorUid')
     .leftJoin('users as subject', (join) =>
-      join.on('subject.uid', '=', FIRST_SUBJECT_UID).on('subject.role', 'in', visibleRoles),
+      join
+        .on('subject.uid', '=', FIRST_SUBJECT_UID)
+        .on(sql`cardinality(subject_uids)`, '=', 1)
+        .on('subject.role', 'in', visibleRoles),
     )
     .select(['sequenceNo as id', 'at', 'action', 'details', 'actorUid'])
     .select(['actor.name as actorName', 'subject.name as subjectName'])

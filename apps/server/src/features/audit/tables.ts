@@ -1,17 +1,22 @@
-import type { AuditAction } from '@civic/contract';
+import type { AuditAction, AuditContent } from '@civic/contract';
 import type { GeneratedAlways } from 'kysely';
 
-export interface AuditEvent {
+interface AuditParticipants {
   /** Null for a command that runs on the server. */
   actorUid: string | null;
-  action: AuditAction;
   /** The users whose data the action read or changed. */
   subjectUids: string[];
-  /** The action's parameters. The log outlives account deletion, so these never hold a resident's personal data. */
-  details: object;
 }
+
+/** The log outlives account deletion, so `details` never holds a resident's personal data. */
+export type AuditEvent = AuditParticipants & AuditContent;
 
 export interface AuditTables {
   /** Append-only. */
-  auditEvents: AuditEvent & { sequenceNo: GeneratedAlways<string>; at: Date };
+  auditEvents: AuditParticipants & {
+    sequenceNo: GeneratedAlways<string>;
+    at: Date;
+    action: AuditAction;
+    details: object;
+  };
 }

@@ -1,11 +1,10 @@
-import { hasPermission, type User } from '@civic/contract';
+import { type AuditContent, hasPermission, type User } from '@civic/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { createNotFoundError, RequestError } from '../../http/RequestError';
 import type { UserRow } from '../accounts/tables';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
-import type { AuditEvent } from '../audit/tables';
 import { lockCityData } from '../cityData/lockCityData';
 
 /** An administrator's action on the account of the official `uid`. */
@@ -56,7 +55,7 @@ export async function rejectLastAdministrator(transaction: Database, official: U
 export function recordStaffAction(
   dependencies: Dependencies,
   { actor, uid }: StaffAction,
-  content: Pick<AuditEvent, 'action' | 'details'>,
+  content: AuditContent,
 ): Promise<void> {
   return recordAuditEvent(dependencies, { ...content, actorUid: actor.uid, subjectUids: [uid] });
 }

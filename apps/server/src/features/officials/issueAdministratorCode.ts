@@ -1,11 +1,10 @@
-import { hasPermission, type Permission } from '@civic/contract';
+import { type AuditContent, hasPermission, type Permission } from '@civic/contract';
 import type { Dependencies } from '../../dependencies';
 import { StartupError } from '../../StartupError';
 import { generateResetCode, saveResetCode } from '../accounts/passwordReset';
 import { findUserByIdentifier } from '../accounts/queries';
 import type { UserRow } from '../accounts/tables';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
-import type { AuditEvent } from '../audit/tables';
 
 export const ADMINISTRATOR_CODE_TTL_MINUTES = 60;
 
@@ -75,10 +74,6 @@ async function restoreAdministrator(
   }
 }
 
-function recordCommandAction(
-  dependencies: CommandDependencies,
-  uid: string,
-  content: Pick<AuditEvent, 'action' | 'details'>,
-): Promise<void> {
+function recordCommandAction(dependencies: CommandDependencies, uid: string, content: AuditContent): Promise<void> {
   return recordAuditEvent(dependencies, { ...content, actorUid: null, subjectUids: [uid] });
 }

@@ -10,6 +10,7 @@ import {
   type OfficialRequest,
 } from '@civic/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { Box } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useLocation, useNavigate } from 'react-router';
@@ -17,7 +18,8 @@ import { FormDialog } from '../../../ui/FormDialog';
 import { showConfirmation } from '../../../ui/showConfirmation';
 import { useOfficialMutation } from '../queries';
 import { EditWarnings } from './EditWarnings';
-import { OfficialFields } from './OfficialFields';
+import { PermissionsField } from './PermissionsField';
+import { ProfileFields } from './ProfileFields';
 import { StaffErrorNotice } from './StaffErrorNotice';
 
 const FIELD_NAMES = officialFormSchema.keyof().options;
@@ -57,6 +59,7 @@ export function OfficialDialog({ official, onClose }: OfficialDialogProps): Reac
       title={official ? 'Edit official' : 'Add official'}
       subtitle={official?.name ?? 'They get an email, and choose their own password.'}
       submitLabel={official ? 'Save' : 'Add and invite'}
+      size={920}
       canSubmit
       isSubmitting={isPending}
       hasUnsavedInput={form.formState.isDirty}
@@ -64,7 +67,10 @@ export function OfficialDialog({ official, onClose }: OfficialDialogProps): Reac
       onClose={onClose}
     >
       <FormProvider {...form}>
-        <OfficialFields />
+        <Box display="grid" style={{ gridTemplateColumns: '5fr 3fr', gap: 32 }}>
+          <ProfileFields />
+          <PermissionsField />
+        </Box>
         {official && <EditWarnings official={official} />}
       </FormProvider>
       {error && !isFieldError && <StaffErrorNotice error={error} />}

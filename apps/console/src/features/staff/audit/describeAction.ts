@@ -6,6 +6,7 @@ import {
   type Official,
   parseCityIsoDate,
   STATUS_LABELS,
+  type SystemName,
 } from '@civic/contract';
 import { DATASET_LABELS, formatQuantity } from '../../imports/labels';
 import { formatList, formatPermissions, formatWorkload } from '../labels';
@@ -31,7 +32,7 @@ const RECORD_NOUNS: Record<AuditDetails<'saveCityRecord'>['dataset'], string> = 
   metrics: 'figure',
 };
 
-const DELIVERY_NOUNS: Record<AuditDetails<'retryDeliveries'>['system'], string> = {
+const DELIVERY_NOUNS: Partial<Record<SystemName, string>> = {
   commandCentre: 'SOS alert',
   grievance: 'complaint',
   mail: 'email',
@@ -70,13 +71,13 @@ export function describeAction(entry: AuditEntry, context: DescriptionContext): 
     case 'showFeedPhoto':
       return `put a photo of ${details.complaintId ?? 'a complaint'} back in the feed`;
     case 'saveCityRecord':
-      return `${details.change} the ${RECORD_NOUNS[details.dataset]} “${details.name}”`;
+      return describeRecordChange(details);
     case 'importCityData':
-      return `imported ${DATASET_LABELS[details.dataset]}: ${formatQuantity(details.createdCount, 'new row')} and ${formatQuantity(details.updatedCount, 'changed row')}`;
+      return describeImport(details);
     case 'replaceWardBoundaries':
       return `uploaded the boundaries of ${formatQuantity(details.wardCount, 'ward')}`;
     case 'retryDeliveries':
-      return `retried the delivery of ${formatQuantity(details.deliveryCount, DELIVERY_NOUNS[details.system])}`;
+      return `retried the delivery of ${formatQuantity(details.deliveryCount, DELIVERY_NOUNS[details.system] ?? 'request')}`;
   }
 }
 
@@ -94,6 +95,17 @@ function describeHandover(details: AuditDetails<'deactivateOfficial'>): string {
   return details.successorName
     ? `, and handed ${workload} to ${details.successorName}`
     : `, leaving ${workload} unassigned`;
+}
+
+function describeRecordChange({ dataset, name, change }: AuditDetails<'saveCityRecord'>): string {
+  // A figure has no inactive state.
+  const verb = dataset === 'metrics' && change === 'deactivated' ? 'removed' : change;
+  return `${verb} the ${RECORD_NOUNS[dataset]} “${name}”`;
+}
+
+function describeImport({ dataset, createdCount, updatedCount }: AuditDetails<'importCityData'>): string {
+  const rowCounts = [formatQuantity(createdCount, 'new row'), formatQuantity(updatedCount, 'changed row')];
+  return `imported ${DATASET_LABELS[dataset]}: ${formatList(rowCounts)}`;
 }
 
 function describeExport(

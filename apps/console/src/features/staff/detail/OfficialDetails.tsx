@@ -1,8 +1,9 @@
-import { formatCityDate, formatMobile, formatWardRanges, type Official } from '@civic/contract';
+import { formatCityDate, formatMobile, formatWardRanges, hasPermission, type Official } from '@civic/contract';
 import { Anchor, Group, Text, Title } from '@mantine/core';
 import { Fragment, type ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useNow } from '../../../services';
+import { useOfficial } from '../../session/officialContext';
 import { IconList } from '../IconList';
 import { formatWorkload, PERMISSION_DETAILS } from '../labels';
 import { StateBadge } from '../StateBadge';
@@ -10,15 +11,23 @@ import { InvitationNotice } from './InvitationNotice';
 import classes from './OfficialDetails.module.css';
 
 export function OfficialDetails({ official }: { official: Official }): ReactElement {
-  const { uid, state, mobile, permissions } = official;
+  const { uid, state, mobile, permissions, openTaskCount } = official;
   const now = useNow();
+  const canOpenTasks = hasPermission(useOfficial(), 'assignComplaints') && openTaskCount > 0;
+  const workload = formatWorkload(official);
   const facts = {
     Username: official.username,
     Email: official.email,
     Mobile: mobile && formatMobile(mobile),
     Department: official.department,
     Wards: formatWardRanges(official.wardNos),
-    Work: formatWorkload(official),
+    Work: canOpenTasks ? (
+      <Anchor component={Link} to={`/complaints?officerUid=${uid}`} inherit>
+        {workload}
+      </Anchor>
+    ) : (
+      workload
+    ),
     Added: formatCityDate(official.createdAt, now, 'en'),
   };
 

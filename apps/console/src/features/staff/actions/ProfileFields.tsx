@@ -1,17 +1,9 @@
-import {
-  type FieldErrorCode,
-  formatWardRanges,
-  type OfficialFormValues,
-  parseFieldErrorCode,
-  PERMISSIONS,
-} from '@civic/contract';
-import { Autocomplete, Checkbox, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
+import { type FieldErrorCode, formatWardRanges, type OfficialFormValues, parseFieldErrorCode } from '@civic/contract';
+import { Autocomplete, SimpleGrid, Text, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
-import { getColor } from '../../../ui/cssVariables';
 import { getFieldErrorMessage } from '../../../ui/errorMessages';
 import { useAreas, useCategories } from '../../city/queries';
-import { PERMISSION_DETAILS } from '../labels';
 import { listDepartments } from '../listDepartments';
 
 /** The form describes another person, so the browser must not offer the administrator's own details. */
@@ -25,7 +17,7 @@ const FIELD_ERROR_MESSAGES: Partial<Record<FieldErrorCode, string>> = {
   emailTaken: 'Another account has this email, perhaps their own as a resident. Use a different address.',
 };
 
-export function OfficialFields(): ReactElement {
+export function ProfileFields(): ReactElement {
   const { control, register, formState } = useFormContext<OfficialFormValues>();
   const { errors } = formState;
   const departments = listDepartments(useCategories());
@@ -41,7 +33,7 @@ export function OfficialFields(): ReactElement {
       ? `The city’s wards are ${cityWards}.`
       : 'Type numbers and ranges, like 14-22, 26.';
   return (
-    <>
+    <div>
       <SimpleGrid cols={2} verticalSpacing="md">
         <TextInput {...INPUT_PROPS} {...register('name')} label="Name" data-autofocus error={getError('name')} />
         <TextInput {...INPUT_PROPS} {...register('designation')} label="Designation" error={getError('designation')} />
@@ -83,38 +75,9 @@ export function OfficialFields(): ReactElement {
           error={errors.wardNos && wardError}
         />
       </SimpleGrid>
-      <Text size="sm" c="dimmed" mt="-sm">
-        Supervisors get them suggested for complaints of a listed department in these wards.
+      <Text size="sm" c="dimmed" mt="sm">
+        A listed department and wards decide which complaints they are suggested for.
       </Text>
-      <Controller
-        control={control}
-        name="permissions"
-        render={({ field }) => (
-          <Checkbox.Group
-            {...field}
-            label="Permissions"
-            description="A field officer needs none: everyone sees the complaints assigned to them."
-            descriptionProps={{ fz: 'sm' }}
-          >
-            <Stack gap="sm" mt="md">
-              {PERMISSIONS.map((permission) => (
-                <Checkbox
-                  key={permission}
-                  value={permission}
-                  label={PERMISSION_DETAILS[permission].label}
-                  description={PERMISSION_DETAILS[permission].description}
-                  radius={5}
-                  iconColor={getColor('onPrimary')}
-                  styles={{
-                    label: { fontSize: 'var(--mantine-font-size-md)' },
-                    description: { marginTop: 0, fontSize: 'var(--mantine-font-size-sm)' },
-                  }}
-                />
-              ))}
-            </Stack>
-          </Checkbox.Group>
-        )}
-      />
-    </>
+    </div>
   );
 }
