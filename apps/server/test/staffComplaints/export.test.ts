@@ -1,9 +1,9 @@
 import { COMPLAINT_EXPORT_PATH, followComplaint, rateComplaint, updateComplaintStatus } from '@civic/contract';
 import { parse } from 'csv-parse/sync';
-import { sql } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import { expect, onTestFinished, vi } from 'vitest';
 import { createApp } from '../../src/createApp';
-import { createDatabase } from '../../src/database/connection';
+import { createPool } from '../../src/database/connection';
 import { EXPORT_BATCH_SIZE } from '../../src/features/staffComplaints/sendExport';
 import { startHttpServer } from '../../src/http/httpServer';
 import { buildResolution, createAssignedComplaint, createRegisteredComplaint } from '../support/complaints';
@@ -12,8 +12,8 @@ import { test } from '../support/testServer';
 import { createCitizen, createSupervisor } from '../support/users';
 
 /** With LONG_TEXT in each row, this many batches are several times what the sockets' buffers hold. */
-const LARGE_BATCH_COUNT = 12;
-const LONG_TEXT = 'x'.repeat(10_000);
+const LARGE_BATCH_COUNT = 20;
+const LONG_TEXT = 'x'.repeat(20_000);
 
 async function fetchExport(testServer, query = '') {
   return fetchRaw((await createSupervisor(testServer)).connection, `${COMPLAINT_EXPORT_PATH}?${query}`);
@@ -34,15 +34,13 @@ async function insertComplaints(testServer, rowCount, landmark = null) {
   `.execute(testServer.database);
 }
 
-/** Requests a large export, without reading it, from a server with one pooled connection. */
+/** Requests a large export, without reading it, from a server with one pooled connection. Each batch calls `onBatch`. */
 async function startLargeExport(testServer, onBatch) {
   await insertComplaints(testServer, LARGE_BATCH_COUNT * EXPORT_BATCH_SIZE, LONG_TEXT);
-  const database = createDatabase(testServer.databaseUrl, testServer.logger, { poolSize: 1 }).withPlugin({
-    transformQuery: ({ node }) => node,
-    async transformResult({ result }) {
-      if (result.rows.length === EXPORT_BATCH_SIZE) onBatch();
-      return result;
-    },
+  const database = new Kysely({
+    dialect: new PostgresDialect({ pool: createPool(testServer.databaseUrl, testServer.logger, { poolSize: 1 }) }),
+    plugins: [new CamelCasePlugin()],
+    log: ({ query }) => query.parameters.includes(EXPORT_BATCH_SIZE) && onBatch(),
   });
   const server = await startHttpServer(createApp({ ...testServer, database }), { port: 0, host: '127.0.0.1' });
   const { token } = (await createSupervisor(testServer)).connection;
