@@ -17,6 +17,18 @@ test("takes the address from the new ward's nearest area, and keeps the position
   expect(complaint).toMatchObject({ wardNo: 16, address: 'Isukathota, Ward 16', locality: 'Isukathota', lat: 17.7431 });
 });
 
+test('accepts a ward that has a boundary but no area', async ({ testServer }) => {
+  const polygon = { outerRing: '((83,17),(83.1,17),(83,17.1))', holes: [], simplifiedRings: '[]' };
+  await testServer.database
+    .insertInto('wardPolygons')
+    .values({ ...polygon, wardNo: 120, importedAt: testServer.clock.now() })
+    .execute();
+
+  const complaint = await correctNewComplaint(testServer, { wardNo: 120 });
+
+  expect(complaint).toMatchObject({ wardNo: 120, address: 'MVP Colony, Ward 120' });
+});
+
 test('gives a ward to a complaint outside the city', async ({ testServer }) => {
   const complaint = await correctNewComplaint(testServer, { wardNo: 3 }, { lat: 18.2, lng: 83.6 });
 

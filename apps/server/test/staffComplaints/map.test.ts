@@ -66,7 +66,7 @@ test("maps only an officer's own complaints", async ({ testServer }) => {
 });
 
 test("lists a cluster's complaints by its bounds", async ({ testServer }) => {
-  const { complaint, supervisor } = await createAssignedComplaint(testServer, { lat: 17.743123456789012 });
+  const { complaint, supervisor } = await createAssignedComplaint(testServer, { lat: 17.743 + 1 / 3000 });
   await createRegisteredComplaint(testServer, { lat: 17.742 });
   const [{ bounds }] = await listClusters(testServer, STREET_VIEWPORT);
 

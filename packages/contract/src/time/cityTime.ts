@@ -51,6 +51,11 @@ export function parseCityIsoDate(isoDate: string): Date {
   return new Date(Date.parse(isoDate) - CITY_UTC_OFFSET_MS);
 }
 
+/** Unlike date-fns, this ignores daylight saving time in the device's zone. */
+export function addCityDays(instant: Date, dayCount: number): Date {
+  return new Date(instant.getTime() + dayCount * millisecondsInDay);
+}
+
 /** Example: "2027-01-05". */
 export function formatCityIsoDate(instant: Instant): string {
   return formatCityTimestamp(instant).slice(0, 10);

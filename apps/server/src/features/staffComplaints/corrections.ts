@@ -54,16 +54,21 @@ export async function applyCorrection(
   });
 }
 
-/** The address and the locality become those of the ward's area that is nearest to the complaint. */
+/** The locality becomes that of the ward's nearest area, or of the nearest of all if the ward has only a boundary. */
 async function planWardCorrection(
   database: Database,
   complaint: ComplaintRow,
   wardNo: number,
 ): Promise<PlannedCorrection> {
-  const wardAreas = (await selectAreas(database)).filter((area) => area.wardNo === wardNo);
-  const [nearestArea] = sortByDistance(wardAreas, complaint);
+  const areas = sortByDistance(await selectAreas(database), complaint);
+  const boundary = await database
+    .selectFrom('wardPolygons')
+    .select('id')
+    .where('wardNo', '=', wardNo)
+    .executeTakeFirst();
+  const nearestArea = areas.find((area) => area.wardNo === wardNo) ?? (boundary && areas[0]);
   if (!nearestArea) throw createInputError({ wardNo: 'unknownArea' });
-  const columns = buildAddress(nearestArea);
+  const columns = buildAddress({ ...nearestArea, wardNo });
   return { field: 'wardNo', fromValue: complaint.address, toValue: columns.address, columns };
 }
 

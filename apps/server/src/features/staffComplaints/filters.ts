@@ -1,4 +1,5 @@
 import {
+  addCityDays,
   hasPermission,
   isOpenStatus,
   isOrderedDateRange,
@@ -7,7 +8,6 @@ import {
   type QueueFilters,
   type User,
 } from '@civic/contract';
-import { addHours } from 'date-fns';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Tables } from '../../database/tables';
 import type { Dependencies } from '../../dependencies';
@@ -39,7 +39,7 @@ export function buildFilteredQuery(
   if (status) query = query.where('status', '=', status);
   if (officerUid) query = query.where('assignedTo', '=', officerUid);
   if (from) query = query.where('createdAt', '>=', parseCityIsoDate(from));
-  if (to) query = query.where('createdAt', '<', addHours(parseCityIsoDate(to), 24));
+  if (to) query = query.where('createdAt', '<', addCityDays(parseCityIsoDate(to), 1));
   if (search) query = query.where(buildSearchCondition(search));
 
   if (south !== undefined) query = query.where('lat', '>=', south);

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useNow } from '../../../services';
 import { SearchSelect } from '../../../ui/FilterSelect';
 import { Notice } from '../../../ui/Notice';
-import { useAreas, useCategories } from '../../city/queries';
+import { useAreas, useCategories, useWards } from '../../city/queries';
 import { getCategoryOptions } from '../labels';
 import { type ActionDialogProps, ActionForm } from './ActionForm';
 import { useCorrectMutation } from './mutations';
@@ -13,7 +13,7 @@ export function CorrectDialog({ complaint, onClose }: ActionDialogProps): ReactE
   const now = useNow();
   const mutation = useCorrectMutation(complaint.id);
   const categories = useCategories();
-  const wardNos = [...new Set(useAreas().map((area) => area.wardNo))].sort((a, b) => a - b);
+  const wardNos = [...new Set([...useAreas(), ...useWards()].map(({ wardNo }) => wardNo))].sort((a, b) => a - b);
   const [wardNo, setWardNo] = useState(complaint.wardNo);
   const [categoryCode, setCategoryCode] = useState<string | null>(complaint.category);
 

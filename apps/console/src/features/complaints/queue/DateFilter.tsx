@@ -1,4 +1,5 @@
 import {
+  addCityDays,
   formatCityDate,
   formatCityIsoDate,
   isOrderedDateRange,
@@ -12,7 +13,6 @@ import { FilterButton } from '../../../ui/FilterSelect';
 
 type DateRange = Pick<QueueFilters, 'from' | 'to'>;
 
-const DAY_MS = 86_400_000;
 /** Without a maximum, a date field accepts years of six digits. */
 const MAX_DATE = '9999-12-31';
 const PRESETS = [
@@ -56,7 +56,7 @@ function DateRangeForm({ value, onChange }: DateFilterProps): ReactElement {
 
   function applyPreset(dayCount: number): void {
     onChange({
-      from: formatCityIsoDate(new Date(now.getTime() - (dayCount - 1) * DAY_MS)),
+      from: formatCityIsoDate(addCityDays(now, 1 - dayCount)),
       to: formatCityIsoDate(now),
     });
   }
