@@ -32,7 +32,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     metricsPort: metricsServer?.port,
     async stop() {
       await Promise.all([httpServer.stop(), liveEvents.stopListening(), ...jobRunners.map((runner) => runner.stop())]);
-      await Promise.all([metricsServer?.stop(), callRecorder.flush()]);
+      await Promise.all([metricsServer?.stop(), callRecorder.flushCalls()]);
       await Promise.all([database.destroy(), reservedDatabase.destroy()]);
     },
   };

@@ -73,7 +73,7 @@ async function startTestServer(databaseUrl) {
 
     async stop() {
       await Promise.all([server.stop(), dependencies.liveEvents.stopListening()]);
-      await dependencies.callRecorder.flush();
+      await dependencies.callRecorder.flushCalls();
       await Promise.all([database.destroy(), dependencies.reservedDatabase.destroy()]);
       await rm(photoDirectory, { recursive: true });
     },

@@ -159,17 +159,19 @@ test('keeps the later call if instances save out of order', async ({ testServer 
   testServer.clock.advanceBy({ minutes: 1 });
   await testServer.callRecorder.recordCall('tax', Promise.resolve());
 
-  await testServer.callRecorder.flush();
-  await otherRecorder.flush();
+  await testServer.callRecorder.flushCalls();
+  await otherRecorder.flushCalls();
 
   expect((await getSystemStatus(testServer, 'tax')).lastSuccessAt).toBe('2099-01-05T04:01:00.000Z');
 });
 
-test('delivers an SOS while the table of calls is locked', async ({ testServer }) => {
+test('delivers an SOS while more flushes are blocked than the pool has connections', async ({ testServer }) => {
   const { connection } = await createCitizen(testServer);
 
   const alert = await testServer.database.transaction().execute(async (transaction) => {
     await sql`lock table latest_system_calls`.execute(transaction);
+    await testServer.taxSystem.findAssessment(UNKNOWN_ASSESSMENT);
+    for (let flushIndex = 0; flushIndex < 20; flushIndex++) testServer.callRecorder.flushCalls();
     return raiseSosAlert(connection, buildAlertRequest());
   });
 
@@ -179,7 +181,7 @@ test('delivers an SOS while the table of calls is locked', async ({ testServer }
 test('saves a call later if the first write fails', async ({ testServer }) => {
   await sql`alter table latest_system_calls rename to hidden_calls`.execute(testServer.database);
   await testServer.taxSystem.findAssessment(UNKNOWN_ASSESSMENT);
-  await testServer.callRecorder.flush();
+  await testServer.callRecorder.flushCalls();
 
   await sql`alter table hidden_calls rename to latest_system_calls`.execute(testServer.database);
 

@@ -1,11 +1,11 @@
-import type { SystemName, User } from '@civic/contract';
+import type { DeliverySystem, User } from '@civic/contract';
 import type { Dependencies } from '../../dependencies';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 
 /** Commits `retry` together with its audit event. Returns the result of `retry`: the number of retried deliveries. */
 export function auditRetry(
   dependencies: Dependencies,
-  { actor, system }: { actor: User; system: SystemName },
+  { actor, system }: { actor: User; system: DeliverySystem },
   retry: (transactionDependencies: Dependencies) => Promise<number>,
 ): Promise<number> {
   return dependencies.database.transaction().execute(async (transaction) => {

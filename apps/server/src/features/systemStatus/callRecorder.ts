@@ -10,7 +10,7 @@ export interface CallRecorder {
   /** Settles as `call` does. It only buffers the outcome, so the caller never waits for the database. */
   recordCall: <Result>(system: SystemName, call: Promise<Result>) => Promise<Result>;
   /** Writes the buffered outcomes now. Never rejects: after a failure they stay buffered for the next flush. */
-  flush: () => Promise<void>;
+  flushCalls: () => Promise<void>;
 }
 
 /** Buffers only each system's latest success and failure, so the number of writes is independent of the load. */
@@ -21,10 +21,11 @@ export function createCallRecorder({
 }: Pick<Dependencies, 'database' | 'clock' | 'logger'>): CallRecorder {
   const bufferedCalls = new Map<string, SystemCall>();
   let flushTimer: NodeJS.Timeout | undefined;
+  let latestFlush = Promise.resolve();
 
   function bufferCall(call: Omit<SystemCall, 'at'>): void {
     bufferedCalls.set(`${call.system}:${call.isSuccess}`, { ...call, at: clock.now() });
-    flushTimer ??= setTimeout(() => void flush(), FLUSH_DELAY_MS).unref();
+    flushTimer ??= setTimeout(() => void flushCalls(), FLUSH_DELAY_MS).unref();
   }
 
   async function recordCall<Result>(system: SystemName, call: Promise<Result>): Promise<Result> {
@@ -40,9 +41,15 @@ export function createCallRecorder({
     }
   }
 
-  async function flush(): Promise<void> {
+  function flushCalls(): Promise<void> {
     clearTimeout(flushTimer);
     flushTimer = undefined;
+    // Flushes run in sequence, so blocked writes hold at most one connection of the pool.
+    latestFlush = latestFlush.then(saveBufferedCalls);
+    return latestFlush;
+  }
+
+  async function saveBufferedCalls(): Promise<void> {
     try {
       for (const [key, call] of [...bufferedCalls]) {
         await saveCall(database, call);
@@ -53,7 +60,7 @@ export function createCallRecorder({
     }
   }
 
-  return { recordCall, flush };
+  return { recordCall, flushCalls };
 }
 
 /** The client of a service other than a city system gives a `FailureCause` as its error's `cause`, if it knows one. */

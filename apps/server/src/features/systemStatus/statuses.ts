@@ -16,7 +16,7 @@ type SystemStatusRow = SystemActivity & { system: SystemName; state: SystemState
 
 export async function selectSystemStatuses(dependencies: Dependencies): Promise<SystemStatusRow[]> {
   const { database, clock, callRecorder, pushService } = dependencies;
-  await callRecorder.flush();
+  await callRecorder.flushCalls();
   const calls = await database.selectFrom('latestSystemCalls').selectAll().execute();
   const backlogs = await selectBacklogs(database);
 
