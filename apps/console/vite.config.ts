@@ -26,6 +26,7 @@ export default defineConfig(({ mode }) => {
               { name: 'leaflet', test: /node_modules[\\/]leaflet[\\/]/ },
               // The tag leaves a library that only a dynamic import needs in that import's chunk.
               { name: 'mantine', test: /node_modules[\\/]@mantine[\\/]/, tags: ['$initial'] },
+              { name: 'icons', test: /node_modules[\\/]@phosphor-icons[\\/]/ },
               { name: 'vendor', test: /node_modules/, tags: ['$initial'] },
             ],
           },

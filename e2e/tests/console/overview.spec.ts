@@ -58,9 +58,9 @@ test('sorts rows without data last in either order', async ({ page, serverUrl })
   await openOverview(page, serverUrl, '?groupBy=officer&period=12months&sort=rating');
   await expect(page.getByRole('row').last()).toHaveText(/No data$/);
 
-  await page.getByRole('button', { name: 'Rating sorted descending' }).click();
+  await page.getByRole('button', { name: 'Rating, sorted descending' }).click();
 
-  await expect(page.getByRole('button', { name: 'Rating sorted ascending' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Rating, sorted ascending' })).toBeVisible();
   await expect(page.getByRole('row').last()).toHaveText(/No data$/);
 });
 

@@ -1,10 +1,10 @@
 .name {
-  width: 20%;
+  width: 18%;
 }
 
 /* The median has the longest header. */
 th.figure:nth-child(6) {
-  width: 16%;
+  width: 14%;
 }
 
 tr > :is(th, td).figure {
@@ -25,6 +25,7 @@ tr > :is(th, td).figure {
   color: inherit;
   font: inherit;
   text-align: inherit;
+  vertical-align: middle;
 
   &:hover,
   &[data-sorted='true'] {

@@ -13,11 +13,12 @@ export function SortButton({ column, label }: { column: OverviewOptions['sort'];
   return (
     <UnstyledButton
       className={classes.sortButton}
+      aria-label={isSorted ? `${label}, sorted ${options.order}` : label}
       data-sorted={isSorted}
       onClick={() => setOptions({ sort: column, order: isNextAscending ? 'ascending' : 'descending' })}
     >
       {label}
-      {isSorted && <OrderIcon size={14} weight="bold" role="img" aria-label={`sorted ${options.order}`} />}
+      {isSorted && <OrderIcon size={14} weight="bold" />}
     </UnstyledButton>
   );
 }

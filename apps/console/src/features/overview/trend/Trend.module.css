@@ -7,7 +7,8 @@
   }
 }
 
-.axisLabel {
+/* The axis labels would keep the library's grey, which has too little contrast. */
+.chart text {
   fill: var(--color-textMuted);
 }
 

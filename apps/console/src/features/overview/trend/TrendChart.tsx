@@ -23,7 +23,7 @@ export default function TrendChart({ bucketLabel, rows }: TrendViewProps): React
   return (
     <BarChart
       h="100%"
-      classNames={{ root: classes.chart, axisLabel: classes.axisLabel }}
+      className={classes.chart}
       data={rows}
       dataKey="label"
       series={SERIES}
