@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createPositionSchema, splitPosition } from '../../src/features/imports/cells/coordinates';
+import { createPositionSchema, parsePositionCell } from '../../src/features/imports/cells/coordinates';
 import { createMonthParser } from '../../src/features/imports/cells/months';
 import { wardNoCellSchema } from '../../src/features/imports/cells/wardNo';
 
@@ -15,16 +15,21 @@ test.for([
   'N 17.7425 E 83.335',
   `17°44'33"N 83°20'06"E`,
   '17º 44′ 33″ N, 83º 20′ 6″ E',
-  "17° 44.55' / 83° 20.1'",
+  "17° 44.55' 83° 20.1'",
+  'https://maps.google.com/?q=17.7425,83.335',
 ])('reads the position %s', (text) => {
-  expect(positionSchema.parse(splitPosition(text))).toEqual({
+  expect(parsePositionCell(text)).toEqual({
     lat: expect.closeTo(17.7425, 8),
     lng: expect.closeTo(83.335, 8),
   });
 });
 
 test.for(['17,7425', '17.74, 83.33, 12', `17°61'N 83°20'E`, 'Beach Road'])('finds no position in %s', (text) => {
-  expect(splitPosition(text)).toBeNull();
+  expect(parsePositionCell(text)).toBeUndefined();
+});
+
+test.for(['17,7425', '+17.7425', 'N 17.7425', '1.77425E+01', `17° 44' 33" N`])('reads the latitude %s', (lat) => {
+  expect(positionSchema.parse({ lat, lng: '83.335' }).lat).toBeCloseTo(17.7425, 8);
 });
 
 test('reads a southern latitude as outside the city', () => {

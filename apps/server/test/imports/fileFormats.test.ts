@@ -24,6 +24,7 @@ test.for([
   ['a total and notes', `${CSV}Total,1,\nChecked by the zonal office\n\nSource: survey`],
   ['a row of units', `${HEADER}\n,(degrees),(degrees)\n${ROW}`],
   ['a row of column numbers', `${HEADER}\n(1),(2),(3)\n${ROW}`],
+  ['a million formatted empty rows', CSV + ',,\r\n'.repeat(1_000_000)],
   ['a repeated header', `${CSV}${HEADER}`],
   ['one column of coordinates', 'Name,Location\nఆర్కే బీచ్,"17.7142, 83.3237"'],
   ['degree signs', `${HEADER}\nఆర్కే బీచ్,17.7142° N,83.3237° E`],

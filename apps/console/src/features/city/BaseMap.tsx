@@ -18,8 +18,8 @@ const SHORELINE_ATTRIBUTION =
   'Shoreline © <a href="https://www.openstreetmap.org/copyright" target="_blank">OpenStreetMap</a>';
 /** Below Leaflet's tile pane (200), so the schematic map shows wherever a tile has not loaded. */
 const SCHEMATIC_Z_INDEX = 100;
-/** Above the tile pane, because street tiles show no wards. */
-const WARD_Z_INDEX = 250;
+/** Street tiles show no wards, so wards are drawn above them. */
+const ABOVE_TILES_Z_INDEX = 250;
 /** Areas have a centre but no outline. Until there are ward boundaries, each is drawn as a disc. */
 const AREA_RADIUS_M = 650;
 
@@ -54,6 +54,8 @@ export function BaseMap(props: BaseMapProps): ReactElement {
   const areas = useAreas();
   const savedWards = useWards();
   const wards = featuredWards ?? savedWards;
+  const filledWards = featuredWards ?? wards.filter((ward) => pinPosition && isInsideWard(ward, pinPosition));
+  const outlineZIndex = config?.mapTileUrl ? ABOVE_TILES_Z_INDEX : SCHEMATIC_Z_INDEX + 2;
 
   return (
     <MapContainer
@@ -75,11 +77,9 @@ export function BaseMap(props: BaseMapProps): ReactElement {
           areas.map((area) => (
             <Circle key={area.id} center={area} radius={AREA_RADIUS_M} className={classes.area} interactive={false} />
           ))}
-        {(featuredWards ?? wards.filter((ward) => pinPosition && isInsideWard(ward, pinPosition))).map(
-          ({ wardNo, polygons }) => (
-            <Polygon key={wardNo} positions={polygons} className={classes.wardFill} interactive={false} />
-          ),
-        )}
+        {filledWards.map(({ wardNo, polygons }) => (
+          <Polygon key={wardNo} positions={polygons} className={classes.wardFill} interactive={false} />
+        ))}
         {wards.length === 0 && highlightedArea && (
           <Circle center={highlightedArea} radius={AREA_RADIUS_M} className={classes.nearestArea} interactive={false} />
         )}
@@ -93,7 +93,8 @@ export function BaseMap(props: BaseMapProps): ReactElement {
           attribution={SHORELINE_ATTRIBUTION}
         />
       </Pane>
-      <Pane name="wards" style={{ zIndex: WARD_Z_INDEX }}>
+      {/* A pane reads its style only when it mounts. */}
+      <Pane key={outlineZIndex} name="wards" style={{ zIndex: outlineZIndex }}>
         {wards.map(({ wardNo, polygons }) => (
           <Polygon key={wardNo} positions={polygons} className={classes.wardOutline} interactive={false} />
         ))}
@@ -102,8 +103,8 @@ export function BaseMap(props: BaseMapProps): ReactElement {
         wards={wards}
         pinPosition={pinPosition}
         hasWardPriority={featuredWards !== undefined}
-        areaZIndex={SCHEMATIC_Z_INDEX + 2}
-        wardZIndex={WARD_Z_INDEX + 1}
+        areaZIndex={SCHEMATIC_Z_INDEX + 3}
+        wardZIndex={ABOVE_TILES_Z_INDEX + 1}
       />
       {config?.mapTileUrl && (
         <TileLayer url={config.mapTileUrl} attribution={config.mapTileAttribution} referrerPolicy="origin" />

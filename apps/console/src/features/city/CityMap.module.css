@@ -105,6 +105,9 @@
   justify-items: center;
   color: var(--color-textMuted);
   font-weight: 600;
+  /* A halo keeps the name readable where a ward's outline crosses it. */
+  paint-order: stroke;
+  -webkit-text-stroke: 3px var(--color-mapLand);
   white-space: nowrap;
   translate: -50% -50%;
 

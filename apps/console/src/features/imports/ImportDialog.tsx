@@ -62,7 +62,7 @@ export function ImportDialog({ dataset, onImported, onClose }: ImportDialogProps
 
   function getStatus(): string {
     if (previewQuery.isFetching) return 'Checking the file…';
-    if (!preview) return 'Choose a file to see a preview.';
+    if (!preview) return file ? 'Nothing was imported.' : 'Choose a file to see a preview.';
     if (preview.isChoiceRequired)
       return preview.sheet === null ? 'Choose a sheet first.' : 'Choose the missing columns first.';
     if (preview.invalidCount > 0) return 'Nothing is imported until every row is valid.';

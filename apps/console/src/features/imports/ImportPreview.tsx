@@ -47,7 +47,7 @@ export function ImportPreview({ dataset, preview, choices, onChange }: ImportPre
         />
       )}
       {skippedRows.length > 0 && (
-        <Notice tone="neutral" icon={InfoIcon} title="Totals, notes and repeated headings are left out">
+        <Notice tone="neutral" icon={InfoIcon} title="Totals, notes and extra headings are left out">
           {formatShortList(skippedRows.map(({ rowNumber, text }) => `“${text}” (row ${rowNumber})`))}
         </Notice>
       )}

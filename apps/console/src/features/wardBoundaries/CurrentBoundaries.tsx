@@ -10,7 +10,12 @@ import { formatQuantity } from '../imports/labels';
 import { AreaCheck } from './AreaCheck';
 import { WardMap } from './WardMap';
 
-export function CurrentBoundaries({ query }: { query: UseQueryResult<WardBoundaries> }): ReactElement {
+interface CurrentBoundariesProps {
+  query: UseQueryResult<WardBoundaries>;
+  emptyAction: ReactElement;
+}
+
+export function CurrentBoundaries({ query, emptyAction }: CurrentBoundariesProps): ReactElement {
   const now = useNow();
 
   if (query.isPending) {
@@ -30,7 +35,9 @@ export function CurrentBoundaries({ query }: { query: UseQueryResult<WardBoundar
         icon={PolygonIcon}
         title="No ward boundaries yet"
         message="For now a complaint gets the ward of the nearest area, which is often wrong near a ward’s edge. Upload the wards as GeoJSON to make it exact."
-      />
+      >
+        {emptyAction}
+      </EmptyState>
     );
   }
   return (

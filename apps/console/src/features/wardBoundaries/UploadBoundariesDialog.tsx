@@ -41,7 +41,7 @@ export function UploadBoundariesDialog({ currentWardCount, onClose }: UploadBoun
 
   function getStatus(): string {
     if (previewQuery.isFetching) return 'Checking the file…';
-    if (!preview) return 'Choose a file to see a preview.';
+    if (!preview) return file ? 'Nothing was saved.' : 'Choose a file to see a preview.';
     if (!canSave) return 'Choose the property with the ward number.';
     return currentWardCount > 0
       ? `This replaces the ${formatQuantity(currentWardCount, 'ward')} in use.`

@@ -15,16 +15,17 @@ export function WardBoundariesPage(): ReactElement {
   const wardCount = query.data?.wards.length ?? 0;
   const closeDialog = (): void => setOpenDialog(undefined);
 
-  const actions = query.data && (
+  const uploadButton = (
+    <Button flex="none" leftSection={<UploadSimpleIcon weight="bold" />} onClick={() => setOpenDialog('upload')}>
+      Upload boundaries
+    </Button>
+  );
+  const actions = wardCount > 0 && (
     <>
-      {wardCount > 0 && (
-        <Button variant="light" onClick={() => setOpenDialog('remove')}>
-          Remove
-        </Button>
-      )}
-      <Button leftSection={<UploadSimpleIcon weight="bold" />} onClick={() => setOpenDialog('upload')}>
-        Upload boundaries
+      <Button variant="light" onClick={() => setOpenDialog('remove')}>
+        Remove
       </Button>
+      {uploadButton}
     </>
   );
 
@@ -32,7 +33,7 @@ export function WardBoundariesPage(): ReactElement {
     <SettingsPage actions={actions}>
       {query.isRefetchError && <StaleDataNotice query={query} />}
       <div className={classes.card}>
-        <CurrentBoundaries query={query} />
+        <CurrentBoundaries query={query} emptyAction={uploadButton} />
       </div>
       {openDialog === 'upload' && <UploadBoundariesDialog currentWardCount={wardCount} onClose={closeDialog} />}
       {openDialog === 'remove' && <RemoveBoundariesDialog onClose={closeDialog} />}

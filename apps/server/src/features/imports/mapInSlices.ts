@@ -8,12 +8,14 @@ export async function mapInSlices<Item, Result>(
   mapItem: (item: Item, index: number) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  let sliceStartMs = performance.now();
+  // The first item yields too, so that many short calls in a row do not add up to one long slice.
+  let sliceEndMs = 0;
   for (const item of items) {
+    if (performance.now() >= sliceEndMs) {
+      await setImmediate();
+      sliceEndMs = performance.now() + SLICE_DURATION_MS;
+    }
     results.push(mapItem(item, results.length));
-    if (performance.now() - sliceStartMs < SLICE_DURATION_MS) continue;
-    await setImmediate();
-    sliceStartMs = performance.now();
   }
   return results;
 }

@@ -18,6 +18,9 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const DELIMITER_LINE = /^"?sep=(.).*(?:\r\n?|\n)/i;
 const SAMPLE_LENGTH = 32_000;
 const CHUNK_BYTES = 8_192;
+const SEPARATOR_BYTES = new Set(Buffer.from(`${DELIMITERS.join('')}\r\n`));
+/** Allows a row of bare delimiters after each row of data. */
+const MAX_RECORD_COUNT = 2 * MAX_SHEET_ROW_COUNT;
 const PARSER_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
@@ -32,7 +35,8 @@ export type HeaderScorer = (cells: string[]) => number;
 export async function readCsv(text: string, scoreHeader: HeaderScorer): Promise<SheetRow[]> {
   const delimiter = DELIMITER_LINE.exec(text)?.[1] ?? detectDelimiter(text.slice(0, SAMPLE_LENGTH), scoreHeader);
   const parser = parse({ ...PARSER_OPTIONS, delimiter, info: true });
-  const chunks = Readable.from(generateChunks(Buffer.from(text.replace(DELIMITER_LINE, ''))));
+  const bytes = trimSeparators(Buffer.from(text.replace(DELIMITER_LINE, '')));
+  const chunks = Readable.from(generateChunks(bytes));
   const records: AsyncIterable<{ record: string[]; info: Info }> = chunks.pipe(parser);
   const rows: SheetRow[] = [];
   try {
@@ -40,7 +44,7 @@ export async function readCsv(text: string, scoreHeader: HeaderScorer): Promise<
       if (record.findLastIndex((cell) => cell !== '') >= MAX_COLUMN_COUNT) throw createColumnLimitError();
       const cells = record.slice(0, MAX_COLUMN_COUNT).map(normalizeCell);
       if (cells.some((cell) => cell !== '')) rows.push({ rowNumber: countRows(info), cells });
-      if (rows.length > MAX_SHEET_ROW_COUNT) throw createRowLimitError();
+      if (rows.length > MAX_SHEET_ROW_COUNT || info.records > MAX_RECORD_COUNT) throw createRowLimitError();
     }
   } catch (error) {
     // With PARSER_OPTIONS, only quotation marks can cause a CsvError.
@@ -50,6 +54,11 @@ export async function readCsv(text: string, scoreHeader: HeaderScorer): Promise<
     );
   }
   return rows;
+}
+
+/** Excel saves formatted empty rows as bare delimiters, up to a million of them. */
+function trimSeparators(bytes: Buffer): Buffer {
+  return bytes.subarray(0, bytes.findLastIndex((byte) => !SEPARATOR_BYTES.has(byte)) + 1);
 }
 
 /** Unlike `info.lines`, this ignores line breaks inside cells. */

@@ -1,6 +1,6 @@
 import { IMPORT_FIELDS, type ImportDataset, type ImportError } from '@civic/contract';
 import type * as z from 'zod';
-import { splitPosition } from '../cells/coordinates';
+import { parsePositionCell } from '../cells/coordinates';
 import type { SheetRow } from '../files/sheet';
 import type { MatchedTable } from '../table/readTable';
 import { type FieldProblem, getFieldProblems } from './importer';
@@ -50,10 +50,10 @@ export function createRowReader(dataset: ImportDataset, { columns, mapping }: Ma
     if (row.error) return { errors: [{ rowNumber: row.rowNumber, column: null, message: row.error }] };
     const texts = getCellTexts(row);
     if (hasPositionColumn && texts.lat) {
-      const position = splitPosition(texts.lat);
+      const position = parsePositionCell(texts.lat);
       const message = 'is not a latitude and a longitude, like 17.7412, 83.3385.';
       if (!position) return { errors: createErrors(row, [{ fieldName: 'position', message }]) };
-      Object.assign(texts, position);
+      Object.assign(texts, { lat: String(position.lat), lng: String(position.lng) });
     }
     const result = schema.safeParse(texts);
     const problems = [...findDamagedCells(texts), ...getFieldProblems(result.error)];

@@ -14,7 +14,7 @@ const NOTE_START =
   /^(?:[*#]|(?:notes?|source|n\.b)\b\s*[:.-]|(?:prepared|compiled|generated|printed|exported|updated|last updated|as) (?:by|on|of|at)\b|page \d|end of (?:report|list))/i;
 
 /** Examples: "(degrees)", "[₹]", "Rs. in lakhs". */
-const UNIT_LABEL = /^(?:[([]\D*[)\]]|(?:rs\.? |₹ ?)?in \D+|°[ne]?|deg(?:rees)?|rs\.?|₹|nos?\.?)$/i;
+const UNIT_LABEL = /^(?:[([]\D*[)\]]|(?:rs\.? |₹ ?)?in \D+|°[ne]?|deg(?:rees)?|rs\.?|\p{Sc}|nos?\.?|\p{Pd}+)$/iu;
 
 export interface Table {
   sheetName: string;

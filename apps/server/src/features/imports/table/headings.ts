@@ -1,5 +1,5 @@
 import { IMPORT_FIELDS, type ImportDataset, type ImportField } from '@civic/contract';
-import { splitPosition } from '../cells/coordinates';
+import { parsePositionCell } from '../cells/coordinates';
 import { GEOMETRY_HEADINGS } from '../files/geoJson';
 import { getExcerpt } from '../files/sheet';
 
@@ -83,5 +83,5 @@ export function findColumns(dataset: ImportDataset, field: ImportField, columns:
 /** A "Location" column holds names in some files and coordinates in others. */
 function interpretHeading({ heading, samples }: Column): string {
   const normalizedHeading = normalizeHeading(heading);
-  return normalizedHeading === 'location' && samples.some(splitPosition) ? 'coordinates' : normalizedHeading;
+  return normalizedHeading === 'location' && samples.some(parsePositionCell) ? 'coordinates' : normalizedHeading;
 }
