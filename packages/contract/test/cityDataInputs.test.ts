@@ -31,7 +31,9 @@ test.for([
   [4210.5, 4210.5],
   [' ', 'required'],
   ['48,2 crore', 'invalidAmount'],
-  ['4.215', 'invalidAmount'],
+  ['48.215 crore', 482_150_000],
+  ['12.500', 'invalidAmount'],
+  ['4210.505', 'invalidAmount'],
   ['-500', 'invalidAmount'],
   ['1e9', 'invalidAmount'],
   ['2,00,000 crore', 'invalidAmount'],
@@ -39,9 +41,14 @@ test.for([
   expect(parseField(revenueInputSchema.shape.amount, input)).toBe(expected);
 });
 
+test('refuses a very long amount without parsing it', () => {
+  expect(parseField(revenueInputSchema.shape.amount, `₹${' '.repeat(90_000)}x`)).toBe('tooLong');
+});
+
 test.for([
   ['1,08,130', 108_130],
   ['12.5', 'invalidCount'],
+  ['12.000', 'invalidCount'],
   ['-1', 'invalidCount'],
 ])('reads the light count %j as %j', ([input, expected]) => {
   expect(parseField(lightingInputSchema.shape.working, input)).toBe(expected);

@@ -47,8 +47,8 @@ test('offers a new area to residents who register', async ({ testServer, editor 
   expect(items).toContainEqual(expect.objectContaining({ id: 'it-hill', name: 'IT Hill', locality: 'Rushikonda' }));
 });
 
-test("refuses another area's name", async ({ editor }) => {
-  const request = editArea(editor, 'rushikonda', { name: 'madhurawada' });
+test('refuses the name of another area in the same ward', async ({ editor }) => {
+  const request = editArea(editor, 'rushikonda', { name: 'madhurawada', wardNo: 7 });
 
   await expect(request).rejects.toMatchObject({ fields: { name: 'duplicateRecord' } });
 });

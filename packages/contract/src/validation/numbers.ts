@@ -2,8 +2,13 @@ import * as z from 'zod';
 import { type FieldErrorCode, reportAs } from './fieldErrors';
 import { convertTeluguDigits, normalizeText } from './text';
 
+const MAX_NUMBER_TEXT_LENGTH = 60;
+
 /** Digits without grouping, or grouped as 12,34,567 or 1,234,567, with an optional decimal fraction. */
 const GROUPED_NUMBER = /^(?:\d+|[1-9]\d{0,2}(?:[,\s]\d{2,3})*[,\s]\d{3})(?:\.\d+)?$/;
+
+/** No count or rupee amount has three decimal places, so 12.500 may mean 12,500. */
+const POINT_BEFORE_THREE_DIGITS = /^\d{1,3}\.\d{3}$/;
 
 interface NumberRule {
   /** Returns NaN if `text` is not a number. */
@@ -12,9 +17,11 @@ interface NumberRule {
   errorCode: FieldErrorCode;
 }
 
-/** Returns NaN for any other text, such as "4,5", whose comma could be a decimal separator or a typing error. */
-export function parseGroupedNumber(text: string): number {
-  return GROUPED_NUMBER.test(text) ? Number(text.replace(/[,\s]/g, '')) : NaN;
+/** Returns the number in `text` times 10 to the power of `exponent`, or NaN if `text` is ambiguous, like "4,5". */
+export function parseGroupedNumber(text: string, exponent = 0): number {
+  if (!GROUPED_NUMBER.test(text) || (exponent === 0 && POINT_BEFORE_THREE_DIGITS.test(text))) return NaN;
+  // Multiplication would be inexact: 1.1 * 1e5 is 110000.00000000001.
+  return Number(`${text.replace(/[,\s]/g, '')}e${exponent}`);
 }
 
 /** Builds the schema of a required number that arrives as a number or as typed text. */
@@ -22,6 +29,7 @@ export function createNumberSchema({ parseText, isValid, errorCode }: NumberRule
   return z
     .union([z.number(), z.string().overwrite(normalizeText)], reportAs(errorCode))
     .refine((input) => input !== '', reportAs('required'))
+    .refine((input) => String(input).length <= MAX_NUMBER_TEXT_LENGTH, reportAs('tooLong'))
     .transform((input) => (typeof input === 'number' ? input : parseText(convertTeluguDigits(input))))
     .refine(isValid, reportAs(errorCode));
 }

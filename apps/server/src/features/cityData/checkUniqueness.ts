@@ -1,6 +1,6 @@
 import type { CityRecord } from '@civic/contract';
 
-/** Returns the error code if `equalRows` holds any row but the edited `record` itself. */
+/** Refuses only a new duplicate: a `record` that is among `equalRows` already has these values. */
 export function checkUniqueness(equalRows: { id: string }[], record: CityRecord | null): 'duplicateRecord' | null {
-  return equalRows.some(({ id }) => id !== record?.id) ? 'duplicateRecord' : null;
+  return equalRows.length > 0 && !equalRows.some(({ id }) => id === record?.id) ? 'duplicateRecord' : null;
 }

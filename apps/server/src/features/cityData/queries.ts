@@ -19,6 +19,9 @@ export async function selectRecordPage<Row extends CityRecord, Input>(
   const { rows } = await sql<Row>`
     select * from ${matches} as records where ${isOnOrAfterCursor} order by ${sortKey} limit ${pageSize + 1}
   `.execute(dependencies.database);
+  // Counting would repeat a search that has already read every row.
+  if (!cursor && rows.length <= pageSize) return { items: rows, nextCursor: null, totalCount: rows.length };
+
   const { totalCount } = await dependencies.database
     .selectNoFrom(sql<number>`(select count(*)::integer from ${matches} as records)`.as('totalCount'))
     .executeTakeFirstOrThrow();

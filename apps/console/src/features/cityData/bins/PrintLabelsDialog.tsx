@@ -5,7 +5,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Dialog } from '../../../ui/Dialog';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ErrorState } from '../../../ui/ErrorState';
-import { formatQuantity } from '../formatQuantity';
+import { formatQuantity } from '../../../ui/formatQuantity';
 import { LABELS_PER_SHEET, LabelSheets } from './LabelSheets';
 import { useLabelBatchQuery } from './queries';
 

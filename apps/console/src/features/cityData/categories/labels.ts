@@ -1,5 +1,5 @@
 import type { ComplaintKind } from '@civic/contract';
-import { formatQuantity } from '../formatQuantity';
+import { formatQuantity } from '../../../ui/formatQuantity';
 
 /** The names of the app's forms. */
 export const KIND_LABELS: Record<ComplaintKind, string> = {

@@ -3,7 +3,7 @@ import { Button, ColorSwatch, Group, Progress, Stack, Text, Title } from '@manti
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { getColor } from '../../../ui/cssVariables';
-import { formatQuantity } from '../formatQuantity';
+import { formatQuantity } from '../../../ui/formatQuantity';
 import classes from './CityFigures.module.css';
 import { LightingDialog } from './LightingDialog';
 

@@ -3,7 +3,7 @@ import { Group, Text } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
 import { FilterSelect } from '../../../ui/FilterSelect';
 import { SearchField } from '../../../ui/SearchField';
-import { formatQuantity } from '../formatQuantity';
+import { formatQuantity } from '../../../ui/formatQuantity';
 import type { RecordType } from '../recordType';
 import { useCityFilters } from './useCityFilters';
 

@@ -28,7 +28,9 @@ export const areaStore: RecordStore<AreaRecord, AreaInput> = {
 
   async checkFields(transaction, input, record) {
     const areas = await selectAreas(transaction);
-    const equalAreas = areas.filter(({ name }) => name.toLowerCase() === input.name.toLowerCase());
+    const equalAreas = areas.filter(
+      ({ name, wardNo }) => wardNo === input.wardNo && name.toLowerCase() === input.name.toLowerCase(),
+    );
     return { name: checkUniqueness(equalAreas, record), position: getPositionError(areas, input) };
   },
 
