@@ -32,7 +32,9 @@ export function createMonthParser(columnTexts: string[]): (text: string) => stri
 
 /** Read in the other order, the column would have a month above 12, or every row in January. */
 function isEvidentOrder(pattern: RegExp, columnTexts: string[]): boolean {
-  const dates = columnTexts.flatMap((text) => pattern.exec(normalizeDate(text))?.groups ?? []);
+  const dates = columnTexts
+    .map((text) => pattern.exec(normalizeDate(text))?.groups)
+    .filter((date) => date !== undefined);
   const hasSeveralMonths = new Set(dates.map(({ month }) => Number(month))).size > 1;
   return dates.some(({ day }) => Number(day) > 12) || (hasSeveralMonths && dates.every(({ day }) => Number(day) === 1));
 }
