@@ -7,11 +7,6 @@
   }
 }
 
-/* The axis labels would keep the library's grey, which has too little contrast. */
-.chart text {
-  fill: var(--color-textMuted);
-}
-
 .table {
   max-height: 270px;
   overflow-y: auto;

@@ -24,6 +24,8 @@ export default function TrendChart({ bucketLabel, rows }: TrendViewProps): React
     <BarChart
       h="100%"
       className={classes.chart}
+      // Recharts sets its grey as an inline style, which a class cannot override.
+      styles={{ axisLabel: { fill: getColor('textMuted') } }}
       data={rows}
       dataKey="label"
       series={SERIES}
