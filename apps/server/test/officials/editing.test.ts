@@ -116,6 +116,14 @@ describe('a change of permissions', () => {
     ]);
   });
 
+  test('is not logged if only their order differs', async ({ testServer }) => {
+    const { administrator, officer } = await createStaff(testServer, { permissions: ['readHealth', 'handleSos'] });
+
+    await editOfficial(administrator.connection, officer.uid, { permissions: ['handleSos', 'readHealth'] });
+
+    expect(await readAuditLog(administrator)).toEqual([]);
+  });
+
   test('ends an idle SOS event stream if it removes handleSos', async ({ testServer }) => {
     const { connection } = await createAdministrator(testServer);
     const operator = await createOperator(testServer);

@@ -23,7 +23,7 @@ import {
 import { sendConcurrently } from '../support/concurrency';
 import { createAdministrator, findOfficial, readAuditLog } from '../support/officials';
 import { test } from '../support/testServer';
-import { createOfficial, deactivateUser } from '../support/users';
+import { createOfficial, deactivateUser, signInAs } from '../support/users';
 
 const BIN = { id: '18-032', qrPayload: 'CITYBIN:18032', wardNo: 18, lat: 17.7431, lng: 83.3381 };
 
@@ -51,6 +51,20 @@ async function createHandover(testServer) {
 function waitForBlockedQueries({ database }, expectedCount) {
   const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   return expect.poll(async () => (await query.execute(database)).rows, { timeout: 10_000 }).toHaveLength(expectedCount);
+}
+
+/** Sends the request after the deactivation has locked the officer. Returns its response or its error. */
+async function sendDuringDeactivation(testServer, { complaint, successor, deactivateOfficer }, sendRequest) {
+  const requests = [];
+  await testServer.database.transaction().execute(async (transaction) => {
+    // The deactivation waits for this lock on the officer's task.
+    await transaction.selectFrom('complaints').where('id', '=', complaint.id).forUpdate().execute();
+    requests.push(deactivateOfficer(successor.uid));
+    await waitForBlockedQueries(testServer, 1);
+    requests.push(sendRequest().catch((error) => error));
+    await waitForBlockedQueries(testServer, 2);
+  });
+  return (await Promise.all(requests))[1];
 }
 
 describe('with a successor', () => {
@@ -173,32 +187,48 @@ describe('under concurrent requests', () => {
     expect(await findOfficial(administrator, successor.uid)).toMatchObject({ openTaskCount: 2 });
   });
 
-  test('an assignment, a reopen and a bin report that arrive meanwhile skip the officer', async ({ testServer }) => {
-    const { citizen, supervisor, officer, successor, complaint, addTask, deactivateOfficer } =
-      await createHandover(testServer);
-    const newComplaint = await createComplaint(citizen.connection, buildComplaintRequest());
-    const resolvedComplaint = await updateComplaintStatus(officer.connection, (await addTask()).id, buildResolution());
-    const requests = [];
+  test('refuses an assignment that arrives meanwhile', async ({ testServer }) => {
+    const handover = await createHandover(testServer);
+    const { citizen, supervisor, officer } = handover;
+    const { id } = await createComplaint(citizen.connection, buildComplaintRequest());
 
-    // The lock on the officer's task stops the deactivation after it has locked the officer.
-    await testServer.database.transaction().execute(async (transaction) => {
-      await transaction.selectFrom('complaints').where('id', '=', complaint.id).forUpdate().execute();
-      requests.push(deactivateOfficer(successor.uid));
-      await waitForBlockedQueries(testServer, 1);
-      requests.push(
-        assignComplaint(supervisor.connection, newComplaint.id, { officerUid: officer.uid }).catch((error) => error),
-        reopenComplaint(citizen.connection, resolvedComplaint.id, { reason: 'The bin is still full.' }),
-        createComplaint(citizen.connection, { id: randomUUID(), kind: 'bin', qrPayload: BIN.qrPayload }),
-      );
-      await waitForBlockedQueries(testServer, 4);
-    });
+    const error = await sendDuringDeactivation(testServer, handover, () =>
+      assignComplaint(supervisor.connection, id, { officerUid: officer.uid }),
+    );
 
-    expect(await Promise.all(requests)).toMatchObject([
-      { openTaskCount: 0 },
-      { fields: { officerUid: 'unknownOfficer' } },
-      { status: 'Reopened' },
-      { status: 'Registered' },
-    ]);
+    expect(error).toMatchObject({ fields: { officerUid: 'unknownOfficer' } });
+  });
+
+  test('leaves a complaint that is reopened meanwhile unassigned', async ({ testServer }) => {
+    const handover = await createHandover(testServer);
+    const { id } = await handover.addTask();
+    await updateComplaintStatus(handover.officer.connection, id, buildResolution());
+
+    const complaint = await sendDuringDeactivation(testServer, handover, () =>
+      reopenComplaint(handover.citizen.connection, id, { reason: 'The bin is still full.' }),
+    );
+
+    expect(complaint.status).toBe('Reopened');
+  });
+
+  test('leaves a bin report that arrives meanwhile unassigned', async ({ testServer }) => {
+    const handover = await createHandover(testServer);
+
+    const complaint = await sendDuringDeactivation(testServer, handover, () =>
+      createComplaint(handover.citizen.connection, { id: randomUUID(), kind: 'bin', qrPayload: BIN.qrPayload }),
+    );
+
+    expect(complaint.status).toBe('Registered');
+  });
+
+  test('refuses a sign-in that arrives meanwhile', async ({ testServer }) => {
+    const handover = await createHandover(testServer);
+
+    const error = await sendDuringDeactivation(testServer, handover, () =>
+      signInAs(testServer, handover.officer.username),
+    );
+
+    expect(error).toMatchObject({ code: 'invalidCredentials' });
   });
 
   test('two officers cannot succeed each other', async ({ testServer }) => {

@@ -67,6 +67,11 @@ export function getOfficialChanges(
 ): OfficialChanges {
   const changedFieldNames = officialRequestSchema
     .keyof()
-    .options.filter((name) => name in values && JSON.stringify(values[name]) !== JSON.stringify(official[name]));
+    .options.filter((name) => name in values && serializeField(values[name]) !== serializeField(official[name]));
   return Object.fromEntries(changedFieldNames.map((name) => [name, values[name]]));
+}
+
+/** The order of a list has no meaning. */
+function serializeField(value: OfficialChanges[keyof OfficialChanges]): string {
+  return JSON.stringify(Array.isArray(value) ? [...value].sort() : value);
 }

@@ -3,6 +3,7 @@ import { Autocomplete, SimpleGrid, Text, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { getFieldErrorMessage } from '../../../ui/errorMessages';
+import selectClasses from '../../../ui/FilterSelect.module.css';
 import { useAreas, useCategories } from '../../city/queries';
 import { listDepartments } from '../listDepartments';
 
@@ -63,6 +64,7 @@ export function ProfileFields(): ReactElement {
               value={field.value ?? ''}
               label="Department (optional)"
               data={departments}
+              classNames={{ option: selectClasses.option }}
               error={getError('department')}
             />
           )}

@@ -1,6 +1,6 @@
 import type { Official } from '@civic/contract';
-import { Select } from '@mantine/core';
 import type { ReactElement } from 'react';
+import { SearchSelect } from '../../../ui/FilterSelect';
 import { formatQuantity } from '../../imports/labels';
 
 interface SuccessorFieldProps {
@@ -16,14 +16,10 @@ export function SuccessorField({ official, colleagues, value, onChange }: Succes
   const others = colleagues.filter((colleague) => !peers.includes(colleague));
 
   return (
-    <Select
+    <SearchSelect
       label="Hand over to"
-      size="md"
-      searchable
-      allowDeselect={false}
-      nothingFoundMessage="No match"
-      checkIconPosition="right"
-      comboboxProps={{ shadow: 'md' }}
+      // Mantine sets aria-controls only if the list was mounted before it opened.
+      comboboxProps={{ shadow: 'md', keepMounted: true }}
       data={[
         { value: '', label: 'The unassigned queue, for supervisors to assign' },
         { group: 'Same department', items: peers.map(createOption) },
@@ -31,7 +27,6 @@ export function SuccessorField({ official, colleagues, value, onChange }: Succes
       ]}
       value={value ?? ''}
       onChange={(uid) => onChange(uid || null)}
-      onFocus={(event) => event.currentTarget.select()}
     />
   );
 }
