@@ -26,7 +26,7 @@ interface ReferenceData {
 }
 
 /** Inserts the history's complaints whose ages lie in the given range. None is open; the newest are still Resolved. */
-export async function insertClosedComplaints(
+export async function insertComplaintHistory(
   dependencies: Dependencies,
   getUser: DemoUserLookup,
   { minAgeHours, maxAgeHours }: { minAgeHours: number; maxAgeHours: number },

@@ -10,7 +10,7 @@ import { type StatusChange, transitionComplaint } from '../../src/features/compl
 import { addFollower } from '../../src/features/following/followers';
 import { createFakeClock } from '../fakes/fakeClock';
 import type { DemoUserLookup } from './accounts';
-import { insertClosedComplaints } from './complaintHistory';
+import { insertComplaintHistory } from './complaintHistory';
 import { COMPLAINT_SCENARIOS, type ComplaintScenario } from './complaintScenarios';
 import { uploadDemoPhoto } from './photos';
 
@@ -24,7 +24,7 @@ export async function createDemoComplaints(dependencies: Dependencies, getUser: 
   let previousAgeHours = Infinity;
   for (const scenario of COMPLAINT_SCENARIOS) {
     // Lists are in insertion order, so the history is inserted between the scenarios.
-    await insertClosedComplaints(dependencies, getUser, {
+    await insertComplaintHistory(dependencies, getUser, {
       minAgeHours: scenario.ageHours,
       maxAgeHours: previousAgeHours,
     });

@@ -1,4 +1,4 @@
-import { PUSH_CHANNEL_ID, type PushData } from '@civic/contract';
+import { getFailureCause, PUSH_CHANNEL_ID, type PushData } from '@civic/contract';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from 'expo-server-sdk';
 import { Agent, type Dispatcher } from 'undici';
 import * as z from 'zod';
@@ -81,5 +81,7 @@ function convertFailure({ details }: ExpoPushErrorReceipt): { errorCode: string 
 
 function throwRedactedError(error: unknown): never {
   const { statusCode, code } = expoErrorSchema.parse(error);
-  throw new Error(`Expo push request failed: statusCode=${statusCode}, code=${code}`);
+  throw new Error(`Expo push request failed: statusCode=${statusCode}, code=${code}`, {
+    cause: statusCode && getFailureCause(statusCode),
+  });
 }

@@ -76,6 +76,6 @@ test('rejects without quoting a token', async () => {
   });
 
   await expect(pushService.sendMessages([MESSAGE])).rejects.toEqual(
-    new Error('Expo push request failed: statusCode=400, code=VALIDATION_ERROR'),
+    new Error('Expo push request failed: statusCode=400, code=VALIDATION_ERROR', { cause: 'refused' }),
   );
 });

@@ -73,9 +73,41 @@ test.for([
 test('raises an alert that is still open after a long outage', async ({ testServer }) => {
   testServer.outages.commandCentre = true;
   const { operator, alert } = await createSentAlert(testServer);
-  testServer.clock.advanceBy({ hours: 3 });
+  for (let attemptIndex = 0; attemptIndex < 3; attemptIndex++) {
+    await testServer.runDueJobs();
+    testServer.clock.advanceBy({ minutes: 10 });
+  }
   testServer.outages.commandCentre = false;
 
+  await testServer.runDueJobs();
+
+  expect((await getStaffSosAlert(operator.connection, alert.id)).alertId).toBe('SOS-88121');
+});
+
+/** The state after a restore: the backup has a pending alert and its job, and time has passed without an attempt. */
+async function restorePendingAlert(testServer) {
+  testServer.outages.commandCentre = true;
+  const scenario = await createSentAlert(testServer);
+  testServer.clock.advanceBy({ minutes: 15 });
+  testServer.outages.commandCentre = false;
+  await testServer.runDueJobs();
+  return scenario;
+}
+
+test('holds back an alert that was pending in a restored backup', async ({ testServer }) => {
+  const { operator, alert } = await restorePendingAlert(testServer);
+
+  expect(await getStaffSosAlert(operator.connection, alert.id)).toMatchObject({
+    alertId: null,
+    forwardState: 'refused',
+    forwardRefusalStatus: null,
+  });
+});
+
+test('sends an alert that was held back when an operator asks', async ({ testServer }) => {
+  const { operator, alert } = await restorePendingAlert(testServer);
+
+  await resendSosAlert(operator.connection, alert.id);
   await testServer.runDueJobs();
 
   expect((await getStaffSosAlert(operator.connection, alert.id)).alertId).toBe('SOS-88121');

@@ -87,7 +87,7 @@ export const staffSosAlertSchema = commonAlertSchema.extend({
   remark: z.string(),
   /** Delivery of the alert's latest state to the command centre. `expired`: it ended long before it could be sent. */
   forwardState: z.enum([...staffComplaintSchema.shape.forwardState.options, 'expired']),
-  /** The HTTP status with which the command centre refused it. */
+  /** The HTTP status with which the command centre refused it. Null if the server held it back as too old. */
   forwardRefusalStatus: z.number().nullable(),
 });
 

@@ -60,7 +60,14 @@ const PUSH_FAILURE_CAUSES: Partial<Record<string, FailureCause>> = {
 };
 
 /** Returns null if the queue stores no cause for the delivery. */
-export function describeDeliveryFailure({ refusalStatus, errorCode }: QueuedDelivery): string | null {
+export function describeDeliveryFailure({
+  subject,
+  isFailed,
+  refusalStatus,
+  errorCode,
+}: QueuedDelivery): string | null {
+  if (subject === 'alert' && isFailed && refusalStatus === null)
+    return 'Held back after the server was down or restored';
   if (refusalStatus !== null) return `${CAUSE_LABELS[getFailureCause(refusalStatus)]} (HTTP\u00a0${refusalStatus})`;
   return errorCode && CAUSE_LABELS[PUSH_FAILURE_CAUSES[errorCode] ?? 'unknown'];
 }

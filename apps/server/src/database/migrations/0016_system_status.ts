@@ -15,6 +15,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index complaints_refused_index on complaints (created_at) where forward_state = 'refused';
 
     alter table sos_alerts
+      add column forward_attempted_at timestamptz,
       drop constraint sos_alerts_forward_state_check,
       add constraint sos_alerts_forward_state_check
         check (forward_state in ('pending', 'delivered', 'refused', 'expired'));

@@ -21,6 +21,8 @@ const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 5_000;
 /** How long after its cancellation or closing an alert can still be raised at the command centre. */
 const ENDED_ALERT_TTL_MINUTES = 15;
+/** Attempts are seconds apart. A gap this long means that the database was restored, or that no server was running. */
+const MAX_ATTEMPT_GAP_MINUTES = 15;
 
 /** What the command centre is known to have. */
 interface Delivery {
@@ -40,7 +42,7 @@ export function enqueueForwarding(database: Database, id: string, runAt: Date): 
 export async function requeueAlerts({ database, clock }: Dependencies, ids: string[]): Promise<number> {
   const alerts = await database
     .updateTable('sosAlerts')
-    .set({ forwardState: 'pending', forwardRefusalStatus: null })
+    .set({ forwardState: 'pending', forwardRefusalStatus: null, forwardAttemptedAt: clock.now() })
     .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
     .where((eb) =>
       eb.or([
@@ -86,21 +88,35 @@ function acquireLease({ database, clock }: Dependencies, id: string): Promise<So
       await enqueueForwarding(transaction, id, alert.forwardLeaseExpiresAt);
       return undefined;
     }
-    if (isTooLateToRaise(alert, now)) {
-      await transaction.updateTable('sosAlerts').set({ forwardState: 'expired' }).where('id', '=', id).execute();
+    const forwardState = getStateBeforeAttempt(alert, now);
+    if (forwardState !== 'pending') {
+      await transaction
+        .updateTable('sosAlerts')
+        .set({ forwardState, forwardRefusalStatus: null })
+        .where('id', '=', id)
+        .execute();
       return undefined;
     }
     const forwardLeaseExpiresAt = getLeaseExpiry(now, JOB_FORWARD_TIMEOUT_MS);
-    await transaction.updateTable('sosAlerts').set({ forwardLeaseExpiresAt }).where('id', '=', id).execute();
+    await transaction
+      .updateTable('sosAlerts')
+      .set({ forwardLeaseExpiresAt, forwardAttemptedAt: now })
+      .where('id', '=', id)
+      .execute();
     await enqueueForwarding(transaction, id, forwardLeaseExpiresAt);
     return alert;
   });
 }
 
-/** The first call carries no status, so the command centre would take a long-finished alert for a new emergency. */
-function isTooLateToRaise({ alertId, status, falseAlarmReportedAt, closedAt }: SosAlertRow, now: Date): boolean {
-  const endedAt = status === 'Cancelled' ? falseAlarmReportedAt : closedAt;
-  return alertId === null && endedAt !== null && now >= addMinutes(endedAt, ENDED_ALERT_TTL_MINUTES);
+/** The first call carries no status, so the command centre would take an old alert for a new emergency. */
+function getStateBeforeAttempt(alert: SosAlertRow, now: Date): SosAlertRow['forwardState'] {
+  if (alert.alertId !== null) return 'pending';
+  const endedAt = alert.status === 'Cancelled' ? alert.falseAlarmReportedAt : alert.closedAt;
+  if (endedAt && now >= addMinutes(endedAt, ENDED_ALERT_TTL_MINUTES)) return 'expired';
+  // `refused` leaves the decision to an operator.
+  return now >= addMinutes(alert.forwardAttemptedAt ?? alert.createdAt, MAX_ATTEMPT_GAP_MINUTES)
+    ? 'refused'
+    : 'pending';
 }
 
 async function callCommandCentre(

@@ -34,7 +34,10 @@ export interface SosTables {
     forwardState: Generated<SosForwardState>;
     /** Set while a request or a job is calling the command centre. */
     forwardLeaseExpiresAt: Date | null;
+    /** When a job last made an attempt, or an official asked for one. */
+    forwardAttemptedAt: Date | null;
     forwardFailureCount: Generated<number>;
+    /** Null in the `refused` state if this server, not the command centre, stopped the attempts. */
     forwardRefusalStatus: number | null;
     searchVector: GeneratedAlways<string>;
   };

@@ -26,7 +26,7 @@ import { CloseAlertDialog } from './CloseAlertDialog';
 const FORWARD_STATE_LABELS: Record<SosForwardState, string> = {
   delivered: 'Delivered to the command centre system',
   pending: 'Sending to the command centre system',
-  refused: 'Refused by the command centre system',
+  refused: 'Not forwarded to the command centre system',
   expired: 'Ended before it could reach the command centre system',
 };
 

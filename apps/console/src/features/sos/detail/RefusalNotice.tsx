@@ -16,13 +16,19 @@ export function RefusalNotice({ alert }: { alert: StaffSosAlert }): ReactElement
       Send again
     </Button>
   );
+  const { title, message } =
+    alert.forwardRefusalStatus === null
+      ? {
+          title: 'Held back after the server was down or restored',
+          message: 'The command centre may have handled it already. Call the citizen before you send it again.',
+        }
+      : {
+          title: `The command centre system refused ${subject}${resend.isSuccess ? ' again' : ''}`,
+          message: `Pass it on yourself, and tell your administrator (HTTP status ${alert.forwardRefusalStatus}).`,
+        };
   return (
-    <Notice
-      tone="danger"
-      title={`The command centre system refused ${subject}${resend.isSuccess ? ' again' : ''}`}
-      action={resendButton}
-    >
-      Pass it on yourself, and tell your administrator (HTTP status {alert.forwardRefusalStatus}).
+    <Notice tone="danger" title={title} action={resendButton}>
+      {message}
       {resend.error && resendButton && <Text fw={600}>{getErrorMessage(resend.error)}</Text>}
     </Notice>
   );
