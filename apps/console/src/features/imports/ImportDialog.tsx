@@ -9,10 +9,11 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useServices } from '../../services';
+import { formatQuantity } from '../../ui/formatQuantity';
 import { showConfirmation } from '../../ui/showConfirmation';
 import { ColumnGuide } from './ColumnGuide';
 import { ImportPreview } from './ImportPreview';
-import { DATASET_LABELS, formatQuantity } from './labels';
+import { DATASET_LABELS } from './labels';
 import { FileField, type SelectedFile } from './upload/FileField';
 import { PreviewPlaceholder } from './upload/PreviewPlaceholder';
 import { UploadDialog } from './upload/UploadDialog';

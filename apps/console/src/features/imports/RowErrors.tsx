@@ -2,8 +2,8 @@ import { type ImportResult, MAX_REPORTED_ROW_COUNT } from '@civic/contract';
 import { Box, Stack, Text, Title } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { DataTable } from '../../ui/DataTable';
+import { formatQuantity } from '../../ui/formatQuantity';
 import classes from './CompactTable.module.css';
-import { formatQuantity } from './labels';
 
 export function RowErrors({ preview: { errors, invalidCount, format } }: { preview: ImportResult }): ReactElement {
   const rowLabel = format === 'geojson' ? 'Feature' : 'Row';

@@ -1,5 +1,7 @@
 import type { ImportDataset } from '@civic/contract';
 
+export { formatQuantity } from '../../ui/formatQuantity';
+
 const MAX_LISTED_COUNT = 4;
 
 export const DATASET_LABELS: Record<ImportDataset, string> = {
@@ -12,11 +14,6 @@ export const DATASET_LABELS: Record<ImportDataset, string> = {
   areas: 'areas',
   metrics: 'city figures',
 };
-
-/** Examples: "1 row", "1,200 rows". */
-export function formatQuantity(count: number, noun: string): string {
-  return `${count.toLocaleString('en-IN')} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** Example: "A, B, C, D and 3 more". */
 export function formatShortList(items: string[]): string {

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useNow } from '../../services';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
-import { formatQuantity } from '../imports/labels';
+import { formatQuantity } from '../../ui/formatQuantity';
 import { AreaCheck } from './AreaCheck';
 import { WardMap } from './WardMap';
 

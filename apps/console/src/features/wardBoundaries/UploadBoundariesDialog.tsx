@@ -1,8 +1,8 @@
 import { MAX_IMPORT_MEGABYTES, previewWardBoundaries, replaceWardBoundaries } from '@civic/contract';
 import { NativeSelect } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
+import { formatQuantity } from '../../ui/formatQuantity';
 import { showConfirmation } from '../../ui/showConfirmation';
-import { formatQuantity } from '../imports/labels';
 import { FileField, type SelectedFile } from '../imports/upload/FileField';
 import { PreviewPlaceholder } from '../imports/upload/PreviewPlaceholder';
 import { UploadDialog } from '../imports/upload/UploadDialog';
