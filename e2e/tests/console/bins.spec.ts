@@ -1,5 +1,6 @@
 import { binResource, DEFAULT_CITY_PAGE_SIZE, getCityRecord } from '@civic/contract';
 import { expect } from '@playwright/test';
+import { signInDemoUser } from '../../support/api';
 import {
   BIN_LIST_URL_PATTERN,
   causeEditConflict,
@@ -93,6 +94,16 @@ test("shows another editor's change, and then saves both", async ({ page, server
 
   const bin = await getCityRecord(await connectAsEditor(serverUrl), binResource, '18-104');
   expect(bin).toMatchObject({ wardNo: 19, officerName: 'S. Naidu', lat: 17.7431234 });
+});
+
+test("removes a bin's officer", async ({ page, serverUrl }) => {
+  await createBins(serverUrl, ['18-106'], { officerUid: (await signInDemoUser(serverUrl, 'officer')).uid });
+  const dialog = await openCityDialog(page, serverUrl, 'bins/18-106', 'Edit');
+
+  await selectFilter(page, 'Responsible officer', 'None: a supervisor assigns complaints');
+  await saveDialog(dialog);
+
+  await expect(getBinPanel(page)).toContainText('No officer');
 });
 
 test('deactivates and reactivates a bin', async ({ page, serverUrl }) => {

@@ -1,6 +1,6 @@
 import { type BinInput, binInputSchema, type BinRecord, positionTextSchema } from '@civic/contract';
 import { Group } from '@mantine/core';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { getFieldErrorMessage } from '../../../ui/errorMessages';
 import { EditDialog } from '../form/EditDialog';
@@ -30,9 +30,9 @@ export function BinDialog(props: RecordDialogProps<BinRecord, BinInput>): ReactE
   const wardNo = binInputSchema.shape.wardNo.safeParse(wardText).data;
   const suggestedWardNo = useSuggestedWardNo(useCityPosition(positionText));
 
-  // Focus on the ward field ends this, so that a late suggestion cannot mix with what the user types.
+  // A late suggestion must not mix with typed text, so it is applied synchronously, and only until the field has focus.
   const [isWardAutomatic, setIsWardAutomatic] = useState(!record);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isWardAutomatic && suggestedWardNo) setValue('wardNo', String(suggestedWardNo), { shouldValidate: true });
   }, [isWardAutomatic, suggestedWardNo, setValue]);
 
@@ -57,7 +57,7 @@ export function BinDialog(props: RecordDialogProps<BinRecord, BinInput>): ReactE
           label="Ward"
           inputMode="numeric"
           description={wardHint}
-          w={150}
+          w={180}
           onFocus={() => setIsWardAutomatic(false)}
         />
         <Controller

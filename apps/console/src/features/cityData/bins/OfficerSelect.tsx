@@ -1,37 +1,42 @@
 import type { BinOfficer } from '@civic/contract';
-import { type ComboboxItem, Select, type SelectProps } from '@mantine/core';
+import type { ComboboxItem, SelectProps } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { DROPDOWN_PROPS } from '../form/dropdownProps';
+import { SearchSelect } from '../../../ui/FilterSelect';
 import { useBinOfficersQuery } from './queries';
+
+const NO_OFFICER_LABEL = 'None: a supervisor assigns complaints';
+
+interface OfficerSelectProps extends SelectProps {
+  /** The officers of this ward are listed first. */
+  wardNo: number | undefined;
+  onChange: (officerUid: string | null) => void;
+}
 
 function createOption({ uid, name, designation }: BinOfficer): ComboboxItem {
   return { value: uid, label: designation ? `${name}, ${designation}` : name };
 }
 
-/** Lists the officers of `wardNo` first. */
-export function OfficerSelect({ wardNo, ...selectProps }: SelectProps & { wardNo: number | undefined }): ReactElement {
+export function OfficerSelect({ wardNo, onChange, ...selectProps }: OfficerSelectProps): ReactElement {
   const { data: officers = [], isPending, isLoadingError, refetch } = useBinOfficersQuery();
   const wardOfficers = officers.filter(({ wardNos }) => wardNo && wardNos.includes(wardNo));
   const otherOfficers = officers.filter((officer) => !wardOfficers.includes(officer));
 
   return (
-    <Select
+    <SearchSelect
       {...selectProps}
-      {...DROPDOWN_PROPS}
       label="Responsible officer"
-      placeholder="None: a supervisor assigns each complaint"
+      // Until the options have loaded, a chosen officer's name is missing too.
+      placeholder={selectProps.value ? undefined : NO_OFFICER_LABEL}
       flex={1}
-      searchable
-      selectFirstOptionOnChange
-      clearable
       loading={isPending}
-      nothingFoundMessage={isLoadingError ? "Can't load the officers. Open the list again to retry." : 'No match'}
+      error={isLoadingError ? "Can't load the officers. Open the list to retry." : selectProps.error}
       data={[
+        { value: '', label: NO_OFFICER_LABEL },
         { group: `Ward ${wardNo}`, items: wardOfficers.map(createOption) },
         { group: wardOfficers.length > 0 ? 'Other wards' : 'All officers', items: otherOfficers.map(createOption) },
       ]}
+      onChange={(officerUid) => onChange(officerUid || null)}
       onDropdownOpen={() => isLoadingError && refetch()}
-      onFocus={(event) => event.currentTarget.select()}
     />
   );
 }

@@ -2,7 +2,7 @@ import { Autocomplete, type AutocompleteProps } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { getFieldErrorMessage } from '../../../ui/errorMessages';
-import { DROPDOWN_PROPS } from './dropdownProps';
+import selectClasses from '../../../ui/FilterSelect.module.css';
 import { type FieldProps } from './TextField';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -19,7 +19,10 @@ export function SuggestionField<Values extends FieldValues, Output>({
   return (
     <Autocomplete
       {...field}
-      {...DROPDOWN_PROPS}
+      size="md"
+      withScrollArea={false}
+      comboboxProps={{ shadow: 'md' }}
+      classNames={{ options: selectClasses.options, option: selectClasses.option }}
       data={[...new Set(suggestions)].sort()}
       limit={MAX_SUGGESTION_COUNT}
       error={getFieldErrorMessage(fieldState.error)}
