@@ -1,8 +1,8 @@
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+// Connection exception, read-only server (after a failover), deadlock, insufficient resources, operator intervention.
+const UNAVAILABLE_SQLSTATE = /^(08|25006|40P01|53|57)/;
 const SOCKET_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)$/;
 // pg gives these errors no code.
 const DRIVER_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;

@@ -10,3 +10,12 @@ test('cancels a slow statement with an error that counts as unavailability', asy
 
   await expect(sql`select pg_sleep(10)`.execute(database)).rejects.toSatisfy(isDatabaseUnavailable);
 });
+
+test.for(['read_only_sql_transaction', 'deadlock_detected', 'disk_full'])(
+  'counts %s as unavailability',
+  async (conditionName, { testServer }) => {
+    const statement = sql.raw(`do $$ begin raise ${conditionName}; end $$`);
+
+    await expect(statement.execute(testServer.database)).rejects.toSatisfy(isDatabaseUnavailable);
+  },
+);
