@@ -39,7 +39,7 @@ export function UploadDialog(props: UploadDialogProps): ReactElement {
         )}
         <Group gap="sm" wrap="nowrap">
           <Text role="status" c="dimmed" flex={1}>
-            {status}
+            {mutation.isPending ? 'Saving…' : !mutation.error && status}
           </Text>
           <Button variant="light" disabled={mutation.isPending} onClick={onClose}>
             Cancel
