@@ -75,7 +75,7 @@ export function ContactsScreen(): ReactElement {
           // Each search starts at the top of its results.
           key={searchText}
           items={groupByDepartment(searchContacts(contacts, searchText))}
-          renderItem={(department) => <DepartmentCard department={department} />}
+          renderItem={(group) => <DepartmentCard group={group} />}
           placeholder={placeholder}
           onRefresh={contactsQuery.refetch}
         />

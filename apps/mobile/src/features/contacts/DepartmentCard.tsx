@@ -14,21 +14,20 @@ import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
 import { useDialer } from '../../ui/useDialer';
-import { buildMailUrl, type Department, getDialString } from './contactDirectory';
+import { buildMailUrl, type ContactGroup, getDialString } from './contactDirectory';
 
-export function DepartmentCard({ department }: { department: Department }): ReactElement {
-  return (
-    <Section title={department.id}>
-      <Card style={styles.card}>
-        {department.contacts.map((contact, index) => (
-          <Fragment key={contact.id}>
-            {index > 0 && <Divider />}
-            <ContactRow contact={contact} />
-          </Fragment>
-        ))}
-      </Card>
-    </Section>
+export function DepartmentCard({ group: { title, contacts } }: { group: ContactGroup }): ReactElement {
+  const card = (
+    <Card style={styles.card}>
+      {contacts.map((contact, index) => (
+        <Fragment key={contact.id}>
+          {index > 0 && <Divider />}
+          <ContactRow contact={contact} />
+        </Fragment>
+      ))}
+    </Card>
   );
+  return title === undefined ? card : <Section title={title}>{card}</Section>;
 }
 
 function ContactRow({ contact: { designation, phone, email } }: { contact: Contact }): ReactElement {

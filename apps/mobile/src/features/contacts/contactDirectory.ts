@@ -1,8 +1,13 @@
 import { type Contact, convertTeluguDigits, normalizeText } from '@civic/contract';
 
-export interface Department {
-  /** The department's name. */
+/** The list mounts a whole card at once. */
+const MAX_CARD_CONTACT_COUNT = 10;
+
+/** The contacts of one card: a department, or a part of a large one. */
+export interface ContactGroup {
   id: string;
+  /** The department's name, in its first group only. */
+  title: string | undefined;
   contacts: Contact[];
 }
 
@@ -16,9 +21,19 @@ export function searchContacts(contacts: readonly Contact[], searchText: string)
 }
 
 /** Keeps the order of `contacts`, which the city has chosen. */
-export function groupByDepartment(contacts: readonly Contact[]): Department[] {
-  const names = new Set(contacts.map(({ department }) => department));
-  return [...names].map((name) => ({ id: name, contacts: contacts.filter(({ department }) => department === name) }));
+export function groupByDepartment(contacts: readonly Contact[]): ContactGroup[] {
+  const groups: ContactGroup[] = [];
+  for (const name of new Set(contacts.map(({ department }) => department))) {
+    const departmentContacts = contacts.filter(({ department }) => department === name);
+    for (let offset = 0; offset < departmentContacts.length; offset += MAX_CARD_CONTACT_COUNT) {
+      groups.push({
+        id: `${offset} ${name}`,
+        title: offset === 0 ? name : undefined,
+        contacts: departmentContacts.slice(offset, offset + MAX_CARD_CONTACT_COUNT),
+      });
+    }
+  }
+  return groups;
 }
 
 /** Removes the separators that a tel: URL cannot hold. */
