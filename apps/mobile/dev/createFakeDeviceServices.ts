@@ -28,6 +28,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions): DeviceServ
     camera: createFakeCamera(settings, cameraSceneUri),
     clock: systemClock,
     datePicker: fakeDatePicker,
+    eventReporter: null,
     location: createFakeLocation(settings),
     map: null,
     network: createFakeNetwork(settings, apiUrl, fetch),

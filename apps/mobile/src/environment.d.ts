@@ -3,5 +3,6 @@ declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_API_URL?: string;
     EXPO_PUBLIC_API_PORT?: string;
+    EXPO_PUBLIC_MONITORING_URL?: string;
   }
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '@civic/contract';
 import { createContext, useContext } from 'react';
+import type { EventReporter } from '../monitoring/EventReporter';
 import type { CameraService } from './camera';
 import type { DatePickerService } from './datePicker';
 import type { LocationService } from './location';
@@ -17,6 +18,8 @@ export interface DeviceServices {
   camera: CameraService;
   clock: Clock;
   datePicker: DatePickerService;
+  /** Null if this build has no monitoring address. */
+  eventReporter: EventReporter | null;
   location: LocationService;
   /** Null if this build cannot mount a street map. */
   map: MapService | null;

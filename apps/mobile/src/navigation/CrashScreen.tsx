@@ -4,6 +4,7 @@ import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmergencyCallButton } from '../features/city/EmergencyCallButton';
+import { useRenderErrorReport } from '../monitoring/useRenderErrorReport';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
 import { HaloIcon } from '../ui/HaloIcon';
@@ -11,8 +12,9 @@ import { ScrollScreen } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
 
 /** Replaces the root layout, so it has no session and no query cache. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
+  useRenderErrorReport(error);
   const footer = (
     <ActionBar isPlain>
       <Button label={t('common.retry')} onPress={retry} />

@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PushMonitor } from '../features/notifications/PushMonitor';
 import { SosMonitor } from '../features/sos/SosMonitor';
 import { useOptionalSosAccount } from '../features/sos/useSos';
+import { UsageMonitor } from '../monitoring/UsageMonitor';
 import { SessionProvider } from '../session/SessionProvider';
 import { useSession } from '../session/useSession';
 import { useColors } from '../ui/theme';
@@ -26,6 +27,7 @@ export function RootLayout(): ReactElement | null {
             <GuardedStack />
             <SosMonitor />
             <PushMonitor />
+            <UsageMonitor />
           </SessionProvider>
           <ToastHost />
         </ThemeProvider>

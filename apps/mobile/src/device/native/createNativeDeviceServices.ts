@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '../deviceServices';
 import { nativeCamera } from './nativeCamera';
 import { nativeDatePicker } from './nativeDatePicker';
+import { createNativeEventReporter } from './nativeEventReporter';
 import { nativeLocation } from './nativeLocation';
 import { createNativeMap } from './nativeMap';
 import { createNativeNetwork } from './nativeNetwork';
@@ -18,6 +19,7 @@ export function createNativeDeviceServices(): DeviceServices {
     camera: nativeCamera,
     clock: systemClock,
     datePicker: nativeDatePicker,
+    eventReporter: createNativeEventReporter(process.env.EXPO_PUBLIC_MONITORING_URL),
     location: nativeLocation,
     map: createNativeMap(),
     network: createNativeNetwork(),

@@ -1,9 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
+import { useDeviceServices } from '../../device/deviceServices';
 import { translateError } from '../../i18n/errorMessages';
+import { createResolver } from '../../ui/fields/createResolver';
 import { showServerFieldErrors } from '../../ui/fields/showServerFieldErrors';
 
 type StringValues = Record<string, string>;
@@ -32,9 +33,11 @@ export interface AccountForm<Values> {
 export function useAccountForm<Values>(options: AccountFormOptions<Values>): AccountForm<Values> {
   const { schema, defaultValues, sendRequest, onSuccess, translateFailure = translateError } = options;
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(schema), mode: 'onTouched', defaultValues });
+  const { eventReporter } = useDeviceServices();
+  const form = useForm({ resolver: createResolver(schema), mode: 'onTouched', defaultValues });
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: sendRequest,
+    onMutate: () => eventReporter?.recordSubmit('account'),
     onError(error) {
       const hasFieldErrors = showServerFieldErrors(error, Object.keys(defaultValues), form.setError);
       if (!hasFieldErrors) form.setError('root', { message: translateFailure(t, error) });

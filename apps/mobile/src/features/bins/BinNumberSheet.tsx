@@ -1,10 +1,10 @@
 import { binLookupQuerySchema } from '@civic/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
+import { createResolver } from '../../ui/fields/createResolver';
 import { TextField } from '../../ui/fields/TextField';
 import { Sheet } from '../../ui/Sheet';
 
@@ -15,7 +15,7 @@ interface BinNumberSheetProps {
 
 export function BinNumberSheet({ onSubmit, onClose }: BinNumberSheetProps): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(binLookupQuerySchema), defaultValues: { code: '' } });
+  const form = useForm({ resolver: createResolver(binLookupQuerySchema), defaultValues: { code: '' } });
   const submitForm = form.handleSubmit(({ code }) => onSubmit(code));
   const footer = (
     <ActionBar isPlain>

@@ -3,6 +3,7 @@ import { spacing } from '@civic/theme';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/deviceServices';
 import { useConnection } from '../../session/useSession';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
@@ -14,10 +15,12 @@ import { cacheComplaint } from './complaintCache';
 /** A tap sends the rating, and a later tap replaces it. */
 export function RatingCard({ complaint }: { complaint: Complaint }): ReactElement {
   const { t } = useTranslation();
+  const { eventReporter } = useDeviceServices();
   const connection = useConnection();
   const queryClient = useQueryClient();
   const { mutate, variables, status } = useMutation({
     mutationFn: (rating: Rating) => rateComplaint(connection, complaint.id, { rating }),
+    onMutate: () => eventReporter?.recordSubmit('rating'),
     onSuccess: (ratedComplaint) => cacheComplaint(queryClient, ratedComplaint),
     // Requests of one scope run in order, so the last tap wins.
     scope: { id: `rating.${complaint.id}` },

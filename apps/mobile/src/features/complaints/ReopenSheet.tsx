@@ -6,7 +6,6 @@ import {
   MAX_REOPEN_COUNT,
   reopenComplaint,
 } from '@civic/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -18,6 +17,7 @@ import { useConnection } from '../../session/useSession';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/Chip';
+import { createResolver } from '../../ui/fields/createResolver';
 import { TextField } from '../../ui/fields/TextField';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
@@ -40,12 +40,14 @@ export function ReopenSheet({ complaint, isOpen, onClose }: ReopenSheetProps): R
   const { t } = useTranslation();
   const connection = useConnection();
   const queryClient = useQueryClient();
-  const [requestId] = useState(useDeviceServices().system.createUuid);
+  const { system, eventReporter } = useDeviceServices();
+  const [requestId] = useState(system.createUuid);
   const [preset, setPreset] = useState<(typeof PRESET_REASONS)[number] | null>(null);
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { details: '' } });
+  const form = useForm({ resolver: createResolver(formSchema), defaultValues: { details: '' } });
   const hasDetails = useWatch({ control: form.control, compute: ({ details }) => details.trim() !== '' });
   const { mutate, isPending, error } = useMutation({
     mutationFn: (reason: string) => reopenComplaint(connection, complaint.id, { id: requestId, reason }),
+    onMutate: () => eventReporter?.recordSubmit('reopen'),
     async onSuccess(reopenedComplaint) {
       onClose();
       await cacheComplaint(queryClient, reopenedComplaint);

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/deviceServices';
 import { translateError } from '../../i18n/errorMessages';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
@@ -24,7 +25,11 @@ interface FollowSheetProps {
 
 export function FollowSheet({ complaint, complaintForm, onClose }: FollowSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useMutation({ mutationFn: useFollowActions().startFollowing });
+  const { eventReporter } = useDeviceServices();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: useFollowActions().startFollowing,
+    onMutate: () => eventReporter?.recordSubmit('follow'),
+  });
 
   /** Not called if the sheet was closed during the request, so a form that the citizen returned to keeps its input. */
   function replaceForm(): void {

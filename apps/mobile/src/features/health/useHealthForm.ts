@@ -1,11 +1,11 @@
 import type { HealthUpdateContent } from '@civic/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useDeviceServices } from '../../device/deviceServices';
 import { useFormStorage } from '../../drafts/useFormStorage';
 import { useAccount } from '../../session/useSession';
+import { createResolver } from '../../ui/fields/createResolver';
 import { convertToFormValues, formValuesSchema, type HealthFormValues, validFormSchema } from './formValues';
 import { useHealthHistory } from './useHealthHistory';
 
@@ -28,7 +28,7 @@ export function useHealthForm(): HealthForm {
   const latestValues = useMemo(() => convertToFormValues(latestContent), [latestContent]);
   const [restoredValues, setRestoredValues] = useState(() => userStorage.getValue(STORAGE_KEY, formValuesSchema));
   const form = useForm<HealthFormValues, unknown, HealthUpdateContent>({
-    resolver: zodResolver(validFormSchema),
+    resolver: createResolver(validFormSchema),
     defaultValues: restoredValues ?? latestValues,
     mode: 'onTouched',
   });

@@ -8,8 +8,10 @@ import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { SirenIcon } from 'phosphor-react-native/src/icons/Siren';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
+import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/deviceServices';
 import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
@@ -33,6 +35,7 @@ const TOPICS = [
 /** Register shows this screen in a modal, which `onBack` closes. */
 export function PrivacyScreen({ onBack }: { onBack?: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { eventReporter } = useDeviceServices();
 
   return (
     <ScrollScreen header={<ScreenHeader title={t('privacy.title')} onBack={onBack} />}>
@@ -40,6 +43,12 @@ export function PrivacyScreen({ onBack }: { onBack?: () => void }): ReactElement
       {TOPICS.map(({ name, ...tileProps }) => (
         <TopicCard key={name} title={t(`privacy.${name}.title`)} text={t(`privacy.${name}.text`)} {...tileProps} />
       ))}
+      <TopicCard
+        icon={WrenchIcon}
+        tone="neutral"
+        title={t('privacy.monitoring.title')}
+        text={t(eventReporter ? 'privacy.monitoring.text' : 'privacy.monitoring.offText')}
+      />
       <Section title={t('privacy.deletionTitle')}>
         <DeletionSummary />
       </Section>

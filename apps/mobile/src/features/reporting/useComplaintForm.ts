@@ -1,5 +1,4 @@
 import { type ComplaintContent, complaintContentSchema } from '@civic/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { useDeviceServices } from '../../device/deviceServices';
 import { useDrafts } from '../../drafts/useDrafts';
 import { useFormStorage } from '../../drafts/useFormStorage';
 import { useAccount } from '../../session/useSession';
+import { createResolver } from '../../ui/fields/createResolver';
 import {
   type ComplaintFormValues,
   convertToContentInput,
@@ -16,7 +16,7 @@ import {
   hasUserInput,
 } from './formValues';
 
-const resolver = zodResolver(z.preprocess(convertToContentInput, complaintContentSchema));
+const resolver = createResolver(z.preprocess(convertToContentInput, complaintContentSchema));
 
 export interface ComplaintForm {
   form: UseFormReturn<ComplaintFormValues, unknown, ComplaintContent>;
@@ -35,7 +35,7 @@ export interface ComplaintForm {
 export function useComplaintForm(
   initialValues: Partial<ComplaintFormValues> & Pick<ComplaintFormValues, 'kind'>,
 ): ComplaintForm {
-  const { system } = useDeviceServices();
+  const { system, eventReporter } = useDeviceServices();
   const { userStorage, draftQueue } = useAccount();
   const { draftId } = useLocalSearchParams<{ draftId?: string }>();
   const draft = useDrafts('complaint').find(({ id }) => id === draftId);
@@ -63,6 +63,7 @@ export function useComplaintForm(
 
   async function queueComplaint(content: ComplaintContent): Promise<void> {
     const { id, photoIds } = form.getValues();
+    eventReporter?.recordSubmit('complaint');
     await draftQueue.submitDraft({ id, payload: { type: 'complaint', content }, photoIds });
     await discardStoredValues();
     // Replaces the form, so that Back never returns to it.

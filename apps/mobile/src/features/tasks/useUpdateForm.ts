@@ -1,5 +1,4 @@
 import { resolutionCodeSchema, type StatusUpdateContent, statusUpdateContentSchema } from '@civic/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
@@ -7,6 +6,7 @@ import { useDeviceServices } from '../../device/deviceServices';
 import { useDrafts } from '../../drafts/useDrafts';
 import { useFormStorage } from '../../drafts/useFormStorage';
 import { useAccount } from '../../session/useSession';
+import { createResolver } from '../../ui/fields/createResolver';
 import { goBack } from '../../ui/ScreenHeader';
 import { getUpdatableReports, type Task } from './groupTasks';
 
@@ -20,7 +20,7 @@ const formValuesSchema = z.object({
 
 export type UpdateFormValues = z.infer<typeof formValuesSchema>;
 
-const resolver = zodResolver(z.preprocess((values: UpdateFormValues) => values, statusUpdateContentSchema));
+const resolver = createResolver(z.preprocess((values: UpdateFormValues) => values, statusUpdateContentSchema));
 
 interface UpdateForm {
   form: UseFormReturn<UpdateFormValues, unknown, StatusUpdateContent>;
@@ -29,7 +29,7 @@ interface UpdateForm {
 }
 
 export function useUpdateForm(task: Task, status: StatusUpdateContent['status']): UpdateForm {
-  const { system } = useDeviceServices();
+  const { system, eventReporter } = useDeviceServices();
   const { draftQueue, photoDirectory, userStorage } = useAccount();
   const [{ id: firstId }] = task.reports;
   const storageKey = `form.task.${firstId}.${status}`;
@@ -57,6 +57,7 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
   }
 
   async function queueUpdates(content: StatusUpdateContent): Promise<void> {
+    eventReporter?.recordSubmit('statusUpdate');
     for (const { id, complaintId, kind, category, reopenCount } of getUpdatableReports(task, status)) {
       await draftQueue.submitDraft({
         id: system.createUuid(),

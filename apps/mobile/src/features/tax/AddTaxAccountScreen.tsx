@@ -1,5 +1,4 @@
 import { type AssessmentKey, assessmentKeySchema, lookUpAssessmentOwner, TAX_TYPES } from '@civic/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { Keyboard } from 'react-native';
 import { useConnection } from '../../session/useSession';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
+import { createResolver } from '../../ui/fields/createResolver';
 import { Field } from '../../ui/fields/Field';
 import { TextField } from '../../ui/fields/TextField';
 import { TileOption } from '../../ui/fields/TileOption';
@@ -26,7 +26,7 @@ export function AddTaxAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const connection = useConnection();
   const form = useForm({
-    resolver: zodResolver(assessmentKeySchema),
+    resolver: createResolver(assessmentKeySchema),
     defaultValues: DEFAULT_VALUES,
     mode: 'onTouched',
   });

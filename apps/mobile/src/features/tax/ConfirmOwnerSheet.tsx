@@ -2,6 +2,7 @@ import { type AssessmentOwner, createTaxAccount } from '@civic/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/deviceServices';
 import { useConnection } from '../../session/useSession';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
@@ -18,11 +19,13 @@ import { TAX_TILES } from './taxTiles';
 /** Shows the owner that a look-up found. On confirmation it saves the account and leaves the form. */
 export function ConfirmOwnerSheet({ owner, onClose }: { owner: AssessmentOwner; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { eventReporter } = useDeviceServices();
   const connection = useConnection();
   const queryClient = useQueryClient();
   const { ownerName, ...key } = owner;
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => createTaxAccount(connection, key),
+    onMutate: () => eventReporter?.recordSubmit('taxAccount'),
     async onSuccess(account) {
       await addCachedAccount(queryClient, account);
       showToast('success', t('tax.saved'));

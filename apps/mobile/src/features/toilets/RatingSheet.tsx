@@ -7,7 +7,6 @@ import {
   type ToiletFeedbackRequest,
   toiletFeedbackRequestSchema,
 } from '@civic/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -17,6 +16,7 @@ import { translateError } from '../../i18n/errorMessages';
 import { useConnection } from '../../session/useSession';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
+import { createResolver } from '../../ui/fields/createResolver';
 import { TextField } from '../../ui/fields/TextField';
 import { Column } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -39,9 +39,9 @@ export function RatingSheet({ toilet, isOpen, onClose, onRated }: RatingSheetPro
   const { t } = useTranslation();
   const connection = useConnection();
   const queryClient = useQueryClient();
-  const { system } = useDeviceServices();
+  const { system, eventReporter } = useDeviceServices();
   const [rating, setRating] = useState<Rating | null>(null);
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { comment: '' } });
+  const form = useForm({ resolver: createResolver(formSchema), defaultValues: { comment: '' } });
   const {
     mutate,
     isPending,
@@ -49,6 +49,7 @@ export function RatingSheet({ toilet, isOpen, onClose, onRated }: RatingSheetPro
     variables: previousFeedback,
   } = useMutation({
     mutationFn: (feedback: ToiletFeedbackRequest) => rateToilet(connection, toilet.id, feedback),
+    onMutate: () => eventReporter?.recordSubmit('rating'),
     onSuccess(toiletRating) {
       cacheToiletRating(queryClient, toiletRating);
       onRated();

@@ -4,8 +4,7 @@ import { defineStrings } from '../defineStrings';
 export const privacy = defineStrings(
   {
     title: 'Privacy notice',
-    intro:
-      'The city uses your details to provide the services in this app. The app has no advertising and no analytics.',
+    intro: 'The city uses your details to provide the services in this app. The app has no advertising.',
     account: {
       title: 'Your account',
       text: 'We keep your name, username, email, mobile number, area and language. Your password is kept in a form that nobody can read. We ask the citizen portal whether a new username is free, and pass it your sign-in details if no account here has that username or email. You can correct your details in Profile.',
@@ -46,11 +45,16 @@ export const privacy = defineStrings(
       title: 'On this phone',
       text: 'The app keeps your profile, what you last viewed and anything not yet sent, so that it works without internet. Signing out removes all of it.',
     },
+    monitoring: {
+      title: 'Crash reports and usage counts',
+      text: 'To find faults, the app tells the city’s monitoring service how often each screen is opened and each kind of form is sent, where the app crashed, and the versions of the app and of Android or iOS. These reports never hold your name, location, anything you typed, or an ID for you or your phone. The service can see your internet address, as any website can. The health screens report nothing.',
+      offText: 'This version of the app sends none.',
+    },
     deletionTitle: 'If you delete your account',
   },
   {
     title: 'గోప్యతా ప్రకటన',
-    intro: 'ఈ యాప్‌లోని సేవలు అందించడానికి నగరం మీ వివరాలను వాడుతుంది. యాప్‌లో వాణిజ్య ప్రకటనలు, వాడుక విశ్లేషణ లేవు.',
+    intro: 'ఈ యాప్‌లోని సేవలు అందించడానికి నగరం మీ వివరాలను వాడుతుంది. యాప్‌లో వాణిజ్య ప్రకటనలు లేవు.',
     account: {
       title: 'మీ ఖాతా',
       text: 'మీ పేరు, యూజర్‌నేమ్, ఈమెయిల్, మొబైల్ నంబర్, ప్రాంతం, భాషను భద్రపరుస్తాం. పాస్‌వర్డ్‌ను ఎవరూ చదవలేని రూపంలో ఉంచుతాం. కొత్త యూజర్‌నేమ్ ఖాళీగా ఉందా అని సిటిజన్ పోర్టల్‌ను అడుగుతాం. మీరిచ్చిన యూజర్‌నేమ్ లేదా ఈమెయిల్‌తో ఇక్కడ ఖాతా లేకపోతే, సైన్ ఇన్ వివరాలను పోర్టల్‌కు పంపుతాం. మీ వివరాలను ప్రొఫైల్‌లో సరిచేసుకోవచ్చు.',
@@ -90,6 +94,11 @@ export const privacy = defineStrings(
     phone: {
       title: 'ఈ ఫోన్‌లో',
       text: 'ఇంటర్నెట్ లేకున్నా పని చేయడానికి మీ ప్రొఫైల్, చివరిగా చూసినవి, ఇంకా పంపనివి యాప్‌లో ఉంటాయి. సైన్ అవుట్ చేస్తే ఇవన్నీ తొలగిపోతాయి.',
+    },
+    monitoring: {
+      title: 'క్రాష్ నివేదికలు, వాడుక లెక్కలు',
+      text: 'లోపాలను కనుగొనడానికి, ఏ స్క్రీన్ ఎన్నిసార్లు తెరిచారో, ఏ రకం ఫారం ఎన్నిసార్లు పంపారో, యాప్ ఎక్కడ ఆగిపోయిందో, యాప్ వెర్షన్, Android లేదా iOS వెర్షన్ ఏదో నగర పర్యవేక్షణ సేవకు యాప్ తెలుపుతుంది. ఈ నివేదికల్లో మీ పేరు, లొకేషన్, మీరు టైప్ చేసినవి, మిమ్మల్ని లేదా మీ ఫోన్‌ను గుర్తించే ID ఎప్పుడూ ఉండవు. ఏ వెబ్‌సైట్‌కైనా కనిపించినట్లే మీ ఇంటర్నెట్ చిరునామా ఆ సేవకు కనిపిస్తుంది. ఆరోగ్య స్క్రీన్‌ల నుండి ఏ నివేదికా వెళ్లదు.',
+      offText: 'యాప్ ఈ వెర్షన్ వీటిని పంపదు.',
     },
     deletionTitle: 'మీరు ఖాతాను తొలగిస్తే',
   },

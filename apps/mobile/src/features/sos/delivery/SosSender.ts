@@ -124,6 +124,11 @@ export class SosSender {
     await Promise.all([this.advanceAlert(), this.cancellationQueue.sendCancellations()]);
   }
 
+  hasUnsentRequest(): boolean {
+    const { alert } = this.store.getState();
+    return (alert !== null && isBeingSent(alert)) || this.cancellationQueue.store.getState().cancellations.length > 0;
+  }
+
   /** Ends all requests. The alert stays available for Call and SMS, and for "Send again" after the next sign-in. */
   handleRevocation(): void {
     this.cancellationQueue.stop();
