@@ -28,7 +28,7 @@ ${await renderQrCode(phoneUrl, { type: 'terminal', small: true })}
 Phone     ${phoneUrl} (scan the code with Expo Go, on the same Wi-Fi)
 Preview   http://localhost:${PREVIEW_PORT}
 Console   ${consoleUrl}
-API       http://localhost:${apiPort} (bin QR codes at /dev/bins, sent mail at /dev/mail)
+API       http://localhost:${apiPort} (sent mail at /dev/mail, push messages at /dev/push)
 
 ${formatDemoAccounts()}
 

@@ -4,7 +4,6 @@ import { createApp } from '../src/createApp';
 import { createErrorHandler } from '../src/http/errorHandler';
 import { parseRequest } from '../src/http/parseRequest';
 import { sendJson } from '../src/http/sendJson';
-import { renderBinLabelsPage } from './binLabelsPage';
 import type { DevDependencies } from './devDependencies';
 import { outagesSchema } from './fakes/outages';
 
@@ -24,10 +23,6 @@ export function createDevApp(dependencies: DevDependencies): Express {
 
   app.get('/dev/push', (_request, response) => {
     response.json({ items: dependencies.pushService.sentMessages, nextCursor: null });
-  });
-
-  app.get('/dev/bins', async (_request, response) => {
-    response.send(await renderBinLabelsPage(dependencies.database));
   });
 
   app.use(createApp(dependencies));

@@ -2,7 +2,6 @@ import closeWithGrace from 'close-with-grace';
 import { fileURLToPath } from 'node:url';
 import { exitOnStartupError } from '../src/StartupError';
 import { createDatabaseIfMissing } from './databases';
-import { formatDemoAccounts } from './demo/accounts';
 import { readDevSettings } from './settings';
 import { startDevServer } from './startDevServer';
 
@@ -22,7 +21,7 @@ async function main(): Promise<void> {
     if (err) console.error(err);
     await server.stop();
   });
-  console.log(`API listening on http://localhost:${server.port}\n\n${formatDemoAccounts()}\n`);
+  console.log(`API listening on http://localhost:${server.port}`);
 }
 
 await main().catch(exitOnStartupError);

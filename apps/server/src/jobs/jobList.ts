@@ -3,6 +3,7 @@ import { airQualityJobs } from '../features/airQuality/jobs';
 import { complaintJobs } from '../features/complaints/jobs';
 import { dashboardJobs } from '../features/dashboard/jobs';
 import { notificationJobs } from '../features/notifications/jobs';
+import { officialJobs } from '../features/officials/jobs';
 import { overviewJobs } from '../features/overview/jobs';
 import { photoJobs } from '../features/photos/jobs';
 import { pushJobs } from '../features/push/jobs';
@@ -12,6 +13,7 @@ import type { Job } from './job';
 
 export const JOBS: Job[] = [
   ...accountJobs,
+  ...officialJobs,
   ...complaintJobs,
   ...notificationJobs,
   ...pushJobs,

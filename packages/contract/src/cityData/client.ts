@@ -45,7 +45,7 @@ export function createCityRecord<Row extends CityRecord, Input extends object>(
 
 /** Whether a change was refused because someone else changed the same record or figure first. */
 export function isEditConflictError(error: unknown): boolean {
-  return hasErrorCode(error, 'invalidTransition');
+  return hasErrorCode(error, 'editConflict');
 }
 
 /** Rejects with an edit conflict if the record has changed since `version` was read. */

@@ -24,6 +24,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   cancelTooLate: 409,
   duplicateTaxAccount: 409,
   toiletAlreadyRated: 409,
+  editConflict: 409,
   lastAdministrator: 409,
   payloadTooLarge: 413,
   rateLimited: 429,

@@ -1,7 +1,6 @@
 import { idParamsSchema } from '@civic/contract';
 import { deleteExpiredRateLimits } from '../../http/rateLimit';
 import type { Job } from '../../jobs/job';
-import { officialJobs } from '../officials/jobs';
 import { deleteExpiredPasswordResets, RESET_MAIL_JOB_NAME, sendResetCode } from './passwordReset';
 import { deleteExpiredSessions } from './sessions';
 
@@ -10,7 +9,6 @@ export const accountJobs: Job[] = [
     name: RESET_MAIL_JOB_NAME,
     run: (dependencies, payload) => sendResetCode(dependencies, idParamsSchema.parse(payload).id),
   },
-  ...officialJobs,
   { name: 'deleteExpiredSessions', schedule: '20 * * * *', run: deleteExpiredSessions },
   { name: 'deleteExpiredPasswordResets', schedule: '25 * * * *', run: deleteExpiredPasswordResets },
   { name: 'deleteExpiredRateLimits', schedule: '*/15 * * * *', run: deleteExpiredRateLimits },

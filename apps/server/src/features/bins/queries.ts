@@ -1,8 +1,7 @@
-import { BIN_REPORT_INTERVAL_HOURS, type complaintSummarySchema, getBinIdKey, type Page } from '@civic/contract';
+import { BIN_REPORT_INTERVAL_HOURS, type complaintSummarySchema, getBinIdKey } from '@civic/contract';
 import { subHours } from 'date-fns/subHours';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
-import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { RequestError } from '../../http/RequestError';
 import { addPhotoUrls, SUMMARY_COLUMNS } from '../complaints/queries';
 import type { BinRow } from './tables';
@@ -31,9 +30,4 @@ export async function findRecentBinComplaint(
     .where('createdAt', '>', subHours(now, BIN_REPORT_INTERVAL_HOURS))
     .executeTakeFirst();
   return row ? addPhotoUrls(row) : null;
-}
-
-export async function selectBinPage(database: Database, cursor: string | undefined): Promise<Page<BinRow>> {
-  const query = database.selectFrom('bins').selectAll().orderBy('id').limit(PAGE_QUERY_LIMIT);
-  return createPage(await (cursor ? query.where('id', '>', cursor) : query).execute());
 }

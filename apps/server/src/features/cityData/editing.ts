@@ -14,5 +14,5 @@ export function runCityEdit<Result>(
 }
 
 export function createEditConflictError(id: string): RequestError {
-  return new RequestError('invalidTransition', `Record has changed since the caller read it: id=${id}`);
+  return new RequestError('editConflict', `Record has changed since the caller read it: id=${id}`);
 }
