@@ -1,8 +1,7 @@
-import express, { Router } from 'express';
+import express, { type Router } from 'express';
 import path from 'node:path';
 
-export function serveConsole(consoleDirectory: string): Router {
-  const router = Router();
+export function addConsoleRoutes(router: Router, consoleDirectory: string): void {
   router.get('/', (_request, response) => response.redirect('/console/'));
   // Asset file names contain a content hash.
   const assetOptions = { immutable: true, maxAge: '1y', fallthrough: false };
@@ -10,5 +9,4 @@ export function serveConsole(consoleDirectory: string): Router {
   router.get('/console{/*pagePath}', (_request, response) =>
     response.sendFile('index.html', { root: consoleDirectory }),
   );
-  return router;
 }

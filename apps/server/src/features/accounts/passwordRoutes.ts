@@ -1,5 +1,5 @@
 import { changePasswordRequestSchema, forgotPasswordRequestSchema, resetPasswordRequestSchema } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireSessionToken, requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -8,9 +8,7 @@ import { queueResetMail, redeemResetCode } from './passwordReset';
 import { replacePassword } from './profile';
 import { ACCOUNT_LIMITS, ADDRESS_LIMITS } from './rateLimits';
 
-export function createPasswordRoutes(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addPasswordRoutes(router: Router, dependencies: Dependencies): void {
   router.post('/auth/forgot', async (request, response) => {
     const { email } = parseRequest(forgotPasswordRequestSchema, request.body);
     await enforceRateLimit(dependencies, ADDRESS_LIMITS.resetRequest, getClientAddress(request));
@@ -34,6 +32,4 @@ export function createPasswordRoutes(dependencies: Dependencies): Router {
     await replacePassword(dependencies, { uid, token: requireSessionToken(request) }, body);
     response.sendStatus(204);
   });
-
-  return router;
 }

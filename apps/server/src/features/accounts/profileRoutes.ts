@@ -5,7 +5,7 @@ import {
   profileRequestSchema,
   userSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireRole, requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -14,9 +14,7 @@ import { confirmPassword } from './credentials';
 import { eraseAccount } from './deletion';
 import { replaceEmail, saveLanguage, saveProfile } from './profile';
 
-export function createProfileRoutes(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addProfileRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/me', async (request, response) => {
     sendJson(response, userSchema, await requireUser(dependencies, request));
   });
@@ -45,6 +43,4 @@ export function createProfileRoutes(dependencies: Dependencies): Router {
     await eraseAccount(dependencies, await confirmPassword(dependencies, { uid, password, fieldName: 'password' }));
     response.sendStatus(204);
   });
-
-  return router;
 }

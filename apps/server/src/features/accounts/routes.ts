@@ -1,15 +1,9 @@
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
-import { createDeletionPageRoutes } from './deletionPage/routes';
-import { createPasswordRoutes } from './passwordRoutes';
-import { createProfileRoutes } from './profileRoutes';
-import { createSessionRoutes } from './sessionRoutes';
 
-export function createAccountRoutes(dependencies: Dependencies): Router {
-  return Router().use(
-    createSessionRoutes(dependencies),
-    createPasswordRoutes(dependencies),
-    createProfileRoutes(dependencies),
-    createDeletionPageRoutes(dependencies),
-  );
+export function addAccountRoutes(router: Router, dependencies: Dependencies): void {
+  addSessionRoutes(router, dependencies);
+  addPasswordRoutes(router, dependencies);
+  addProfileRoutes(router, dependencies);
+  addDeletionPageRoutes(router, dependencies);
 }

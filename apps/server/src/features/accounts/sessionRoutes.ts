@@ -1,5 +1,5 @@
 import { registerRequestSchema, sessionSchema, signInRequestSchema, userSchema } from '@civic/contract';
-import { type Request, Router } from 'express';
+import type { Request, Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { getSessionCookieOptions, requireSessionToken, SESSION_COOKIE_NAME } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -12,8 +12,7 @@ import { createCitizen } from './registration';
 import { createSession, deleteSession } from './sessions';
 import type { UserRow } from './tables';
 
-export function createSessionRoutes(dependencies: Dependencies): Router {
-  const router = Router();
+export function addSessionRoutes(router: Router, dependencies: Dependencies): void {
   const cookieOptions = getSessionCookieOptions(dependencies);
 
   /** The lock keeps a sign-in that races with a password reset from creating a session after the revocation. */
@@ -49,8 +48,6 @@ export function createSessionRoutes(dependencies: Dependencies): Router {
     await deleteSession(dependencies, requireSessionToken(request));
     response.clearCookie(SESSION_COOKIE_NAME, cookieOptions).sendStatus(204);
   });
-
-  return router;
 }
 
 function parseSignInAttempt(request: Request): SignInAttempt {

@@ -1,14 +1,13 @@
 import { airQualitySchema, coordinatesQuerySchema, findNearestSensor, sensorSummaryListSchema } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
 import { selectSensorSummaries } from './queries';
 
-export function createAirQualityRoutes(dependencies: Dependencies): Router {
+export function addAirQualityRoutes(router: Router, dependencies: Dependencies): void {
   const { database, clock } = dependencies;
-  const router = Router();
 
   router.get('/air-quality', async (request, response) => {
     await requireUser(dependencies, request);
@@ -26,6 +25,4 @@ export function createAirQualityRoutes(dependencies: Dependencies): Router {
     await requireUser(dependencies, request);
     sendJson(response, sensorSummaryListSchema, { items: await selectSensorSummaries(database), nextCursor: null });
   });
-
-  return router;
 }

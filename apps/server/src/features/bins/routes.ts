@@ -1,5 +1,5 @@
 import { binLookupQuerySchema, binLookupSchema } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -7,9 +7,8 @@ import { sendJson } from '../../http/sendJson';
 import { findAddress } from '../city/geocoding';
 import { findRecentBinComplaint, getBinByCode } from './queries';
 
-export function createBinRoutes(dependencies: Dependencies): Router {
+export function addBinRoutes(router: Router, dependencies: Dependencies): void {
   const { database, clock } = dependencies;
-  const router = Router();
 
   router.get('/bins/lookup', async (request, response) => {
     const { uid } = await requireRole(dependencies, request, 'citizen');
@@ -18,6 +17,4 @@ export function createBinRoutes(dependencies: Dependencies): Router {
     const recentComplaint = await findRecentBinComplaint(database, { binId: bin.id, uid, now: clock.now() });
     sendJson(response, binLookupSchema, { ...bin, address, areaId, recentComplaint });
   });
-
-  return router;
 }

@@ -5,7 +5,7 @@ import {
   coordinatesQuerySchema,
   geocodeResultSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -13,9 +13,8 @@ import { sendJson } from '../../http/sendJson';
 import { findAddress } from './geocoding';
 import { selectAreas, selectCategories } from './queries';
 
-export function createCityRoutes(dependencies: Dependencies): Router {
+export function addCityRoutes(router: Router, dependencies: Dependencies): void {
   const { database, cityConfig } = dependencies;
-  const router = Router();
 
   router.get('/config', (_request, response) => sendJson(response, cityConfigSchema, cityConfig));
 
@@ -37,6 +36,4 @@ export function createCityRoutes(dependencies: Dependencies): Router {
       wardNo: match?.wardNo ?? null,
     });
   });
-
-  return router;
 }

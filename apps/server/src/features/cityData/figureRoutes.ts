@@ -1,5 +1,5 @@
 import { cityFiguresSchema, lightingRequestSchema, revenueInputSchema, revenueRequestSchema } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -7,9 +7,8 @@ import { sendJson } from '../../http/sendJson';
 import { selectLighting, selectRevenue } from '../dashboard/enteredFigures';
 import { changeLighting, changeRevenue } from './saveFigures';
 
-export function createFigureRoutes(dependencies: Dependencies): Router {
+export function addFigureRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   router.get('/staff/city-figures', async (request, response) => {
     await requirePermission(dependencies, request, 'editCityData');
@@ -35,6 +34,4 @@ export function createFigureRoutes(dependencies: Dependencies): Router {
     await changeLighting(dependencies, uid, parseRequest(lightingRequestSchema, request.body));
     response.sendStatus(204);
   });
-
-  return router;
 }

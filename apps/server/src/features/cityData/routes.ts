@@ -6,13 +6,12 @@ import {
   recordActivationSchema,
   recordVersionSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
-import { createFigureRoutes } from './figureRoutes';
 import { getRecord, selectRecordPage } from './queries';
 import type { RecordStore } from './recordStore';
 import { createRecord, setRecordActive, updateRecord } from './saveRecord';
@@ -22,35 +21,31 @@ import { categoryStore } from './stores/categoryStore';
 import { contactStore } from './stores/contactStore';
 import { poiStore } from './stores/poiStore';
 
-export function createCityDataRoutes(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addCityDataRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/staff/bin-officers', async (request, response) => {
     await requirePermission(dependencies, request, 'editCityData');
     const items = await selectBinOfficers(dependencies.database);
     sendJson(response, binOfficerListSchema, { items, nextCursor: null });
   });
 
-  return router.use(
-    createRecordRoutes(dependencies, binStore),
-    createRecordRoutes(dependencies, poiStore),
-    createRecordRoutes(dependencies, contactStore),
-    createRecordRoutes(dependencies, areaStore),
-    createRecordRoutes(dependencies, categoryStore),
-    createFigureRoutes(dependencies),
-  );
+  addRecordRoutes(router, dependencies, binStore);
+  addRecordRoutes(router, dependencies, poiStore);
+  addRecordRoutes(router, dependencies, contactStore);
+  addRecordRoutes(router, dependencies, areaStore);
+  addRecordRoutes(router, dependencies, categoryStore);
+  addFigureRoutes(router, dependencies);
 }
 
-function createRecordRoutes<Row extends CityRecord, Input>(
+function addRecordRoutes<Row extends CityRecord, Input>(
+  router: Router,
   dependencies: Dependencies,
   store: RecordStore<Row, Input>,
-): Router {
+): void {
   const { resource, idSchema, updateActivation } = store;
   const { path, recordSchema, inputSchema } = resource;
   const querySchema = cityListQuerySchema.extend({ cursor: idSchema.optional() });
   const pageSchema = createCityPageSchema(recordSchema);
   const paramsSchema = z.object({ id: idSchema });
-  const router = Router();
 
   router.get(path, async (request, response) => {
     await requirePermission(dependencies, request, 'editCityData');
@@ -88,6 +83,4 @@ function createRecordRoutes<Row extends CityRecord, Input>(
       sendJson(response, recordSchema, record);
     });
   }
-
-  return router;
 }

@@ -9,7 +9,7 @@ import {
   reopenRequestSchema,
   type User,
 } from '@civic/contract';
-import { type Response, Router } from 'express';
+import type { Response, Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -19,9 +19,8 @@ import { saveRating } from './saveRating';
 import { submitComplaint } from './submitComplaint';
 import { transitionComplaint } from './transitionComplaint';
 
-export function createComplaintRoutes(dependencies: Dependencies): Router {
+export function addComplaintRoutes(router: Router, dependencies: Dependencies): void {
   const { database, clock } = dependencies;
-  const router = Router();
 
   async function sendComplaint(response: Response, citizen: User, id: string): Promise<void> {
     const complaint = await getReadableComplaint(database, citizen, id);
@@ -63,6 +62,4 @@ export function createComplaintRoutes(dependencies: Dependencies): Router {
     await saveRating(database, citizen, id, parseRequest(ratingRequestSchema, request.body));
     await sendComplaint(response, citizen, id);
   });
-
-  return router;
 }

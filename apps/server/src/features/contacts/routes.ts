@@ -1,12 +1,10 @@
 import { contactListSchema } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireUser } from '../../http/authentication';
 import { sendJson } from '../../http/sendJson';
 
-export function createContactRoutes(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addContactRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/contacts', async (request, response) => {
     await requireUser(dependencies, request);
     const items = await dependencies.database
@@ -17,6 +15,4 @@ export function createContactRoutes(dependencies: Dependencies): Router {
       .execute();
     sendJson(response, contactListSchema, { items, nextCursor: null });
   });
-
-  return router;
 }

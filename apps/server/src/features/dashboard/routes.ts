@@ -1,12 +1,10 @@
 import { DASHBOARD_REVENUE_MONTH_COUNT, dashboardSchema, METRIC_KEYS } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireUser } from '../../http/authentication';
 import { sendJson } from '../../http/sendJson';
 
-export function createDashboardRoutes(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addDashboardRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/dashboard', async (request, response) => {
     await requireUser(dependencies, request);
     const rows = await dependencies.database.selectFrom('dashboardMetrics').selectAll().execute();
@@ -16,6 +14,4 @@ export function createDashboardRoutes(dependencies: Dependencies): Router {
     });
     sendJson(response, dashboardSchema, { items, nextCursor: null });
   });
-
-  return router;
 }

@@ -6,7 +6,7 @@ import {
   similarComplaintListSchema,
   similarComplaintsQuerySchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -15,9 +15,8 @@ import { addFollower, removeFollower } from './followers';
 import { getFollowedRecord, selectFollowedComplaints } from './queries';
 import { selectSimilarComplaints } from './similarComplaints';
 
-export function createFollowingRoutes(dependencies: Dependencies): Router {
+export function addFollowingRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   router.get('/similar-complaints', async (request, response) => {
     const { uid } = await requireRole(dependencies, request, 'citizen');
@@ -48,6 +47,4 @@ export function createFollowingRoutes(dependencies: Dependencies): Router {
     const { id } = parseRequest(idParamsSchema, request.params);
     sendJson(response, followedComplaintSchema, await getFollowedRecord(database, uid, id));
   });
-
-  return router;
 }

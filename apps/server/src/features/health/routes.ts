@@ -7,7 +7,7 @@ import {
   staffHealthQuerySchema,
   staffHealthUpdatePageSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission, requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -16,9 +16,8 @@ import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { appendHealthUpdate } from './appendHealthUpdate';
 import { selectHealthHistory, selectLatestHealthUpdates } from './queries';
 
-export function createHealthRoutes(dependencies: Dependencies): Router {
+export function addHealthRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   router.post('/health-updates', async (request, response) => {
     const citizen = await requireRole(dependencies, request, 'citizen');
@@ -58,6 +57,4 @@ export function createHealthRoutes(dependencies: Dependencies): Router {
     });
     sendJson(response, staffHealthUpdatePageSchema, page);
   });
-
-  return router;
 }

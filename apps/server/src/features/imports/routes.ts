@@ -6,7 +6,7 @@ import {
   importResultSchema,
 } from '@civic/contract';
 import { stringify } from 'csv-stringify/sync';
-import { Router } from 'express';
+import type { Router } from 'express';
 import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission } from '../../http/authentication';
@@ -22,9 +22,7 @@ const choicesSchema = z.object({
   mapping: z.string().transform(parseJson).pipe(columnMappingSchema).optional(),
 });
 
-export function createImportRoutes(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addImportRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/staff/imports/:dataset/template', async (request, response) => {
     await requirePermission(dependencies, request, 'editCityData');
     const { dataset } = parseRequest(importParamsSchema, request.params);
@@ -44,6 +42,4 @@ export function createImportRoutes(dependencies: Dependencies): Router {
     const result = await runImport(dependencies, { actorUid: uid, dataset, file, choices, isDryRun: dryRun });
     sendJson(response, importResultSchema, result);
   });
-
-  return router;
 }

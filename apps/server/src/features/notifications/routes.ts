@@ -4,16 +4,15 @@ import {
   notificationListQuerySchema,
   notificationPageSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
 import { markRead, selectNotifications } from './queries';
 
-export function createNotificationRoutes(dependencies: Dependencies): Router {
+export function addNotificationRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   router.get('/notifications', async (request, response) => {
     const user = await requireUser(dependencies, request);
@@ -27,6 +26,4 @@ export function createNotificationRoutes(dependencies: Dependencies): Router {
     await markRead(database, user.uid, id, parseRequest(markReadRequestSchema, request.body));
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -6,7 +6,7 @@ import {
   officialRequestSchema,
   officialSchema,
 } from '@civic/contract';
-import { type Request, Router } from 'express';
+import type { Request, Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -17,9 +17,8 @@ import { repeatInvitation } from './invitations';
 import { getOfficial, selectOfficials } from './queries';
 import { insertOfficial, updateOfficial } from './saveOfficial';
 
-export function createOfficialRoutes(dependencies: Dependencies): Router {
+export function addOfficialRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   async function authorizeAction(request: Request): Promise<StaffAction> {
     const actor = await requirePermission(dependencies, request, 'manageStaff');
@@ -60,6 +59,4 @@ export function createOfficialRoutes(dependencies: Dependencies): Router {
     await reactivateAccount(dependencies, action);
     sendJson(response, officialSchema, await getOfficial(database, action.uid));
   });
-
-  return router;
 }

@@ -1,5 +1,5 @@
 import { getPhotoUrl, idParamsSchema, MAX_UPLOAD_BYTES, uploadedPhotoSchema } from '@civic/contract';
-import { type Request, type Response, Router } from 'express';
+import { type Request, type Response, type Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -9,9 +9,7 @@ import type { PhotoVariant } from './imageProcessing';
 import { getPhotoPath } from './photoFiles';
 import { getReadablePhoto, storePhoto } from './service';
 
-export function createPhotoRoutes(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addPhotoRoutes(router: Router, dependencies: Dependencies): void {
   async function sendPhoto(request: Request, response: Response, variant: PhotoVariant): Promise<void> {
     const user = await requireUser(dependencies, request);
     const { id } = parseRequest(idParamsSchema, request.params);
@@ -31,6 +29,4 @@ export function createPhotoRoutes(dependencies: Dependencies): Router {
 
   router.get('/photos/:id', (request, response) => sendPhoto(request, response, 'full'));
   router.get('/photos/:id/thumbnail', (request, response) => sendPhoto(request, response, 'thumbnail'));
-
-  return router;
 }

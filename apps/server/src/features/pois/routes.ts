@@ -4,16 +4,15 @@ import {
   poiCatalogQuerySchema,
   poiCatalogResponseSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
 import { getCatalogVersion, selectActivePois, selectNearbyPois } from './queries';
 
-export function createPoiRoutes(dependencies: Dependencies): Router {
+export function addPoiRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   router.get('/pois', async (request, response) => {
     await requireUser(dependencies, request);
@@ -30,6 +29,4 @@ export function createPoiRoutes(dependencies: Dependencies): Router {
     const items = version === knownVersion ? null : await selectActivePois(database, kind);
     sendJson(response, poiCatalogResponseSchema, { version, items });
   });
-
-  return router;
 }

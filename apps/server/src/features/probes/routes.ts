@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import type { Router } from 'express';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
@@ -7,9 +7,7 @@ import { sendJson } from '../../http/sendJson';
 
 const probeSchema = z.object({ status: z.literal('ok') });
 
-export function createProbeRoutes({ database, logger }: Dependencies): Router {
-  const router = Router();
-
+export function addProbeRoutes(router: Router, { database, logger }: Dependencies): void {
   router.get('/healthz', (_request, response) => sendJson(response, probeSchema, { status: 'ok' }));
 
   router.get('/readyz', async (_request, response) => {
@@ -19,6 +17,4 @@ export function createProbeRoutes({ database, logger }: Dependencies): Router {
     });
     sendJson(response, probeSchema, { status: 'ok' });
   });
-
-  return router;
 }

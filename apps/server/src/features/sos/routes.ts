@@ -9,7 +9,7 @@ import {
   staffSosAlertPageSchema,
   staffSosAlertSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission, requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -20,9 +20,8 @@ import { acknowledgeAlert, closeAlert, resendAlert } from './operatorActions';
 import { getOwnAlert, getStaffAlert, selectActiveAlerts, selectAlertHistory } from './queries';
 import { switchToReservedPool } from './reservedPool';
 
-export function createSosRoutes(sharedDependencies: Dependencies): Router {
+export function addSosRoutes(router: Router, sharedDependencies: Dependencies): void {
   const dependencies = switchToReservedPool(sharedDependencies);
-  const router = Router();
 
   router.post('/sos-alerts', async (request, response) => {
     const citizen = await requireRole(dependencies, request, 'citizen');
@@ -89,6 +88,4 @@ export function createSosRoutes(sharedDependencies: Dependencies): Router {
     const { id } = parseRequest(idParamsSchema, request.params);
     sendJson(response, staffSosAlertSchema, await resendAlert(dependencies, operator, id));
   });
-
-  return router;
 }

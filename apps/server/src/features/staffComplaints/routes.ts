@@ -21,7 +21,7 @@ import {
   taskListQuerySchema,
   taskPageSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission, requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -37,9 +37,8 @@ import { countQueueViews, selectQueuePage } from './queue';
 import { sendExport } from './sendExport';
 import { selectTasks } from './tasks';
 
-export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
+export function addStaffComplaintRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   router.get('/staff/complaints', async (request, response) => {
     const official = await requireRole(dependencies, request, 'official');
@@ -131,8 +130,6 @@ export function createStaffComplaintRoutes(dependencies: Dependencies): Router {
     const query = parseRequest(taskListQuerySchema, request.query);
     sendJson(response, taskPageSchema, await selectTasks(database, official.uid, query));
   });
-
-  return router;
 }
 
 function convertToStatusChange(update: StatusUpdateRequest): StatusChange {

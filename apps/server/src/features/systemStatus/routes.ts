@@ -7,7 +7,7 @@ import {
   staffComplaintSchema,
   systemStatusListSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -17,9 +17,8 @@ import { requeueDeliveries, selectDeliveries } from './deliveries';
 import { resendComplaint } from './resendComplaint';
 import { selectSystemStatuses } from './statuses';
 
-export function createSystemStatusRoutes(dependencies: Dependencies): Router {
+export function addSystemStatusRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   router.get('/staff/systems', async (request, response) => {
     await requirePermission(dependencies, request, 'manageStaff');
@@ -47,6 +46,4 @@ export function createSystemStatusRoutes(dependencies: Dependencies): Router {
     await resendComplaint(dependencies, supervisor, id);
     sendJson(response, staffComplaintSchema, await getComplaintRecord(database, id));
   });
-
-  return router;
 }

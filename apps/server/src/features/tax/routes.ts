@@ -5,7 +5,7 @@ import {
   taxAccountSchema,
   taxSummarySchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -13,9 +13,7 @@ import { sendJson } from '../../http/sendJson';
 import { addTaxAccount, lookUpAssessment, markTaxAccountDeleted, unmarkTaxAccountDeleted } from './accounts';
 import { loadTaxSummary } from './summary';
 
-export function createTaxRoutes(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addTaxRoutes(router: Router, dependencies: Dependencies): void {
   router.post('/tax-accounts/lookup', async (request, response) => {
     const { uid } = await requireRole(dependencies, request, 'citizen');
     const key = parseRequest(assessmentKeySchema, request.body);
@@ -45,6 +43,4 @@ export function createTaxRoutes(dependencies: Dependencies): Router {
     await unmarkTaxAccountDeleted(dependencies, uid, parseRequest(idParamsSchema, request.params).id);
     response.status(204).end();
   });
-
-  return router;
 }

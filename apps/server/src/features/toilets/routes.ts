@@ -6,7 +6,7 @@ import {
   toiletRatingListSchema,
   toiletRatingSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission, requireRole, requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -14,9 +14,7 @@ import { sendJson } from '../../http/sendJson';
 import { selectToiletComments, selectToiletRatings } from './queries';
 import { submitFeedback } from './submitFeedback';
 
-export function createToiletRoutes(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addToiletRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/toilet-ratings', async (request, response) => {
     await requireUser(dependencies, request);
     sendJson(response, toiletRatingListSchema, { items: await selectToiletRatings(dependencies), nextCursor: null });
@@ -36,6 +34,4 @@ export function createToiletRoutes(dependencies: Dependencies): Router {
     const query = parseRequest(toiletCommentQuerySchema, request.query);
     sendJson(response, toiletCommentPageSchema, await selectToiletComments(dependencies.database, query));
   });
-
-  return router;
 }

@@ -4,7 +4,7 @@ import {
   wardBoundaryRequestSchema,
   wardCountSchema,
 } from '@civic/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission, requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
@@ -18,9 +18,8 @@ import { replaceWardPolygons, selectWardBoundaries } from './queries';
 import { readBoundaryFile } from './readBoundaryFile';
 import { buildWardPolygons, getPropertyError } from './wardPolygons';
 
-export function createWardBoundaryRoutes(dependencies: Dependencies): Router {
+export function addWardBoundaryRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   router.get('/staff/ward-boundaries', async (request, response) => {
     await requireRole(dependencies, request, 'official');
@@ -54,6 +53,4 @@ export function createWardBoundaryRoutes(dependencies: Dependencies): Router {
     await replaceWardPolygons(dependencies, uid, []);
     response.sendStatus(204);
   });
-
-  return router;
 }

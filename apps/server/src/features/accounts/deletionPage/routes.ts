@@ -1,5 +1,5 @@
 import { type Language, LANGUAGES, languageSchema, signInRequestSchema } from '@civic/contract';
-import express, { type Request, Router } from 'express';
+import express, { type Request, type Router } from 'express';
 import * as z from 'zod';
 import type { Dependencies } from '../../../dependencies';
 import { prepareErrorResponse } from '../../../http/errorHandler';
@@ -14,9 +14,8 @@ const formSchema = signInRequestSchema.extend({ confirmation: z.literal('on') })
 const enteredValuesSchema = z.object({ identifier: z.string() }).catch({ identifier: '' });
 
 /** Account deletion without the app, which both app stores require. It is a plain HTML form with no script. */
-export function createDeletionPageRoutes(dependencies: Dependencies): Router {
+export function addDeletionPageRoutes(router: Router, dependencies: Dependencies): void {
   const { cityConfig, logger } = dependencies;
-  const router = Router();
 
   router.get('/delete-account', (request, response) => {
     response.send(renderFormPage({ cityConfig, language: getLanguage(request) }, { identifier: '' }));
@@ -36,8 +35,6 @@ export function createDeletionPageRoutes(dependencies: Dependencies): Router {
   });
 
   router.get('/delete-account/fonts/:fileName', sendFont);
-
-  return router;
 }
 
 /** Returns the `language` query parameter, else the browser's preference, else English. */
