@@ -1,5 +1,9 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
+import { addDeletionPageRoutes } from './deletionPage/routes';
+import { addPasswordRoutes } from './passwordRoutes';
+import { addProfileRoutes } from './profileRoutes';
+import { addSessionRoutes } from './sessionRoutes';
 
 export function addAccountRoutes(router: Router, dependencies: Dependencies): void {
   addSessionRoutes(router, dependencies);

@@ -12,6 +12,7 @@ import type { Dependencies } from '../../dependencies';
 import { requirePermission } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
+import { addFigureRoutes } from './figureRoutes';
 import { getRecord, selectRecordPage } from './queries';
 import type { RecordStore } from './recordStore';
 import { createRecord, setRecordActive, updateRecord } from './saveRecord';
