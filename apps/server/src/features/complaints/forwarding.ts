@@ -3,7 +3,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { CitySystemError } from '../../integrations/citySystem';
 import type { Grievance } from '../../integrations/grievanceSystem';
-import { enqueueJob } from '../../jobs/job';
+import { enqueueJobs } from '../../jobs/job';
 import { notifyOwner } from '../notifications/complaintNotifications';
 import type { ComplaintRow } from './tables';
 
@@ -19,6 +19,10 @@ const MAX_RETRY_DELAY_MS = 300_000;
 
 export function getLeaseExpiry(now: Date, timeoutMs: number): Date {
   return addMilliseconds(now, timeoutMs + LEASE_MARGIN_MS);
+}
+
+export function enqueueForwarding(database: Database, ids: string[], runAt: Date): Promise<void> {
+  return enqueueJobs(database, { name: FORWARD_JOB_NAME, ids, runAt, isLowPriority: true });
 }
 
 /** Makes the submitting request's attempt, stores its result and releases the lease, which the caller must hold. */
@@ -81,7 +85,7 @@ async function recordFailure(
       .execute();
     if (isRefused) return;
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** forwardFailureCount, MAX_RETRY_DELAY_MS);
-    await enqueueJob(transaction, { name: FORWARD_JOB_NAME, id, runAt: addMilliseconds(clock.now(), delayMs) });
+    await enqueueForwarding(transaction, [id], addMilliseconds(clock.now(), delayMs));
   });
 }
 
@@ -129,5 +133,5 @@ export async function recoverExpiredLeases({ database, clock }: Dependencies): P
     .where('forwardState', '=', 'pending')
     .where('forwardLeaseExpiresAt', '<=', now)
     .execute();
-  for (const { id } of complaints) await enqueueJob(database, { name: FORWARD_JOB_NAME, id, runAt: now });
+  for (const { id } of complaints) await enqueueForwarding(database, [id], now);
 }

@@ -9,7 +9,7 @@ export const complaintJobs: Job[] = [
     name: FORWARD_JOB_NAME,
     run: (dependencies, payload) => retryForwarding(dependencies, idParamsSchema.parse(payload).id),
   },
-  { name: 'recoverExpiredLeases', schedule: '* * * * *', run: recoverExpiredLeases },
+  { name: 'recoverExpiredLeases', schedule: '* * * * *', runsAtStartup: true, run: recoverExpiredLeases },
   { name: 'escalateOverdueComplaints', schedule: '* * * * *', run: escalateOverdueComplaints },
   { name: 'sendClosingReminders', schedule: '*/10 * * * *', run: sendClosingReminders },
   { name: 'closeResolvedComplaints', schedule: '*/10 * * * *', run: closeResolvedComplaints },

@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJobs } from '../../jobs/job';
 import { RESET_MAIL_JOB_NAME } from '../accounts/passwordReset';
-import { clearRefusals, FORWARD_JOB_NAME } from '../complaints/forwarding';
+import { clearRefusals, enqueueForwarding } from '../complaints/forwarding';
 import { EMAIL_CHANGE_JOB_NAME } from '../officials/emailChangeNotice';
 import { INVITATION_JOB_NAME } from '../officials/invitations';
 import { SEND_PUSH_JOB_NAME } from '../push/deliveries';
@@ -53,7 +53,7 @@ const complaintQueue: DeliveryQueue = {
   readPermission: 'assignComplaints',
   async requeue(dependencies, ids) {
     await clearRefusals(dependencies, ids);
-    await enqueueJobs(dependencies.database, { name: FORWARD_JOB_NAME, ids, runAt: dependencies.clock.now() });
+    await enqueueForwarding(dependencies.database, ids, dependencies.clock.now());
     return ids.length;
   },
 };
