@@ -30,6 +30,7 @@ export * from './http/connection';
 export * from './http/errors';
 export * from './http/pagination';
 export * from './imports';
+export { MAX_RUPEES } from './money/rupeeAmount';
 export * from './money/rupees';
 export * from './notifications';
 export * from './officials';

@@ -1,6 +1,9 @@
 import { type FailureCause, getFailureCause, isRefusalStatus } from '@civic/contract';
 import type * as z from 'zod';
 
+/** Applies after decompression. It holds about 25,000 sensor readings. */
+const MAX_RESPONSE_BYTES = 5_000_000;
+
 export interface CitySystemEndpoint {
   baseUrl: string;
   apiKey: string;
@@ -48,6 +51,10 @@ export async function callCitySystem<Output>(
   const { method, path } = request;
   const { status, text } = await fetchText(endpoint, request);
   if (status >= 300) throw new CitySystemError(`${method} ${path} failed: status=${status}`, { status });
+  if (text === null) {
+    const message = `${method} ${path} returned more than ${MAX_RESPONSE_BYTES} bytes`;
+    throw new CitySystemError(message, { failureCause: 'malformedResponse' });
+  }
   try {
     return responseSchema.parse(text === '' ? undefined : JSON.parse(text));
   } catch {
@@ -59,7 +66,7 @@ export async function callCitySystem<Output>(
 async function fetchText(
   { baseUrl, apiKey }: CitySystemEndpoint,
   { method, path, pathParameters = {}, body, idempotencyKey, timeoutMs }: CitySystemRequest,
-): Promise<{ status: number; text: string }> {
+): Promise<{ status: number; text: string | null }> {
   const expandedPath = path.replace(/:(\w+)/g, (_match, name: string) =>
     encodeURIComponent(pathParameters[name] ?? ''),
   );
@@ -77,10 +84,22 @@ async function fetchText(
       redirect: 'manual',
       signal,
     });
-    return { status: response.status, text: await response.text() };
+    return { status: response.status, text: await readLimitedText(response) };
   } catch (cause) {
     const detail = signal.aborted ? `timed out: timeoutMs=${timeoutMs}` : 'could not connect';
     const failureCause = signal.aborted ? 'timeout' : 'unreachable';
     throw new CitySystemError(`${method} ${path} ${detail}`, { failureCause, cause });
   }
+}
+
+/** Returns null, and cancels the download, if the body exceeds MAX_RESPONSE_BYTES. */
+async function readLimitedText({ body }: { body: AsyncIterable<Uint8Array> | null }): Promise<string | null> {
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const chunk of body ?? []) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_RESPONSE_BYTES) return null;
+    chunks.push(chunk);
+  }
+  return new TextDecoder().decode(Buffer.concat(chunks));
 }

@@ -1,17 +1,21 @@
-import { type AssessmentKey, createTextSchema } from '@civic/contract';
+import { type AssessmentKey, createTextSchema, MAX_RUPEES } from '@civic/contract';
 import * as z from 'zod';
 import { callCitySystem, type CitySystemEndpoint, CitySystemError } from './citySystem';
 
 const MAX_OWNER_NAME_LENGTH = 500;
 const MAX_YEAR_LENGTH = 50;
 
-const lineSchema = z.object({ year: createTextSchema(1, MAX_YEAR_LENGTH), demand: z.number(), paid: z.number() });
+const amountSchema = z.number().min(-MAX_RUPEES).max(MAX_RUPEES);
+/** PostgreSQL has no year 0. */
+const dateSchema = z.iso.date().refine((date) => !date.startsWith('0000'));
+
+const lineSchema = z.object({ year: createTextSchema(1, MAX_YEAR_LENGTH), demand: amountSchema, paid: amountSchema });
 
 const assessmentSchema = z.object({
   assessmentNo: z.string(),
   ownerName: createTextSchema(1, MAX_OWNER_NAME_LENGTH),
-  outstanding: z.number(),
-  dueDate: z.iso.date().nullable().default(null),
+  outstanding: amountSchema,
+  dueDate: dateSchema.nullable().default(null),
   lines: z
     .array(lineSchema)
     .overwrite((lines) => lines.toSorted((first, second) => first.year.localeCompare(second.year))),

@@ -1,7 +1,7 @@
 import { createNumberSchema, parseGroupedNumber } from '../validation/numbers';
 
 /** One lakh crore. Paise stay exact in a double up to this amount. */
-const MAX_RUPEES = 1e12;
+export const MAX_RUPEES = 1e12;
 const LAKH_EXPONENT = 5;
 const CRORE_EXPONENT = 7;
 const AMOUNT = /^(?:₹|rs\.?|inr)?\s*([\d.,\s]*\d)\s*(?:(cr\.?|crores?)|(lakhs?|lacs?)|\/-)?$/i;

@@ -5,11 +5,18 @@ const TELUGU_ZERO_CODE_POINT = 0x0c66;
 // Zero-width space, direction marks and byte-order mark, which pasting from contacts and chat apps inserts.
 // The joiners U+200C and U+200D are absent: Telugu spelling uses them.
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+// Half of a surrogate pair, which a length limit leaves of an emoji. PostgreSQL refuses it in JSON.
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 // Control characters other than tab and line feed. PostgreSQL cannot store U+0000.
 const CONTROL_CHARACTER = /[^\t\n\u0020-\u007e\u00a0-\uffff]/;
 
 export function normalizeText(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '').replace(/\r\n?/g, '\n').normalize('NFC').trim();
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LONE_SURROGATE, '\ufffd')
+    .replace(/\r\n?/g, '\n')
+    .normalize('NFC')
+    .trim();
 }
 
 export function convertTeluguDigits(text: string): string {
