@@ -15,10 +15,16 @@ export function getPhotoPath({ id, uid }: PhotoKey, variant: PhotoVariant): stri
 }
 
 export async function writePhotoFiles(photoDirectory: string, photo: PhotoKey, images: PhotoImages): Promise<void> {
-  for (const variant of VARIANTS) {
-    const filePath = path.join(photoDirectory, getPhotoPath(photo, variant));
-    await mkdir(path.dirname(filePath), { recursive: true });
-    await writeFile(filePath, images[variant], { flush: true });
+  try {
+    for (const variant of VARIANTS) {
+      const filePath = path.join(photoDirectory, getPhotoPath(photo, variant));
+      await mkdir(path.dirname(filePath), { recursive: true });
+      await writeFile(filePath, images[variant], { flush: true });
+    }
+  } catch (error) {
+    // No row will refer to the files that were written, so neither a job nor an account deletion would delete them.
+    await Promise.allSettled([deletePhotoFiles(photoDirectory, photo)]);
+    throw error;
   }
 }
 

@@ -2,7 +2,7 @@ import { getActorRoles, type User } from '@civic/contract';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { enforceRateLimit, type RateLimit } from '../../http/rateLimit';
-import { createIdConflictError, createInputError, createNotFoundError } from '../../http/RequestError';
+import { createIdConflictError, createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
 import { isFeedPhoto } from '../feed/queries';
 import { createPhotoImages } from './imageProcessing';
 import { type PhotoKey, writePhotoFiles } from './photoFiles';
@@ -11,7 +11,7 @@ const UPLOAD_LIMIT: RateLimit = { name: 'photoUpload', maxRequestCount: 200, win
 
 /** Stores `upload` as `photo`. A repeat by the same user changes nothing, and is exempt from UPLOAD_LIMIT. */
 export async function storePhoto(dependencies: Dependencies, photo: PhotoKey, upload: Buffer): Promise<void> {
-  const { database, clock, photoDirectory } = dependencies;
+  const { database, clock, photoDirectory, logger } = dependencies;
   if (await isRepeatedUpload(database, photo)) return;
 
   await enforceRateLimit(dependencies, UPLOAD_LIMIT, photo.uid);
@@ -25,7 +25,10 @@ export async function storePhoto(dependencies: Dependencies, photo: PhotoKey, up
       .returning('id')
       .executeTakeFirst();
     if (!insertedRow && (await isRepeatedUpload(transaction, photo))) return;
-    await writePhotoFiles(photoDirectory, photo, images);
+    await writePhotoFiles(photoDirectory, photo, images).catch((error: unknown) => {
+      logger.error({ err: error, photoId: photo.id }, 'Writing the files of an upload failed');
+      throw new RequestError('serviceUnavailable', 'Photo storage unavailable');
+    });
   });
 }
 
