@@ -5,6 +5,7 @@ import type { Dependencies } from '../../../dependencies';
 import { prepareErrorResponse } from '../../../http/errorHandler';
 import { parseRequest } from '../../../http/parseRequest';
 import { getClientAddress } from '../../../http/rateLimit';
+import { MAX_BODY_BYTES, readBody } from '../../../http/readBody';
 import { verifyLocalCredentials } from '../credentials';
 import { eraseAccount } from '../deletion';
 import { sendFont } from './fonts';
@@ -21,9 +22,10 @@ export function addDeletionPageRoutes(router: Router, dependencies: Dependencies
     response.send(renderFormPage({ cityConfig, language: getLanguage(request) }, { identifier: '' }));
   });
 
-  router.post('/delete-account', express.urlencoded(), async (request, response) => {
+  router.post('/delete-account', async (request, response) => {
     const context = { cityConfig, language: getLanguage(request) };
     try {
+      await readBody(request, response, { parser: express.urlencoded(), maxBytes: MAX_BODY_BYTES });
       const { identifier, password } = parseRequest(formSchema, request.body);
       const attempt = { identifier, password, clientAddress: getClientAddress(request) };
       await eraseAccount(dependencies, await verifyLocalCredentials(dependencies, attempt));
