@@ -19,7 +19,7 @@ test('stores and forwards once what a phone repeats after a kill mid-request', a
   const interruptedRequests = Promise.allSettled([sendReports(instance.getConnection(citizen), reports)]);
   await citySystems.waitForStalledCalls(2);
 
-  await Promise.all([instance.kill(), interruptedRequests]);
+  await Promise.all([instance.killProcess(), interruptedRequests]);
   citySystems.state = 'up';
   await skipOneMinute(testServer);
   await sendReports((await startInstance()).getConnection(citizen), reports);
@@ -47,7 +47,7 @@ test.for([
   citySystems.state = 'stalled';
   await blockedJobs;
 
-  await instance.kill();
+  await instance.killProcess();
   citySystems.state = 'up';
   await skipOneMinute(testServer);
   await startInstance();

@@ -15,15 +15,15 @@ export function spawnServer(nodeArguments, settings) {
   const logEntries = [];
   createInterface(child.stdout).on('line', (line) => logEntries.push(JSON.parse(line)));
 
-  async function kill() {
+  async function killProcess() {
     child.kill('SIGKILL');
     await exitCode;
   }
-  onTestFinished(kill);
+  onTestFinished(killProcess);
   return {
     child,
     exitCode,
-    kill,
+    killProcess,
     logEntries,
     errorOutput: text(child.stderr),
     waitForLog: (prefix) => vi.waitUntil(() => logEntries.find(({ msg }) => msg.startsWith(prefix)), WAIT_OPTIONS),
