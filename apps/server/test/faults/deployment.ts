@@ -12,9 +12,6 @@ import { buildSettings, spawnServer, WAIT_OPTIONS } from '../support/productionS
 import { buildAlertRequest } from '../support/sos';
 import { test as serverTest } from '../support/testServer';
 
-/** These tests start processes and wait for their polling, which takes long on a busy machine. */
-export const PROCESS_TEST_TIMEOUT_MS = 120_000;
-
 /** `deployment` starts production processes on the test server's database. */
 export const test = serverTest
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 const UUID = /^[\da-f]{8}-[\da-f-]{27}$/;
 const ISO_DATE = /^\d{4}-\d\d-\d\d/;
-const UNKNOWN_UUID = '7d0f3c1e-52b4-4a86-9e07-1c5b8d2f6a93';
 
 const EDGE_NUMBERS = [0, -1, 0.5, 2 ** 31, 1e308, -1e308, 5e-324, 'NaN'];
 const EDGE_DATES = ['0000-01-01', '0001-01-01', '9999-12-31', '2099-02-30'];
@@ -33,7 +34,7 @@ function listEdgeCasesOfType(value) {
   if (Array.isArray(value)) return [[], Array(500).fill(value[0])];
   if (typeof value === 'number') return EDGE_NUMBERS;
   if (typeof value !== 'string') return ['text', {}];
-  if (UUID.test(value)) return [UNKNOWN_UUID, `${value}\0`];
+  if (UUID.test(value)) return [randomUUID(), `${value}\0`];
   if (ISO_DATE.test(value)) return EDGE_DATES.map((date) => value.replace(ISO_DATE, date));
   return [`${value}\0`, `${value}\ud800`, ...EDGE_STRINGS];
 }
