@@ -3,7 +3,14 @@ import { createStore, type StoreApi } from 'zustand';
 import type { PhotoDirectory } from '../device/photos';
 import type { UserStorage } from '../session/userStorage';
 import { ALREADY_RECEIVED_CODE, deliverDraft, type DeliveryOutcome } from './deliverDraft';
-import { type Draft, DRAFT_FORMAT_VERSION, type DraftPayload, draftSchema, getOrderingKey } from './draft';
+import {
+  type Draft,
+  DRAFT_FORMAT_VERSION,
+  type DraftPayload,
+  draftSchema,
+  getEditStorageKey,
+  getOrderingKey,
+} from './draft';
 import { type DraftServer, hasComplaintArrived } from './draftRequests';
 
 const KEY_PREFIX = 'draft.';
@@ -190,7 +197,7 @@ export class DraftQueue {
   private async removeDraft(id: string): Promise<void> {
     const { userStorage, photoDirectory } = this.dependencies;
     const photos = this.findDraft(id)?.photos ?? [];
-    await userStorage.removeValue(KEY_PREFIX + id);
+    await Promise.all([userStorage.removeValue(KEY_PREFIX + id), userStorage.removeValue(getEditStorageKey(id))]);
     this.store.setState(({ drafts }) => ({ drafts: drafts.filter((draft) => draft.id !== id) }));
     for (const photo of photos) photoDirectory.deletePhoto(photo.id);
   }

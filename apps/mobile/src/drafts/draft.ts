@@ -60,3 +60,8 @@ export function getOrderingKey({ id, payload }: Draft): string {
       return payload.type;
   }
 }
+
+/** Returns the user storage key of the form values that edit the draft `id`. They are deleted with the draft. */
+export function getEditStorageKey(id: string): string {
+  return `form.draft.${id}`;
+}

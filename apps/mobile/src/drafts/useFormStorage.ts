@@ -3,19 +3,18 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAccount } from '../session/useSession';
 
 /**
- * Stores a half-filled form under `storageKey` at each change, unless the key is null.
+ * Stores a half-filled form under `storageKey` at each change.
  * Returns a function that stops storing and deletes the stored values. Call it after a submission.
  */
 export function useFormStorage<Values extends FieldValues>(
   { subscribe }: Pick<UseFormReturn<Values>, 'subscribe'>,
-  storageKey: string | null,
+  storageKey: string,
   hasUserInput: (values: Values) => boolean,
 ): () => Promise<void> {
   const { userStorage } = useAccount();
   const isSubmittedRef = useRef(false);
 
   useEffect(() => {
-    if (storageKey === null) return;
     return subscribe({
       formState: { values: true },
       callback({ values }) {
@@ -31,6 +30,6 @@ export function useFormStorage<Values extends FieldValues>(
 
   return async () => {
     isSubmittedRef.current = true;
-    if (storageKey !== null) await userStorage.removeValue(storageKey);
+    await userStorage.removeValue(storageKey);
   };
 }

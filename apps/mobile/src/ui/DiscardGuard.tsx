@@ -5,14 +5,20 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Asks before the user goes back from a changed form whose input is not stored. Needs a FormProvider. */
-export function DiscardGuard(): ReactElement | null {
+interface DiscardGuardProps {
+  /** Whether the form opened with changes from an earlier visit. */
+  hasRestoredChanges?: boolean;
+  onDiscard?: () => Promise<void>;
+}
+
+/** Asks before going back discards a form's changes. Needs a FormProvider. */
+export function DiscardGuard({ hasRestoredChanges = false, onDiscard }: DiscardGuardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState();
   const [backAction, setBackAction] = useState<NavigationAction>();
 
-  usePreventRemove(isDirty, ({ data: { action } }) => {
+  usePreventRemove(isDirty || hasRestoredChanges, ({ data: { action } }) => {
     // Any other action is the app's own, after a submission.
     if (action.type === 'GO_BACK' || action.type === 'POP') setBackAction(action);
     else navigation.dispatch(action);
@@ -24,7 +30,10 @@ export function DiscardGuard(): ReactElement | null {
       title={t('drafts.discardTitle')}
       message={t('drafts.discardMessage')}
       confirmLabel={t('drafts.confirmDiscard')}
-      onConfirm={() => Promise.resolve(navigation.dispatch(backAction))}
+      onConfirm={async () => {
+        await onDiscard?.();
+        navigation.dispatch(backAction);
+      }}
       onClose={() => setBackAction(undefined)}
     />
   );

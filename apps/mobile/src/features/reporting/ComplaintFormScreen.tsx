@@ -27,7 +27,7 @@ export function ComplaintFormScreen({
   children,
 }: ComplaintFormScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { form, isRestored, resetForm } = complaintForm;
+  const { form, isRestored, isEditingDraft, resetForm, discardStoredValues } = complaintForm;
   return (
     <FormProvider {...form}>
       <FormScreen
@@ -44,7 +44,7 @@ export function ComplaintFormScreen({
         )}
         {children}
       </FormScreen>
-      {complaintForm.isEditingDraft && <DiscardGuard />}
+      {isEditingDraft && <DiscardGuard hasRestoredChanges={isRestored} onDiscard={discardStoredValues} />}
     </FormProvider>
   );
 }

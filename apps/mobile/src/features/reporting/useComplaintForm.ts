@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { useDeviceServices } from '../../device/deviceServices';
+import { getEditStorageKey } from '../../drafts/draft';
 import { useDrafts } from '../../drafts/useDrafts';
 import { useFormStorage } from '../../drafts/useFormStorage';
 import { useAccount } from '../../session/useSession';
@@ -22,7 +23,6 @@ export interface ComplaintForm {
   form: UseFormReturn<ComplaintFormValues, unknown, ComplaintContent>;
   /** Whether the form opened with the input of an earlier, unfinished visit. */
   isRestored: boolean;
-  /** Whether the form edits a draft. Such input is not stored until it is submitted. */
   isEditingDraft: boolean;
   resetForm: () => void;
   /** Call this before leaving a form whose input is no longer needed. */
@@ -31,7 +31,7 @@ export interface ComplaintForm {
   submitForm: () => Promise<void>;
 }
 
-/** With the route parameter `draftId` the form edits that paused draft. Otherwise it stores and restores its input. */
+/** The form stores and restores its input. With the route parameter `draftId` it edits that paused draft. */
 export function useComplaintForm(
   initialValues: Partial<ComplaintFormValues> & Pick<ComplaintFormValues, 'kind'>,
 ): ComplaintForm {
@@ -39,25 +39,28 @@ export function useComplaintForm(
   const { userStorage, draftQueue } = useAccount();
   const { draftId } = useLocalSearchParams<{ draftId?: string }>();
   const draft = useDrafts('complaint').find(({ id }) => id === draftId);
-  const storageKey = `form.${initialValues.kind}`;
+  const draftValues = draft && convertToFormValues(draft);
+  const storageKey = draftId ? getEditStorageKey(draftId) : `form.${initialValues.kind}`;
 
-  function createNewValues(): ComplaintFormValues {
-    return formValuesSchema.parse({ ...initialValues, id: system.createUuid() });
+  function createUnchangedValues(): ComplaintFormValues {
+    return draftValues ?? formValuesSchema.parse({ ...initialValues, id: system.createUuid() });
   }
 
-  const [restoredValues, setRestoredValues] = useState(() =>
-    draftId ? undefined : userStorage.getValue(storageKey, formValuesSchema),
-  );
-  const [defaultValues] = useState(() => (draft ? convertToFormValues(draft) : (restoredValues ?? createNewValues())));
+  function hasChanges(values: ComplaintFormValues): boolean {
+    return draftValues ? JSON.stringify(values) !== JSON.stringify(draftValues) : hasUserInput(values);
+  }
+
+  const [restoredValues, setRestoredValues] = useState(() => userStorage.getValue(storageKey, formValuesSchema));
+  const [defaultValues] = useState(() => restoredValues ?? createUnchangedValues());
   const form = useForm({ resolver, defaultValues, mode: 'onTouched' });
-  const discardStoredValues = useFormStorage(form, draftId ? null : storageKey, hasUserInput);
+  const discardStoredValues = useFormStorage(form, storageKey, hasChanges);
 
   useEffect(() => {
     if (draftId) return () => draftQueue.resumeDraft(draftId);
   }, [draftId, draftQueue]);
 
   function resetForm(): void {
-    form.reset(createNewValues());
+    form.reset(createUnchangedValues());
     setRestoredValues(undefined);
   }
 
