@@ -1,4 +1,4 @@
-import { getCurrentUser, listNotifications } from '@civic/contract';
+import { getCurrentUser, listNotifications, signOut } from '@civic/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createCitizen, createOfficer, reportIssue, resolveComplaint, signInUser } from './support/api';
 import { assignToOfficer } from './support/assignment';
@@ -204,6 +204,18 @@ describe('push', () => {
     await screen.findByText('MVP Colony, Ward 18');
 
     expect(screen.getByText('Hello, Lakshmi')).toBeOnTheScreen();
+  });
+
+  test('removes the displayed messages when the server ends the session', async () => {
+    const citizen = await createCitizen();
+    const device = createFakeDevice();
+    const unregister = jest.spyOn(device.services.push, 'unregister');
+    await signOut(citizen.connection);
+
+    await renderSignedInApp(citizen, { device });
+
+    await screen.findByRole('button', { name: 'Register' });
+    expect(unregister).toHaveBeenCalledTimes(1);
   });
 
   test('ends the session of an offline sign-out, and so its token, when the network returns', async () => {

@@ -29,13 +29,15 @@ export async function openAccount(
   return account;
 }
 
-export async function deleteAccountData(account: Account): Promise<void> {
+type AccountData = Pick<Account, 'userStorage' | 'photoDirectory'>;
+
+export async function deleteAccountData(account: AccountData): Promise<void> {
   await account.userStorage.removeAllValues();
   deleteUnreferencedPhotos(account);
 }
 
 /** Safe only while no form is open: an open form may hold a photo that no stored value refers to yet. */
-function deleteUnreferencedPhotos({ userStorage, photoDirectory }: Account): void {
+function deleteUnreferencedPhotos({ userStorage, photoDirectory }: AccountData): void {
   for (const photoId of photoDirectory.listPhotoIds()) {
     if (!userStorage.containsText(photoId)) photoDirectory.deletePhoto(photoId);
   }

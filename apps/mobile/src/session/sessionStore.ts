@@ -71,6 +71,7 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
     } else {
       stopBackgroundWork();
     }
+    if (!session) void push?.unregister();
     await (session ? saveSession(deviceServices, session) : deleteSession(deviceServices));
     await previousScope.queryCache.destroy();
     const scope = await openScope(session);
@@ -110,7 +111,6 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
       await enqueueSignOut(deviceServices, connection.token).catch(
         () => void signOut(connection).catch(() => undefined),
       );
-    void push?.unregister();
     await replaceScope(null, false);
   }
 

@@ -16,6 +16,14 @@ export interface UserStorage {
   removeAllValues: () => Promise<void>;
 }
 
+/** Lists the keys of every user who has data on this phone. */
+export async function listUserKeys(storage: Storage): Promise<{ uid: string; key: string }[]> {
+  return (await storage.getAllKeys()).flatMap((storageKey) => {
+    const [, uid, key] = /^user\.(.+?)\.(.+)$/.exec(storageKey) ?? [];
+    return uid && key ? { uid, key } : [];
+  });
+}
+
 export async function openUserStorage(storage: Storage, uid: string): Promise<UserStorage> {
   const userPrefix = `user.${uid}.`;
   const textsByKey = new Map<string, string>();

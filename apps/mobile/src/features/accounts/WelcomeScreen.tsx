@@ -21,6 +21,7 @@ import { TileRow } from '../../ui/TileRow';
 import { useCityConfig } from '../city/cityQueries';
 import { EmergencyCallButton } from '../city/EmergencyCallButton';
 import { LanguageSwitch } from './LanguageSwitch';
+import { RetainedDataNotice } from './RetainedDataNotice';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export function WelcomeScreen(): ReactElement {
   return (
     <BrandScreen banner={<WelcomeBanner />} footer={footer}>
       <Column gap="lg" style={styles.features}>
+        <RetainedDataNotice />
         <TileRow
           icon={MegaphoneIcon}
           tone="warning"

@@ -19,6 +19,9 @@ export const drafts = defineStrings(
     deleteTitle: 'Delete from this phone?',
     deleteMessage: 'The app will stop trying to send it. This cannot be undone.',
     confirmDelete: 'Yes, delete',
+    retained: 'This phone holds items from an earlier sign-in. Sign in to continue with them.',
+    deleteRetainedMessage:
+      'This removes unsent items, their photos and SOS details for everyone who was signed in here. It cannot be undone.',
   },
   {
     waiting: 'పంపాల్సి ఉంది',
@@ -38,5 +41,7 @@ export const drafts = defineStrings(
     deleteTitle: 'ఈ ఫోన్ నుండి తొలగించాలా?',
     deleteMessage: 'యాప్ దీన్ని పంపడం ఆపేస్తుంది. దీన్ని తిరిగి పొందలేరు.',
     confirmDelete: 'అవును, తొలగించండి',
+    retained: 'గతంలో సైన్ ఇన్ చేసినప్పటి అంశాలు ఈ ఫోన్‌లో ఉన్నాయి. వాటిని కొనసాగించడానికి సైన్ ఇన్ చేయండి.',
+    deleteRetainedMessage: 'ఇక్కడ సైన్ ఇన్ చేసిన వారందరి పంపని అంశాలు, వాటి ఫోటోలు, SOS వివరాలు తొలగిపోతాయి. వీటిని తిరిగి పొందలేరు.',
   },
 );
