@@ -7,16 +7,18 @@ export const FAKE_POSITION = { lat: 17.7447, lng: 83.3365 };
 /** In Dwaraka Nagar, ward 27. */
 export const FAKE_LAST_KNOWN_POSITION = { lat: 17.7268, lng: 83.3069 };
 const LAST_KNOWN_FIX_AGE_MS = 20 * 60_000;
+const ACCURACY_M_BY_SETTING: Partial<Record<string, number>> = { allowed: 12, inaccurate: 350, approximate: 2_000 };
 
 export function createFakeLocation(settings: FakeSettingsStore): LocationService {
   return {
     ...createFakePermission(() => settings.getState().location),
+    isApproximate: () => Promise.resolve(settings.getState().location === 'approximate'),
     isEnabled: () => Promise.resolve(settings.getState().location !== 'switchedOff'),
     getCurrentFix(timeoutMs) {
       const { location } = settings.getState();
       if (location === 'noSignal') return new Promise((resolve) => setTimeout(() => resolve(null), timeoutMs));
-      if (location !== 'allowed' && location !== 'inaccurate') return Promise.resolve(null);
-      return Promise.resolve({ ...FAKE_POSITION, accuracyM: location === 'inaccurate' ? 350 : 12 });
+      const accuracyM = ACCURACY_M_BY_SETTING[location];
+      return Promise.resolve(accuracyM ? { ...FAKE_POSITION, accuracyM } : null);
     },
     getLastKnownFix() {
       const { location, lastKnownFix } = settings.getState();

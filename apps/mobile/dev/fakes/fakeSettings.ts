@@ -3,7 +3,9 @@ import type { StoreApi } from 'zustand';
 
 /** The conditions that the fake device services simulate. */
 export const fakeSettingsSchema = z.object({
-  location: z.enum(['allowed', 'inaccurate', 'denied', 'blocked', 'switchedOff', 'noSignal']).default('allowed'),
+  location: z
+    .enum(['allowed', 'inaccurate', 'approximate', 'denied', 'blocked', 'switchedOff', 'noSignal'])
+    .default('allowed'),
   lastKnownFix: z.enum(['none', 'old']).default('none'),
   camera: z.enum(['allowed', 'denied', 'blocked']).default('allowed'),
   notifications: z.enum(['notAsked', 'allowed', 'denied', 'blocked']).default('notAsked'),

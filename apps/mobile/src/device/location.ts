@@ -12,6 +12,8 @@ export interface TimedLocationFix extends LocationFix {
 }
 
 export interface LocationService extends PermissionService {
+  /** Whether the permission is granted for an approximate position only, which can be kilometres off. */
+  isApproximate: () => Promise<boolean>;
   /** Whether the phone's location switch is on. */
   isEnabled: () => Promise<boolean>;
   /** Shows no dialog. Resolves with null if there is no fix within `timeoutMs`. */

@@ -1,5 +1,5 @@
 import { spacing } from '@civic/theme';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from './theme';
@@ -24,17 +24,19 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   );
 }
 
-export function ScrollScreen({
-  onRefresh,
-  children,
-  ...screenProps
-}: ScreenProps & { onRefresh?: () => Promise<unknown> }): ReactElement {
+interface ScrollScreenProps extends ScreenProps {
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function ScrollScreen({ onRefresh, scrollRef, children, ...screenProps }: ScrollScreenProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
   const contentStyle = useScrollContentStyle();
   return (
     <Screen {...screenProps}>
       {/* A sheet is a descendant of this view, which would otherwise take the first tap to close the keyboard. */}
       <ScrollView
+        ref={scrollRef}
         contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

@@ -52,3 +52,34 @@ test.each([
 
   expect(await nativeLocation.getPermission()).toBe(expectedState);
 });
+
+test.each([
+  [{ granted: true, android: { accuracy: 'coarse' } }, true],
+  [{ granted: true, android: { accuracy: 'fine' } }, false],
+  [{ granted: true, ios: { accuracy: 'reduced' } }, true],
+  [{ granted: true, ios: { accuracy: 'full' } }, false],
+  [{ granted: false, ios: { accuracy: 'reduced' } }, false],
+])('reads the permission %j as approximate: %s', async (response, isApproximate) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue(response);
+
+  expect(await nativeLocation.isApproximate()).toBe(isApproximate);
+});
+
+describe('within a timeout of 90 s', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    { failureDelayMs: 30_000, requestCount: 3 },
+    { failureDelayMs: 100, requestCount: 1 },
+  ])('makes $requestCount requests that fail after $failureDelayMs ms', async ({ failureDelayMs, requestCount }) => {
+    Location.getCurrentPositionAsync
+      .mockClear()
+      .mockImplementation(() => new Promise((_resolve, reject) => setTimeout(reject, failureDelayMs)));
+
+    nativeLocation.getCurrentFix(90_000);
+    await jest.runAllTimersAsync();
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(requestCount);
+  });
+});

@@ -1,5 +1,6 @@
 import { acknowledgeSosAlert, closeSosAlert } from '@civic/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { FAKE_POSITION } from '../../dev/fakes/fakeLocation';
 import { injectFault } from '../support/fakeDevice';
 import { changeSettings, pressButton, pressControl, restartApp } from '../support/renderApp';
@@ -119,7 +120,37 @@ describe('location', () => {
   });
 });
 
+describe('an approximate location permission', () => {
+  test('leads from Home to the system settings if no dialog makes it precise', async () => {
+    const { device } = await renderHome({ location: 'approximate' });
+
+    await pressButton('Make it precise');
+
+    await waitFor(() => expect(device.systemActions).toEqual(['openSettings']));
+  });
+
+  test('can be made precise after the alert, which then gets the better position', async () => {
+    const { citizen, device } = await renderHome({ location: 'approximate' });
+    device.services.location.requestPermission = async () => device.settings.setState({ location: 'allowed' });
+    await raiseDogBite('Alert sent');
+
+    await pressButton('Make it precise');
+
+    await waitFor(async () => expect(await listServerAlerts(citizen)).toMatchObject([{ accuracyM: 12 }]));
+  });
+});
+
 describe('a sent alert', () => {
+  test('scrolls to its new headline when its status changes', async () => {
+    const { citizen } = await renderHome();
+    await raiseDogBite('Alert sent');
+    await acknowledgeAlert(citizen);
+    const scrollTo = ScrollView.prototype.scrollTo.mockClear();
+
+    await screen.findByText('Acknowledged');
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false }));
+  });
   test('shows Acknowledged by itself', async () => {
     const { citizen } = await renderHome();
     await raiseDogBite('Alert sent');

@@ -3,24 +3,45 @@ import { Linking, Platform } from 'react-native';
 import type { LocationFix, LocationService, TimedLocationFix } from '../location';
 import { convertPermission } from './nativePermission';
 
+/** A request that fails sooner than this has not searched: the permission, the switch or the provider is missing. */
+const MIN_SEARCH_DURATION_MS = 5_000;
+
 export const nativeLocation: LocationService = {
   getPermission: () => Location.getForegroundPermissionsAsync().then(convertPermission),
   requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertPermission),
+  isApproximate,
   isEnabled: Location.hasServicesEnabledAsync,
   getCurrentFix,
   getLastKnownFix,
   promptToEnable,
 };
 
-/** expo-location has no timeout option, and its default accuracy is about 100 m. */
+async function isApproximate(): Promise<boolean> {
+  const { granted, android, ios } = await Location.getForegroundPermissionsAsync();
+  return granted && (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced');
+}
+
+/** expo-location has no timeout option. */
 function getCurrentFix(timeoutMs: number): Promise<LocationFix | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), timeoutMs);
-    void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false })
-      .then(({ coords }) => resolve(convertToFix(coords)))
-      .catch(() => resolve(null))
+    void searchForFix(performance.now() + timeoutMs)
+      .then(resolve)
       .finally(() => clearTimeout(timer));
   });
+}
+
+/** Both platforms abandon a request by themselves, before a receiver without mobile data may have its first fix. */
+async function searchForFix(deadlineMs: number): Promise<LocationFix | null> {
+  const startMs = performance.now();
+  try {
+    // The default accuracy is about 100 m.
+    const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+    return convertToFix((await Location.getCurrentPositionAsync(options)).coords);
+  } catch {
+    const nowMs = performance.now();
+    return nowMs - startMs >= MIN_SEARCH_DURATION_MS && nowMs < deadlineMs ? searchForFix(deadlineMs) : null;
+  }
 }
 
 async function getLastKnownFix(): Promise<TimedLocationFix | null> {

@@ -10,14 +10,16 @@ export function LocationOffer(): ReactElement | null {
   const remedy = useLocationRemedy();
   if (!remedy) return null;
 
+  const dismissalKey = remedy.isApproximate ? 'sos.isPrecisionOfferDismissed' : 'sos.isLocationOfferDismissed';
   return (
     <OfferCard
-      dismissalKey="sos.isLocationOfferDismissed"
+      key={dismissalKey}
+      dismissalKey={dismissalKey}
       icon={GpsSlashIcon}
       tone="warning"
       title={t('sos.locationOffer.title')}
-      description={t('sos.locationOffer.message')}
-      action={remedy}
+      description={t(remedy.isApproximate ? 'sos.locationOffer.approximateMessage' : 'sos.locationOffer.message')}
+      action={remedy.action}
     />
   );
 }

@@ -11,7 +11,7 @@ import {
   needsBetterFix,
 } from './delivery/localAlert';
 import { useSmsBackup } from './useSmsBackup';
-import { useOptionalSosAccount, useSosAccount, useSosState } from './useSos';
+import { useActiveAlerts, useOptionalSosAccount, useSosAccount, useSosState } from './useSos';
 
 const PHASE_HAPTICS: Partial<Record<AlertPhase, 'success' | 'warning'>> = {
   retrying: 'warning',
@@ -46,8 +46,8 @@ function useSynchronizationTriggers(): void {
 function useWakeLock(): void {
   const { wakeLock, clock } = useDeviceServices();
   // Each status poll changes this state, so the deadline is checked again.
-  const { alert, isSessionRevoked } = useSosState();
-  const isNeeded = alert !== null && !isSessionRevoked && needsWakeLock(alert, clock.now().getTime());
+  const { isSessionRevoked } = useSosState();
+  const isNeeded = useActiveAlerts().some((alert) => needsWakeLock(alert, clock.now().getTime())) && !isSessionRevoked;
   useEffect(() => (isNeeded ? wakeLock.acquireLock() : undefined), [isNeeded, wakeLock]);
 }
 
@@ -61,7 +61,7 @@ function usePhaseHaptics(): void {
   useEffect(
     () =>
       sosSender.store.subscribe(({ alert }, { alert: previousAlert }) => {
-        if (!alert || !previousAlert || getPhase(alert) === getPhase(previousAlert)) return;
+        if (!alert || alert.id !== previousAlert?.id || getPhase(alert) === getPhase(previousAlert)) return;
         const haptic = PHASE_HAPTICS[getPhase(alert)];
         if (haptic) system.playHaptic(haptic);
       }),

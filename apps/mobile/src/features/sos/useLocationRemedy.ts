@@ -4,10 +4,16 @@ import { useDeviceServices } from '../../device/deviceServices';
 import type { LocationService } from '../../device/location';
 import { requestPermissionOrOpenSettings } from '../../device/permission';
 
-type LocationRemedy = 'requestPermission' | 'openSettings' | 'enableLocation';
+type LocationRemedy = 'requestPermission' | 'openSettings' | 'enableLocation' | 'requestPrecision';
 
-/** Returns the action that lets an alert include a position, or undefined if none is needed. */
-export function useLocationRemedy(): { label: string; onPress: () => void } | undefined {
+interface RemedyOffer {
+  /** Whether the phone gives a position, but only an approximate one. */
+  isApproximate: boolean;
+  action: { label: string; onPress: () => void };
+}
+
+/** Returns the action that lets an alert include a precise position, or undefined if none is needed. */
+export function useLocationRemedy(): RemedyOffer | undefined {
   const { t } = useTranslation();
   const { location, system } = useDeviceServices();
   const { data: remedy, refetch } = useQuery({
@@ -18,17 +24,29 @@ export function useLocationRemedy(): { label: string; onPress: () => void } | un
     gcTime: 0,
   });
 
+  /** iOS has no dialog for this, and Android does not report whether it has shown its own. */
+  async function requestPrecision(): Promise<void> {
+    await location.requestPermission();
+    if (await location.isApproximate()) await system.openSettings();
+  }
+
   async function applyRemedy(): Promise<void> {
     if (remedy === 'enableLocation') await location.promptToEnable();
+    else if (remedy === 'requestPrecision') await requestPrecision();
     else await requestPermissionOrOpenSettings(location, system.openSettings);
     await refetch();
   }
 
-  return remedy ? { label: t(`sos.locationOffer.${remedy}`), onPress: () => void applyRemedy() } : undefined;
+  if (!remedy) return undefined;
+  return {
+    isApproximate: remedy === 'requestPrecision',
+    action: { label: t(`sos.locationOffer.${remedy}`), onPress: () => void applyRemedy() },
+  };
 }
 
 async function findRemedy(location: LocationService): Promise<LocationRemedy | null> {
   const permission = await location.getPermission();
   if (permission !== 'granted') return permission === 'blocked' ? 'openSettings' : 'requestPermission';
-  return (await location.isEnabled()) ? null : 'enableLocation';
+  if (!(await location.isEnabled())) return 'enableLocation';
+  return (await location.isApproximate()) ? 'requestPrecision' : null;
 }

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import type { Account } from '../../session/account';
 import { useAccount, useSession } from '../../session/useSession';
-import { isActive } from './delivery/localAlert';
-import type { SosState } from './delivery/SosSender';
+import { isActive, type LocalAlert } from './delivery/localAlert';
+import { listAlerts, type SosState } from './delivery/SosSender';
 
 /** Returns the signed-in citizen's account, or that of a citizen whose session has just been revoked. */
 export function useOptionalSosAccount(): Account | null {
@@ -25,6 +25,10 @@ export function useUnsentCancellationCount(): number {
   return useStore(useAccount().sosSender.cancellationQueue.store, ({ cancellations }) => cancellations.length);
 }
 
+export function useActiveAlerts(): LocalAlert[] {
+  return listAlerts(useSosState()).filter(isActive);
+}
+
 export function useHasActiveAlert(): boolean {
-  return useStore(useAccount().sosSender.store, ({ alert }) => alert !== null && isActive(alert));
+  return useStore(useAccount().sosSender.store, (state) => listAlerts(state).some(isActive));
 }

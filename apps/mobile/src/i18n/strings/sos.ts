@@ -26,6 +26,7 @@ export const sos = defineStrings(
     locationNotSent: 'This location has not been sent',
     noLocation: 'No location',
     earlierLocationAdvice: 'This is an earlier location. Call to say where you are.',
+    approximateLocationAdvice: 'This is only a rough location. Call to say where you are.',
     noLocationAdvice: 'No location. Call to say where you are.',
     position: '{{coordinates}} · within\u00a0{{accuracyM}}\u00a0m',
     phases: {
@@ -94,7 +95,9 @@ export const sos = defineStrings(
     locationOffer: {
       title: 'Let SOS find you',
       message: 'Without your location, an alert cannot show where to send help.',
+      approximateMessage: 'You share only a rough location, which can be kilometres from where you need help.',
       requestPermission: 'Share location',
+      requestPrecision: 'Make it precise',
       openSettings: 'Allow in Settings',
       enableLocation: 'Turn on location',
     },
@@ -123,6 +126,7 @@ export const sos = defineStrings(
     locationNotSent: 'ఈ లొకేషన్ పంపబడలేదు',
     noLocation: 'లొకేషన్ లేదు',
     earlierLocationAdvice: 'ఇది ఇంతకు ముందటి లొకేషన్. కాల్ చేసి మీరు ఎక్కడ ఉన్నారో చెప్పండి.',
+    approximateLocationAdvice: 'ఇది సుమారు లొకేషన్ మాత్రమే. కాల్ చేసి మీరు ఎక్కడ ఉన్నారో చెప్పండి.',
     noLocationAdvice: 'లొకేషన్ లేదు. కాల్ చేసి మీరు ఎక్కడ ఉన్నారో చెప్పండి.',
     position: '{{coordinates}} · {{accuracyM}}\u00a0మీ.\u00a0లోపు',
     phases: {
@@ -188,7 +192,9 @@ export const sos = defineStrings(
     locationOffer: {
       title: 'SOS కు మీ లొకేషన్ కావాలి',
       message: 'మీ లొకేషన్ లేకపోతే సహాయం ఎక్కడికి పంపాలో అలర్ట్ చూపలేదు.',
+      approximateMessage: 'మీరు సుమారు లొకేషన్ మాత్రమే ఇస్తున్నారు. అది సహాయం కావాల్సిన చోటుకు కిలోమీటర్ల దూరంలో ఉండవచ్చు.',
       requestPermission: 'లొకేషన్ ఇవ్వండి',
+      requestPrecision: 'కచ్చితంగా ఇవ్వండి',
       openSettings: 'సెట్టింగ్స్‌లో అనుమతించండి',
       enableLocation: 'లొకేషన్ ఆన్ చేయండి',
     },

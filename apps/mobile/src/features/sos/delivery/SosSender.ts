@@ -40,32 +40,48 @@ const MAX_AUTOMATIC_SMS_DELAY_MS = millisecondsInHour;
 /** The longest that the automatic SMS waits to learn whether the server has the alert after all. */
 const FINAL_LOOKUP_TIMEOUT_MS = 2_000;
 
+/** A stored format: the selected alert, and the others inside it so that one write stores them all. */
+const storedAlertsSchema = localAlertSchema
+  .extend({ otherAlerts: localAlertSchema.array().default([]) })
+  .transform(({ otherAlerts, ...alert }) => [alert, ...otherAlerts]);
+
 interface SosSenderDependencies extends CancellationDependencies {
   location: LocationService;
   system: SystemService;
 }
 
 export interface SosState {
+  /** The selected alert, which the alert screen shows. */
   alert: LocalAlert | null;
+  /** At most one of each other type. */
+  otherAlerts: LocalAlert[];
+  /** When `alert` is attempted again. */
   nextAttemptAtMs: number;
   /** Whether the latest status request failed. */
   isStatusStale: boolean;
   isSessionRevoked: boolean;
 }
 
-/** Delivers one user's latest alert and follows its status, whichever screen is open. No method rejects. */
+export function listAlerts({ alert, otherAlerts }: SosState): LocalAlert[] {
+  return alert ? [alert, ...otherAlerts] : [];
+}
+
+/** Delivers one user's alerts and follows their status, whichever screen is open. No method rejects. */
 export class SosSender {
   readonly store: StoreApi<SosState>;
   readonly locator: SosLocator;
   readonly cancellationQueue: CancellationQueue;
-  private timer: ReturnType<typeof setTimeout> | undefined;
+  private readonly timersById = new Map<string, ReturnType<typeof setTimeout>>();
   private isStopped = false;
 
   constructor(private readonly dependencies: SosSenderDependencies) {
-    const storedAlert = dependencies.userStorage.getValue(STORAGE_KEY, localAlertSchema);
-    const isRecent = storedAlert && this.getNowMs() - storedAlert.retryWindowStartMs < MAX_RESTORED_AGE_MS;
+    const storedAlerts = dependencies.userStorage.getValue(STORAGE_KEY, storedAlertsSchema) ?? [];
+    const [alert = null, ...otherAlerts] = storedAlerts.filter(
+      ({ retryWindowStartMs }) => this.getNowMs() - retryWindowStartMs < MAX_RESTORED_AGE_MS,
+    );
     this.store = createStore<SosState>(() => ({
-      alert: isRecent ? storedAlert : null,
+      alert,
+      otherAlerts,
       nextAttemptAtMs: 0,
       isStatusStale: false,
       isSessionRevoked: false,
@@ -76,18 +92,23 @@ export class SosSender {
       this.schedulePoll(serverAlert.id);
     });
     this.locator = new SosLocator(dependencies.location, dependencies.clock);
-    this.locator.store.subscribe(() => this.handleLocatorChange());
+    this.locator.store.subscribe(() => {
+      for (const localAlert of listAlerts(this.store.getState())) this.applyLocatorState(localAlert);
+    });
   }
 
-  /** Replaces the previous alert. If that has the same type and is still being sent, it continues instead. */
+  /** Replaces the previous alert of `type`. If that is still being sent, it continues instead. */
   async raiseAlert(type: SosType, { name, mobile }: User): Promise<void> {
-    const { alert: previousAlert, isSessionRevoked } = this.store.getState();
-    if (previousAlert?.type === type && isBeingSent(previousAlert)) return this.sendAgain(previousAlert.id);
+    const state = this.store.getState();
+    const previousAlert = listAlerts(state).find((alert) => alert.type === type);
+    if (previousAlert && isBeingSent(previousAlert)) {
+      await this.saveAsSelected(previousAlert);
+      return this.sendAgain(previousAlert.id);
+    }
 
     const { fix, isWaiting } = this.locator.store.getState();
-    const delivery = isWaiting && !isSessionRevoked ? 'locating' : 'sending';
-    clearTimeout(this.timer);
-    await this.saveAlert({
+    const delivery = isWaiting && !state.isSessionRevoked ? 'locating' : 'sending';
+    await this.saveAsSelected({
       id: this.dependencies.system.createUuid(),
       type,
       name,
@@ -101,6 +122,13 @@ export class SosSender {
       receipt: null,
     });
     if (delivery === 'sending') await this.synchronize();
+  }
+
+  async selectAlert(id: string): Promise<void> {
+    const alert = this.findAlert(id);
+    if (!alert || this.isSelected(id)) return;
+    await this.saveAsSelected(alert);
+    await this.advanceAlert(id);
   }
 
   /** Starts a new retry window with the same `id`. */
@@ -121,31 +149,33 @@ export class SosSender {
 
   /** Does the next step now, without waiting for the timer or for a fix. Requests are idempotent and may overlap. */
   async synchronize(): Promise<void> {
-    await Promise.all([this.advanceAlert(), this.cancellationQueue.sendCancellations()]);
+    const steps = listAlerts(this.store.getState()).map(({ id }) => this.advanceAlert(id));
+    await Promise.all([...steps, this.cancellationQueue.sendCancellations()]);
   }
 
   hasUnsentRequest(): boolean {
-    const { alert } = this.store.getState();
-    return (alert !== null && isBeingSent(alert)) || this.cancellationQueue.store.getState().cancellations.length > 0;
+    const { cancellations } = this.cancellationQueue.store.getState();
+    return listAlerts(this.store.getState()).some(isBeingSent) || cancellations.length > 0;
   }
 
   /** Ends all requests. The alert stays available for Call and SMS, and for "Send again" after the next sign-in. */
   handleRevocation(): void {
     this.cancellationQueue.stop();
     this.store.setState({ isSessionRevoked: true });
-    void this.advanceAlert();
+    void this.synchronize();
   }
 
   /** After this call the sender stores nothing and starts no request. */
   stop(): void {
     this.isStopped = true;
-    clearTimeout(this.timer);
+    for (const timer of this.timersById.values()) clearTimeout(timer);
     this.cancellationQueue.stop();
   }
 
-  private async advanceAlert(): Promise<void> {
-    clearTimeout(this.timer);
-    const { alert, isSessionRevoked } = this.store.getState();
+  private async advanceAlert(id: string): Promise<void> {
+    clearTimeout(this.timersById.get(id));
+    const alert = this.findAlert(id);
+    const { isSessionRevoked } = this.store.getState();
     if (this.isStopped || !alert || !isActive(alert)) return;
     if (needsBetterFix(alert, this.getNowMs())) void this.locator.requestFix();
 
@@ -159,8 +189,8 @@ export class SosSender {
     const { id, type, fix, raisedAtMs } = alert;
     const nowMs = this.getNowMs();
     const nextAttemptAtMs = Math.min(nowMs + SOS_RETRY_INTERVAL_MS, getRetryDeadlineMs(alert));
-    this.store.setState({ nextAttemptAtMs });
-    this.scheduleStep(nextAttemptAtMs - nowMs);
+    if (this.isSelected(id)) this.store.setState({ nextAttemptAtMs });
+    this.scheduleStep(id, nextAttemptAtMs - nowMs);
     if (alert.delivery === 'locating') await this.updateAlert(id, { delivery: 'sending' });
 
     const request = { id, type, position: fix && convertToPosition(fix, nowMs), ageMs: getAgeMs(raisedAtMs, nowMs) };
@@ -180,7 +210,8 @@ export class SosSender {
 
     const markSmsDue = async (): Promise<void> => {
       const isNotDueYet = this.findAlert(alert.id)?.automaticSms === 'notDue';
-      if (isRecent && isNotDueYet) await this.updateAlert(alert.id, { automaticSms: 'due' });
+      if (isRecent && isNotDueYet && this.isSelected(alert.id))
+        await this.updateAlert(alert.id, { automaticSms: 'due' });
     };
     const lookupTimer = setTimeout(() => void markSmsDue(), FINAL_LOOKUP_TIMEOUT_MS);
     await this.refreshStatus(alert);
@@ -201,50 +232,63 @@ export class SosSender {
     this.schedulePoll(alert.id);
   }
 
-  private handleLocatorChange(): void {
-    const { alert } = this.store.getState();
-    if (!alert) return;
+  private applyLocatorState(alert: LocalAlert): void {
     const { fix, isWaiting } = this.locator.store.getState();
     const isLocating = getPhase(alert) === 'locating';
     const hasNewFix = fix !== null && needsBetterFix(alert, this.getNowMs()) && isBetterFix(alert, fix);
     if (hasNewFix) void this.updateAlert(alert.id, { fix });
-    if ((isLocating && !isWaiting) || (hasNewFix && alert.receipt)) void this.advanceAlert();
+    if ((isLocating && !isWaiting) || (hasNewFix && alert.receipt)) void this.advanceAlert(alert.id);
   }
 
   private schedulePoll(id: string): void {
     const status = this.findAlert(id)?.receipt?.status;
-    if (status === 'Sent') this.scheduleStep(SENT_POLL_INTERVAL_MS);
-    if (status === 'Acknowledged') this.scheduleStep(ACKNOWLEDGED_POLL_INTERVAL_MS);
+    if (status === 'Sent') this.scheduleStep(id, SENT_POLL_INTERVAL_MS);
+    if (status === 'Acknowledged') this.scheduleStep(id, ACKNOWLEDGED_POLL_INTERVAL_MS);
   }
 
-  private scheduleStep(delayMs: number): void {
-    clearTimeout(this.timer);
-    if (!this.isStopped) this.timer = setTimeout(() => void this.synchronize(), delayMs);
+  private scheduleStep(id: string, delayMs: number): void {
+    clearTimeout(this.timersById.get(id));
+    if (this.isStopped) return;
+    const timer = setTimeout(() => {
+      void this.advanceAlert(id);
+      void this.cancellationQueue.sendCancellations();
+    }, delayMs);
+    this.timersById.set(id, timer);
   }
 
   private async saveReceipt(serverAlert: SosAlert): Promise<void> {
     const alert = this.findAlert(serverAlert.id);
     if (!alert) return;
     this.store.setState({ isStatusStale: false });
-    await this.saveAlert({ ...alert, receipt: mergeReceipt(alert.receipt, serverAlert, this.getNowMs()) });
+    await this.updateAlert(alert.id, { receipt: mergeReceipt(alert.receipt, serverAlert, this.getNowMs()) });
   }
 
   /** Does nothing if another alert has replaced `id`. */
   private async updateAlert(id: string, changes: Partial<LocalAlert>): Promise<void> {
-    const alert = this.findAlert(id);
-    if (alert) await this.saveAlert({ ...alert, ...changes });
+    if (!this.findAlert(id)) return;
+    const alerts = listAlerts(this.store.getState());
+    await this.saveAlerts(alerts.map((alert) => (alert.id === id ? { ...alert, ...changes } : alert)));
+  }
+
+  /** Drops the alerts that have ended, and the one of the same type. */
+  private saveAsSelected(alert: LocalAlert): Promise<void> {
+    const alerts = listAlerts(this.store.getState());
+    return this.saveAlerts([alert, ...alerts.filter((other) => other.type !== alert.type && isActive(other))]);
   }
 
   /** Changes the state synchronously, and resolves when storage has been written. */
-  private async saveAlert(alert: LocalAlert): Promise<void> {
+  private async saveAlerts([alert, ...otherAlerts]: LocalAlert[]): Promise<void> {
     if (this.isStopped) return;
-    this.store.setState({ alert });
-    await this.dependencies.userStorage.setValue(STORAGE_KEY, alert).catch(logStorageFailure);
+    this.store.setState({ alert, otherAlerts });
+    await this.dependencies.userStorage.setValue(STORAGE_KEY, { ...alert, otherAlerts }).catch(logStorageFailure);
   }
 
   private findAlert(id: string): LocalAlert | undefined {
-    const { alert } = this.store.getState();
-    return alert?.id === id ? alert : undefined;
+    return listAlerts(this.store.getState()).find((alert) => alert.id === id);
+  }
+
+  private isSelected(id: string): boolean {
+    return this.store.getState().alert?.id === id;
   }
 
   private getNowMs(): number {

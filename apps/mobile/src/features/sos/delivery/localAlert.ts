@@ -24,7 +24,7 @@ const sosFixSchema = sosPositionSchema.omit({ ageMs: true }).extend({
   isLastKnown: z.boolean(),
 });
 
-/** The phone's stored record of its latest alert. Each `…Ms` instant is on the phone's clock. */
+/** The phone's stored record of an alert. Each `…Ms` instant is on the phone's clock. */
 export const localAlertSchema = z.object({
   id: z.string(),
   type: sosTypeSchema,

@@ -1,13 +1,14 @@
 import { spacing } from '@civic/theme';
 import { Redirect } from 'expo-router';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { ScrollScreen } from '../../../ui/Screen';
-import { getPhase, hasFreshFix, isActive, isBeingSent } from '../delivery/localAlert';
+import { AlertBanners } from '../AlertBanners';
+import { getPhase, isActive, isBeingSent } from '../delivery/localAlert';
 import { useCloseSos } from '../useCloseSos';
 import { useSosState } from '../useSos';
 import { AlertActions } from './AlertActions';
@@ -16,7 +17,7 @@ import { AlertHeadline } from './AlertHeadline';
 import { AlertIdCard } from './AlertIdCard';
 import { CancelSheet } from './CancelSheet';
 import { DeliveryProgressCard } from './DeliveryProgressCard';
-import { MissingLocationNotice } from './MissingLocationNotice';
+import { LocationNotice } from './LocationNotice';
 import { OpenAlertNotice } from './OpenAlertNotice';
 
 export function SosAlertScreen(): ReactElement {
@@ -24,25 +25,31 @@ export function SosAlertScreen(): ReactElement {
   const { alert, isSessionRevoked } = useSosState();
   const closeSos = useCloseSos();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const phase = alert && getPhase(alert);
+
+  // The new headline is at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [alert?.id, phase]);
   if (!alert) return <Redirect href="/sos-picker" />;
 
   function openCancelSheet(): void {
     setIsConfirmingCancel(true);
   }
 
-  const { receipt, fix, isCancelRequested } = alert;
-  const canDismiss = getPhase(alert) === 'notDelivered' && !isSessionRevoked;
+  const { receipt, isCancelRequested } = alert;
+  const canDismiss = phase === 'notDelivered' && !isSessionRevoked;
   return (
-    <ScrollScreen footer={<AlertActions alert={alert} onCancel={openCancelSheet} />}>
+    <ScrollScreen scrollRef={scrollRef} footer={<AlertActions alert={alert} onCancel={openCancelSheet} />}>
       <View style={styles.backButton}>
         <IconButton icon={ArrowLeftIcon} label={t('common.back')} onPress={closeSos} />
       </View>
       <AlertHeadline alert={alert} />
       {isBeingSent(alert) && <DeliveryProgressCard alert={alert} />}
       {receipt && isActive(alert) && <OpenAlertNotice receipt={receipt} isCancelRequested={isCancelRequested} />}
-      {!hasFreshFix(alert) && isActive(alert) && !isBeingSent(alert) && (
-        <MissingLocationNotice hasEarlierFix={fix !== null} />
-      )}
+      {isActive(alert) && !isBeingSent(alert) && <LocationNotice alert={alert} />}
+      {!isActive(alert) && <AlertBanners />}
       {receipt && <AlertIdCard receipt={receipt} />}
       <AlertDetailsCard alert={alert} />
       {canDismiss && <Button isCompact variant="text" label={t('sos.noLongerNeeded')} onPress={openCancelSheet} />}
