@@ -9,6 +9,7 @@ export function createFakeSystem(onAction: (description: string) => void): Syste
     openUrl: (url) => Promise.resolve(onAction(`openUrl ${url}`)),
     copyText: (text) => Promise.resolve(onAction(`copyText ${text}`)),
     shareText: (text) => Promise.resolve(onAction(`shareText ${text}`)),
+    announceText: () => undefined,
     playHaptic: () => undefined,
   };
 }

@@ -7,5 +7,7 @@ export interface SystemService {
   openUrl: (url: string) => Promise<void>;
   copyText: (text: string) => Promise<void>;
   shareText: (text: string) => Promise<void>;
+  /** Has the screen reader speak `text` after what it is speaking now. */
+  announceText: (text: string) => void;
   playHaptic: (type: 'success' | 'warning' | 'tick') => void;
 }

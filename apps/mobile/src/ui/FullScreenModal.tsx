@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 export interface FullScreenModalProps {
@@ -10,6 +10,7 @@ export interface FullScreenModalProps {
 
 /** Open while it is mounted. On Android a modal is a separate window, which needs its own gesture root. */
 export function FullScreenModal({ title, onClose, children }: FullScreenModalProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       animationType="fade"

@@ -1,8 +1,8 @@
 import { radius, spacing } from '@civic/theme';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Entrance } from './Entrance';
@@ -28,9 +28,11 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const safeAreaStyle = { marginTop: insets.top + spacing.xxl, paddingBottom: footer ? 0 : insets.bottom };
+  // The keyboard of the screen below would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.scrim}>
         <Pressable aria-hidden focusable={false} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Entrance
           effect="slide"

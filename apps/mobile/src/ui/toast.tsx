@@ -2,31 +2,37 @@ import { radius, spacing } from '@civic/theme';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Row } from './layout';
 import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_CONFIG: ToastConfig = {
   success: (props) => <ToastCard {...props} />,
   error: (props) => <ToastCard {...props} />,
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 export function showToast(type: 'success' | 'error', message: string): void {
   Toast.show({ type, text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return (
+    <Toast config={TOAST_CONFIG} animationConfig={animationConfig} topOffset={useSafeAreaInsets().top + spacing.sm} />
+  );
 }
 
 function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
   const styles = useStyles();
   const colors = useColors();
   const ToastIcon = type === 'error' ? WarningCircleIcon : CheckIcon;
+  useAnnouncement(isVisible ? text1 : undefined);
   if (!text1) return null;
   return (
     <Row gap="md" aria-hidden={!isVisible} style={styles.card}>

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import {
   getDegreesPerPoint,
   getZoomLevel,
@@ -20,13 +21,14 @@ export function NativeMarkerMap(props: MarkerMapProps & StreetMapProps): ReactEl
   const handleMapLoaded = useMapLoadTimeout(onUnavailable);
   const colorScheme = useColorScheme();
   const { width } = useWindowDimensions();
+  const durationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
   const mapRef = useRef<MapView>(null);
   // Until the Android map is ready, it ignores camera commands, and a change of padding crashes it.
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (isReady) mapRef.current?.animateToRegion(convertToRegion(camera, width), CAMERA_ANIMATION_MS);
-  }, [isReady, camera, width]);
+    if (isReady) mapRef.current?.animateToRegion(convertToRegion(camera, width), durationMs);
+  }, [isReady, camera, width, durationMs]);
 
   return (
     <MapView

@@ -2,12 +2,15 @@ import { PUSH_CHANNEL_ID } from '@civic/contract';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { PushService } from '../push';
 import { convertPermission } from './nativePermission';
 
 /** Returns null in Expo Go, where token calls throw on Android, and in a build without push credentials. */
 export function createNativePush(): PushService | null {
-  if (isRunningInExpoGo() || !Constants.expoConfig?.extra?.eas) return null;
+  const extra = Constants.expoConfig?.extra;
+  if (isRunningInExpoGo() || !extra?.eas || (Platform.OS === 'android' && !extra.hasGoogleServicesFile)) return null;
+  let unregistration: Promise<unknown> | undefined;
 
   // Without a handler, a message that arrives while the app is in front is not displayed.
   Notifications.setNotificationHandler({
@@ -18,7 +21,11 @@ export function createNativePush(): PushService | null {
   return {
     getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => convertPermission(await Notifications.requestPermissionsAsync()),
-    getToken: async () => (await Notifications.getExpoPushTokenAsync()).data,
+    async getToken() {
+      // The previous user's sign-out could otherwise invalidate the token that this call returns.
+      await unregistration;
+      return (await Notifications.getExpoPushTokenAsync()).data;
+    },
 
     async setChannelName(name) {
       const importance = Notifications.AndroidImportance.DEFAULT;
@@ -40,12 +47,13 @@ export function createNativePush(): PushService | null {
     },
 
     async unregister() {
-      await Promise.allSettled([
+      unregistration = Promise.allSettled([
         Notifications.dismissAllNotificationsAsync(),
         // Otherwise the library registers the phone again at the next launch.
         Notifications.setAutoServerRegistrationEnabledAsync(false),
         Notifications.unregisterForNotificationsAsync(),
       ]);
+      await unregistration;
     },
   };
 }

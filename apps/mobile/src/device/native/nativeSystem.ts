@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { Linking, Share } from 'react-native';
+import { AccessibilityInfo, Linking, Share } from 'react-native';
 import type { SystemService } from '../system';
 
 const HAPTIC_PLAYERS = {
@@ -25,6 +25,7 @@ export const nativeSystem: SystemService = {
   async shareText(text) {
     await Share.share({ message: text });
   },
+  announceText: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
   playHaptic(type) {
     // Rejects on a phone without a vibration motor.
     HAPTIC_PLAYERS[type]().catch(() => undefined);

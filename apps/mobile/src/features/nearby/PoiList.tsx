@@ -4,6 +4,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Column, Divider, Row } from '../../ui/layout';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
@@ -27,6 +28,7 @@ interface PoiListProps {
 export function PoiList({ nearby, notice, onRate }: PoiListProps): ReactElement {
   const { filter, origin, poisQuery, nearbyPois, nearestPoi, selectedPoi, selectFilter, selectPoi } = nearby;
   const listRef = useRef<FlashListRef<WithDistance<Poi>>>(null);
+  const isAnimated = !useReducedMotion();
   const refreshControl = useRefreshControl(poisQuery.refetch);
   const selectedIndex = selectedPoi && nearbyPois.indexOf(selectedPoi);
   // The selected point, or else the nearest, is listed first if it lies beyond the radius.
@@ -34,9 +36,9 @@ export function PoiList({ nearby, notice, onRate }: PoiListProps): ReactElement 
 
   useEffect(() => {
     if (selectedIndex === undefined) return;
-    if (selectedIndex === -1) listRef.current?.scrollToTop({ animated: true });
-    else void listRef.current?.scrollToIndex({ index: selectedIndex, animated: true });
-  }, [selectedIndex]);
+    if (selectedIndex === -1) listRef.current?.scrollToTop({ animated: isAnimated });
+    else void listRef.current?.scrollToIndex({ index: selectedIndex, animated: isAnimated });
+  }, [selectedIndex, isAnimated]);
 
   function renderRow(poi: WithDistance<Poi>): ReactElement {
     const isSelected = poi === selectedPoi;

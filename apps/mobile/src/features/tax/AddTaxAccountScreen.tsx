@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useConnection } from '../../session/useSession';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
@@ -38,7 +37,6 @@ export function AddTaxAccountScreen(): ReactElement {
     error,
   } = useMutation({
     mutationFn: (key: AssessmentKey) => lookUpAssessmentOwner(connection, key),
-    onSuccess: () => Keyboard.dismiss(),
   });
   const { type, assessmentNo } = useWatch({ control: form.control });
   const submitForm = form.handleSubmit((key) => mutate(key));

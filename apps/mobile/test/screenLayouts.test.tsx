@@ -1,0 +1,69 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions, Keyboard, StyleSheet, Text } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import '../src/i18n/i18n';
+import { ActionBar } from '../src/ui/ActionBar';
+import { FormScreen } from '../src/ui/FormScreen';
+import { FullScreenModal } from '../src/ui/FullScreenModal';
+import { MediaFrame } from '../src/ui/MediaFrame';
+import { ScrollScreen } from '../src/ui/Screen';
+import { Sheet } from '../src/ui/Sheet';
+
+const INSETS = { top: 59, bottom: 48, left: 0, right: 0 };
+
+const content = <Text>Content</Text>;
+const footer = <ActionBar>{content}</ActionBar>;
+
+function renderWithInsets(element) {
+  render(<SafeAreaInsetsContext value={INSETS}>{element}</SafeAreaInsetsContext>);
+}
+
+/** Sums the margins and paddings between the content and the `side` edge of the window. */
+function sumSpacing(side) {
+  let spacing = 0;
+  for (let node = screen.getByText('Content'); node; node = node.parent) {
+    if (typeof node.type !== 'string') continue;
+    const style = StyleSheet.flatten([node.props.style, node.props.contentContainerStyle]);
+    spacing += (style[`padding${side}`] ?? 0) + (style[`margin${side}`] ?? 0);
+  }
+  return spacing;
+}
+
+describe('safe areas', () => {
+  test.each([ScrollScreen, FormScreen, Sheet, MediaFrame])('%p keeps its content clear of both', (Layout) => {
+    renderWithInsets(<Layout title="Title">{content}</Layout>);
+
+    expect(sumSpacing('Top')).toBeGreaterThanOrEqual(INSETS.top);
+    expect(sumSpacing('Bottom')).toBeGreaterThanOrEqual(INSETS.bottom);
+  });
+
+  test.each([ScrollScreen, FormScreen, Sheet])('%p keeps its footer above the bottom one', (Layout) => {
+    renderWithInsets(<Layout title="Title" footer={footer} />);
+
+    expect(sumSpacing('Bottom')).toBeGreaterThanOrEqual(INSETS.bottom);
+  });
+});
+
+describe('the keyboard', () => {
+  test.each([
+    { windowFraction: 0.15, isRaised: true },
+    { windowFraction: 0.4, isRaised: false },
+  ])('raises a footer that fills $windowFraction of the window: $isRaised', ({ windowFraction, isRaised }) => {
+    renderWithInsets(<FormScreen footer={footer} />);
+    const layout = { height: Dimensions.get('window').height * windowFraction };
+
+    fireEvent(screen.getByText('Content'), 'layout', { nativeEvent: { layout } });
+
+    const stickyView = screen.UNSAFE_getAllByType(KeyboardStickyView).find(({ props }) => props.offset);
+    expect(stickyView.props.enabled).toBe(isRaised);
+  });
+
+  test.each([Sheet, FullScreenModal])('closes when %p opens', (Layout) => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    renderWithInsets(<Layout title="Title" />);
+
+    expect(dismiss).toHaveBeenCalledTimes(1);
+  });
+});
