@@ -1,4 +1,4 @@
-import { systemClock } from '@civic/contract';
+import { systemClock } from '@civic/contract/phone';
 import type { DeviceServices } from '../src/device/deviceServices';
 import type { NetworkService } from '../src/device/network';
 import { createFakeCamera } from './fakes/fakeCamera';

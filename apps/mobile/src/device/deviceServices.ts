@@ -1,4 +1,4 @@
-import type { Clock } from '@civic/contract';
+import type { Clock } from '@civic/contract/phone';
 import { createContext, useContext } from 'react';
 import type { EventReporter } from '../monitoring/EventReporter';
 import type { CameraService } from './camera';

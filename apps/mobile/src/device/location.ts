@@ -1,4 +1,4 @@
-import type { Coordinates } from '@civic/contract';
+import type { Coordinates } from '@civic/contract/phone';
 import type { PermissionService } from './permission';
 
 export interface LocationFix extends Coordinates {

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@civic/contract';
+import type { Coordinates } from '@civic/contract/phone';
 import type { ComponentType, ReactElement } from 'react';
 
 /** The width of the whole world at zoom level 0. Each further level doubles it. */

@@ -1,4 +1,4 @@
-import type { Connection } from '@civic/contract';
+import type { Connection } from '@civic/contract/phone';
 
 export interface NetworkService {
   apiUrl: string;

@@ -1,4 +1,4 @@
-import type { Clock } from '@civic/contract';
+import type { Clock } from '@civic/contract/phone';
 import { createStore, type StoreApi } from 'zustand';
 import type { PhotoDirectory } from '../device/photos';
 import type { UserStorage } from '../session/userStorage';

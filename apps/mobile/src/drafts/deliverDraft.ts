@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode, isTransientError, uploadPhoto } from '@civic/contract';
+import { ApiError, hasErrorCode, isTransientError, uploadPhoto } from '@civic/contract/phone';
 import type { PhotoDirectory } from '../device/photos';
 import type { Draft } from './draft';
 import { type DraftServer, hasComplaintArrived, sendDraftRequest } from './draftRequests';

@@ -3,7 +3,7 @@ import {
   complaintSummarySchema,
   healthUpdateContentSchema,
   statusUpdateContentSchema,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import * as z from 'zod';
 
 export const DRAFT_FORMAT_VERSION = 1;

@@ -5,7 +5,7 @@ import {
   getComplaint,
   hasErrorCode,
   updateComplaintStatus,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import type { QueryClient } from '@tanstack/react-query';
 import { cacheComplaint } from '../features/complaints/complaintCache';
 import { cacheHealthUpdate } from '../features/health/healthCache';

@@ -1,4 +1,4 @@
-import { ApiError, type ErrorCode, parseAppFieldErrorCode } from '@civic/contract';
+import { ApiError, type ErrorCode, parseAppFieldErrorCode } from '@civic/contract/phone';
 import type { TFunction } from 'i18next';
 import { errors } from './strings';
 

@@ -1,7 +1,7 @@
 // i18next selects plural forms with Intl.PluralRules, which Hermes lacks.
 import 'intl-pluralrules';
 
-import { type Language, LANGUAGES } from '@civic/contract';
+import { type Language, LANGUAGES } from '@civic/contract/phone';
 import i18next from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import type { DeviceServices } from '../device/deviceServices';

@@ -1,4 +1,10 @@
-import { formatCityDate, formatCityDateTime, formatCityTime, getCityDayOffset, type Instant } from '@civic/contract';
+import {
+  formatCityDate,
+  formatCityDateTime,
+  formatCityTime,
+  getCityDayOffset,
+  type Instant,
+} from '@civic/contract/phone';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';

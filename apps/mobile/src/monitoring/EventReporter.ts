@@ -1,4 +1,4 @@
-import { type Clock, type Connection, REQUEST_TIMEOUT_MS } from '@civic/contract';
+import { type Clock, type Connection, REQUEST_TIMEOUT_MS } from '@civic/contract/phone';
 import { millisecondsInHour } from 'date-fns/constants';
 import * as z from 'zod';
 import { describeError } from './describeError';

@@ -1,4 +1,4 @@
-import { DEFAULT_CITY_CONFIG } from '@civic/contract';
+import { DEFAULT_CITY_CONFIG } from '@civic/contract/phone';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactElement } from 'react';

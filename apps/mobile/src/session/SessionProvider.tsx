@@ -1,4 +1,4 @@
-import { getCurrentUser } from '@civic/contract';
+import { getCurrentUser } from '@civic/contract/phone';
 import { focusManager, onlineManager, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { Fragment, type ReactElement, type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';

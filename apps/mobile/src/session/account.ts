@@ -1,4 +1,4 @@
-import type { Connection, User } from '@civic/contract';
+import type { Connection, User } from '@civic/contract/phone';
 import type { QueryClient } from '@tanstack/react-query';
 import type { DeviceServices } from '../device/deviceServices';
 import type { PhotoDirectory } from '../device/photos';

@@ -1,4 +1,4 @@
-import type { Page } from '@civic/contract';
+import type { Page } from '@civic/contract/phone';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 /** Changes part of a cached response, if there is one. It keeps its age, because the rest is no newer than before. */

@@ -1,4 +1,4 @@
-import { hasErrorCode, isTransientError } from '@civic/contract';
+import { hasErrorCode, isTransientError } from '@civic/contract/phone';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { dehydrate, hydrate, type Query, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';

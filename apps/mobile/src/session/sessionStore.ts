@@ -7,7 +7,7 @@ import {
   type Session,
   signOut,
   type User,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { DeviceServices } from '../device/deviceServices';

@@ -1,4 +1,4 @@
-import { isTransientError, signOut } from '@civic/contract';
+import { isTransientError, signOut } from '@civic/contract/phone';
 import * as z from 'zod';
 import type { DeviceServices } from '../device/deviceServices';
 import { parseStoredJson } from './storedJson';

@@ -1,4 +1,4 @@
-import { type Session, type User, userSchema } from '@civic/contract';
+import { type Session, type User, userSchema } from '@civic/contract/phone';
 import type { DeviceServices } from '../device/deviceServices';
 import { parseStoredJson } from './storedJson';
 

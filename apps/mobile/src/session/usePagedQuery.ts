@@ -1,4 +1,4 @@
-import type { Connection, Page } from '@civic/contract';
+import type { Connection, Page } from '@civic/contract/phone';
 import { type InfiniteData, type QueryKey, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useConnection } from './useSession';

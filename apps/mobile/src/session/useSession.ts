@@ -1,4 +1,4 @@
-import type { Connection } from '@civic/contract';
+import type { Connection } from '@civic/contract/phone';
 import { createContext, useContext } from 'react';
 import type { Account } from './account';
 import type { SessionState } from './sessionStore';

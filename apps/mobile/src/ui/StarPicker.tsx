@@ -1,4 +1,4 @@
-import { type Rating, RATING_VALUES } from '@civic/contract';
+import { type Rating, RATING_VALUES } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import type { ReactElement } from 'react';

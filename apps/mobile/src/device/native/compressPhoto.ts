@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX, PHOTO_JPEG_QUALITIES } from '@civic/contract';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX, PHOTO_JPEG_QUALITIES } from '@civic/contract/phone';
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';

@@ -1,4 +1,4 @@
-import { systemClock } from '@civic/contract';
+import { systemClock } from '@civic/contract/phone';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '../deviceServices';
 import { nativeCamera } from './nativeCamera';

@@ -1,4 +1,4 @@
-import { systemClock } from '@civic/contract';
+import { systemClock } from '@civic/contract/phone';
 import Constants from 'expo-constants';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';

@@ -1,4 +1,4 @@
-import { PUSH_CHANNEL_ID } from '@civic/contract';
+import { PUSH_CHANNEL_ID } from '@civic/contract/phone';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';

@@ -1,4 +1,4 @@
-import { type ForgotPasswordRequest, forgotPasswordRequestSchema, requestPasswordReset } from '@civic/contract';
+import { type ForgotPasswordRequest, forgotPasswordRequestSchema, requestPasswordReset } from '@civic/contract/phone';
 import { router, useLocalSearchParams } from 'expo-router';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import type { ReactElement } from 'react';

@@ -3,7 +3,7 @@ import {
   registerCitizen,
   registerRequestSchema,
   repeatedPasswordSchema,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../session/useSession';

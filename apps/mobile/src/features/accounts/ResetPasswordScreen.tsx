@@ -5,7 +5,7 @@ import {
   resetPassword,
   resetPasswordFormSchema,
   signIn,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { EnvelopeSimpleOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeSimpleOpen';

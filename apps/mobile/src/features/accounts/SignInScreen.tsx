@@ -1,4 +1,4 @@
-import { emailSchema, hasErrorCode, isTransientError, signIn, signInRequestSchema } from '@civic/contract';
+import { emailSchema, hasErrorCode, isTransientError, signIn, signInRequestSchema } from '@civic/contract/phone';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { LighthouseIcon } from 'phosphor-react-native/src/icons/Lighthouse';

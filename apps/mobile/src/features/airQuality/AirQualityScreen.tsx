@@ -1,4 +1,4 @@
-import type { SensorMatch, SensorSummary, WithDistance } from '@civic/contract';
+import type { SensorMatch, SensorSummary, WithDistance } from '@civic/contract/phone';
 import { spacing, type Tone } from '@civic/theme';
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';

@@ -1,4 +1,4 @@
-import { getAirLevel } from '@civic/contract';
+import { getAirLevel } from '@civic/contract/phone';
 import { aqiBandColors, radius } from '@civic/theme';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { AQI_BANDS, getAirLevel } from '@civic/contract';
+import { AQI_BANDS, getAirLevel } from '@civic/contract/phone';
 import { aqiBandColors, spacing } from '@civic/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

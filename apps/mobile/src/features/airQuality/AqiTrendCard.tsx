@@ -1,4 +1,4 @@
-import { formatInstant, getCityHourStart, type SensorSummary } from '@civic/contract';
+import { formatInstant, getCityHourStart, type SensorSummary } from '@civic/contract/phone';
 import { subHours } from 'date-fns/subHours';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { getAirLevel, type Pollutant, POLLUTANTS, type SensorSummary } from '@civic/contract';
+import { getAirLevel, type Pollutant, POLLUTANTS, type SensorSummary } from '@civic/contract/phone';
 import { aqiBandColors, spacing } from '@civic/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { getAirLevel } from '@civic/contract';
+import { getAirLevel } from '@civic/contract/phone';
 import type { TFunction } from 'i18next';
 
 /** Example: "86 · Satisfactory". */

@@ -1,4 +1,4 @@
-import { findNearestSensor, listSensors, type SensorMatch, type SensorSummary } from '@civic/contract';
+import { findNearestSensor, listSensors, type SensorMatch, type SensorSummary } from '@civic/contract/phone';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useNow } from '../../device/useNow';

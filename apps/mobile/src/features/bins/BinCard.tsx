@@ -1,4 +1,4 @@
-import { BIN_CATEGORY, type BinLookup } from '@civic/contract';
+import { BIN_CATEGORY, type BinLookup } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@civic/contract';
+import { hasErrorCode } from '@civic/contract/phone';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import type { ReactElement } from 'react';

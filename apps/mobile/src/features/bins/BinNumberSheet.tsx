@@ -1,4 +1,4 @@
-import { binLookupQuerySchema } from '@civic/contract';
+import { binLookupQuerySchema } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { type BinLookup, lookUpBin } from '@civic/contract';
+import { type BinLookup, lookUpBin } from '@civic/contract/phone';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useConnection } from '../../session/useSession';
 

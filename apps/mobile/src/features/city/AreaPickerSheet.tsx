@@ -1,4 +1,4 @@
-import type { Area } from '@civic/contract';
+import type { Area } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';

@@ -1,4 +1,4 @@
-import type { Area, ComplaintKind, Language } from '@civic/contract';
+import type { Area, ComplaintKind, Language } from '@civic/contract/phone';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
 import { useArea, useAreasQuery, useCategoriesQuery } from './cityQueries';

@@ -6,7 +6,7 @@ import {
   getCityConfig,
   listAreas,
   listCategories,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
 import { CITY_QUERY_KEY } from '../../session/queryCache';

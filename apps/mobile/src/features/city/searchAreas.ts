@@ -1,4 +1,4 @@
-import { type Area, convertTeluguDigits, normalizeText } from '@civic/contract';
+import { type Area, convertTeluguDigits, normalizeText } from '@civic/contract/phone';
 
 /** Matches a ward number, or part of a name in either script. Case, spaces and punctuation are ignored. */
 export function searchAreas(areas: readonly Area[], searchText: string): Area[] {

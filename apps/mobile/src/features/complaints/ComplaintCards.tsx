@@ -4,7 +4,7 @@ import {
   type FollowedComplaint,
   getCategoryCode,
   isOverdue,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';

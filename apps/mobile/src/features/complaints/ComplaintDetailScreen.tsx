@@ -1,4 +1,4 @@
-import { type ComplaintSummary } from '@civic/contract';
+import { type ComplaintSummary } from '@civic/contract/phone';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';

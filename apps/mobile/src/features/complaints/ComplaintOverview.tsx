@@ -1,4 +1,4 @@
-import type { ComplaintEvent, ComplaintSummary } from '@civic/contract';
+import type { ComplaintEvent, ComplaintSummary } from '@civic/contract/phone';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactElement, ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { type ComplaintSummary, formatCoordinates } from '@civic/contract';
+import { type ComplaintSummary, formatCoordinates } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { useAddressLabel } from '../city/cityLabels';
 import { MapCard } from '../map/MapCard';

@@ -1,4 +1,4 @@
-import type { ComplaintStatus } from '@civic/contract';
+import type { ComplaintStatus } from '@civic/contract/phone';
 import { radius } from '@civic/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { type Complaint, rateComplaint, type Rating } from '@civic/contract';
+import { type Complaint, rateComplaint, type Rating } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { type ComplaintSummary, getReopenDeadline, getReopenError } from '@civic/contract';
+import { type ComplaintSummary, getReopenDeadline, getReopenError } from '@civic/contract/phone';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';

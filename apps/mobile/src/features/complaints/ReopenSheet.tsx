@@ -5,7 +5,7 @@ import {
   MAX_REMARK_LENGTH,
   MAX_REOPEN_COUNT,
   reopenComplaint,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';

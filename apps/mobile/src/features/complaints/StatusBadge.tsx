@@ -1,4 +1,4 @@
-import type { ComplaintStatus } from '@civic/contract';
+import type { ComplaintStatus } from '@civic/contract/phone';
 import { statusAppearances, type StatusIconName } from '@civic/theme';
 import type { Icon } from 'phosphor-react-native';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';

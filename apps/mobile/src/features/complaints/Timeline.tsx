@@ -1,4 +1,4 @@
-import type { ComplaintEvent, Escalation } from '@civic/contract';
+import type { ComplaintEvent, Escalation } from '@civic/contract/phone';
 import { radius, spacing } from '@civic/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

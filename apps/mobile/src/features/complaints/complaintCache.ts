@@ -4,7 +4,7 @@ import {
   type ComplaintSummary,
   complaintSummarySchema,
   isOpenStatus,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import type { QueryClient } from '@tanstack/react-query';
 import { type CachedItem, findCachedItem, patchPagedItems } from '../../session/cachedData';
 

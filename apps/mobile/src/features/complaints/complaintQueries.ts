@@ -4,7 +4,7 @@ import {
   type ComplaintSummary,
   getComplaint,
   listComplaints,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { type FilteredList, useFilteredList } from '../../session/usePagedQuery';
 import { useConnection } from '../../session/useSession';

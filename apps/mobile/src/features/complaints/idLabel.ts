@@ -1,4 +1,4 @@
-import type { ComplaintSummary } from '@civic/contract';
+import type { ComplaintSummary } from '@civic/contract/phone';
 import type { TFunction } from 'i18next';
 
 export function getIdLabel(t: TFunction, { complaintId, forwardState }: ComplaintSummary): string {

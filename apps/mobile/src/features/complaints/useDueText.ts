@@ -1,4 +1,4 @@
-import { type ComplaintSummary, isOpenStatus, isOverdue } from '@civic/contract';
+import { type ComplaintSummary, isOpenStatus, isOverdue } from '@civic/contract/phone';
 import { useTranslation } from 'react-i18next';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
 

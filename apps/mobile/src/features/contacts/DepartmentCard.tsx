@@ -1,4 +1,4 @@
-import type { Contact } from '@civic/contract';
+import type { Contact } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';

@@ -1,4 +1,4 @@
-import { type Contact, convertTeluguDigits, normalizeText } from '@civic/contract';
+import { type Contact, convertTeluguDigits, normalizeText } from '@civic/contract/phone';
 
 /** The list mounts a whole card at once. */
 const MAX_CARD_CONTACT_COUNT = 10;

@@ -1,4 +1,4 @@
-import { type Contact, listContacts } from '@civic/contract';
+import { type Contact, listContacts } from '@civic/contract/phone';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDatasetPersister } from '../../session/useDatasetPersister';
 import { useConnection } from '../../session/useSession';

@@ -1,4 +1,4 @@
-import type { MetricKey } from '@civic/contract';
+import type { MetricKey } from '@civic/contract/phone';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Grid } from '../../ui/Grid';

@@ -1,4 +1,4 @@
-import type { DashboardMetric, MetricKey } from '@civic/contract';
+import type { DashboardMetric, MetricKey } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';

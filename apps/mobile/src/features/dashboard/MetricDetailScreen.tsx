@@ -4,7 +4,7 @@ import {
   METRIC_KEYS,
   type MetricKey,
   TOILET_RATING_WINDOW_DAYS,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';

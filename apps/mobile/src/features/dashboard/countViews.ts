@@ -1,4 +1,4 @@
-import { GRIEVANCE_OUTCOMES, type MetricSeries } from '@civic/contract';
+import { GRIEVANCE_OUTCOMES, type MetricSeries } from '@civic/contract/phone';
 import type { TFunction } from 'i18next';
 import { type ChartPoint, formatNumber } from '../../ui/charts/chartData';
 import { getLocalName } from '../city/cityLabels';

@@ -1,4 +1,4 @@
-import type { Area, Language, MetricKey } from '@civic/contract';
+import type { Area, Language, MetricKey } from '@civic/contract/phone';
 import type { ColorName } from '@civic/theme';
 import type { TFunction } from 'i18next';
 import type { ChartPoint } from '../../ui/charts/chartData';

@@ -1,4 +1,10 @@
-import { formatCityDate, formatInstant, getCityDayOffset, type Language, type MetricSeries } from '@civic/contract';
+import {
+  formatCityDate,
+  formatInstant,
+  getCityDayOffset,
+  type Language,
+  type MetricSeries,
+} from '@civic/contract/phone';
 import { addHours } from 'date-fns/addHours';
 import type { TFunction } from 'i18next';
 import { formatNumber } from '../../ui/charts/chartData';

@@ -1,4 +1,4 @@
-import { type DashboardMetric, getDashboard } from '@civic/contract';
+import { type DashboardMetric, getDashboard } from '@civic/contract/phone';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { CITY_QUERY_KEY } from '../../session/queryCache';
 import { useConnection } from '../../session/useSession';

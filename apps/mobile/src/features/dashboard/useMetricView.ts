@@ -1,4 +1,4 @@
-import type { DashboardMetric } from '@civic/contract';
+import type { DashboardMetric } from '@civic/contract/phone';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../device/useNow';
 import { useLanguage } from '../../i18n/i18n';

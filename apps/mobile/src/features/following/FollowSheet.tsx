@@ -1,4 +1,4 @@
-import type { SimilarComplaint } from '@civic/contract';
+import type { SimilarComplaint } from '@civic/contract/phone';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';

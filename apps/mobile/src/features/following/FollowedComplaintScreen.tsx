@@ -1,4 +1,4 @@
-import { hasErrorCode, isOpenStatus } from '@civic/contract';
+import { hasErrorCode, isOpenStatus } from '@civic/contract/phone';
 import { useLocalSearchParams } from 'expo-router';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { type ReactElement, useState } from 'react';

@@ -1,4 +1,4 @@
-import type { FollowedComplaint } from '@civic/contract';
+import type { FollowedComplaint } from '@civic/contract/phone';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import type { SimilarComplaint } from '@civic/contract';
+import type { SimilarComplaint } from '@civic/contract/phone';
 import { radius, spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';

@@ -1,4 +1,4 @@
-import type { ComplaintNotification } from '@civic/contract';
+import type { ComplaintNotification } from '@civic/contract/phone';
 import {
   type Coordinates,
   followComplaint,
@@ -8,7 +8,7 @@ import {
   listSimilarComplaints,
   type SimilarComplaint,
   unfollowComplaint,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import {
   skipToken,
   type UseInfiniteQueryResult,

@@ -1,4 +1,4 @@
-import { formatCityDate, type HealthUpdate, type HealthUpdateContent } from '@civic/contract';
+import { formatCityDate, type HealthUpdate, type HealthUpdateContent } from '@civic/contract/phone';
 import { SmileyIcon } from 'phosphor-react-native/src/icons/Smiley';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

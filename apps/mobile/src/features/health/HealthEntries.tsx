@@ -1,4 +1,4 @@
-import { getQuarantineDayNo, type HealthUpdate } from '@civic/contract';
+import { getQuarantineDayNo, type HealthUpdate } from '@civic/contract/phone';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { HeartbeatIcon } from 'phosphor-react-native/src/icons/Heartbeat';
 import { Fragment, type ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { MAX_OTHER_SYMPTOM_LENGTH } from '@civic/contract';
+import { MAX_OTHER_SYMPTOM_LENGTH } from '@civic/contract/phone';
 import { useMutation } from '@tanstack/react-query';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';

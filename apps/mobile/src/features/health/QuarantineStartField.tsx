@@ -1,4 +1,4 @@
-import { formatCityDate, getMaxQuarantineStart, MIN_QUARANTINE_START } from '@civic/contract';
+import { formatCityDate, getMaxQuarantineStart, MIN_QUARANTINE_START } from '@civic/contract/phone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/deviceServices';

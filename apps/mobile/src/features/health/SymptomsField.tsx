@@ -1,4 +1,4 @@
-import { type Symptom, symptomSchema } from '@civic/contract';
+import { type Symptom, symptomSchema } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { CheckSquareIcon } from 'phosphor-react-native/src/icons/CheckSquare';
 import { SquareIcon } from 'phosphor-react-native/src/icons/Square';

@@ -6,7 +6,7 @@ import {
   normalizeText,
   reportAs,
   symptomSchema,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import * as z from 'zod';
 
 /** The unvalidated values of the health form. A stored format: give each new field a default. */

@@ -1,4 +1,4 @@
-import type { HealthUpdate, Page } from '@civic/contract';
+import type { HealthUpdate, Page } from '@civic/contract/phone';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 export const HISTORY_QUERY_KEY = ['healthHistory'];

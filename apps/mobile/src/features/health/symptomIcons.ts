@@ -1,4 +1,4 @@
-import type { Symptom } from '@civic/contract';
+import type { Symptom } from '@civic/contract/phone';
 import type { Icon } from 'phosphor-react-native';
 import { FlowerTulipIcon } from 'phosphor-react-native/src/icons/FlowerTulip';
 import { ThermometerIcon } from 'phosphor-react-native/src/icons/Thermometer';

@@ -1,4 +1,4 @@
-import type { HealthUpdateContent } from '@civic/contract';
+import type { HealthUpdateContent } from '@civic/contract/phone';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { type HealthUpdate, type HealthUpdateContent, listHealthUpdates } from '@civic/contract';
+import { type HealthUpdate, type HealthUpdateContent, listHealthUpdates } from '@civic/contract/phone';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { DraftOfType } from '../../drafts/draft';
 import { useDrafts } from '../../drafts/useDrafts';

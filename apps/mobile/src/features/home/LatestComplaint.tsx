@@ -1,4 +1,4 @@
-import { type ComplaintSummary, isOpenStatus } from '@civic/contract';
+import { type ComplaintSummary, isOpenStatus } from '@civic/contract/phone';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useDrafts } from '../../drafts/useDrafts';

@@ -1,4 +1,4 @@
-import { getDistanceM, MAX_ACCURATE_RADIUS_M } from '@civic/contract';
+import { getDistanceM, MAX_ACCURATE_RADIUS_M } from '@civic/contract/phone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/Notice';

@@ -1,4 +1,4 @@
-import { CITY_CENTER, type Coordinates, formatCoordinates } from '@civic/contract';
+import { CITY_CENTER, type Coordinates, formatCoordinates } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { useMutation } from '@tanstack/react-query';
 import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';

@@ -1,4 +1,4 @@
-import { coordinatesSchema } from '@civic/contract';
+import { coordinatesSchema } from '@civic/contract/phone';
 import * as z from 'zod';
 
 /** The position of a complaint, and how the citizen chose it. */

@@ -1,4 +1,4 @@
-import { MAX_ACCURATE_RADIUS_M } from '@civic/contract';
+import { MAX_ACCURATE_RADIUS_M } from '@civic/contract/phone';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useIsFocused } from 'expo-router';

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@civic/contract';
+import type { Coordinates } from '@civic/contract/phone';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useDeviceServices } from '../../device/deviceServices';

@@ -1,4 +1,4 @@
-import { type Area, CITY_CENTER, type Coordinates } from '@civic/contract';
+import { type Area, CITY_CENTER, type Coordinates } from '@civic/contract/phone';
 import { useQuery } from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
 import { useDeviceServices } from '../../device/deviceServices';

@@ -1,4 +1,4 @@
-import { type Coordinates, findNearestArea, formatCoordinates, geocodePosition } from '@civic/contract';
+import { type Coordinates, findNearestArea, formatCoordinates, geocodePosition } from '@civic/contract/phone';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useConnection } from '../../session/useSession';
 import { useAddressLabel } from '../city/cityLabels';

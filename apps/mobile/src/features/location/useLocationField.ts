@@ -1,4 +1,4 @@
-import { getDistanceM, MAX_ACCURATE_RADIUS_M } from '@civic/contract';
+import { getDistanceM, MAX_ACCURATE_RADIUS_M } from '@civic/contract/phone';
 import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import type { LocationFix } from '../../device/location';

@@ -1,4 +1,4 @@
-import { type Coordinates, formatCoordinates } from '@civic/contract';
+import { type Coordinates, formatCoordinates } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Area, Coordinates } from '@civic/contract';
+import type { Area, Coordinates } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

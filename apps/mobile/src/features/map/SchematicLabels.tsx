@@ -1,4 +1,4 @@
-import type { Area } from '@civic/contract';
+import type { Area } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/i18n';

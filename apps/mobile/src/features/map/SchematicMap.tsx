@@ -1,4 +1,4 @@
-import type { Coordinates } from '@civic/contract';
+import type { Coordinates } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import { type Area, type Coordinates, findNearestArea, SEA_POLYGON } from '@civic/contract';
+import { type Area, type Coordinates, findNearestArea, SEA_POLYGON } from '@civic/contract/phone';
 import { Delaunay } from 'd3-delaunay';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import { CITY_CENTER, convertToRadians, type Coordinates } from '@civic/contract';
+import { CITY_CENTER, convertToRadians, type Coordinates } from '@civic/contract/phone';
 
 const METRES_PER_LAT_DEGREE = 111_195;
 export const METRES_PER_LNG_DEGREE = METRES_PER_LAT_DEGREE * Math.cos(convertToRadians(CITY_CENTER.lat));

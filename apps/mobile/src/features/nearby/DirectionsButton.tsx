@@ -1,4 +1,4 @@
-import type { Poi } from '@civic/contract';
+import type { Poi } from '@civic/contract/phone';
 import { ArrowBendUpRightIcon } from 'phosphor-react-native/src/icons/ArrowBendUpRight';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { PoiKind } from '@civic/contract';
+import type { PoiKind } from '@civic/contract/phone';
 import { MIN_TOUCH_TARGET, radius } from '@civic/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Poi } from '@civic/contract';
+import type { Poi } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';
 import { type ComponentType, type ReactElement, useDeferredValue, useMemo } from 'react';

@@ -1,4 +1,4 @@
-import { isWithinNearbyRadius, type Poi, type WithDistance } from '@civic/contract';
+import { isWithinNearbyRadius, type Poi, type WithDistance } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';

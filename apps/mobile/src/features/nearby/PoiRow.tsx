@@ -1,4 +1,4 @@
-import { findNearestArea, type Poi, type WithDistance } from '@civic/contract';
+import { findNearestArea, type Poi, type WithDistance } from '@civic/contract/phone';
 import { radius, spacing } from '@civic/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Coordinates, Poi } from '@civic/contract';
+import type { Coordinates, Poi } from '@civic/contract/phone';
 import Supercluster from 'supercluster';
 import { getDegreesPerPoint, type MapCamera, TILE_SIZE_POINTS } from '../../device/map';
 

@@ -1,4 +1,4 @@
-import { getPoiCatalog, type Poi, type PoiCatalog, type PoiKind } from '@civic/contract';
+import { getPoiCatalog, type Poi, type PoiCatalog, type PoiKind } from '@civic/contract/phone';
 import { queryOptions, useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useDatasetPersister } from '../../session/useDatasetPersister';
 import { useConnection } from '../../session/useSession';

@@ -1,4 +1,4 @@
-import type { PoiKind } from '@civic/contract';
+import type { PoiKind } from '@civic/contract/phone';
 import type { IconProps } from 'phosphor-react-native';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';

@@ -1,4 +1,4 @@
-import { isWithinNearbyRadius, type Poi, type PoiKind, sortByDistance, type WithDistance } from '@civic/contract';
+import { isWithinNearbyRadius, type Poi, type PoiKind, sortByDistance, type WithDistance } from '@civic/contract/phone';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo, useState } from 'react';
 import { useScreenRefreshOptions } from '../city/refreshOptions';

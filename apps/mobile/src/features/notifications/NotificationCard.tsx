@@ -1,4 +1,4 @@
-import type { ComplaintNotification, NotificationType } from '@civic/contract';
+import type { ComplaintNotification, NotificationType } from '@civic/contract/phone';
 import { radius } from '@civic/theme';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';

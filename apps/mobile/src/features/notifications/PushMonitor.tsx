@@ -1,4 +1,4 @@
-import { markNotificationRead, pushDataSchema, registerPushToken } from '@civic/contract';
+import { markNotificationRead, pushDataSchema, registerPushToken } from '@civic/contract/phone';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { type ComplaintNotification, listNotifications, markNotificationRead } from '@civic/contract';
+import { type ComplaintNotification, listNotifications, markNotificationRead } from '@civic/contract/phone';
 import { type UseInfiniteQueryResult, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useLanguage } from '../../i18n/i18n';

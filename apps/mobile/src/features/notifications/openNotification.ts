@@ -1,4 +1,4 @@
-import type { NotificationAudience, PushData } from '@civic/contract';
+import type { NotificationAudience, PushData } from '@civic/contract/phone';
 import { router } from 'expo-router';
 
 const DETAIL_PATHS: Record<NotificationAudience, string> = {

@@ -1,4 +1,4 @@
-import { getAuthorizationHeaders, getThumbnailUrl } from '@civic/contract';
+import { getAuthorizationHeaders, getThumbnailUrl } from '@civic/contract/phone';
 import { Image } from 'expo-image';
 import { ImageBrokenIcon } from 'phosphor-react-native/src/icons/ImageBroken';
 import { type ReactElement, useMemo, useState } from 'react';

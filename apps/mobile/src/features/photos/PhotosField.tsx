@@ -1,4 +1,4 @@
-import { MAX_PHOTO_COUNT } from '@civic/contract';
+import { MAX_PHOTO_COUNT } from '@civic/contract/phone';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@civic/theme';
 import type { Icon } from 'phosphor-react-native';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';

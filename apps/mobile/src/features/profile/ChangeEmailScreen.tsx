@@ -1,4 +1,4 @@
-import { changeEmail, changeEmailRequestSchema } from '@civic/contract';
+import { changeEmail, changeEmailRequestSchema } from '@civic/contract/phone';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -3,7 +3,7 @@ import {
   changePasswordRequestSchema,
   PASSWORD_MISMATCH_ISSUE,
   repeatedPasswordSchema,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../session/useSession';

@@ -1,4 +1,4 @@
-import { deleteAccountRequestSchema } from '@civic/contract';
+import { deleteAccountRequestSchema } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { formatMobile, type User } from '@civic/contract';
+import { formatMobile, type User } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';

@@ -1,4 +1,4 @@
-import type { User } from '@civic/contract';
+import type { User } from '@civic/contract/phone';
 
 /** True for a citizen whose portal profile had no usable mobile number or area. */
 export function hasMissingDetails({ mobile, areaId }: User): boolean {

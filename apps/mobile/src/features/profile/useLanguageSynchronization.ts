@@ -1,4 +1,4 @@
-import { updateLanguage } from '@civic/contract';
+import { updateLanguage } from '@civic/contract/phone';
 import { useQuery } from '@tanstack/react-query';
 import { useLanguage } from '../../i18n/i18n';
 import { useAccount, useConnection } from '../../session/useSession';

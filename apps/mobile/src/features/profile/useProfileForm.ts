@@ -1,4 +1,4 @@
-import { formatMobile, type ProfileRequest, profileRequestSchema, updateProfile } from '@civic/contract';
+import { formatMobile, type ProfileRequest, profileRequestSchema, updateProfile } from '@civic/contract/phone';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useConnection } from '../../session/useSession';
 import { type AccountForm, useAccountForm } from '../accounts/useAccountForm';

@@ -1,4 +1,4 @@
-import type { User } from '@civic/contract';
+import type { User } from '@civic/contract/phone';
 import { useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../session/useSession';
 

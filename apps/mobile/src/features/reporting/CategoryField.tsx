@@ -1,4 +1,4 @@
-import type { ComplaintKind } from '@civic/contract';
+import type { ComplaintKind } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import type { TFunction } from 'i18next';
 import { type ReactElement, useState } from 'react';

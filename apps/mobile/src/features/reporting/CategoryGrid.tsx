@@ -1,4 +1,4 @@
-import type { ComplaintKind } from '@civic/contract';
+import type { ComplaintKind } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';

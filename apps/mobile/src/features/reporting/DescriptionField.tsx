@@ -1,4 +1,4 @@
-import { MAX_DESCRIPTION_LENGTH } from '@civic/contract';
+import { MAX_DESCRIPTION_LENGTH } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '../../ui/fields/TextField';

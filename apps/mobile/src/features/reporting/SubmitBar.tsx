@@ -1,4 +1,4 @@
-import { countCharacters, MIN_DESCRIPTION_LENGTH, normalizeText } from '@civic/contract';
+import { countCharacters, MIN_DESCRIPTION_LENGTH, normalizeText } from '@civic/contract/phone';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { type ComplaintContent, complaintKindSchema } from '@civic/contract';
+import { type ComplaintContent, complaintKindSchema } from '@civic/contract/phone';
 import * as z from 'zod';
 import type { DraftOfType } from '../../drafts/draft';
 import { chosenLocationSchema } from '../location/chosenLocation';

@@ -1,4 +1,4 @@
-import { type ComplaintContent, complaintContentSchema } from '@civic/contract';
+import { type ComplaintContent, complaintContentSchema } from '@civic/contract/phone';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { type FeedItem, formatCityTime, getCityDayOffset } from '@civic/contract';
+import { type FeedItem, formatCityTime, getCityDayOffset } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { type ComplaintStatus, complaintStatusSchema, listSanitationFeed } from '@civic/contract';
+import { type ComplaintStatus, complaintStatusSchema, listSanitationFeed } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_COUNT } from '@civic/contract';
+import { MAX_PHOTO_COUNT } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../session/useSession';

@@ -1,4 +1,4 @@
-import type { SosType } from '@civic/contract';
+import type { SosType } from '@civic/contract/phone';
 import type { Tone } from '@civic/theme';
 import type { Icon } from 'phosphor-react-native';
 import { AmbulanceIcon } from 'phosphor-react-native/src/icons/Ambulance';

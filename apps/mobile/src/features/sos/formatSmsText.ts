@@ -1,4 +1,4 @@
-import { formatCoordinates, getSosReference } from '@civic/contract';
+import { formatCoordinates, getSosReference } from '@civic/contract/phone';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { sos } from '../../i18n/strings';
 import type { LocalAlert, SosFix } from './delivery/localAlert';

@@ -1,4 +1,4 @@
-import type { Complaint } from '@civic/contract';
+import type { Complaint } from '@civic/contract/phone';
 import { router } from 'expo-router';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';

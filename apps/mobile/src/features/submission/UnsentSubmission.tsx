@@ -1,4 +1,4 @@
-import { getCategoryCode } from '@civic/contract';
+import { getCategoryCode } from '@civic/contract/phone';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { type Coordinates, getDistanceM } from '@civic/contract';
+import { type Coordinates, getDistanceM } from '@civic/contract/phone';
 import { radius, spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { ArrowBendUpRightIcon } from 'phosphor-react-native/src/icons/ArrowBendUpRight';

@@ -1,4 +1,4 @@
-import { formatMobile, hasErrorCode, type TaskComplaint } from '@civic/contract';
+import { formatMobile, hasErrorCode, type TaskComplaint } from '@civic/contract/phone';
 import { router, useLocalSearchParams } from 'expo-router';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';

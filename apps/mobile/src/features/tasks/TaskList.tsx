@@ -1,4 +1,4 @@
-import { type Coordinates, getDistanceM } from '@civic/contract';
+import { type Coordinates, getDistanceM } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { MAX_OPEN_TASK_COUNT } from '@civic/contract';
+import { MAX_OPEN_TASK_COUNT } from '@civic/contract/phone';
 import { router } from 'expo-router';
 import { SortAscendingIcon } from 'phosphor-react-native/src/icons/SortAscending';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';

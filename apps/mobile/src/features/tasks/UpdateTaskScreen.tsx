@@ -1,4 +1,4 @@
-import { MAX_REMARK_LENGTH, resolutionCodeSchema, type StatusUpdateContent } from '@civic/contract';
+import { MAX_REMARK_LENGTH, resolutionCodeSchema, type StatusUpdateContent } from '@civic/contract/phone';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';

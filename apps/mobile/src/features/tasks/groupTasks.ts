@@ -1,4 +1,9 @@
-import { type ComplaintStatus, isOpenStatus, type StatusUpdateContent, type TaskComplaint } from '@civic/contract';
+import {
+  type ComplaintStatus,
+  isOpenStatus,
+  type StatusUpdateContent,
+  type TaskComplaint,
+} from '@civic/contract/phone';
 import type { DraftOfType } from '../../drafts/draft';
 
 export type UpdateDraft = DraftOfType<'statusUpdate'>;

@@ -1,4 +1,4 @@
-import { type StaffComplaint, type TaskComplaint, taskComplaintSchema } from '@civic/contract';
+import { type StaffComplaint, type TaskComplaint, taskComplaintSchema } from '@civic/contract/phone';
 import type { QueryClient } from '@tanstack/react-query';
 import { patchPagedItems, patchQueryData } from '../../session/cachedData';
 

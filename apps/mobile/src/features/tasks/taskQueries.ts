@@ -1,4 +1,4 @@
-import { getStaffComplaint, listTasks, type StaffComplaint, type TaskComplaint } from '@civic/contract';
+import { getStaffComplaint, listTasks, type StaffComplaint, type TaskComplaint } from '@civic/contract/phone';
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDrafts } from '../../drafts/useDrafts';
 import { usePagedQuery } from '../../session/usePagedQuery';

@@ -1,4 +1,4 @@
-import type { StatusUpdateContent } from '@civic/contract';
+import type { StatusUpdateContent } from '@civic/contract/phone';
 import { router } from 'expo-router';
 
 /** Opens the form that sets the task of the complaint `id` to `status`. */

@@ -1,4 +1,4 @@
-import type { StaffComplaint } from '@civic/contract';
+import type { StaffComplaint } from '@civic/contract/phone';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useDrafts } from '../../drafts/useDrafts';
 import { groupTasks, type Task } from './groupTasks';

@@ -1,4 +1,4 @@
-import { resolutionCodeSchema, type StatusUpdateContent, statusUpdateContentSchema } from '@civic/contract';
+import { resolutionCodeSchema, type StatusUpdateContent, statusUpdateContentSchema } from '@civic/contract/phone';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';

@@ -1,4 +1,4 @@
-import type { TaxAccount } from '@civic/contract';
+import type { TaxAccount } from '@civic/contract/phone';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TileRow } from '../../ui/TileRow';

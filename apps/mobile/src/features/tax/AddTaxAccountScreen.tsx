@@ -1,4 +1,4 @@
-import { type AssessmentKey, assessmentKeySchema, lookUpAssessmentOwner, TAX_TYPES } from '@civic/contract';
+import { type AssessmentKey, assessmentKeySchema, lookUpAssessmentOwner, TAX_TYPES } from '@civic/contract/phone';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';

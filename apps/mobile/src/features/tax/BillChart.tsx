@@ -1,4 +1,4 @@
-import { type BillLine, formatRupees } from '@civic/contract';
+import { type BillLine, formatRupees } from '@civic/contract/phone';
 import { radius, spacing } from '@civic/theme';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';

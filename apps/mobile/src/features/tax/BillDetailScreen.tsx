@@ -1,4 +1,4 @@
-import type { BillLine } from '@civic/contract';
+import type { BillLine } from '@civic/contract/phone';
 import { router, useLocalSearchParams } from 'expo-router';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';

@@ -1,4 +1,4 @@
-import { formatCityDate, formatRupees, getPaymentState, type TaxAccount } from '@civic/contract';
+import { formatCityDate, formatRupees, getPaymentState, type TaxAccount } from '@civic/contract/phone';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';

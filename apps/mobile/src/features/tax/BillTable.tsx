@@ -1,4 +1,4 @@
-import { type BillLine, formatRupees, getUnpaidAmount } from '@civic/contract';
+import { type BillLine, formatRupees, getUnpaidAmount } from '@civic/contract/phone';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

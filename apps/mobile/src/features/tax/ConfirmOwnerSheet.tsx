@@ -1,4 +1,4 @@
-import { type AssessmentOwner, createTaxAccount } from '@civic/contract';
+import { type AssessmentOwner, createTaxAccount } from '@civic/contract/phone';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

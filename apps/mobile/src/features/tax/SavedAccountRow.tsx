@@ -1,4 +1,4 @@
-import { deleteTaxAccount, type TaxAccount } from '@civic/contract';
+import { deleteTaxAccount, type TaxAccount } from '@civic/contract/phone';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@civic/theme';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';

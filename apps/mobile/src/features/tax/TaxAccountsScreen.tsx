@@ -1,4 +1,4 @@
-import { restoreTaxAccount, type TaxAccount } from '@civic/contract';
+import { restoreTaxAccount, type TaxAccount } from '@civic/contract/phone';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';

@@ -1,4 +1,4 @@
-import { formatRupees, type TaxSummary } from '@civic/contract';
+import { formatRupees, type TaxSummary } from '@civic/contract/phone';
 import { millisecondsInHour } from 'date-fns/constants';
 import { min as getEarliestDate } from 'date-fns/min';
 import { router } from 'expo-router';

@@ -1,4 +1,4 @@
-import { formatRupees, type TaxSummary } from '@civic/contract';
+import { formatRupees, type TaxSummary } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

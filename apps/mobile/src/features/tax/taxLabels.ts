@@ -1,4 +1,4 @@
-import { type BillLine, formatRupees, hasErrorCode } from '@civic/contract';
+import { type BillLine, formatRupees, hasErrorCode } from '@civic/contract/phone';
 import type { TFunction } from 'i18next';
 import { translateError } from '../../i18n/errorMessages';
 

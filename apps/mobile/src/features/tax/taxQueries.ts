@@ -1,4 +1,4 @@
-import { buildTaxSummary, getTaxSummary, type TaxAccount, type TaxSummary } from '@civic/contract';
+import { buildTaxSummary, getTaxSummary, type TaxAccount, type TaxSummary } from '@civic/contract/phone';
 import { type QueryClient, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { patchQueryData } from '../../session/cachedData';

@@ -1,4 +1,4 @@
-import type { TaxType } from '@civic/contract';
+import type { TaxType } from '@civic/contract/phone';
 import { HouseLineIcon } from 'phosphor-react-native/src/icons/HouseLine';
 import { TreePalmIcon } from 'phosphor-react-native/src/icons/TreePalm';
 import type { IconTileProps } from '../../ui/IconTile';

@@ -1,4 +1,4 @@
-import { isBillStale, type TaxAccount } from '@civic/contract';
+import { isBillStale, type TaxAccount } from '@civic/contract/phone';
 import { useIsOnline } from '../../device/useIsOnline';
 import { useNow } from '../../device/useNow';
 import type { TaxSummaryQuery } from './taxQueries';

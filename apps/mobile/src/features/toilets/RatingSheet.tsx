@@ -1,4 +1,4 @@
-import type { Rating } from '@civic/contract';
+import type { Rating } from '@civic/contract/phone';
 import {
   hasErrorCode,
   MAX_TOILET_COMMENT_LENGTH,
@@ -6,7 +6,7 @@ import {
   rateToilet,
   type ToiletFeedbackRequest,
   toiletFeedbackRequestSchema,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';

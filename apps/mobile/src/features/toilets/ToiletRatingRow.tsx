@@ -1,4 +1,4 @@
-import { RATING_VALUES } from '@civic/contract';
+import { RATING_VALUES } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { type Poi, sortByDistance, type WithDistance } from '@civic/contract';
+import { type Poi, sortByDistance, type WithDistance } from '@civic/contract/phone';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { type ReactElement, useMemo, useState } from 'react';

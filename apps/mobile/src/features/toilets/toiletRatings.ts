@@ -1,4 +1,4 @@
-import { listToiletRatings, type ToiletRating } from '@civic/contract';
+import { listToiletRatings, type ToiletRating } from '@civic/contract/phone';
 import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDatasetPersister } from '../../session/useDatasetPersister';
 import { useConnection } from '../../session/useSession';

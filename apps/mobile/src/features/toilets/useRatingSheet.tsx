@@ -1,4 +1,4 @@
-import type { Poi } from '@civic/contract';
+import type { Poi } from '@civic/contract/phone';
 import { type ReactNode, useState } from 'react';
 import { RatingSheet } from './RatingSheet';
 

@@ -1,4 +1,4 @@
-import { countCharacters } from '@civic/contract';
+import { countCharacters } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { Field, type FieldProps } from './Field';

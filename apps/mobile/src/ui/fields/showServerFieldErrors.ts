@@ -1,4 +1,4 @@
-import { ApiError } from '@civic/contract';
+import { ApiError } from '@civic/contract/phone';
 import type { FieldPath, FieldValues, UseFormSetError } from 'react-hook-form';
 
 /** Shows the server's errors for `fieldNames` under those fields. Returns false if `error` names none of them. */

@@ -6,7 +6,7 @@ import {
   hasErrorCode,
   SOS_RETRY_INTERVAL_MS,
   type SosAlert,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { UserStorage } from '../../../session/userStorage';

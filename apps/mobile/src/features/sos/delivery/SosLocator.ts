@@ -1,4 +1,4 @@
-import { type Clock, SOS_FIX_TIMEOUT_MS } from '@civic/contract';
+import { type Clock, SOS_FIX_TIMEOUT_MS } from '@civic/contract/phone';
 import { createStore } from 'zustand';
 import type { LocationService } from '../../../device/location';
 import type { SosFix } from './localAlert';

@@ -6,7 +6,7 @@ import {
   type SosType,
   updateSosPosition,
   type User,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand';
 import type { LocationService } from '../../../device/location';

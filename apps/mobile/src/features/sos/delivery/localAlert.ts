@@ -6,7 +6,7 @@ import {
   sosPositionSchema,
   type SosStatus,
   sosTypeSchema,
-} from '@civic/contract';
+} from '@civic/contract/phone';
 import { millisecondsInMinute } from 'date-fns/constants';
 import * as z from 'zod';
 

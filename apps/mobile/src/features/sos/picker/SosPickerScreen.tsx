@@ -1,4 +1,4 @@
-import { type SosType, sosTypeSchema } from '@civic/contract';
+import { type SosType, sosTypeSchema } from '@civic/contract/phone';
 import { radius, spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';

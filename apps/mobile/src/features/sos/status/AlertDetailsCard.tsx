@@ -1,4 +1,4 @@
-import { formatCoordinates, formatMobile } from '@civic/contract';
+import { formatCoordinates, formatMobile } from '@civic/contract/phone';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement } from 'react';

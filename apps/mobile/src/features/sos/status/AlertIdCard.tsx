@@ -1,4 +1,4 @@
-import { getSosReference } from '@civic/contract';
+import { getSosReference } from '@civic/contract/phone';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

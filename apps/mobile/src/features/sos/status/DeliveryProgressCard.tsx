@@ -1,4 +1,4 @@
-import { SOS_RETRY_INTERVAL_MS } from '@civic/contract';
+import { SOS_RETRY_INTERVAL_MS } from '@civic/contract/phone';
 import { radius } from '@civic/theme';
 import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
