@@ -2,12 +2,15 @@ import { radius, spacing, type Tone, tones } from '@civic/theme';
 import type { Icon } from 'phosphor-react-native';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row } from './layout';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Column, Row } from './layout';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { useToneColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+
+/** At 100% text size. In a narrower window an action beside the message would leave it a word or two a line. */
+const MIN_INLINE_ACTION_WIDTH = 340;
 
 interface NoticeProps {
   tone: Tone;
@@ -18,19 +21,26 @@ interface NoticeProps {
 
 export function Notice({ tone, message, icon: NoticeIcon = WarningCircleIcon, action }: NoticeProps): ReactElement {
   const { foreground, background } = useToneColors(tone);
+  const { width, fontScale } = useWindowDimensions();
+  const isActionInline = width >= MIN_INLINE_ACTION_WIDTH * fontScale;
+  const link = action && <TextLink {...action} isInline={isActionInline} color={tones[tone].foreground} />;
   useAnnouncement(message);
   return (
     <Row gap="sm" style={[styles.notice, { backgroundColor: background }]}>
       <NoticeIcon size={20} color={foreground} />
-      <Text role="alert" variant="label" color={tones[tone].foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextLink {...action} color={tones[tone].foreground} />}
+      <Column isFlexible>
+        <Text role="alert" variant="label" color={tones[tone].foreground} style={styles.message}>
+          {message}
+        </Text>
+        {link && !isActionInline && <Row style={styles.actionRow}>{link}</Row>}
+      </Column>
+      {isActionInline && link}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 14, borderRadius: radius.control },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { paddingVertical: spacing.md },
+  actionRow: { marginTop: -spacing.md },
 });

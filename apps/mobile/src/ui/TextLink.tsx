@@ -9,13 +9,20 @@ interface TextLinkProps {
   onPress: () => void;
   /** Any colour but the action colour is also underlined. */
   color?: ColorName;
+  /** False if the link has a row of its own. */
+  isInline?: boolean;
 }
 
 /** A secondary action at the end of a row. */
-export function TextLink({ label, onPress, color = 'primary' }: TextLinkProps): ReactElement {
+export function TextLink({ label, onPress, color = 'primary', isInline = true }: TextLinkProps): ReactElement {
   return (
-    <Touchable onPress={() => onPress()} style={styles.touchTarget}>
-      <Text variant="label" color={color} align="right" style={color !== 'primary' && styles.underline}>
+    <Touchable onPress={() => onPress()} style={[styles.touchTarget, isInline && styles.inline]}>
+      <Text
+        variant="label"
+        color={color}
+        align={isInline ? 'right' : undefined}
+        style={color !== 'primary' && styles.underline}
+      >
         {label}
       </Text>
     </Touchable>
@@ -23,6 +30,7 @@ export function TextLink({ label, onPress, color = 'primary' }: TextLinkProps): 
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, maxWidth: '40%', justifyContent: 'center' },
+  touchTarget: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  inline: { maxWidth: '40%' },
   underline: { textDecorationLine: 'underline' },
 });
