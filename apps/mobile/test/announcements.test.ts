@@ -1,8 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { FAKE_POSITION } from '../dev/fakes/fakeLocation';
 import { createCitizen } from './support/api';
-import { createFakeDevice, injectFault } from './support/fakeDevice';
+import { createFakeDevice } from './support/fakeDevice';
 import { fillField, pressButton, renderSignedInApp } from './support/renderApp';
+import { suspendGps } from './support/sos';
 import { raiseDogBite } from './support/sosScreens';
 
 async function renderWithScreenReader(path, device = createFakeDevice()) {
@@ -41,16 +43,14 @@ test('announces a toast', async () => {
 
 test('announces nothing from a screen that SOS covers', async () => {
   const device = createFakeDevice();
-  let releaseResponse;
-  const release = new Promise((resolve) => (releaseResponse = resolve));
-  injectFault(device, 'GET /tax-accounts/summary', (sendRequest) => release.then(sendRequest));
-  const announcements = await renderWithScreenReader('/tax-accounts', device);
+  const resolveFix = suspendGps(device);
+  const announcements = await renderWithScreenReader('/report-issue', device);
   await act(async () => router.push('/sos-picker'));
 
-  releaseResponse();
+  resolveFix({ ...FAKE_POSITION, accuracyM: 350 });
 
-  await screen.findByText('Add your first tax account', { includeHiddenElements: true });
+  const warning = await screen.findByText(/350 m off/, { includeHiddenElements: true });
   await pressButton('Dog bite');
   await waitFor(() => expect(announcements).toContain('Alert sent'));
-  expect(announcements).not.toContain('Add your first tax account');
+  expect(announcements).not.toContain(warning.props.children);
 });

@@ -13,7 +13,7 @@ function introspectConfig(variables) {
 
 /** Gradle merges these into the app's manifest. The manifests of Maven libraries are not in node_modules. */
 function listLibraryPermissions() {
-  return Object.keys(require('../../../package-lock.json').packages)
+  return Object.keys(JSON.parse(readFileSync('../../package-lock.json', 'utf8')).packages)
     .map((directory) => `../../${directory}/android/src/main/AndroidManifest.xml`)
     .filter((path) => existsSync(path))
     .flatMap((path) => [...readFileSync(path, 'utf8').matchAll(/<uses-permission\s+android:name="(.+?)"/g)])
