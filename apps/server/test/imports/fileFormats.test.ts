@@ -1,5 +1,5 @@
 import { IMPORT_FIELDS, MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@civic/contract';
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect } from 'vitest';
 import { fetchRaw } from '../support/http';
 import { buildGeoJson, buildXlsx } from '../support/importFiles';
@@ -9,6 +9,20 @@ const HEADER = ['Name', 'Latitude', 'Longitude'];
 const ROW = ['ఆర్కే బీచ్', 17.7142, 83.3237];
 const CSV = `${HEADER}\n${ROW}\n`;
 const POINT = [83.3237, 17.7142];
+
+/** Builds a workbook of ROW whose Details cell, D2, is `cellXml`. */
+async function buildXlsxWithCell(cellXml) {
+  const path = 'xl/worksheets/sheet1.xml';
+  const entries = unzipSync(
+    await buildXlsx({
+      List: [
+        [...HEADER, 'Details'],
+        [...ROW, 0],
+      ],
+    }),
+  );
+  return zipSync({ ...entries, [path]: strToU8(strFromU8(entries[path]).replace(/<c r="D2".*?<\/c>/, cellXml)) });
+}
 
 test.for([
   ['a byte-order mark and Windows line ends', `\ufeff${HEADER}\r\n${ROW}\r\n`],
@@ -26,6 +40,9 @@ test.for([
   ['a row of column numbers', `${HEADER}\n(1),(2),(3)\n${ROW}`],
   ['a million formatted empty rows', CSV + ',,\r\n'.repeat(1_000_000)],
   ['a repeated header', `${CSV}${HEADER}`],
+  ['a header repeated in capitals', `${CSV}${HEADER.join().toUpperCase()}`],
+  ['group headings above the header', `,GPS,\n${CSV}`],
+  ['an XLSX formula whose result is empty', buildXlsxWithCell('<c r="D2" t="str"><f>""</f><v></v></c>')],
   ['one column of coordinates', 'Name,Location\nఆర్కే బీచ్,"17.7142, 83.3237"'],
   ['degree signs', `${HEADER}\nఆర్కే బీచ్,17.7142° N,83.3237° E`],
   ['numbers protected as text', `${HEADER}\nఆర్కే బీచ్,'17.7142,="83.3237"`],
@@ -60,6 +77,18 @@ test.for([
   ['an empty file', '', 'no rows'],
   ['a header alone', `${HEADER}\n`, 'no rows'],
   ['an unclosed quote', `${CSV}\n"Park,17.7,83.3\nZoo,17.7,83.3`, 'Row 4 has a quotation mark'],
+  [
+    'a second table with an extra column',
+    `Zone 1\n${CSV}\nZone 2\n${HEADER},Remarks\nZoo,17.76,83.34,New`,
+    'Row 6 has headings',
+  ],
+  [
+    'a second table in another order',
+    `${HEADER},Details\n${ROW},Gate\nDetails,Lat,Lng,Name\nGate,17.76,83.34,Zoo`,
+    'Row 3 has headings',
+  ],
+  ['a first table with an unknown heading', `Lat,Lng,Station\n17.76,83.34,Zoo\n${CSV}`, 'Row 3 has headings'],
+  ['a header that was sorted into the list', `Market,17.72,83.31\n${CSV}`, 'Row 1 belongs to the list'],
   ['truncated JSON', '{"type": "FeatureCollection", "features": [', 'not valid JSON'],
   ['JSON without features', '[{"name": "Park"}]', 'no GeoJSON features'],
   ['300 columns', `${HEADER}${',x'.repeat(300)}\n${ROW}`, 'more than 256 columns'],
@@ -97,9 +126,46 @@ test.for([
 });
 
 test('lists the rows that it leaves out', async ({ editor }) => {
-  const { skippedRows } = await editor.importFile('wifi', `${CSV}Grand total,1`);
+  const { skippedRows } = await editor.importFile('wifi', `Zone 3\n${CSV}Grand total,1`);
 
-  expect(skippedRows).toEqual([{ rowNumber: 3, text: 'Grand total 1' }]);
+  expect(skippedRows).toEqual([
+    { rowNumber: 1, text: 'Zone 3' },
+    { rowNumber: 4, text: 'Grand total 1' },
+  ]);
+});
+
+test.for([
+  ['<c r="D2" t="e"><f>#REF!</f><v>#REF!</v></c>', '#REF!'],
+  ['<c t="e" r="D2"><v>#DIV/0!</v></c>', '#DIV/0!'],
+  ['<c r="D2"><f>A2</f><v /></c>', '#UNCALCULATED!'],
+  ['<c r="D2" t="str"><f>A2</f></c>', '#UNCALCULATED!'],
+])('reports the XLSX cell %s', async ([cellXml, expectedText], { editor }) => {
+  const { errors } = await editor.importFile('wifi', await buildXlsxWithCell(cellXml));
+
+  expect(errors).toEqual([
+    { rowNumber: 2, column: 'Details', message: expect.stringContaining(`“${expectedText}” is a spreadsheet error`) },
+  ]);
+});
+
+test('reads an XLSX time of day as a time', async ({ editor }) => {
+  const file = await buildXlsx({
+    List: [
+      [...HEADER, 'Details'],
+      [...ROW, { value: 0.270833333333333, format: 'h:mm' }],
+    ],
+  });
+
+  await editor.importFile('toilet', file);
+
+  expect(await editor.selectRows('pois')).toMatchObject([{ details: '06:30' }]);
+});
+
+test('does not take the first contact of a file without a header for its header', async ({ editor }) => {
+  const mapping = { department: 'Health', designation: 'Officer', email: 'a@example.org' };
+
+  const request = editor.importFile('contacts', 'Health,Officer,a@example.org\nZoo,Curator,b@example.org', { mapping });
+
+  await expect(request).rejects.toThrow('Row 1 belongs to the list');
 });
 
 test('imports a place whose name starts with Total', async ({ editor }) => {

@@ -123,6 +123,7 @@ test.for([
     }),
     'Bin',
   ],
+  ['bins', 'lost digits', 'Bin,Ward,GPS,QR\n1,18,17.74 83.33,8.90123E+12', 'QR'],
   ['contacts', 'lost digits', 'Dept,Post,Phone\nHealth,Officer,9.19848E+11', 'Phone'],
   ['contacts', 'a phone number or an email', 'Dept,Post,Phone\nHealth,Officer,N/A', 'Phone'],
   [
@@ -133,13 +134,15 @@ test.for([
   ],
   [
     'areas',
-    'already the name of an area in Ward 18',
-    'Area,Locality,Ward,GPS\nMVP Colony,Gajuwaka,67,17.69 83.2',
+    'a change to the saved area in Ward 18',
+    'Area,Locality,Ward,GPS\nMVP Colony,MVP Colony,17,17.735 83.33',
     'Area',
   ],
+  ['metrics', 'the file says “In thousands”', 'In thousands\nStatus,Count\nWorking,102', 'Count'],
   ['metrics', 'has not begun', 'Month,Amount\nFeb 2099,10', 'Month'],
   ['metrics', 'decimals or thousands', 'Month,Amount\nJan 2026,12.500', 'Amount'],
-  ['metrics', 'in rupees or in lakhs', '(Rs. in lakhs)\nMonth,Amount\nJan 2026,412', 'Amount'],
+  ['metrics', 'its heading says “000”', "Status,Count ('000)\nWorking,102", "Count ('000)"],
+  ['metrics', 'its heading says “lakhs”', 'Status,Count (lakhs)\nWorking,1', 'Count (lakhs)'],
   ['metrics', 'The other figures are calculated', 'key,label,value\nwifi,total,3', 'key'],
   ['metrics', 'Give both Working and Faulty', 'Status,Count\nWorking,10', 'Status'],
 ])('reports a row of %s with "%s"', async ([dataset, expectedText, content, column], { editor }) => {

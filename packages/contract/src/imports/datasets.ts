@@ -63,6 +63,9 @@ export const IMPORT_FIELDS: Record<ImportDataset, ImportField[]> = {
     { name: 'designation', label: 'Designation', isRequired: true, example: 'Chief Medical Officer' },
     { name: 'phone', label: 'Phone', isRequired: false, condition: 'This or email', example: '0891 200 0101' },
     { name: 'email', label: 'Email', isRequired: false, condition: 'This or phone', example: 'health@example.org' },
+    // A contact has one number, and many lists have a column each for landlines and mobiles.
+    { name: 'mobile', label: 'Mobile (if no phone)', isRequired: false, example: '98480 22338' },
+    ACTIVE_FIELD,
   ],
   areas: [
     { name: 'name', label: 'Name', isRequired: true, example: 'MVP Sector 4' },

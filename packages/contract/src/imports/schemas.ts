@@ -39,7 +39,7 @@ export const importResultSchema = z.object({
   unchangedCount: z.number(),
   invalidCount: z.number(),
   errors: z.array(importErrorSchema),
-  /** Totals, notes and repeated headings, which `rowCount` excludes. */
+  /** Titles, totals, notes and repeated headings, which `rowCount` excludes. */
   skippedRows: z.array(z.object({ rowNumber: z.number(), text: z.string() })),
 });
 

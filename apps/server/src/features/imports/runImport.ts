@@ -60,24 +60,24 @@ async function planDatasetImport(
   const reader = createRowReader(dataset, table);
   switch (dataset) {
     case 'bins':
-      return planImport(await createBinImporter(dependencies), reader, table.dataRows);
+      return planImport(await createBinImporter(dependencies), reader, table);
     case 'wifi':
     case 'callbox':
     case 'toilet':
     case 'keyLocation':
-      return planImport(await createPoiImporter(dependencies, dataset), reader, table.dataRows);
+      return planImport(await createPoiImporter(dependencies, dataset), reader, table);
     case 'contacts':
-      return planImport(await createContactImporter(dependencies), reader, table.dataRows);
+      return planImport(await createContactImporter(dependencies), reader, table);
     case 'areas':
-      return planImport(await createAreaImporter(dependencies), reader, table.dataRows);
+      return planImport(await createAreaImporter(dependencies), reader, table);
     case 'metrics':
-      return planImport(await createMetricImporter(dependencies, table), reader, table.dataRows);
+      return planImport(await createMetricImporter(dependencies, table), reader, table);
   }
 }
 
 /** Returns the result before any row is checked. */
 function describeTable(table: MatchedTable): ImportResult {
-  const { format, sheet, sheetNames, header, columns, mapping, choiceMessage, dataRows, skippedRows } = table;
+  const { format, sheet, sheetNames, header, columns, mapping, choiceMessage, dataRows } = table;
   return {
     isImported: false,
     format,
@@ -92,7 +92,7 @@ function describeTable(table: MatchedTable): ImportResult {
     unchangedCount: 0,
     invalidCount: 0,
     errors: choiceMessage ? [{ rowNumber: header?.rowNumber ?? 1, column: null, message: choiceMessage }] : [],
-    skippedRows: skippedRows
+    skippedRows: [...table.titleRows, ...table.skippedRows]
       .slice(0, MAX_REPORTED_ROW_COUNT)
       .map((row) => ({ rowNumber: row.rowNumber, text: getExcerpt(getFilledCells(row).join(' ')) })),
   };

@@ -6,10 +6,12 @@ export class CellProblem {
   constructor(readonly message: string) {}
 }
 
-/** Builds the schema of a cell that `readText` converts. `readText` gets ASCII digits and dashes. */
-export function createCellSchema<Value>(readText: (text: string) => Value | CellProblem): z.ZodType<Value, string> {
+/** Builds the schema of a cell that `readText` converts. Its `text` has ASCII digits and dashes. */
+export function createCellSchema<Value>(
+  readText: (text: string, originalText: string) => Value | CellProblem,
+): z.ZodType<Value, string> {
   return z.string().transform((text, context) => {
-    const value = readText(convertTeluguDigits(text).replace(/[\p{Pd}−]/gu, '-'));
+    const value = readText(convertTeluguDigits(text).replace(/[\p{Pd}−]/gu, '-'), text);
     if (!(value instanceof CellProblem)) return value;
     context.addIssue(value.message);
     return z.NEVER;

@@ -1,7 +1,14 @@
-import { type Coordinates, findNearestArea, getPositionError, positionTextSchema } from '@civic/contract';
+import { type Coordinates, findNearestArea, getDistanceM, getPositionError, positionTextSchema } from '@civic/contract';
 import * as z from 'zod';
 import { CellProblem, createCellSchema } from './cellSchema';
 import { normalizeNumber } from './numbers';
+
+/** Covers a second GPS reading, and coordinates that a spreadsheet has rounded to four decimals. */
+const POSITION_TOLERANCE_M = 20;
+
+export function isSamePosition(first: Coordinates, second: Coordinates): boolean {
+  return getDistanceM(first, second) <= POSITION_TOLERANCE_M;
+}
 
 /** Reads a cell with both coordinates as the forms do. Many GPS devices also write N and E before the numbers. */
 export function parsePositionCell(text: string): Coordinates | undefined {

@@ -46,9 +46,15 @@ function normalizeDate(text: string): string {
     .replace(/[\s,./'’-]+/g, ' ');
 }
 
+/** Converts a date cell that has lost its format, such as 46082, to "2026-03-01". */
+export function parseSerialDate(text: string): string | undefined {
+  if (!/^\d{5}$/.test(text)) return undefined;
+  return new Date(SERIAL_DATE_EPOCH_MS + Number(text) * millisecondsInDay).toISOString().slice(0, 10);
+}
+
 function parseMonth(text: string, patterns: RegExp[]): string | CellProblem {
-  if (/^\d{5}$/.test(text))
-    return new Date(SERIAL_DATE_EPOCH_MS + Number(text) * millisecondsInDay).toISOString().slice(0, 7);
+  const serialDate = parseSerialDate(text);
+  if (serialDate) return serialDate.slice(0, 7);
 
   const [month, otherMonth] = new Set(patterns.flatMap((pattern) => matchMonth(pattern, normalizeDate(text)) ?? []));
   if (otherMonth)

@@ -7,6 +7,10 @@ const POINT_GROUPING = /^\d{1,3}(?:\.\d{3}){2,}$/;
 const EXPONENT_NOTATION = /^\d(?:[.,]\d+)?e[+-]?\d+$/i;
 const NUMBER_IN_TEXT = /\d(?:[\d., ]*\d)?(?:e[+-]?\d+)?/i;
 
+/** A spreadsheet keeps this many significant digits of a number. */
+const SPREADSHEET_PRECISION = 15;
+
+export const RETYPE_ADVICE = 'Format the column as Text and type it again.';
 export const AMBIGUOUS_NUMBER = new CellProblem(
   'could have decimals or thousands. Write it without a thousands separator, and with a point before any decimals.',
 );
@@ -31,7 +35,12 @@ export function restoreDigits(text: string): string | CellProblem {
   const digits = normalizeNumber(text);
   const significantDigitCount = text.replace(/[.,]|e.*/gi, '').length;
   if (significantDigitCount >= digits.length) return digits;
-  return new CellProblem(
-    'has lost digits, because the spreadsheet shortened it. Format the column as Text and type it again.',
-  );
+  return new CellProblem(`has lost digits, because the spreadsheet shortened it. ${RETYPE_ADVICE}`);
+}
+
+/** Returns what a spreadsheet makes of `text` if it reads as a number: 0032 becomes 32, and 18.10 becomes 18.1. */
+export function convertLikeNumberCell(text: string): string {
+  return /^\d+(?:\.\d+)?(?:e\d\d?)?$/i.test(text)
+    ? String(Number(Number(text).toPrecision(SPREADSHEET_PRECISION)))
+    : text;
 }

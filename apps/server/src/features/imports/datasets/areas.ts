@@ -4,13 +4,14 @@ import { selectAreas } from '../../city/queries';
 import type { AreaRow } from '../../city/tables';
 import { enqueueWifiMetricRefresh } from '../../dashboard/jobs';
 import { createCellSchema } from '../cells/cellSchema';
-import { createPositionSchema } from '../cells/coordinates';
+import { createPositionSchema, isSamePosition } from '../cells/coordinates';
 import { restoreDigits } from '../cells/numbers';
 import { wardNoCellSchema } from '../cells/wardNo';
 import { getFieldProblems, type Importer, joinKey } from '../rows/importer';
+import { describePossibleChange } from '../rows/messages';
 import { upsertRecords } from './upsertRecords';
 
-/** An area's name is unique. A row this far from the stored area and in another ward describes a second area. */
+/** Farther apart, areas with one name in two wards are two areas. */
 const MAX_CORRECTION_DISTANCE_M = 3_000;
 
 type ImportedArea = Partial<AreaRow> & Pick<AreaRow, 'name' | 'locality' | 'wardNo' | 'lat' | 'lng'>;
@@ -22,27 +23,26 @@ const cellsSchema = areaInputSchema
 
 export async function createAreaImporter(dependencies: Dependencies): Promise<Importer<ImportedArea, AreaRow>> {
   const storedRecords = await selectAreas(dependencies.database);
-  const storedAreasById = new Map(storedRecords.map((area) => [area.id, area]));
-  const takenIds = new Set(storedAreasById.keys());
+  const takenIds = new Set(storedRecords.map(({ id }) => id));
   return {
     rowSchema: cellsSchema.and(createPositionSchema(storedRecords)),
     storedRecords,
-    getKey: ({ name }) => joinKey(name),
-    keyDescription: { fieldName: 'name', text: 'name' },
+    getKey: ({ name, wardNo }) => joinKey(name, wardNo),
+    keyDescription: { fieldName: 'name', text: 'name and ward' },
+    partialMatcher: {
+      getKeys: ({ name }) => [joinKey(name)],
+      isSameRecord: isSamePosition,
+      isAmbiguous: (row, storedArea) => getDistanceM(row, storedArea) <= MAX_CORRECTION_DISTANCE_M,
+      describeAmbiguity: ({ wardNo }) => describePossibleChange(`area in Ward ${wardNo}`),
+    },
     buildRecord(row, storedArea) {
       if (storedArea) return { ...storedArea, ...row };
       const id = createAreaId(row.name, takenIds);
       takenIds.add(id);
       return { id, nameTelugu: '', localityTelugu: '', postcode: '', ...row };
     },
-    checkRecord(area) {
-      const storedArea = storedAreasById.get(area.id);
-      // A new area needs the fields that the row of a stored one may leave empty.
-      if (!storedArea) return getFieldProblems(areaInputSchema.safeParse(area).error);
-      if (area.wardNo === storedArea.wardNo || getDistanceM(area, storedArea) <= MAX_CORRECTION_DISTANCE_M) return [];
-      const message = `is already the name of an area in Ward ${storedArea.wardNo}, far from here. Use another name, or edit that area to move it.`;
-      return [{ fieldName: 'name', message }];
-    },
+    // A new area needs the fields that the row of a stored one may leave empty.
+    checkRecord: (area) => getFieldProblems(areaInputSchema.safeParse(area).error),
     async saveRecords(areas) {
       await upsertRecords(dependencies.database, 'areas', areas);
       await enqueueWifiMetricRefresh(dependencies);

@@ -4,28 +4,26 @@ import type { Database } from '../../../database/connection';
 import type { Dependencies } from '../../../dependencies';
 import type { BinRow } from '../../bins/tables';
 import { selectAreas } from '../../city/queries';
+import { getPossibleIds, isDate, normalizeId } from '../cells/binIds';
 import { activeCellSchema, CellProblem, createCellSchema } from '../cells/cellSchema';
 import { createPositionSchema } from '../cells/coordinates';
-import { restoreDigits } from '../cells/numbers';
+import { convertLikeNumberCell, restoreDigits, RETYPE_ADVICE } from '../cells/numbers';
 import { wardNoCellSchema } from '../cells/wardNo';
 import { mapInSlices } from '../mapInSlices';
-import type { Importer } from '../rows/importer';
+import type { Importer, PartialMatcher } from '../rows/importer';
 import { upsertRecords } from './upsertRecords';
-
-/** What a spreadsheet makes of an ID such as 1-12: a date cell, or "01-Dec" or "Jan-12" in a CSV file. */
-const MONTH_NAME = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
-const CONVERTED_DATE = new RegExp(
-  String.raw`^(?:(?:19|20)\d\d-[01]\d-[0-3]\d|\d\d?-${MONTH_NAME}|${MONTH_NAME}-\d\d)$`,
-);
 
 type StoredBin = Omit<BinRow, 'idKey'>;
 type ImportedBin = Partial<StoredBin> & Pick<StoredBin, 'id' | 'wardNo' | 'lat' | 'lng'>;
 
-const idCellSchema = createCellSchema((text) =>
-  CONVERTED_DATE.test(text)
-    ? new CellProblem('is a date: the spreadsheet has converted the ID. Format the column as Text and type it again.')
-    : restoreDigits(text),
-).pipe(binInputSchema.shape.id);
+/** The form allows both 32 and 0032, so a similar ID never identifies a bin. */
+const partialMatcher: PartialMatcher<ImportedBin, StoredBin> = {
+  getKeys: ({ id }) => getPossibleIds(id),
+  isSameRecord: () => false,
+  isAmbiguous: (row, storedBin) => getPossibleIds(row.id).includes(normalizeId(storedBin.id)),
+  describeAmbiguity: ({ id }) =>
+    `could be bin ${id}, changed by the spreadsheet. ${RETYPE_ADVICE} If it is a new bin, list both in the file.`,
+};
 
 export async function createBinImporter({ database }: Dependencies): Promise<Importer<ImportedBin, StoredBin>> {
   const storedRecords = await database
@@ -35,11 +33,17 @@ export async function createBinImporter({ database }: Dependencies): Promise<Imp
   const storedIdsByKey = new Map(await mapInSlices(storedRecords, ({ id }) => [getBinIdKey(id), id] as const));
   const binIdsByPayload = new Map(storedRecords.map(({ id, qrPayload }) => [qrPayload, id]));
 
-  const idSchema = idCellSchema.superRefine((id, context) => {
-    const storedId = storedIdsByKey.get(getBinIdKey(id));
-    if (storedId && isGroupedDifferently(id, storedId))
-      context.addIssue(`cannot be told from bin ${storedId} when it is typed. Use that ID or another one.`);
-  });
+  const storedPayloadsById = new Map(storedRecords.map(({ id, qrPayload }) => [id, qrPayload]));
+
+  const idSchema = createCellSchema(restoreDigits)
+    .pipe(binInputSchema.shape.id)
+    .superRefine((id, context) => {
+      const storedId = storedIdsByKey.get(getBinIdKey(id));
+      if (id !== storedId && isDate(id))
+        context.addIssue(`is a date: the spreadsheet has converted the ID. ${RETYPE_ADVICE}`);
+      if (storedId && isGroupedDifferently(id, storedId))
+        context.addIssue(`cannot be told from bin ${storedId} when it is typed. Use that ID or another one.`);
+    });
 
   return {
     rowSchema: z
@@ -47,18 +51,26 @@ export async function createBinImporter({ database }: Dependencies): Promise<Imp
         id: idSchema,
         wardNo: wardNoCellSchema,
         officerUid: (await createOfficerCellSchema(database)).optional(),
-        qrPayload: binCodeSchema.optional(),
+        qrPayload: createCellSchema((_text, originalText) => restoreDigits(originalText))
+          .pipe(binCodeSchema)
+          .optional(),
         active: activeCellSchema,
       })
       .and(createPositionSchema(await selectAreas(database))),
     storedRecords,
     getKey: ({ id }) => getBinIdKey(id),
     keyDescription: { fieldName: 'id', text: 'bin ID' },
+    partialMatcher,
     buildRecord: (row, storedBin) =>
       storedBin
         ? { ...storedBin, ...row, id: storedBin.id }
         : { qrPayload: createBinQrPayload(row.id), officerUid: null, active: true, ...row },
     checkRecord({ id, qrPayload }) {
+      const storedPayload = storedPayloadsById.get(id) ?? qrPayload;
+      if (qrPayload !== storedPayload && qrPayload === convertLikeNumberCell(storedPayload)) {
+        const message = `is the saved payload ${storedPayload}, changed by the spreadsheet. ${RETYPE_ADVICE}`;
+        return [{ fieldName: 'qrPayload', message }];
+      }
       const ownerId = binIdsByPayload.get(qrPayload) ?? id;
       binIdsByPayload.set(qrPayload, ownerId);
       return ownerId === id ? [] : [{ fieldName: 'id', message: `would have the same QR payload as bin ${ownerId}.` }];

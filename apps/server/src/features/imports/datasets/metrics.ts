@@ -2,10 +2,9 @@ import { isFutureMonth, lightingInputSchema, reportAs, revenueInputSchema } from
 import * as z from 'zod';
 import type { Dependencies } from '../../../dependencies';
 import { saveLighting, saveRevenue, selectLighting, selectRevenue } from '../../dashboard/enteredFigures';
-import { createAmountCellSchema } from '../cells/amounts';
+import { createAmountCellSchema, createLightCountCellSchema } from '../cells/amounts';
 import { CellProblem, createCellSchema } from '../cells/cellSchema';
 import { createMonthParser } from '../cells/months';
-import { normalizeQuantity } from '../cells/numbers';
 import { LEADING_ROW_COUNT } from '../files/limits';
 import type { Importer } from '../rows/importer';
 import type { MatchedTable } from '../table/readTable';
@@ -20,13 +19,9 @@ interface Figure {
   value: number;
 }
 
-const lightingRowSchema = z.object({
-  key: z.literal('streetLighting'),
-  label: createCellSchema((text) => {
-    if (WORKING_STATUS.test(text)) return 'working';
-    return FAULTY_STATUS.test(text) ? 'faulty' : new CellProblem('is neither Working nor Faulty.');
-  }),
-  value: createCellSchema<string | number>(normalizeQuantity).pipe(lightingInputSchema.shape.working),
+const statusCellSchema = createCellSchema((text) => {
+  if (WORKING_STATUS.test(text)) return 'working';
+  return FAULTY_STATUS.test(text) ? 'faulty' : new CellProblem('is neither Working nor Faulty.');
 });
 
 /** Sets the row's `key` from its Figure cell or, if that is empty, from its label. */
@@ -55,6 +50,11 @@ export async function createMetricImporter(
       .pipe(revenueInputSchema.shape.month)
       .refine((month) => !isFutureMonth(month, clock.now()), reportAs('futureMonth')),
     value: createAmountCellSchema(table),
+  });
+  const lightingRowSchema = z.object({
+    key: z.literal('streetLighting'),
+    label: statusCellSchema,
+    value: createLightCountCellSchema(table),
   });
   const figureSchema = z.discriminatedUnion(
     'key',

@@ -29,7 +29,7 @@ const PARSER_OPTIONS = {
   trim: true,
 } satisfies Options;
 
-/** Returns how many fields have a heading among `cells`. */
+/** Returns how many required fields have a heading among `cells`. */
 export type HeaderScorer = (cells: string[]) => number;
 
 export async function readCsv(text: string, scoreHeader: HeaderScorer): Promise<SheetRow[]> {

@@ -1,33 +1,57 @@
 import { mapInSlices } from '../mapInSlices';
-import type { Importer } from './importer';
+import type { Importer, PartialMatcher } from './importer';
+
+/** `ambiguity` is the message for a row that could be either a new record or a change to a stored one. */
+type Match<Stored> = { record: Stored } | { ambiguity: string };
 
 /** Returns the stored record that each key of `rowsByKey` refers to. A row that describes a new record has no entry. */
 export async function matchRecords<Row, Stored extends Row>(
-  importer: Importer<Row, Stored>,
+  { storedRecords, getKey, partialMatcher }: Importer<Row, Stored>,
   rowsByKey: Map<string, { value: Row }>,
-): Promise<Map<string, Stored>> {
-  const { storedRecords, getKey, getPartialKey, isCorrection = () => true } = importer;
-  const matches = new Map<string, Stored>();
-  // In both maps, null marks a partial key that occurs more than once.
-  const unmatchedRecords = new Map<string, Stored | null>();
-  const unmatchedRows = new Map<string, Row | null>();
-
-  function addUnmatched<Item extends Row>(itemsByPartialKey: Map<string, Item | null>, item: Item): void {
-    const partialKey = getPartialKey?.(item);
-    if (partialKey !== undefined) itemsByPartialKey.set(partialKey, itemsByPartialKey.has(partialKey) ? null : item);
-  }
-
+): Promise<Map<string, Match<Stored>>> {
+  const matches = new Map<string, Match<Stored>>();
+  const unmatchedRecords = new Set<Stored>();
   await mapInSlices(storedRecords, (record) => {
     const key = getKey(record);
-    if (rowsByKey.has(key)) matches.set(key, record);
-    else addUnmatched(unmatchedRecords, record);
+    if (rowsByKey.has(key)) matches.set(key, { record });
+    else unmatchedRecords.add(record);
   });
-  await mapInSlices(rowsByKey, ([key, { value }]) => {
-    if (!matches.has(key)) addUnmatched(unmatchedRows, value);
+  if (!partialMatcher || unmatchedRecords.size === 0) return matches;
+
+  const { getKeys, isSameRecord, isAmbiguous, describeAmbiguity } = partialMatcher;
+  const recordsByPartialKey = await groupByPartialKey(unmatchedRecords, partialMatcher);
+  function findCandidates(row: Row): Stored[] {
+    const records = new Set(getKeys(row).flatMap((partialKey) => recordsByPartialKey.get(partialKey) ?? []));
+    return [...records].filter((record) => unmatchedRecords.has(record));
+  }
+
+  await mapInSlices(rowsByKey, ([key, { value: row }]) => {
+    if (matches.has(key)) return;
+    const [record, otherRecord] = findCandidates(row).filter((candidate) => isSameRecord(row, candidate));
+    if (!record || otherRecord) return;
+    matches.set(key, { record });
+    unmatchedRecords.delete(record);
   });
-  await mapInSlices(unmatchedRows, ([partialKey, row]) => {
-    const record = unmatchedRecords.get(partialKey);
-    if (row && record && isCorrection(row, record)) matches.set(getKey(row), record);
+  // A separate pass, because a record that any row has matched is no longer a candidate.
+  await mapInSlices(rowsByKey, ([key, { value: row }]) => {
+    if (matches.has(key)) return;
+    const record = findCandidates(row).find((candidate) => isSameRecord(row, candidate) || isAmbiguous(row, candidate));
+    if (record) matches.set(key, { ambiguity: describeAmbiguity(record) });
   });
   return matches;
+}
+
+async function groupByPartialKey<Row, Stored extends Row>(
+  records: Iterable<Stored>,
+  { getKeys }: PartialMatcher<Row, Stored>,
+): Promise<Map<string, Stored[]>> {
+  const groups = new Map<string, Stored[]>();
+  await mapInSlices(records, (record) => {
+    for (const partialKey of new Set(getKeys(record))) {
+      const group = groups.get(partialKey) ?? [];
+      group.push(record);
+      groups.set(partialKey, group);
+    }
+  });
+  return groups;
 }

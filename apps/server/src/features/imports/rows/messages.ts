@@ -24,3 +24,7 @@ export function describeProblem(message: string, fieldLabel: string, cellText: s
   if (cellText === undefined) return `${fieldLabel} has no value.`;
   return `“${getExcerpt(cellText)}” ${PROBLEM_PHRASES[message] ?? message}`;
 }
+
+export function describePossibleChange(recordDescription: string): string {
+  return `could be new, or a change to the saved ${recordDescription}. If it is new, list both in the file. If not, edit the saved one first.`;
+}

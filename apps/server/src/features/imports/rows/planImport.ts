@@ -1,7 +1,9 @@
 import { type ImportError, type ImportResult, MAX_REPORTED_ROW_COUNT } from '@civic/contract';
 import { isDeepStrictEqual } from 'node:util';
+import { createFileError } from '../../../http/RequestError';
 import type { SheetRow } from '../files/sheet';
 import { mapInSlices } from '../mapInSlices';
+import type { Table } from '../table/extractTable';
 import type { Importer } from './importer';
 import { matchRecords } from './matchRecords';
 import type { RowReader } from './rowReader';
@@ -19,19 +21,31 @@ interface ParsedRows<Row> {
   errorLists: ImportError[][];
 }
 
-/** Works out what importing `rows` would change, and writes nothing. */
+/** Works out what importing `dataRows` would change, and writes nothing. */
 export async function planImport<Row, Stored extends Row>(
   importer: Importer<Row, Stored>,
   reader: RowReader,
-  rows: SheetRow[],
+  { titleRows, header, dataRows }: Table,
 ): Promise<ImportPlan> {
-  const { rowsByKey, errorLists } = await parseRows(importer, reader, rows);
-  const storedRecordsByKey = await matchRecords(importer, rowsByKey);
+  const omittedRow = [...titleRows, header].find((row) => row && 'value' in reader.parseRow(importer.rowSchema, row));
+  if (omittedRow) {
+    throw createFileError(
+      `Row ${omittedRow.rowNumber} belongs to the list, but has no headings above it. Put the headings in the first row.`,
+    );
+  }
+  const { rowsByKey, errorLists } = await parseRows(importer, reader, dataRows);
+  const matches = await matchRecords(importer, rowsByKey);
   const values = Array.from(rowsByKey.values(), ({ value }) => value);
   const createdRecords: Stored[] = [];
   const updatedRecords: Stored[] = [];
   await mapInSlices(rowsByKey, ([key, { row, value }]) => {
-    const storedRecord = storedRecordsByKey.get(key);
+    const match = matches.get(key);
+    if (match && 'ambiguity' in match) {
+      const { fieldName } = importer.keyDescription;
+      errorLists.push(reader.createErrors(row, [{ fieldName, message: match.ambiguity }]));
+      return;
+    }
+    const storedRecord = match?.record;
     const record = importer.buildRecord(value, storedRecord);
     const problems = importer.checkRecord?.(record, values) ?? [];
     if (problems.length > 0) errorLists.push(reader.createErrors(row, problems));
@@ -42,7 +56,7 @@ export async function planImport<Row, Stored extends Row>(
   return {
     createdCount: createdRecords.length,
     updatedCount: updatedRecords.length,
-    unchangedCount: rows.length - createdRecords.length - updatedRecords.length - errorLists.length,
+    unchangedCount: dataRows.length - createdRecords.length - updatedRecords.length - errorLists.length,
     invalidCount: errorLists.length,
     errors: errors.slice(0, MAX_REPORTED_ROW_COUNT),
     saveChanges: () => importer.saveRecords([...updatedRecords, ...createdRecords]),

@@ -8,7 +8,8 @@ import { describeProblem } from './messages';
 
 /** What people and exports write in place of leaving a cell empty. */
 const EMPTY_CELL = /^(?:\p{Pd}*|#?n\/a|n\.?a\.?|nil|null|none)$/iu;
-const FORMULA_ERROR = /^#(?:[A-Z/0]+[!?]|#+)$/;
+/** Examples: "#REF!", "#DIV/0!", "####", and LibreOffice's "Err:502". */
+const FORMULA_ERROR = /^(?:#[A-Z/0]+[!?]|##+|Err:\d{3})$/;
 /** Saving in a legacy encoding replaces each Telugu letter with "?". A wrong conversion leaves U+FFFD. */
 const LOST_LETTERS = /(?:^|\s)\?{3}|\ufffd/;
 

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { HeaderScorer } from '../files/csv';
 import { LEADING_ROW_COUNT } from '../files/limits';
 import { getExcerpt, getFilledCells, getSamples, type Sheet, type SheetRow } from '../files/sheet';
@@ -20,6 +19,8 @@ export interface Table {
   sheetName: string;
   /** Undefined if the first row already holds data. */
   header: SheetRow | undefined;
+  /** The first later row of other headings. The rows below it do not fit `columns`. */
+  secondHeader: SheetRow | undefined;
   columns: Column[];
   titleRows: SheetRow[];
   dataRows: SheetRow[];
@@ -33,19 +34,24 @@ export async function extractTable({ name, rows }: Sheet, scoreHeader: HeaderSco
   const header = hasHeader ? rows[startIndex] : undefined;
   const bodyRows = rows.slice(hasHeader ? startIndex + 1 : startIndex);
   const notesIndex = findNotesIndex(bodyRows);
+  const unitRow = bodyRows.slice(0, 1).find(isUnitRow);
+  const headerText = header && joinCells(header);
   const skipFlags = await mapInSlices(
     bodyRows,
     (row, index) =>
       index >= notesIndex ||
-      (index === 0 && isSubheader(row)) ||
+      row === unitRow ||
+      (index === 0 && hasColumnNumbers(row)) ||
       isTotalRow(row) ||
-      isDeepStrictEqual(row.cells, header?.cells),
+      joinCells(row) === headerText,
   );
   const dataRows = bodyRows.filter((_row, index) => !skipFlags[index]);
+  const headerFlags = await mapInSlices(dataRows, (row) => isHeaderRow(row, scoreHeader));
   return {
     sheetName: name,
     header,
-    columns: describeColumns(header?.cells ?? [], dataRows.slice(0, LEADING_ROW_COUNT)),
+    secondHeader: dataRows.find((_row, index) => headerFlags[index]),
+    columns: describeColumns(header?.cells ?? [], unitRow?.cells ?? [], dataRows.slice(0, LEADING_ROW_COUNT)),
     titleRows: rows.slice(0, startIndex),
     dataRows,
     skippedRows: bodyRows.filter((_row, index) => skipFlags[index]),
@@ -56,19 +62,40 @@ export async function extractTable({ name, rows }: Sheet, scoreHeader: HeaderSco
 function findTableStart(rows: SheetRow[], scoreHeader: HeaderScorer): { startIndex: number; hasHeader: boolean } {
   const scores = rows.map(({ cells }) => scoreHeader(cells));
   const bestScore = Math.max(...scores);
-  if (bestScore >= MIN_HEADER_SCORE) return { startIndex: scores.indexOf(bestScore), hasHeader: true };
+  if (bestScore >= MIN_HEADER_SCORE) {
+    const bestIndex = scores.indexOf(bestScore);
+    // Fewer known headings still start the first table if they have data below them.
+    const lastDataIndex = rows.slice(0, bestIndex).findLastIndex(hasNumber);
+    const earlierIndex = rows.findIndex((row, index) => index < lastDataIndex && isHeaderRow(row, scoreHeader));
+    return { startIndex: earlierIndex === -1 ? bestIndex : earlierIndex, hasHeader: true };
+  }
   const widths = rows.map((row) => getFilledCells(row).length);
   const startIndex = widths.indexOf(Math.max(...widths));
-  const hasNumber = rows[startIndex]?.cells.some((cell) => /^\P{L}{0,3}\p{Nd}/u.test(cell));
-  return { startIndex, hasHeader: !hasNumber };
+  const firstRow = rows[startIndex];
+  return { startIndex, hasHeader: firstRow !== undefined && !hasNumber(firstRow) };
 }
 
-/** Official statements put units, or the column numbers (1) (2) (3), under the headings. */
-function isSubheader(row: SheetRow): boolean {
+function hasNumber({ cells }: SheetRow): boolean {
+  return cells.some((cell) => /^\P{L}{0,3}\p{Nd}/u.test(cell));
+}
+
+function isHeaderRow(row: SheetRow, scoreHeader: HeaderScorer): boolean {
+  return !hasNumber(row) && scoreHeader(row.cells) >= MIN_HEADER_SCORE;
+}
+
+/** Ignores case, and empty cells at the end. */
+function joinCells({ cells }: SheetRow): string {
+  return cells.join('\t').trimEnd().toLowerCase();
+}
+
+function isUnitRow(row: SheetRow): boolean {
+  return getFilledCells(row).every((cell) => UNIT_LABEL.test(cell));
+}
+
+/** Official statements put (1) (2) (3) under the headings. */
+function hasColumnNumbers(row: SheetRow): boolean {
   const cells = getFilledCells(row);
-  const hasColumnNumbers =
-    cells.length > 1 && cells.every((cell, index) => cell.replace(/[()]/g, '') === String(index + 1));
-  return hasColumnNumbers || cells.every((cell) => UNIT_LABEL.test(cell));
+  return cells.length > 1 && cells.every((cell, index) => cell.replace(/[()]/g, '') === String(index + 1));
 }
 
 function isTotalRow(row: SheetRow): boolean {
@@ -89,7 +116,7 @@ function findNotesIndex(rows: SheetRow[]): number {
   return notesIndex === -1 ? rows.length : notesIndex;
 }
 
-function describeColumns(headings: string[], sampleRows: SheetRow[]): Column[] {
+function describeColumns(headings: string[], units: string[], sampleRows: SheetRow[]): Column[] {
   const columnCount = Math.max(headings.length, ...sampleRows.map(({ cells }) => cells.length));
   const names = Array.from(
     { length: columnCount },
@@ -98,6 +125,7 @@ function describeColumns(headings: string[], sampleRows: SheetRow[]): Column[] {
   return names.map((name, index) => ({
     name: names.indexOf(name) === names.lastIndexOf(name) ? name : `${name} (column ${index + 1})`,
     heading: headings[index] ?? '',
+    unit: units[index] ?? '',
     samples: getSamples(sampleRows.map(({ cells }) => cells[index] ?? '')),
   }));
 }

@@ -1,4 +1,5 @@
 import { IMPORT_FIELDS, type ImportDataset, type ImportField } from '@civic/contract';
+import { activeCellSchema } from '../cells/cellSchema';
 import { parsePositionCell } from '../cells/coordinates';
 import { GEOMETRY_HEADINGS } from '../files/geoJson';
 import { getExcerpt } from '../files/sheet';
@@ -20,8 +21,8 @@ const SYNONYMS: Record<string, string> = {
   details: 'detail, description, address, location address, notes, remarks, landmark, వివరాలు',
   department: 'dept, department name, dept name, name of department, wing, section, శాఖ, విభాగం',
   designation: 'post, job title, title, role, position, హోదా',
-  phone:
-    'phone no, ph no, telephone, telephone no, tel, contact no, office phone, landline, mobile, mobile no, cell no, contact, ఫోన్*',
+  phone: 'phone no, ph no, telephone, telephone no, tel, contact no, office phone, landline*, phone 1, ఫోన్*',
+  mobile: 'mobile no, mobile*, mob, mob no, cell, cell no, cell phone, alternate phone, phone 2, మొబైల్*',
   email: 'email id, email address, mail, mail id, ఇమెయిల్',
   nameTelugu: 'name telugu, telugu name, area telugu, area name telugu, పేరు',
   locality: 'locality name',
@@ -37,6 +38,8 @@ export interface Column {
   /** Unique in its table. */
   name: string;
   heading: string;
+  /** The cell under the heading, if the table has a row of units. */
+  unit: string;
   samples: string[];
 }
 
@@ -61,9 +64,11 @@ function createMatchers(dataset: ImportDataset, { name, label }: ImportField): (
   });
 }
 
-/** Returns a function that counts the fields of `dataset` that have a heading among `cells`. */
+/** Returns a function that counts the required fields of `dataset` that have a heading among `cells`. */
 export function createHeaderScorer(dataset: ImportDataset): (cells: string[]) => number {
-  const fieldMatchers = IMPORT_FIELDS[dataset].map((field) => createMatchers(dataset, field));
+  const fieldMatchers = IMPORT_FIELDS[dataset]
+    .filter(({ isRequired }) => isRequired)
+    .map((field) => createMatchers(dataset, field));
   return (cells) => {
     const headings = cells.map(normalizeHeading);
     return fieldMatchers.filter((matchers) => matchers.some((isMatch) => headings.some(isMatch))).length;
@@ -80,8 +85,11 @@ export function findColumns(dataset: ImportDataset, field: ImportField, columns:
   return [];
 }
 
-/** A "Location" column holds names in some files and coordinates in others. */
+/** The values decide what a "Contact", "Status" or "Location" column holds. */
 function interpretHeading({ heading, samples }: Column): string {
   const normalizedHeading = normalizeHeading(heading);
+  if (normalizedHeading === 'contact' && samples.some((text) => /^\P{L}*\p{Nd}/u.test(text))) return 'contactno';
+  if (normalizedHeading === 'status' && samples.some((text) => activeCellSchema.safeParse(text).success))
+    return 'active';
   return normalizedHeading === 'location' && samples.some(parsePositionCell) ? 'coordinates' : normalizedHeading;
 }

@@ -28,6 +28,11 @@ export async function readTable(dataset: ImportDataset, file: Buffer, choices: I
   const [table, otherTable] = await findCandidateTables(dataset, tables, choices.sheet);
   if (!table) throw createFileError(`This file has no rows on a sheet named “${getExcerpt(choices.sheet ?? '')}”.`);
   if (table.dataRows.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
+  if (table.secondHeader && !otherTable) {
+    throw createFileError(
+      `Row ${table.secondHeader.rowNumber} has headings that differ from those above it. Put the whole list under one row of headings, or each table in a file of its own.`,
+    );
+  }
   const { mapping, choiceMessage, missingFields } = matchColumns(dataset, table.columns, choices.mapping);
   if (format !== 'xlsx' && !isUtf8(file)) {
     // Saving the file again is not enough if it also lacks a column.
