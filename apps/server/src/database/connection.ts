@@ -1,8 +1,9 @@
 import { REQUEST_TIMEOUT_MS } from '@civic/contract';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../StartupError';
+import { createKyselyConfig } from './dialect';
 import type { Tables } from './tables';
 
 const DEFAULT_POOL_SIZE = 10;
@@ -20,7 +21,7 @@ interface PoolOptions {
 
 export function createDatabase(databaseUrl: string, logger: Logger, options: PoolOptions = {}): Database {
   const pool = createPool(databaseUrl, logger, options);
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely<Tables>(createKyselyConfig(pool));
 }
 
 export function createPool(databaseUrl: string, logger: Logger, options: PoolOptions): pg.Pool {

@@ -19,7 +19,7 @@ import type { TaxTables } from '../features/tax/tables';
 import type { ToiletTables } from '../features/toilets/tables';
 import type { WardBoundaryTables } from '../features/wardBoundaries/tables';
 
-/** The schema after the latest migration. CamelCasePlugin maps these names to snake_case. */
+/** The schema after the latest migration. dialect.ts maps these names to snake_case. */
 export interface Tables
   extends
     AccountTables,

@@ -1,7 +1,8 @@
 import { type Page, PAGE_SIZE } from '@civic/contract';
+import { sql } from 'kysely';
 
-/** The row after a full page shows that a next page exists. */
-export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
+/** The row after a full page shows that a next page exists. A literal, because a prepared plan cannot see a parameter. */
+export const PAGE_QUERY_LIMIT = sql.lit(PAGE_SIZE + 1);
 
 /** Builds a page from at most `pageSize` + 1 `rows`. The cursor is the `id` of the page's last row. */
 export function createPage<Row extends { id: string }>(rows: Row[], pageSize = PAGE_SIZE): Page<Row> {

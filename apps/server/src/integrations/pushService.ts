@@ -5,6 +5,8 @@ import * as z from 'zod';
 
 /** The most messages or receipts in one call. */
 export const PUSH_BATCH_SIZE = Expo.pushNotificationChunkSizeLimit;
+/** Our code for a call that returned no tickets. The other codes are Expo's. */
+export const REQUEST_FAILED = 'RequestFailed';
 const PUSH_TIMEOUT_MS = 10_000;
 
 export interface PushMessage {
@@ -41,11 +43,21 @@ export function createExpoPushService({
   httpAgent = new Agent({ headersTimeout: PUSH_TIMEOUT_MS, bodyTimeout: PUSH_TIMEOUT_MS }),
 }: ExpoPushOptions): PushService {
   const expo = new Expo({ accessToken, httpAgent });
-  return {
-    async sendMessages(messages) {
-      const tickets = await expo.sendPushNotificationsAsync(messages.map(buildExpoMessage)).catch(throwRedactedError);
+  async function sendMessages(messages: PushMessage[]): Promise<PushTicket[]> {
+    try {
+      const tickets = await expo.sendPushNotificationsAsync(messages.map(buildExpoMessage));
       return tickets.map((ticket) => (ticket.status === 'ok' ? { ticketId: ticket.id } : convertFailure(ticket)));
-    },
+    } catch (error) {
+      // Any user can register a token of another Expo project, and Expo refuses a whole call that mixes projects.
+      if (expoErrorSchema.parse(error).code !== 'PUSH_TOO_MANY_EXPERIENCE_IDS' || messages.length === 1)
+        throwRedactedError(error);
+      const calls = messages.map((message) => sendMessages([message]).catch(() => [{ errorCode: REQUEST_FAILED }]));
+      return (await Promise.all(calls)).flat();
+    }
+  }
+
+  return {
+    sendMessages,
 
     async getReceipts(ticketIds) {
       const receipts = await expo.getPushNotificationReceiptsAsync(ticketIds).catch(throwRedactedError);

@@ -41,6 +41,17 @@ test.for([{ active: false }, { kind: 'callbox' }])(
   },
 );
 
+test('pages through equally distant points without a gap or repeat', async ({ testServer }) => {
+  for (let index = 0; index < 25; index++) await createPoi(testServer, getPositionAtDistance(100 * (index % 2)));
+  const { connection } = await createCitizen(testServer);
+
+  const firstPage = await listNearbyPois(connection, 'wifi', ORIGIN);
+  const lastPage = await listNearbyPois(connection, 'wifi', ORIGIN, firstPage.nextCursor);
+
+  expect(lastPage).toMatchObject({ items: { length: 5 }, nextCursor: null });
+  expect(new Set([...firstPage.items, ...lastPage.items].map(({ id }) => id)).size).toBe(25);
+});
+
 test('the catalog holds the active points at any distance', async ({ testServer }) => {
   await createPoi(testServer, { name: 'Distant', ...getPositionAtDistance(20_000) });
   await createPoi(testServer, { active: false });

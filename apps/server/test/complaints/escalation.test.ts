@@ -1,4 +1,4 @@
-import { getComplaint, getQueueCounts } from '@civic/contract';
+import { correctComplaint, getComplaint, getQueueCounts } from '@civic/contract';
 import { expect } from 'vitest';
 import { escalateOverdueComplaints } from '../../src/features/complaints/escalation';
 import { createAssignedComplaint, createRegisteredComplaint, createResolvedComplaint } from '../support/complaints';
@@ -68,6 +68,27 @@ test('concurrent and repeated jobs escalate once', async ({ testServer }) => {
   await getEscalationsAfter(testServer, scenario, { days: 2 });
 
   expect(await getNotificationTypes(scenario.supervisor)).toEqual(['escalated']);
+});
+
+test("notifies the right ward's supervisors after a correction of the ward", async ({ testServer }) => {
+  const wrongSupervisor = await createWardSupervisor(testServer, [18]);
+  const rightSupervisor = await createWardSupervisor(testServer, [17]);
+  const scenario = await createRegisteredComplaint(testServer);
+  await getEscalationsAfter(testServer, scenario, { days: 2 });
+
+  await correctComplaint(wrongSupervisor.connection, scenario.complaint.id, { wardNo: 17 });
+  await getEscalationsAfter(testServer, scenario, { minutes: 1 });
+
+  expect(await getNotificationTypes(rightSupervisor)).toEqual(['escalated']);
+});
+
+test('withdraws the escalation of a complaint that is corrected to a request for new works', async ({ testServer }) => {
+  const scenario = await createAssignedComplaint(testServer);
+  await getEscalationsAfter(testServer, scenario, { days: 2 });
+
+  await correctComplaint(scenario.supervisor.connection, scenario.complaint.id, { category: 'newRoad' });
+
+  expect(await getEscalationsAfter(testServer, scenario, { minutes: 1 })).toEqual([]);
 });
 
 test('does not escalate a first reopen', async ({ testServer }) => {

@@ -1,4 +1,4 @@
-import { assignComplaint, createComplaint, registerPushToken, reopenComplaint } from '@civic/contract';
+import { assignComplaint, createComplaint, followComplaint, registerPushToken, reopenComplaint } from '@civic/contract';
 import { expect } from 'vitest';
 import { buildComplaintRequest } from '../support/complaints';
 import { createFollower, PUSH_TOKEN, resolveTask } from '../support/followThrough';
@@ -85,4 +85,24 @@ test("a follower gets 404 for the owner's view and for the photos", async ({ tes
   const responses = await Promise.all(paths.map((path) => fetchRaw(follower.connection, path)));
 
   expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404, 404]);
+});
+
+test("following gives no access to a photo in another locality's sanitation feed", async ({ testServer }) => {
+  const citizen = await createCitizen(testServer);
+  const photo = await uploadTestPhoto(citizen);
+  const { name, mobile, areaId } = citizen;
+  const request = buildComplaintRequest({
+    kind: 'sanitation',
+    category: 'garbageDump',
+    name,
+    mobile,
+    areaId,
+    photoIds: [photo.id],
+  });
+  const { id } = await createComplaint(citizen.connection, request);
+  const { connection } = await createCitizen(testServer, { areaId: 'old-gajuwaka' });
+
+  await followComplaint(connection, id);
+
+  expect((await fetchRaw(connection, photo.url)).status).toBe(404);
 });

@@ -57,6 +57,20 @@ test('reads failed tickets inside a 200 response', async () => {
   ]);
 });
 
+test("delivers the other messages of a call that has another project's token", async () => {
+  const { pushService, httpAgent } = createServiceWithResponse('send', 400, {
+    errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS' }],
+  });
+  const request = { method: 'POST', path: '/--/api/v2/push/send' };
+  const expo = httpAgent.get('https://exp.host');
+  expo.intercept({ ...request, body: /foreign/ }).reply(403, { errors: [{ code: 'UNAUTHORIZED' }] });
+  expo.intercept({ ...request, body: /phone-1/ }).reply(200, { data: [{ status: 'ok', id: 'ticket-1' }] });
+
+  const tickets = await pushService.sendMessages([{ ...MESSAGE, pushToken: 'ExponentPushToken[foreign]' }, MESSAGE]);
+
+  expect(tickets).toEqual([{ errorCode: 'RequestFailed' }, { ticketId: 'ticket-1' }]);
+});
+
 test('returns the receipts that are ready', async () => {
   const { pushService } = createServiceWithResponse('getReceipts', 200, {
     data: { first: { status: 'ok' }, second: UNREGISTERED },

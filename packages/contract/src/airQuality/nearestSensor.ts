@@ -3,7 +3,7 @@ import type { Coordinates } from '../geo/coordinates';
 import { sortByDistance, type WithDistance } from '../geo/sortByDistance';
 import type { Instant } from '../time/cityTime';
 
-const MAX_READING_AGE_HOURS = 2;
+export const MAX_READING_AGE_HOURS = 2;
 
 export interface SensorMatch<Sensor> {
   sensor: WithDistance<Sensor>;

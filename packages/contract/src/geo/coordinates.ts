@@ -33,6 +33,25 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+export interface BoundingBox {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+/** Returns the box around the circle of `radiusM` at `centre`. */
+export function getBoundingBox(centre: Coordinates, radiusM: number): BoundingBox {
+  const latMargin = radiusM / METRES_PER_LATITUDE_DEGREE;
+  const lngMargin = latMargin / Math.cos(convertToRadians(centre.lat));
+  return {
+    south: centre.lat - latMargin,
+    west: centre.lng - lngMargin,
+    north: centre.lat + latMargin,
+    east: centre.lng + lngMargin,
+  };
+}
+
 /** Five decimal places are about one metre. */
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -11,8 +11,13 @@ export function listNearbyPois(
   connection: Connection,
   kind: PoiKind,
   { lat, lng }: Coordinates,
+  cursor?: string,
 ): Promise<Page<WithDistance<Poi>>> {
-  return sendRequest(connection, { method: 'GET', path: '/pois', query: { kind, lat, lng } }, nearbyPoiListSchema);
+  return sendRequest(
+    connection,
+    { method: 'GET', path: '/pois', query: { kind, lat, lng, cursor } },
+    nearbyPoiListSchema,
+  );
 }
 
 /** Downloads the items only if they differ from those of `cachedCatalog`. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { coordinatesQuerySchema } from '../geo/coordinates';
-import { createPageSchema } from '../http/pagination';
+import { createPageSchema, pageQuerySchema } from '../http/pagination';
 
 export const poiKindSchema = z.enum(['wifi', 'callbox', 'toilet', 'keyLocation']);
 
@@ -13,7 +13,7 @@ export const poiSchema = z.object({
   details: z.string(),
 });
 
-export const nearbyPoiQuerySchema = coordinatesQuerySchema.extend({ kind: poiKindSchema });
+export const nearbyPoiQuerySchema = coordinatesQuerySchema.extend({ kind: poiKindSchema, ...pageQuerySchema.shape });
 export const nearbyPoiListSchema = createPageSchema(poiSchema.extend({ distanceM: z.number().transform(Math.round) }));
 
 export const poiCatalogQuerySchema = z.object({ kind: poiKindSchema, knownVersion: z.string().optional() });

@@ -6,6 +6,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create index bins_ward_list_index on bins (ward_no, id);
     create index bins_officer_list_index on bins (officer_uid, id);
+    create index pois_position_index on pois (kind, lat, lng) where active;
     create index pois_list_index on pois (kind, lower(name), id);
     create index contacts_list_index on contacts (lower(department), sort_order, id);
 

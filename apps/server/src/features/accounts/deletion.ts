@@ -24,9 +24,10 @@ export async function eraseAccount(
   const deletedUploads = await database.transaction().execute(async (transaction) => {
     await lockVerifiedUser(transaction, verifiedUser);
     await transaction.updateTable('users').set(buildTombstone(uid)).where('uid', '=', uid).execute();
-    await deleteUserSessions(transaction, uid);
     await deletePasswordReset(transaction, uid);
     await transaction.updateTable('complaints').set({ name: '', mobile: null }).where('uid', '=', uid).execute();
+    // After the complaints: this deletes push tokens, and a status change locks its complaint and then push tokens.
+    await deleteUserSessions(transaction, uid);
     await eraseFollowingUserData(transaction, uid);
     await eraseNotificationUserData(transaction, uid);
     await eraseSosUserData(transaction, uid);

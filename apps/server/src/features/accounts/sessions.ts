@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { createHash, randomBytes } from 'node:crypto';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 
 const TOKEN_BYTES = 32;
@@ -26,17 +27,20 @@ export async function createSession(
   return token;
 }
 
+const selectSessionUser = prepareQuery((database, { tokenHash }: Placeholders<{ tokenHash: Buffer }>) =>
+  database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.uid', 'sessions.uid')
+    .select(userSchema.keyof().options.map((name) => `users.${name}` as const))
+    .select(['active', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash),
+);
+
 /** Returns the active user of a valid session, and extends the session if it has an expiry. */
 export async function findSessionUser({ database, clock }: Dependencies, token: string): Promise<User | undefined> {
   const tokenHash = hashToken(token);
   const now = clock.now();
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.uid', 'sessions.uid')
-    .selectAll('users')
-    .select('expiresAt')
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [row] = await selectSessionUser(database, { tokenHash });
   if (!row?.active || (row.expiresAt && row.expiresAt <= now)) return undefined;
 
   const expiresAt = addHours(now, CONSOLE_IDLE_TIMEOUT_HOURS);

@@ -1,23 +1,49 @@
-import { AQI_TREND_HOURS, CITY_TIME_ZONE } from '@civic/contract';
+import { AQI_TREND_HOURS, CITY_TIME_ZONE, type Coordinates, POLLUTANTS } from '@civic/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { buildSquaredDistance } from '../../database/distance';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
+import type { Tables } from '../../database/tables';
 import type { SensorReading } from '../../integrations/sensorFeed';
 import type { SensorSummaryRow } from './tables';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 1_000;
 
-export function selectSensorSummaries(database: Database): Promise<SensorSummaryRow[]> {
-  return database
-    .selectFrom('sensorSummaries as summary')
-    .innerJoin('sensorReadings as reading', (join) =>
-      join.onRef('reading.sensorId', '=', 'summary.sensorId').onRef('reading.readAt', '=', 'summary.readAt'),
-    )
-    .selectAll('reading')
-    .select('summary.hourlyAqi')
-    .orderBy('summary.sensorId')
-    .execute();
+function buildSummaryQuery(
+  database: Database,
+): SelectQueryBuilder<Tables, 'sensorSummaries' | 'sensorReadings', SensorSummaryRow> {
+  return (
+    database
+      .selectFrom('sensorSummaries')
+      .innerJoin('sensorReadings', (join) =>
+        join
+          .onRef('sensorReadings.sensorId', '=', 'sensorSummaries.sensorId')
+          .onRef('sensorReadings.readAt', '=', 'sensorSummaries.readAt'),
+      )
+      .select(['sensorReadings.sensorId', 'sensorReadings.readAt', 'name', 'lat', 'lng', 'aqi', ...POLLUTANTS])
+      // pg parses JSON several times faster than an array.
+      .select(sql<SensorSummaryRow['hourlyAqi']>`to_json(hourly_aqi)`.as('hourlyAqi'))
+  );
 }
+
+export const selectSensorSummaries = prepareQuery((database) =>
+  buildSummaryQuery(database).orderBy('sensorReadings.sensorId'),
+);
+
+/** Returns the nearest sensor that has a reading after `recentSince`, and the nearest that has none. */
+export const selectNearestSensors = prepareQuery(
+  (database, { recentSince, ...origin }: Placeholders<Coordinates & { recentSince: Date }>) => {
+    const nearestSensor = buildSummaryQuery(database).orderBy(buildSquaredDistance(origin)).limit(sql.lit(1));
+    return database
+      .selectFrom(nearestSensor.where('sensorSummaries.readAt', '>', recentSince).as('recent'))
+      .selectAll()
+      .unionAll(
+        database.selectFrom(nearestSensor.where('sensorSummaries.readAt', '<=', recentSince).as('stale')).selectAll(),
+      );
+  },
+);
 
 /** Stores the readings that are new, and updates each sensor's summary. */
 export async function storeReadings(database: Database, readings: SensorReading[]): Promise<void> {

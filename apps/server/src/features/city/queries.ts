@@ -1,6 +1,7 @@
 import type { Category, Coordinates } from '@civic/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { buildSquaredDistance } from '../../database/distance';
 import { buildContainingWardQuery } from '../wardBoundaries/queries';
 import type { AreaRow } from './tables';
 
@@ -20,15 +21,22 @@ export async function selectNearbyAreas(
   position: Coordinates,
   limit: number,
 ): Promise<NearbyArea[]> {
-  const { lat, lng } = position;
-  const squaredDistance = sql`(lat - ${lat}) ^ 2 + ((lng - ${lng}) * cosd(lat)) ^ 2`;
   const { rows } = await sql<NearbyArea>`
     with ward as materialized (select ${buildContainingWardQuery(position)} as containing_ward_no)
     select * from ward, areas
-    order by ward_no = containing_ward_no desc, ${squaredDistance}
+    order by ward_no = containing_ward_no desc, ${buildSquaredDistance(position)}
     limit ${limit}
   `.execute(database);
   return rows;
+}
+
+/** Returns the wards that have an area or a boundary. */
+export async function selectWardNos(database: Database): Promise<number[]> {
+  const query = database
+    .selectFrom('areas')
+    .select('wardNo')
+    .union(database.selectFrom('wardPolygons').select('wardNo'));
+  return (await query.execute()).map(({ wardNo }) => wardNo);
 }
 
 export function findArea(database: Database, id: string): Promise<AreaRow | undefined> {

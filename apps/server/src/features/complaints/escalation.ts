@@ -23,6 +23,14 @@ export async function escalateComplaint(
   if (escalation) await notifySupervisors(dependencies, complaintUuid, reason);
 }
 
+/** For an escalation that went to the wrong ward or had the wrong due time. The job repeats it when it is due. */
+export async function withdrawOverdueEscalation(transaction: Database, complaintUuid: string): Promise<void> {
+  await transaction
+    .deleteFrom('complaintEscalations')
+    .where((eb) => eb.and({ complaintUuid, reason: 'overdue' }))
+    .execute();
+}
+
 export async function escalateOverdueComplaints(dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies;
   const now = clock.now();

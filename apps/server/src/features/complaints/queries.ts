@@ -1,3 +1,4 @@
+import type { ComplaintFilter } from '@civic/contract';
 import {
   type ComplaintListQuery,
   type complaintSummarySchema,
@@ -11,6 +12,7 @@ import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { createNotFoundError } from '../../http/RequestError';
@@ -78,16 +80,22 @@ export function addPhotoUrls<Row extends { photoIds: string[] }>(row: Row): Row 
   return { ...row, photoUrls: row.photoIds.map(getPhotoUrl) };
 }
 
+const selectOwnRows = prepareQuery(
+  (database, { uid, cursor }: Placeholders<{ uid: string; cursor?: string }>, filter?: ComplaintFilter) => {
+    const ownComplaints = database.selectFrom('complaints').where('uid', '=', uid);
+    let query = ownComplaints.select(SUMMARY_COLUMNS).orderBy('sequenceNo', 'desc').limit(PAGE_QUERY_LIMIT);
+    if (filter !== 'all') query = query.where('resolvedAt', filter === 'open' ? 'is' : 'is not', null);
+    if (cursor) query = query.where('sequenceNo', '<', ownComplaints.select('sequenceNo').where('id', '=', cursor));
+    return query;
+  },
+);
+
 export async function selectOwnComplaints(
   database: Database,
   uid: string,
   { filter, cursor }: ComplaintListQuery,
 ): Promise<Page<z.input<typeof complaintSummarySchema>>> {
-  const ownComplaints = database.selectFrom('complaints').where('uid', '=', uid);
-  let query = ownComplaints.select(SUMMARY_COLUMNS).orderBy('sequenceNo', 'desc').limit(PAGE_QUERY_LIMIT);
-  if (filter !== 'all') query = query.where('resolvedAt', filter === 'open' ? 'is' : 'is not', null);
-  if (cursor) query = query.where('sequenceNo', '<', ownComplaints.select('sequenceNo').where('id', '=', cursor));
-  return createPage((await query.execute()).map(addPhotoUrls));
+  return createPage((await selectOwnRows(database, { uid, cursor }, filter)).map(addPhotoUrls));
 }
 
 /** Throws `notFound` unless `user` is the complaint's owner, its assignee or a supervisor. */
@@ -97,12 +105,15 @@ export async function getReadableComplaint(database: Database, user: User, id: s
   return complaint;
 }
 
-/** Makes no access check. One statement reads the row and its events, so they always agree. */
-export async function getComplaintRecord(database: Database, id: string): Promise<ComplaintRecord> {
-  const row = await database
+/** One statement reads the row and its events, so they always agree. */
+const selectRecord = prepareQuery((database, { id }: Placeholders<{ id: string }>) =>
+  database
     .selectFrom('complaints')
-    .selectAll()
+    .select(SUMMARY_COLUMNS)
+    .select(['uid', 'name', 'mobile', 'area', 'locality', 'postcode', 'assignedTo', 'resolutionCode', 'rating'])
     .select([
+      'hiddenPhotoIds',
+      'forwardRefusalStatus',
       ASSIGNEE_NAME,
       FOLLOWER_COUNT,
       IS_FEED_COMPLAINT.as('isFeedComplaint'),
@@ -110,8 +121,13 @@ export async function getComplaintRecord(database: Database, id: string): Promis
       jsonArrayFrom(ESCALATIONS_SUBQUERY).as('escalations'),
       jsonArrayFrom(CORRECTIONS_SUBQUERY).as('corrections'),
     ])
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Complaint', id));
+    .where('id', '=', id),
+);
+
+/** Makes no access check. */
+export async function getComplaintRecord(database: Database, id: string): Promise<ComplaintRecord> {
+  const [row] = await selectRecord(database, { id });
+  if (!row) throw createNotFoundError('Complaint', id);
   const events = row.events.map((event) => ({ ...event, photoUrl: event.photoId && getPhotoUrl(event.photoId) }));
   const feedPhotoIds = row.isFeedComplaint ? row.photoIds : [];
   const feedPhotos = feedPhotoIds.map((photoId) => ({ photoId, isHidden: row.hiddenPhotoIds.includes(photoId) }));

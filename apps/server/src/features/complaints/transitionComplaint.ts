@@ -8,9 +8,10 @@ import {
   type ResolutionCode,
   type User,
 } from '@civic/contract';
-import type { Updateable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
 import { isUniqueViolation } from '../../database/errors';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { createIdConflictError, createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
 import { notifyStatusChange } from '../notifications/complaintNotifications';
@@ -30,8 +31,16 @@ interface Transition {
   change: StatusChange;
   /** If present, the change is refused unless the complaint has this `reopenCount`. */
   expectedReopenCount?: number;
+  /** If present, an assignment is refused unless the complaint has this officer. Null means that it has none. */
+  expectedOfficerUid?: string | null;
   /** Whether `actor` is deactivating the assignee. That can change hundreds of complaints, so nobody is notified. */
   isHandover?: boolean;
+}
+
+export class OfficerChangedError extends RequestError {
+  constructor(expectedOfficerUid: string | null, assignedTo: string | null) {
+    super('invalidTransition', `Officer changed: expectedOfficerUid=${expectedOfficerUid}, assignedTo=${assignedTo}`);
+  }
 }
 
 const STATE_COLUMNS = ['id', 'uid', 'status', 'assignedTo', 'reopenCount', 'resolvedAt', 'resolutionCode'] as const;
@@ -48,7 +57,8 @@ export async function transitionComplaint(
 ): Promise<void> {
   const { database, clock } = dependencies;
   async function applyTransition(transaction: Database): Promise<void> {
-    let complaint = await lockComplaint(transaction, id);
+    let [complaint] = await lockComplaint(transaction, { id });
+    if (!complaint) throw createNotFoundError('Complaint', id);
     if (await isRepeatedRequest(transaction, id, transition)) return;
     if (getRoles(transition, complaint).length === 0) throw createNotFoundError('Complaint', id);
 
@@ -64,7 +74,7 @@ export async function transitionComplaint(
     const fromStatus = complaint.status;
     const steps = await planSteps(transaction, complaint, transition, now);
     if (steps.length === 0) return;
-    for (const step of steps) complaint = await applyStep(transaction, complaint, step, now);
+    complaint = await applySteps(transaction, complaint, steps, now);
     if (transition.isHandover) return;
 
     const { toStatus } = transition.change;
@@ -77,10 +87,9 @@ export async function transitionComplaint(
   await (database.isTransaction ? applyTransition(database) : database.transaction().execute(applyTransition));
 }
 
-async function lockComplaint(transaction: Database, id: string): Promise<ComplaintState> {
-  const query = transaction.selectFrom('complaints').select(STATE_COLUMNS).where('id', '=', id).forNoKeyUpdate();
-  return query.executeTakeFirstOrThrow(() => createNotFoundError('Complaint', id));
-}
+const lockComplaint = prepareQuery((transaction, { id }: Placeholders<{ id: string }>) =>
+  transaction.selectFrom('complaints').select(STATE_COLUMNS).where('id', '=', id).forNoKeyUpdate(),
+);
 
 /** Throws if `change.requestId` was used by another user or on another complaint. */
 async function isRepeatedRequest(transaction: Database, id: string, { actor, change }: Transition): Promise<boolean> {
@@ -110,11 +119,12 @@ async function planSteps(
   transition: Transition,
   now: Date,
 ): Promise<Transition[]> {
-  const { actor, change } = transition;
+  const { actor, change, expectedOfficerUid = complaint.assignedTo } = transition;
   const { id, status, assignedTo, resolvedAt } = complaint;
   switch (change.toStatus) {
     case 'Assigned': {
       if (change.assignedTo === assignedTo && resolvedAt === null) return [];
+      if (expectedOfficerUid !== assignedTo) throw new OfficerChangedError(expectedOfficerUid, assignedTo);
       if (await isActiveOfficial(transaction, change.assignedTo)) return [transition];
       throw createInputError({ officerUid: 'unknownOfficer' });
     }
@@ -142,34 +152,45 @@ export async function isActiveOfficial(transaction: Database, uid: string): Prom
   return user?.role === 'official' && user.active;
 }
 
-async function applyStep(
+/** Checks each step against the transition table, then writes their events and the complaint's final state. */
+async function applySteps(
   transaction: Database,
   complaint: ComplaintState,
-  step: Transition,
+  steps: Transition[],
   now: Date,
 ): Promise<ComplaintState> {
-  const { id: complaintUuid, status: fromStatus } = complaint;
-  const { toStatus, photoId, requestId } = step.change;
-  const errorCode = getTransitionError(fromStatus, toStatus, getRoles(step, complaint));
-  if (errorCode) throw new RequestError(errorCode, `Status transition refused: from=${fromStatus}, to=${toStatus}`);
+  const events: Insertable<ComplaintTables['complaintEvents']>[] = [];
+  const columns: Updateable<ComplaintTables['complaints']> = { updatedAt: now };
+  let state = complaint;
+  for (const step of steps) {
+    const { id: complaintUuid, status: fromStatus } = state;
+    const { toStatus, photoId } = step.change;
+    const errorCode = getTransitionError(fromStatus, toStatus, getRoles(step, state));
+    if (errorCode) throw new RequestError(errorCode, `Status transition refused: from=${fromStatus}, to=${toStatus}`);
 
-  const byUid = getActorUid(step);
-  if (photoId && byUid) {
-    await attachPhotos(transaction, { photoIds: [photoId], uploaderUid: byUid, complaintUuid, fieldName: 'photoId' });
+    const byUid = getActorUid(step);
+    if (photoId && byUid) {
+      await attachPhotos(transaction, { photoIds: [photoId], uploaderUid: byUid, complaintUuid, fieldName: 'photoId' });
+    }
+    events.push({ ...step.change, complaintUuid, at: now, byUid, fromStatus });
+    Object.assign(columns, { status: toStatus }, getChangedColumns(state, step.change, now));
+    state = { ...state, ...columns };
   }
+
   await transaction
-    .insertInto('complaintEvents')
-    .values({ ...step.change, complaintUuid, at: now, byUid, fromStatus })
+    .with('events', (query) => query.insertInto('complaintEvents').values(events))
+    .updateTable('complaints')
+    .set(columns)
+    .where('id', '=', complaint.id)
     .execute()
     .catch((error: unknown) => {
       // The row lock does not exclude a concurrent request that uses this requestId on another complaint.
-      const isConflict = requestId !== undefined && isUniqueViolation(error, 'complaint_events_request_key');
-      throw isConflict ? createIdConflictError(requestId) : error;
+      const requestId = events.find((event) => event.requestId)?.requestId;
+      throw requestId && isUniqueViolation(error, 'complaint_events_request_key')
+        ? createIdConflictError(requestId)
+        : error;
     });
-
-  const columns = { status: toStatus, updatedAt: now, ...getChangedColumns(complaint, step.change, now) };
-  await transaction.updateTable('complaints').set(columns).where('id', '=', complaintUuid).execute();
-  return { ...complaint, ...columns };
+  return state;
 }
 
 function getChangedColumns(

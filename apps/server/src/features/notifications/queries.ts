@@ -2,13 +2,16 @@ import type { Language, MarkReadRequest, notificationPageSchema } from '@civic/c
 import { sql } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 
-export async function selectNotifications(
-  database: Database,
-  uid: string,
-  { language, cursor }: { language: Language; cursor?: string },
-): Promise<z.input<typeof notificationPageSchema>> {
+interface ListParameters {
+  uid: string;
+  language: Language;
+  cursor?: string;
+}
+
+const selectNotificationRows = prepareQuery((database, { uid, language, cursor }: Placeholders<ListParameters>) => {
   const ownNotifications = database.selectFrom('notifications').where('uid', '=', uid);
   let query = ownNotifications
     .select(['id', 'type', 'audience', 'complaintUuid', 'isRead', 'createdAt'])
@@ -17,7 +20,14 @@ export async function selectNotifications(
     .orderBy('sequenceNo', 'desc')
     .limit(PAGE_QUERY_LIMIT);
   if (cursor) query = query.where('sequenceNo', '<', ownNotifications.select('sequenceNo').where('id', '=', cursor));
-  return createPage(await query.execute());
+  return query;
+});
+
+export async function selectNotifications(
+  database: Database,
+  parameters: ListParameters,
+): Promise<z.input<typeof notificationPageSchema>> {
+  return createPage(await selectNotificationRows(database, parameters));
 }
 
 /** Does nothing if `id` is not a notification of `uid`. */

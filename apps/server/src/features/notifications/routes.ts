@@ -17,7 +17,11 @@ export function addNotificationRoutes(router: Router, dependencies: Dependencies
   router.get('/notifications', async (request, response) => {
     const user = await requireUser(dependencies, request);
     const { language = user.language, cursor } = parseRequest(notificationListQuerySchema, request.query);
-    sendJson(response, notificationPageSchema, await selectNotifications(database, user.uid, { language, cursor }));
+    sendJson(
+      response,
+      notificationPageSchema,
+      await selectNotifications(database, { uid: user.uid, language, cursor }),
+    );
   });
 
   router.post('/notifications/:id/read', async (request, response) => {

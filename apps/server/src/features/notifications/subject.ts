@@ -1,6 +1,7 @@
 import type { Language, ResolutionCode } from '@civic/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { ComplaintRow } from '../complaints/tables';
 
 /** The facts of a complaint that notifications quote. A push message passes through third parties, so none is a user's text. */
@@ -16,8 +17,8 @@ export interface NotificationSubject extends Pick<
   assigneeUids: string[];
 }
 
-export function selectSubject(database: Database, complaintUuid: string): Promise<NotificationSubject> {
-  return database
+const selectSubjectRows = prepareQuery((database, { complaintUuid }: Placeholders<{ complaintUuid: string }>) =>
+  database
     .selectFrom('complaints')
     .innerJoin('categories', 'categories.code', 'complaints.category')
     .leftJoin('areas', 'areas.id', 'complaints.areaId')
@@ -34,6 +35,11 @@ export function selectSubject(database: Database, complaintUuid: string): Promis
       sql<string[]>`array(select uid from complaint_followers where complaint_uuid = complaints.id)`.as('followerUids'),
       sql<string[]>`array_remove(array[assigned_to], null)`.as('assigneeUids'),
     ])
-    .where('complaints.id', '=', complaintUuid)
-    .executeTakeFirstOrThrow();
+    .where('complaints.id', '=', complaintUuid),
+);
+
+export async function selectSubject(database: Database, complaintUuid: string): Promise<NotificationSubject> {
+  const [subject] = await selectSubjectRows(database, { complaintUuid });
+  if (!subject) throw new Error(`Complaint does not exist: id=${complaintUuid}`);
+  return subject;
 }

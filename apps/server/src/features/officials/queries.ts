@@ -9,7 +9,7 @@ type OfficialRecord = z.input<typeof officialSchema>;
 const STATE = sql<OfficialState>`
   case when not active then 'deactivated' when password_hash is null then 'invited' else 'active' end
 `;
-const OPEN_TASK_COUNT = sql<number>`(
+export const OPEN_TASK_COUNT = sql<number>`(
   select count(*)::integer from complaints where assigned_to = users.uid and resolved_at is null
 )`;
 const BIN_COUNT = sql<number>`(select count(*)::integer from bins where officer_uid = users.uid)`;

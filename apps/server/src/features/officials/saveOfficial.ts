@@ -6,7 +6,7 @@ import { createInputError, RequestError } from '../../http/RequestError';
 import { deletePasswordReset } from '../accounts/passwordReset';
 import { isPortalUsername } from '../accounts/portalAccounts';
 import { findUserByIdentifier } from '../accounts/queries';
-import { selectAreas, selectCategories } from '../city/queries';
+import { selectCategories, selectWardNos } from '../city/queries';
 import { changeOfficial, recordStaffAction, rejectLastAdministrator, type StaffAction } from './changeOfficial';
 import { queueEmailChangeNotice } from './emailChangeNotice';
 import { queueInvitation } from './invitations';
@@ -78,7 +78,7 @@ async function validateFields<Fields extends OfficialChanges>(
   const { database } = dependencies;
   const { username, wardNos, department } = fields;
   if (wardNos) {
-    const knownWardNos = new Set((await selectAreas(database)).map((area) => area.wardNo));
+    const knownWardNos = new Set(await selectWardNos(database));
     if (!wardNos.every((wardNo) => knownWardNos.has(wardNo))) throw createInputError({ wardNos: 'invalidWardNo' });
   }
   // A local account would keep the portal's user of that name from signing in.

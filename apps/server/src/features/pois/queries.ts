@@ -1,45 +1,66 @@
 import {
+  type BoundingBox,
   type Coordinates,
+  getBoundingBox,
   isWithinNearbyRadius,
   NEARBY_RADIUS_M,
+  type Page,
   type Poi,
   type PoiKind,
   sortByDistance,
   type WithDistance,
 } from '@civic/contract';
+import type { Expression, SqlBool } from 'kysely';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { buildBoxCondition, buildSquaredDistance } from '../../database/distance';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Tables } from '../../database/tables';
+import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 
-/** Below the true 111,195 m, so that the bounding box contains the whole circle. */
-const MIN_METRES_PER_DEGREE = 110_000;
+const POI_COLUMNS = ['id', 'kind', 'name', 'lat', 'lng', 'details'] as const;
 
-function buildActivePoiQuery(database: Database, kind: PoiKind): SelectQueryBuilder<Tables, 'pois', object> {
+function buildActivePoiQuery(
+  database: Database,
+  kind: PoiKind | Expression<PoiKind>,
+): SelectQueryBuilder<Tables, 'pois', object> {
   return database.selectFrom('pois').where('kind', '=', kind).where('active', '=', true);
 }
 
 export function selectActivePois(database: Database, kind: PoiKind): Promise<Poi[]> {
-  return buildActivePoiQuery(database, kind).selectAll().orderBy('id').execute();
+  return buildActivePoiQuery(database, kind).select(POI_COLUMNS).orderBy('id').execute();
 }
 
-export async function selectNearbyPois(
-  database: Database,
-  kind: PoiKind,
-  origin: Coordinates,
-): Promise<WithDistance<Poi>[]> {
-  const radiusDegrees = NEARBY_RADIUS_M / MIN_METRES_PER_DEGREE;
-  const candidates = await buildActivePoiQuery(database, kind)
-    .selectAll()
-    .where(sql`abs(lat - ${origin.lat})`, '<=', radiusDegrees)
-    .where(sql`abs(lng - ${origin.lng}) * cosd(lat)`, '<=', radiusDegrees)
-    .execute();
-  return sortByDistance(candidates, origin).filter(isWithinNearbyRadius);
+type NearbyQuery = Coordinates & { kind: PoiKind; cursor?: string };
+
+const selectNearestRows = prepareQuery(
+  (database, { kind, cursor, lat, lng, ...box }: Placeholders<NearbyQuery & BoundingBox>) => {
+    const distance = buildSquaredDistance({ lat, lng });
+    const query = buildActivePoiQuery(database, kind)
+      .select(POI_COLUMNS)
+      .where(buildBoxCondition(box))
+      .orderBy(distance)
+      .orderBy('id')
+      .limit(PAGE_QUERY_LIMIT);
+    return cursor
+      ? query.where(sql<SqlBool>`(${distance}, id) > (select ${distance}, id from pois where id = ${cursor})`)
+      : query;
+  },
+);
+
+export async function selectNearbyPois(database: Database, query: NearbyQuery): Promise<Page<WithDistance<Poi>>> {
+  const rows = await selectNearestRows(database, { ...query, ...getBoundingBox(query, NEARBY_RADIUS_M) });
+  const { items, nextCursor } = createPage(rows);
+  const nearbyItems = sortByDistance(items, query).filter(isWithinNearbyRadius);
+  return { items: nearbyItems, nextCursor: nearbyItems.length === items.length ? nextCursor : null };
 }
 
-/** A hash of the rows themselves, so code that edits `pois` has no version to maintain. */
+// PostgreSQL gives a row a higher `xmin` at each change, so code that edits `pois` has no version to maintain.
+const selectVersion = prepareQuery((database, { kind }: Placeholders<{ kind: PoiKind }>) =>
+  buildActivePoiQuery(database, kind).select(sql<string>`concat(count(*), '-', sum(xmin::text::bigint))`.as('version')),
+);
+
 export async function getCatalogVersion(database: Database, kind: PoiKind): Promise<string> {
-  const { version } = await buildActivePoiQuery(database, kind)
-    .select(sql<string>`md5(coalesce(string_agg(pois::text, '' order by id), ''))`.as('version'))
-    .executeTakeFirstOrThrow();
-  return version;
+  const [row] = await selectVersion(database, { kind });
+  return row?.version ?? '';
 }

@@ -16,9 +16,8 @@ export function addPoiRoutes(router: Router, dependencies: Dependencies): void {
 
   router.get('/pois', async (request, response) => {
     await requireUser(dependencies, request);
-    const { kind, ...origin } = parseRequest(nearbyPoiQuerySchema, request.query);
-    const items = await selectNearbyPois(database, kind, origin);
-    sendJson(response, nearbyPoiListSchema, { items, nextCursor: null });
+    const query = parseRequest(nearbyPoiQuerySchema, request.query);
+    sendJson(response, nearbyPoiListSchema, await selectNearbyPois(database, query));
   });
 
   router.get('/pois/catalog', async (request, response) => {

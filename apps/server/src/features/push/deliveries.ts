@@ -1,13 +1,31 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
-import { PUSH_BATCH_SIZE, type PushMessage } from '../../integrations/pushService';
+import { PUSH_BATCH_SIZE, type PushMessage, REQUEST_FAILED } from '../../integrations/pushService';
 import { enqueueJob } from '../../jobs/job';
-import { type Delivery, recordPushFailure, REQUEST_FAILED } from './failures';
+import { type Delivery, recordPushFailure } from './failures';
 
 export const SEND_PUSH_JOB_NAME = 'sendPushMessages';
 /** Expo advises this delay between sending a message and reading its receipt. */
 export const RECEIPT_DELAY_MINUTES = 15;
+
+// The lock skips a token that a concurrent sign-out deletes, which would otherwise violate the foreign key.
+const insertDeliveries = prepareQuery(
+  (database, { notificationIds, now }: Placeholders<{ notificationIds: string[]; now: Date }>) =>
+    database
+      .insertInto('pushDeliveries')
+      .columns(['notificationId', 'pushToken', 'dueAt'])
+      .expression(
+        sql`
+        select notifications.id, push_token, ${now}
+        from notifications join sessions using (uid) join push_tokens on session_token_hash = token_hash
+        where notifications.id = any(${notificationIds})
+        for key share of push_tokens
+      `,
+      )
+      .returning('id'),
+);
 
 /** Only writes rows, so that no failure of the push service can affect the caller's transaction. */
 export async function enqueuePushDeliveries(
@@ -16,16 +34,8 @@ export async function enqueuePushDeliveries(
 ): Promise<void> {
   if (!pushService) return;
   const now = clock.now();
-  // The lock skips a token that a concurrent sign-out deletes, which would otherwise violate the foreign key.
-  const { rows } = await sql<{ id: string }>`
-    insert into push_deliveries (notification_id, push_token, due_at)
-    select notifications.id, push_token, ${now}
-    from notifications join sessions using (uid) join push_tokens on session_token_hash = token_hash
-    where notifications.id = any(${notificationIds})
-    for key share of push_tokens
-    returning id
-  `.execute(database);
-  if (rows[0]) await enqueueJob(database, { name: SEND_PUSH_JOB_NAME, id: rows[0].id, runAt: now });
+  const [delivery] = await insertDeliveries(database, { notificationIds, now });
+  if (delivery) await enqueueJob(database, { name: SEND_PUSH_JOB_NAME, id: delivery.id, runAt: now });
 }
 
 /** Sends every pending delivery that is due, and stops at the first call that fails. */

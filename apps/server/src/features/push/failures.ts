@@ -1,8 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Dependencies } from '../../dependencies';
+import { REQUEST_FAILED } from '../../integrations/pushService';
 
-/** Our code for a call that returned no tickets. The other codes are Expo's. */
-export const REQUEST_FAILED = 'RequestFailed';
 const TRANSIENT_ERROR_CODES = [REQUEST_FAILED, 'MessageRateExceeded'];
 /** The delay doubles from 1 minute, so the last attempt is about 2 hours after the first. */
 const MAX_ATTEMPT_COUNT = 8;

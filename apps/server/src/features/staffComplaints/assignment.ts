@@ -1,30 +1,20 @@
 import type { Assignment, AssignmentResult, AssignRequest, User } from '@civic/contract';
 import type { Dependencies } from '../../dependencies';
 import { RequestError } from '../../http/RequestError';
-import { ASSIGNEE_NAME, lockComplaintRow } from '../complaints/queries';
-import { transitionComplaint } from '../complaints/transitionComplaint';
+import { ASSIGNEE_NAME } from '../complaints/queries';
+import { OfficerChangedError, transitionComplaint } from '../complaints/transitionComplaint';
 
 type Outcome = AssignmentResult['outcome'];
 
-class OfficerChangedError extends RequestError {
-  constructor(expectedOfficerUid: string | null, assignedTo: string | null) {
-    super('invalidTransition', `Officer changed: expectedOfficerUid=${expectedOfficerUid}, assignedTo=${assignedTo}`);
-  }
-}
-
-export async function assignOfficer(
+export function assignOfficer(
   dependencies: Dependencies,
   actor: User,
   { id, officerUid, expectedOfficerUid }: AssignRequest & { id: string },
 ): Promise<void> {
-  await dependencies.database.transaction().execute(async (transaction) => {
-    const { assignedTo } = await lockComplaintRow(transaction, id);
-    const isRepeat = assignedTo === officerUid;
-    if (expectedOfficerUid !== undefined && expectedOfficerUid !== assignedTo && !isRepeat) {
-      throw new OfficerChangedError(expectedOfficerUid, assignedTo);
-    }
-    const change = { toStatus: 'Assigned', assignedTo: officerUid } as const;
-    await transitionComplaint({ ...dependencies, database: transaction }, id, { actor, change });
+  return transitionComplaint(dependencies, id, {
+    actor,
+    change: { toStatus: 'Assigned', assignedTo: officerUid },
+    expectedOfficerUid,
   });
 }
 

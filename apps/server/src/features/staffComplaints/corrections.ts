@@ -3,6 +3,7 @@ import {
   type CorrectionRequest,
   getDueAt,
   isCorrectableKind,
+  isOverdue,
   sortByDistance,
   type User,
 } from '@civic/contract';
@@ -11,7 +12,8 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { createInputError, RequestError } from '../../http/RequestError';
 import { buildAddress } from '../city/geocoding';
-import { findCategory, selectAreas } from '../city/queries';
+import { findCategory, selectAreas, selectWardNos } from '../city/queries';
+import { withdrawOverdueEscalation } from '../complaints/escalation';
 import { lockComplaintRow } from '../complaints/queries';
 import type { ComplaintRow, ComplaintTables } from '../complaints/tables';
 
@@ -50,6 +52,9 @@ export async function applyCorrection(
         .insertInto('complaintCorrections')
         .values({ ...correction, complaintUuid: id, at: now, byUid: actor.uid })
         .execute();
+      if (correction.field === 'wardNo' || !isOverdue({ ...complaint, ...columns }, now)) {
+        await withdrawOverdueEscalation(transaction, id);
+      }
     }
   });
 }
@@ -61,13 +66,9 @@ async function planWardCorrection(
   wardNo: number,
 ): Promise<PlannedCorrection> {
   const areas = sortByDistance(await selectAreas(database), complaint);
-  const boundary = await database
-    .selectFrom('wardPolygons')
-    .select('id')
-    .where('wardNo', '=', wardNo)
-    .executeTakeFirst();
-  const nearestArea = areas.find((area) => area.wardNo === wardNo) ?? (boundary && areas[0]);
-  if (!nearestArea) throw createInputError({ wardNo: 'unknownArea' });
+  const nearestArea = areas.find((area) => area.wardNo === wardNo) ?? areas[0];
+  const isKnownWard = (await selectWardNos(database)).includes(wardNo);
+  if (!nearestArea || !isKnownWard) throw createInputError({ wardNo: 'unknownArea' });
   const columns = buildAddress({ ...nearestArea, wardNo });
   return { field: 'wardNo', fromValue: complaint.address, toValue: columns.address, columns };
 }

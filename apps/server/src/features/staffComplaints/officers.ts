@@ -1,17 +1,13 @@
 import { type Officer, type OfficerWorkload, rankOfficers } from '@civic/contract';
-import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { createNotFoundError } from '../../http/RequestError';
+import { OPEN_TASK_COUNT } from '../officials/queries';
 
 export function selectOfficerWorkloads(database: Database): Promise<OfficerWorkload[]> {
   return database
     .selectFrom('users')
     .select(['uid', 'name', 'department', 'designation', 'wardNos', 'active'])
-    .select(
-      sql<number>`(
-        select count(*)::integer from complaints where assigned_to = users.uid and resolved_at is null
-      )`.as('openComplaintCount'),
-    )
+    .select(OPEN_TASK_COUNT.as('openComplaintCount'))
     .where('role', '=', 'official')
     .orderBy('name')
     .execute();

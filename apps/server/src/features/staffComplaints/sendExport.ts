@@ -1,7 +1,6 @@
 import { formatCityIsoDate, type QueueFilters, type User } from '@civic/contract';
 import { type Options, stringify } from 'csv-stringify/sync';
 import type { Response } from 'express';
-import { CamelCasePlugin, type KyselyPlugin } from 'kysely';
 import { Readable } from 'node:stream';
 import type { Dependencies } from '../../dependencies';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
@@ -11,15 +10,6 @@ import { orderByNewest } from './queue';
 
 /** A larger batch would block other requests for longer, and would survive minor garbage collections. */
 export const EXPORT_BATCH_SIZE = 100;
-
-/**
- * pg keeps the array of a result reachable until the next major garbage collection, which lets a long export grow the
- * heap by 100 MB. Rows that are moved out of that array are freed by minor collections.
- */
-const DETACH_ROWS_PLUGIN: KyselyPlugin = {
-  transformQuery: ({ node }) => node,
-  transformResult: ({ result }) => Promise.resolve({ ...result, rows: result.rows.splice(0) }),
-};
 
 // Text is always quoted, because a spreadsheet that also splits at ";" or a tab could find a formula inside it.
 const CSV_OPTIONS: Options = { record_delimiter: 'windows', escape_formulas: true, quoted_string: true };
@@ -31,13 +21,7 @@ export async function sendExport(
   filters: QueueFilters,
   response: Response,
 ): Promise<void> {
-  // Only the first plugin receives pg's own array.
-  const database = dependencies.database
-    .withoutPlugins()
-    .withPlugin(DETACH_ROWS_PLUGIN)
-    .withPlugin(new CamelCasePlugin());
-  const query = buildFilteredQuery({ ...dependencies, database }, actor, filters);
-
+  const query = buildFilteredQuery(dependencies, actor, filters);
   // A search can be a mobile number or a name.
   const { search, ...auditedFilters } = filters;
   const details = { ...auditedFilters, hasSearch: Boolean(search) };

@@ -1,0 +1,61 @@
+import {
+  CamelCasePlugin,
+  type IdentifierNode,
+  type KyselyConfig,
+  type PluginTransformQueryArgs,
+  type PluginTransformResultArgs,
+  type PostgresCursor,
+  PostgresDialect,
+  type PostgresPoolClient,
+  PostgresQueryCompiler,
+  type PostgresQueryResult,
+  type QueryCompiler,
+  type QueryResult,
+  type RootOperationNode,
+  type UnknownRow,
+} from 'kysely';
+import type pg from 'pg';
+import { getStatementName } from './prepareQuery';
+
+/** Queries and rows use camelCase names, and the database uses snake_case. */
+export function createKyselyConfig(pool: pg.Pool): KyselyConfig {
+  const dialect = new SnakeCaseDialect({
+    pool: { connect: async () => addStatementNames(await pool.connect()), end: () => pool.end() },
+  });
+  return { dialect, plugins: [new CamelCaseRowsPlugin()] };
+}
+
+class SnakeCaseDialect extends PostgresDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return new SnakeCaseCompiler();
+  }
+}
+
+class SnakeCaseCompiler extends PostgresQueryCompiler {
+  protected override compileUnwrappedIdentifier(node: IdentifierNode): void {
+    super.compileUnwrappedIdentifier({ ...node, name: node.name.replace(/[A-Z]/g, '_$&').toLowerCase() });
+  }
+}
+
+class CamelCaseRowsPlugin extends CamelCasePlugin {
+  /** The base class would copy the tree of every query, which costs more than compiling it. */
+  override transformQuery({ node }: PluginTransformQueryArgs): RootOperationNode {
+    return node;
+  }
+
+  /** pg keeps its array of rows reachable until a major garbage collection, which would grow an export by 100 MB. */
+  override transformResult({ result, queryId }: PluginTransformResultArgs): Promise<QueryResult<UnknownRow>> {
+    return super.transformResult({ result: { ...result, rows: result.rows.splice(0) }, queryId });
+  }
+}
+
+/** pg prepares a statement that has a name, once on each connection. */
+function addStatementNames(client: pg.PoolClient): PostgresPoolClient {
+  function runQuery<Row>(text: string, values: readonly unknown[]): Promise<PostgresQueryResult<Row>>;
+  function runQuery<Row>(cursor: PostgresCursor<Row>): PostgresCursor<Row>;
+  function runQuery(text: string | PostgresCursor<unknown>, values: readonly unknown[] = []): unknown {
+    if (typeof text !== 'string') throw new Error('The dialect is configured without cursors');
+    return client.query({ name: getStatementName(text), text, values: [...values] });
+  }
+  return { query: runQuery, release: (shouldDestroy) => client.release(shouldDestroy) };
+}
