@@ -28,10 +28,9 @@ import { addToiletRoutes } from './features/toilets/routes';
 import { addWardBoundaryRoutes } from './features/wardBoundaries/routes';
 import { addConsoleRoutes } from './http/consoleFiles';
 import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
+import { readJsonBody } from './http/readBody';
 import { logRequests } from './http/requestLog';
 import { disableCaching, setSecurityHeaders } from './http/responseHeaders';
-
-const MAX_JSON_BODY_BYTES = 100_000;
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
@@ -41,7 +40,7 @@ export function createApp(dependencies: Dependencies): Express {
   addConsoleRoutes(app, dependencies.consoleDirectory);
 
   app.use(disableCaching);
-  app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+  app.use(readJsonBody);
   // One router: Express waits for a turn of the event loop after each mounted router that does not match.
   addProbeRoutes(app, dependencies);
   addSosRoutes(app, dependencies);

@@ -1,12 +1,18 @@
 import { REQUEST_TIMEOUT_MS } from '@civic/contract';
 import { Kysely } from 'kysely';
+import { Socket } from 'node:net';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../StartupError';
 import { createKyselyConfig } from './dialect';
+import { setReplyTimeout } from './replyTimeout';
 import type { Tables } from './tables';
 
 const DEFAULT_POOL_SIZE = 10;
+/** The time that PostgreSQL has to report a statement timeout before its connection counts as lost. */
+const REPLY_MARGIN_MS = 5_000;
+/** PostgreSQL then releases the row locks of an instance whose host has vanished. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 45_000;
 /** TCP keep-alive probes detect an idle connection whose peer has vanished. */
 const CONNECTION_OPTIONS = { connectionTimeoutMillis: 5_000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
@@ -31,6 +37,7 @@ export function createPool(databaseUrl: string, logger: Logger, options: PoolOpt
     connectionString: databaseUrl,
     max: poolSize,
     statement_timeout: statementTimeoutMs,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Opening a connection competes with password hashing for libuv's threads, so open connections are kept.
     idleTimeoutMillis: 0,
   });
@@ -39,6 +46,10 @@ export function createPool(databaseUrl: string, logger: Logger, options: PoolOpt
     client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost')),
   );
   pool.on('error', () => undefined);
+  pool.on('connect', ({ connection: { stream } }) => {
+    if (statementTimeoutMs > 0 && stream instanceof Socket)
+      setReplyTimeout(stream, statementTimeoutMs + REPLY_MARGIN_MS);
+  });
   return pool;
 }
 

@@ -1,4 +1,4 @@
-import type { Request, RequestHandler, Response } from 'express';
+import express, { type NextFunction, type Request, type RequestHandler, type Response } from 'express';
 import { promisify } from 'node:util';
 import { RequestError } from './RequestError';
 
@@ -9,6 +9,13 @@ interface BodyOptions {
   /** Middleware that sets `request.body`. */
   parser: RequestHandler;
   maxBytes: number;
+}
+
+const JSON_OPTIONS: BodyOptions = { parser: express.json({ limit: MAX_BODY_BYTES }), maxBytes: MAX_BODY_BYTES };
+
+export async function readJsonBody(request: Request, response: Response, next: NextFunction): Promise<void> {
+  if (request.is('json')) await readBody(request, response, JSON_OPTIONS);
+  next();
 }
 
 /** Rejects as soon as the body is known to exceed `maxBytes`. Express's parsers and multer first read all of it. */

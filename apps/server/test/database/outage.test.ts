@@ -1,6 +1,10 @@
 import { getCurrentUser } from '@civic/contract';
+import { sql } from 'kysely';
 import { expect, onTestFinished } from 'vitest';
 import { runMaintenanceStatement } from '../../dev/databases';
+import { createDatabase } from '../../src/database/connection';
+import { isDatabaseUnavailable } from '../../src/database/errors';
+import { startDatabaseProxy } from '../support/databaseProxy';
 import { fetchRaw } from '../support/http';
 import { test } from '../support/testServer';
 import { createCitizen } from '../support/users';
@@ -43,4 +47,15 @@ test('recovers after a database outage', async ({ testServer, databaseUrl }) => 
   await endOutage();
 
   await expect(getCurrentUser(connection)).resolves.toMatchObject({ uid });
+});
+
+test('replaces a connection that stops answering without closing', async ({ testServer, databaseUrl }) => {
+  const databaseProxy = await startDatabaseProxy(databaseUrl);
+  const database = createDatabase(databaseProxy.url, testServer.logger, { poolSize: 1, statementTimeoutMs: 2_000 });
+  onTestFinished(() => databaseProxy.stop().then(() => database.destroy()));
+  void databaseProxy.withholdReply((reply) => reply.includes('SELECT'));
+
+  await expect(sql`select`.execute(database)).rejects.toSatisfy(isDatabaseUnavailable);
+
+  await expect(sql`select`.execute(database)).resolves.toMatchObject({ rows: [{}] });
 });

@@ -14,6 +14,7 @@ function buildPartHeader(fieldName) {
 }
 
 const ROUTES = [
+  { path: '/auth/login', contentType: 'application/json', prefix: '{"identifier":"', maxBytes: 100_000 },
   {
     path: '/delete-account',
     contentType: 'application/x-www-form-urlencoded',

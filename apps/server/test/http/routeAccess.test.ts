@@ -2,19 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createApp } from '../../src/createApp';
 import { fetchRaw } from '../support/http';
+import { listRoutes } from '../support/routes';
 import { test } from '../support/testServer';
 import { createCitizen, createOfficial } from '../support/users';
 import { EVERYONE } from './callers';
 
 const accessTables = import.meta.glob('./accessTables/*.ts', { eager: true, import: 'default' });
 const ALLOWED_CALLERS_BY_ROUTE = Object.assign({}, ...Object.values(accessTables));
-
-function listRoutes(router) {
-  return router.stack.flatMap(({ route, handle }) => {
-    if (route) return Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`);
-    return handle.stack ? listRoutes(handle) : [];
-  });
-}
 
 async function createConnection(testServer, caller) {
   if (caller === 'guest') return testServer.guestConnection;

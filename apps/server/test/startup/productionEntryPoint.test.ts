@@ -1,58 +1,17 @@
 import { createComplaint, getComplaint, registerCitizen, signInToConsole } from '@civic/contract';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { tmpdir } from 'node:os';
-import { createInterface } from 'node:readline';
-import { text } from 'node:stream/consumers';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, vi } from 'vitest';
 import { buildComplaintRequest } from '../support/complaints';
 import { startLoopbackServer } from '../support/loopbackServer';
+import { buildSettings, spawnServer, WAIT_OPTIONS } from '../support/productionServer';
 import { test } from '../support/testServer';
 import { buildRegistration } from '../support/users';
 
-const WAIT_OPTIONS = { timeout: 25_000 };
+const NODE_ARGUMENTS = ['--import', 'tsx', 'src/main.ts'];
 const GRIEVANCE_RESPONSE = JSON.stringify({ complaintId: 'GR-2024-004512' });
 
-function spawnServer(settings) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], { env: settings });
-  const exitCode = once(child, 'exit').then(([code]) => code);
-  const logEntries = [];
-  createInterface(child.stdout).on('line', (line) => logEntries.push(JSON.parse(line)));
-  onTestFinished(async () => {
-    child.kill('SIGKILL');
-    await exitCode;
-  });
-  return {
-    child,
-    exitCode,
-    errorOutput: text(child.stderr),
-    waitForLog: (message) => vi.waitUntil(() => logEntries.find(({ msg }) => msg === message), WAIT_OPTIONS),
-  };
-}
-
-async function buildSettings(databaseUrl, respondToGrievance) {
-  const { baseUrl: unavailableUrl } = await startLoopbackServer((response) => response.writeHead(503).end());
-  const otherSystemSettings = ['COMMAND_CENTRE', 'PORTAL', 'TAX', 'SENSORS'].flatMap((prefix) => [
-    [`${prefix}_URL`, unavailableUrl],
-    [`${prefix}_API_KEY`, 'test-key'],
-  ]);
-  return {
-    ...Object.fromEntries(otherSystemSettings),
-    SMTP_URL: unavailableUrl.replace('http:', 'smtp:'),
-    MAIL_FROM: 'city@example.org',
-    TRUSTED_PROXY_COUNT: '0',
-    PORT: '0',
-    DATABASE_URL: databaseUrl,
-    PHOTO_DIRECTORY: tmpdir(),
-    SMS_LINE: '+910000000000',
-    PAYMENT_URL: 'https://pay.example.org/',
-    GRIEVANCE_URL: (await startLoopbackServer(respondToGrievance)).baseUrl,
-    GRIEVANCE_API_KEY: 'test-key',
-  };
-}
-
 async function startProductionServer(databaseUrl, respondToGrievance) {
-  const server = spawnServer(await buildSettings(databaseUrl, respondToGrievance));
+  const { baseUrl } = await startLoopbackServer(respondToGrievance);
+  const server = spawnServer(NODE_ARGUMENTS, await buildSettings(databaseUrl, { GRIEVANCE_URL: baseUrl }));
   const { port } = await server.waitForLog('Server listening');
   const guestConnection = { baseUrl: `http://127.0.0.1:${port}`, fetch };
   const { token } = await registerCitizen(guestConnection, buildRegistration());
@@ -60,7 +19,7 @@ async function startProductionServer(databaseUrl, respondToGrievance) {
 }
 
 test('names each missing or invalid setting and exits', async () => {
-  const server = spawnServer({ PAYMENT_URL: 'pay.example.org', SMS_LINE: '' });
+  const server = spawnServer(NODE_ARGUMENTS, { PAYMENT_URL: 'pay.example.org', SMS_LINE: '' });
 
   expect(await server.exitCode).toBe(1);
   expect((await server.errorOutput).split('\n')).toEqual(
@@ -76,7 +35,7 @@ test('names each missing or invalid setting and exits', async () => {
 test('reports an unusable database address without its password', async ({ databaseUrl }) => {
   const { host } = new URL(databaseUrl);
 
-  const server = spawnServer(await buildSettings(`postgres://unknown_role:s3cret@${host}/civic`));
+  const server = spawnServer(NODE_ARGUMENTS, await buildSettings(`postgres://unknown_role:s3cret@${host}/civic`));
 
   expect(await server.errorOutput).toContain(`Cannot use PostgreSQL at postgres://unknown_role@${host}/civic`);
   expect(await server.errorOutput).not.toContain('s3cret');
