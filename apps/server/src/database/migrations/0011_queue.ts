@@ -18,6 +18,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
 
     create index complaints_registration_index on complaints (created_at, sequence_no);
+    create index complaints_open_ward_index on complaints (ward_no, due_order, sequence_no) where resolved_at is null;
+    create index complaints_open_category_index on complaints (category, due_order, sequence_no)
+      where resolved_at is null;
+    create index complaints_open_status_index on complaints (status, due_order, sequence_no) where resolved_at is null;
+    create index complaints_open_registration_index on complaints (created_at) where resolved_at is null;
+    create index complaints_ward_registration_index on complaints (ward_no, created_at, sequence_no);
     create index complaints_position_index on complaints (lat, lng);
 
     -- Reversed, so that a search for the last digits of an ID is a prefix search.
