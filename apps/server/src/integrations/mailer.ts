@@ -35,6 +35,8 @@ const smtpErrorSchema = z.object({ code: z.string(), responseCode: z.number() })
 export function createSmtpMailer({ smtpUrl, senderAddress }: { smtpUrl: string; senderAddress: string }): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    // nodemailer would otherwise send the password in plain text if the server does not offer STARTTLS.
+    requireTLS: new URL(smtpUrl).password !== '',
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
