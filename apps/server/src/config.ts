@@ -7,6 +7,7 @@ const portSchema = z.coerce.number().int().min(0).max(65_535);
 const phoneNumberSchema = z.string().regex(/^\+?\d{3,15}$/, 'expected 3 to 15 digits with an optional leading +');
 
 export const settingsSchema = z.object({
+  HOST: z.string().optional(),
   PORT: portSchema.default(4000),
   METRICS_PORT: portSchema.optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),

@@ -62,6 +62,7 @@ async function main(): Promise<void> {
     app: createApp(dependencies),
     dependencies,
     databaseUrl,
+    host: settings.HOST,
     port: settings.PORT,
     metricsAddress:
       settings.METRICS_PORT === undefined ? undefined : { host: settings.METRICS_HOST, port: settings.METRICS_PORT },

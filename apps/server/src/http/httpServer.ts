@@ -20,7 +20,10 @@ export async function startHttpServer(
 ): Promise<RunningServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener).listen(address);
   await once(server, 'listening').catch((cause: unknown) => {
-    throw new StartupError(`Cannot listen on port ${address.port}: ${String(cause)}\nSet PORT to a free port.`);
+    throw new StartupError(
+      `Cannot listen on port ${address.port}: ${String(cause)}\n` +
+        'Set PORT to a free port. HOST, if set, must be an address of this machine.',
+    );
   });
   return {
     port: z.object({ port: z.number() }).parse(server.address()).port,

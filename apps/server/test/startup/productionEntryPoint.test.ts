@@ -41,6 +41,14 @@ test('reports an unusable database address without its password', async ({ datab
   expect(await server.errorOutput).not.toContain('s3cret');
 });
 
+test('listens only on HOST', async ({ databaseUrl }) => {
+  const server = spawnServer(NODE_ARGUMENTS, await buildSettings(databaseUrl, { HOST: '127.0.0.1' }));
+  const { port } = await server.waitForLog('Server listening');
+
+  await expect(fetch(`http://127.0.0.1:${port}/healthz`)).resolves.toMatchObject({ status: 200 });
+  await expect(fetch(`http://127.0.0.2:${port}/healthz`, { signal: AbortSignal.timeout(2_000) })).rejects.toThrow();
+});
+
 test('has no demo account', async ({ databaseUrl }) => {
   const { connection } = await startProductionServer(databaseUrl);
 
