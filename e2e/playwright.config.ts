@@ -1,27 +1,23 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { availableParallelism } from 'node:os';
+import { CHROMIUM_ARGS, findChromium } from './support/chromium';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH || CHROMIUM_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath)
-    throw new Error(`Set CHROMIUM_PATH, or put one of these on PATH: ${CHROMIUM_COMMANDS.join(', ')}`);
-  return executablePath;
-}
+/** Each worker runs a server with its own database connections. */
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 15_000 },
+  // The extra worker uses the time in which another waits for a timer.
+  workers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   use: {
     viewport: { width: 1440, height: 900 },
     // Not the city's time zone, so that a time shown in the browser's zone fails a test.
     timezoneId: 'America/New_York',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
   projects: [
     { name: 'tests', testDir: 'tests' },

@@ -1,20 +1,19 @@
 import { setColorScheme } from '../support/console';
 import { saveScreenshot } from '../support/screenshots';
+import { resetSosState } from '../support/sos';
 import { test } from '../support/test';
 import { CONSOLE_STATES } from '../tests/console/states';
 
-const NARROW_VIEWPORT = { width: 1024, height: 768 };
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.afterEach(resetSosState);
 
 for (const [name, openState] of Object.entries(CONSOLE_STATES)) {
   test(`console: ${name}`, async ({ page, serverUrl }) => {
     await openState(page, serverUrl);
+    await saveScreenshot(page, `console/${name}-1440-light`);
 
-    for (const viewport of [page.viewportSize(), NARROW_VIEWPORT]) {
-      await page.setViewportSize(viewport);
-      for (const colorScheme of ['light', 'dark']) {
-        await setColorScheme(page, colorScheme);
-        await saveScreenshot(page, `console/${name}-${viewport.width}-${colorScheme}`);
-      }
-    }
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await setColorScheme(page, 'dark');
+    await saveScreenshot(page, `console/${name}-1024-dark`);
   });
 }

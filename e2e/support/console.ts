@@ -48,9 +48,9 @@ export async function submitSignInForm(page, username, password = DEMO_PASSWORD)
 
 /** Replaces the console session, if there is one. `path` is relative to /console/. */
 export async function signInToConsole(page, serverUrl, username, path = 'complaints') {
-  await page.context().clearCookies();
+  const data = { identifier: username, password: DEMO_PASSWORD };
+  await page.request.post(`${serverUrl}/auth/console-login`, { data, failOnStatusCode: true });
   await page.goto(`${serverUrl}/console/${path}`);
-  await submitSignInForm(page, username);
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
 }
 
@@ -120,11 +120,17 @@ export async function createIssue(serverUrl, { photoNames = [], ...fields } = {}
   return reportIssue(citizen, { photoIds, ...fields });
 }
 
-/** Creates an issue and opens it as the supervisor, with a queue that lists only that issue. */
+/** Opens the panel of a complaint beside a queue that lists only that complaint. */
+async function openComplaintUrl(page, serverUrl, username, { id, complaintId }) {
+  await signInToConsole(page, serverUrl, username, `complaints/${id}?search=${complaintId}`);
+  await expect(getTimelineEvents(page).first()).toBeVisible();
+  await expect(getQueueRows(page)).toHaveCount(1);
+}
+
+/** Creates an issue and opens it as the supervisor. */
 export async function openNewIssue(page, serverUrl, options = {}) {
   const complaint = await createIssue(serverUrl, options);
-  await signInToConsole(page, serverUrl, 'supervisor');
-  await openComplaint(page, complaint.complaintId);
+  await openComplaintUrl(page, serverUrl, 'supervisor', complaint);
   return complaint;
 }
 
@@ -132,8 +138,7 @@ export async function openNewIssue(page, serverUrl, options = {}) {
 export async function openAssignedIssue(page, serverUrl, username) {
   const complaint = await createIssue(serverUrl);
   await assignToDemoOfficer(serverUrl, complaint);
-  await signInToConsole(page, serverUrl, username);
-  await openComplaint(page, complaint.complaintId);
+  await openComplaintUrl(page, serverUrl, username, complaint);
   return complaint;
 }
 

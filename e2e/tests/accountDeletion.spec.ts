@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { deleteAccount } from '@civic/contract';
 import { expect } from '@playwright/test';
+import { findViolations } from '../support/accessibility';
 import { submitDeletionPage } from '../support/accounts';
 import { createCitizen, DEMO_PASSWORD, reportIssue } from '../support/api';
 import { signInToConsole } from '../support/console';
@@ -19,7 +19,7 @@ test('the public page deletes an account in Telugu', async ({ page, serverUrl })
 test('the public page has no accessibility violation', async ({ page, serverUrl }) => {
   await page.goto(`${serverUrl}/delete-account`);
 
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await findViolations(page)).toEqual([]);
 });
 
 test("the console says that a complaint's reporter has deleted their account", async ({ page, serverUrl }) => {

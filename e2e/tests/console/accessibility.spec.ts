@@ -1,27 +1,40 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { findViolations } from '../../support/accessibility';
 import { setColorScheme } from '../../support/console';
+import { resetSosState } from '../../support/sos';
 import { test } from '../../support/test';
 import { CONSOLE_STATES } from './states';
 
-async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+/** The colour scheme changes the result of no other rule. */
+const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
+
+/** Returns the violations that are serious, critical or against WCAG AA. */
+async function findSeriousViolations(page, ruleIds) {
+  return (await findViolations(page, ruleIds))
+    .filter(
+      ({ impact, tags }) => ['serious', 'critical'].includes(impact) || tags.some((tag) => WCAG_AA_TAGS.includes(tag)),
+    )
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })));
 }
 
 test.describe.configure({ mode: 'parallel' });
 // axe would measure contrast in the middle of a transition.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.afterEach(resetSosState);
 
 for (const [name, openState] of Object.entries(CONSOLE_STATES)) {
   test(`${name} has no serious accessibility violation in either colour scheme`, async ({ page, serverUrl }) => {
     await openState(page, serverUrl);
+    expect(await findSeriousViolations(page), 'light').toEqual([]);
 
-    for (const colorScheme of ['light', 'dark']) {
-      await setColorScheme(page, colorScheme);
-      expect(await findSeriousViolations(page), colorScheme).toEqual([]);
-    }
+    await setColorScheme(page, 'dark');
+    expect(await findSeriousViolations(page, COLOR_RULE_IDS), 'dark').toEqual([]);
   });
 }
+
+test('the colour rules report text with too little contrast', async ({ page }) => {
+  await page.setContent('<p style="color: #ccc">Pale text</p>');
+
+  expect(await findSeriousViolations(page, COLOR_RULE_IDS)).toMatchObject([{ id: 'color-contrast' }]);
+});

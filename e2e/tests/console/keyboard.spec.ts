@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 import {
+  createIssue,
   getPanel,
   getQueueRows,
   openActionDialog,
   openAssignedIssue,
+  openComplaint,
   openNewIssue,
   openNewIssueList,
   resolveOpenComplaint,
@@ -20,7 +22,9 @@ test('moves focus into the panel when a row is opened with Enter', async ({ page
 });
 
 test('closes the panel on Escape and returns focus to its row', async ({ page, serverUrl }) => {
-  const complaint = await openNewIssue(page, serverUrl);
+  const complaint = await createIssue(serverUrl);
+  await signInToConsole(page, serverUrl, 'supervisor');
+  await openComplaint(page, complaint.complaintId);
 
   await page.keyboard.press('Escape');
 

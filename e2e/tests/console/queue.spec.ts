@@ -1,5 +1,6 @@
 import { getStaffComplaint } from '@civic/contract';
 import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { assignToDemoOfficer, signInDemoUser } from '../../support/api';
 import {
@@ -22,28 +23,29 @@ async function openTwoPageQueue(page, serverUrl) {
   await expect(getQueueRows(page)).toHaveCount(PAGE_SIZE);
 }
 
-for (const [dueAt, expectedText] of [
-  ['2027-01-05T09:00+05:30', '3 days overdue'],
-  ['2027-01-08T07:00+05:30', '2 h overdue'],
-  ['2027-01-08T08:20+05:30', '40 min overdue'],
-  ['2027-01-08T12:00+05:30', 'in 3 h'],
-  ['2027-01-08T23:00+05:30', 'in 14 h'],
-  ['2027-01-09T00:30+05:30', 'Tomorrow'],
-  ['2027-01-12T00:30+05:30', '12 Jan'],
-  [null, 'No due time'],
-]) {
-  test(`shows dueAt=${dueAt} as "${expectedText}" at 9 am on 8 January`, async ({ page, serverUrl }) => {
-    const complaint = await createIssue(serverUrl);
-    const { connection } = await signInDemoUser(serverUrl, 'supervisor');
-    const items = [{ ...(await getStaffComplaint(connection, complaint.id)), dueAt }];
-    await overrideResponseFields(page, QUEUE_URL_PATTERN, { items });
-    await page.clock.setFixedTime('2027-01-08T09:00+05:30');
+test('shows each due time relative to 9 am on 8 January', async ({ page, serverUrl }) => {
+  const dueTimes = [
+    ['2027-01-05T09:00+05:30', '3 days overdue'],
+    ['2027-01-08T07:00+05:30', '2 h overdue'],
+    ['2027-01-08T08:20+05:30', '40 min overdue'],
+    ['2027-01-08T12:00+05:30', 'in 3 h'],
+    ['2027-01-08T23:00+05:30', 'in 14 h'],
+    ['2027-01-09T00:30+05:30', 'Tomorrow'],
+    ['2027-01-12T00:30+05:30', '12 Jan'],
+    [null, 'No due time'],
+  ];
+  const { connection } = await signInDemoUser(serverUrl, 'supervisor');
+  const complaint = await getStaffComplaint(connection, (await createIssue(serverUrl)).id);
+  const items = dueTimes.map(([dueAt]) => ({ ...complaint, id: randomUUID(), dueAt }));
+  await overrideResponseFields(page, QUEUE_URL_PATTERN, { items });
+  await page.clock.setFixedTime('2027-01-08T09:00+05:30');
 
-    await signInToConsole(page, serverUrl, 'supervisor');
+  await signInToConsole(page, serverUrl, 'supervisor');
 
-    await expect(getQueueRows(page).getByRole('cell').last()).toHaveText(expectedText);
-  });
-}
+  await expect(getQueueRows(page).locator('td:last-child')).toHaveText(
+    dueTimes.map(([, expectedText]) => expectedText),
+  );
+});
 
 test('appends the next page on request', async ({ page, serverUrl }) => {
   await openTwoPageQueue(page, serverUrl);

@@ -28,18 +28,21 @@ test('opens the complaint queue after sign-in', async ({ page, serverUrl }) => {
 test('opens the requested URL after sign-in', async ({ page, serverUrl }) => {
   const complaint = await createIssue(serverUrl);
 
-  await signInToConsole(page, serverUrl, 'supervisor', `complaints/${complaint.id}`);
+  await page.goto(`${serverUrl}/console/complaints/${complaint.id}`);
+  await submitSignInForm(page, 'supervisor');
 
   await expect(getPanel(page)).toContainText(complaint.complaintId);
 });
 
 test('opens by itself after a session check that got no response', async ({ page, serverUrl }) => {
+  await page.clock.install();
   await signInToConsole(page, serverUrl, 'supervisor');
   await abortRequests(page, '**/me');
   await page.reload();
   await expect(page.getByRole('alert')).toContainText("Can't open the console");
 
   await page.unrouteAll();
+  await page.clock.fastForward('00:05');
 
   await expect(page.getByRole('heading', { name: 'Complaints' })).toBeVisible();
 });

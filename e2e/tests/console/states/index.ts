@@ -4,12 +4,14 @@ import { HEALTH_STATES } from './health';
 import { IMPORT_STATES } from './imports';
 import { NOTIFICATION_STATES } from './notifications';
 import { OVERVIEW_STATES } from './overview';
+import { SOS_STATES } from './sos';
 import { STAFF_STATES } from './staff';
 import { SYSTEM_STATUS_STATES } from './systemStatus';
 
-/** Each function brings a new page to one state, for the accessibility tests and the screenshots. */
+/** Each function brings a new page to one state, for axe and the screenshots. Call `resetSosState` after it. */
 export const CONSOLE_STATES = {
   ...CORE_STATES,
+  ...SOS_STATES,
   ...HEALTH_STATES,
   ...NOTIFICATION_STATES,
   ...OVERVIEW_STATES,

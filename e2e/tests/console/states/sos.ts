@@ -1,6 +1,7 @@
-import { cancelSosAlert } from '@civic/contract';
+import { cancelSosAlert, getStaffSosAlert } from '@civic/contract';
 import { expect } from '@playwright/test';
-import { abortRequests, signInToConsole, suspendRequests } from '../../support/console';
+import { signInDemoUser } from '../../../support/api';
+import { abortRequests, signInToConsole, suspendRequests } from '../../../support/console';
 import {
   acknowledgeOpenAlerts,
   ACTIVE_ALERTS_URL_PATTERN,
@@ -11,9 +12,9 @@ import {
   POSITION,
   setCommandCentreOutage,
   stubEmptyActiveList,
-} from '../../support/sos';
+} from '../../../support/sos';
 
-/** Each function brings a new page to one state of the SOS desk. Call `resetSosState` after it. */
+/** The SOS desk's and the banners' part of CONSOLE_STATES. */
 export const SOS_STATES = {
   'sos-desk': async (page, serverUrl) => {
     const cancelledAlert = await createAlert(serverUrl, { type: 'crime', position: { ...POSITION, lng: 83.3221 } });
@@ -47,6 +48,21 @@ export const SOS_STATES = {
     await createAlert(serverUrl, { type: 'medical', position: null });
     await openSosDesk(page, serverUrl);
     await expect(getAlertDetails(page)).toContainText('does not have this alert yet');
+  },
+  'sos-held-back': async (page, serverUrl) => {
+    const { id } = await createAlert(serverUrl);
+    const { connection } = await signInDemoUser(serverUrl, 'operator');
+    const alert = {
+      ...(await getStaffSosAlert(connection, id)),
+      alertId: null,
+      forwardState: 'refused',
+      forwardRefusalStatus: null,
+    };
+    await page.route(ACTIVE_ALERTS_URL_PATTERN, (route) =>
+      route.fulfill({ json: { items: [alert], nextCursor: null } }),
+    );
+    await openSosDesk(page, serverUrl);
+    await expect(getAlertDetails(page)).toContainText(/Held back.*Call the citizen before you send it again/);
   },
   'sos-close-dialog': async (page, serverUrl) => {
     await createAlert(serverUrl);
