@@ -1,7 +1,7 @@
 import { signInToConsole } from './console';
 
 export const OVERVIEW_URL_PATTERN = /\/staff\/overview\?/;
-export const CHART_URL_PATTERN = /\/TrendChart-.*\.js$/;
+export const CHART_URL_PATTERN = /\/assets\/TrendChart-/;
 
 export function openOverview(page, serverUrl, query = '') {
   return signInToConsole(page, serverUrl, 'supervisor', `overview${query}`);

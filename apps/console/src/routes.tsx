@@ -1,21 +1,27 @@
 import type { Permission } from '@civic/contract';
 import type { RouteObject } from 'react-router';
-import { cityDataRoutes } from './features/cityData/routes';
+import { AreasPage } from './features/cityData/areas/AreasPage';
+import { BinsPage } from './features/cityData/bins/BinsPage';
+import { CategoriesPage } from './features/cityData/categories/CategoriesPage';
+import { ContactsPage } from './features/cityData/contacts/ContactsPage';
+import { CityFiguresPage } from './features/cityData/figures/CityFiguresPage';
+import { PlacesPage } from './features/cityData/places/PlacesPage';
 import { ComplaintsPage } from './features/complaints/ComplaintsPage';
 import { HealthUpdatesPage } from './features/health/HealthUpdatesPage';
 import { ConsoleLayout } from './features/layout/ConsoleLayout';
 import { CrashPage } from './features/layout/CrashPage';
 import { NotFoundPage } from './features/layout/NotFoundPage';
 import { StartPage } from './features/layout/StartPage';
-import { overviewRoutes } from './features/overview/routes';
+import { OverviewPage } from './features/overview/OverviewPage';
 import { RequirePermission } from './features/session/RequirePermission';
 import { SessionGuard } from './features/session/SessionGuard';
 import { SettingsStartPage } from './features/settings/SettingsPage';
 import { CrashAlarm, SessionEndAlarm } from './features/sos/live/feedEndAlarms';
 import { SosDeskPage } from './features/sos/SosDeskPage';
-import { staffRoutes } from './features/staff/routes';
-import { systemStatusRoutes } from './features/systemStatus/routes';
-import { wardBoundaryRoutes } from './features/wardBoundaries/routes';
+import { AuditLogPage } from './features/staff/audit/AuditLogPage';
+import { StaffPage } from './features/staff/StaffPage';
+import { SystemStatusPage } from './features/systemStatus/SystemStatusPage';
+import { WardBoundariesPage } from './features/wardBoundaries/WardBoundariesPage';
 
 function restrictRoutes(permission: Permission, children: RouteObject[]): RouteObject {
   return { element: <RequirePermission permission={permission} />, children };
@@ -25,11 +31,23 @@ const pageRoutes: RouteObject[] = [
   { index: true, Component: StartPage },
   { path: 'complaints/:id?', Component: ComplaintsPage },
   { path: 'settings', Component: SettingsStartPage },
-  restrictRoutes('assignComplaints', overviewRoutes),
+  restrictRoutes('assignComplaints', [{ path: 'overview', Component: OverviewPage }]),
   restrictRoutes('handleSos', [{ path: 'sos/:id?', Component: SosDeskPage }]),
   restrictRoutes('readHealth', [{ path: 'health-updates/:uid?', Component: HealthUpdatesPage }]),
-  restrictRoutes('editCityData', [...cityDataRoutes, ...wardBoundaryRoutes]),
-  restrictRoutes('manageStaff', [...staffRoutes, ...systemStatusRoutes]),
+  restrictRoutes('editCityData', [
+    { path: 'bins/:id?', Component: BinsPage },
+    { path: 'places/:kind?/:id?', Component: PlacesPage },
+    { path: 'contacts/:id?', Component: ContactsPage },
+    { path: 'city-figures', Component: CityFiguresPage },
+    { path: 'settings/categories/:id?', Component: CategoriesPage },
+    { path: 'settings/areas/:id?', Component: AreasPage },
+    { path: 'settings/ward-boundaries', Component: WardBoundariesPage },
+  ]),
+  restrictRoutes('manageStaff', [
+    { path: 'staff/audit-log', Component: AuditLogPage },
+    { path: 'staff/:uid?', Component: StaffPage },
+    { path: 'settings/system-status/:system?', Component: SystemStatusPage },
+  ]),
   { path: '*', Component: NotFoundPage },
 ];
 

@@ -25,6 +25,8 @@ const SENTENCES = [
   ['exportComplaints', { view: 'overdue', wardNo: 18, category: 'waterLeak', to: '2020-01-31', hasSearch: true }, 'exported overdue complaints (Ward 18, Water leak, until 31 Jan 2020, matching a search).'],
   ['saveCityRecord', { dataset: 'bins', name: '18-032', change: 'edited' }, 'edited the bin “18-032”.'],
   ['importCityData', { dataset: 'callbox', createdCount: 1200, updatedCount: 1 }, 'imported call boxes: 1,200 new rows and 1 changed row.'],
+  ['replaceWardBoundaries', { wardCount: 98 }, 'uploaded the boundaries of 98 wards.'],
+  ['replaceWardBoundaries', { wardCount: 0 }, 'removed the ward boundaries.'],
   ['retryDeliveries', { system: 'mail', deliveryCount: 3 }, 'retried the delivery of 3 emails.'],
 ];
 
@@ -63,6 +65,7 @@ test('keeps the action, the official and the dates in the URL', async ({ page, s
   await selectFilter(page, 'Action', 'Official added');
   await selectFilter(page, 'Official', `${name} (${username})`);
   await page.getByRole('button', { name: /^Date/ }).click();
+  await expect(page.getByLabel('Logged to')).toHaveValue('2020-01-31');
   await page.getByRole('button', { name: 'Last 7 days' }).click();
   await page.reload();
 

@@ -61,6 +61,12 @@ test('prints only the selected bins', async ({ page, serverUrl }) => {
   await expect(await getPrintedLabels(page)).toHaveText([/17-006/, /18-032/]);
 });
 
+test('warns an SOS operator that the print window pauses alerts', async ({ page, serverUrl }) => {
+  const dialog = await openCityDialog(page, serverUrl, 'bins/18-032', 'Print this label');
+
+  await expect(dialog).toContainText('sounds no new SOS');
+});
+
 test('prints no label for an inactive bin', async ({ page, serverUrl }) => {
   await createBins(serverUrl, ['93-100', '93-101'], { wardNo: 93 });
   await setCityRecordActive(await connectAsEditor(serverUrl), binResource, { id: '93-100', active: false });

@@ -85,6 +85,16 @@ test('keeps the chosen columns for a corrected copy of the file', async ({ page,
   await expect(getSubmitButton(dialog)).toHaveText('Import 1 row');
 });
 
+test('asks before Escape discards the chosen columns', async ({ page, serverUrl }) => {
+  const dialog = await openImportDialog(page, serverUrl, 'contacts');
+  await chooseFile(page, 'Department,Designation,Hotline\nZoo,Curator,0891 200 0199');
+  await dialog.getByLabel('Column for Phone').selectOption('Hotline');
+
+  await page.keyboard.press('Escape');
+
+  await expect(dialog).toContainText('Discard what you entered?');
+});
+
 test('previews the sheet that is chosen', async ({ page, serverUrl }) => {
   const header = ['Month', 'Amount'];
   const dialog = await openImportDialog(page, serverUrl, 'city-figures');
@@ -99,7 +109,7 @@ test('previews the sheet that is chosen', async ({ page, serverUrl }) => {
   await expect(getSubmitButton(dialog)).toHaveText('Import 2 rows');
 });
 
-test('previews a dropped file', async ({ page, serverUrl }) => {
+test('previews a file that is dropped beside the field', async ({ page, serverUrl }) => {
   const dialog = await openImportDialog(page, serverUrl, 'settings/areas');
   const dataTransfer = await page.evaluateHandle(() => {
     const transfer = new DataTransfer();
@@ -107,7 +117,7 @@ test('previews a dropped file', async ({ page, serverUrl }) => {
     return transfer;
   });
 
-  await dialog.getByText('Drop a file here').dispatchEvent('drop', { dataTransfer });
+  await dialog.getByRole('table', { name: 'Columns' }).dispatchEvent('drop', { dataTransfer });
 
   await expect(getRowCounts(page)).toContainText(['Changed1']);
 });

@@ -3,6 +3,7 @@ import {
   createIssue,
   getPanel,
   getQueueRows,
+  getSearchField,
   openActionDialog,
   openAssignedIssue,
   openComplaint,
@@ -78,4 +79,13 @@ test('selects and assigns rows without the mouse', async ({ page, serverUrl }) =
   await page.keyboard.press('Enter');
 
   await expect(getQueueRows(page)).toHaveText([/S\. Naidu/, /S\. Naidu/, /Registered/]);
+  await expect(page.getByRole('button', { name: 'Show results' })).toBeFocused();
+});
+
+test('skips the sidebar from the first tab stop', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor');
+
+  for (const key of ['Tab', 'Enter', 'Tab']) await page.keyboard.press(key);
+
+  await expect(getSearchField(page)).toBeFocused();
 });

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { abortRequests, getQueueRows, signInToConsole } from '../../support/console';
 import {
+  CHART_URL_PATTERN,
   getChart,
   getFigureCard,
   getTrend,
@@ -106,6 +107,17 @@ test('keeps the figures and gives their age when a refresh fails', async ({ page
 
   await expect(page.getByText('Last updated 5 min ago.')).toBeVisible();
   await expect(getFigureCard(page, 'Open')).toBeVisible();
+});
+
+test("offers a reload when a deployment has removed the chart's files", async ({ page, serverUrl }) => {
+  await page.route(CHART_URL_PATTERN, (route) => route.fulfill({ status: 404 }));
+  await openOverview(page, serverUrl);
+  await page.getByText("Can't load the chart").waitFor();
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Reload' }).click();
+
+  await expect(getChart(page)).toBeVisible();
 });
 
 test('loads no chart library for the SOS desk', async ({ page, serverUrl }) => {

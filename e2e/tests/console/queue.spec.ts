@@ -1,8 +1,9 @@
-import { getStaffComplaint } from '@civic/contract';
+import { categoryResource, createCityRecord, getStaffComplaint } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { assignToDemoOfficer, signInDemoUser } from '../../support/api';
+import { connectAsEditor } from '../../support/cityData';
 import {
   abortRequests,
   createIssue,
@@ -74,6 +75,19 @@ test('shows a change by another official at the next refresh', async ({ page, se
   await page.clock.fastForward('00:30');
 
   await expect(getQueueRows(page)).toContainText('S. Naidu');
+});
+
+test('names a category that another official has added meanwhile', async ({ page, serverUrl }) => {
+  await page.clock.install();
+  await signInToConsole(page, serverUrl, 'supervisor');
+  await page.getByRole('link', { name: 'Fallen tree' }).waitFor();
+  const category = { kind: 'issue', name: 'Beach litter', nameTelugu: 'బీచ్ చెత్త', department: 'Tourism', dueHours: 1 };
+  const { id } = await createCityRecord(await connectAsEditor(serverUrl), categoryResource, category);
+  await createIssue(serverUrl, { category: id });
+
+  await page.clock.fastForward('02:00');
+
+  await expect(page.getByRole('link', { name: 'Beach litter' })).toBeVisible();
 });
 
 test('keeps the rows and shows their age when a refresh fails', async ({ page, serverUrl }) => {

@@ -57,6 +57,21 @@ test('shows a newly granted page when the official returns to the tab', async ({
   await expect(getSidebarLinks(page)).toHaveText(['Complaints', 'Health updates']);
 });
 
+test('removes a page and its data at the first refresh after its permission is revoked', async ({
+  page,
+  serverUrl,
+}) => {
+  const { uid, username } = await createOfficial(serverUrl, { permissions: ['readHealth'] });
+  await page.clock.install();
+  await signInToConsole(page, serverUrl, username, 'health-updates');
+  await page.getByText('Fatima Begum').waitFor();
+  await editOfficial((await signInDemoUser(serverUrl, 'admin')).connection, uid, { permissions: [] });
+
+  await page.clock.fastForward('01:00');
+
+  await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+});
+
 test.describe('the sign-in form', () => {
   test.beforeEach(({ page, serverUrl }) => page.goto(`${serverUrl}/console/`));
 
@@ -161,10 +176,32 @@ test.describe('a signed-in official', () => {
     await page.getByRole('button', { name: 'Sign out' }).click();
     await suspendRequests(page, QUEUE_URL_PATTERN);
 
-    await submitSignInForm(page, 'operator');
+    await submitSignInForm(page, 'health_officer');
 
     await expect(page.getByRole('status', { name: 'Loading complaints' })).toBeVisible();
     await expect(getQueueRows(page)).toHaveCount(0);
+  });
+
+  test('leaves no cached complaints for an official who signs in from another tab', async ({
+    page,
+    context,
+    serverUrl,
+  }) => {
+    await signInToConsole(await context.newPage(), serverUrl, 'health_officer');
+    await suspendRequests(page, QUEUE_URL_PATTERN);
+
+    await page.dispatchEvent('body', 'visibilitychange');
+
+    await expect(page.getByRole('status', { name: 'Loading complaints' })).toBeVisible();
+    await expect(getQueueRows(page)).toHaveCount(0);
+  });
+
+  test('leaves the next official their own start page', async ({ page }) => {
+    await page.getByRole('button', { name: 'Sign out' }).click();
+
+    await submitSignInForm(page, 'operator');
+
+    await expect(page).toHaveTitle('SOS desk · City console');
   });
 
   test('leaves no search in the URL at sign-out', async ({ page }) => {

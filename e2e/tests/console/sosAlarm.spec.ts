@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { abortRequests, signInToConsole, suspendRequests } from '../../support/console';
+import { openCityDialog } from '../../support/cityData';
+import { abortRequests, injectRenderError, signInToConsole, suspendRequests } from '../../support/console';
 import {
   acknowledgeOpenAlerts,
   ACTIVE_ALERTS_URL_PATTERN,
@@ -62,6 +63,47 @@ test('repeats the alarm on another page until somebody acknowledges', async ({ p
   await expect.poll(() => listAudibleSounds(page)).toEqual([NEW_ALERT_SOUND]);
 
   await acknowledgeOpenAlerts(serverUrl);
+
+  await expect.poll(() => listAudibleSounds(page)).toEqual([]);
+});
+
+test('keeps the banner usable above a tall dialog', async ({ page, serverUrl }) => {
+  await page.setViewportSize({ width: 1024, height: 600 });
+  const dialog = await openCityDialog(page, serverUrl, 'settings/areas', 'Add area');
+  const alert = await createAlert(serverUrl);
+  const deskLink = page.getByRole('link', { name: 'Open SOS desk' });
+
+  const bannerBox = await deskLink.locator('..').boundingBox();
+  expect((await dialog.boundingBox()).y).toBeGreaterThan(bannerBox.y + bannerBox.height);
+  await deskLink.click();
+
+  await expect(getAlertDetails(page)).toContainText(alert.alertId);
+});
+
+test('keeps the alarm when a page crashes', async ({ page, serverUrl }) => {
+  await injectRenderError(page);
+  await signInToConsole(page, serverUrl, 'operator');
+  await page.getByText('This page stopped working').waitFor();
+
+  await createAlert(serverUrl);
+
+  await expect.poll(() => listAudibleSounds(page)).toEqual([NEW_ALERT_SOUND]);
+});
+
+test('sounds an alarm until a key is pressed if a crash removes the banners', async ({ page, serverUrl }) => {
+  await openSosDesk(page, serverUrl);
+  await page.evaluate(() => {
+    const { toLowerCase } = String.prototype;
+    String.prototype.toLowerCase = function () {
+      if (String(this) === 'Dog bite') throw new Error('Injected render error in the banner');
+      return toLowerCase.call(this);
+    };
+  });
+
+  await createAlert(serverUrl);
+  await expect(page.getByText('This page stopped working')).toBeVisible();
+  await expect.poll(() => listAudibleSounds(page)).toEqual([CONNECTION_LOST_SOUND]);
+  await page.keyboard.press('Shift');
 
   await expect.poll(() => listAudibleSounds(page)).toEqual([]);
 });

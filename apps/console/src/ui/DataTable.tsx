@@ -13,7 +13,7 @@ export interface TableColumn {
   className?: string;
 }
 
-interface TableProps {
+export interface TableProps {
   label: string;
   columns: TableColumn[];
 }

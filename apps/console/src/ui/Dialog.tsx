@@ -2,6 +2,9 @@ import { Group, Modal, type ModalRootProps, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useRestoreFocus } from './useRestoreFocus';
 
+/** Keeps a tall dialog clear of the SOS banners, which are drawn above it. */
+const Y_OFFSET = 'calc(max(5dvh, var(--sos-banners-height, 0px) + 8px))';
+
 interface DialogProps extends Pick<ModalRootProps, 'size' | 'closeOnClickOutside' | 'onClose' | 'children'> {
   title: string;
   subtitle?: string;
@@ -11,7 +14,7 @@ interface DialogProps extends Pick<ModalRootProps, 'size' | 'closeOnClickOutside
 export function Dialog({ title, subtitle, children, ...modalProps }: DialogProps): ReactElement {
   useRestoreFocus();
   return (
-    <Modal.Root opened centered radius="lg" padding="xl" {...modalProps}>
+    <Modal.Root opened centered radius="lg" padding="xl" yOffset={Y_OFFSET} {...modalProps}>
       <Modal.Overlay />
       <Modal.Content>
         <Group p="xl" pb={0} align="flex-start" wrap="nowrap">

@@ -33,12 +33,6 @@
   rotate: -4deg;
 }
 
-.tile {
-  display: flex;
-  padding: 9px;
-  border-radius: var(--mantine-radius-md);
-}
-
 .lines {
   display: grid;
   flex: 1;

@@ -4,6 +4,7 @@ import type { Icon } from '@phosphor-icons/react';
 import type { ReactElement, ReactNode } from 'react';
 import { getToneStyle } from './cssVariables';
 import classes from './EmptyState.module.css';
+import { IconTile } from './IconTile';
 
 interface EmptyStateProps {
   icon: Icon;
@@ -16,7 +17,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({
-  icon: StateIcon,
+  icon,
   title,
   message,
   tone = 'primary',
@@ -27,9 +28,7 @@ export function EmptyState({
     <div className={classes.state} role={tone === 'danger' ? 'alert' : 'status'}>
       <div className={classes.circle} style={getToneStyle(tone)}>
         <div className={classes.card}>
-          <div className={classes.tile} style={getToneStyle(tone)}>
-            <StateIcon size={26} weight="duotone" />
-          </div>
+          <IconTile icon={icon} size={44} tone={tone} />
           <div className={classes.lines} />
         </div>
       </div>

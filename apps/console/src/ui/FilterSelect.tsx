@@ -1,4 +1,5 @@
 import { Input, Select, type SelectProps } from '@mantine/core';
+import { useForceUpdate } from '@mantine/hooks';
 import { CaretDownIcon } from '@phosphor-icons/react';
 import type { ComponentProps, KeyboardEvent, ReactElement } from 'react';
 import { getColor } from './cssVariables';
@@ -13,6 +14,9 @@ const OPTION_CLASSES = { options: classes.options, option: classes.option };
 
 /** A select whose options are found by typing. */
 export function SearchSelect<Value extends string | number = string>(props: SelectProps<Value>): ReactElement {
+  // Mantine sets aria-controls and aria-expanded only in the first render after the list has mounted.
+  const forceUpdate = useForceUpdate();
+
   return (
     <Select<Value>
       size="md"
@@ -23,12 +27,12 @@ export function SearchSelect<Value extends string | number = string>(props: Sele
       nothingFoundMessage="No match"
       checkIconPosition="right"
       withScrollArea={false}
-      comboboxProps={{ shadow: 'md', keepMounted: false }}
       classNames={OPTION_CLASSES}
       onFocus={(event) => event.currentTarget.select()}
       onKeyDown={preventSubmitWhileOpen}
       {...CARET_PROPS}
       {...props}
+      comboboxProps={{ shadow: 'md', keepMounted: false, onEnterTransitionEnd: forceUpdate, ...props.comboboxProps }}
     />
   );
 }
@@ -44,6 +48,8 @@ interface FilterSelectProps<Value> {
   resetLabel: string;
   options: { value: Value; label: string }[];
   value: Value | undefined;
+  /** Keeps the filter visible if `options` lack its `value`. */
+  fallbackLabel?: string;
   onChange: (value: Value | undefined) => void;
 }
 
@@ -52,15 +58,18 @@ export function FilterSelect<Value extends string | number>({
   resetLabel,
   options,
   value,
+  fallbackLabel = String(value),
   onChange,
 }: FilterSelectProps<Value>): ReactElement {
+  const isUnlisted = value !== undefined && !options.some((option) => option.value === value);
+
   return (
     <SearchSelect<Value | ''>
       aria-label={label}
       placeholder={label}
-      comboboxProps={{ width: 260, position: 'bottom-end', shadow: 'md' }}
+      comboboxProps={{ width: 260, position: 'bottom-end' }}
       classNames={{ ...OPTION_CLASSES, input: classes.input }}
-      data={[{ value: '', label: resetLabel }, ...options]}
+      data={[{ value: '', label: resetLabel }, ...options, ...(isUnlisted ? [{ value, label: fallbackLabel }] : [])]}
       value={value ?? null}
       onChange={(selectedValue) => onChange(options.find((option) => option.value === selectedValue)?.value)}
     />

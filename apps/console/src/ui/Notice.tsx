@@ -1,4 +1,6 @@
 import type { Tone } from '@civic/theme';
+import type { ButtonProps } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { type Icon, WarningCircleIcon } from '@phosphor-icons/react';
 import type { ReactElement, ReactNode } from 'react';
 import { getToneStyle } from './cssVariables';
@@ -29,4 +31,8 @@ export function Notice({
       {action && <div className={classes.action}>{action}</div>}
     </div>
   );
+}
+
+export function NoticeButton(props: ButtonProps & { autoFocus?: boolean; onClick: () => unknown }): ReactElement {
+  return <Button variant="default" size="xs" {...props} />;
 }

@@ -1,9 +1,12 @@
 import { Flex, Group, Text, Title } from '@mantine/core';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import classes from './Page.module.css';
+import { PageTitle } from './PageTitle';
 
 interface PageProps extends PropsWithChildren {
   title: string;
+  /** Replaces `title` in the browser's tab. Null leaves it to the panel. */
+  documentTitle?: string | null;
   description?: string;
   /** Controls beside the title. */
   actions?: ReactNode;
@@ -11,9 +14,10 @@ interface PageProps extends PropsWithChildren {
   panel?: ReactNode;
 }
 
-export function Page({ title, description, actions, panel, children }: PageProps): ReactElement {
+export function Page({ title, documentTitle = title, description, actions, panel, children }: PageProps): ReactElement {
   return (
     <Flex h="100%">
+      {documentTitle && <PageTitle title={documentTitle} />}
       <div className={classes.content}>
         <Group justify="space-between" align={description ? 'flex-start' : 'center'} wrap="nowrap" gap="lg">
           <div>

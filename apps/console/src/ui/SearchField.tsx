@@ -8,12 +8,12 @@ const DEBOUNCE_DELAY_MS = 400;
 
 interface SearchFieldProps {
   label: string;
-  value: string;
+  value: string | undefined;
   onChange: (value: string) => void;
 }
 
 /** Calls `onChange` after a pause in typing, on Enter and on blur. */
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value = '', onChange }: SearchFieldProps): ReactElement {
   const inputRef = useRef<HTMLInputElement>(null);
   // While the user types, the draft is shown instead of `value`, which is trimmed and lags behind.
   const [draft, setDraft] = useState<string | null>(null);

@@ -12,6 +12,7 @@
   grid-template-columns: 1fr auto;
   gap: var(--mantine-spacing-sm);
   padding: 20px 16px 10px 20px;
+  overflow-wrap: anywhere;
 }
 
 .body {

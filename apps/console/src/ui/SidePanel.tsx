@@ -1,6 +1,6 @@
-import { CloseButton } from '@mantine/core';
+import { CloseButton, Group, Text, Title } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import classes from './SidePanel.module.css';
 import { useRestoreFocus } from './useRestoreFocus';
 
@@ -38,5 +38,24 @@ export function SidePanel({ label, header, footer, onClose, children }: SidePane
       <div className={classes.body}>{children}</div>
       <div className={classes.footer}>{footer}</div>
     </section>
+  );
+}
+
+/** `children` follow the title on its line. */
+export function PanelHeading({
+  caption,
+  title,
+  children,
+}: PropsWithChildren<{ caption: ReactNode; title: string }>): ReactElement {
+  return (
+    <>
+      <Text size="sm" c="dimmed">
+        {caption}
+      </Text>
+      <Group gap="sm">
+        <Title order={2}>{title}</Title>
+        {children}
+      </Group>
+    </>
   );
 }

@@ -1,9 +1,8 @@
-import { Button } from '@mantine/core';
 import { CloudSlashIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { useNow } from '../services';
 import { formatDuration } from './formatDuration';
-import { Notice } from './Notice';
+import { Notice, NoticeButton } from './Notice';
 
 interface StaleDataNoticeProps {
   query: { dataUpdatedAt: number; isFetching: boolean; refetch: () => unknown };
@@ -12,9 +11,9 @@ interface StaleDataNoticeProps {
 export function StaleDataNotice({ query }: StaleDataNoticeProps): ReactElement {
   const age = formatDuration(useNow().getTime() - query.dataUpdatedAt);
   const retryButton = (
-    <Button variant="default" size="xs" loading={query.isFetching} onClick={() => query.refetch()}>
+    <NoticeButton loading={query.isFetching} onClick={() => query.refetch()}>
       Retry
-    </Button>
+    </NoticeButton>
   );
   return (
     <Notice tone="warning" icon={CloudSlashIcon} title="Can't refresh" action={retryButton}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Link, type To } from 'react-router';
+import { formatCount } from './formatQuantity';
 import classes from './ViewChips.module.css';
 
 interface View {
@@ -14,7 +15,7 @@ export function ViewChips({ views }: { views: View[] }): ReactElement {
     <nav aria-label="Views" className={classes.chips}>
       {views.map(({ label, count, to, isCurrent }) => (
         <Link key={label} to={to} aria-current={isCurrent} className={classes.chip}>
-          {label} {count?.toLocaleString('en-IN')}
+          {label} {count !== undefined && formatCount(count)}
         </Link>
       ))}
     </nav>

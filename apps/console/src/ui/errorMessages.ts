@@ -1,10 +1,15 @@
 import { ApiError, type ErrorCode, type FieldErrorCode, parseFieldErrorCode } from '@civic/contract';
 
+export const LAST_ADMINISTRATOR_MESSAGE =
+  'Nobody else who can sign in can manage staff. First give “Manage staff” to another active official.';
+
 const REQUEST_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   networkError: "Can't reach the server. Check your connection and try again.",
   serviceUnavailable: 'The server is unavailable at the moment. Try again in a minute.',
   rateLimited: 'Too many attempts. Wait a few minutes and try again.',
   forbidden: 'Your account is not allowed to do this. Ask an administrator.',
+  editConflict: 'Someone else has just changed this. Check it, then try again.',
+  lastAdministrator: LAST_ADMINISTRATOR_MESSAGE,
 };
 
 const FIELD_ERROR_MESSAGES: Partial<Record<FieldErrorCode, string>> = {
@@ -16,6 +21,9 @@ const FIELD_ERROR_MESSAGES: Partial<Record<FieldErrorCode, string>> = {
   tooLong: 'This is too long. Shorten it.',
   invalidCharacters: 'This has characters that cannot be saved. Type it instead of pasting.',
   unknownOfficer: 'This officer is no longer active. Choose another.',
+  unknownPhoto: 'The photo has expired. Remove it and add it again.',
+  unreadablePhoto: 'The photo cannot be read. Choose a JPEG, PNG or WebP picture.',
+  tooLarge: 'The file is too large. Choose a smaller one.',
   duplicateRecord: 'This is already in the list.',
   invalidBinId: 'Use English letters and digits, like 18-032.',
   invalidWardNo: 'Enter a ward number, like 18.',
@@ -32,8 +40,13 @@ const FIELD_ERROR_MESSAGES: Partial<Record<FieldErrorCode, string>> = {
 };
 
 export function getErrorMessage(error: unknown): string {
-  const message = error instanceof ApiError ? REQUEST_ERROR_MESSAGES[error.code] : undefined;
+  const message = error instanceof ApiError ? describeApiError(error) : undefined;
   return message ?? 'Something went wrong on our side. Try again.';
+}
+
+function describeApiError({ code, fields }: ApiError): string | undefined {
+  const [fieldErrorCode] = Object.values(fields);
+  return REQUEST_ERROR_MESSAGES[code] ?? (fieldErrorCode && FIELD_ERROR_MESSAGES[fieldErrorCode]);
 }
 
 /** Translates the code that a contract schema reports as `error.message`. */

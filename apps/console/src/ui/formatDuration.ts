@@ -7,3 +7,9 @@ export function formatDuration(durationMs: number): string {
   const hours = Math.round(minutes / 60);
   return hours < 48 ? `${hours} h` : `${Math.floor(hours / 24)} days`;
 }
+
+/** Examples: "Just now", "2 h ago". */
+export function formatAge(timestamp: string, now: Date): string {
+  const ageMs = now.getTime() - Date.parse(timestamp);
+  return ageMs < MINUTE_MS ? 'Just now' : `${formatDuration(ageMs)} ago`;
+}

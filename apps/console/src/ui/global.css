@@ -36,3 +36,10 @@ body {
 .mantine-Switch-input:not(:checked, :disabled) + .mantine-Switch-track {
   background: var(--color-inputBorder);
 }
+
+/* Mantine's respectReducedMotion does not cover skeletons. */
+@media (prefers-reduced-motion: reduce) {
+  .mantine-Skeleton-root::after {
+    animation: none;
+  }
+}

@@ -71,6 +71,7 @@ export const theme = createTheme({
   components: {
     // A button applies the resolver's background colours only if `variant` is set.
     Button: { defaultProps: { variant: 'filled', size: 'md', fw: 700 } },
+    Checkbox: { defaultProps: { radius: 5, iconColor: getColor('onPrimary') } },
     TextInput: { defaultProps: { size: 'md' } },
     InputWrapper: Input.Wrapper.extend({
       defaultProps: { errorProps: { role: 'alert' } },

@@ -1,12 +1,14 @@
 import { cancelSosAlert, getStaffSosAlert } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { signInDemoUser } from '../../../support/api';
+import { openCityDialog } from '../../../support/cityData';
 import { abortRequests, signInToConsole, suspendRequests } from '../../../support/console';
 import {
   acknowledgeOpenAlerts,
   ACTIVE_ALERTS_URL_PATTERN,
   blockAudio,
   createAlert,
+  EVENTS_URL_PATTERN,
   getAlertDetails,
   openSosDesk,
   POSITION,
@@ -34,6 +36,12 @@ export const SOS_STATES = {
     await createAlert(serverUrl);
     await signInToConsole(page, serverUrl, 'admin');
     await expect(page.getByRole('link', { name: 'Open SOS desk' })).toBeVisible();
+  },
+  'sos-banners-above-dialog': async (page, serverUrl) => {
+    await abortRequests(page, EVENTS_URL_PATTERN);
+    await createAlert(serverUrl);
+    await openCityDialog(page, serverUrl, 'settings/areas', 'Add area');
+    await expect(page.getByRole('alert')).toContainText(['New SOS', 'SOS connection lost']);
   },
   'sos-old-position-false-alarm': async (page, serverUrl) => {
     const position = { ...POSITION, accuracyM: 900, ageMs: 1_200_000 };

@@ -1,5 +1,15 @@
-import { type Area, type Coordinates, isInsideWard, SEA_POLYGON, SHORELINE, type WardOutline } from '@civic/contract';
+import {
+  type Area,
+  CITY_CENTER,
+  type Coordinates,
+  isInsideWard,
+  SEA_POLYGON,
+  SHORELINE,
+  type WardOutline,
+} from '@civic/contract';
+import type { Icon } from '@phosphor-icons/react';
 import type { ReactElement, ReactNode } from 'react';
+import { useEffect } from 'react';
 import {
   AttributionControl,
   Circle,
@@ -9,8 +19,10 @@ import {
   Polyline,
   ScaleControl,
   TileLayer,
+  useMap,
 } from 'react-leaflet';
 import classes from './CityMap.module.css';
+import { HtmlMarker } from './HtmlMarker';
 import { MapLabels } from './MapLabels';
 import { useAreas, useCityConfig, useWards } from './queries';
 
@@ -26,30 +38,24 @@ const AREA_RADIUS_M = 650;
 interface BaseMapProps {
   /** Must give the map a height. */
   className: string | undefined;
-  initialCenter: Coordinates;
+  initialCenter?: Coordinates;
   initialZoom: number;
   /** Labels keep clear of it. */
-  pinPosition: Coordinates | undefined;
+  pinPosition?: Coordinates;
+  /** Draws a pin at `pinPosition`. */
+  pinIcon?: Icon;
   highlightedArea?: Area | null;
   /** Makes these wards the map's subject, in place of the saved ones. */
   featuredWards?: WardOutline[];
   /** The zoom is a multiple of this. */
   zoomSnap?: number;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The city's areas and shoreline, under the street tiles if any are configured, and its wards. */
 export function BaseMap(props: BaseMapProps): ReactElement {
-  const {
-    className,
-    initialCenter,
-    initialZoom,
-    pinPosition,
-    highlightedArea,
-    featuredWards,
-    zoomSnap = 1,
-    children,
-  } = props;
+  const { className, initialCenter = CITY_CENTER, initialZoom, zoomSnap = 1, children } = props;
+  const { pinPosition, pinIcon: PinIcon, highlightedArea, featuredWards } = props;
   const config = useCityConfig();
   const areas = useAreas();
   const savedWards = useWards();
@@ -109,7 +115,26 @@ export function BaseMap(props: BaseMapProps): ReactElement {
       {config?.mapTileUrl && (
         <TileLayer url={config.mapTileUrl} attribution={config.mapTileAttribution} referrerPolicy="origin" />
       )}
+      {pinPosition && PinIcon && (
+        <HtmlMarker position={pinPosition}>
+          <span className={classes.pin}>
+            <PinIcon />
+          </span>
+        </HtmlMarker>
+      )}
+      <SizeObserver />
       {children}
     </MapContainer>
   );
+}
+
+/** Leaflet notices only a resized window, but panels, banners and notices resize a map too. */
+function SizeObserver(): null {
+  const map = useMap();
+  useEffect(() => {
+    const observer = new ResizeObserver(() => map.invalidateSize());
+    observer.observe(map.getContainer());
+    return () => observer.disconnect();
+  }, [map]);
+  return null;
 }

@@ -1,9 +1,8 @@
-import { type Area, type Coordinates, findNearestArea, getDistanceM } from '@civic/contract';
+import { type Area, type Coordinates, findNearestArea, formatCoordinates, getDistanceM } from '@civic/contract';
 import type { Icon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { BaseMap } from './BaseMap';
 import classes from './CityMap.module.css';
-import { HtmlMarker } from './HtmlMarker';
 import { useAreas } from './queries';
 
 const NEIGHBOUR_DISTANCE_M = 2_000;
@@ -15,26 +14,21 @@ interface CityMapProps {
   pinIcon: Icon;
 }
 
-export function CityMap({ label, pinPosition, pinIcon: PinIcon }: CityMapProps): ReactElement {
+export function CityMap({ label, pinPosition, pinIcon }: CityMapProps): ReactElement {
   const areas = useAreas();
   const zoom = getInitialZoom(areas, pinPosition);
   return (
     <div role="group" aria-label={label}>
-      {/* The zoom changes if the areas load after the map has mounted. */}
+      {/* The key fits the map again if the areas load late, or an edit moves the pin. */}
       <BaseMap
-        key={zoom}
+        key={`${zoom} ${formatCoordinates(pinPosition)}`}
         className={classes.inset}
         initialCenter={pinPosition}
         initialZoom={zoom}
         pinPosition={pinPosition}
+        pinIcon={pinIcon}
         highlightedArea={findNearestArea(areas, pinPosition)}
-      >
-        <HtmlMarker position={pinPosition}>
-          <span className={classes.pin}>
-            <PinIcon />
-          </span>
-        </HtmlMarker>
-      </BaseMap>
+      />
     </div>
   );
 }

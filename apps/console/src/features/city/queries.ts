@@ -13,11 +13,10 @@ import {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../../services';
 
-const STALE_TIME_MS = 3_600_000;
+/** Another official may add a category or change its department, which decides the suggested officer. */
+const REFRESH_INTERVAL_MS = 120_000;
 const RETRY_INTERVAL_MS = 5_000;
 const WARD_BOUNDARIES_NAME = 'wardBoundaries';
-
-export const WARD_BOUNDARIES_QUERY_KEY = ['city', WARD_BOUNDARIES_NAME];
 
 /** Pages stay usable without reference data, so a failed request is repeated in the background. */
 function useReferenceData<Data>(name: string, fetchData: (connection: Connection) => Promise<Data>): Data | undefined {
@@ -25,8 +24,8 @@ function useReferenceData<Data>(name: string, fetchData: (connection: Connection
   return useQuery({
     queryKey: ['city', name],
     queryFn: () => fetchData(connection),
-    staleTime: STALE_TIME_MS,
-    refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
+    staleTime: REFRESH_INTERVAL_MS,
+    refetchInterval: ({ state }) => (state.status === 'error' ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS),
   }).data;
 }
 
@@ -42,10 +41,16 @@ export function useWards(): WardOutline[] {
   return useReferenceData(WARD_BOUNDARIES_NAME, getWardBoundaries)?.wards ?? [];
 }
 
+/** Returns every ward that has an area or a boundary, in order. */
+export function useWardOptions(): { value: number; label: string }[] {
+  const wardNos = new Set([...useAreas(), ...useWards()].map(({ wardNo }) => wardNo));
+  return [...wardNos].sort((a, b) => a - b).map((wardNo) => ({ value: wardNo, label: `Ward ${wardNo}` }));
+}
+
 /** Shares the cache of `useWards`, but loads again on mount and exposes failures. */
 export function useWardBoundariesQuery(): UseQueryResult<WardBoundaries> {
   const { connection } = useServices();
-  return useQuery({ queryKey: WARD_BOUNDARIES_QUERY_KEY, queryFn: () => getWardBoundaries(connection) });
+  return useQuery({ queryKey: ['city', WARD_BOUNDARIES_NAME], queryFn: () => getWardBoundaries(connection) });
 }
 
 export function useCategories(): Category[] {

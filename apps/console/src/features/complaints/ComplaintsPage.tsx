@@ -2,7 +2,7 @@ import { Group } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
 import { useLocation, useNavigate, useParams } from 'react-router';
 import { Page } from '../../ui/Page';
-import { PageTitle } from '../../ui/PageTitle';
+import { formatUrlFilters } from '../../ui/useUrlFilters';
 import { ActionDialog } from './actions/ActionDialog';
 import type { ComplaintAction } from './actions/availableActions';
 import { ComplaintPanel } from './detail/ComplaintPanel';
@@ -10,7 +10,7 @@ import { QueueMap } from './map/QueueMap';
 import { useQueueQuery } from './queries';
 import { FilterBar } from './queue/FilterBar';
 import { QueueActions } from './queue/QueueActions';
-import { formatFilters, useQueueFilters } from './queue/queueFilters';
+import { useQueueFilters } from './queue/queueFilters';
 import { QueueList } from './queue/QueueList';
 import { QueueViews } from './queue/QueueViews';
 
@@ -36,16 +36,15 @@ export function ComplaintsPage(): ReactElement {
   );
 
   return (
-    <Page title="Complaints" actions={<QueueActions />} panel={panel}>
-      {!id && <PageTitle title="Complaints" />}
+    <Page title="Complaints" documentTitle={id ? null : 'Complaints'} actions={<QueueActions />} panel={panel}>
       <Group justify="space-between" gap="sm">
         <QueueViews />
         <FilterBar />
       </Group>
       {isMapShown ? (
-        <QueueMap key={formatFilters(filters)} filters={filters} selectedId={id} onAction={setAction} />
+        <QueueMap key={formatUrlFilters(filters)} filters={filters} selectedId={id} onAction={setAction} />
       ) : (
-        <QueueList key={formatFilters(filters)} query={queueQuery} onAction={setAction} />
+        <QueueList key={formatUrlFilters(filters)} query={queueQuery} onAction={setAction} />
       )}
       {action && <ActionDialog action={action} onClose={() => setAction(null)} />}
     </Page>

@@ -24,10 +24,6 @@ export function getEventTitle({ toStatus, assigneeName, resolutionCode }: StaffC
   return STATUS_LABELS[toStatus];
 }
 
-export function formatComplaintCount(complaintCount: number): string {
-  return `${complaintCount.toLocaleString('en-IN')} ${complaintCount === 1 ? 'complaint' : 'complaints'}`;
-}
-
 export function getCategoryOptions(categories: Category[]): { value: string; label: string }[] {
   return categories
     .map(({ code, name }) => ({ value: code, label: name }))

@@ -8,24 +8,15 @@ import {
   listStaffComplaints,
   type Officer,
   type OfficerWorkload,
-  type Page,
   type QueueBounds,
   type QueueCounts,
   type QueueFilters,
   type StaffComplaint,
   type StaffComplaintSummary,
 } from '@civic/contract';
-import {
-  type InfiniteData,
-  keepPreviousData,
-  type QueryClient,
-  skipToken,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, type QueryClient, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../../services';
+import { type PagedQuery, usePagedQuery } from '../../usePagedQuery';
 import { getEffectiveFilters } from './queue/queueFilters';
 
 const COMPLAINTS_KEY = 'complaints';
@@ -35,23 +26,15 @@ const QUEUE_PAGE_SIZE = 50;
 const SUGGESTION_QUERY_OPTIONS = { gcTime: 0, staleTime: Infinity };
 
 export type MapViewport = QueueBounds & { zoom: number };
-export type QueueQueryResult = UseInfiniteQueryResult<StaffComplaintSummary[]>;
+export type QueueQueryResult = PagedQuery<StaffComplaintSummary>;
 
 export function useQueueQuery(filters: QueueFilters, bounds?: QueueBounds): QueueQueryResult {
-  const { connection } = useServices();
   const query = { ...getEffectiveFilters(filters), ...bounds, limit: QUEUE_PAGE_SIZE };
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [COMPLAINTS_KEY, 'queue', query],
-    queryFn: ({ pageParam }) => listStaffComplaints(connection, { ...query, cursor: pageParam || undefined }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
+    fetchPage: (connection, cursor) => listStaffComplaints(connection, { ...query, cursor }),
     refetchInterval: REFRESH_INTERVAL_MS,
   });
-}
-
-function flattenPages({ pages }: InfiniteData<Page<StaffComplaintSummary>>): StaffComplaintSummary[] {
-  return pages.flatMap((page) => page.items);
 }
 
 export function useQueueCountsQuery(filters: QueueFilters): UseQueryResult<QueueCounts> {

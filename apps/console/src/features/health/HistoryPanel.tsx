@@ -1,22 +1,14 @@
-import {
-  formatCityDate,
-  formatCityDateTime,
-  getQuarantineDayNo,
-  hasErrorCode,
-  type StaffHealthUpdate,
-} from '@civic/contract';
-import { Button, Text, Title } from '@mantine/core';
-import { MagnifyingGlassIcon } from '@phosphor-icons/react';
+import { formatCityDate, getQuarantineDayNo, type StaffHealthUpdate } from '@civic/contract';
 import type { ReactElement } from 'react';
 import { useNow } from '../../services';
-import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { ListSkeleton } from '../../ui/ListSkeleton';
 import { NextPageButton } from '../../ui/NextPageButton';
-import { SidePanel } from '../../ui/SidePanel';
+import { isNotFoundError, NotFoundState } from '../../ui/NotFoundState';
+import { Reporter } from '../../ui/Reporter';
+import { PanelHeading, SidePanel } from '../../ui/SidePanel';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
-import { Reporter } from '../complaints/detail/Reporter';
-import timelineClasses from '../complaints/detail/Timeline.module.css';
+import { Timeline, TimelineItem } from '../../ui/Timeline';
 import { getAreaLabel } from './areaLabel';
 import { type HealthQueryResult, useHistoryQuery } from './queries';
 import { Symptoms } from './Symptoms';
@@ -31,14 +23,7 @@ interface HistoryPanelProps {
 export function HistoryPanel({ uid, listedEntry, onClose }: HistoryPanelProps): ReactElement {
   const query = useHistoryQuery(uid);
   const resident = query.data?.[0] ?? listedEntry;
-  const header = resident && (
-    <>
-      <Text size="sm" c="dimmed">
-        {getAreaLabel(resident)}
-      </Text>
-      <Title order={2}>Health history</Title>
-    </>
-  );
+  const header = resident && <PanelHeading caption={getAreaLabel(resident)} title="Health history" />;
 
   return (
     <SidePanel label="Health history" header={header} onClose={onClose}>
@@ -51,29 +36,24 @@ export function HistoryPanel({ uid, listedEntry, onClose }: HistoryPanelProps): 
 
 function History({ query, onClose }: { query: HealthQueryResult; onClose: () => void }): ReactElement {
   if (query.isPending) return <ListSkeleton label="Loading the history" rowCount={3} />;
-  // The server answers invalidInput if the URL's `uid` is not a UUID.
-  if (query.data?.length === 0 || hasErrorCode(query.error, 'invalidInput')) {
+  if (query.data?.length === 0 || isNotFoundError(query.error)) {
     return (
-      <EmptyState
-        icon={MagnifyingGlassIcon}
+      <NotFoundState
         title="Resident not found"
         message="The link may be wrong, or the resident may have deleted their account."
-      >
-        <Button variant="light" onClick={onClose}>
-          Back to the list
-        </Button>
-      </EmptyState>
+        onBack={onClose}
+      />
     );
   }
   if (!query.data) return <ErrorState title="Can't load the history" error={query.error} onRetry={query.refetch} />;
 
   return (
     <>
-      <ol aria-label="Timeline" className={timelineClasses.timeline}>
+      <Timeline>
         {query.data.map((entry) => (
           <HistoryItem key={entry.id} entry={entry} />
         ))}
-      </ol>
+      </Timeline>
       <NextPageButton query={query} />
     </>
   );
@@ -83,17 +63,12 @@ function HistoryItem({ entry }: { entry: StaffHealthUpdate }): ReactElement {
   const now = useNow();
 
   return (
-    <li className={timelineClasses.event}>
-      <div className={timelineClasses.heading}>
-        <Text fw={600}>Day {getQuarantineDayNo(entry)}</Text>
-        <time dateTime={entry.updatedAt} className={timelineClasses.time}>
-          {formatCityDateTime(entry.updatedAt, now, 'en')}
-        </time>
-      </div>
-      <Text size="sm" c="dimmed" mb="xs">
-        Age {entry.age} · In quarantine from {formatCityDate(entry.quarantineStart, now, 'en')}
-      </Text>
+    <TimelineItem
+      at={entry.updatedAt}
+      title={`Day ${getQuarantineDayNo(entry)}`}
+      caption={`Age ${entry.age} · In quarantine from ${formatCityDate(entry.quarantineStart, now, 'en')}`}
+    >
       <Symptoms entry={entry} />
-    </li>
+    </TimelineItem>
   );
 }

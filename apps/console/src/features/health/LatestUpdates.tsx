@@ -4,11 +4,10 @@ import { HeartbeatIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { useLocation } from 'react-router';
 import { useNow } from '../../services';
-import { DataTable, RowLink, TableSkeleton } from '../../ui/DataTable';
+import { RowLink } from '../../ui/DataTable';
 import { EmptyState } from '../../ui/EmptyState';
-import { ErrorState } from '../../ui/ErrorState';
-import { formatDuration } from '../../ui/formatDuration';
-import { NextPageButton } from '../../ui/NextPageButton';
+import { formatAge } from '../../ui/formatDuration';
+import { QueryTable } from '../../ui/QueryTable';
 import { getAreaLabel } from './areaLabel';
 import classes from './LatestUpdates.module.css';
 import type { HealthQueryResult } from './queries';
@@ -28,39 +27,38 @@ interface LatestUpdatesProps {
 }
 
 export function LatestUpdates({ query, wardNo, onClearFilter }: LatestUpdatesProps): ReactElement {
-  if (query.isPending) return <TableSkeleton label="Health updates" columns={COLUMNS} />;
-  if (!query.data) return <ErrorState title="Can't load health updates" error={query.error} onRetry={query.refetch} />;
-  if (query.data.length === 0) {
-    return (
-      <EmptyState
-        icon={HeartbeatIcon}
-        title={wardNo ? `No health updates from Ward ${wardNo}` : 'No health updates yet'}
-        message="Residents in home quarantine send them from the app."
-      >
-        {wardNo && (
-          <Button variant="light" onClick={onClearFilter}>
-            Show all wards
-          </Button>
-        )}
-      </EmptyState>
-    );
-  }
+  const emptyState = (
+    <EmptyState
+      icon={HeartbeatIcon}
+      title={wardNo ? `No health updates from Ward ${wardNo}` : 'No health updates yet'}
+      message="Residents in home quarantine send them from the app."
+    >
+      {wardNo && (
+        <Button variant="light" onClick={onClearFilter}>
+          Show all wards
+        </Button>
+      )}
+    </EmptyState>
+  );
 
   return (
-    <>
-      <DataTable label="Health updates" columns={COLUMNS}>
-        {query.data.map((entry) => (
-          <UpdateRow key={entry.id} entry={entry} />
-        ))}
-      </DataTable>
-      <NextPageButton query={query} />
-    </>
+    <QueryTable
+      label="Health updates"
+      columns={COLUMNS}
+      query={query}
+      errorTitle="Can't load health updates"
+      emptyState={emptyState}
+    >
+      {query.data?.map((entry) => (
+        <UpdateRow key={entry.id} entry={entry} />
+      ))}
+    </QueryTable>
   );
 }
 
 function UpdateRow({ entry }: { entry: StaffHealthUpdate }): ReactElement {
   const { search } = useLocation();
-  const ageMs = useNow().getTime() - Date.parse(entry.updatedAt);
+  const now = useNow();
 
   return (
     <tr>
@@ -76,7 +74,7 @@ function UpdateRow({ entry }: { entry: StaffHealthUpdate }): ReactElement {
         <Symptoms entry={entry} />
       </td>
       <td className={classes.updated}>
-        <time dateTime={entry.updatedAt}>{formatDuration(ageMs)} ago</time>
+        <time dateTime={entry.updatedAt}>{formatAge(entry.updatedAt, now)}</time>
         <Text size="sm" c="dimmed">
           Quarantine day {getQuarantineDayNo(entry)}
         </Text>

@@ -9,15 +9,15 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useServices } from '../../services';
-import { formatQuantity } from '../../ui/formatQuantity';
+import { formatCount, formatQuantity } from '../../ui/formatQuantity';
+import { FormDialog } from '../../ui/FormDialog';
 import { showConfirmation } from '../../ui/showConfirmation';
+import { FileField, type SelectedFile } from '../../ui/upload/FileField';
+import { PreviewPlaceholder } from '../../ui/upload/PreviewPlaceholder';
+import { usePreviewQuery } from '../../ui/upload/usePreviewQuery';
 import { ColumnGuide } from './ColumnGuide';
 import { ImportPreview } from './ImportPreview';
 import { DATASET_LABELS } from './labels';
-import { FileField, type SelectedFile } from './upload/FileField';
-import { PreviewPlaceholder } from './upload/PreviewPlaceholder';
-import { UploadDialog } from './upload/UploadDialog';
-import { usePreviewQuery } from './upload/usePreviewQuery';
 
 /** Includes .xls, so that the server can say how to save such a file. */
 const FILE_EXTENSIONS = '.csv,.tsv,.txt,.xlsx,.xls,.geojson,.json';
@@ -49,7 +49,7 @@ export function ImportDialog({ dataset, onImported, onClose }: ImportDialogProps
     // Someone's edit since the preview has made a row invalid.
     if (!isImported) return void previewQuery.refetch();
     showConfirmation(
-      `Imported ${DATASET_LABELS[dataset]}: ${createdCount.toLocaleString('en-IN')} new, ${updatedCount.toLocaleString('en-IN')} changed`,
+      `Imported ${DATASET_LABELS[dataset]}: ${formatCount(createdCount)} new, ${formatCount(updatedCount)} changed.`,
     );
     onClose();
   }
@@ -71,24 +71,36 @@ export function ImportDialog({ dataset, onImported, onClose }: ImportDialogProps
   }
 
   return (
-    <UploadDialog
+    <FormDialog
       title={`Import ${DATASET_LABELS[dataset]}`}
       subtitle="Adds new rows and updates the ones that exist. Empty cells keep what is saved."
+      size={820}
       status={getStatus()}
       submitLabel={changeCount > 0 ? `Import ${formatQuantity(changeCount, 'row')}` : 'Import'}
+      canSubmit={changeCount > 0 && !previewQuery.isFetching}
       mutation={mutation}
-      onSubmit={file && changeCount > 0 && !previewQuery.isFetching ? () => mutation.mutate(file.content) : undefined}
+      hasUnsavedInput={choices.mapping !== undefined}
+      onSubmit={() => file && mutation.mutate(file.content)}
       onClose={onClose}
     >
       <FileField
         accept={FILE_EXTENSIONS}
         hint={`${formats}, up to ${MAX_IMPORT_MEGABYTES} MB and ${formatQuantity(MAX_IMPORT_ROW_COUNT, 'row')}`}
+        isDisabled={mutation.isPending}
         value={file}
         onChange={selectFile}
       />
       {file && !preview && <PreviewPlaceholder query={previewQuery} />}
-      {preview && <ImportPreview dataset={dataset} preview={preview} choices={choices} onChange={setChoices} />}
+      {preview && (
+        <ImportPreview
+          dataset={dataset}
+          preview={preview}
+          choices={choices}
+          isDisabled={mutation.isPending}
+          onChange={setChoices}
+        />
+      )}
       {!preview && !previewQuery.isFetching && <ColumnGuide dataset={dataset} />}
-    </UploadDialog>
+    </FormDialog>
   );
 }

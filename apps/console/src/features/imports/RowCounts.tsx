@@ -4,6 +4,7 @@ import { Group, Paper, SimpleGrid, Text } from '@mantine/core';
 import { EqualsIcon, type Icon, PencilSimpleIcon, PlusCircleIcon, WarningCircleIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { getToneStyle } from '../../ui/cssVariables';
+import { formatCount } from '../../ui/formatQuantity';
 
 export function RowCounts({ preview }: { preview: ImportResult }): ReactElement {
   const tiles: { label: string; count: number; tone: Tone; icon: Icon }[] = [
@@ -21,7 +22,7 @@ export function RowCounts({ preview }: { preview: ImportResult }): ReactElement 
             {label}
           </Group>
           <Text fz={24} fw={700} lh={1.25}>
-            {count.toLocaleString('en-IN')}
+            {formatCount(count)}
           </Text>
         </Paper>
       ))}

@@ -4,28 +4,19 @@ import {
   markNotificationRead,
   type MarkReadRequest,
 } from '@civic/contract';
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../services';
+import { type PagedQuery, usePagedQuery } from '../../usePagedQuery';
 
 const NOTIFICATIONS_QUERY_KEY = ['notifications'];
 const REFRESH_INTERVAL_MS = 60_000;
 
-export type NotificationsQueryResult = UseInfiniteQueryResult<ComplaintNotification[]>;
+export type NotificationsQueryResult = PagedQuery<ComplaintNotification>;
 
 export function useNotificationsQuery(): NotificationsQueryResult {
-  const { connection } = useServices();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: NOTIFICATIONS_QUERY_KEY,
-    queryFn: ({ pageParam }) => listNotifications(connection, { language: 'en', cursor: pageParam || undefined }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    fetchPage: (connection, cursor) => listNotifications(connection, { language: 'en', cursor }),
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 }

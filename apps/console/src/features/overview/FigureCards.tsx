@@ -1,9 +1,10 @@
 import type { OverviewFigures } from '@civic/contract';
-import { ActionIcon, Anchor, Center, Group, Popover, Skeleton, Text } from '@mantine/core';
+import { ActionIcon, Anchor, Group, Popover, Skeleton, Text } from '@mantine/core';
 import { ArrowRightIcon, InfoIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import { getColor, getToneStyle } from '../../ui/cssVariables';
+import { getColor } from '../../ui/cssVariables';
+import { IconTile } from '../../ui/IconTile';
 import { FIGURE_CARDS, type FigureCardContent } from './figureCardContent';
 import classes from './FigureCards.module.css';
 import { FIGURES, formatFigure } from './figures';
@@ -35,16 +36,14 @@ export function FigureCardsSkeleton(): ReactElement {
 }
 
 function FigureCard({ content, figures }: { content: FigureCardContent; figures: OverviewFigures }): ReactElement {
-  const { name, icon: FigureIcon, tone, definition, unit, getCaption, emptyCaption, queueView } = content;
+  const { name, icon, tone, definition, unit, getCaption, emptyCaption, queueView } = content;
   const { label } = FIGURES[name];
   const value = formatFigure(name, figures);
 
   return (
     <div role="group" aria-label={label} className={classes.card}>
       <Group justify="space-between" mb="sm">
-        <Center w={34} h={34} bdrs={10} style={getToneStyle(tone)}>
-          <FigureIcon size={20} weight="duotone" />
-        </Center>
+        <IconTile icon={icon} size={34} tone={tone} />
         <Definition label={label} definition={definition} />
       </Group>
       <Text fw={600} c="dimmed">

@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 import { useNow } from '../../services';
 import { ErrorState } from '../../ui/ErrorState';
 import { Page, ResultsCard } from '../../ui/Page';
-import { PageTitle } from '../../ui/PageTitle';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { ViewChips } from '../../ui/ViewChips';
 import { Breakdown } from './breakdown/Breakdown';
 import { FigureCards, FigureCardsSkeleton } from './FigureCards';
-import { useOverviewOptions } from './overviewOptions';
+import { useOverviewFilters } from './overviewFilters';
 import classes from './OverviewPage.module.css';
 import { PERIODS } from './periods';
 import { useOverviewQuery } from './queries';
@@ -18,17 +17,16 @@ import { Trend } from './trend/Trend';
 
 export function OverviewPage(): ReactElement {
   const now = useNow();
-  const { options, formatOptions } = useOverviewOptions();
-  const query = useOverviewQuery(options.period);
+  const { filters, formatChanges } = useOverviewFilters();
+  const query = useOverviewQuery(filters.period);
   const periodViews = overviewPeriodSchema.options.map((period) => ({
     label: PERIODS[period].label,
-    to: { search: formatOptions({ period }) },
-    isCurrent: period === options.period,
+    to: { search: formatChanges({ period }) },
+    isCurrent: period === filters.period,
   }));
 
   return (
     <Page title="Overview" description={describePeriod(query.data, now)}>
-      <PageTitle title="Overview" />
       <ViewChips views={periodViews} />
       {query.isRefetchError && <StaleDataNotice query={query} />}
       <OverviewContent query={query} />

@@ -9,7 +9,8 @@ import {
   TimerIcon,
   TrayIcon,
 } from '@phosphor-icons/react';
-import { type FigureName, formatCount } from './figures';
+import { formatCount } from '../../ui/formatQuantity';
+import type { FigureName } from './figures';
 
 export interface FigureCardContent {
   name: FigureName;

@@ -1,6 +1,7 @@
 import type { OverviewFigures } from '@civic/contract';
 import * as z from 'zod';
 import { formatDuration } from '../../ui/formatDuration';
+import { formatCount } from '../../ui/formatQuantity';
 
 const DAY_MS = 86_400_000;
 
@@ -42,10 +43,6 @@ export const FIGURES: Record<FigureName, Figure> = {
 export function formatFigure(name: FigureName, figures: OverviewFigures): string | null {
   const value = FIGURES[name].getValue(figures);
   return value === null ? null : FIGURES[name].formatValue(value);
-}
-
-export function formatCount(count: number): string {
-  return count.toLocaleString('en-IN');
 }
 
 function getShare(count: number, totalCount: number): number | null {

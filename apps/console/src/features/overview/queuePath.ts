@@ -1,6 +1,6 @@
 import type { QueueFilters } from '@civic/contract';
-import { formatFilters } from '../complaints/queue/queueFilters';
+import { formatUrlFilters } from '../../ui/useUrlFilters';
 
 export function getQueuePath(filters: QueueFilters): string {
-  return `/complaints?${formatFilters(filters)}`;
+  return `/complaints?${formatUrlFilters(filters)}`;
 }

@@ -1,5 +1,6 @@
 import { Center, Loader } from '@mantine/core';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { Navigate } from 'react-router';
 import { ErrorState } from '../../ui/ErrorState';
 import { OfficialContext } from './officialContext';
 import { useSessionQuery } from './queries';
@@ -17,6 +18,18 @@ export function SessionGuard({ children }: PropsWithChildren): ReactElement {
     );
   }
   if (!session) return <ErrorState title="Can't open the console" error={error} onRetry={refetch} />;
-  if (session.status !== 'signedIn') return <SignInPage hasSessionExpired={session.status === 'expired'} />;
-  return <OfficialContext value={session.official}>{children}</OfficialContext>;
+  if (session.status === 'signedIn') {
+    return (
+      <OfficialContext key={session.official.uid} value={session.official}>
+        {children}
+      </OfficialContext>
+    );
+  }
+  return (
+    <>
+      {/* The next official gets their own start page, and the URL keeps no search for a citizen. */}
+      {session.status === 'signedOut' && <Navigate to="/" replace />}
+      <SignInPage hasSessionExpired={session.status === 'expired'} />
+    </>
+  );
 }

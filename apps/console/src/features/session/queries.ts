@@ -15,21 +15,27 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useNavigate } from 'react-router';
 import { useServices } from '../../services';
 
 const SESSION_KEY = 'session';
 const SESSION_RETRY_INTERVAL_MS = 5_000;
 
-type SessionState = { status: 'signedIn'; official: User } | { status: 'signedOut' | 'expired' };
+/** `absent` means that the console was opened without a session. */
+type SessionState = { status: 'signedIn'; official: User } | { status: 'absent' | 'signedOut' | 'expired' };
 
 async function fetchSession(connection: Connection, queryClient: QueryClient): Promise<SessionState> {
   try {
-    return { status: 'signedIn', official: await getCurrentUser(connection) };
+    const official = await getCurrentUser(connection);
+    const session = queryClient.getQueryData<SessionState>([SESSION_KEY]);
+    // Tabs share the session cookie, so somebody else may have signed in from another tab.
+    if (session?.status === 'signedIn' && session.official.uid !== official.uid) {
+      replaceSession(queryClient, { status: 'signedIn', official });
+    }
+    return { status: 'signedIn', official };
   } catch (error) {
     if (!hasErrorCode(error, 'invalidSession')) throw error;
     // If an official was signed in, the connection has just called `expireSession`.
-    return queryClient.getQueryData<SessionState>([SESSION_KEY]) ?? { status: 'signedOut' };
+    return queryClient.getQueryData<SessionState>([SESSION_KEY]) ?? { status: 'absent' };
   }
 }
 
@@ -42,6 +48,10 @@ function replaceSession(queryClient: QueryClient, session: SessionState): void {
 export function expireSession(queryClient: QueryClient): void {
   const session = queryClient.getQueryData<SessionState>([SESSION_KEY]);
   if (session?.status === 'signedIn') replaceSession(queryClient, { status: 'expired' });
+}
+
+export function reloadSession(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [SESSION_KEY] }, { cancelRefetch: false });
 }
 
 export function updateSessionOfficial(queryClient: QueryClient, official: User): void {
@@ -74,13 +84,8 @@ export function useSignInMutation(): UseMutationResult<User, Error, SignInReques
 export function useSignOutMutation(): UseMutationResult<void, Error, void> {
   const { connection } = useServices();
   const queryClient = useQueryClient();
-  const navigate = useNavigate();
   return useMutation({
     mutationFn: () => signOut(connection),
-    onSuccess: async () => {
-      replaceSession(queryClient, { status: 'signedOut' });
-      // The URL can hold a search for a citizen's mobile number.
-      await navigate('/complaints', { replace: true });
-    },
+    onSuccess: () => replaceSession(queryClient, { status: 'signedOut' }),
   });
 }

@@ -2,7 +2,6 @@ import { hasPermission, type Permission } from '@civic/contract';
 import type { ComponentProps, ReactElement } from 'react';
 import { Navigate, useLocation } from 'react-router';
 import { Page } from '../../ui/Page';
-import { PageTitle } from '../../ui/PageTitle';
 import { ViewChips } from '../../ui/ViewChips';
 import { NotFoundPage } from '../layout/NotFoundPage';
 import { useOfficial } from '../session/officialContext';
@@ -31,8 +30,7 @@ export function SettingsPage({ children, ...pageProps }: Omit<ComponentProps<typ
   const views = useSections().map((section) => ({ ...section, isCurrent: pathname.startsWith(section.to) }));
 
   return (
-    <Page title="Settings" {...pageProps}>
-      <PageTitle title={views.find(({ isCurrent }) => isCurrent)?.label ?? 'Settings'} />
+    <Page title="Settings" documentTitle={views.find(({ isCurrent }) => isCurrent)?.label} {...pageProps}>
       <ViewChips views={views} />
       {children}
     </Page>

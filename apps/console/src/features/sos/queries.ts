@@ -9,8 +9,6 @@ import {
   type QueryClient,
   type QueryKey,
   skipToken,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -18,6 +16,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '../../services';
+import { type PagedQuery, usePagedQuery } from '../../usePagedQuery';
 
 export const ACTIVE_ALERTS_KEY = ['sos', 'active'];
 const HISTORY_KEY = ['sos', 'history'];
@@ -38,14 +37,10 @@ export function useUnacknowledgedAlerts(): StaffSosAlert[] {
   return useActiveAlertsQuery().data?.filter(({ status }) => status === 'Sent') ?? [];
 }
 
-export function useHistoryQuery(search: string | undefined): UseInfiniteQueryResult<StaffSosAlert[]> {
-  const { connection } = useServices();
-  return useInfiniteQuery({
+export function useHistoryQuery(search: string | undefined): PagedQuery<StaffSosAlert> {
+  return usePagedQuery({
     queryKey: [...HISTORY_KEY, search],
-    queryFn: ({ pageParam }) => listStaffSosAlerts(connection, { search, cursor: pageParam || undefined }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    fetchPage: (connection, cursor) => listStaffSosAlerts(connection, { search, cursor }),
   });
 }
 

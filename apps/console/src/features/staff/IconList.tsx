@@ -1,6 +1,7 @@
-import { Group, Stack, Text, ThemeIcon } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import type { Icon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
+import { IconTile } from '../../ui/IconTile';
 
 export interface IconListItem {
   icon: Icon;
@@ -11,11 +12,9 @@ export interface IconListItem {
 export function IconList({ items }: { items: IconListItem[] }): ReactElement {
   return (
     <Stack component="ul" gap="md" m={0} p={0}>
-      {items.map(({ icon: ItemIcon, label, description }) => (
+      {items.map(({ icon, label, description }) => (
         <Group key={label} component="li" align="flex-start" wrap="nowrap">
-          <ThemeIcon variant="light" size={38}>
-            <ItemIcon size={20} weight="duotone" />
-          </ThemeIcon>
+          <IconTile icon={icon} size={38} />
           <div>
             <Text fw={600}>{label}</Text>
             <Text size="sm" c="dimmed">

@@ -1,15 +1,16 @@
+import { reactivateOfficial } from '@civic/contract';
 import { Button } from '@mantine/core';
 import { ClockCounterClockwiseIcon, PlusIcon } from '@phosphor-icons/react';
 import { type ReactElement, useState } from 'react';
 import { Link, useLocation, useNavigate, useParams } from 'react-router';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Page, ResultsCard } from '../../ui/Page';
-import { PageTitle } from '../../ui/PageTitle';
 import { SearchField } from '../../ui/SearchField';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { DeactivateDialog } from './actions/DeactivateDialog';
 import { OfficialDialog } from './actions/OfficialDialog';
-import { ReactivateDialog } from './actions/ReactivateDialog';
 import { OfficialPanel, type StaffDialog } from './detail/OfficialPanel';
+import { formatPermissions } from './labels';
 import { StaffFilterBar } from './list/StaffFilterBar';
 import { useStaffFilters } from './list/staffFilters';
 import { StaffResults } from './list/StaffResults';
@@ -19,7 +20,7 @@ export function StaffPage(): ReactElement {
   const { uid } = useParams();
   const { search } = useLocation();
   const navigate = useNavigate();
-  const { filters, setFilters } = useStaffFilters();
+  const { filters, changeFilters } = useStaffFilters();
   const query = useOfficialsQuery();
   // The page owns the dialogs, so their input survives a refresh that changes the panel.
   const [dialog, setDialog] = useState<StaffDialog | null>(null);
@@ -30,11 +31,7 @@ export function StaffPage(): ReactElement {
 
   const actions = (
     <>
-      <SearchField
-        label="Search staff"
-        value={filters.search ?? ''}
-        onChange={(search) => setFilters({ ...filters, search }, { replace: Boolean(filters.search) })}
-      />
+      <SearchField label="Search staff" value={filters.search} onChange={(search) => changeFilters({ search })} />
       {!uid && (
         <Button
           component={Link}
@@ -66,7 +63,6 @@ export function StaffPage(): ReactElement {
 
   return (
     <Page title="Staff" actions={actions} panel={panel}>
-      <PageTitle title="Staff" />
       <StaffFilterBar officials={query.data} />
       {query.isRefetchError && <StaleDataNotice query={query} />}
       <ResultsCard key={search}>
@@ -74,7 +70,20 @@ export function StaffPage(): ReactElement {
       </ResultsCard>
       {dialog?.type === 'form' && <OfficialDialog official={dialog.official} onClose={closeDialog} />}
       {dialog?.type === 'deactivation' && <DeactivateDialog official={dialog.official} onClose={closeDialog} />}
-      {dialog?.type === 'reactivation' && <ReactivateDialog official={dialog.official} onClose={closeDialog} />}
+      {dialog?.type === 'reactivation' && (
+        <ConfirmDialog
+          title={`Reactivate ${dialog.official.name}?`}
+          subtitle={dialog.official.email}
+          submitLabel="Reactivate"
+          confirmation={`${dialog.official.name} is reactivated.`}
+          sendChange={(connection) => reactivateOfficial(connection, dialog.official.uid)}
+          refreshData={query.refetch}
+          onClose={closeDialog}
+        >
+          They can sign in with their old password, or get a new invitation if they never set one. They will have{' '}
+          {formatPermissions(dialog.official.permissions)}. Tasks and bins that were handed over do not return.
+        </ConfirmDialog>
+      )}
     </Page>
   );
 }

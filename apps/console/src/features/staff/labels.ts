@@ -1,8 +1,7 @@
 import type { Official, OfficialState, Permission } from '@civic/contract';
 import { HeartbeatIcon, type Icon, MapPinIcon, SirenIcon, TrayIcon, UsersIcon } from '@phosphor-icons/react';
-import { formatQuantity } from '../imports/labels';
-
-const listFormat = new Intl.ListFormat('en-IN');
+import { formatList } from '../../ui/formatList';
+import { formatQuantity } from '../../ui/formatQuantity';
 
 export const PERMISSION_DETAILS: Record<Permission, { label: string; description: string; icon: Icon }> = {
   assignComplaints: {
@@ -37,11 +36,6 @@ export const STATE_LABELS: Record<OfficialState, string> = {
   invited: 'Invited',
   deactivated: 'Deactivated',
 };
-
-/** Example: "name, wards and department". */
-export function formatList(items: string[]): string {
-  return listFormat.format(items);
-}
 
 /** Example: “Answer SOS” and “Manage staff”. */
 export function formatPermissions(permissions: Permission[]): string {

@@ -8,8 +8,6 @@ import {
   type Official,
 } from '@civic/contract';
 import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -18,6 +16,7 @@ import {
 } from '@tanstack/react-query';
 import { useNavigate } from 'react-router';
 import { useServices } from '../../services';
+import { type PagedQuery, usePagedQuery } from '../../usePagedQuery';
 import { useOfficial } from '../session/officialContext';
 import { updateSessionOfficial } from '../session/queries';
 
@@ -28,14 +27,10 @@ export function useOfficialsQuery(): UseQueryResult<Official[]> {
   return useQuery({ queryKey: OFFICIALS_KEY, queryFn: async () => (await listOfficials(connection)).items });
 }
 
-export function useAuditLogQuery(filters: AuditQuery): UseInfiniteQueryResult<AuditEntry[]> {
-  const { connection } = useServices();
-  return useInfiniteQuery({
+export function useAuditLogQuery(filters: AuditQuery): PagedQuery<AuditEntry> {
+  return usePagedQuery({
     queryKey: ['auditLog', filters],
-    queryFn: ({ pageParam }) => listAuditEntries(connection, { ...filters, cursor: pageParam || undefined }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    fetchPage: (connection, cursor) => listAuditEntries(connection, { ...filters, cursor }),
   });
 }
 

@@ -4,6 +4,7 @@ import { ArrowClockwiseIcon } from '@phosphor-icons/react';
 import { type ReactElement, useRef } from 'react';
 import { getErrorMessage } from '../../ui/errorMessages';
 import { ErrorState } from '../../ui/ErrorState';
+import { formatCount } from '../../ui/formatQuantity';
 import { ListSkeleton } from '../../ui/ListSkeleton';
 import { Notice } from '../../ui/Notice';
 import classes from './Deliveries.module.css';
@@ -14,7 +15,7 @@ export function Deliveries({ system, totalCount }: { system: DeliverySystem; tot
   const sectionRef = useRef<HTMLDivElement>(null);
   const retry = useRetryMutation(system);
   const pendingRequest = retry.isPending ? retry.variables : undefined;
-  const formattedCount = totalCount.toLocaleString('en-IN');
+  const formattedCount = formatCount(totalCount);
 
   function startRetry(id?: string): void {
     // The pressed button disappears with its delivery, which would drop the focus.

@@ -10,6 +10,7 @@ import { HourglassIcon, XCircleIcon } from '@phosphor-icons/react';
 import { type ReactElement, useId } from 'react';
 import { Link } from 'react-router';
 import { useNow } from '../../services';
+import { formatQuantity } from '../../ui/formatQuantity';
 import { ToneBadge } from '../../ui/ToneBadge';
 import { useOfficial } from '../session/officialContext';
 import classes from './Deliveries.module.css';
@@ -55,7 +56,7 @@ export function DeliveryItem({ delivery, isRetrying, onRetry }: DeliveryItemProp
         {address && <Text size="sm">{address}</Text>}
         {failure && <Text size="sm">{failure}</Text>}
         <Text size="sm" c="dimmed">
-          {formatCityDateTime(queuedAt, now, 'en')} · {attemptCount} {attemptCount === 1 ? 'attempt' : 'attempts'}
+          {formatCityDateTime(queuedAt, now, 'en')} · {formatQuantity(attemptCount, 'attempt')}
         </Text>
       </div>
       <Button variant="light" size="xs" aria-describedby={descriptionId} loading={isRetrying} onClick={onRetry}>

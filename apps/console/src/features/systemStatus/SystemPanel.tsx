@@ -1,11 +1,12 @@
 import { deliverySystemSchema, formatCityDateTime, type SystemStatus } from '@civic/contract';
-import { Code, Stack, Text, Title } from '@mantine/core';
+import { Code } from '@mantine/core';
 import { InfoIcon } from '@phosphor-icons/react';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useNow } from '../../services';
 import { getColor } from '../../ui/cssVariables';
 import { Notice } from '../../ui/Notice';
-import { SidePanel } from '../../ui/SidePanel';
+import { PropertyList } from '../../ui/PropertyList';
+import { PanelHeading, SidePanel } from '../../ui/SidePanel';
 import { ToneBadge } from '../../ui/ToneBadge';
 import { Deliveries } from './Deliveries';
 import { CAUSE_LABELS, STATE_BADGES } from './labels';
@@ -18,15 +19,9 @@ export function SystemPanel({ status, onClose }: { status: SystemStatus; onClose
   const now = useNow();
 
   const header = (
-    <>
-      <Text size="sm" c="dimmed">
-        {purpose}
-      </Text>
-      <Title order={2} mb="sm">
-        {name}
-      </Title>
+    <PanelHeading caption={purpose} title={name}>
       <ToneBadge {...STATE_BADGES[state]} />
-    </>
+    </PanelHeading>
   );
 
   return (
@@ -41,33 +36,23 @@ export function SystemPanel({ status, onClose }: { status: SystemStatus; onClose
           {outageEffect} To turn it on, ask the city&apos;s engineer to set EXPO_ACCESS_TOKEN.
         </Notice>
       )}
-      <Stack component="dl" gap="md" m={0}>
-        <Fact label="Last success">{lastSuccessAt ? formatCityDateTime(lastSuccessAt, now, 'en') : 'None'}</Fact>
-        <Fact label="Last failure">
-          {lastFailure
-            ? `${formatCityDateTime(lastFailure.at, now, 'en')} · ${CAUSE_LABELS[lastFailure.cause]}`
-            : 'None'}
-          {lastFailure && (
-            <Code block mt="xs" p="sm" bg={getColor('surfaceMuted')} style={{ whiteSpace: 'pre-wrap' }}>
-              {lastFailure.detail}
-            </Code>
-          )}
-        </Fact>
-      </Stack>
+      <PropertyList
+        properties={[
+          ['Last success', lastSuccessAt && formatCityDateTime(lastSuccessAt, now, 'en')],
+          [
+            'Last failure',
+            lastFailure && `${formatCityDateTime(lastFailure.at, now, 'en')}\n${CAUSE_LABELS[lastFailure.cause]}`,
+          ],
+        ]}
+      />
+      {lastFailure && (
+        <Code block flex="none" p="sm" bg={getColor('surfaceMuted')} style={{ whiteSpace: 'pre-wrap' }}>
+          {lastFailure.detail}
+        </Code>
+      )}
       {deliverySystem && backlog && (
         <Deliveries system={deliverySystem} totalCount={backlog.failedCount + backlog.waitingCount} />
       )}
     </SidePanel>
-  );
-}
-
-function Fact({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
-  return (
-    <div>
-      <Text component="dt" size="sm" c="dimmed">
-        {label}
-      </Text>
-      <Text component="dd">{children}</Text>
-    </div>
   );
 }

@@ -1,14 +1,16 @@
 import { formatCityDateTime, type SystemStatus } from '@civic/contract';
-import { Center, Group, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useNow } from '../../services';
-import { getColor, getToneStyle } from '../../ui/cssVariables';
-import { DataTable, RowLink, TableSkeleton } from '../../ui/DataTable';
-import { ErrorState } from '../../ui/ErrorState';
-import { formatDuration } from '../../ui/formatDuration';
+import { getColor } from '../../ui/cssVariables';
+import { RowLink } from '../../ui/DataTable';
+import { formatAge, formatDuration } from '../../ui/formatDuration';
+import { formatCount } from '../../ui/formatQuantity';
+import { IconTile } from '../../ui/IconTile';
+import { QueryTable } from '../../ui/QueryTable';
 import { ToneBadge } from '../../ui/ToneBadge';
-import { CAUSE_LABELS, formatAge, STATE_BADGES } from './labels';
+import { CAUSE_LABELS, STATE_BADGES } from './labels';
 import { SYSTEM_STATUS_PATH, SYSTEMS } from './systems';
 import classes from './SystemTable.module.css';
 
@@ -21,30 +23,27 @@ const COLUMNS = [
 ];
 
 export function SystemTable({ query }: { query: UseQueryResult<SystemStatus[]> }): ReactElement {
-  if (query.isPending) return <TableSkeleton label="Systems" columns={COLUMNS} />;
-  if (!query.data)
-    return <ErrorState title="Can't load the system status" error={query.error} onRetry={query.refetch} />;
   return (
-    <DataTable label="Systems" columns={COLUMNS}>
-      {query.data.map((status) => (
+    <QueryTable label="Systems" columns={COLUMNS} query={query} errorTitle="Can't load the system status">
+      {query.data?.map((status) => (
         <SystemRow key={status.system} status={status} />
       ))}
-    </DataTable>
+    </QueryTable>
   );
 }
 
 function SystemRow({ status }: { status: SystemStatus }): ReactElement {
   const { system, state, lastSuccessAt, lastFailure, backlog } = status;
-  const { name, purpose, icon: SystemIcon } = SYSTEMS[system];
+  const { name, purpose, icon } = SYSTEMS[system];
   const now = useNow();
 
   return (
     <tr>
       <td>
         <Group gap="md" wrap="nowrap">
-          <Center w={38} h={38} flex="none" bdrs={10} className={classes.tile} style={getToneStyle('primary')}>
-            <SystemIcon size={22} weight="duotone" />
-          </Center>
+          <div className={classes.tile}>
+            <IconTile icon={icon} size={38} />
+          </div>
           <RowLink to={`${SYSTEM_STATUS_PATH}/${system}`} title={name} subtitle={purpose} />
         </Group>
       </td>
@@ -74,12 +73,12 @@ function Backlog({ backlog, now }: { backlog: SystemStatus['backlog']; now: Date
     <>
       {failedCount > 0 && (
         <Text inherit fw={600} c={getColor('danger')}>
-          {failedCount.toLocaleString('en-IN')} failed
+          {formatCount(failedCount)} failed
         </Text>
       )}
       {oldestQueuedAt && (
         <>
-          {waitingCount.toLocaleString('en-IN')} waiting
+          {formatCount(waitingCount)} waiting
           <Caption>Oldest {formatDuration(now.getTime() - Date.parse(oldestQueuedAt))}</Caption>
         </>
       )}

@@ -15,9 +15,6 @@ import {
   WarningCircleIcon,
   XCircleIcon,
 } from '@phosphor-icons/react';
-import { formatDuration } from '../../ui/formatDuration';
-
-const MINUTE_MS = 60_000;
 
 export const STATE_BADGES: Record<SystemState, { tone: Tone; icon: Icon; label: string }> = {
   working: { tone: 'success', icon: CheckCircleIcon, label: 'Working' },
@@ -70,9 +67,4 @@ export function describeDeliveryFailure({
     return 'Held back after the server was down or restored';
   if (refusalStatus !== null) return `${CAUSE_LABELS[getFailureCause(refusalStatus)]} (HTTP\u00a0${refusalStatus})`;
   return errorCode && CAUSE_LABELS[PUSH_FAILURE_CAUSES[errorCode] ?? 'unknown'];
-}
-
-export function formatAge(timestamp: string, now: Date): string {
-  const ageMs = now.getTime() - Date.parse(timestamp);
-  return ageMs < MINUTE_MS ? 'Just now' : `${formatDuration(ageMs)} ago`;
 }

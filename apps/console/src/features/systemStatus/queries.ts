@@ -16,6 +16,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '../../services';
+import { formatQuantity } from '../../ui/formatQuantity';
 import { showConfirmation } from '../../ui/showConfirmation';
 
 const SYSTEMS_KEY = ['systems'];
@@ -56,5 +57,5 @@ export function useRetryMutation(system: DeliverySystem): RetryMutation {
 
 function describeRetry(deliveryCount: number): string {
   if (deliveryCount === 0) return 'Nothing was left to retry.';
-  return `Retrying ${deliveryCount.toLocaleString('en-IN')} ${deliveryCount === 1 ? 'delivery' : 'deliveries'} now.`;
+  return `Retrying ${formatQuantity(deliveryCount, 'delivery', 'deliveries')} now.`;
 }

@@ -1,10 +1,10 @@
 import { isInsideWard, type WardOutline } from '@civic/contract';
 import { CheckCircleIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
+import { formatShortList } from '../../ui/formatList';
 import { formatQuantity } from '../../ui/formatQuantity';
 import { Notice } from '../../ui/Notice';
 import { useAreas } from '../city/queries';
-import { formatShortList } from '../imports/labels';
 
 /** Compares `wards` with the city's areas, which reveals a wrong ward property or an outdated file. */
 export function AreaCheck({ wards }: { wards: WardOutline[] }): ReactElement | null {

@@ -1,32 +1,41 @@
 import { MAX_IMPORT_MEGABYTES, previewWardBoundaries, replaceWardBoundaries } from '@civic/contract';
 import { NativeSelect } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { useServices } from '../../services';
 import { formatQuantity } from '../../ui/formatQuantity';
+import { FormDialog } from '../../ui/FormDialog';
 import { showConfirmation } from '../../ui/showConfirmation';
-import { FileField, type SelectedFile } from '../imports/upload/FileField';
-import { PreviewPlaceholder } from '../imports/upload/PreviewPlaceholder';
-import { UploadDialog } from '../imports/upload/UploadDialog';
-import { usePreviewQuery } from '../imports/upload/usePreviewQuery';
+import { FileField, type SelectedFile } from '../../ui/upload/FileField';
+import { PreviewPlaceholder } from '../../ui/upload/PreviewPlaceholder';
+import { usePreviewQuery } from '../../ui/upload/usePreviewQuery';
 import { AreaCheck } from './AreaCheck';
-import { useBoundariesMutation } from './useBoundariesMutation';
 import { WardMap } from './WardMap';
 
 interface UploadBoundariesDialogProps {
   currentWardCount: number;
+  /** Called when the boundaries may have changed. */
+  onUploaded: () => unknown;
   onClose: () => void;
 }
 
-export function UploadBoundariesDialog({ currentWardCount, onClose }: UploadBoundariesDialogProps): ReactElement {
+export function UploadBoundariesDialog(props: UploadBoundariesDialogProps): ReactElement {
+  const { currentWardCount, onUploaded, onClose } = props;
+  const { connection } = useServices();
   const [file, setFile] = useState<SelectedFile>();
   const [choices, setChoices] = useState<{ wardProperty?: string }>({});
-  const previewQuery = usePreviewQuery(file, choices, (connection, content) =>
-    previewWardBoundaries(connection, { file: content, ...choices }),
+  const previewQuery = usePreviewQuery(file, choices, (previewConnection, content) =>
+    previewWardBoundaries(previewConnection, { file: content, ...choices }),
   );
-  const mutation = useBoundariesMutation(replaceWardBoundaries);
   const preview = previewQuery.data;
   const wards = preview?.wards ?? [];
   const wardProperty = choices.wardProperty ?? preview?.wardProperty ?? '';
   const canSave = wards.length > 0 && !previewQuery.isFetching;
+  const mutation = useMutation({
+    mutationFn: (content: Blob) => replaceWardBoundaries(connection, { file: content, wardProperty }),
+    onSuccess: showResult,
+    onSettled: () => void onUploaded(),
+  });
 
   function selectFile(selectedFile: SelectedFile): void {
     setFile(selectedFile);
@@ -35,7 +44,7 @@ export function UploadBoundariesDialog({ currentWardCount, onClose }: UploadBoun
   }
 
   function showResult({ wardCount }: { wardCount: number }): void {
-    showConfirmation(`Boundaries of ${formatQuantity(wardCount, 'ward')} saved`);
+    showConfirmation(`Boundaries of ${formatQuantity(wardCount, 'ward')} saved.`);
     onClose();
   }
 
@@ -49,26 +58,25 @@ export function UploadBoundariesDialog({ currentWardCount, onClose }: UploadBoun
   }
 
   return (
-    <UploadDialog
+    <FormDialog
       title="Upload ward boundaries"
       subtitle="They decide the ward of new complaints. Existing complaints keep theirs."
+      size={820}
       status={getStatus()}
       submitLabel={
         wards.length > 0
           ? `${currentWardCount > 0 ? 'Replace with' : 'Save'} ${formatQuantity(wards.length, 'ward')}`
           : 'Save'
       }
+      canSubmit={canSave}
       mutation={mutation}
-      onSubmit={
-        file && canSave
-          ? () => mutation.mutate({ file: file.content, wardProperty }, { onSuccess: showResult })
-          : undefined
-      }
+      onSubmit={() => file && mutation.mutate(file.content)}
       onClose={onClose}
     >
       <FileField
         accept=".geojson,.json"
         hint={`GeoJSON with the polygons of every ward, up to ${MAX_IMPORT_MEGABYTES} MB`}
+        isDisabled={mutation.isPending}
         value={file}
         onChange={selectFile}
       />
@@ -84,6 +92,7 @@ export function UploadBoundariesDialog({ currentWardCount, onClose }: UploadBoun
               label: `${name} (${samples.join(', ') || 'empty'})`,
             })),
           ]}
+          disabled={mutation.isPending}
           value={wardProperty}
           error={preview.propertyError}
           onChange={(event) => setChoices({ wardProperty: event.target.value })}
@@ -95,6 +104,6 @@ export function UploadBoundariesDialog({ currentWardCount, onClose }: UploadBoun
           <WardMap wards={wards} />
         </>
       )}
-    </UploadDialog>
+    </FormDialog>
   );
 }

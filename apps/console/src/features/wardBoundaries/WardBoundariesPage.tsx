@@ -1,11 +1,12 @@
+import { removeWardBoundaries } from '@civic/contract';
 import { Button } from '@mantine/core';
 import { UploadSimpleIcon } from '@phosphor-icons/react';
 import { type ReactElement, useState } from 'react';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { useWardBoundariesQuery } from '../city/queries';
 import { SettingsPage } from '../settings/SettingsPage';
 import { CurrentBoundaries } from './CurrentBoundaries';
-import { RemoveBoundariesDialog } from './RemoveBoundariesDialog';
 import { UploadBoundariesDialog } from './UploadBoundariesDialog';
 import classes from './WardBoundaries.module.css';
 
@@ -35,8 +36,22 @@ export function WardBoundariesPage(): ReactElement {
       <div className={classes.card}>
         <CurrentBoundaries query={query} emptyAction={uploadButton} />
       </div>
-      {openDialog === 'upload' && <UploadBoundariesDialog currentWardCount={wardCount} onClose={closeDialog} />}
-      {openDialog === 'remove' && <RemoveBoundariesDialog onClose={closeDialog} />}
+      {openDialog === 'upload' && (
+        <UploadBoundariesDialog currentWardCount={wardCount} onUploaded={query.refetch} onClose={closeDialog} />
+      )}
+      {openDialog === 'remove' && (
+        <ConfirmDialog
+          title="Remove ward boundaries?"
+          subtitle="To bring them back, you will need the file."
+          submitLabel="Remove boundaries"
+          confirmation="Ward boundaries removed."
+          sendChange={removeWardBoundaries}
+          refreshData={query.refetch}
+          onClose={closeDialog}
+        >
+          New complaints will get the ward of the nearest area. Existing complaints keep their ward.
+        </ConfirmDialog>
+      )}
     </SettingsPage>
   );
 }

@@ -3,12 +3,12 @@ import { SimpleGrid } from '@mantine/core';
 import { InfoIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { Notice } from '../../../ui/Notice';
+import { SuggestionField } from '../../../ui/SuggestionField';
+import { TextField } from '../../../ui/TextField';
 import { useAreas } from '../../city/queries';
 import { EditDialog } from '../form/EditDialog';
 import { PositionField } from '../form/PositionField';
 import { flattenPosition, formatPositionValue } from '../form/positionValue';
-import { SuggestionField } from '../form/SuggestionField';
-import { TextField } from '../form/TextField';
 import { useRecordForm } from '../form/useRecordForm';
 import type { RecordDialogProps } from '../recordType';
 

@@ -1,9 +1,9 @@
 import { type AreaInput, type AreaRecord, areaResource } from '@civic/contract';
 import { MapPinAreaIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
+import { CityMap } from '../../city/CityMap';
 import { WardFilter } from '../../city/WardFilter';
 import { RecordListPage } from '../list/RecordListPage';
-import { RecordMap } from '../list/RecordMap';
 import { useCityFilters } from '../list/useCityFilters';
 import { COORDINATES_PROPERTY, type RecordType } from '../recordType';
 import { AreaDialog } from './AreaDialog';
@@ -30,13 +30,13 @@ const AREA_TYPE: RecordType<AreaRecord, AreaInput> = {
 };
 
 export function AreasPage(): ReactElement {
-  const { filters, setFilter } = useCityFilters();
+  const { filters, changeFilters } = useCityFilters();
 
   return (
     <RecordListPage
       recordType={AREA_TYPE}
-      extraFilters={<WardFilter value={filters.wardNo} onChange={(wardNo) => setFilter('wardNo', wardNo)} />}
-      renderDetails={(area) => <RecordMap position={area} icon={AREA_TYPE.icon} />}
+      extraFilters={<WardFilter value={filters.wardNo} onChange={(wardNo) => changeFilters({ wardNo })} />}
+      renderDetails={(area) => <CityMap label="Map" pinPosition={area} pinIcon={AREA_TYPE.icon} />}
     />
   );
 }

@@ -1,13 +1,15 @@
-import { type Area, type BinInput, type BinRecord, binResource } from '@civic/contract';
+import { type Area, type BinInput, type BinRecord, binResource, MAX_CITY_PAGE_SIZE } from '@civic/contract';
 import { Button, Group, Title } from '@mantine/core';
 import { PrinterIcon, TrashIcon } from '@phosphor-icons/react';
 import { type ReactElement, useState } from 'react';
 import { FilterSelect } from '../../../ui/FilterSelect';
 import { formatQuantity } from '../../../ui/formatQuantity';
+import { SelectionBar } from '../../../ui/SelectionControls';
+import { useRowSelection } from '../../../ui/useRowSelection';
+import { CityMap } from '../../city/CityMap';
 import { useAreas } from '../../city/queries';
 import { WardFilter } from '../../city/WardFilter';
 import { RecordListPage } from '../list/RecordListPage';
-import { RecordMap } from '../list/RecordMap';
 import { useCityFilters } from '../list/useCityFilters';
 import { useRecordListQuery } from '../queries';
 import { COORDINATES_PROPERTY, createNearestAreaProperty, type RecordType } from '../recordType';
@@ -15,7 +17,6 @@ import { BinDialog } from './BinDialog';
 import { LabelPreview } from './LabelSheets';
 import { type LabelSource, PrintLabelsDialog } from './PrintLabelsDialog';
 import { useBinOfficersQuery } from './queries';
-import { useBinSelection } from './useBinSelection';
 
 function createBinType(areas: Area[]): RecordType<BinRecord, BinInput> {
   return {
@@ -42,25 +43,33 @@ function createBinType(areas: Area[]): RecordType<BinRecord, BinInput> {
 export function BinsPage(): ReactElement {
   const recordType = createBinType(useAreas());
   const { filters } = useCityFilters();
-  const { selectedBins, selectionColumn } = useBinSelection(useRecordListQuery(binResource, filters).data?.records);
+  const listedBins = useRecordListQuery(binResource, filters).data?.records ?? [];
+  const activeBins = listedBins.filter(({ active }) => active);
+  const selection = useRowSelection(activeBins, MAX_CITY_PAGE_SIZE);
   const [labelSource, setLabelSource] = useState<LabelSource | null>(null);
-  const hasSelection = selectedBins.length > 0;
 
   const printButton = (
     <Button
       variant="light"
       flex="none"
       leftSection={<PrinterIcon weight="bold" />}
-      onClick={() => setLabelSource(hasSelection ? { bins: selectedBins } : { filters })}
+      onClick={() => setLabelSource({ filters })}
     >
-      Print {hasSelection ? formatQuantity(selectedBins.length, 'label') : 'labels'}
+      Print labels
     </Button>
+  );
+  const selectionBar = (
+    <SelectionBar
+      selection={selection}
+      actionLabel={`Print ${formatQuantity(selection.rows.length, 'label')}`}
+      onAction={() => setLabelSource({ bins: selection.rows })}
+    />
   );
 
   function renderDetails(bin: BinRecord): ReactElement {
     return (
       <>
-        <RecordMap position={bin} icon={TrashIcon} />
+        <CityMap label="Map" pinPosition={bin} pinIcon={TrashIcon} />
         {bin.active && (
           <div>
             <Group justify="space-between" mb="xs">
@@ -83,7 +92,8 @@ export function BinsPage(): ReactElement {
         recordType={recordType}
         extraAction={printButton}
         extraFilters={<BinFilters />}
-        selectionColumn={selectionColumn}
+        selection={selection}
+        selectionBar={selectionBar}
         renderDetails={renderDetails}
       />
       {labelSource && <PrintLabelsDialog source={labelSource} onClose={() => setLabelSource(null)} />}
@@ -92,21 +102,22 @@ export function BinsPage(): ReactElement {
 }
 
 function BinFilters(): ReactElement {
-  const { filters, setFilter } = useCityFilters();
+  const { filters, changeFilters } = useCityFilters();
   const officers = useBinOfficersQuery().data ?? [];
 
   return (
     <>
-      <WardFilter value={filters.wardNo} onChange={(wardNo) => setFilter('wardNo', wardNo)} />
+      <WardFilter value={filters.wardNo} onChange={(wardNo) => changeFilters({ wardNo })} />
       <FilterSelect
         label="Officer"
         resetLabel="All officers"
+        fallbackLabel="One officer"
         options={[
           { value: 'none', label: 'No officer' },
           ...officers.map(({ uid, name }) => ({ value: uid, label: name })),
         ]}
         value={filters.officerUid}
-        onChange={(officerUid) => setFilter('officerUid', officerUid)}
+        onChange={(officerUid) => changeFilters({ officerUid })}
       />
     </>
   );

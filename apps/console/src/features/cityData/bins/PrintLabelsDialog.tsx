@@ -1,11 +1,13 @@
-import { type BinRecord, type CityFilters, MAX_CITY_PAGE_SIZE } from '@civic/contract';
+import { type BinRecord, type CityFilters, hasPermission, MAX_CITY_PAGE_SIZE } from '@civic/contract';
 import { Button, Group, List, Skeleton, Stack, Text } from '@mantine/core';
-import { PrinterIcon, TrashIcon } from '@phosphor-icons/react';
+import { PrinterIcon, SirenIcon, TrashIcon } from '@phosphor-icons/react';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Dialog } from '../../../ui/Dialog';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ErrorState } from '../../../ui/ErrorState';
 import { formatQuantity } from '../../../ui/formatQuantity';
+import { Notice } from '../../../ui/Notice';
+import { useOfficial } from '../../session/officialContext';
 import { LABELS_PER_SHEET, LabelSheets } from './LabelSheets';
 import { useLabelBatchQuery } from './queries';
 
@@ -65,6 +67,7 @@ function BatchedPrintJob({ filters }: { filters: CityFilters }): ReactElement {
 
 function PrintJob({ bins, children }: { bins: BinRecord[]; children?: ReactNode }): ReactElement {
   const sheetCount = Math.ceil(bins.length / LABELS_PER_SHEET);
+  const isSosOperator = hasPermission(useOfficial(), 'handleSos');
 
   return (
     <Group align="stretch" gap="xl" wrap="nowrap">
@@ -78,6 +81,10 @@ function PrintJob({ bins, children }: { bins: BinRecord[]; children?: ReactNode 
           <List.Item>Print at 100% scale, without margins.</List.Item>
           <List.Item>A bin’s code never changes, so its older labels keep working.</List.Item>
         </List>
+        {/* A browser pauses the page's scripts while its print window is open. */}
+        {isSosOperator && (
+          <Notice tone="warning" icon={SirenIcon} title="This tab sounds no new SOS until you close the print window" />
+        )}
         {children}
         <Button data-autofocus autoFocus leftSection={<PrinterIcon weight="bold" />} onClick={() => window.print()}>
           Print

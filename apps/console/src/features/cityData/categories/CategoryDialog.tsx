@@ -2,10 +2,10 @@ import { type CategoryInput, categoryInputSchema, type CategoryRecord } from '@c
 import { Group, Radio, SimpleGrid } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { SuggestionField } from '../../../ui/SuggestionField';
+import { TextField } from '../../../ui/TextField';
 import { useCategories } from '../../city/queries';
 import { EditDialog } from '../form/EditDialog';
-import { SuggestionField } from '../form/SuggestionField';
-import { TextField } from '../form/TextField';
 import { useRecordForm } from '../form/useRecordForm';
 import type { RecordDialogProps } from '../recordType';
 import { KIND_LABELS } from './labels';

@@ -3,9 +3,9 @@ import { SimpleGrid } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useServices } from '../../../services';
+import { SuggestionField } from '../../../ui/SuggestionField';
+import { TextField } from '../../../ui/TextField';
 import { EditDialog } from '../form/EditDialog';
-import { SuggestionField } from '../form/SuggestionField';
-import { TextField } from '../form/TextField';
 import { useRecordForm } from '../form/useRecordForm';
 import type { RecordDialogProps } from '../recordType';
 

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../../services';
 import { ErrorState } from '../../../ui/ErrorState';
 import { Page, ResultsCard } from '../../../ui/Page';
-import { PageTitle } from '../../../ui/PageTitle';
 import { StaleDataNotice } from '../../../ui/StaleDataNotice';
 import { ImportButton } from '../../imports/ImportButton';
 import { CITY_DATA_QUERY_KEY, useRefreshCityData } from '../queries';
@@ -24,7 +23,6 @@ export function CityFiguresPage(): ReactElement {
       description="Residents see these on the app’s dashboard. Its other charts are computed."
       actions={<ImportButton dataset="metrics" onImported={refreshCityData} />}
     >
-      <PageTitle title="City figures" />
       {query.isRefetchError && <StaleDataNotice query={query} />}
       <FigureCards query={query} />
     </Page>

@@ -3,7 +3,7 @@ import { Button, ColorSwatch, Group, Progress, Stack, Text, Title } from '@manti
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { getColor } from '../../../ui/cssVariables';
-import { formatQuantity } from '../../../ui/formatQuantity';
+import { formatCount, formatQuantity } from '../../../ui/formatQuantity';
 import classes from './CityFigures.module.css';
 import { LightingDialog } from './LightingDialog';
 
@@ -50,7 +50,7 @@ function LightingSummary({ counts }: { counts: LightingInput }): ReactElement {
         <Group key={key} gap="sm">
           <ColorSwatch color={color} size={10} withShadow={false} />
           <Text flex={1}>{label}</Text>
-          <Text fw={600}>{counts[key].toLocaleString('en-IN')}</Text>
+          <Text fw={600}>{formatCount(counts[key])}</Text>
         </Group>
       ))}
     </>

@@ -2,9 +2,10 @@ import { getCityFigures, type LightingInput, lightingInputSchema, saveLightingFi
 import { SimpleGrid } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useServices } from '../../../services';
+import { formatCount } from '../../../ui/formatQuantity';
 import { showConfirmation } from '../../../ui/showConfirmation';
+import { TextField } from '../../../ui/TextField';
 import { EditDialog } from '../form/EditDialog';
-import { TextField } from '../form/TextField';
 import { useEditForm } from '../form/useEditForm';
 
 interface LightingDialogProps {
@@ -12,8 +13,8 @@ interface LightingDialogProps {
   onClose: () => void;
 }
 
-function formatCount(count: number | undefined): string {
-  return count?.toLocaleString('en-IN') ?? '';
+function formatOptionalCount(count: number | undefined): string {
+  return count === undefined ? '' : formatCount(count);
 }
 
 export function LightingDialog({ counts, onClose }: LightingDialogProps): ReactElement {
@@ -21,8 +22,14 @@ export function LightingDialog({ counts, onClose }: LightingDialogProps): ReactE
   const { form, editState } = useEditForm({
     schema: lightingInputSchema,
     initialData: counts,
-    getFormValues: (data) => ({ working: formatCount(data?.working), faulty: formatCount(data?.faulty) }),
-    describeData: (data) => [`Working: ${formatCount(data?.working)}`, `Faulty: ${formatCount(data?.faulty)}`],
+    getFormValues: (data) => ({
+      working: formatOptionalCount(data?.working),
+      faulty: formatOptionalCount(data?.faulty),
+    }),
+    describeData: (data) => [
+      `Working: ${formatOptionalCount(data?.working)}`,
+      `Faulty: ${formatOptionalCount(data?.faulty)}`,
+    ],
     saveData: (input, previousCounts) => saveLightingFigures(connection, { ...input, previousCounts }),
     fetchLatestData: async () => (await getCityFigures(connection)).streetLighting,
     onSaved() {

@@ -8,11 +8,10 @@ import {
 import { ActionIcon, Button, Group, Progress, Text, Title, VisuallyHidden } from '@mantine/core';
 import { CurrencyInrIcon, PencilSimpleIcon, PlusIcon, TrashSimpleIcon } from '@phosphor-icons/react';
 import { type ReactElement, useState } from 'react';
-import { useServices } from '../../../services';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { DataTable } from '../../../ui/DataTable';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ImportButton } from '../../imports/ImportButton';
-import { ConfirmChangeDialog } from '../form/ConfirmChangeDialog';
 import { useRefreshCityData } from '../queries';
 import classes from './CityFigures.module.css';
 import { formatLargeAmount } from './formatLargeAmount';
@@ -26,7 +25,6 @@ const COLUMNS = [
 ];
 
 export function RevenueCard({ figures }: { figures: RevenueInput[] }): ReactElement {
-  const { connection } = useServices();
   const refreshCityData = useRefreshCityData();
   const [editing, setEditing] = useState<{ figure: RevenueInput | null } | null>(null);
   const [monthToRemove, setMonthToRemove] = useState<string | null>(null);
@@ -75,16 +73,17 @@ export function RevenueCard({ figures }: { figures: RevenueInput[] }): ReactElem
         />
       )}
       {figureToRemove && (
-        <ConfirmChangeDialog
+        <ConfirmDialog
           title={`Remove ${formatRevenueMonth(figureToRemove.month)}?`}
           subtitle={formatRupees(figureToRemove.amount)}
           submitLabel="Remove"
           confirmation="Month removed."
-          sendChange={() => deleteRevenueFigure(connection, figureToRemove)}
+          sendChange={(connection) => deleteRevenueFigure(connection, figureToRemove)}
+          refreshData={refreshCityData}
           onClose={() => setMonthToRemove(null)}
         >
           The app’s revenue chart will no longer show this month.
-        </ConfirmChangeDialog>
+        </ConfirmDialog>
       )}
     </section>
   );

@@ -13,8 +13,8 @@ import { useWatch } from 'react-hook-form';
 import { useServices } from '../../../services';
 import { getFieldErrorMessage } from '../../../ui/errorMessages';
 import { showConfirmation } from '../../../ui/showConfirmation';
+import { TextField } from '../../../ui/TextField';
 import { EditDialog } from '../form/EditDialog';
-import { TextField } from '../form/TextField';
 import { useEditForm } from '../form/useEditForm';
 import { formatLargeAmount } from './formatLargeAmount';
 

@@ -1,21 +1,13 @@
-import {
-  CITY_CENTER,
-  type Coordinates,
-  formatCoordinates,
-  getPositionError,
-  positionTextSchema,
-} from '@civic/contract';
+import { type Coordinates, formatCoordinates, getPositionError, positionTextSchema } from '@civic/contract';
 import { Stack } from '@mantine/core';
 import { CrosshairSimpleIcon, type Icon } from '@phosphor-icons/react';
 import { type ReactElement, useEffect } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useMapEvents } from 'react-leaflet';
+import { type FieldProps, TextField } from '../../../ui/TextField';
 import { BaseMap } from '../../city/BaseMap';
-import mapClasses from '../../city/CityMap.module.css';
-import { HtmlMarker } from '../../city/HtmlMarker';
 import { useAreas } from '../../city/queries';
 import classes from './PositionField.module.css';
-import { type FieldProps, TextField } from './TextField';
 
 const CITY_ZOOM = 12;
 const PIN_ZOOM = 14;
@@ -29,7 +21,7 @@ export function useCityPosition(text: string): Coordinates | undefined {
 
 /** A text field for `positionTextSchema`, with a map that shows and sets its value. */
 export function PositionField<Values extends FieldValues, Output>({
-  pinIcon: PinIcon,
+  pinIcon,
   ...fieldProps
 }: FieldProps<Values, Output> & { pinIcon: Icon }): ReactElement {
   const { field } = useController(fieldProps);
@@ -45,18 +37,12 @@ export function PositionField<Values extends FieldValues, Output>({
       >
         <BaseMap
           className={classes.map}
-          initialCenter={position ?? CITY_CENTER}
+          initialCenter={position}
           initialZoom={position ? PIN_ZOOM : CITY_ZOOM}
           pinPosition={position}
+          pinIcon={pinIcon}
         >
           <PinControl position={position} onPick={(point) => field.onChange(formatCoordinates(point))} />
-          {position && (
-            <HtmlMarker position={position}>
-              <span className={mapClasses.pin}>
-                <PinIcon />
-              </span>
-            </HtmlMarker>
-          )}
         </BaseMap>
         <div aria-hidden className={classes.keyboardGuide}>
           <span>Arrow keys move the map. Enter places the pin.</span>

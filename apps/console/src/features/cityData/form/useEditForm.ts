@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
+import type { FormDialogProps } from '../../../ui/FormDialog';
 import { useRefreshCityData } from '../queries';
 
 /** `Stored` is what the server holds, `Values` what the fields hold, and `Output` the validated values. */
@@ -19,14 +20,9 @@ interface EditFormOptions<Stored, Values, Output, Result> {
   onSaved: (result: Result) => void;
 }
 
-export interface EditState {
-  isSubmitting: boolean;
-  hasUnsavedInput: boolean;
+export interface EditState extends Pick<FormDialogProps, 'mutation' | 'hasUnsavedInput' | 'onSubmit'> {
   /** What someone else changed before the last attempt to save, or null if it met no conflict. */
   conflictingChanges: string[] | null;
-  /** A failure that neither a field's error nor `conflictingChanges` explains. */
-  failure: Error | null;
-  onSubmit: () => unknown;
 }
 
 interface EditForm<Values extends FieldValues, Output> {
@@ -81,15 +77,15 @@ export function useEditForm<Stored, Values extends FieldValues, Output, Result>(
     }
   }
 
-  const mutation = useMutation({ mutationFn: submitForm });
+  // A request whose response was lost may have been saved.
+  const mutation = useMutation({ mutationFn: submitForm, onError: () => void refreshCityData() });
   return {
     form,
     editState: {
-      isSubmitting: mutation.isPending,
+      mutation,
       // keepDirtyValues works only if `dirtyFields` is read during rendering.
       hasUnsavedInput: Object.values(form.formState.dirtyFields).some(Boolean),
       conflictingChanges,
-      failure: mutation.error,
       onSubmit: form.handleSubmit((output) => mutation.mutate(output)),
     },
   };

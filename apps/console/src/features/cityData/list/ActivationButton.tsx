@@ -1,8 +1,8 @@
 import { type CityRecord, setCityRecordActive } from '@civic/contract';
 import { Button } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
-import { useServices } from '../../../services';
-import { ConfirmChangeDialog } from '../form/ConfirmChangeDialog';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { useRefreshCityData } from '../queries';
 import type { RecordType } from '../recordType';
 
 interface ActivationButtonProps<Row extends CityRecord, Input> {
@@ -14,7 +14,7 @@ export function ActivationButton<Row extends CityRecord, Input>({
   recordType: { resource, noun, title, purpose, deactivationEffect },
   record,
 }: ActivationButtonProps<Row, Input>): ReactElement {
-  const { connection } = useServices();
+  const refreshCityData = useRefreshCityData();
   const availableAction = record.active ? 'Deactivate' : 'Reactivate';
   // A refresh while the dialog is open must not reverse what it asks.
   const [action, setAction] = useState<typeof availableAction | null>(null);
@@ -26,16 +26,17 @@ export function ActivationButton<Row extends CityRecord, Input>({
         {availableAction}
       </Button>
       {action && (
-        <ConfirmChangeDialog
+        <ConfirmDialog
           title={`${action} this ${noun}?`}
           subtitle={title.format(record)}
           submitLabel={action}
           confirmation={`${title.format(record)} is now ${active ? 'active' : 'inactive'}.`}
-          sendChange={() => setCityRecordActive(connection, resource, { id: record.id, active })}
+          sendChange={(connection) => setCityRecordActive(connection, resource, { id: record.id, active })}
+          refreshData={refreshCityData}
           onClose={() => setAction(null)}
         >
           {active ? purpose : `${deactivationEffect} You can reactivate it at any time.`}
-        </ConfirmChangeDialog>
+        </ConfirmDialog>
       )}
     </>
   );

@@ -19,11 +19,11 @@ export function RecordFilters<Row extends CityRecord, Input>({
   totalCount,
   children,
 }: RecordFiltersProps<Row, Input>): ReactElement {
-  const { filters, setFilter } = useCityFilters();
+  const { filters, changeFilters } = useCityFilters();
 
   return (
     <Group gap="sm">
-      <SearchField label={searchLabel} value={filters.search ?? ''} onChange={(text) => setFilter('search', text)} />
+      <SearchField label={searchLabel} value={filters.search} onChange={(search) => changeFilters({ search })} />
       <Text aria-live="polite" c="dimmed" flex="auto" pl="xs">
         {totalCount !== undefined && formatQuantity(totalCount, noun, pluralNoun)}
       </Text>
@@ -38,7 +38,7 @@ export function RecordFilters<Row extends CityRecord, Input>({
               { value: 'inactive', label: 'Inactive' },
             ]}
             value={filters.status}
-            onChange={(status) => setFilter('status', status)}
+            onChange={(status) => changeFilters({ status })}
           />
         )}
       </Group>

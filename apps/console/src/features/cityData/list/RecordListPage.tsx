@@ -4,8 +4,8 @@ import { PlusIcon } from '@phosphor-icons/react';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useLocation, useNavigate, useParams } from 'react-router';
 import { Page, ResultsCard } from '../../../ui/Page';
-import { PageTitle } from '../../../ui/PageTitle';
 import { StaleDataNotice } from '../../../ui/StaleDataNotice';
+import type { RowSelection } from '../../../ui/useRowSelection';
 import { ImportButton } from '../../imports/ImportButton';
 import { SettingsPage } from '../../settings/SettingsPage';
 import { useRecordListQuery, useRefreshCityData } from '../queries';
@@ -13,7 +13,7 @@ import type { RecordType } from '../recordType';
 import { RecordFilters } from './RecordFilters';
 import { RecordPanel } from './RecordPanel';
 import { RecordResults } from './RecordResults';
-import { getRecordPath, type SelectionColumn } from './RecordRow';
+import { getRecordPath } from './RecordRow';
 import { useCityFilters } from './useCityFilters';
 
 interface RecordListPageProps<Row extends CityRecord, Input> {
@@ -24,13 +24,15 @@ interface RecordListPageProps<Row extends CityRecord, Input> {
   extraAction?: ReactNode;
   views?: ReactNode;
   extraFilters?: ReactNode;
-  selectionColumn?: SelectionColumn<Row>;
+  /** If present, rows have checkboxes. */
+  selection?: RowSelection;
+  selectionBar?: ReactNode;
   /** Renders what the side panel shows below a record's properties. */
   renderDetails?: (record: Row) => ReactNode;
 }
 
 export function RecordListPage<Row extends CityRecord, Input>(props: RecordListPageProps<Row, Input>): ReactElement {
-  const { recordType, title, extraAction, views, extraFilters, selectionColumn, renderDetails } = props;
+  const { recordType, title, extraAction, views, extraFilters, selection, selectionBar, renderDetails } = props;
   const { resource, pagePath, fixedFilters, importDataset, noun, dialog: RecordDialog } = recordType;
   const { id } = useParams();
   const { search } = useLocation();
@@ -78,13 +80,9 @@ export function RecordListPage<Row extends CityRecord, Input>(props: RecordListP
       </RecordFilters>
       {query.isRefetchError && <StaleDataNotice query={query} />}
       <ResultsCard key={pagePath + search}>
-        <RecordResults
-          recordType={recordType}
-          query={query}
-          selectionColumn={selectionColumn}
-          createButtons={createButtons}
-        />
+        <RecordResults recordType={recordType} query={query} selection={selection} createButtons={createButtons} />
       </ResultsCard>
+      {selectionBar}
       {editing && (
         <RecordDialog
           recordType={recordType}
@@ -98,7 +96,6 @@ export function RecordListPage<Row extends CityRecord, Input>(props: RecordListP
 
   return title ? (
     <Page title={title} actions={actions} panel={panel}>
-      <PageTitle title={title} />
       {content}
     </Page>
   ) : (

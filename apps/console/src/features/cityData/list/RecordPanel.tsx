@@ -1,18 +1,17 @@
-import { type CityRecord, hasErrorCode } from '@civic/contract';
-import { Button, Group, Text, Title } from '@mantine/core';
+import type { CityRecord } from '@civic/contract';
+import { Button } from '@mantine/core';
 import { upperFirst } from '@mantine/hooks';
-import { MagnifyingGlassIcon } from '@phosphor-icons/react';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { EmptyState } from '../../../ui/EmptyState';
 import { ErrorState } from '../../../ui/ErrorState';
 import { ListSkeleton } from '../../../ui/ListSkeleton';
-import { SidePanel } from '../../../ui/SidePanel';
+import { isNotFoundError, NotFoundState } from '../../../ui/NotFoundState';
+import { PropertyList } from '../../../ui/PropertyList';
+import { PanelHeading, SidePanel } from '../../../ui/SidePanel';
 import { useRecordQuery } from '../queries';
 import { listDetailProperties, type RecordType } from '../recordType';
 import { ActivationBadge } from './ActivationBadge';
 import { ActivationButton } from './ActivationButton';
-import classes from './RecordPanel.module.css';
 
 interface RecordPanelProps<Row extends CityRecord, Input> {
   recordType: RecordType<Row, Input>;
@@ -39,17 +38,9 @@ export function RecordPanel<Row extends CityRecord, Input>(props: RecordPanelPro
   }
 
   const header = (
-    <>
-      <Text size="sm" c="dimmed">
-        {typeName}
-      </Text>
-      <Group gap="sm">
-        <Title order={2} className={classes.title}>
-          {recordType.title.format(record)}
-        </Title>
-        {record.active !== undefined && <ActivationBadge active={record.active} />}
-      </Group>
-    </>
+    <PanelHeading caption={typeName} title={recordType.title.format(record)}>
+      {record.active !== undefined && <ActivationBadge active={record.active} />}
+    </PanelHeading>
   );
   const footer = (
     <>
@@ -62,14 +53,7 @@ export function RecordPanel<Row extends CityRecord, Input>(props: RecordPanelPro
 
   return (
     <SidePanel label={`${typeName} details`} header={header} footer={footer} onClose={onClose}>
-      <dl className={classes.properties}>
-        {listDetailProperties(recordType).map(({ label, format }) => (
-          <div key={label}>
-            <dt>{label}</dt>
-            <dd>{format(record) || 'None'}</dd>
-          </div>
-        ))}
-      </dl>
+      <PropertyList properties={listDetailProperties(recordType).map(({ label, format }) => [label, format(record)])} />
       {renderDetails?.(record)}
     </SidePanel>
   );
@@ -83,15 +67,6 @@ interface MissingRecordProps {
 
 function MissingRecord({ noun, query, onClose }: MissingRecordProps): ReactElement {
   if (query.isPending) return <ListSkeleton label={`Loading the ${noun}`} rowCount={3} />;
-  // The server answers invalidInput if the URL's `id` has the wrong format.
-  if (!hasErrorCode(query.error, 'notFound') && !hasErrorCode(query.error, 'invalidInput')) {
-    return <ErrorState title={`Can't load the ${noun}`} error={query.error} onRetry={query.refetch} />;
-  }
-  return (
-    <EmptyState icon={MagnifyingGlassIcon} title={`${upperFirst(noun)} not found`} message="The link may be wrong.">
-      <Button variant="light" onClick={onClose}>
-        Back to the list
-      </Button>
-    </EmptyState>
-  );
+  if (isNotFoundError(query.error)) return <NotFoundState title={`${upperFirst(noun)} not found`} onBack={onClose} />;
+  return <ErrorState title={`Can't load the ${noun}`} error={query.error} onRetry={query.refetch} />;
 }

@@ -1,13 +1,3 @@
-.selection {
-  width: 46px;
-}
-
-/* Above the row's link. */
-td.selection {
-  position: relative;
-  z-index: 1;
-}
-
 /* The panel shows a long subtitle in full. */
 .title p + p {
   overflow: hidden;

@@ -1,20 +1,17 @@
 import type { CityRecord } from '@civic/contract';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useLocation } from 'react-router';
 import { RowLink, type TableColumn } from '../../../ui/DataTable';
+import { createSelectionColumn, SelectionCell } from '../../../ui/SelectionControls';
+import type { RowSelection } from '../../../ui/useRowSelection';
 import type { RecordType } from '../recordType';
 import { ActivationBadge } from './ActivationBadge';
 import classes from './RecordRow.module.css';
 
-export interface SelectionColumn<Row> {
-  header: ReactNode;
-  renderCell: (record: Row) => ReactNode;
-}
-
 interface RecordRowProps<Row extends CityRecord, Input> {
   recordType: RecordType<Row, Input>;
   record: Row;
-  selectionColumn: SelectionColumn<Row> | undefined;
+  selection: RowSelection | undefined;
 }
 
 export function getRecordPath(pagePath: string, { id }: CityRecord): string {
@@ -23,10 +20,10 @@ export function getRecordPath(pagePath: string, { id }: CityRecord): string {
 
 export function buildColumns<Row extends CityRecord, Input>(
   { title, properties, deactivationEffect }: RecordType<Row, Input>,
-  selectionColumn: SelectionColumn<Row> | undefined,
+  selection: RowSelection | undefined,
 ): TableColumn[] {
   return [
-    ...(selectionColumn ? [{ header: selectionColumn.header, className: classes.selection }] : []),
+    ...(selection ? [createSelectionColumn(selection)] : []),
     { header: title.label },
     ...properties.flatMap(({ label, column }) => (column ? { header: label, className: classes[column] } : [])),
     ...(deactivationEffect ? [{ header: 'Status', className: classes.status }] : []),
@@ -34,15 +31,15 @@ export function buildColumns<Row extends CityRecord, Input>(
 }
 
 export function RecordRow<Row extends CityRecord, Input>({
-  recordType: { pagePath, title, subtitle, properties },
+  recordType: { pagePath, noun, title, subtitle, properties },
   record,
-  selectionColumn,
+  selection,
 }: RecordRowProps<Row, Input>): ReactElement {
   const { search } = useLocation();
 
   return (
     <tr>
-      {selectionColumn && <td className={classes.selection}>{selectionColumn.renderCell(record)}</td>}
+      {selection && <SelectionCell selection={selection} id={record.id} rowName={`${noun} ${title.format(record)}`} />}
       <td className={classes.title}>
         <RowLink
           to={{ pathname: getRecordPath(pagePath, record), search }}

@@ -2,10 +2,10 @@ import { type PoiInput, poiInputSchema, type PoiRecord, positionTextSchema } fro
 import { Textarea } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { getFieldErrorMessage } from '../../../ui/errorMessages';
+import { TextField } from '../../../ui/TextField';
 import { EditDialog } from '../form/EditDialog';
 import { PositionField } from '../form/PositionField';
 import { flattenPosition, formatPositionValue } from '../form/positionValue';
-import { TextField } from '../form/TextField';
 import { useRecordForm } from '../form/useRecordForm';
 import type { RecordDialogProps } from '../recordType';
 

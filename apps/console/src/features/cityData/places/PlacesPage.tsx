@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useLocation, useParams } from 'react-router';
 import { formatQuantity } from '../../../ui/formatQuantity';
 import { ViewChips } from '../../../ui/ViewChips';
+import { CityMap } from '../../city/CityMap';
 import { useAreas } from '../../city/queries';
 import { NotFoundPage } from '../../layout/NotFoundPage';
 import { RecordListPage } from '../list/RecordListPage';
-import { RecordMap } from '../list/RecordMap';
 import { COORDINATES_PROPERTY, createNearestAreaProperty, type RecordProperty, type RecordType } from '../recordType';
 import { PlaceDialog } from './PlaceDialog';
 import { ToiletComments } from './ToiletComments';
@@ -69,7 +69,7 @@ export function PlacesPage(): ReactElement {
       views={<ViewChips views={views} />}
       renderDetails={(place) => (
         <>
-          <RecordMap position={place} icon={KIND_APPEARANCES[place.kind].icon} />
+          <CityMap label="Map" pinPosition={place} pinIcon={KIND_APPEARANCES[place.kind].icon} />
           {place.kind === 'toilet' && <ToiletComments toiletId={place.id} />}
         </>
       )}

@@ -1,23 +1,19 @@
 import { formatCityDate, listToiletComments, RATING_VALUES, type ToiletComment } from '@civic/contract';
 import { Group, Stack, Text, Title } from '@mantine/core';
 import { StarIcon } from '@phosphor-icons/react';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useNow, useServices } from '../../../services';
+import { useNow } from '../../../services';
 import { getColor } from '../../../ui/cssVariables';
 import { ErrorState } from '../../../ui/ErrorState';
 import { ListSkeleton } from '../../../ui/ListSkeleton';
 import { NextPageButton } from '../../../ui/NextPageButton';
 import { UserText } from '../../../ui/UserText';
+import { usePagedQuery } from '../../../usePagedQuery';
 
 export function ToiletComments({ toiletId }: { toiletId: string }): ReactElement {
-  const { connection } = useServices();
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     queryKey: ['toiletComments', toiletId],
-    queryFn: ({ pageParam }) => listToiletComments(connection, { toiletId, cursor: pageParam || undefined }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    fetchPage: (connection, cursor) => listToiletComments(connection, { toiletId, cursor }),
   });
 
   return (

@@ -1,33 +1,37 @@
-import type { StaffComplaintSummary } from '@civic/contract';
+import { hasErrorCode, type StaffComplaintSummary } from '@civic/contract';
 import type { ReactElement } from 'react';
 import { FormDialog, type FormDialogProps } from '../../../ui/FormDialog';
 import { useCategoryName } from '../../city/queries';
-import { getIdLabel } from '../labels';
+import { getEventTitle, getIdLabel } from '../labels';
+import { useComplaintQuery } from '../queries';
 import { isConflictError } from './mutations';
-import { SaveErrorNotice } from './SaveErrorNotice';
 
 export interface ActionDialogProps {
   complaint: StaffComplaintSummary;
   onClose: () => void;
 }
 
-interface ActionFormProps extends Omit<FormDialogProps, 'subtitle' | 'canSubmit' | 'isSubmitting'> {
-  complaint: StaffComplaintSummary;
-  mutation: { isPending: boolean; error: Error | null };
-}
+type ActionFormProps = ActionDialogProps & Omit<FormDialogProps, 'subtitle' | 'canSubmit' | 'errorMessage'>;
 
-/** The dialog of any action: it names the complaint, and shows the progress and the failure of `mutation`. */
-export function ActionForm({ complaint, mutation, children, ...dialogProps }: ActionFormProps): ReactElement {
+/** The dialog of any action: it names the complaint, and explains a conflicting change. */
+export function ActionForm({ complaint, ...dialogProps }: ActionFormProps): ReactElement {
   const categoryName = useCategoryName(complaint.category);
+  const { error } = dialogProps.mutation;
+
   return (
     <FormDialog
       {...dialogProps}
       subtitle={`${categoryName} · ${getIdLabel(complaint)}`}
-      canSubmit={!isConflictError(mutation.error)}
-      isSubmitting={mutation.isPending}
-    >
-      {children}
-      {mutation.error && <SaveErrorNotice id={complaint.id} error={mutation.error} />}
-    </FormDialog>
+      canSubmit={!isConflictError(error)}
+      errorMessage={isConflictError(error) ? <ConflictMessage id={complaint.id} error={error} /> : undefined}
+    />
   );
+}
+
+function ConflictMessage({ id, error }: { id: string; error: unknown }): string {
+  const latestEvent = useComplaintQuery(id).data?.events.at(-1);
+
+  if (hasErrorCode(error, 'notFound')) return 'This complaint is no longer assigned to you.';
+  if (!latestEvent?.byName) return 'This complaint changed while you were working on it.';
+  return `${latestEvent.byName} changed this complaint to “${getEventTitle(latestEvent)}” while you were working on it.`;
 }

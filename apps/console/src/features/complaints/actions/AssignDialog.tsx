@@ -1,9 +1,10 @@
-import { findSuggestedOfficer, type Officer } from '@civic/contract';
+import { findSuggestedOfficer } from '@civic/contract';
 import { TextInput } from '@mantine/core';
 import { MagnifyingGlassIcon } from '@phosphor-icons/react';
 import { type ReactElement, useState } from 'react';
 import { ErrorState } from '../../../ui/ErrorState';
 import { ListSkeleton } from '../../../ui/ListSkeleton';
+import { matchesSearch } from '../../../ui/matchesSearch';
 import { Notice } from '../../../ui/Notice';
 import { useOfficersQuery } from '../queries';
 import { type ActionDialogProps, ActionForm } from './ActionForm';
@@ -20,7 +21,9 @@ export function AssignDialog({ complaint, onClose }: ActionDialogProps): ReactEl
 
   const candidates = officersQuery.data?.filter(({ uid }) => uid !== complaint.assignedTo) ?? [];
   const suggestedUid = findSuggestedOfficer(candidates)?.uid;
-  const listedOfficers = candidates.filter((officer) => matchesSearch(officer, search));
+  const listedOfficers = candidates.filter(({ name, designation, department }) =>
+    matchesSearch([name, designation, department], search),
+  );
   const selectedOfficer =
     listedOfficers.length === 1
       ? listedOfficers[0]
@@ -69,12 +72,4 @@ export function AssignDialog({ complaint, onClose }: ActionDialogProps): ReactEl
       {hasSubmitted && !selectedOfficer && <Notice tone="danger" title="Choose an officer." />}
     </ActionForm>
   );
-}
-
-function matchesSearch({ name, designation, department }: Officer, search: string): boolean {
-  const text = [name, designation, department].join(' ').toLowerCase();
-  return search
-    .toLowerCase()
-    .split(/[\s.]+/)
-    .every((term) => text.includes(term));
 }

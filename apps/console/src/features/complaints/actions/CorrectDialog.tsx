@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useNow } from '../../../services';
 import { SearchSelect } from '../../../ui/FilterSelect';
 import { Notice } from '../../../ui/Notice';
-import { useAreas, useCategories, useWards } from '../../city/queries';
+import { useCategories, useWardOptions } from '../../city/queries';
 import { getCategoryOptions } from '../labels';
 import { type ActionDialogProps, ActionForm } from './ActionForm';
 import { useCorrectMutation } from './mutations';
@@ -13,12 +13,12 @@ export function CorrectDialog({ complaint, onClose }: ActionDialogProps): ReactE
   const now = useNow();
   const mutation = useCorrectMutation(complaint.id);
   const categories = useCategories();
-  const wardNos = [...new Set([...useAreas(), ...useWards()].map(({ wardNo }) => wardNo))].sort((a, b) => a - b);
+  const wardOptions = useWardOptions();
   const [wardNo, setWardNo] = useState(complaint.wardNo);
   const [categoryCode, setCategoryCode] = useState<string | null>(complaint.category);
 
   // Only changed fields are sent, so a correction of the other field by another supervisor is kept.
-  const newWardNo = wardNos.find((candidate) => candidate === wardNo && candidate !== complaint.wardNo);
+  const newWardNo = wardNo !== null && wardNo !== complaint.wardNo ? wardNo : undefined;
   const newCategory = categories.find(({ code }) => code === categoryCode && code !== complaint.category);
   const hasChange = newWardNo !== undefined || newCategory !== undefined;
   const canChangeCategory = isCorrectableKind(complaint.kind);
@@ -41,7 +41,7 @@ export function CorrectDialog({ complaint, onClose }: ActionDialogProps): ReactE
         data-autofocus
         label="Ward"
         placeholder="Outside the city"
-        data={wardNos.map((option) => ({ value: option, label: `Ward ${option}` }))}
+        data={wardOptions}
         value={wardNo}
         onChange={setWardNo}
       />

@@ -3,7 +3,6 @@
   display: grid;
   height: min(380px, 44dvh);
   overflow-y: auto;
-  border-bottom: 1px solid var(--color-border);
 }
 
 .officer {

@@ -5,8 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { getColor } from '../../../ui/cssVariables';
 import { DataTable } from '../../../ui/DataTable';
 import { Dialog } from '../../../ui/Dialog';
-import { Notice } from '../../../ui/Notice';
-import { formatComplaintCount } from '../labels';
+import { formatQuantity } from '../../../ui/formatQuantity';
+import { Notice, NoticeButton } from '../../../ui/Notice';
 import classes from './BulkTable.module.css';
 import { ComplaintCell } from './ComplaintCell';
 
@@ -27,12 +27,13 @@ export function AssignmentResults({ rows, onDismiss }: { rows: RowResult[]; onDi
   const [isDialogOpen, setIsDialogOpen] = useState(hasRefusal);
 
   const fraction = assignedRows.length < rows.length ? `${assignedRows.length} of ` : '';
-  const title = `${fraction}${formatComplaintCount(rows.length)} assigned`;
+  const title = `${fraction}${formatQuantity(rows.length, 'complaint')} assigned`;
   const actions = (
     <Group gap="sm" my={-4}>
-      <Button variant="default" size="xs" onClick={() => setIsDialogOpen(true)}>
+      {/* It takes the focus from the selection's bar, which has just disappeared. */}
+      <NoticeButton autoFocus onClick={() => setIsDialogOpen(true)}>
         Show results
-      </Button>
+      </NoticeButton>
       <CloseButton aria-label="Dismiss results" onClick={onDismiss} />
     </Group>
   );

@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../../services';
 import { getErrorMessage } from '../../../ui/errorMessages';
 import { ErrorState } from '../../../ui/ErrorState';
+import { formatQuantity } from '../../../ui/formatQuantity';
 import { FormDialog } from '../../../ui/FormDialog';
 import { ListSkeleton } from '../../../ui/ListSkeleton';
-import { Notice } from '../../../ui/Notice';
-import { formatComplaintCount } from '../labels';
 import { refreshComplaints, useWorkloadsQuery } from '../queries';
 import type { RowResult } from './AssignmentResults';
 import { PlanEditor } from './PlanEditor';
@@ -40,9 +39,10 @@ export function BulkAssignDialog({ complaints, onAssigned, onClose }: BulkAssign
       title="Assign complaints"
       subtitle={`${complaints.length} selected${unchangedCount > 0 ? ` · ${unchangedCount} will not change` : ''}`}
       size={920}
-      submitLabel={assignments.length > 0 ? `Assign ${formatComplaintCount(assignments.length)}` : 'Assign'}
+      submitLabel={assignments.length > 0 ? `Assign ${formatQuantity(assignments.length, 'complaint')}` : 'Assign'}
       canSubmit={assignments.length > 0}
-      isSubmitting={mutation.isPending}
+      mutation={mutation}
+      errorMessage={`${getErrorMessage(mutation.error)} Trying again assigns nothing twice.`}
       hasUnsavedInput={plan.hasRowChoices}
       onSubmit={mutation.mutate}
       onClose={onClose}
@@ -52,11 +52,6 @@ export function BulkAssignDialog({ complaints, onAssigned, onClose }: BulkAssign
         <ErrorState title="Can't load officers" error={officersQuery.error} onRetry={officersQuery.refetch} />
       )}
       {officersQuery.data && <PlanEditor plan={plan} officers={officersQuery.data} />}
-      {mutation.error && (
-        <Notice tone="danger" title="Not confirmed">
-          {getErrorMessage(mutation.error)} Some may be assigned already; none is assigned twice.
-        </Notice>
-      )}
     </FormDialog>
   );
 }

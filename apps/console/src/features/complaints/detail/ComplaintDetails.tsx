@@ -9,6 +9,7 @@ import { getCategoryAppearance } from '@civic/theme';
 import { Button, Group, Text } from '@mantine/core';
 import { PencilSimpleIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
+import { Reporter } from '../../../ui/Reporter';
 import { UserText } from '../../../ui/UserText';
 import { CityMap } from '../../city/CityMap';
 import { useOfficial } from '../../session/officialContext';
@@ -16,10 +17,9 @@ import { CATEGORY_ICONS } from '../icons';
 import { getAddressLabel } from '../labels';
 import { ComplaintBadges } from './ComplaintBadges';
 import { ComplaintPhotos } from './ComplaintPhotos';
+import { ComplaintTimeline } from './ComplaintTimeline';
 import { ForwardingNotice } from './ForwardingNotice';
 import { ReopenNotice } from './ReopenNotice';
-import { Reporter } from './Reporter';
-import { Timeline } from './Timeline';
 
 interface ComplaintDetailsProps {
   summary: StaffComplaintSummary;
@@ -67,7 +67,7 @@ export function ComplaintDetails({ summary, complaint, onCorrect }: ComplaintDet
         )}
       </div>
       {complaint && <Reporter name={complaint.name} mobile={complaint.mobile} />}
-      {complaint && <Timeline complaint={complaint} />}
+      {complaint && <ComplaintTimeline complaint={complaint} />}
     </>
   );
 }

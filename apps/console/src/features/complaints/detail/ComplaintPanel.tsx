@@ -1,14 +1,11 @@
-import { hasErrorCode, type StaffComplaintSummary } from '@civic/contract';
-import { Button, Text, Title } from '@mantine/core';
-import { MagnifyingGlassIcon } from '@phosphor-icons/react';
+import type { StaffComplaintSummary } from '@civic/contract';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../../ui/EmptyState';
-import { getErrorMessage } from '../../../ui/errorMessages';
 import { ErrorState } from '../../../ui/ErrorState';
 import { ListSkeleton } from '../../../ui/ListSkeleton';
-import { Notice } from '../../../ui/Notice';
+import { LoadErrorNotice } from '../../../ui/LoadErrorNotice';
+import { isNotFoundError, NotFoundState } from '../../../ui/NotFoundState';
 import { PageTitle } from '../../../ui/PageTitle';
-import { SidePanel } from '../../../ui/SidePanel';
+import { PanelHeading, SidePanel } from '../../../ui/SidePanel';
 import { StaleDataNotice } from '../../../ui/StaleDataNotice';
 import { useCategoryName } from '../../city/queries';
 import { ActionButtons } from '../actions/ActionButtons';
@@ -31,20 +28,15 @@ export function ComplaintPanel({ id, listedComplaint, onAction, onClose }: Compl
   const query = useComplaintQuery(id);
   const summary = query.data ?? listedComplaint;
 
-  // The server answers invalidInput if the URL's `id` is not a UUID.
-  if (hasErrorCode(query.error, 'notFound') || hasErrorCode(query.error, 'invalidInput')) {
+  if (isNotFoundError(query.error)) {
     return (
       <SidePanel label={PANEL_LABEL} onClose={onClose}>
         <PageTitle title="Complaint not found" />
-        <EmptyState
-          icon={MagnifyingGlassIcon}
+        <NotFoundState
           title="Complaint not found"
           message="The link may be wrong, or the complaint may be assigned to another officer."
-        >
-          <Button variant="light" onClick={onClose}>
-            Back to the list
-          </Button>
-        </EmptyState>
+          onBack={onClose}
+        />
       </SidePanel>
     );
   }
@@ -62,11 +54,6 @@ export function ComplaintPanel({ id, listedComplaint, onAction, onClose }: Compl
     );
   }
 
-  const retryButton = (
-    <Button variant="default" size="xs" onClick={() => query.refetch()}>
-      Retry
-    </Button>
-  );
   return (
     <SidePanel
       label={PANEL_LABEL}
@@ -76,11 +63,7 @@ export function ComplaintPanel({ id, listedComplaint, onAction, onClose }: Compl
     >
       <PageTitle title={summary.complaintId ?? 'Complaint'} />
       {query.isRefetchError && <StaleDataNotice query={query} />}
-      {query.isLoadingError && (
-        <Notice tone="danger" title="Can't load the timeline" action={retryButton}>
-          {getErrorMessage(query.error)}
-        </Notice>
-      )}
+      {query.isLoadingError && <LoadErrorNotice title="Can't load the timeline" query={query} />}
       <ComplaintDetails
         summary={summary}
         complaint={query.data}
@@ -92,13 +75,5 @@ export function ComplaintPanel({ id, listedComplaint, onAction, onClose }: Compl
 }
 
 function ComplaintHeading({ complaint }: { complaint: StaffComplaintSummary }): ReactElement {
-  const categoryName = useCategoryName(complaint.category);
-  return (
-    <>
-      <Text size="sm" c="dimmed">
-        {getIdLabel(complaint)}
-      </Text>
-      <Title order={2}>{categoryName}</Title>
-    </>
-  );
+  return <PanelHeading caption={getIdLabel(complaint)} title={useCategoryName(complaint.category)} />;
 }

@@ -1,9 +1,8 @@
 import { type FeedPhoto, hasPermission, type StaffComplaint, type StaffComplaintSummary } from '@civic/contract';
 import { Group, Loader, Stack, Switch } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../../ui/errorMessages';
-import { Notice } from '../../../ui/Notice';
 import { PhotoGallery } from '../../../ui/PhotoGallery';
+import { SaveErrorNotice } from '../../../ui/SaveErrorNotice';
 import { useOfficial } from '../../session/officialContext';
 import { useFeedPhotoMutation } from '../actions/mutations';
 
@@ -62,11 +61,7 @@ function FeedPhotoSwitch({ id, photo, photoName }: { id: string; photo: FeedPhot
         />
         {mutation.isPending && <Loader size={14} />}
       </Group>
-      {mutation.error && (
-        <Notice tone="danger" title="Not saved">
-          {getErrorMessage(mutation.error)}
-        </Notice>
-      )}
+      {mutation.error && <SaveErrorNotice error={mutation.error} />}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { type ForwardState, hasPermission } from '@civic/contract';
-import { Button, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { HourglassIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../../ui/errorMessages';
-import { Notice } from '../../../ui/Notice';
+import { Notice, NoticeButton } from '../../../ui/Notice';
 import { useOfficial } from '../../session/officialContext';
 import { useResendMutation } from '../actions/mutations';
 
@@ -49,16 +49,9 @@ function ResendButton({ id }: { id: string }): ReactElement | null {
           It was refused again.
         </Text>
       )}
-      <Button
-        variant="default"
-        size="xs"
-        display="block"
-        mt="sm"
-        loading={mutation.isPending}
-        onClick={() => mutation.mutate()}
-      >
+      <NoticeButton display="block" mt="sm" loading={mutation.isPending} onClick={() => mutation.mutate()}>
         Send again
-      </Button>
+      </NoticeButton>
     </>
   );
 }

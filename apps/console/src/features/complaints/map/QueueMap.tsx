@@ -1,13 +1,12 @@
 import type { ComplaintCluster, QueueFilters } from '@civic/contract';
-import { Button, Loader } from '@mantine/core';
+import { Loader } from '@mantine/core';
 import { useDebouncedState } from '@mantine/hooks';
 import { type ReactElement, useState } from 'react';
-import { getErrorMessage } from '../../../ui/errorMessages';
-import { Notice } from '../../../ui/Notice';
+import { formatCount, formatQuantity } from '../../../ui/formatQuantity';
+import { LoadErrorNotice } from '../../../ui/LoadErrorNotice';
 import { StaleDataNotice } from '../../../ui/StaleDataNotice';
 import { BaseMap } from '../../city/BaseMap';
 import type { ComplaintAction } from '../actions/availableActions';
-import { formatComplaintCount } from '../labels';
 import { type MapViewport, useClustersQuery } from '../queries';
 import { ClusterDialog } from './ClusterDialog';
 import { ClusterMarker, ComplaintMarker } from './markers';
@@ -17,7 +16,6 @@ import { ViewportController } from './ViewportController';
 /** Shows the whole city in the smallest window. The map then fits itself to the matches. */
 const INITIAL_ZOOM = 10;
 const VIEWPORT_DEBOUNCE_MS = 150;
-const CITY_CENTER = { lat: 17.74, lng: 83.29 };
 
 interface QueueMapProps {
   filters: QueueFilters;
@@ -33,19 +31,9 @@ export function QueueMap({ filters, selectedId, onAction }: QueueMapProps): Reac
   const selectedCluster = query.data?.find(({ sampleComplaint }) => sampleComplaint.id === selectedId);
   const isLoading = query.isPending || query.isPlaceholderData;
 
-  const retryButton = (
-    <Button variant="default" size="xs" onClick={() => query.refetch()}>
-      Retry
-    </Button>
-  );
   return (
     <div role="group" aria-label="Map of complaints" className={classes.frame}>
-      <BaseMap
-        className={classes.map}
-        initialCenter={CITY_CENTER}
-        initialZoom={INITIAL_ZOOM}
-        pinPosition={selectedCluster}
-      >
+      <BaseMap className={classes.map} initialZoom={INITIAL_ZOOM} pinPosition={selectedCluster}>
         <ViewportController clusters={query.data} selectedPosition={selectedCluster} onChange={setViewport} />
         {query.data?.map((cluster) =>
           cluster.complaintCount === 1 ? (
@@ -62,11 +50,7 @@ export function QueueMap({ filters, selectedId, onAction }: QueueMapProps): Reac
       {/* Over the map, because a notice beside it would resize the map and so start another request. */}
       <div className={classes.overlay}>
         {query.isRefetchError && <StaleDataNotice query={query} />}
-        {query.isLoadingError && (
-          <Notice tone="danger" title="Can't load the map" action={retryButton}>
-            {getErrorMessage(query.error)}
-          </Notice>
-        )}
+        {query.isLoadingError && <LoadErrorNotice title="Can't load the map" query={query} />}
         {!query.isError && (
           <div role="status" className={classes.summary}>
             {isLoading ? (
@@ -97,8 +81,8 @@ function MapSummary({ clusters }: { clusters: ComplaintCluster[] }): ReactElemen
   if (complaintCount === 0) return <span>No complaints here. Zoom out or move the map.</span>;
   return (
     <>
-      <span>{formatComplaintCount(complaintCount)} in view</span>
-      {overdueCount > 0 && <span className={classes.overdueKey}>{overdueCount.toLocaleString('en-IN')} overdue</span>}
+      <span>{formatQuantity(complaintCount, 'complaint')} in view</span>
+      {overdueCount > 0 && <span className={classes.overdueKey}>{formatCount(overdueCount)} overdue</span>}
     </>
   );
 }

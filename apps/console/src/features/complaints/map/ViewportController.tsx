@@ -1,7 +1,7 @@
 import type { ComplaintCluster, Coordinates } from '@civic/contract';
 import { latLngBounds, type Map as LeafletMap, point } from 'leaflet';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { useMap } from 'react-leaflet';
+import { useEffect, useRef } from 'react';
+import { useMap, useMapEvent } from 'react-leaflet';
 import type { MapViewport } from '../queries';
 
 /** Keeps markers clear of the map's edges and controls. */
@@ -32,16 +32,10 @@ export function ViewportController({ clusters, selectedPosition, onChange }: Vie
     if (clusters.length > 0) fitClusters(map, clusters, MAX_INITIAL_ZOOM);
   }, [map, clusters]);
 
-  // Leaflet notices only a resized window, and opening the panel also narrows the map.
-  const handleResize = useEffectEvent(() => {
-    map.invalidateSize();
+  // Opening the panel narrows the map.
+  useMapEvent('resize', () => {
     if (selectedPosition) map.panInside(selectedPosition, { padding: PADDING, animate: false });
   });
-  useEffect(() => {
-    const observer = new ResizeObserver(() => handleResize());
-    observer.observe(map.getContainer());
-    return () => observer.disconnect();
-  }, [map]);
   return null;
 }
 

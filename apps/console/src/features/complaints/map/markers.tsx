@@ -4,10 +4,10 @@ import { Box } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useMap } from 'react-leaflet';
 import { Link, useLocation } from 'react-router';
+import { formatQuantity } from '../../../ui/formatQuantity';
 import { HtmlMarker } from '../../city/HtmlMarker';
 import { useCategoryName } from '../../city/queries';
 import { CATEGORY_ICONS } from '../icons';
-import { formatComplaintCount } from '../labels';
 import classes from './QueueMap.module.css';
 import { fitClusters } from './ViewportController';
 
@@ -52,7 +52,7 @@ interface ClusterMarkerProps {
 export function ClusterMarker({ cluster, onList }: ClusterMarkerProps): ReactElement {
   const map = useMap();
   const { complaintCount, overdueCount, bounds } = cluster;
-  const label = `${formatComplaintCount(complaintCount)}, ${overdueCount} overdue`;
+  const label = `${formatQuantity(complaintCount, 'complaint')}, ${overdueCount} overdue`;
 
   function openCluster(): void {
     const diagonalM = getDistanceM({ lat: bounds.south, lng: bounds.west }, { lat: bounds.north, lng: bounds.east });

@@ -14,7 +14,7 @@ const EMPTY_VIEW_TITLES: Record<QueueView, string> = {
 };
 
 export function EmptyQueue(): ReactElement {
-  const { filters, setFilters } = useQueueFilters();
+  const { filters, layout, changeFilters, resetFilters } = useQueueFilters();
   const { view, ...conditions } = filters;
 
   if (Object.values(conditions).some(Boolean)) {
@@ -23,7 +23,7 @@ export function EmptyQueue(): ReactElement {
       : 'Try another view or fewer filters.';
     return (
       <EmptyState icon={MagnifyingGlassIcon} title="No complaints match" message={message}>
-        <Button variant="light" onClick={() => setFilters({ view })}>
+        <Button variant="light" onClick={() => resetFilters({ view, layout })}>
           Clear filters
         </Button>
       </EmptyState>
@@ -32,7 +32,7 @@ export function EmptyQueue(): ReactElement {
   return (
     <EmptyState icon={CheckCircleIcon} title={EMPTY_VIEW_TITLES[view]} message="This list updates by itself.">
       {view !== 'all' && (
-        <Button variant="light" onClick={() => setFilters({ view: 'all' })}>
+        <Button variant="light" onClick={() => changeFilters({ view: 'all' })}>
           Show all complaints
         </Button>
       )}

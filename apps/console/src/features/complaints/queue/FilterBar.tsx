@@ -1,12 +1,12 @@
 import { complaintStatusSchema, hasPermission, STATUS_LABELS } from '@civic/contract';
 import { Group } from '@mantine/core';
 import type { ReactElement } from 'react';
+import { DateFilter } from '../../../ui/DateFilter';
 import { FilterSelect } from '../../../ui/FilterSelect';
 import { useCategories } from '../../city/queries';
 import { WardFilter } from '../../city/WardFilter';
 import { useOfficial } from '../../session/officialContext';
 import { getCategoryOptions } from '../labels';
-import { DateFilter } from './DateFilter';
 import { OfficerFilter } from './OfficerFilter';
 import { useQueueFilters } from './queueFilters';
 
@@ -14,30 +14,31 @@ const STATUS_OPTIONS = complaintStatusSchema.options.map((status) => ({ value: s
 
 export function FilterBar(): ReactElement {
   const official = useOfficial();
-  const { filters, setFilters } = useQueueFilters();
+  const { filters, changeFilters } = useQueueFilters();
   const categoryOptions = getCategoryOptions(useCategories());
 
   return (
     <Group gap="sm">
-      <WardFilter value={filters.wardNo} onChange={(wardNo) => setFilters({ ...filters, wardNo })} />
+      <WardFilter value={filters.wardNo} onChange={(wardNo) => changeFilters({ wardNo })} />
       <FilterSelect
         label="Category"
         resetLabel="All categories"
+        fallbackLabel="One category"
         options={categoryOptions}
         value={filters.category}
-        onChange={(category) => setFilters({ ...filters, category })}
+        onChange={(category) => changeFilters({ category })}
       />
       <FilterSelect
         label="Status"
         resetLabel="All statuses"
         options={STATUS_OPTIONS}
         value={filters.status}
-        onChange={(status) => setFilters({ ...filters, status })}
+        onChange={(status) => changeFilters({ status })}
       />
       {hasPermission(official, 'assignComplaints') && (
-        <OfficerFilter value={filters.officerUid} onChange={(officerUid) => setFilters({ ...filters, officerUid })} />
+        <OfficerFilter value={filters.officerUid} onChange={(officerUid) => changeFilters({ officerUid })} />
       )}
-      <DateFilter value={filters} onChange={(dateRange) => setFilters({ ...filters, ...dateRange })} />
+      <DateFilter eventLabel="Registered" value={filters} onChange={changeFilters} />
     </Group>
   );
 }

@@ -7,13 +7,12 @@ interface OfficerFilterProps {
   onChange: (officerUid: string | undefined) => void;
 }
 
-export function OfficerFilter({ value, onChange }: OfficerFilterProps): ReactElement {
+export function OfficerFilter(props: OfficerFilterProps): ReactElement {
   const options = useOfficerDirectory().map(({ uid, name, active }) => ({
     value: uid,
     label: active ? name : `${name} (deactivated)`,
   }));
-  // An active filter must be visible even if the officers have not loaded.
-  if (value && !options.some((option) => option.value === value)) options.push({ value, label: 'One officer' });
-
-  return <FilterSelect label="Officer" resetLabel="All officers" options={options} value={value} onChange={onChange} />;
+  return (
+    <FilterSelect {...props} label="Officer" resetLabel="All officers" fallbackLabel="One officer" options={options} />
+  );
 }

@@ -3,31 +3,32 @@ import { Button } from '@mantine/core';
 import { DownloadSimpleIcon, ListBulletsIcon, MapTrifoldIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { SearchField } from '../../../ui/SearchField';
+import { formatUrlFilters } from '../../../ui/useUrlFilters';
 import { useOfficial } from '../../session/officialContext';
 import classes from './QueueActions.module.css';
-import { formatFilters, getEffectiveFilters, useQueueFilters } from './queueFilters';
+import { getEffectiveFilters, useQueueFilters } from './queueFilters';
 
 const BUTTON_CLASSES = { root: classes.button, section: classes.icon, label: classes.label };
 
 /** The controls beside the page's title. */
 export function QueueActions(): ReactElement {
   const official = useOfficial();
-  const { filters, layout, setFilters, setLayout } = useQueueFilters();
+  const { filters, layout, changeFilters } = useQueueFilters();
   const isMap = layout === 'map';
 
   return (
     <>
       <SearchField
         label="Search ID, mobile or text"
-        value={filters.search ?? ''}
-        onChange={(search) => setFilters({ ...filters, search }, { replace: Boolean(filters.search) })}
+        value={filters.search}
+        onChange={(search) => changeFilters({ search })}
       />
       <Button
         variant="light"
         aria-label={isMap ? 'Show list' : 'Show map'}
         classNames={BUTTON_CLASSES}
         leftSection={isMap ? <ListBulletsIcon weight="bold" /> : <MapTrifoldIcon weight="bold" />}
-        onClick={() => setLayout(isMap ? undefined : 'map')}
+        onClick={() => changeFilters({ layout: isMap ? undefined : 'map' })}
       >
         {isMap ? 'List' : 'Map'}
       </Button>
@@ -35,7 +36,7 @@ export function QueueActions(): ReactElement {
         <Button
           component="a"
           download
-          href={`${COMPLAINT_EXPORT_PATH}?${formatFilters(getEffectiveFilters(filters))}`}
+          href={`${COMPLAINT_EXPORT_PATH}?${formatUrlFilters(getEffectiveFilters(filters))}`}
           variant="light"
           aria-label="Export as CSV"
           classNames={BUTTON_CLASSES}

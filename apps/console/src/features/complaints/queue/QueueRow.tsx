@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useLocation } from 'react-router';
 import { useNow } from '../../../services';
 import { RowLink } from '../../../ui/DataTable';
+import { SelectionCell } from '../../../ui/SelectionControls';
+import type { RowSelection } from '../../../ui/useRowSelection';
 import { useCategoryName } from '../../city/queries';
 import { useOfficial } from '../../session/officialContext';
 import { type ActionTriggerProps, getAvailableActions } from '../actions/availableActions';
-import { RowCheckbox } from '../bulk/SelectionControls';
-import type { Selection } from '../bulk/useSelection';
 import { FollowerBadge } from '../FollowerBadge';
 import { formatDueTime } from '../formatDueTime';
 import { getAddressLabel, getIdLabel } from '../labels';
@@ -16,7 +16,7 @@ import { StatusBadge } from '../StatusBadge';
 import classes from './QueueTable.module.css';
 
 interface QueueRowProps extends ActionTriggerProps {
-  selection: Selection | undefined;
+  selection: RowSelection | undefined;
 }
 
 export function QueueRow({ complaint, selection, onAction }: QueueRowProps): ReactElement {
@@ -26,11 +26,7 @@ export function QueueRow({ complaint, selection, onAction }: QueueRowProps): Rea
 
   return (
     <tr>
-      {selection && (
-        <td>
-          <RowCheckbox selection={selection} complaint={complaint} />
-        </td>
-      )}
+      {selection && <SelectionCell selection={selection} id={complaint.id} rowName={getIdLabel(complaint)} />}
       <td>
         <RowLink
           to={{ pathname: `/complaints/${complaint.id}`, search }}

@@ -1,7 +1,3 @@
-.selection {
-  width: 42px;
-}
-
 .location {
   width: 23%;
   text-wrap: balance;

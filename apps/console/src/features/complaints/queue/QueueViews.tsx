@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ViewChips } from '../../../ui/ViewChips';
 import { useOfficial } from '../../session/officialContext';
 import { useQueueCountsQuery } from '../queries';
-import { formatFilters, getAvailableViews, getEffectiveFilters, selectView, useQueueFilters } from './queueFilters';
+import { getAvailableViews, getEffectiveFilters, selectView, useQueueFilters } from './queueFilters';
 
 const VIEW_LABELS: Record<QueueView, string> = {
   open: 'Open',
@@ -15,14 +15,14 @@ const VIEW_LABELS: Record<QueueView, string> = {
 
 export function QueueViews(): ReactElement {
   const official = useOfficial();
-  const { filters, layout } = useQueueFilters();
+  const { filters, formatChanges } = useQueueFilters();
   // Each count is the length of the list that its link opens.
   const { data: counts } = useQueueCountsQuery(selectView(filters, 'open'));
 
   const views = getAvailableViews(official).map((view) => ({
     label: VIEW_LABELS[view],
     count: view === 'all' ? undefined : counts?.[view],
-    to: { search: formatFilters(selectView(filters, view), layout) },
+    to: { search: formatChanges(selectView(filters, view)) },
     isCurrent: view === getEffectiveFilters(filters).view,
   }));
   return <ViewChips views={views} />;

@@ -8,18 +8,20 @@ import {
   queueViewSchema,
   type User,
 } from '@civic/contract';
-import { type NavigateOptions, useSearchParams } from 'react-router';
+import * as z from 'zod';
+import { type UrlFilters, useUrlFilters } from '../../../ui/useUrlFilters';
 import { useCategories } from '../../city/queries';
 import { useOfficial } from '../../session/officialContext';
 
-/** Undefined selects the list. */
-type QueueLayout = 'map' | undefined;
+const urlSchema = queueFiltersSchema.extend({
+  view: queueViewSchema.default('open'),
+  layout: z.literal('map').optional(),
+});
 
-interface QueueFiltersState {
+interface QueueFiltersState extends UrlFilters<z.infer<typeof urlSchema>> {
   filters: QueueFilters;
-  layout: QueueLayout;
-  setFilters: (filters: QueueFilters, options?: NavigateOptions) => void;
-  setLayout: (layout: QueueLayout) => void;
+  /** Undefined selects the list. */
+  layout: 'map' | undefined;
 }
 
 /** Without `assignComplaints` every view holds only the official's own complaints, so two views add nothing. */
@@ -40,41 +42,23 @@ export function selectView(filters: QueueFilters, view: QueueView): QueueFilters
   return { ...filters, view, status, search: undefined };
 }
 
-export function formatFilters(filters: QueueFilters, layout?: QueueLayout): string {
-  const pairs = Object.entries({ ...filters, layout }).flatMap(([name, value]) =>
-    value ? [[name, String(value)]] : [],
-  );
-  return new URLSearchParams(pairs).toString();
-}
-
-/** Keeps the filters and the layout in the URL. An invalid parameter is ignored. */
+/** Keeps the filters and the layout in the URL. A filter that cannot apply is ignored. */
 export function useQueueFilters(): QueueFiltersState {
-  const [searchParams, setSearchParams] = useSearchParams();
   const official = useOfficial();
   const categories = useCategories();
-
-  const { shape } = queueFiltersSchema;
-  const category = shape.category.safeParse(searchParams.get('category')).data;
-  const isUnknownCategory = categories.length > 0 && !categories.some(({ code }) => code === category);
-  const officerUid = shape.officerUid.safeParse(searchParams.get('officerUid')).data;
-  const from = shape.from.safeParse(searchParams.get('from')).data;
-  const to = shape.to.safeParse(searchParams.get('to')).data;
-  const filters = {
-    view: getAvailableViews(official).find((view) => view === searchParams.get('view')) ?? 'open',
-    wardNo: shape.wardNo.safeParse(searchParams.get('wardNo')).data,
-    category: isUnknownCategory ? undefined : category,
-    status: shape.status.safeParse(searchParams.get('status')).data,
-    officerUid: hasPermission(official, 'assignComplaints') ? officerUid : undefined,
-    from,
-    to: isOrderedDateRange({ from, to }) ? to : undefined,
-    search: shape.search.safeParse(searchParams.get('search')).data,
-  };
-  const layout = searchParams.get('layout') === 'map' ? 'map' : undefined;
+  const urlFilters = useUrlFilters(urlSchema);
+  const { layout, ...filters } = urlFilters.filters;
+  const isUnknownCategory = categories.length > 0 && !categories.some(({ code }) => code === filters.category);
 
   return {
-    filters,
+    ...urlFilters,
     layout,
-    setFilters: (newFilters, options) => setSearchParams(formatFilters(newFilters, layout), options),
-    setLayout: (newLayout) => setSearchParams(formatFilters(filters, newLayout)),
+    filters: {
+      ...filters,
+      view: getAvailableViews(official).includes(filters.view) ? filters.view : 'open',
+      category: isUnknownCategory ? undefined : filters.category,
+      officerUid: hasPermission(official, 'assignComplaints') ? filters.officerUid : undefined,
+      to: isOrderedDateRange(filters) ? filters.to : undefined,
+    },
   };
 }

@@ -8,7 +8,7 @@ import { DataTable } from '../../../ui/DataTable';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Card } from '../Card';
 import { type FigureName, figureNameSchema, FIGURES, formatFigure } from '../figures';
-import { useOverviewOptions } from '../overviewOptions';
+import { useOverviewFilters } from '../overviewFilters';
 import classes from './Breakdown.module.css';
 import { type BreakdownRow, buildRows, sortRows } from './breakdownRows';
 import { SortButton } from './SortButton';
@@ -19,10 +19,10 @@ const FIGURE_COLUMNS = figureNameSchema.options.map((name) => ({
 }));
 
 export function Breakdown({ overview }: { overview: Overview }): ReactElement {
-  const { options, setOptions } = useOverviewOptions();
-  const rows = sortRows(buildRows(overview, options.groupBy), options);
+  const { filters, changeFilters } = useOverviewFilters();
+  const rows = sortRows(buildRows(overview, filters.groupBy), filters);
   const nameColumn = {
-    header: <SortButton column="name" label={options.groupBy === 'ward' ? 'Ward' : 'Officer'} />,
+    header: <SortButton column="name" label={filters.groupBy === 'ward' ? 'Ward' : 'Officer'} />,
     className: classes.name,
   };
 
@@ -34,8 +34,8 @@ export function Breakdown({ overview }: { overview: Overview }): ReactElement {
         { value: 'ward', label: 'By ward' },
         { value: 'officer', label: 'By officer' },
       ]}
-      view={options.groupBy}
-      onViewChange={(groupBy) => setOptions({ groupBy })}
+      view={filters.groupBy}
+      onViewChange={(groupBy) => changeFilters({ groupBy })}
     >
       {rows.length === 0 ? (
         <EmptyState
@@ -44,7 +44,7 @@ export function Breakdown({ overview }: { overview: Overview }): ReactElement {
           message="Wards and officers appear here once they have complaints."
         />
       ) : (
-        <DataTable label={`Figures by ${options.groupBy}`} columns={[nameColumn, ...FIGURE_COLUMNS]}>
+        <DataTable label={`Figures by ${filters.groupBy}`} columns={[nameColumn, ...FIGURE_COLUMNS]}>
           {rows.map((row) => (
             <Row key={row.key} row={row} />
           ))}

@@ -1,21 +1,21 @@
 import { UnstyledButton } from '@mantine/core';
 import { ArrowDownIcon, ArrowUpIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
-import { type OverviewOptions, useOverviewOptions } from '../overviewOptions';
+import { type OverviewFilters, useOverviewFilters } from '../overviewFilters';
 import classes from './Breakdown.module.css';
 
-export function SortButton({ column, label }: { column: OverviewOptions['sort']; label: string }): ReactElement {
-  const { options, setOptions } = useOverviewOptions();
-  const isSorted = options.sort === column;
-  const isNextAscending = isSorted ? options.order === 'descending' : column === 'name';
-  const OrderIcon = options.order === 'ascending' ? ArrowUpIcon : ArrowDownIcon;
+export function SortButton({ column, label }: { column: OverviewFilters['sort']; label: string }): ReactElement {
+  const { filters, changeFilters } = useOverviewFilters();
+  const isSorted = filters.sort === column;
+  const isNextAscending = isSorted ? filters.order === 'descending' : column === 'name';
+  const OrderIcon = filters.order === 'ascending' ? ArrowUpIcon : ArrowDownIcon;
 
   return (
     <UnstyledButton
       className={classes.sortButton}
-      aria-label={isSorted ? `${label}, sorted ${options.order}` : label}
+      aria-label={isSorted ? `${label}, sorted ${filters.order}` : label}
       data-sorted={isSorted}
-      onClick={() => setOptions({ sort: column, order: isNextAscending ? 'ascending' : 'descending' })}
+      onClick={() => changeFilters({ sort: column, order: isNextAscending ? 'ascending' : 'descending' })}
     >
       {label}
       {isSorted && <OrderIcon size={14} weight="bold" />}

@@ -1,6 +1,6 @@
 import type { Overview, OverviewFigures, QueueFilters } from '@civic/contract';
 import { FIGURES } from '../figures';
-import type { OverviewOptions } from '../overviewOptions';
+import type { OverviewFilters } from '../overviewFilters';
 import { getQueuePath } from '../queuePath';
 
 export interface BreakdownRow {
@@ -9,7 +9,7 @@ export interface BreakdownRow {
   subtitle?: string | null;
   figures: OverviewFigures;
   /** By column. A column has a path only if a filter of the queue selects exactly its complaints. */
-  queuePaths: Partial<Record<OverviewOptions['sort'], string>>;
+  queuePaths: Partial<Record<OverviewFilters['sort'], string>>;
 }
 
 /** Puts "Ward 9" before "Ward 14". */
@@ -17,7 +17,7 @@ const nameCollator = new Intl.Collator('en', { numeric: true });
 
 export function buildRows(
   { wards, officers, firstDay }: Overview,
-  groupBy: OverviewOptions['groupBy'],
+  groupBy: OverviewFilters['groupBy'],
 ): BreakdownRow[] {
   function getQueuePaths(filter: Pick<QueueFilters, 'wardNo' | 'officerUid'>): BreakdownRow['queuePaths'] {
     return {
@@ -44,7 +44,7 @@ export function buildRows(
 }
 
 /** Rows without a value come last in either order. Ties have the most open complaints first. */
-export function sortRows(rows: BreakdownRow[], { sort, order }: OverviewOptions): BreakdownRow[] {
+export function sortRows(rows: BreakdownRow[], { sort, order }: OverviewFilters): BreakdownRow[] {
   const sign = order === 'ascending' ? 1 : -1;
   if (sort === 'name') return rows.toSorted((first, second) => sign * nameCollator.compare(first.name, second.name));
 

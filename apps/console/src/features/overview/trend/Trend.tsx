@@ -3,10 +3,10 @@ import { Box, Skeleton } from '@mantine/core';
 import { ChartBarIcon } from '@phosphor-icons/react';
 import { lazy, type ReactElement, Suspense } from 'react';
 import { EmptyState } from '../../../ui/EmptyState';
-import { Notice } from '../../../ui/Notice';
+import { formatCount } from '../../../ui/formatQuantity';
+import { Notice, NoticeButton } from '../../../ui/Notice';
 import { Card } from '../Card';
-import { formatCount } from '../figures';
-import { useOverviewOptions } from '../overviewOptions';
+import { useOverviewFilters } from '../overviewFilters';
 import { buildTrendViewProps, type TrendViewProps } from './trendRows';
 import { TrendTable } from './TrendTable';
 
@@ -18,7 +18,7 @@ const TrendChart = lazy<(props: TrendViewProps) => ReactElement>(() =>
 );
 
 export function Trend({ overview }: { overview: Overview }): ReactElement {
-  const { options, setOptions } = useOverviewOptions();
+  const { filters, changeFilters } = useOverviewFilters();
   const { receivedCount, resolvedCount } = overview.city;
 
   return (
@@ -29,10 +29,10 @@ export function Trend({ overview }: { overview: Overview }): ReactElement {
         { value: 'chart', label: 'Chart' },
         { value: 'table', label: 'Table' },
       ]}
-      view={options.trend}
-      onViewChange={(trend) => setOptions({ trend })}
+      view={filters.trend}
+      onViewChange={(trend) => changeFilters({ trend })}
     >
-      <TrendContent overview={overview} isTable={options.trend === 'table'} />
+      <TrendContent overview={overview} isTable={filters.trend === 'table'} />
     </Card>
   );
 }
@@ -54,10 +54,12 @@ function TrendContent({ overview, isTable }: { overview: Overview; isTable: bool
   );
 }
 
+/** A deployment removes the chunk that an older page asks for, so only a reload can load the chart. */
 function ChartLoadError(): ReactElement {
+  const reloadButton = <NoticeButton onClick={() => window.location.reload()}>Reload</NoticeButton>;
   return (
-    <Notice tone="warning" title="Can't load the chart">
-      Reload the page, or choose Table for the same figures.
+    <Notice tone="warning" title="Can't load the chart" action={reloadButton}>
+      The console may have been updated. Table has the same figures.
     </Notice>
   );
 }

@@ -1,9 +1,9 @@
 import '@mantine/charts/styles.layer.css';
+import { formatCount } from '../../../ui/formatQuantity';
 
 import { BarChart } from '@mantine/charts';
 import type { ReactElement } from 'react';
 import { getColor } from '../../../ui/cssVariables';
-import { formatCount } from '../figures';
 import classes from './Trend.module.css';
 import type { TrendViewProps } from './trendRows';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { DataTable } from '../../../ui/DataTable';
-import { formatCount } from '../figures';
+import { formatCount } from '../../../ui/formatQuantity';
 import classes from './Trend.module.css';
 import type { TrendViewProps } from './trendRows';
 

@@ -13,9 +13,8 @@ import { Radio, Stack, Textarea } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useLocation, useNavigate } from 'react-router';
-import { getErrorMessage, getFieldErrorMessage } from '../../../ui/errorMessages';
+import { getFieldErrorMessage } from '../../../ui/errorMessages';
 import { FormDialog } from '../../../ui/FormDialog';
-import { Notice } from '../../../ui/Notice';
 import { showConfirmation } from '../../../ui/showConfirmation';
 import { OUTCOME_LABELS, TYPE_LABELS } from '../labels';
 import { useAlertMutation } from '../queries';
@@ -32,7 +31,7 @@ export function CloseAlertDialog({ alert, onClose }: { alert: StaffSosAlert; onC
   const isAlreadyClosed = hasErrorCode(mutation.error, 'invalidTransition');
 
   function showNextAlert(): void {
-    showConfirmation(`${getSosReference(alert)} closed`);
+    showConfirmation(`${getSosReference(alert)} closed.`);
     void navigate({ pathname: '/sos', search });
   }
 
@@ -42,7 +41,8 @@ export function CloseAlertDialog({ alert, onClose }: { alert: StaffSosAlert; onC
       subtitle={`${TYPE_LABELS[alert.type]} · ${getSosReference(alert)}`}
       submitLabel="Close alert"
       canSubmit={!isAlreadyClosed}
-      isSubmitting={mutation.isPending}
+      mutation={mutation}
+      errorMessage={isAlreadyClosed ? 'This alert was already closed while you were working on it.' : undefined}
       hasUnsavedInput={formState.isDirty}
       onSubmit={handleSubmit((values) => mutation.mutate(values, { onSuccess: showNextAlert }))}
       onClose={onClose}
@@ -68,11 +68,6 @@ export function CloseAlertDialog({ alert, onClose }: { alert: StaffSosAlert; onC
         size="md"
         rows={3}
       />
-      {mutation.error && (
-        <Notice tone="danger" title={isAlreadyClosed ? 'Already closed' : 'Not confirmed'}>
-          {isAlreadyClosed ? 'This alert was closed while you were working on it.' : getErrorMessage(mutation.error)}
-        </Notice>
-      )}
     </FormDialog>
   );
 }

@@ -1,8 +1,8 @@
 import { OPEN_SOS_STATUSES, resendSosAlert, type StaffSosAlert } from '@civic/contract';
-import { Button, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../../ui/errorMessages';
-import { Notice } from '../../../ui/Notice';
+import { Notice, NoticeButton } from '../../../ui/Notice';
 import { useAlertMutation } from '../queries';
 
 /** Stays mounted while the alert is sent again, so that it can tell a repeated refusal from the first. */
@@ -12,9 +12,9 @@ export function RefusalNotice({ alert }: { alert: StaffSosAlert }): ReactElement
 
   const subject = alert.alertId ? 'an update' : 'this alert';
   const resendButton = OPEN_SOS_STATUSES.includes(alert.status) && (
-    <Button variant="default" size="xs" loading={resend.isPending} onClick={() => resend.mutate()}>
+    <NoticeButton loading={resend.isPending} onClick={() => resend.mutate()}>
       Send again
-    </Button>
+    </NoticeButton>
   );
   const { title, message } =
     alert.forwardRefusalStatus === null

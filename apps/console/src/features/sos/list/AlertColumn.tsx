@@ -1,23 +1,20 @@
 import { sosHistoryQuerySchema } from '@civic/contract';
 import { Group, Title } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { useSearchParams } from 'react-router';
+import * as z from 'zod';
 import { SearchField } from '../../../ui/SearchField';
+import { formatUrlFilters, useUrlFilters } from '../../../ui/useUrlFilters';
 import { ViewChips } from '../../../ui/ViewChips';
 import { ActiveAlerts } from './ActiveAlerts';
 import classes from './AlertColumn.module.css';
 import { AlertHistory } from './AlertHistory';
 import { FeedIndicators } from './FeedIndicators';
 
-/** The view and the search are in the URL. An invalid parameter is ignored. */
-export function AlertColumn(): ReactElement {
-  const [searchParams, setSearchParams] = useSearchParams();
-  const isHistory = searchParams.get('view') === 'history';
-  const search = sosHistoryQuerySchema.shape.search.safeParse(searchParams.get('search')).data;
+const filtersSchema = sosHistoryQuerySchema.pick({ search: true }).extend({ view: z.literal('history').optional() });
 
-  function changeSearch(text: string): void {
-    setSearchParams({ view: 'history', ...(text !== '' && { search: text }) }, { replace: Boolean(search) });
-  }
+export function AlertColumn(): ReactElement {
+  const { filters, changeFilters } = useUrlFilters(filtersSchema);
+  const isHistory = filters.view === 'history';
 
   return (
     <div className={classes.column}>
@@ -33,12 +30,16 @@ export function AlertColumn(): ReactElement {
           ]}
         />
         {isHistory && (
-          <SearchField label="Search ID, mobile, name or area" value={search ?? ''} onChange={changeSearch} />
+          <SearchField
+            label="Search ID, mobile, name or area"
+            value={filters.search}
+            onChange={(search) => changeFilters({ search })}
+          />
         )}
       </div>
       {/* The key resets the scroll position when the view or the search changes. */}
-      <div key={searchParams.toString()} className={classes.results}>
-        {isHistory ? <AlertHistory search={search} /> : <ActiveAlerts />}
+      <div key={formatUrlFilters(filters)} className={classes.results}>
+        {isHistory ? <AlertHistory search={filters.search} /> : <ActiveAlerts />}
       </div>
     </div>
   );

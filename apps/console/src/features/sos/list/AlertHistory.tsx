@@ -1,11 +1,9 @@
-import { Button } from '@mantine/core';
 import { ClockCounterClockwiseIcon, MagnifyingGlassIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../ui/EmptyState';
-import { getErrorMessage } from '../../../ui/errorMessages';
 import { ErrorState } from '../../../ui/ErrorState';
 import { ListSkeleton } from '../../../ui/ListSkeleton';
-import { Notice } from '../../../ui/Notice';
+import { NextPageButton } from '../../../ui/NextPageButton';
 import { StaleDataNotice } from '../../../ui/StaleDataNotice';
 import { useHistoryQuery } from '../queries';
 import { AlertList } from './AlertList';
@@ -30,12 +28,7 @@ export function AlertHistory({ search }: { search: string | undefined }): ReactE
     <>
       {query.isRefetchError && <StaleDataNotice query={query} />}
       <AlertList label="Alert history" alerts={query.data} />
-      {query.isFetchNextPageError && <Notice tone="danger" title={getErrorMessage(query.error)} />}
-      {query.hasNextPage && (
-        <Button variant="light" flex="none" loading={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>
-          Show more
-        </Button>
-      )}
+      <NextPageButton query={query} />
     </>
   );
 }

@@ -1,5 +1,7 @@
 .banner {
   --focus-ring-color: currentColor;
+  /* Above dialogs and their backdrops, so that an open form never hides an alert. */
+  z-index: var(--mantine-z-index-overlay);
   display: flex;
   flex: none;
   align-items: center;
@@ -11,6 +13,18 @@
   svg {
     flex: none;
   }
+}
+
+:root:has(.banner) {
+  --sos-banners-height: 44px;
+}
+
+:root:has(.banner + .banner) {
+  --sos-banners-height: 88px;
+}
+
+:root:has(.banner + .banner + .banner) {
+  --sos-banners-height: 132px;
 }
 
 .newAlert {

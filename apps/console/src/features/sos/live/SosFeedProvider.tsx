@@ -1,9 +1,8 @@
-import { hasErrorCode, hasPermission } from '@civic/contract';
+import { hasPermission } from '@civic/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useServices } from '../../../services';
 import { useOfficial } from '../../session/officialContext';
-import { useSessionQuery } from '../../session/queries';
 import { ACTIVE_ALERTS_KEY, reloadAlerts, reloadQueries, useActiveAlertsQuery } from '../queries';
 import { type FeedState, FeedStateContext } from './feedState';
 import { openAlertStream } from './openAlertStream';
@@ -15,13 +14,7 @@ export function SosFeedProvider({ children }: PropsWithChildren): ReactNode {
 
 function OperatorFeed({ children }: PropsWithChildren): ReactElement {
   const streamState = useAlertStream();
-  const { error, isSuccess, errorUpdatedAt, dataUpdatedAt } = useActiveAlertsQuery();
-  const { refetch: reloadSession } = useSessionQuery();
-
-  const hasLostPermission = hasErrorCode(error, 'forbidden');
-  useEffect(() => {
-    if (hasLostPermission) void reloadSession();
-  }, [hasLostPermission, reloadSession]);
+  const { isSuccess, errorUpdatedAt, dataUpdatedAt } = useActiveAlertsQuery();
 
   function getFeedState(): FeedState {
     // `error` alone would not do: a query that has never had data clears it during each new attempt.

@@ -1,4 +1,4 @@
-import { type Coordinates, getSosReference, type StaffSosAlert } from '@civic/contract';
+import { CITY_CENTER, type Coordinates, getSosReference, type StaffSosAlert } from '@civic/contract';
 import { type ReactElement, useEffect } from 'react';
 import { Circle, useMap } from 'react-leaflet';
 import { Link, useLocation } from 'react-router';
@@ -8,7 +8,6 @@ import { TYPE_ICONS } from '../appearance';
 import { TYPE_LABELS } from '../labels';
 import classes from './AlertMap.module.css';
 
-const CITY_CENTER = { lat: 17.74, lng: 83.29 };
 const CITY_ZOOM = 12;
 const ALERT_ZOOM = 14;
 
@@ -24,7 +23,7 @@ export function AlertMap({ activeAlerts, selectedAlert, coveredHeightPx }: Alert
   const otherAlerts = activeAlerts.filter(({ id }) => id !== selectedAlert?.id);
   return (
     <div role="group" aria-label="Map of alerts" className={classes.map}>
-      <BaseMap className={classes.map} initialCenter={CITY_CENTER} initialZoom={CITY_ZOOM} pinPosition={position}>
+      <BaseMap className={classes.map} initialZoom={CITY_ZOOM} pinPosition={position}>
         <MapView
           {...(position ?? CITY_CENTER)}
           zoom={position ? ALERT_ZOOM : CITY_ZOOM}
@@ -53,12 +52,6 @@ function MapView({ lat, lng, zoom, coveredHeightPx }: Coordinates & { zoom: numb
     map.panTo(map.unproject(centerPoint), { animate: false });
   }, [map, lat, lng, zoom, coveredHeightPx]);
 
-  // Leaflet notices only a resized window, and a banner also resizes the map.
-  useEffect(() => {
-    const observer = new ResizeObserver(() => map.invalidateSize());
-    observer.observe(map.getContainer());
-    return () => observer.disconnect();
-  }, [map]);
   return null;
 }
 

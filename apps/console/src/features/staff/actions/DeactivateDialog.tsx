@@ -1,6 +1,7 @@
 import { deactivateOfficial, hasPermission, type Official, type Permission } from '@civic/contract';
 import { ArrowsLeftRightIcon, ClockCounterClockwiseIcon, SignOutIcon } from '@phosphor-icons/react';
 import { type ReactElement, useState } from 'react';
+import { LAST_ADMINISTRATOR_MESSAGE } from '../../../ui/errorMessages';
 import { FormDialog } from '../../../ui/FormDialog';
 import { Notice } from '../../../ui/Notice';
 import { showConfirmation } from '../../../ui/showConfirmation';
@@ -8,7 +9,6 @@ import { useOfficial } from '../../session/officialContext';
 import { IconList, type IconListItem } from '../IconList';
 import { formatPermissions, formatWorkload } from '../labels';
 import { useOfficialMutation, useOfficialsQuery } from '../queries';
-import { LAST_ADMINISTRATOR_MESSAGE, StaffErrorNotice } from './StaffErrorNotice';
 import { SuccessorField } from './SuccessorField';
 
 export function DeactivateDialog({ official, onClose }: { official: Official; onClose: () => void }): ReactElement {
@@ -22,10 +22,10 @@ export function DeactivateDialog({ official, onClose }: { official: Official; on
   const isLastAdministrator = uniquePermissions.includes('manageStaff');
 
   const [successorUid, setSuccessorUid] = useState<string | null>(null);
-  const { mutate, isPending, error } = useOfficialMutation({
+  const mutation = useOfficialMutation({
     sendChange: (connection) => deactivateOfficial(connection, uid, { successorUid }),
     onSuccess() {
-      showConfirmation(`Deactivated ${name}`);
+      showConfirmation(`${name} is deactivated.`);
       onClose();
     },
   });
@@ -36,8 +36,8 @@ export function DeactivateDialog({ official, onClose }: { official: Official; on
       subtitle={official.email}
       submitLabel="Deactivate"
       canSubmit={!isLastAdministrator}
-      isSubmitting={isPending}
-      onSubmit={mutate}
+      mutation={mutation}
+      onSubmit={mutation.mutate}
       onClose={onClose}
     >
       <IconList items={listEffects(workload)} />
@@ -54,7 +54,6 @@ export function DeactivateDialog({ official, onClose }: { official: Official; on
           Nobody will do that work until you give someone the permission.
         </Notice>
       )}
-      {error && <StaffErrorNotice error={error} />}
     </FormDialog>
   );
 }

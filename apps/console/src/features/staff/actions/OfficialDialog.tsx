@@ -20,7 +20,6 @@ import { useOfficialMutation } from '../queries';
 import { EditWarnings } from './EditWarnings';
 import { PermissionsField } from './PermissionsField';
 import { ProfileFields } from './ProfileFields';
-import { StaffErrorNotice } from './StaffErrorNotice';
 
 const FIELD_NAMES = officialFormSchema.keyof().options;
 
@@ -39,8 +38,8 @@ export function OfficialDialog({ official, onClose }: OfficialDialogProps): Reac
       official
         ? editOfficial(connection, official.uid, getOfficialChanges(official, values))
         : addOfficial(connection, values),
-    onSuccess({ uid, name, email }) {
-      showConfirmation(official ? `Saved ${name}` : `Added ${name}. An invitation is on its way to ${email}`);
+    onSuccess({ uid, email }) {
+      showConfirmation(official ? 'Official saved.' : `Official added. An invitation is on its way to ${email}.`);
       onClose();
       if (!official) void navigate({ pathname: `/staff/${uid}`, search });
     },
@@ -60,8 +59,7 @@ export function OfficialDialog({ official, onClose }: OfficialDialogProps): Reac
       subtitle={official?.name ?? 'They get an email, and choose their own password.'}
       submitLabel={official ? 'Save' : 'Add and invite'}
       size={920}
-      canSubmit
-      isSubmitting={isPending}
+      mutation={{ isPending, error: isFieldError ? null : error }}
       hasUnsavedInput={form.formState.isDirty}
       onSubmit={form.handleSubmit((values) => mutate(values, { onError: showFieldErrors }))}
       onClose={onClose}
@@ -73,7 +71,6 @@ export function OfficialDialog({ official, onClose }: OfficialDialogProps): Reac
         </Box>
         {official && <EditWarnings official={official} />}
       </FormProvider>
-      {error && !isFieldError && <StaffErrorNotice error={error} />}
     </FormDialog>
   );
 }

@@ -2,7 +2,6 @@ import { type OfficialFormValues, PERMISSIONS } from '@civic/contract';
 import { Checkbox, Stack } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { getColor } from '../../../ui/cssVariables';
 import { PERMISSION_DETAILS } from '../labels';
 
 const CHECKBOX_STYLES = {
@@ -26,8 +25,6 @@ export function PermissionsField(): ReactElement {
             value={permission}
             label={PERMISSION_DETAILS[permission].label}
             description={PERMISSION_DETAILS[permission].description}
-            radius={5}
-            iconColor={getColor('onPrimary')}
             styles={CHECKBOX_STYLES}
           />
         ))}

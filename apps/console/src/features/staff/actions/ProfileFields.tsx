@@ -1,11 +1,10 @@
 import { type FieldErrorCode, formatWardRanges, type OfficialFormValues, parseFieldErrorCode } from '@civic/contract';
-import { Autocomplete, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { SimpleGrid, Text, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { Controller, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { getFieldErrorMessage } from '../../../ui/errorMessages';
-import selectClasses from '../../../ui/FilterSelect.module.css';
+import { SuggestionField } from '../../../ui/SuggestionField';
 import { useAreas, useCategories } from '../../city/queries';
-import { listDepartments } from '../listDepartments';
 
 /** The form describes another person, so the browser must not offer the administrator's own details. */
 const INPUT_PROPS = { size: 'md', autoComplete: 'off', spellCheck: false };
@@ -21,7 +20,7 @@ const FIELD_ERROR_MESSAGES: Partial<Record<FieldErrorCode, string>> = {
 export function ProfileFields(): ReactElement {
   const { control, register, formState } = useFormContext<OfficialFormValues>();
   const { errors } = formState;
-  const departments = listDepartments(useCategories());
+  const departments = useCategories().map(({ department }) => department);
   const cityWards = formatWardRanges(useAreas().map(({ wardNo }) => wardNo));
 
   function getError(name: keyof OfficialFormValues): string | undefined {
@@ -54,21 +53,7 @@ export function ProfileFields(): ReactElement {
           style={{ gridColumn: 'span 2' }}
           error={getError('email')}
         />
-        <Controller
-          control={control}
-          name="department"
-          render={({ field }) => (
-            <Autocomplete
-              {...INPUT_PROPS}
-              {...field}
-              value={field.value ?? ''}
-              label="Department (optional)"
-              data={departments}
-              classNames={{ option: selectClasses.option }}
-              error={getError('department')}
-            />
-          )}
-        />
+        <SuggestionField control={control} name="department" label="Department (optional)" suggestions={departments} />
         <TextInput
           {...INPUT_PROPS}
           {...register('wardNos')}

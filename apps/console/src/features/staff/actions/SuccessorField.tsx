@@ -1,7 +1,7 @@
 import type { Official } from '@civic/contract';
 import type { ReactElement } from 'react';
 import { SearchSelect } from '../../../ui/FilterSelect';
-import { formatQuantity } from '../../imports/labels';
+import { formatQuantity } from '../../../ui/formatQuantity';
 
 interface SuccessorFieldProps {
   official: Official;
@@ -18,8 +18,6 @@ export function SuccessorField({ official, colleagues, value, onChange }: Succes
   return (
     <SearchSelect
       label="Hand over to"
-      // Mantine sets aria-controls only if the list was mounted before it opened.
-      comboboxProps={{ shadow: 'md', keepMounted: true }}
       data={[
         { value: '', label: 'The unassigned queue, for supervisors to assign' },
         { group: 'Same department', items: peers.map(createOption) },

@@ -3,13 +3,12 @@ import { Button, Group } from '@mantine/core';
 import { ArrowLeftIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
+import { DateFilter } from '../../../ui/DateFilter';
 import { FilterSelect } from '../../../ui/FilterSelect';
 import { Page, ResultsCard } from '../../../ui/Page';
-import { PageTitle } from '../../../ui/PageTitle';
 import { StaleDataNotice } from '../../../ui/StaleDataNotice';
-import { DateFilter } from '../../complaints/queue/DateFilter';
+import { formatUrlFilters, useUrlFilters } from '../../../ui/useUrlFilters';
 import { useAuditLogQuery, useOfficialsQuery } from '../queries';
-import { formatUrlFilters, useUrlFilters } from '../useUrlFilters';
 import { ACTION_DETAILS } from './actionDetails';
 import { AuditResults } from './AuditResults';
 
@@ -17,7 +16,7 @@ const filtersSchema = auditQuerySchema.omit({ cursor: true });
 const ACTION_OPTIONS = AUDIT_ACTIONS.map((value) => ({ value, label: ACTION_DETAILS[value].label }));
 
 export function AuditLogPage(): ReactElement {
-  const { filters, setFilters } = useUrlFilters(filtersSchema);
+  const { filters, changeFilters, resetFilters } = useUrlFilters(filtersSchema);
   const query = useAuditLogQuery(filters);
   const { data: officials = [] } = useOfficialsQuery();
   const filterText = formatUrlFilters(filters);
@@ -38,27 +37,27 @@ export function AuditLogPage(): ReactElement {
         </Button>
       }
     >
-      <PageTitle title="Audit log" />
       <Group gap="sm">
         <FilterSelect
           label="Action"
           resetLabel="All actions"
           options={ACTION_OPTIONS}
           value={filters.action}
-          onChange={(action) => setFilters({ ...filters, action })}
+          onChange={(action) => changeFilters({ action })}
         />
         <FilterSelect
           label="Official"
           resetLabel="All officials"
+          fallbackLabel="One official"
           options={officials.map(({ uid, name, username }) => ({ value: uid, label: `${name} (${username})` }))}
           value={filters.officialUid}
-          onChange={(officialUid) => setFilters({ ...filters, officialUid })}
+          onChange={(officialUid) => changeFilters({ officialUid })}
         />
-        <DateFilter value={filters} onChange={(range) => setFilters({ ...filters, ...range })} />
+        <DateFilter eventLabel="Logged" value={filters} onChange={changeFilters} />
       </Group>
       {query.isRefetchError && <StaleDataNotice query={query} />}
       <ResultsCard key={filterText}>
-        <AuditResults query={query} isFiltered={filterText !== ''} onClearFilters={() => setFilters({})} />
+        <AuditResults query={query} isFiltered={filterText !== ''} onClearFilters={() => resetFilters()} />
       </ResultsCard>
     </Page>
   );

@@ -1,14 +1,13 @@
 import { type AuditEntry, formatCityDateTime } from '@civic/contract';
-import { Anchor, Button, Group, Text, ThemeIcon } from '@mantine/core';
+import { Anchor, Button, Group, Text } from '@mantine/core';
 import { ClockCounterClockwiseIcon } from '@phosphor-icons/react';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useNow } from '../../../services';
-import { DataTable, TableSkeleton } from '../../../ui/DataTable';
 import { EmptyState } from '../../../ui/EmptyState';
-import { ErrorState } from '../../../ui/ErrorState';
-import { NextPageButton } from '../../../ui/NextPageButton';
+import { IconTile } from '../../../ui/IconTile';
+import { QueryTable } from '../../../ui/QueryTable';
+import type { PagedQuery } from '../../../usePagedQuery';
 import { useCategories } from '../../city/queries';
 import { formatPermissions } from '../labels';
 import { useOfficialsQuery } from '../queries';
@@ -23,7 +22,7 @@ const COLUMNS = [
 ];
 
 interface AuditResultsProps {
-  query: UseInfiniteQueryResult<AuditEntry[]>;
+  query: PagedQuery<AuditEntry>;
   isFiltered: boolean;
   onClearFilters: () => void;
 }
@@ -31,45 +30,37 @@ interface AuditResultsProps {
 export function AuditResults({ query, isFiltered, onClearFilters }: AuditResultsProps): ReactElement {
   const context = { now: useNow(), categories: useCategories(), officials: useOfficialsQuery().data ?? [] };
 
-  if (query.isPending) return <TableSkeleton label="Audit log" columns={COLUMNS} />;
-  if (!query.data) return <ErrorState title="Can't load the audit log" error={query.error} onRetry={query.refetch} />;
-  if (query.data.length === 0 && isFiltered) {
-    return (
-      <EmptyState
-        icon={ClockCounterClockwiseIcon}
-        title="No entries match"
-        message="Try other dates, or fewer filters."
-      >
-        <Button variant="light" onClick={onClearFilters}>
-          Show all entries
-        </Button>
-      </EmptyState>
-    );
-  }
-  if (query.data.length === 0) {
-    return (
-      <EmptyState
-        icon={ClockCounterClockwiseIcon}
-        title="Nothing logged yet"
-        message="Entries appear as officials work. Nobody can change or remove them here."
-      />
-    );
-  }
+  const emptyState = isFiltered ? (
+    <EmptyState icon={ClockCounterClockwiseIcon} title="No entries match" message="Try other dates, or fewer filters.">
+      <Button variant="light" onClick={onClearFilters}>
+        Show all entries
+      </Button>
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon={ClockCounterClockwiseIcon}
+      title="Nothing logged yet"
+      message="Entries appear as officials work. Nobody can change or remove them here."
+    />
+  );
 
   return (
-    <>
-      <DataTable label="Audit log" columns={COLUMNS}>
-        {query.data.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} context={context} />
-        ))}
-      </DataTable>
-      <NextPageButton query={query} />
-    </>
+    <QueryTable
+      label="Audit log"
+      columns={COLUMNS}
+      query={query}
+      errorTitle="Can't load the audit log"
+      emptyState={emptyState}
+    >
+      {query.data?.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} context={context} />
+      ))}
+    </QueryTable>
   );
 }
 
 function EntryRow({ entry, context }: { entry: AuditEntry; context: DescriptionContext }): ReactElement {
-  const { label, icon: ActionIcon } = ACTION_DETAILS[entry.action];
+  const { label, icon } = ACTION_DETAILS[entry.action];
   const actor = entry.actorUid && (
     <Anchor component={Link} to={`/staff/${entry.actorUid}`} inherit fw={600}>
       {entry.actorName}
@@ -80,9 +71,7 @@ function EntryRow({ entry, context }: { entry: AuditEntry; context: DescriptionC
     <tr>
       <td>
         <Group wrap="nowrap">
-          <ThemeIcon variant="light" size={34}>
-            <ActionIcon size={18} weight="duotone" />
-          </ThemeIcon>
+          <IconTile icon={icon} size={34} />
           <div style={{ overflowWrap: 'anywhere' }}>
             {actor ?? 'The server’s operator'} {describeAction(entry, context)}.
             {entry.action === 'changePermissions' && (

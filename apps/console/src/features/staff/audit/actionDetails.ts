@@ -35,6 +35,6 @@ export const ACTION_DETAILS: Record<AuditAction, { label: string; icon: Icon }> 
   showFeedPhoto: { label: 'Feed photo shown again', icon: EyeIcon },
   saveCityRecord: { label: 'City data edited', icon: MapPinIcon },
   importCityData: { label: 'City data imported', icon: UploadSimpleIcon },
-  replaceWardBoundaries: { label: 'Ward boundaries replaced', icon: PolygonIcon },
+  replaceWardBoundaries: { label: 'Ward boundaries changed', icon: PolygonIcon },
   retryDeliveries: { label: 'Deliveries retried', icon: ArrowClockwiseIcon },
 };

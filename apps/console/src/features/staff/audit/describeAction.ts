@@ -8,8 +8,10 @@ import {
   STATUS_LABELS,
   type SystemName,
 } from '@civic/contract';
-import { DATASET_LABELS, formatQuantity } from '../../imports/labels';
-import { formatList, formatPermissions, formatWorkload } from '../labels';
+import { formatList } from '../../../ui/formatList';
+import { formatQuantity } from '../../../ui/formatQuantity';
+import { DATASET_LABELS } from '../../imports/labels';
+import { formatPermissions, formatWorkload } from '../labels';
 
 export interface DescriptionContext {
   now: Date;
@@ -75,6 +77,7 @@ export function describeAction(entry: AuditEntry, context: DescriptionContext): 
     case 'importCityData':
       return describeImport(details);
     case 'replaceWardBoundaries':
+      if (details.wardCount === 0) return 'removed the ward boundaries';
       return `uploaded the boundaries of ${formatQuantity(details.wardCount, 'ward')}`;
     case 'retryDeliveries':
       return `retried the delivery of ${formatQuantity(details.deliveryCount, DELIVERY_NOUNS[details.system] ?? 'request')}`;

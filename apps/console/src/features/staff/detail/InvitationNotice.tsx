@@ -1,16 +1,15 @@
 import { INVITATION_TTL_DAYS, type Official, resendInvitation } from '@civic/contract';
-import { Button } from '@mantine/core';
 import { EnvelopeSimpleIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
-import { Notice } from '../../../ui/Notice';
+import { Notice, NoticeButton } from '../../../ui/Notice';
+import { SaveErrorNotice } from '../../../ui/SaveErrorNotice';
 import { showConfirmation } from '../../../ui/showConfirmation';
-import { StaffErrorNotice } from '../actions/StaffErrorNotice';
 import { useOfficialMutation } from '../queries';
 
 export function InvitationNotice({ official }: { official: Official }): ReactElement {
   const { mutate, isPending, error } = useOfficialMutation({
     sendChange: (connection) => resendInvitation(connection, official.uid),
-    onSuccess: ({ email }) => showConfirmation(`A new invitation is on its way to ${email}`),
+    onSuccess: ({ email }) => showConfirmation(`A new invitation is on its way to ${email}.`),
   });
 
   return (
@@ -20,11 +19,11 @@ export function InvitationNotice({ official }: { official: Official }): ReactEle
           The invitation’s code works for {INVITATION_TTL_DAYS} days. “Forgot password?” in the app or the console mails
           a new one on any day.
         </div>
-        <Button variant="default" size="xs" mt="sm" loading={isPending} onClick={() => mutate()}>
+        <NoticeButton mt="sm" loading={isPending} onClick={() => mutate()}>
           Send invitation again
-        </Button>
+        </NoticeButton>
       </Notice>
-      {error && <StaffErrorNotice error={error} />}
+      {error && <SaveErrorNotice error={error} />}
     </>
   );
 }

@@ -1,14 +1,14 @@
 import { formatCityDate, formatMobile, formatWardRanges, hasPermission, type Official } from '@civic/contract';
 import { Anchor, Group, Text, Title } from '@mantine/core';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useNow } from '../../../services';
+import { PropertyList } from '../../../ui/PropertyList';
 import { useOfficial } from '../../session/officialContext';
 import { IconList } from '../IconList';
 import { formatWorkload, PERMISSION_DETAILS } from '../labels';
 import { StateBadge } from '../StateBadge';
 import { InvitationNotice } from './InvitationNotice';
-import classes from './OfficialDetails.module.css';
 
 export function OfficialDetails({ official }: { official: Official }): ReactElement {
   const { uid, state, mobile, permissions, openTaskCount } = official;
@@ -40,14 +40,7 @@ export function OfficialDetails({ official }: { official: Official }): ReactElem
         </Anchor>
       </Group>
       {state === 'invited' && <InvitationNotice official={official} />}
-      <dl className={classes.facts}>
-        {Object.entries(facts).map(([label, value]) => (
-          <Fragment key={label}>
-            <dt>{label}</dt>
-            <dd>{value || 'None'}</dd>
-          </Fragment>
-        ))}
-      </dl>
+      <PropertyList properties={Object.entries(facts)} />
       <Title order={3}>Permissions</Title>
       {permissions.length > 0 ? (
         <IconList items={permissions.map((permission) => PERMISSION_DETAILS[permission])} />

@@ -1,11 +1,10 @@
 import type { Official } from '@civic/contract';
-import { Button, Text, Title } from '@mantine/core';
-import { MagnifyingGlassIcon } from '@phosphor-icons/react';
+import { Button } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../../ui/EmptyState';
 import { ErrorState } from '../../../ui/ErrorState';
 import { ListSkeleton } from '../../../ui/ListSkeleton';
-import { SidePanel } from '../../../ui/SidePanel';
+import { NotFoundState } from '../../../ui/NotFoundState';
+import { PanelHeading, SidePanel } from '../../../ui/SidePanel';
 import { useOfficialsQuery } from '../queries';
 import { OfficialDetails } from './OfficialDetails';
 
@@ -29,23 +28,10 @@ export function OfficialPanel({ uid, onOpenDialog, onClose }: OfficialPanelProps
     if (query.isFetching) return <ListSkeleton label="Loading the official" rowCount={4} />;
     if (query.isError)
       return <ErrorState title="Can't load the official" error={query.error} onRetry={query.refetch} />;
-    return (
-      <EmptyState icon={MagnifyingGlassIcon} title="Official not found" message="The link may be wrong.">
-        <Button variant="light" onClick={onClose}>
-          Back to the list
-        </Button>
-      </EmptyState>
-    );
+    return <NotFoundState title="Official not found" onBack={onClose} />;
   }
 
-  const header = official && (
-    <>
-      <Text size="sm" c="dimmed">
-        {official.designation}
-      </Text>
-      <Title order={2}>{official.name}</Title>
-    </>
-  );
+  const header = official && <PanelHeading caption={official.designation} title={official.name} />;
   const footer = official && (
     <>
       <Button

@@ -4,9 +4,10 @@ import { UsersIcon } from '@phosphor-icons/react';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useLocation } from 'react-router';
-import { DataTable, RowLink, TableSkeleton } from '../../../ui/DataTable';
+import { RowLink } from '../../../ui/DataTable';
 import { EmptyState } from '../../../ui/EmptyState';
-import { ErrorState } from '../../../ui/ErrorState';
+import { formatCount } from '../../../ui/formatQuantity';
+import { QueryTable } from '../../../ui/QueryTable';
 import { useOfficial } from '../../session/officialContext';
 import { PERMISSION_DETAILS } from '../labels';
 import { StateBadge } from '../StateBadge';
@@ -29,30 +30,26 @@ const EMPTY_CELL = (
 );
 
 export function StaffResults({ query }: { query: UseQueryResult<Official[]> }): ReactElement {
-  const { filters, setFilters } = useStaffFilters();
-  if (query.isPending) return <TableSkeleton label="Staff" columns={COLUMNS} />;
-  if (!query.data) return <ErrorState title="Can't load the staff" error={query.error} onRetry={query.refetch} />;
+  const { filters, resetFilters } = useStaffFilters();
+  const officials = query.data && filterOfficials(query.data, filters);
+  const emptyState = (
+    <EmptyState
+      icon={UsersIcon}
+      title="No officials match"
+      message="Try another name, username or number, or fewer filters."
+    >
+      <Button variant="light" onClick={() => resetFilters()}>
+        Show all staff
+      </Button>
+    </EmptyState>
+  );
 
-  const officials = filterOfficials(query.data, filters);
-  if (officials.length === 0) {
-    return (
-      <EmptyState
-        icon={UsersIcon}
-        title="No officials match"
-        message="Try another name, username or number, or fewer filters."
-      >
-        <Button variant="light" onClick={() => setFilters({})}>
-          Show all staff
-        </Button>
-      </EmptyState>
-    );
-  }
   return (
-    <DataTable label="Staff" columns={COLUMNS}>
-      {officials.map((official) => (
+    <QueryTable label="Staff" columns={COLUMNS} query={query} errorTitle="Can't load the staff" emptyState={emptyState}>
+      {officials?.map((official) => (
         <OfficialRow key={official.uid} official={official} />
       ))}
-    </DataTable>
+    </QueryTable>
   );
 }
 
@@ -73,7 +70,7 @@ function OfficialRow({ official }: { official: Official }): ReactElement {
       <td className={classes.department}>{department ?? EMPTY_CELL}</td>
       <td className={classes.wards}>{formatWardRanges(wardNos) || EMPTY_CELL}</td>
       <td className={classes.permissions}>{summarizePermissions(permissions) || EMPTY_CELL}</td>
-      <td>{openTaskCount.toLocaleString('en-IN')}</td>
+      <td>{formatCount(openTaskCount)}</td>
       <td>
         <StateBadge state={state} />
       </td>

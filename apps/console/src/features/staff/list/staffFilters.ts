@@ -1,6 +1,7 @@
 import { mobileSchema, type Official, officialStateSchema, PERMISSIONS, queueQuerySchema } from '@civic/contract';
 import * as z from 'zod';
-import { type UrlFilters, useUrlFilters } from '../useUrlFilters';
+import { matchesSearch } from '../../../ui/matchesSearch';
+import { type UrlFilters, useUrlFilters } from '../../../ui/useUrlFilters';
 
 const staffFiltersSchema = queueQuerySchema.pick({ search: true, wardNo: true }).extend({
   state: officialStateSchema.optional(),
@@ -26,9 +27,7 @@ export function filterOfficials(officials: Official[], filters: StaffFilters): O
   );
 }
 
-/** Every term must occur. Full stops separate terms, so "S.Naidu" finds "S. Naidu". */
 function isSearchMatch({ name, username, email, mobile, designation, department }: Official, search: string): boolean {
-  const searchableText = [name, username, email, mobile, designation, department].join(' ').toLowerCase();
-  const terms = (mobileSchema.safeParse(search).data ?? search).toLowerCase().split(/[\s.]+/);
-  return terms.every((term) => searchableText.includes(term));
+  const fields = [name, username, email, mobile, designation, department];
+  return matchesSearch(fields, mobileSchema.safeParse(search).data ?? search);
 }

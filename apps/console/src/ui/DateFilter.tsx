@@ -1,17 +1,14 @@
-import {
-  addCityDays,
-  formatCityDate,
-  formatCityIsoDate,
-  isOrderedDateRange,
-  parseCityIsoDate,
-  type QueueFilters,
-} from '@civic/contract';
+import { addCityDays, formatCityDate, formatCityIsoDate, isOrderedDateRange, parseCityIsoDate } from '@civic/contract';
 import { Button, Group, Input, Popover, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { type ReactElement, type SyntheticEvent, useState } from 'react';
-import { useNow } from '../../../services';
-import { FilterButton } from '../../../ui/FilterSelect';
+import { useNow } from '../services';
+import { FilterButton } from './FilterSelect';
 
-type DateRange = Pick<QueueFilters, 'from' | 'to'>;
+/** The city's calendar days, as YYYY-MM-DD. Both are included. */
+interface DateRange {
+  from?: string;
+  to?: string;
+}
 
 /** Without a maximum, a date field accepts years of six digits. */
 const MAX_DATE = '9999-12-31';
@@ -22,11 +19,13 @@ const PRESETS = [
 ];
 
 interface DateFilterProps {
+  /** What happened on those days. Example: "Registered". */
+  eventLabel: string;
   value: DateRange;
   onChange: (range: DateRange) => void;
 }
 
-export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
+export function DateFilter({ eventLabel, value, onChange }: DateFilterProps): ReactElement {
   const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -41,13 +40,13 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
         <FilterButton label="Date" valueLabel={formatDateRange(value, now)} onClick={() => setIsOpen(!isOpen)} />
       </Popover.Target>
       <Popover.Dropdown p="lg">
-        <DateRangeForm value={value} onChange={applyRange} />
+        <DateRangeForm eventLabel={eventLabel} value={value} onChange={applyRange} />
       </Popover.Dropdown>
     </Popover>
   );
 }
 
-function DateRangeForm({ value, onChange }: DateFilterProps): ReactElement {
+function DateRangeForm({ eventLabel, value, onChange }: DateFilterProps): ReactElement {
   const now = useNow();
   const [from, setFrom] = useState(value.from);
   const [to, setTo] = useState(value.to);
@@ -80,14 +79,14 @@ function DateRangeForm({ value, onChange }: DateFilterProps): ReactElement {
       <SimpleGrid cols={2} spacing="sm">
         <TextInput
           type="date"
-          label="Registered from"
+          label={`${eventLabel} from`}
           max={MAX_DATE}
           defaultValue={from}
           onChange={(event) => setFrom(event.currentTarget.value || undefined)}
         />
         <TextInput
           type="date"
-          label="Registered to"
+          label={`${eventLabel} to`}
           max={MAX_DATE}
           defaultValue={to}
           error={hasSubmitted && !isValid}

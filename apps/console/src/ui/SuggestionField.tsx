@@ -1,9 +1,9 @@
 import { Autocomplete, type AutocompleteProps } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { getFieldErrorMessage } from '../../../ui/errorMessages';
-import selectClasses from '../../../ui/FilterSelect.module.css';
-import { type FieldProps } from './TextField';
+import { getFieldErrorMessage } from './errorMessages';
+import selectClasses from './FilterSelect.module.css';
+import type { FieldProps } from './TextField';
 
 const MAX_SUGGESTION_COUNT = 8;
 

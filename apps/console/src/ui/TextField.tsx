@@ -1,7 +1,7 @@
 import { TextInput, type TextInputProps } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { type FieldValues, type Path, useController, type UseControllerProps } from 'react-hook-form';
-import { getFieldErrorMessage } from '../../../ui/errorMessages';
+import { getFieldErrorMessage } from './errorMessages';
 
 export type FieldProps<Values extends FieldValues, Output> = Required<
   Pick<UseControllerProps<Values, Path<Values>, Output>, 'control' | 'name'>

@@ -2,10 +2,6 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: var(--mantine-spacing-lg);
-  min-width: 0;
-  margin: 0;
-  padding: 0;
-  border: none;
 
   /* Keeps a focused control clear of the footer. */
   * {
@@ -13,14 +9,14 @@
   }
 }
 
-/* Stays in view while a long preview scrolls. */
+/* Stays in view while a long form scrolls. */
 .footer {
   position: sticky;
   z-index: 3;
   bottom: 0;
   display: grid;
   gap: var(--mantine-spacing-md);
-  margin: var(--mantine-spacing-lg) calc(-1 * var(--mantine-spacing-xl)) calc(-1 * var(--mantine-spacing-xl));
+  margin: var(--mantine-spacing-xl) calc(-1 * var(--mantine-spacing-xl)) calc(-1 * var(--mantine-spacing-xl));
   padding: var(--mantine-spacing-lg) var(--mantine-spacing-xl);
   border-top: 1px solid var(--color-border);
   background: var(--color-surface);

@@ -1,7 +1,3 @@
-.title {
-  overflow-wrap: anywhere;
-}
-
 .properties {
   margin: 0;
 

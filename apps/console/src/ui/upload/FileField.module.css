@@ -19,11 +19,3 @@
     background: var(--color-primaryTint);
   }
 }
-
-.tile {
-  display: flex;
-  padding: 9px;
-  border-radius: var(--mantine-radius-md);
-  background: var(--color-primaryTint);
-  color: var(--color-primary);
-}

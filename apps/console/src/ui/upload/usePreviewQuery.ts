@@ -1,6 +1,6 @@
 import type { Connection } from '@civic/contract';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useServices } from '../../../services';
+import { useServices } from '../../services';
 import type { SelectedFile } from './FileField';
 
 /** Previews `file` again whenever `choices` change. Meanwhile the same file's last preview stays in view. */

@@ -1,9 +1,10 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '@civic/contract';
 import { Button, FileButton, Text } from '@mantine/core';
-import { randomId } from '@mantine/hooks';
+import { randomId, useWindowEvent } from '@mantine/hooks';
 import { FileArrowUpIcon, FileTextIcon } from '@phosphor-icons/react';
-import { type DragEvent, type ReactElement, useRef, useState } from 'react';
-import { Notice } from '../../../ui/Notice';
+import { type ReactElement, useRef, useState } from 'react';
+import { IconTile } from '../IconTile';
+import { Notice } from '../Notice';
 import classes from './FileField.module.css';
 
 export interface SelectedFile {
@@ -18,18 +19,18 @@ interface FileFieldProps {
   accept: string;
   /** Names the formats and limits. */
   hint: string;
+  isDisabled: boolean;
   value: SelectedFile | undefined;
   onChange: (file: SelectedFile) => void;
 }
 
-export function FileField({ accept, hint, value, onChange }: FileFieldProps): ReactElement {
+export function FileField({ accept, hint, isDisabled, value, onChange }: FileFieldProps): ReactElement {
   const resetInputRef = useRef<() => void>(null);
   const [isDragging, setIsDragging] = useState(false);
   const [refusal, setRefusal] = useState<{ title: string; message: string }>();
-  const TileIcon = value ? FileTextIcon : FileArrowUpIcon;
 
   async function selectFile(file: File | null | undefined): Promise<void> {
-    if (!file) return;
+    if (!file || isDisabled) return;
     // A file input fires no change event when the file that it already holds is chosen again.
     resetInputRef.current?.();
     if (file.size > MAX_IMPORT_BYTES) {
@@ -49,22 +50,18 @@ export function FileField({ accept, hint, value, onChange }: FileFieldProps): Re
   function handleDrag(event: DragEvent): void {
     event.preventDefault();
     setIsDragging(event.type === 'dragover');
-    if (event.type === 'drop') void selectFile(event.dataTransfer.files[0]);
+    if (event.type === 'drop') void selectFile(event.dataTransfer?.files[0]);
   }
+
+  // The whole window takes the drop: the browser would otherwise open a file that misses the field.
+  useWindowEvent('dragover', handleDrag);
+  useWindowEvent('dragleave', handleDrag);
+  useWindowEvent('drop', handleDrag);
 
   return (
     <>
-      <div
-        className={classes.dropArea}
-        data-empty={!value}
-        data-dragging={isDragging}
-        onDragOver={handleDrag}
-        onDragLeave={handleDrag}
-        onDrop={handleDrag}
-      >
-        <span className={classes.tile}>
-          <TileIcon size={value ? 22 : 30} weight="duotone" />
-        </span>
+      <div className={classes.dropArea} data-empty={!value} data-dragging={isDragging}>
+        <IconTile icon={value ? FileTextIcon : FileArrowUpIcon} size={value ? 40 : 48} />
         {value ? (
           <Text fw={600} flex={1} truncate>
             {value.name}
@@ -79,7 +76,13 @@ export function FileField({ accept, hint, value, onChange }: FileFieldProps): Re
         )}
         <FileButton accept={accept} resetRef={resetInputRef} onChange={(file) => void selectFile(file)}>
           {(buttonProps) => (
-            <Button {...buttonProps} data-autofocus variant={value ? 'light' : 'filled'} size={value ? 'sm' : 'md'}>
+            <Button
+              {...buttonProps}
+              data-autofocus
+              variant={value ? 'light' : 'filled'}
+              size={value ? 'sm' : 'md'}
+              disabled={isDisabled}
+            >
               {value ? 'Change file' : 'Choose file'}
             </Button>
           )}

@@ -1,3 +1,7 @@
+.column {
+  width: 42px;
+}
+
 .target {
   position: relative;
   z-index: 1;

@@ -1,10 +1,9 @@
 import { hasErrorCode } from '@civic/contract';
-import { Button } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../../ui/errorMessages';
-import { ListSkeleton } from '../../../ui/ListSkeleton';
-import { Notice } from '../../../ui/Notice';
+import { getErrorMessage } from '../errorMessages';
+import { ListSkeleton } from '../ListSkeleton';
+import { Notice, NoticeButton } from '../Notice';
 
 /** Replaces a preview that is loading or has failed. */
 export function PreviewPlaceholder({ query }: { query: UseQueryResult }): ReactElement {
@@ -17,11 +16,7 @@ export function PreviewPlaceholder({ query }: { query: UseQueryResult }): ReactE
       </Notice>
     );
   }
-  const retryButton = (
-    <Button variant="default" size="xs" onClick={() => void query.refetch()}>
-      Retry
-    </Button>
-  );
+  const retryButton = <NoticeButton onClick={() => void query.refetch()}>Retry</NoticeButton>;
   return (
     <Notice tone="danger" title="Can't check the file" action={retryButton}>
       {getErrorMessage(error)}

@@ -1,4 +1,0 @@
-import type { RouteObject } from 'react-router';
-import { OverviewPage } from './OverviewPage';
-
-export const overviewRoutes: RouteObject[] = [{ path: 'overview', Component: OverviewPage }];
