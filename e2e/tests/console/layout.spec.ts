@@ -64,6 +64,14 @@ test('fits the queue and the panel into 1024 px', async ({ page, serverUrl }) =>
   await expect(getPanel(page)).toBeInViewport({ ratio: 0.99 });
 });
 
+test("fits an administrator's sidebar into the browser window of a 1024 × 768 screen", async ({ page, serverUrl }) => {
+  await page.setViewportSize({ width: 1024, height: 620 });
+
+  await signInToConsole(page, serverUrl, 'admin');
+
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeInViewport({ ratio: 0.99 });
+});
+
 test('logs no error, warning or policy violation while a complaint is handled', async ({ page, serverUrl }) => {
   await openNewIssue(page, serverUrl, { photoNames: ['binFull'] });
   const messages = [];

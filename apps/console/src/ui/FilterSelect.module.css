@@ -31,6 +31,6 @@
 }
 
 .options {
-  max-height: 320px;
+  max-height: min(320px, 32dvh);
   overflow-y: auto;
 }

@@ -1,14 +1,10 @@
 import { Input, Select, type SelectProps } from '@mantine/core';
 import { useForceUpdate } from '@mantine/hooks';
-import { CaretDownIcon } from '@phosphor-icons/react';
 import type { ComponentProps, KeyboardEvent, ReactElement } from 'react';
-import { getColor } from './cssVariables';
 import classes from './FilterSelect.module.css';
+import { CARET } from './theme';
 
-const CARET_PROPS = {
-  rightSection: <CaretDownIcon size={14} weight="bold" color={getColor('text')} />,
-  rightSectionWidth: 'clamp(26px, 5cqi, 34px)',
-};
+const CARET_PROPS = { rightSection: CARET, rightSectionWidth: 'clamp(26px, 5cqi, 34px)' };
 
 const OPTION_CLASSES = { options: classes.options, option: classes.option };
 

@@ -15,4 +15,9 @@
   box-shadow: 0 1px 3px var(--color-shadow);
   /* Keeps a focused row clear of the sticky table header. */
   scroll-padding-block: 56px 32px;
+
+  /* An empty or error state fills the page. */
+  &:not(:has(table)) {
+    flex: 1;
+  }
 }

@@ -19,10 +19,17 @@ export function Page({ title, documentTitle = title, description, actions, panel
     <Flex h="100%">
       {documentTitle && <PageTitle title={documentTitle} />}
       <div className={classes.content}>
-        <Group justify="space-between" align={description ? 'flex-start' : 'center'} wrap="nowrap" gap="lg">
+        <Group justify="space-between" align="flex-start" wrap="nowrap" gap="lg">
           <div>
-            <Title order={1}>{title}</Title>
-            {description && <Text c="dimmed">{description}</Text>}
+            {/* As tall as a button, so that the title is at the same height on every page. */}
+            <Title order={1} lh="42px">
+              {title}
+            </Title>
+            {description && (
+              <Text c="dimmed" mt={-4}>
+                {description}
+              </Text>
+            )}
           </div>
           <Group justify="flex-end" wrap="nowrap" gap="sm" flex={1}>
             {actions}

@@ -20,7 +20,6 @@ export function TextField<Values extends FieldValues, Output>({
       {...field}
       autoComplete="off"
       inputWrapperOrder={['label', 'input', error ? 'error' : 'description']}
-      descriptionProps={{ mt: 'xs', fz: 'sm' }}
       error={error}
       {...inputProps}
     />

@@ -20,6 +20,7 @@ function createColorVariables(colors: Colors): Record<string, string> {
     '--mantine-color-anchor': colors.primary,
     '--mantine-color-body': colors.surface,
     '--mantine-color-dimmed': colors.textMuted,
+    '--mantine-color-disabled': colors.border,
     '--mantine-color-error': colors.danger,
     '--mantine-color-placeholder': colors.textMuted,
     '--mantine-color-text': colors.text,

@@ -13,6 +13,14 @@ body {
   background: var(--color-background);
 }
 
+::selection {
+  background: color-mix(in srgb, var(--color-primary) 26%, transparent);
+}
+
+input {
+  text-overflow: ellipsis;
+}
+
 #root {
   height: 100dvh;
 }

@@ -40,7 +40,8 @@ interface BaseMapProps {
   className: string | undefined;
   initialCenter?: Coordinates;
   initialZoom: number;
-  /** Labels keep clear of it. */
+  /** Labels keep clear of these, and of `pinPosition`. */
+  markerPositions?: Coordinates[];
   pinPosition?: Coordinates;
   /** Draws a pin at `pinPosition`. */
   pinIcon?: Icon;
@@ -55,7 +56,7 @@ interface BaseMapProps {
 /** The city's areas and shoreline, under the street tiles if any are configured, and its wards. */
 export function BaseMap(props: BaseMapProps): ReactElement {
   const { className, initialCenter = CITY_CENTER, initialZoom, zoomSnap = 1, children } = props;
-  const { pinPosition, pinIcon: PinIcon, highlightedArea, featuredWards } = props;
+  const { markerPositions = [], pinPosition, pinIcon: PinIcon, highlightedArea, featuredWards } = props;
   const config = useCityConfig();
   const areas = useAreas();
   const savedWards = useWards();
@@ -108,6 +109,7 @@ export function BaseMap(props: BaseMapProps): ReactElement {
       <MapLabels
         wards={wards}
         pinPosition={pinPosition}
+        markerPositions={pinPosition ? [pinPosition, ...markerPositions] : markerPositions}
         hasWardPriority={featuredWards !== undefined}
         areaZIndex={SCHEMATIC_Z_INDEX + 3}
         wardZIndex={ABOVE_TILES_Z_INDEX + 1}

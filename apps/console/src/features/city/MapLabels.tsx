@@ -27,7 +27,9 @@ const FOOTER_HEIGHT_PX = 20;
 
 interface MapLabelsProps {
   wards: WardOutline[];
+  /** The areas nearest to it are named first. */
   pinPosition: Coordinates | undefined;
+  markerPositions: Coordinates[];
   /** Whether a ward's number wins over an area's name where only one fits. */
   hasWardPriority: boolean;
   areaZIndex: number;
@@ -45,6 +47,7 @@ interface Label {
 export function MapLabels({
   wards,
   pinPosition,
+  markerPositions,
   hasWardPriority,
   areaZIndex,
   wardZIndex,
@@ -57,7 +60,7 @@ export function MapLabels({
   const labels = selectVisibleLabels(
     map,
     hasWardPriority ? [...wardLabels, ...areaLabels] : [...areaLabels, ...wardLabels],
-    pinPosition,
+    markerPositions,
   );
 
   function renderLabels(kind: Label['kind'], className: string | undefined): ReactElement[] {
@@ -101,10 +104,10 @@ function createWardLabel(map: LeafletMap, wardNo: number, { lat, west, east }: W
 }
 
 /** Selects, in order, the labels that are in view and overlap nothing. */
-function selectVisibleLabels(map: LeafletMap, labels: Label[], pinPosition: Coordinates | undefined): Label[] {
+function selectVisibleLabels(map: LeafletMap, labels: Label[], markerPositions: Coordinates[]): Label[] {
   const viewport = bounds([0, 0], map.getSize().subtract([0, FOOTER_HEIGHT_PX]));
-  const occupiedBoxes = [ZOOM_CONTROL_BOX];
-  if (pinPosition) occupiedBoxes.push(createBox(map, pinPosition, PIN_SIZE_PX, PIN_SIZE_PX));
+  const markerBoxes = markerPositions.map((position) => createBox(map, position, PIN_SIZE_PX, PIN_SIZE_PX));
+  const occupiedBoxes = [ZOOM_CONTROL_BOX, ...markerBoxes];
   const visibleLabels: Label[] = [];
   for (const label of labels) {
     if (!viewport.contains(label.box) || occupiedBoxes.some((box) => box.overlaps(label.box))) continue;

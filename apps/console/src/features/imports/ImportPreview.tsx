@@ -38,6 +38,11 @@ export function ImportPreview({ dataset, preview, choices, isDisabled, onChange 
           <RowCounts preview={preview} />
         )}
         {preview.invalidCount > 0 && <RowErrors preview={preview} />}
+        {skippedRows.length > 0 && (
+          <Notice tone="neutral" icon={InfoIcon} title="Totals, notes and extra headings are left out">
+            {formatShortList(skippedRows.map(({ rowNumber, text }) => `“${text}” (row ${rowNumber})`))}
+          </Notice>
+        )}
         {sheet !== null && (
           <ColumnMatches
             dataset={dataset}
@@ -47,11 +52,6 @@ export function ImportPreview({ dataset, preview, choices, isDisabled, onChange 
               onChange({ ...choices, mapping: { ...choices.mapping, [fieldName]: columnName } })
             }
           />
-        )}
-        {skippedRows.length > 0 && (
-          <Notice tone="neutral" icon={InfoIcon} title="Totals, notes and extra headings are left out">
-            {formatShortList(skippedRows.map(({ rowNumber, text }) => `“${text}” (row ${rowNumber})`))}
-          </Notice>
         )}
       </Stack>
     </Fieldset>

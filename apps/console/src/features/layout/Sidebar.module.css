@@ -25,7 +25,8 @@
   display: flex;
   align-items: center;
   gap: var(--mantine-spacing-md);
-  min-height: 42px;
+  /* Shrinks so that an administrator's items fit the browser window of a 768 px screen. */
+  min-height: clamp(32px, (100dvh - 204px) / 12, 42px);
   padding: 0 var(--mantine-spacing-md);
   border-radius: var(--mantine-radius-md);
   color: inherit;

@@ -30,7 +30,7 @@ export function Card<View extends string>(props: CardProps<View>): ReactElement 
           onChange={onViewChange}
         />
       </Group>
-      {children}
+      <div>{children}</div>
     </section>
   );
 }

@@ -44,7 +44,7 @@ function describePeriod(overview: Overview | undefined, now: Date): string {
 function OverviewContent({ query }: { query: UseQueryResult<Overview> }): ReactElement {
   if (query.isPending) {
     return (
-      <div role="status" aria-label="Loading the overview">
+      <div role="status" aria-label="Loading the overview" style={{ overflow: 'hidden' }}>
         <FigureCardsSkeleton />
         <Skeleton height={300} mt={14} radius="md" />
       </div>

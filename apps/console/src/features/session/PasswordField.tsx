@@ -9,7 +9,6 @@ export function PasswordField(props: ComponentProps<typeof PasswordInput>): Reac
       visibilityToggleFocusable
       visibilityToggleIcon={VisibilityIcon}
       visibilityToggleButtonProps={{ 'aria-label': 'Show password' }}
-      descriptionProps={{ mb: 'xs' }}
       errorProps={{ role: 'alert' }}
       {...props}
     />

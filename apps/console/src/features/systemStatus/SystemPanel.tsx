@@ -46,7 +46,7 @@ export function SystemPanel({ status, onClose }: { status: SystemStatus; onClose
         ]}
       />
       {lastFailure && (
-        <Code block flex="none" p="sm" bg={getColor('surfaceMuted')} style={{ whiteSpace: 'pre-wrap' }}>
+        <Code block flex="none" p="md" bdrs="md" bg={getColor('surfaceMuted')} style={{ whiteSpace: 'pre-wrap' }}>
           {lastFailure.detail}
         </Code>
       )}

@@ -16,7 +16,7 @@ import classes from './SystemTable.module.css';
 
 const COLUMNS = [
   { header: 'System' },
-  { header: 'State', className: classes.state },
+  { header: 'Status', className: classes.state },
   { header: 'Last success', className: classes.lastSuccess },
   { header: 'Last failure', className: classes.lastFailure },
   { header: 'Backlog', className: classes.deliveries },

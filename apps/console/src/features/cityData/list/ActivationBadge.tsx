@@ -1,10 +1,10 @@
-import { CheckIcon, EyeSlashIcon } from '@phosphor-icons/react';
+import { CheckCircleIcon, EyeSlashIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { ToneBadge } from '../../../ui/ToneBadge';
 
 export function ActivationBadge({ active }: { active: boolean }): ReactElement {
   return active ? (
-    <ToneBadge tone="success" icon={CheckIcon} label="Active" />
+    <ToneBadge tone="success" icon={CheckCircleIcon} label="Active" />
   ) : (
     <ToneBadge tone="neutral" icon={EyeSlashIcon} label="Inactive" />
   );

@@ -1,5 +1,5 @@
 import type { CityRecord } from '@civic/contract';
-import { Group, Text } from '@mantine/core';
+import { Box, Group, Text } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
 import { FilterSelect } from '../../../ui/FilterSelect';
 import { SearchField } from '../../../ui/SearchField';
@@ -23,7 +23,9 @@ export function RecordFilters<Row extends CityRecord, Input>({
 
   return (
     <Group gap="sm">
-      <SearchField label={searchLabel} value={filters.search} onChange={(search) => changeFilters({ search })} />
+      <Box flex="100 1 200px" maw={320}>
+        <SearchField label={searchLabel} value={filters.search} onChange={(search) => changeFilters({ search })} />
+      </Box>
       <Text aria-live="polite" c="dimmed" flex="auto" pl="xs">
         {totalCount !== undefined && formatQuantity(totalCount, noun, pluralNoun)}
       </Text>

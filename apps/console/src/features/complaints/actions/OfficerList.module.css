@@ -3,6 +3,15 @@
   display: grid;
   height: min(380px, 44dvh);
   overflow-y: auto;
+
+  /* The rows scroll under the dialog's footer. */
+  &:last-child {
+    margin-bottom: calc(-1 * var(--mantine-spacing-xl));
+  }
+
+  & :is(label, input) {
+    scroll-margin-block: 20px;
+  }
 }
 
 .officer {

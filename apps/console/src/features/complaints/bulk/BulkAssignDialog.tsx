@@ -42,7 +42,7 @@ export function BulkAssignDialog({ complaints, onAssigned, onClose }: BulkAssign
       submitLabel={assignments.length > 0 ? `Assign ${formatQuantity(assignments.length, 'complaint')}` : 'Assign'}
       canSubmit={assignments.length > 0}
       mutation={mutation}
-      errorMessage={`${getErrorMessage(mutation.error)} Trying again assigns nothing twice.`}
+      errorMessage={`${getErrorMessage(mutation.error)} Nothing is assigned twice.`}
       hasUnsavedInput={plan.hasRowChoices}
       onSubmit={mutation.mutate}
       onClose={onClose}

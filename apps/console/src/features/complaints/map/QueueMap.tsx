@@ -33,7 +33,12 @@ export function QueueMap({ filters, selectedId, onAction }: QueueMapProps): Reac
 
   return (
     <div role="group" aria-label="Map of complaints" className={classes.frame}>
-      <BaseMap className={classes.map} initialZoom={INITIAL_ZOOM} pinPosition={selectedCluster}>
+      <BaseMap
+        className={classes.map}
+        initialZoom={INITIAL_ZOOM}
+        markerPositions={query.data}
+        pinPosition={selectedCluster}
+      >
         <ViewportController clusters={query.data} selectedPosition={selectedCluster} onChange={setViewport} />
         {query.data?.map((cluster) =>
           cluster.complaintCount === 1 ? (

@@ -1,5 +1,5 @@
 import { formatCityDate, isOverdue, type StaffComplaintSummary } from '@civic/contract';
-import { Text, UnstyledButton } from '@mantine/core';
+import { Box, Text, UnstyledButton } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useLocation } from 'react-router';
 import { useNow } from '../../../services';
@@ -60,7 +60,16 @@ export function QueueRow({ complaint, selection, onAction }: QueueRowProps): Rea
 
 function DueTime({ complaint }: { complaint: StaffComplaintSummary }): ReactElement {
   const now = useNow();
-  if (complaint.resolvedAt) return <Text c="dimmed">Done {formatCityDate(complaint.resolvedAt, now, 'en')}</Text>;
+  if (complaint.resolvedAt) {
+    return (
+      <Text c="dimmed" inherit>
+        Done{' '}
+        <Box component="span" display="inline-block">
+          {formatCityDate(complaint.resolvedAt, now, 'en')}
+        </Box>
+      </Text>
+    );
+  }
   return (
     <span className={isOverdue(complaint, now) ? classes.overdue : undefined}>
       {formatDueTime(complaint.dueAt, now)}

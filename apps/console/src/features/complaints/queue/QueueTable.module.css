@@ -25,6 +25,10 @@
   .officer {
     display: none;
   }
+
+  .due {
+    width: 90px;
+  }
 }
 
 .assign {

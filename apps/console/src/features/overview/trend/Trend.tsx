@@ -1,16 +1,13 @@
 import type { Overview } from '@civic/contract';
-import { Box, Skeleton } from '@mantine/core';
+import { Box, Button, Skeleton } from '@mantine/core';
 import { ChartBarIcon } from '@phosphor-icons/react';
 import { lazy, type ReactElement, Suspense } from 'react';
 import { EmptyState } from '../../../ui/EmptyState';
 import { formatCount } from '../../../ui/formatQuantity';
-import { Notice, NoticeButton } from '../../../ui/Notice';
 import { Card } from '../Card';
 import { useOverviewFilters } from '../overviewFilters';
-import { buildTrendViewProps, type TrendViewProps } from './trendRows';
+import { buildTrendViewProps, CHART_HEIGHT_PX, type TrendViewProps } from './trendRows';
 import { TrendTable } from './TrendTable';
-
-const CHART_HEIGHT_PX = 270;
 
 // The chart library is large and no other page uses it.
 const TrendChart = lazy<(props: TrendViewProps) => ReactElement>(() =>
@@ -46,8 +43,8 @@ function TrendContent({ overview, isTable }: { overview: Overview; isTable: bool
   const viewProps = buildTrendViewProps(overview);
   if (isTable) return <TrendTable {...viewProps} />;
   return (
-    <Box h={CHART_HEIGHT_PX} px={18} pb="sm">
-      <Suspense fallback={<Skeleton role="status" aria-label="Loading the chart" height="100%" />}>
+    <Box px={18} pb="sm">
+      <Suspense fallback={<Skeleton role="status" aria-label="Loading the chart" height={CHART_HEIGHT_PX} />}>
         <TrendChart {...viewProps} />
       </Suspense>
     </Box>
@@ -56,10 +53,14 @@ function TrendContent({ overview, isTable }: { overview: Overview; isTable: bool
 
 /** A deployment removes the chunk that an older page asks for, so only a reload can load the chart. */
 function ChartLoadError(): ReactElement {
-  const reloadButton = <NoticeButton onClick={() => window.location.reload()}>Reload</NoticeButton>;
   return (
-    <Notice tone="warning" title="Can't load the chart" action={reloadButton}>
-      The console may have been updated. Table has the same figures.
-    </Notice>
+    <EmptyState
+      icon={ChartBarIcon}
+      tone="warning"
+      title="Can't load the chart"
+      message="The console may have been updated. Reload, or choose Table for the same figures."
+    >
+      <Button onClick={() => window.location.reload()}>Reload</Button>
+    </EmptyState>
   );
 }

@@ -1,5 +1,6 @@
 import '@mantine/charts/styles.layer.css';
 import { formatCount } from '../../../ui/formatQuantity';
+import { CHART_HEIGHT_PX } from './trendRows';
 
 import { BarChart } from '@mantine/charts';
 import type { ReactElement } from 'react';
@@ -22,7 +23,7 @@ const SERIES = [
 export default function TrendChart({ bucketLabel, rows }: TrendViewProps): ReactElement {
   return (
     <BarChart
-      h="100%"
+      h={CHART_HEIGHT_PX}
       className={classes.chart}
       // Recharts sets its grey as an inline style, which a class cannot override.
       styles={{ axisLabel: { fill: getColor('textMuted') } }}

@@ -1,6 +1,8 @@
 import { formatInstant, type Overview, type TrendBucket } from '@civic/contract';
 import { PERIODS } from '../periods';
 
+export const CHART_HEIGHT_PX = 262;
+
 export interface TrendViewProps {
   /** What one row stands for. */
   bucketLabel: string;

@@ -67,6 +67,7 @@ export function CloseAlertDialog({ alert, onClose }: { alert: StaffSosAlert; onC
         error={getFieldErrorMessage(formState.errors.remark, 'Enter a note.')}
         size="md"
         rows={3}
+        inputWrapperOrder={['label', 'input', 'error', 'description']}
       />
     </FormDialog>
   );

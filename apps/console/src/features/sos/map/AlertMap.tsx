@@ -23,7 +23,12 @@ export function AlertMap({ activeAlerts, selectedAlert, coveredHeightPx }: Alert
   const otherAlerts = activeAlerts.filter(({ id }) => id !== selectedAlert?.id);
   return (
     <div role="group" aria-label="Map of alerts" className={classes.map}>
-      <BaseMap className={classes.map} initialZoom={CITY_ZOOM} pinPosition={position}>
+      <BaseMap
+        className={classes.map}
+        initialZoom={CITY_ZOOM}
+        markerPositions={otherAlerts.flatMap((alert) => findPosition(alert) ?? [])}
+        pinPosition={position}
+      >
         <MapView
           {...(position ?? CITY_CENTER)}
           zoom={position ? ALERT_ZOOM : CITY_ZOOM}

@@ -12,12 +12,7 @@ const CHECKBOX_STYLES = {
 export function PermissionsField(): ReactElement {
   const { field } = useController<OfficialFormValues, 'permissions'>({ name: 'permissions' });
   return (
-    <Checkbox.Group
-      {...field}
-      label="Permissions"
-      description="Field officers need none to see their own tasks."
-      descriptionProps={{ fz: 'sm' }}
-    >
+    <Checkbox.Group {...field} label="Permissions" description="Field officers need none to see their own tasks.">
       <Stack gap="sm" mt="md">
         {PERMISSIONS.map((permission) => (
           <Checkbox

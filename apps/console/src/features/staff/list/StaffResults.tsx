@@ -20,7 +20,7 @@ const COLUMNS = [
   { header: 'Wards', className: classes.wards },
   { header: 'Permissions', className: classes.permissions },
   { header: 'Open tasks', className: classes.tasks },
-  { header: 'State', className: classes.state },
+  { header: 'Status', className: classes.state },
 ];
 
 const EMPTY_CELL = (

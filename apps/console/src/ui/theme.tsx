@@ -19,6 +19,7 @@ import {
   type VariantColorResolverResult,
   type VariantColorsResolverInput,
 } from '@mantine/core';
+import { CaretDownIcon } from '@phosphor-icons/react';
 import { getColor } from './cssVariables';
 
 const VARIANT_COLORS: Record<string, { foreground: ColorName; background?: ColorName }> = {
@@ -38,6 +39,8 @@ function resolveVariantColors(input: VariantColorsResolverInput): VariantColorRe
 function getHeadingStyle(variant: TextVariant): { fontSize: string; lineHeight: string } {
   return { fontSize: rem(typography[variant].fontSize), lineHeight: rem(typography[variant].lineHeight) };
 }
+
+export const CARET = <CaretDownIcon size={14} weight="bold" color={getColor('text')} />;
 
 export const theme = createTheme({
   fontFamily: 'Figtree, "Noto Sans Telugu", system-ui, sans-serif',
@@ -72,11 +75,13 @@ export const theme = createTheme({
     // A button applies the resolver's background colours only if `variant` is set.
     Button: { defaultProps: { variant: 'filled', size: 'md', fw: 700 } },
     Checkbox: { defaultProps: { radius: 5, iconColor: getColor('onPrimary') } },
+    NativeSelect: { defaultProps: { rightSection: CARET } },
     TextInput: { defaultProps: { size: 'md' } },
     InputWrapper: Input.Wrapper.extend({
       defaultProps: { errorProps: { role: 'alert' } },
       styles: {
         label: { marginBottom: spacing.xs, fontSize: 'var(--mantine-font-size-md)', fontWeight: 600 },
+        description: { marginBlock: spacing.xs, fontSize: 'var(--mantine-font-size-sm)' },
         error: { marginTop: spacing.xs, fontSize: 'var(--mantine-font-size-sm)' },
       },
     }),
