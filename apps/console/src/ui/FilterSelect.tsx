@@ -1,6 +1,5 @@
 import { Input, Select, type SelectProps } from '@mantine/core';
-import { useForceUpdate } from '@mantine/hooks';
-import type { ComponentProps, KeyboardEvent, ReactElement } from 'react';
+import { type ComponentProps, type FocusEvent, type KeyboardEvent, type ReactElement, useState } from 'react';
 import classes from './FilterSelect.module.css';
 import { CARET } from './theme';
 
@@ -10,8 +9,13 @@ const OPTION_CLASSES = { options: classes.options, option: classes.option };
 
 /** A select whose options are found by typing. */
 export function SearchSelect<Value extends string | number = string>(props: SelectProps<Value>): ReactElement {
-  // Mantine sets aria-controls and aria-expanded only in the first render after the list has mounted.
-  const forceUpdate = useForceUpdate();
+  // Mantine sets aria-controls only if the list mounts before it opens, but 100 rows' hidden lists are slow to render.
+  const [hasHadFocus, setHasHadFocus] = useState(false);
+
+  function handleFocus(event: FocusEvent<HTMLInputElement>): void {
+    setHasHadFocus(true);
+    event.currentTarget.select();
+  }
 
   return (
     <Select<Value>
@@ -24,11 +28,11 @@ export function SearchSelect<Value extends string | number = string>(props: Sele
       checkIconPosition="right"
       withScrollArea={false}
       classNames={OPTION_CLASSES}
-      onFocus={(event) => event.currentTarget.select()}
+      onFocus={handleFocus}
       onKeyDown={preventSubmitWhileOpen}
       {...CARET_PROPS}
       {...props}
-      comboboxProps={{ shadow: 'md', keepMounted: false, onEnterTransitionEnd: forceUpdate, ...props.comboboxProps }}
+      comboboxProps={{ shadow: 'md', keepMounted: hasHadFocus, ...props.comboboxProps }}
     />
   );
 }

@@ -1,6 +1,5 @@
 import type { Tone } from '@civic/theme';
-import type { ButtonProps } from '@mantine/core';
-import { Button } from '@mantine/core';
+import { type ButtonProps, Button } from '@mantine/core';
 import { type Icon, WarningCircleIcon } from '@phosphor-icons/react';
 import type { ReactElement, ReactNode } from 'react';
 import { getToneStyle } from './cssVariables';

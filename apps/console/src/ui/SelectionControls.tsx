@@ -1,5 +1,4 @@
-import type { CheckboxProps } from '@mantine/core';
-import { Button, Checkbox, Text } from '@mantine/core';
+import { type CheckboxProps, Button, Checkbox, Text } from '@mantine/core';
 import type { ChangeEvent, ReactElement, SyntheticEvent } from 'react';
 import type { TableColumn } from './DataTable';
 import classes from './SelectionControls.module.css';

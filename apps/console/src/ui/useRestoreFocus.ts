@@ -8,6 +8,8 @@ export function useRestoreFocus(): void {
   const [focusTargets] = useState(() => [document.activeElement, document.activeElement?.closest('[tabindex="-1"]')]);
   useEffect(() => {
     return () => {
+      // An element that has taken the focus meanwhile keeps it.
+      if (document.activeElement !== document.body) return;
       const target = focusTargets.find((element) => element?.isConnected);
       if (target instanceof HTMLElement) target.focus({ preventScroll: true });
     };

@@ -8,8 +8,7 @@ import {
   type WardOutline,
 } from '@civic/contract';
 import type { Icon } from '@phosphor-icons/react';
-import type { ReactElement, ReactNode } from 'react';
-import { useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import {
   AttributionControl,
   Circle,

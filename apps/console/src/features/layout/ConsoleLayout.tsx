@@ -1,6 +1,5 @@
 import { Box, Button, Flex } from '@mantine/core';
-import type { ReactElement } from 'react';
-import { useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { Outlet } from 'react-router';
 import { SosBanners } from '../sos/live/SosBanners';
 import { SosFeedProvider } from '../sos/live/SosFeedProvider';

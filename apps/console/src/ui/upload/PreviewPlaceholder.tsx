@@ -1,9 +1,9 @@
 import { hasErrorCode } from '@civic/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../errorMessages';
 import { ListSkeleton } from '../ListSkeleton';
-import { Notice, NoticeButton } from '../Notice';
+import { LoadErrorNotice } from '../LoadErrorNotice';
+import { Notice } from '../Notice';
 
 /** Replaces a preview that is loading or has failed. */
 export function PreviewPlaceholder({ query }: { query: UseQueryResult }): ReactElement {
@@ -16,10 +16,5 @@ export function PreviewPlaceholder({ query }: { query: UseQueryResult }): ReactE
       </Notice>
     );
   }
-  const retryButton = <NoticeButton onClick={() => void query.refetch()}>Retry</NoticeButton>;
-  return (
-    <Notice tone="danger" title="Can't check the file" action={retryButton}>
-      {getErrorMessage(error)}
-    </Notice>
-  );
+  return <LoadErrorNotice title="Can't check the file" query={query} />;
 }

@@ -1,5 +1,4 @@
-import type { CityFilters } from '@civic/contract';
-import { cityFiltersSchema } from '@civic/contract';
+import { cityFiltersSchema, type CityFilters } from '@civic/contract';
 import { useUrlFilters, type UrlFilters } from '../../../ui/useUrlFilters';
 
 /** The kind of place is part of the path. */

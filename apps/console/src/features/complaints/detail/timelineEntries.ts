@@ -11,7 +11,7 @@ const CORRECTION_TITLES: Record<Correction['field'], string> = {
   category: 'Category corrected',
 };
 
-export interface TimelineEntry {
+interface TimelineEntry {
   at: string;
   title: string;
   /** Who or what caused the entry. */

@@ -1,5 +1,4 @@
-import type { StaffComplaintSummary } from '@civic/contract';
-import { hasPermission, isOpenStatus, MAX_BULK_ASSIGNMENT_COUNT } from '@civic/contract';
+import { hasPermission, isOpenStatus, MAX_BULK_ASSIGNMENT_COUNT, type StaffComplaintSummary } from '@civic/contract';
 import { type ReactElement, useState } from 'react';
 import { formatQuantity } from '../../../ui/formatQuantity';
 import { ResultsCard } from '../../../ui/Page';
