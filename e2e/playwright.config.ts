@@ -2,8 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
 import { CHROMIUM_ARGS, findChromium } from './support/chromium';
 
-/** Each worker runs a server with its own database connections. */
-const MAX_WORKER_COUNT = 4;
+/** Each worker runs a server with up to 25 of PostgreSQL's default 100 connections. */
+const MAX_WORKER_COUNT = 3;
 
 export default defineConfig({
   forbidOnly: true,

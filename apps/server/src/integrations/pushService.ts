@@ -16,10 +16,10 @@ export interface PushMessage {
   data: PushData;
 }
 
-export type PushTicket = { ticketId: string } | { errorCode: string };
+type PushTicket = { ticketId: string } | { errorCode: string };
 
 /** `errorCode` is null if Apple or Google accepted the message. */
-export interface PushReceipt {
+interface PushReceipt {
   errorCode: string | null;
 }
 

@@ -104,6 +104,12 @@ test('holds back an alert that was pending in a restored backup', async ({ testS
   });
 });
 
+test('retrying all deliveries skips an alert that was held back', async ({ testServer }) => {
+  await restorePendingAlert(testServer);
+
+  expect(await retryDeliveries(await connectAdministrator(testServer), 'commandCentre')).toEqual({ deliveryCount: 0 });
+});
+
 test('sends an alert that was held back when an operator asks', async ({ testServer }) => {
   const { operator, alert } = await restorePendingAlert(testServer);
 

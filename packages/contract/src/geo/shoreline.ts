@@ -35,8 +35,10 @@ export const SHORELINE: Coordinates[] = [
 
 /** SHORELINE, extended in its general direction at both ends and closed to the south-east. */
 export const SEA_POLYGON: Coordinates[] = [
+  { lat: 15.5, lng: 80.3 },
   { lat: 17.1, lng: 82.3 },
   ...SHORELINE,
   { lat: 18.3, lng: 84.1 },
-  { lat: 17.1, lng: 84.1 },
+  { lat: 20, lng: 86.4 },
+  { lat: 15.5, lng: 86.4 },
 ];

@@ -39,7 +39,7 @@ export function ImportPreview({ dataset, preview, choices, isDisabled, onChange 
         )}
         {preview.invalidCount > 0 && <RowErrors preview={preview} />}
         {skippedRows.length > 0 && (
-          <Notice tone="neutral" icon={InfoIcon} title="Totals, notes and extra headings are left out">
+          <Notice tone="neutral" icon={InfoIcon} title="Titles, totals, notes and extra headings are left out">
             {formatShortList(skippedRows.map(({ rowNumber, text }) => `“${text}” (row ${rowNumber})`))}
           </Notice>
         )}

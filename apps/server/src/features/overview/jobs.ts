@@ -7,6 +7,6 @@ export const overviewJobs: Job[] = [
   { name: 'refreshOverview', schedule: '*/5 * * * *', runsAtStartup: true, run: refreshOverview },
 ];
 
-export async function refreshOverview(dependencies: Pick<Dependencies, 'database' | 'clock'>): Promise<void> {
+async function refreshOverview(dependencies: Pick<Dependencies, 'database' | 'clock'>): Promise<void> {
   for (const period of overviewPeriodSchema.options) await refreshSnapshot(dependencies, period);
 }

@@ -58,7 +58,9 @@ export function requeueDeliveries(
   { id }: RetryDeliveriesRequest,
 ): Promise<number> {
   const { query, requeue } = DELIVERY_QUEUES[system];
-  const isSelected = id === undefined ? sql`true` : sql`id = ${id}`;
+  // An alert that was held back may be long over, so it is only ever sent by itself.
+  const isHeldBack = sql`(subject = 'alert' and is_failed and refusal_status is null)`;
+  const isSelected = id === undefined ? sql`not ${isHeldBack}` : sql`id = ${id}`;
   return auditRetry(dependencies, { actor, system }, async (transactionDependencies) => {
     const { rows } = await sql<{ id: string }>`
       select id from (${query}) as deliveries where ${isSelected} order by queued_at, id
