@@ -22,7 +22,7 @@ export function prepareQuery<Parameters extends object, Row, Variant extends str
 
   function compileQuery(database: Database, names: string[], variant: Variant | undefined): CompiledQuery<Row> {
     const placeholders: object = Object.fromEntries(names.map((name) => [name, sql.val(new Placeholder(name))]));
-    // Object.fromEntries loses the keys' types.
+    // eslint-disable-next-line @typescript-eslint/consistent-type-assertions -- Object.fromEntries loses the keys' types.
     const query = buildQuery(database, placeholders as Placeholders<Parameters>, variant).compile();
     if (!statementNamesBySql.has(query.sql)) statementNamesBySql.set(query.sql, `query${statementNamesBySql.size}`);
     return query;
