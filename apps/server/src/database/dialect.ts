@@ -55,7 +55,8 @@ function addStatementNames(client: pg.PoolClient): PostgresPoolClient {
   function runQuery<Row>(cursor: PostgresCursor<Row>): PostgresCursor<Row>;
   function runQuery(text: string | PostgresCursor<unknown>, values: readonly unknown[] = []): unknown {
     if (typeof text !== 'string') throw new Error('The dialect is configured without cursors');
-    return client.query({ name: getStatementName(text), text, values: [...values] });
+    const name = getStatementName(text);
+    return name ? client.query({ name, text }, [...values]) : client.query(text, [...values]);
   }
   return { query: runQuery, release: (shouldDestroy) => client.release(shouldDestroy) };
 }

@@ -3,6 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Request } from 'express';
 import { sql } from 'kysely';
 import { createHash } from 'node:crypto';
+import { type Placeholders, prepareQuery } from '../database/prepareQuery';
 import type { Dependencies } from '../dependencies';
 import { RateLimitError } from './RequestError';
 
@@ -20,19 +21,24 @@ export async function enforceRateLimit(
 ): Promise<void> {
   const now = clock.now();
   const expiresAt = addMinutes(now, limit.windowMinutes);
-  const counter = await database
-    .insertInto('rateLimits')
-    .values({ keyHash: hashKey(limit, subject), requestCount: 1, expiresAt })
-    .onConflict((conflict) =>
-      conflict.column('keyHash').doUpdateSet({
-        requestCount: sql`case when rate_limits.expires_at <= ${now} then 1 else rate_limits.request_count + 1 end`,
-        expiresAt: sql`case when rate_limits.expires_at <= ${now} then ${expiresAt} else rate_limits.expires_at end`,
-      }),
-    )
-    .returning(['requestCount', 'expiresAt'])
-    .executeTakeFirstOrThrow();
+  const [counter] = await incrementCounter(database, { keyHash: hashKey(limit, subject), now, expiresAt });
+  if (!counter) throw new Error(`Counter upsert returned no row: name=${limit.name}`);
   if (counter.requestCount > limit.maxRequestCount) throw createRateLimitError(limit, counter.expiresAt, now);
 }
+
+const incrementCounter = prepareQuery(
+  (database, { keyHash, now, expiresAt }: Placeholders<{ keyHash: Buffer; now: Date; expiresAt: Date }>) =>
+    database
+      .insertInto('rateLimits')
+      .values({ keyHash, requestCount: 1, expiresAt })
+      .onConflict((conflict) =>
+        conflict.column('keyHash').doUpdateSet({
+          requestCount: sql`case when rate_limits.expires_at <= ${now} then 1 else rate_limits.request_count + 1 end`,
+          expiresAt: sql`case when rate_limits.expires_at <= ${now} then ${expiresAt} else rate_limits.expires_at end`,
+        }),
+      )
+      .returning(['requestCount', 'expiresAt']),
+);
 
 /** Runs `attempt`, and counts it against each limit only if it fails, which it reports by returning undefined. */
 export async function limitFailedAttempts<Result>(

@@ -25,6 +25,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index complaints_open_registration_index on complaints (created_at) where resolved_at is null;
     create index complaints_ward_registration_index on complaints (ward_no, created_at, sequence_no);
     create index complaints_position_index on complaints (lat, lng);
+    create index complaints_open_position_index on complaints (lat, lng) include (due_order, sequence_no, resolved_at)
+      where resolved_at is null;
 
     -- Reversed, so that a search for the last digits of an ID is a prefix search.
     drop index complaints_complaint_id_index;

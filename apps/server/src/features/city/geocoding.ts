@@ -3,9 +3,6 @@ import type { Database } from '../../database/connection';
 import { selectNearbyAreas } from './queries';
 import type { AreaRow } from './tables';
 
-/** `findNearestArea` chooses among this many areas, so that the server and the app agree at boundaries. */
-const CANDIDATE_AREA_COUNT = 4;
-
 interface AddressFields {
   address: string;
   postcode: string;
@@ -24,7 +21,7 @@ export async function findAddress(
   position: Coordinates,
   wardNo?: number,
 ): Promise<AddressFields | null> {
-  const candidates = await selectNearbyAreas(database, position, CANDIDATE_AREA_COUNT);
+  const candidates = await selectNearbyAreas(database, { lat: position.lat, lng: position.lng });
   const area = candidates[0]?.containingWardNo ? candidates[0] : findNearestArea(candidates, position);
   return area && buildAddress({ ...area, wardNo: wardNo ?? area.containingWardNo ?? area.wardNo });
 }

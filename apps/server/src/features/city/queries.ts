@@ -2,11 +2,12 @@ import type { Category, Coordinates } from '@civic/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { buildSquaredDistance } from '../../database/distance';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import { buildContainingWardQuery } from '../wardBoundaries/queries';
 import type { AreaRow } from './tables';
 
-/** `containingWardNo` is null if no ward boundary contains the position. */
-type NearbyArea = AreaRow & { containingWardNo: number | null };
+/** `findNearestArea` chooses among this many areas, so that the server and the app agree at boundaries. */
+const NEARBY_AREA_COUNT = 4;
 
 export function selectAreas(database: Database): Promise<AreaRow[]> {
   return database.selectFrom('areas').selectAll().orderBy('name').execute();
@@ -14,21 +15,22 @@ export function selectAreas(database: Database): Promise<AreaRow[]> {
 
 /**
  * Returns the areas of the ward that contains `position` first, and then the others. Each group is ordered by distance
- * on a flat map, which can swap areas whose true distances differ by a few metres.
+ * on a flat map, which can swap areas whose true distances differ by a few metres. `containingWardNo` is null if no
+ * ward boundary contains `position`.
  */
-export async function selectNearbyAreas(
-  database: Database,
-  position: Coordinates,
-  limit: number,
-): Promise<NearbyArea[]> {
-  const { rows } = await sql<NearbyArea>`
-    with ward as materialized (select ${buildContainingWardQuery(position)} as containing_ward_no)
-    select * from ward, areas
-    order by ward_no = containing_ward_no desc, ${buildSquaredDistance(position)}
-    limit ${limit}
-  `.execute(database);
-  return rows;
-}
+export const selectNearbyAreas = prepareQuery((database, position: Placeholders<Coordinates>) =>
+  database
+    .with(
+      (cte) => cte('ward').materialized(),
+      (query) => query.selectNoFrom(buildContainingWardQuery(position).as('containingWardNo')),
+    )
+    .selectFrom(['ward', 'areas'])
+    .select(['id', 'name', 'nameTelugu', 'locality', 'localityTelugu', 'postcode', 'lat', 'lng'])
+    .select(['wardNo', 'containingWardNo'])
+    .orderBy(sql`ward_no = containing_ward_no`, 'desc')
+    .orderBy(buildSquaredDistance(position))
+    .limit(sql.lit(NEARBY_AREA_COUNT)),
+);
 
 /** Returns the wards that have an area or a boundary. */
 export async function selectWardNos(database: Database): Promise<number[]> {
@@ -47,6 +49,14 @@ export function selectCategories(database: Database): Promise<Category[]> {
   return database.selectFrom('categories').selectAll().orderBy('sortOrder').execute();
 }
 
-export function findCategory(database: Database, code: string): Promise<Category | undefined> {
-  return database.selectFrom('categories').selectAll().where('code', '=', code).executeTakeFirst();
+const selectCategory = prepareQuery((database, { code }: Placeholders<{ code: string }>) =>
+  database
+    .selectFrom('categories')
+    .select(['code', 'kind', 'name', 'nameTelugu', 'department', 'dueHours'])
+    .where('code', '=', code),
+);
+
+export async function findCategory(database: Database, code: string): Promise<Category | undefined> {
+  const [category] = await selectCategory(database, { code });
+  return category;
 }

@@ -1,5 +1,6 @@
 import { type CreateComplaintRequest, getCategoryCode, getDueAt, type User } from '@civic/contract';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, createInputError } from '../../http/RequestError';
@@ -28,9 +29,13 @@ export async function submitComplaint(
   await forwardComplaint(dependencies, complaint);
 }
 
+const selectOwner = prepareQuery((database, { id }: Placeholders<{ id: string }>) =>
+  database.selectFrom('complaints').select('uid').where('id', '=', id),
+);
+
 /** Throws if `id` is another user's complaint. */
 async function isRepeatedSubmission(database: Database, citizen: User, id: string): Promise<boolean> {
-  const row = await database.selectFrom('complaints').select('uid').where('id', '=', id).executeTakeFirst();
+  const [row] = await selectOwner(database, { id });
   if (row && row.uid !== citizen.uid) throw createIdConflictError(id);
   return row !== undefined;
 }

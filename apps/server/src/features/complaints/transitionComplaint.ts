@@ -91,14 +91,14 @@ const lockComplaint = prepareQuery((transaction, { id }: Placeholders<{ id: stri
   transaction.selectFrom('complaints').select(STATE_COLUMNS).where('id', '=', id).forNoKeyUpdate(),
 );
 
+const selectRequestEvent = prepareQuery((transaction, { requestId }: Placeholders<{ requestId: string }>) =>
+  transaction.selectFrom('complaintEvents').select(['complaintUuid', 'byUid']).where('requestId', '=', requestId),
+);
+
 /** Throws if `change.requestId` was used by another user or on another complaint. */
 async function isRepeatedRequest(transaction: Database, id: string, { actor, change }: Transition): Promise<boolean> {
   if (change.requestId === undefined || actor === 'system') return false;
-  const event = await transaction
-    .selectFrom('complaintEvents')
-    .select(['complaintUuid', 'byUid'])
-    .where('requestId', '=', change.requestId)
-    .executeTakeFirst();
+  const [event] = await selectRequestEvent(transaction, { requestId: change.requestId });
   if (event && (event.byUid !== actor.uid || event.complaintUuid !== id)) throw createIdConflictError(change.requestId);
   return event !== undefined;
 }

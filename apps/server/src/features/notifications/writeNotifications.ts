@@ -1,11 +1,23 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { enqueuePushDeliveries } from '../push/deliveries';
 import { formatNotification, type NotificationContent } from './formatNotification';
 import type { NotificationSubject } from './subject';
 
 export type AddressedContent = NotificationContent & { readerUids: string[] };
+
+// One JSON parameter holds any number of followers. A statement can have at most 65,535 parameters.
+const insertNotifications = prepareQuery(
+  (database, { rowsJson, complaintUuid, now }: Placeholders<{ rowsJson: string; complaintUuid: string; now: Date }>) =>
+    database
+      .insertInto('notifications')
+      .columns(['id', 'uid', 'type', 'audience', 'texts', 'complaintUuid', 'createdAt']).expression(sql`
+        select id, uid, type, audience, texts, ${complaintUuid}, ${now}
+        from json_populate_recordset(null::notifications, ${rowsJson})
+      `),
+);
 
 /** Writes a notification for each reader and queues its push. `dependencies.database` is the change's transaction. */
 export async function writeNotifications(
@@ -29,12 +41,7 @@ export async function writeNotifications(
   });
   if (rows.length === 0) return;
 
-  // One JSON parameter holds any number of followers. A statement can have at most 65,535 parameters.
-  await sql`
-    insert into notifications (id, uid, type, audience, texts, complaint_uuid, created_at)
-    select id, uid, type, audience, texts, ${subject.id}, ${now}
-    from json_populate_recordset(null::notifications, ${JSON.stringify(rows)})
-  `.execute(dependencies.database);
+  await insertNotifications(dependencies.database, { rowsJson: JSON.stringify(rows), complaintUuid: subject.id, now });
   await enqueuePushDeliveries(
     dependencies,
     rows.map(({ id }) => id),

@@ -9,6 +9,7 @@ import {
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, RequestError } from '../../http/RequestError';
@@ -83,9 +84,13 @@ export async function cancelAlert(dependencies: Dependencies, citizen: User, id:
   }
 }
 
+const selectOwner = prepareQuery((database, { id }: Placeholders<{ id: string }>) =>
+  database.selectFrom('sosAlerts').select('uid').where('id', '=', id),
+);
+
 /** Throws if `id` is another user's alert. */
 async function isRepeatedAlert(database: Database, citizen: User, id: string): Promise<boolean> {
-  const alert = await database.selectFrom('sosAlerts').select('uid').where('id', '=', id).executeTakeFirst();
+  const [alert] = await selectOwner(database, { id });
   if (alert && alert.uid !== citizen.uid) throw createIdConflictError(id);
   return alert !== undefined;
 }

@@ -2,6 +2,7 @@ import type { Coordinates, wardBoundariesSchema } from '@civic/contract';
 import { type RawBuilder, sql } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
+import type { Placeholders } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { lockCityData } from '../cityData/lockCityData';
@@ -10,7 +11,7 @@ import { splitIntoBatches } from '../imports/splitIntoBatches';
 import { groupIntoOutlines, type WardPolygon } from './wardPolygons';
 
 /** Where wards overlap the smaller one wins, so a ward inside another needs no matching hole. */
-export function buildContainingWardQuery({ lat, lng }: Coordinates): RawBuilder<number | null> {
+export function buildContainingWardQuery({ lat, lng }: Placeholders<Coordinates>): RawBuilder<number | null> {
   const point = sql`point(${lng}, ${lat})`;
   return sql`(
     select ward_no from ward_polygons
