@@ -5,8 +5,11 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import type { Storage } from '../device/storage';
 import { serializeQueryCache } from './serializeQueryCache';
 
-/** Increment this when a cached response changes shape. The next start then discards the cache and refetches. */
-export const CACHE_VERSION = '2';
+/**
+ * A new value discards the whole cache, which an offline first launch after an update needs.
+ * When one response changes shape, give its query a new key instead.
+ */
+export const CACHE_VERSION = '1';
 const DEFAULT_STALE_TIME_MS = 10_000;
 
 /** Queries whose key starts with this hold no personal data, and are kept across sign-in and sign-out. */

@@ -10,7 +10,7 @@ import { type CachedItem, findCachedItem, patchPagedItems } from '../../session/
 
 export const COMPLAINT_FILTERS: ComplaintFilter[] = ['all', 'open', 'resolved'];
 const LIST_QUERY_KEY = ['complaintList'];
-const DETAIL_QUERY_KEY = ['complaint'];
+const DETAIL_QUERY_KEY = ['complaint', 'v2'];
 export const COMPLAINT_QUERY_KEYS = [LIST_QUERY_KEY, DETAIL_QUERY_KEY];
 /** Under LIST_QUERY_KEY, so that a new complaint also refreshes the locality feed. */
 export const FEED_QUERY_KEY = [...LIST_QUERY_KEY, 'feed'];

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { patchPagedItems, patchQueryData } from '../../session/cachedData';
 
 const TASKS_QUERY_KEY = ['tasks'];
-const DETAIL_QUERY_KEY = ['taskDetail'];
+const DETAIL_QUERY_KEY = ['taskDetail', 'v2'];
 export const TASK_QUERY_KEYS = [TASKS_QUERY_KEY, DETAIL_QUERY_KEY];
 export const OPEN_TASKS_QUERY_KEY = [...TASKS_QUERY_KEY, 'open'];
 export const DONE_TASKS_QUERY_KEY = [...TASKS_QUERY_KEY, 'done'];
