@@ -1,16 +1,9 @@
-import * as strings from '../src/i18n/strings';
 import { containsTelugu } from '../src/ui/fonts';
-
-function listStringPairs(key, english, telugu) {
-  if (typeof english === 'string') return [{ key, english, telugu }];
-  return Object.keys(english).flatMap((name) => listStringPairs(`${key}.${name}`, english[name], telugu[name]));
-}
+import { stringPairs } from './support/stringPairs';
 
 function formatPlaceholders(text) {
   return (text.match(/{{\w+}}/g) ?? []).sort().join();
 }
-
-const stringPairs = Object.entries(strings).flatMap(([name, { en, te }]) => listStringPairs(name, en, te));
 
 test('each Telugu string has the placeholders of its English string', () => {
   expect(
