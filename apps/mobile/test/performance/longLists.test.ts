@@ -1,4 +1,10 @@
-import { getThumbnailUrl, listNotifications, listTasks } from '@civic/contract';
+import {
+  createHealthUpdate,
+  getMaxQuarantineStart,
+  getThumbnailUrl,
+  listNotifications,
+  listTasks,
+} from '@civic/contract';
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
@@ -74,6 +80,18 @@ async function renderContacts() {
   return screen.findAllByText('Ward engineer');
 }
 
+async function renderHealthHistory() {
+  const content = {
+    id: crypto.randomUUID(),
+    age: 42,
+    symptoms: [],
+    quarantineStart: getMaxQuarantineStart(new Date()),
+  };
+  const entry = await createHealthUpdate(citizen.connection, content);
+  await renderList(citizen, '/health-update', 'GET /health-updates', repeatItem(entry));
+  return screen.findAllByRole('listitem');
+}
+
 const PHOTO_LISTS = [
   ['the sanitation feed', renderFeed],
   ['My tasks', renderTasks],
@@ -85,6 +103,7 @@ test.each([
   ['Notifications', renderNotifications],
   ['Nearby', renderNearby],
   ['Contacts', renderContacts],
+  ['the health history', renderHealthHistory],
 ])('%s mounts at most 100 of 1,000 rows', async (_name, renderRows) => {
   expect((await renderRows()).length).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 });

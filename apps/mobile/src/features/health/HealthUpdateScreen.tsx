@@ -1,3 +1,4 @@
+import { spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { HeartbeatIcon } from 'phosphor-react-native/src/icons/Heartbeat';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
@@ -6,14 +7,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/CardList';
 import { EmptyState } from '../../ui/EmptyState';
+import { Column } from '../../ui/layout';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
-import { ScrollScreen } from '../../ui/Screen';
+import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Section } from '../../ui/Section';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { BreathlessnessCard } from './BreathlessnessCard';
 import { HealthDraftCard } from './HealthDraftCard';
-import { EntryHistory, LatestEntryCard } from './HealthEntries';
+import { HistoryEntryCard, LatestEntryCard } from './HealthEntries';
 import { SYMPTOM_ICONS } from './symptomIcons';
 import { useHealthHistory } from './useHealthHistory';
 
@@ -23,7 +27,7 @@ export function HealthUpdateScreen(): ReactElement {
   const entries = query.data ?? [];
 
   const footer = (
-    <ActionBar isPlain={!latestContent}>
+    <ActionBar>
       <Button
         icon={latestContent ? PencilSimpleIcon : PlusIcon}
         label={t(latestContent ? 'health.edit' : 'health.add')}
@@ -31,16 +35,27 @@ export function HealthUpdateScreen(): ReactElement {
       />
     </ActionBar>
   );
-
-  return (
-    <ScrollScreen header={<ScreenHeader title={t('health.title')} />} footer={footer} onRefresh={query.refetch}>
+  const summary = (
+    <>
       <StaleDataNotice query={query} />
       {latestContent?.symptoms.includes('breathlessness') && <BreathlessnessCard />}
       {drafts.map((draft) => (
         <HealthDraftCard key={draft.id} draft={draft} />
       ))}
+      {drafts.length === 0 && entries[0] && <LatestEntryCard entry={entries[0]} />}
+    </>
+  );
+  const listHeader = (
+    <Column gap="md" style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm }}>
+      {summary}
+      <Section title={t('health.history')} />
+    </Column>
+  );
+  const placeholder = (
+    <>
+      {summary}
       <QueryPlaceholder query={query} errorTitle={t('health.loadFailed')}>
-        {!latestContent && (
+        {drafts.length === 0 && (
           <EmptyState
             tiles={[
               { icon: SYMPTOM_ICONS.fever, tone: 'warning' },
@@ -50,17 +65,20 @@ export function HealthUpdateScreen(): ReactElement {
             message={t('health.emptyMessage')}
           />
         )}
-        {drafts.length === 0 && entries[0] && <LatestEntryCard entry={entries[0]} />}
-        {entries.length > 0 && <EntryHistory entries={entries} />}
-        {query.hasNextPage && (
-          <Button
-            variant="secondary"
-            label={t('common.showMore')}
-            isBusy={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
       </QueryPlaceholder>
-    </ScrollScreen>
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('health.title')} />} footer={footer}>
+      <CardList
+        items={entries}
+        renderItem={(entry) => <HistoryEntryCard entry={entry} />}
+        header={listHeader}
+        placeholder={placeholder}
+        onRefresh={query.refetch}
+        pagination={query}
+      />
+    </Screen>
   );
 }
