@@ -1,19 +1,8 @@
 import { METRIC_KEYS } from '@civic/contract';
 import { createCitizen } from '../support/api';
-import { defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, defineAppScreenshots, replaceResponse } from '../support/appScreenshots';
 
-/** Captures the first load of `path` while the request that matches `requestPattern` is pending, then its failure. */
-async function captureFirstLoad(app, capture, { user, path, requestPattern, errorKey }) {
-  const pendingRoute = new Promise((resolve) => app.page.route(app.serverUrl + requestPattern, resolve, { times: 1 }));
-  await app.launch({ user, path });
-  await capture('loading', app.getByRole('progressbar', 'common.loading'));
-  await (await pendingRoute).abort();
-  await capture('error', app.getText(errorKey));
-}
-
-function replaceResponse(app, requestPattern, json) {
-  return app.page.route(app.serverUrl + requestPattern, (route) => route.fulfill({ json }));
-}
+const EMPTY_PAGE = { items: [], nextCursor: null };
 
 defineAppScreenshots('nearby', async (app, capture) => {
   const { page, t } = app;
@@ -62,6 +51,9 @@ defineAppScreenshots('air-quality', async (app, capture) => {
   await app.getButton('airQuality.showFigures').scrollIntoViewIfNeeded();
   await page.getByRole('slider').click();
   await capture('trend', page.getByRole('slider'));
+  await app.changeSetting('network', 'offline');
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await capture('offline', page.getByRole('alert'));
 
   const pendurthiUser = await createCitizen(app.serverUrl, { areaId: 'pendurthi' });
   await app.launch({ user: pendurthiUser, path: '/air-quality', settings: { location: 'denied' } });
@@ -73,6 +65,10 @@ defineAppScreenshots('air-quality', async (app, capture) => {
     requestPattern: '/air-quality/sensors',
     errorKey: 'airQuality.loadFailed',
   });
+
+  await replaceResponse(app, '/air-quality/sensors', EMPTY_PAGE);
+  await app.getButton('common.retry').click();
+  await capture('empty', app.getText('airQuality.noSensors'));
 });
 
 defineAppScreenshots('dashboard', async (app, capture) => {
@@ -85,6 +81,9 @@ defineAppScreenshots('dashboard', async (app, capture) => {
     await capture(metricKey, page.getByRole('slider').or(page.getByRole('radio')));
     await app.getButton('common.back').click();
   }
+  await app.changeSetting('network', 'offline');
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await capture('offline', page.getByRole('alert'));
 
   await captureFirstLoad(app, capture, {
     user,
@@ -97,10 +96,14 @@ defineAppScreenshots('dashboard', async (app, capture) => {
   await replaceResponse(app, '/dashboard', { items, nextCursor: null });
   await app.getButton('common.retry').click();
   await capture('empty', app.getText('dashboard.noData'));
+  await app.launch({ user, path: '/metric/revenue' });
+  await capture('metric-empty', app.getText('dashboard.noDataMessage'));
 });
 
 defineAppScreenshots('toilets', async (app, capture) => {
-  await app.launch({ user: await createCitizen(app.serverUrl), path: '/toilets' });
+  const user = await createCitizen(app.serverUrl);
+  const requestPattern = '/pois/catalog?kind=toilet';
+  await app.launch({ user, path: '/toilets' });
   await capture('list', app.getButton('toilets.rate'));
   await app.getButton('toilets.rate').first().click();
   await app.getByRole('radio', 'rating.starCount', { count: 4 }).click();
@@ -108,12 +111,24 @@ defineAppScreenshots('toilets', async (app, capture) => {
   await app.changeSetting('network', 'offline');
   await app.getButton('toilets.submit').click();
   await capture('rating-offline', app.getText('errors.networkError'));
+  await app.changeSetting('network', 'online');
+  await app.getButton('toilets.submit').click();
+  await capture('rated', app.getText('rating.thanks'));
+
+  await captureFirstLoad(app, capture, { user, path: '/toilets', requestPattern, errorKey: 'toilets.loadFailed' });
+
+  await replaceResponse(app, requestPattern, { version: '1', items: [] });
+  await app.getButton('common.retry').click();
+  await capture('empty', app.getText('toilets.emptyTitle'));
 });
 
 defineAppScreenshots('contacts', async (app, capture) => {
   const user = await createCitizen(app.serverUrl);
   await app.launch({ user, path: '/contacts' });
   await capture('list', app.page.getByText('Administration'));
+  await app.changeSetting('network', 'offline');
+  await capture('offline', app.page.getByRole('alert'));
+  await app.changeSetting('network', 'online');
   await app.getField('contacts.search').fill('airport');
   await capture('no-match', app.getText('contacts.noMatchTitle'));
 
@@ -123,4 +138,8 @@ defineAppScreenshots('contacts', async (app, capture) => {
     requestPattern: '/contacts',
     errorKey: 'contacts.loadFailed',
   });
+
+  await replaceResponse(app, '/contacts', EMPTY_PAGE);
+  await app.getButton('common.retry').click();
+  await capture('empty', app.getText('contacts.emptyTitle'));
 });

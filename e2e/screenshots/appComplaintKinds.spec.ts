@@ -1,5 +1,5 @@
 import { createCitizen } from '../support/api';
-import { defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
 
 defineAppScreenshots('request', async (app, capture) => {
   await app.launch({
@@ -43,8 +43,18 @@ defineAppScreenshots('bin', async (app, capture) => {
 defineAppScreenshots('sanitation', async (app, capture) => {
   await app.launch({ user: await createCitizen(app.serverUrl, { areaId: 'bheemili' }), path: '/sanitation' });
   await capture('feed-empty', app.getText('sanitation.emptyTitle'));
-  await app.launch({ user: await createCitizen(app.serverUrl), path: '/sanitation' });
+  const user = await createCitizen(app.serverUrl);
+  await captureFirstLoad(app, capture, {
+    user,
+    path: '/sanitation',
+    requestPattern: '/sanitation-feed*',
+    errorKey: 'sanitation.feedFailed',
+  });
+  await app.getButton('common.retry').click();
   await capture('feed', app.getButton('photos.photo', { position: 1, total: 1 }));
+  await app.changeSetting('network', 'offline');
+  await capture('feed-offline', app.page.getByRole('alert'));
+  await app.changeSetting('network', 'online');
   await app.getButton('sanitation.report').click();
   await capture('form', app.getText('reporting.missing.photo'));
   await app.getField('accounts.mobile').focus();

@@ -1,16 +1,21 @@
-import { createCitizen, signInDemoUser } from '../support/api';
-import { defineAppScreenshots } from '../support/appScreenshots';
+import { createCitizen, reportIssue, signInDemoUser } from '../support/api';
+import { captureFirstLoad, defineAppScreenshots, replaceResponse } from '../support/appScreenshots';
+
+/** Far from the fake GPS position, so that no other screenshot's form offers these complaints as similar. */
+const DWARAKA_NAGAR = { lat: 17.7268, lng: 83.3069 };
 
 defineAppScreenshots('complaints', async (app, capture) => {
   const { page, t } = app;
   await app.launch({ user: await signInDemoUser(app.serverUrl, 'citizen'), path: '/complaints' });
-  await capture('list', app.getText('complaints.statuses.Closed'));
+  await capture('list', app.getText('complaints.statuses.InProgress'));
 
   await page
     .getByRole('button', { name: t('complaints.statuses.InProgress') })
     .first()
     .click();
   await capture('detail-open', page.getByRole('listitem'));
+  await app.getText('location.schematicCredit').scrollIntoViewIfNeeded();
+  await capture('detail-end', page.getByRole('listitem'));
   await app.getButton('common.back').click();
 
   await page
@@ -29,6 +34,11 @@ defineAppScreenshots('complaints', async (app, capture) => {
 
   await app.changeSetting('network', 'offline');
   await capture('list-offline', page.getByRole('alert'));
+  await page
+    .getByRole('button', { name: t('complaints.statuses.Closed') })
+    .first()
+    .click();
+  await capture('detail-offline', app.getText('complaints.timelineFailed'));
 });
 
 defineAppScreenshots('complaint-list', async (app, capture) => {
@@ -36,9 +46,30 @@ defineAppScreenshots('complaint-list', async (app, capture) => {
   await app.launch({ user, path: '/complaints' });
   await capture('empty', app.getText('complaints.empty.all.title'));
 
-  const pendingRoute = new Promise((resolve) => app.page.route(`${app.serverUrl}/complaints?*`, resolve));
-  await app.launch({ user, path: '/complaints' });
-  await capture('loading', app.getByRole('progressbar', 'common.loading'));
-  await (await pendingRoute).abort();
-  await capture('error', app.getText('complaints.listFailed'));
+  await captureFirstLoad(app, capture, {
+    user,
+    path: '/complaints',
+    requestPattern: '/complaints?*',
+    errorKey: 'complaints.listFailed',
+  });
+
+  const complaint = await reportIssue(user, DWARAKA_NAGAR);
+  await replaceResponse(app, '/complaints?filter=all', { items: [complaint], nextCursor: complaint.id });
+  const nextPageRoute = new Promise((resolve) => app.page.route(/cursor=/, resolve));
+  await app.getButton('common.retry').click();
+  await nextPageRoute;
+  await capture('loading-more', app.getByRole('progressbar', 'common.loading'));
+  await (await nextPageRoute).abort();
+  await capture('loading-more-failed', app.getButton('common.showMore'));
+});
+
+defineAppScreenshots('complaint-detail', async (app, capture) => {
+  const user = await createCitizen(app.serverUrl);
+  const { id } = await reportIssue(user, DWARAKA_NAGAR);
+  await captureFirstLoad(app, capture, {
+    user,
+    path: `/complaint/${id}`,
+    requestPattern: `/complaints{?*,/${id}}`,
+    errorKey: 'complaints.detailFailed',
+  });
 });

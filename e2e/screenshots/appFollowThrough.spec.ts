@@ -1,5 +1,5 @@
 import { createCitizen, reportIssue, resolveAsDemoOfficer, signInDemoUser } from '../support/api';
-import { defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
 
 defineAppScreenshots('following', async (app, capture) => {
   const { page, t } = app;
@@ -68,9 +68,11 @@ defineAppScreenshots('notifications', async (app, capture) => {
   await app.changeSetting('network', 'offline');
   await capture('supervisor-offline', escalation);
 
-  const pendingRoute = new Promise((resolve) => page.route(`${serverUrl}/notifications?*`, resolve));
-  await app.launch({ user, path: '/notifications', settings: { notifications: 'allowed' } });
-  await capture('loading', app.getByRole('progressbar', 'common.loading'));
-  await (await pendingRoute).abort();
-  await capture('error', app.getText('notifications.failed'));
+  await captureFirstLoad(app, capture, {
+    user,
+    path: '/notifications',
+    settings: { notifications: 'allowed' },
+    requestPattern: '/notifications?*',
+    errorKey: 'notifications.failed',
+  });
 });

@@ -1,5 +1,5 @@
 import { createCitizen, signInDemoUser } from '../support/api';
-import { defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
 
 defineAppScreenshots('health-form', async (app, capture) => {
   const { page, t } = app;
@@ -38,9 +38,10 @@ defineAppScreenshots('health-history', async (app, capture) => {
   await app.changeSetting('network', 'offline');
   await capture('offline', app.page.getByRole('alert'));
 
-  const pendingRoute = new Promise((resolve) => app.page.route(`${app.serverUrl}/health-updates`, resolve));
-  await app.launch({ user, path: '/health-update' });
-  await capture('loading', app.getByRole('progressbar', 'common.loading'));
-  await (await pendingRoute).abort();
-  await capture('error', app.getText('health.loadFailed'));
+  await captureFirstLoad(app, capture, {
+    user,
+    path: '/health-update',
+    requestPattern: '/health-updates',
+    errorKey: 'health.loadFailed',
+  });
 });

@@ -61,6 +61,9 @@ defineAppScreenshots('profile', async (app, capture) => {
   await app.getButton('profile.edit').click();
   await app.getButton('common.save').click();
   await capture('edit-offline', app.getText('errors.networkError'));
+  await app.changeSetting('network', 'online');
+  await app.getButton('common.save').click();
+  await capture('saved', app.getText('profile.detailsSaved'));
 
   await app.launch({ user: await signInDemoUser(app.serverUrl, 'officer'), path: '/official-profile' });
   await capture('official', app.getButton('profile.changePassword'));

@@ -5,7 +5,11 @@ const GARBAGE_CATEGORY = /Garbage not collected|చెత్త తీసుక�
 const DESCRIPTION = 'The bin beside the park gate has not been emptied since Monday.';
 
 defineAppScreenshots('report', async (app, capture) => {
-  await app.launch({ user: await createCitizen(app.serverUrl) });
+  const user = await createCitizen(app.serverUrl);
+  await app.launch({ user, path: '/report-issue', settings: { network: 'offline' } });
+  await capture('categories-error', app.getText('reporting.categoriesFailed'));
+
+  await app.launch({ user });
   await app.getButton('reporting.reportIssue').click();
   await capture('categories', app.page.getByRole('radio'));
   await app.page.getByRole('radio', { name: GARBAGE_CATEGORY }).click();
@@ -55,6 +59,16 @@ defineAppScreenshots('draft', async (app, capture) => {
   await app.changeSetting('network', 'offline');
   await app.getButton('reporting.submit').click();
   await capture('waiting', app.getButton('drafts.sendNow'));
+  await app.getButton('drafts.delete').click();
+  await capture('delete', app.getButton('drafts.confirmDelete'));
+  await app.getButton('common.cancel').click();
+  await app.getButton('common.backToHome').click();
+  await app.getText('drafts.waiting').scrollIntoViewIfNeeded();
+  await capture('home', app.getText('drafts.waiting'));
+  await app.getByRole('tab', 'navigation.complaints').click();
+  const draftCard = page.getByRole('button', { name: t('drafts.waiting') });
+  await capture('list', draftCard);
+  await draftCard.click();
 
   const refusal = { code: 'invalidInput', message: '', fields: { category: 'unknownCategory' } };
   const pendingRoute = new Promise((resolve) => page.route(`${app.serverUrl}/complaints`, resolve));
@@ -62,4 +76,9 @@ defineAppScreenshots('draft', async (app, capture) => {
   await capture('sending', page.getByRole('heading', { name: t('submission.sendingTitle') }));
   await (await pendingRoute).fulfill({ status: 400, json: { error: refusal } });
   await capture('refused', app.getText('submission.refusedTitle'));
+
+  await app.getButton('drafts.edit').click();
+  await app.getField('reporting.descriptionLabel').fill('The bin is overflowing.');
+  await app.getButton('common.back').click();
+  await capture('discard-changes', app.getButton('drafts.confirmDiscard'));
 });

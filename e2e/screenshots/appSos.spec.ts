@@ -47,6 +47,20 @@ defineAppScreenshots('sos', async (app, capture) => {
   await capture('closed', getPhaseTitle(app, 'Closed'));
 });
 
+defineAppScreenshots('sos-approximate', async (app, capture) => {
+  await app.launch({ user: await createCitizen(app.serverUrl), settings: { location: 'approximate' } });
+  await app.getText('sos.locationOffer.approximateMessage').scrollIntoViewIfNeeded();
+  await capture('offer', app.getText('sos.locationOffer.approximateMessage'));
+  await raiseAlert(app, 'dogBite');
+  await capture('sent', app.getText('sos.approximateLocationAdvice'));
+  await app.getButton('common.back').click();
+
+  await raiseAlert(app, 'medical');
+  await app.getText('sos.approximateLocationAdvice').waitFor();
+  await app.getButton('common.back').click();
+  await capture('two-banners', app.getText('home.tellCity'));
+});
+
 defineAppScreenshots('sos-no-location', async (app, capture) => {
   await setCommandCentreOutage(app.serverUrl, true);
   await app.launch({ user: await createCitizen(app.serverUrl), settings: { location: 'denied' } });

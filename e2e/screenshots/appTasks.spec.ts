@@ -1,23 +1,30 @@
 import { signInDemoUser } from '../support/api';
-import { defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
 
 defineAppScreenshots('tasks', async (app, capture) => {
   const { page, t } = app;
   await app.launch({ user: await signInDemoUser(app.serverUrl, 'operator') });
   await capture('empty', app.getText('tasks.empty.open.title'));
 
-  await app.launch({ user: await signInDemoUser(app.serverUrl, 'officer') });
+  const user = await signInDemoUser(app.serverUrl, 'officer');
+  await captureFirstLoad(app, capture, { user, requestPattern: '/staff/tasks?*', errorKey: 'tasks.failed' });
+
+  await app.launch({ user });
   await capture('open', app.getButton('tasks.actions.InProgress'));
   await app.getButton('tasks.sortOrders.due').click();
   await capture('nearest', app.getButton('tasks.actions.InProgress'));
   await page.getByRole('button', { name: t('bins.name', { binId: '18-014' }) }).click();
   await capture('detail', page.getByRole('listitem'));
 
+  await page.getByRole('listitem').first().scrollIntoViewIfNeeded();
+  await capture('detail-end', app.getButton('common.call'));
+
   await app.changeSetting('network', 'offline');
   await app.getButton('tasks.actions.Resolved').click();
   await app.getField('tasks.remark').fill('Bin emptied and the area around it swept.');
   await capture('resolve', app.getText('tasks.outcome'));
   await app.getButton('tasks.actions.Resolved').click();
+  await app.getText('drafts.waiting').scrollIntoViewIfNeeded();
   await capture('detail-waiting', app.getText('drafts.waiting'));
   await app.getButton('common.back').click();
   await app.getByRole('radio', 'tasks.done').click();
@@ -28,4 +35,10 @@ defineAppScreenshots('tasks', async (app, capture) => {
   );
   await app.changeSetting('network', 'online');
   await capture('conflict', app.getText('tasks.conflicts.reassigned'));
+
+  await app.launch({ user, settings: { location: 'blocked', notifications: 'allowed' } });
+  await app.getButton('tasks.sortOrders.due').click();
+  await capture('location-blocked', app.getText('location.failures.blocked.title'));
+  await app.getButton('tasks.actions.InProgress').first().click();
+  await capture('start', app.getField('tasks.remark'));
 });

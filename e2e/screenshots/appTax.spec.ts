@@ -1,9 +1,10 @@
 import { buildTaxSummary } from '@civic/contract';
 import { createCitizen, signInDemoUser } from '../support/api';
-import { defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
 import { dragLeft } from '../support/dragLeft';
 
 const TWO_DAYS_MS = 48 * 3_600_000;
+const SUMMARY_LOAD = { requestPattern: '/tax-accounts/summary', errorKey: 'tax.loadFailed' };
 
 function getTaxDueCard(app) {
   return app.page.getByRole('button', { name: app.t('tax.taxDue') });
@@ -11,7 +12,12 @@ function getTaxDueCard(app) {
 
 defineAppScreenshots('tax-accounts', async (app, capture) => {
   const { page } = app;
-  await app.launch({ user: await createCitizen(app.serverUrl), path: '/tax-accounts' });
+  await captureFirstLoad(app, capture, {
+    ...SUMMARY_LOAD,
+    user: await createCitizen(app.serverUrl),
+    path: '/tax-accounts',
+  });
+  await app.getButton('common.retry').click();
   await capture('empty', app.getText('tax.emptyTitle'));
 
   await app.getButton('tax.addAccount').click();
@@ -50,16 +56,19 @@ defineAppScreenshots('tax-summary', async (app, capture) => {
   await app.getText('tax.financialYear').evaluate((element) => element.scrollIntoView(false));
   await page.getByRole('radio').nth(2).click();
   await capture('bill-chart', app.getButton('tax.pay'));
+  await app.getButton('common.back').click();
+  await app.changeSetting('network', 'offline');
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await capture('offline', page.getByRole('alert'));
 });
 
 defineAppScreenshots('tax-failures', async (app, capture) => {
   const { page } = app;
   const user = await signInDemoUser(app.serverUrl, 'citizen');
-  const summaryUrl = `${app.serverUrl}/tax-accounts/summary`;
   await app.launch({ user, path: '/tax-bill/unknown' });
   await capture('unknown-account', app.getText('tax.accountMissingTitle'));
 
-  await page.route(summaryUrl, async (route) => {
+  await page.route(app.serverUrl + SUMMARY_LOAD.requestPattern, async (route) => {
     const [first, second, third] = (await (await route.fetch()).json()).items;
     const oldBill = { ...first.bill, fetchedAt: new Date(Date.now() - TWO_DAYS_MS) };
     const accounts = [
@@ -74,9 +83,5 @@ defineAppScreenshots('tax-failures', async (app, capture) => {
   await getTaxDueCard(app).click();
   await capture('incomplete', app.getText('tax.stale'));
 
-  const pendingRoute = new Promise((resolve) => page.route(summaryUrl, resolve));
-  await app.launch({ user, path: '/tax-summary' });
-  await capture('loading', app.getByRole('progressbar', 'common.loading'));
-  await (await pendingRoute).abort();
-  await capture('error', app.getText('tax.loadFailed'));
+  await captureFirstLoad(app, capture, { ...SUMMARY_LOAD, user, path: '/tax-summary' });
 });
