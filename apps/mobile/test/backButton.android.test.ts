@@ -28,7 +28,7 @@ test('closes a sheet and not the modal below it', async () => {
 
   await pressHardwareBack();
 
-  expect(screen.queryByLabelText('Search by name or ward number')).toBeNull();
+  expect(screen.queryByLabelText('Search by name or ward')).toBeNull();
   expect(screen.getByRole('button', { name: 'Use this spot' })).toBeOnTheScreen();
 });
 

@@ -72,6 +72,18 @@ describe('bin', () => {
     expect(device.systemActions).toEqual([]);
   });
 
+  test('accepts a typed number after an unknown code', async () => {
+    await openFromHome('Scan bin');
+    await pressButton(/^foreign code$/i);
+    await screen.findByText('Not a city bin code');
+
+    await pressButton('Type the bin number');
+    await fillField('Bin number', '17-006');
+    await pressButton('Find bin');
+
+    expect(await screen.findByText('Bin 17-006')).toBeOnTheScreen();
+  });
+
   test('accepts a typed number when the camera is denied', async () => {
     await openFromHome('Scan bin', { camera: 'denied' });
     await screen.findByText('The camera is not allowed');

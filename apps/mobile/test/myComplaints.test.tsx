@@ -69,6 +69,28 @@ describe('list', () => {
     expect(await screen.findByText(`Issue · ${complaintId}`)).toBeOnTheScreen();
     expect(await screen.findByText(/^You are offline\. Last updated \d/)).toBeOnTheScreen();
   });
+
+  test('says that the complaints did not load when it has only a draft to show', async () => {
+    const device = createFakeDevice({ network: 'offline' });
+    await renderSignedInApp(await createCitizen(), { device, path: '/scan-bin' });
+    await pressButton(/^city bin$/i);
+    await pressButton('Ask for clearance');
+    await screen.findByText('Saved on this phone');
+
+    restartApp(device, '/complaints');
+
+    await screen.findByText('Waiting to send');
+    expect(await screen.findByText('Could not load your complaints')).toBeOnTheScreen();
+  });
+});
+
+test('Home tells a citizen without complaints that the phone is offline', async () => {
+  const device = await renderSignedInApp(await createCitizen());
+  await waitUntilCached(device, 'complaintList');
+
+  await changeSettings(device, { network: 'offline' });
+
+  expect(await screen.findByText(/^You are offline/)).toBeOnTheScreen();
 });
 
 describe('detail', () => {

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions, Keyboard, StyleSheet, Text } from 'react-native';
+import { Dimensions, Keyboard, ScrollView, StyleSheet, Text } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import '../src/i18n/i18n';
@@ -16,7 +16,9 @@ const content = <Text>Content</Text>;
 const footer = <ActionBar>{content}</ActionBar>;
 
 function renderWithInsets(element) {
-  render(<SafeAreaInsetsContext value={INSETS}>{element}</SafeAreaInsetsContext>);
+  render(element, {
+    wrapper: ({ children }) => <SafeAreaInsetsContext value={INSETS}>{children}</SafeAreaInsetsContext>,
+  });
 }
 
 /** Sums the margins and paddings between the content and the `side` edge of the window. */
@@ -43,6 +45,15 @@ describe('safe areas', () => {
 
     expect(sumSpacing('Bottom')).toBeGreaterThanOrEqual(INSETS.bottom);
   });
+});
+
+test.each([ScrollScreen, FormScreen])('%p scrolls to its top when scrollResetKey changes', (Layout) => {
+  renderWithInsets(<Layout scrollResetKey="first" />);
+  ScrollView.prototype.scrollTo.mockClear();
+
+  screen.rerender(<Layout scrollResetKey="second" />);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
 
 describe('the keyboard', () => {

@@ -1,5 +1,5 @@
 import { listAreas } from '@civic/contract';
-import { searchAreas } from '../src/features/city/searchAreas';
+import { searchAreas, sortAreas } from '../src/features/city/searchAreas';
 import { guestConnection } from './support/api';
 
 test.each([
@@ -14,4 +14,15 @@ test.each([
   const { items } = await listAreas(guestConnection);
 
   expect(searchAreas(items, searchText).map(({ name }) => name)).toEqual([expectedName]);
+});
+
+test.each([
+  ['en', ['Abid Nagar', 'Adarsh Nagar', 'AKC Colony', 'Allipuram']],
+  ['te', ['Abid Nagar', 'Allipuram', 'Adarsh Nagar', 'AKC Colony']],
+])('sorts areas in the alphabet of "%s"', async (language, expectedNames) => {
+  const { items } = await listAreas(guestConnection);
+
+  const names = sortAreas(items, language).map(({ name }) => name);
+
+  expect(names.filter((name) => expectedNames.includes(name))).toEqual(expectedNames);
 });

@@ -31,25 +31,29 @@ export function useTimeFormat(): TimeFormat {
   const language = useLanguage();
   const now = useNow();
 
+  function formatTime(instant: Instant): string {
+    return joinDayPeriod(formatCityTime(instant, language));
+  }
+
   function formatDateTime(instant: Instant): string {
-    return formatCityDateTime(instant, now, language);
+    return joinDayPeriod(formatCityDateTime(instant, now, language));
   }
 
   function formatRecentTime(instant: Instant): string {
-    return getCityDayOffset(instant, now) === 0 ? formatCityTime(instant, language) : formatDateTime(instant);
+    return getCityDayOffset(instant, now) === 0 ? formatTime(instant) : formatDateTime(instant);
   }
 
   function formatListDate(instant: Instant): string {
     const dayOffset = getCityDayOffset(instant, now);
     if (differenceInMinutes(now, instant) === 0) return t('time.justNow');
-    if (dayOffset === 0) return formatCityTime(instant, language);
+    if (dayOffset === 0) return formatTime(instant);
     return dayOffset === -1 ? t('time.yesterday') : formatCityDate(instant, now, language);
   }
 
   function formatDeadline(instant: Instant): string {
     const dayOffset = getCityDayOffset(instant, now);
     if (dayOffset !== 0 && dayOffset !== 1) return formatDateTime(instant);
-    return t(dayOffset === 0 ? 'time.todayAt' : 'time.tomorrowAt', { time: formatCityTime(instant, language) });
+    return t(dayOffset === 0 ? 'time.todayAt' : 'time.tomorrowAt', { time: formatTime(instant) });
   }
 
   function formatTimeDistance(instant: Instant): string {
@@ -60,4 +64,9 @@ export function useTimeFormat(): TimeFormat {
   }
 
   return { now, formatDateTime, formatRecentTime, formatListDate, formatDeadline, formatTimeDistance };
+}
+
+/** Prevents a line break before "am" or "pm". */
+function joinDayPeriod(text: string): string {
+  return text.replace(/ (?=[ap]m$)/i, '\u00a0');
 }

@@ -21,7 +21,7 @@ const TABS = [
 ] as const;
 
 /** A label has one line in a fixed share of the screen's width. */
-const MAX_LABEL_SCALE = 1.2;
+const MAX_LABEL_SCALE = 1.1;
 const NARROW_WINDOW_WIDTH = 360;
 /** How far the SOS button rises over the screen's content, which ends with this much padding. */
 const SOS_OVERLAP = spacing.xxl;

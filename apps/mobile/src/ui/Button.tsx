@@ -5,6 +5,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import { Text } from './Text';
 import { useColors } from './theme';
 import { Touchable } from './Touchable';
+import { useIsNarrowWindow } from './windowSize';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
 
@@ -16,6 +17,9 @@ const BUTTON_COLORS: Record<ButtonVariant | 'disabled', { foreground: ColorName;
   dangerText: { foreground: 'danger' },
   disabled: { foreground: 'textMuted', background: 'surfaceMuted' },
 };
+
+/** With large text the label needs the icon's room. */
+const MIN_ICON_WINDOW_WIDTH = 240;
 
 export interface ButtonProps {
   label: string;
@@ -33,6 +37,7 @@ export interface ButtonProps {
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon: ButtonIcon, isCompact, isDisabled, isBusy, style } = props;
   const colors = useColors();
+  const hasIconRoom = !useIsNarrowWindow(MIN_ICON_WINDOW_WIDTH);
   const { foreground, background } = BUTTON_COLORS[isDisabled ? 'disabled' : variant];
   return (
     <Touchable
@@ -43,7 +48,9 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && ButtonIcon && <ButtonIcon size={isCompact ? 18 : 20} weight="bold" color={colors[foreground]} />}
+      {!isBusy && hasIconRoom && ButtonIcon && (
+        <ButtonIcon size={isCompact ? 18 : 20} weight="bold" color={colors[foreground]} />
+      )}
       <Text variant={isCompact ? 'label' : 'button'} color={foreground} align="center">
         {label}
       </Text>

@@ -75,6 +75,6 @@ function NextPageFooter({ isFetchingNextPage, fetchNextPage }: Pagination): Reac
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   cell: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -5,6 +5,10 @@ import { IconTile, type IconTileProps } from './IconTile';
 import { Column, Row } from './layout';
 import { StateMessage } from './StateMessage';
 import { createThemedStyles } from './theme';
+import { useIsShortWindow } from './windowSize';
+
+const CIRCLE_SIZE = 200;
+const COMPACT_SCALE = 0.65;
 
 interface EmptyStateProps {
   /** The icons on the illustration's two cards: examples of what the list will hold. */
@@ -17,8 +21,9 @@ interface EmptyStateProps {
 
 export function EmptyState({ tiles, ...messageProps }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const illustration = (
-    <View aria-hidden style={styles.circle}>
+    <View aria-hidden style={[styles.circle, isShortWindow && styles.compactCircle]}>
       {tiles.map((tile, index) => (
         <Row key={index} gap="md" style={[styles.card, index === 0 ? styles.backCard : styles.frontCard]}>
           <IconTile {...tile} />
@@ -35,13 +40,15 @@ export function EmptyState({ tiles, ...messageProps }: EmptyStateProps): ReactEl
 
 const useStyles = createThemedStyles((colors) => ({
   circle: {
-    width: 200,
-    height: 200,
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.primaryTint,
   },
+  // A transform does not change the layout, so the margin frees the space.
+  compactCircle: { transform: [{ scale: COMPACT_SCALE }], marginVertical: (CIRCLE_SIZE * (COMPACT_SCALE - 1)) / 2 },
   card: {
     width: 204,
     padding: 14,

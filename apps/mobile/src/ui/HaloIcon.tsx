@@ -4,22 +4,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Entrance } from './Entrance';
 import { useColors, useToneColors } from './theme';
+import { useIsShortWindow } from './windowSize';
+
+const SIZES = { full: { halo: 148, disc: 92, icon: 46 }, compact: { halo: 92, disc: 60, icon: 30 } };
 
 /** The illustration of a result or an error. */
 export function HaloIcon({ icon: CenterIcon, tone }: { icon: Icon; tone: Tone }): ReactElement {
   const { foreground, background } = useToneColors(tone);
   const colors = useColors();
+  const sizes = SIZES[useIsShortWindow() ? 'compact' : 'full'];
   return (
-    <View aria-hidden style={[styles.circle, styles.halo, { backgroundColor: background }]}>
-      <Entrance effect="scale" style={[styles.circle, styles.disc, { backgroundColor: foreground }]}>
-        <CenterIcon size={46} weight="bold" color={colors.surface} />
+    <View aria-hidden style={[styles.circle, { width: sizes.halo, backgroundColor: background }]}>
+      <Entrance effect="scale" style={[styles.circle, { width: sizes.disc, backgroundColor: foreground }]}>
+        <CenterIcon size={sizes.icon} weight="bold" color={colors.surface} />
       </Entrance>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  halo: { width: 148, height: 148 },
-  disc: { width: 92, height: 92 },
+  circle: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 });

@@ -42,6 +42,11 @@ const useStyles = createThemedStyles((colors) => ({
   plain: {},
   header: {},
   tinted: { backgroundColor: colors.primaryTint, borderRadius: radius.control },
-  floating: { backgroundColor: colors.surface, boxShadow: `0 2px 8px 2px ${colors.shadow}` },
+  floating: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: `0 2px 8px 2px ${colors.shadow}`,
+  },
   media: { backgroundColor: colors.mediaControl },
 }));

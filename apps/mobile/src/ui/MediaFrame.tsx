@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { FullScreenModalProps } from './FullScreenModal';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
-import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
 import { useColors } from './theme';
 
 interface MediaFrameProps extends FullScreenModalProps {
@@ -28,7 +28,7 @@ export function MediaFrame({ title, onClose, headerAction, controls, children }:
       <Row gap="md" style={{ padding: spacing.md }}>
         <IconButton variant="media" icon={XIcon} label={t('common.close')} onPress={onClose} />
         <Column isFlexible>
-          <Text role="heading" variant="heading" color="onMedia">
+          <Text role="heading" variant="heading" color="onMedia" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </Text>
         </Column>

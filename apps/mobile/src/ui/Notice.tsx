@@ -2,15 +2,13 @@ import { radius, spacing, type Tone, tones } from '@civic/theme';
 import type { Icon } from 'phosphor-react-native';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { useToneColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
-
-/** At 100% text size. In a narrower window an action beside the message would leave it a word or two a line. */
-const MIN_INLINE_ACTION_WIDTH = 340;
+import { useIsNarrowWindow } from './windowSize';
 
 interface NoticeProps {
   tone: Tone;
@@ -21,8 +19,7 @@ interface NoticeProps {
 
 export function Notice({ tone, message, icon: NoticeIcon = WarningCircleIcon, action }: NoticeProps): ReactElement {
   const { foreground, background } = useToneColors(tone);
-  const { width, fontScale } = useWindowDimensions();
-  const isActionInline = width >= MIN_INLINE_ACTION_WIDTH * fontScale;
+  const isActionInline = !useIsNarrowWindow();
   const link = action && <TextLink {...action} isInline={isActionInline} color={tones[tone].foreground} />;
   useAnnouncement(message);
   return (

@@ -1,11 +1,12 @@
 import { spacing } from '@civic/theme';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from './theme';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollReset } from './useScrollReset';
 
-export interface ScreenProps {
+interface ScreenProps {
   header?: ReactNode;
   /** An ActionBar. */
   footer?: ReactNode;
@@ -24,12 +25,14 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   );
 }
 
-interface ScrollScreenProps extends ScreenProps {
+export interface ScrollScreenProps extends ScreenProps {
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
+  /** A change scrolls the content to its top. */
+  scrollResetKey?: string;
 }
 
-export function ScrollScreen({ onRefresh, scrollRef, children, ...screenProps }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({ onRefresh, scrollResetKey, children, ...screenProps }: ScrollScreenProps): ReactElement {
+  const scrollRef = useScrollReset(scrollResetKey);
   const refreshControl = useRefreshControl(onRefresh);
   const contentStyle = useScrollContentStyle();
   return (

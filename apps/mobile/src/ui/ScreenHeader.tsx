@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
-import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
+
+export const HEADER_HEIGHT = 60;
 
 interface HeaderProps {
   title: string;
@@ -26,7 +28,7 @@ export function ScreenHeader({ title, actions, onBack = goBack }: HeaderProps & 
     <Row gap="xs" style={styles.header}>
       <IconButton icon={ArrowLeftIcon} label={t('common.back')} onPress={onBack} />
       <Column isFlexible>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {title}
         </Text>
       </Column>
@@ -40,11 +42,11 @@ export function LargeHeader({ title, subtitle, actions }: HeaderProps & { subtit
   return (
     <Row style={[styles.header, styles.largeHeader]}>
       <Column isFlexible>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {subtitle}
           </Text>
         )}
@@ -55,6 +57,6 @@ export function LargeHeader({ title, subtitle, actions }: HeaderProps & { subtit
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingHorizontal: 6, paddingVertical: spacing.xs },
+  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: 6, paddingVertical: spacing.xs },
   largeHeader: { paddingLeft: spacing.lg + 2, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OptionGroupProps } from './Chip';
 import { Row } from './layout';
-import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
 import { useColors } from './theme';
 import { Touchable } from './Touchable';
 
@@ -38,6 +38,12 @@ export function SegmentedControl<Value extends string>(
     <Row role="radiogroup" aria-label={label} align="stretch" style={{ backgroundColor: colors[track], borderRadius }}>
       {options.map((option) => {
         const isSelected = option.value === value;
+        const flexStyle = {
+          // On a phone, a growing child makes its row take the parent's whole width.
+          flexGrow: variant === 'surface' ? 1 : 0,
+          // A single word has no good point at which to wrap.
+          flexShrink: option.label.includes(' ') ? 1 : 0,
+        };
         const segmentStyle = {
           borderRadius: borderRadius - SEGMENT_INSET,
           backgroundColor: colors[isSelected ? selection : track],
@@ -48,11 +54,15 @@ export function SegmentedControl<Value extends string>(
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            // On a phone, a growing child makes its row take the parent's whole width.
-            style={[styles.touchTarget, variant === 'surface' && { flexGrow: 1 }]}
+            style={[styles.touchTarget, flexStyle]}
           >
             <View style={[styles.segment, segmentStyle]}>
-              <Text variant="label" align="center" color={isSelected ? selectedText : text}>
+              <Text
+                variant="label"
+                align="center"
+                color={isSelected ? selectedText : text}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>
@@ -64,6 +74,6 @@ export function SegmentedControl<Value extends string>(
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { flexShrink: 1, minHeight: MIN_TOUCH_TARGET, padding: SEGMENT_INSET },
+  touchTarget: { minHeight: MIN_TOUCH_TARGET, padding: SEGMENT_INSET },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
 });

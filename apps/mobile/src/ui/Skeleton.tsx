@@ -1,4 +1,4 @@
-import { radius } from '@civic/theme';
+import { radius, spacing } from '@civic/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
@@ -16,8 +16,23 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function SkeletonBlock({ width, height }: { width?: DimensionValue; height: number }): ReactElement {
+export function SkeletonBlock({ width, height }: { width?: DimensionValue; height: DimensionValue }): ReactElement {
   return <View style={{ width, height, borderRadius: radius.control, backgroundColor: useColors().border }} />;
+}
+
+/** The shape of a card with a caption and a headline. With `height`, a chart or a picture fills the rest. */
+export function CardSkeleton({ height }: { height?: number }): ReactElement {
+  return (
+    <Card style={{ height, gap: spacing.sm }}>
+      <SkeletonBlock width="40%" height={12} />
+      <SkeletonBlock width="65%" height={20} />
+      {height !== undefined && (
+        <Column isFlexible style={{ marginTop: spacing.xs, opacity: 0.5 }}>
+          <SkeletonBlock height="100%" />
+        </Column>
+      )}
+    </Card>
+  );
 }
 
 /** The shape of a list of cards with an icon tile, two lines and a badge. */

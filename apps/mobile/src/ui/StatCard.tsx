@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableCard } from './Card';
 import { Row } from './layout';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 import { Text } from './Text';
 
 interface StatCardProps {
@@ -23,6 +24,14 @@ export function StatCard({ label, onPress, children }: StatCardProps): ReactElem
         {children}
       </Row>
     </TouchableCard>
+  );
+}
+
+export function FigureSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock width={92} height={22} />
+    </Skeleton>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column } from './layout';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsShortWindow } from './windowSize';
 
 interface StateMessageProps {
   illustration: ReactNode;
@@ -11,18 +12,27 @@ interface StateMessageProps {
   message: string;
   /** Centres the message in the free space. Otherwise further content follows it. */
   isCentered?: boolean;
+  /** Reduces the spacing. By default, true in a short window. */
+  isCompact?: boolean;
   /** Actions. */
   children?: ReactNode;
 }
 
 /** The layout of every empty, error and result state. */
-export function StateMessage({ illustration, title, message, isCentered, children }: StateMessageProps): ReactElement {
+export function StateMessage(props: StateMessageProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
+  const { illustration, title, message, isCentered, isCompact = isShortWindow, children } = props;
   useAnnouncement(title);
   return (
-    <Column gap="xl" align="center" justify="center" style={[styles.container, isCentered && styles.centered]}>
+    <Column
+      gap={isCompact ? 'md' : 'xl'}
+      align="center"
+      justify="center"
+      style={[styles.container, isCentered && styles.centered, isCompact && styles.compact]}
+    >
       {illustration}
-      <Column gap="sm" style={styles.text}>
-        <Text role="heading" variant="title" align="center">
+      <Column gap={isCompact ? 'xs' : 'sm'} style={styles.text}>
+        <Text role="heading" variant={isCompact && isCentered ? 'heading' : 'title'} align="center">
           {title}
         </Text>
         <Text color="textMuted" align="center">
@@ -37,5 +47,6 @@ export function StateMessage({ illustration, title, message, isCentered, childre
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.md, paddingTop: spacing.xxl, paddingBottom: spacing.md },
   centered: { flexGrow: 1, paddingBottom: spacing.section },
+  compact: { paddingHorizontal: 0, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   text: { alignSelf: 'stretch' },
 });

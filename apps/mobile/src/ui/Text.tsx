@@ -4,6 +4,11 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { containsTelugu, getFontFamily } from './fonts';
 import { useColors } from './theme';
 
+/** For text in a bar that does not scroll, which would otherwise leave little room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+/** Large text grows less than body text, so that a long word still fits on a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5, heading: 2 };
+
 interface TextProps extends NativeTextProps {
   children: string;
   variant?: TextVariant;
@@ -34,7 +39,7 @@ export function Text({
     flexShrink: 1,
   };
   return (
-    <NativeText style={[textStyle, style]} {...props}>
+    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALES[variant]} style={[textStyle, style]} {...props}>
       {children}
     </NativeText>
   );

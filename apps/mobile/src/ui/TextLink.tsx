@@ -9,12 +9,20 @@ interface TextLinkProps {
   onPress: () => void;
   /** Any colour but the action colour is also underlined. */
   color?: ColorName;
-  /** False if the link has a row of its own. */
+  /** False if the link has a row of its own, or can wrap to one. */
   isInline?: boolean;
+  align?: 'right';
+  maxFontSizeMultiplier?: number;
 }
 
 /** A secondary action at the end of a row. */
-export function TextLink({ label, onPress, color = 'primary', isInline = true }: TextLinkProps): ReactElement {
+export function TextLink({
+  label,
+  onPress,
+  color = 'primary',
+  isInline = true,
+  ...textProps
+}: TextLinkProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={[styles.touchTarget, isInline && styles.inline]}>
       <Text
@@ -22,6 +30,7 @@ export function TextLink({ label, onPress, color = 'primary', isInline = true }:
         color={color}
         align={isInline ? 'right' : undefined}
         style={color !== 'primary' && styles.underline}
+        {...textProps}
       >
         {label}
       </Text>

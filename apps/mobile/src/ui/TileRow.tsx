@@ -1,7 +1,13 @@
+import { spacing } from '@civic/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { IconTile, type IconTileProps } from './IconTile';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { useIsNarrowWindow, useTextColumnStyle } from './windowSize';
+
+const MIN_TEXT_WIDTH = 80;
+/** With very large text, a long word does not fit between the tile and `trailing`. */
+const MIN_THREE_COLUMN_WIDTH = 200;
 
 interface TileRowProps extends IconTileProps {
   title: string;
@@ -10,18 +16,23 @@ interface TileRowProps extends IconTileProps {
 }
 
 export function TileRow({ title, description, trailing, ...tileProps }: TileRowProps): ReactElement {
+  const textColumnStyle = useTextColumnStyle(MIN_TEXT_WIDTH);
+  const hasTileRoom = !useIsNarrowWindow(MIN_THREE_COLUMN_WIDTH) || !trailing;
+
   return (
     <Row gap="md">
-      <IconTile {...tileProps} />
-      <Column isFlexible>
-        <Text variant="bodyStrong">{title}</Text>
-        {description !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {description}
-          </Text>
-        )}
-      </Column>
-      {trailing}
+      {hasTileRoom && <IconTile {...tileProps} />}
+      <Row isFlexible canWrap style={{ columnGap: spacing.md, rowGap: spacing.xs }}>
+        <Column style={textColumnStyle}>
+          <Text variant="bodyStrong">{title}</Text>
+          {description !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {description}
+            </Text>
+          )}
+        </Column>
+        {trailing}
+      </Row>
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Row } from './layout';
+import { HEADER_HEIGHT } from './ScreenHeader';
 import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
@@ -23,9 +24,10 @@ export function showToast(type: 'success' | 'error', message: string): void {
 
 export function ToastHost(): ReactElement {
   const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
-  return (
-    <Toast config={TOAST_CONFIG} animationConfig={animationConfig} topOffset={useSafeAreaInsets().top + spacing.sm} />
-  );
+  // Below the header. At the bottom a toast could cover the SOS or Call button.
+  const topOffset = useSafeAreaInsets().top + HEADER_HEIGHT + spacing.xs;
+
+  return <Toast config={TOAST_CONFIG} animationConfig={animationConfig} topOffset={topOffset} />;
 }
 
 function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
@@ -46,10 +48,12 @@ function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    marginHorizontal: 56,
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
     borderRadius: radius.control,
     backgroundColor: colors.text,
+    boxShadow: `0 6px 20px 6px ${colors.shadow}`,
   },
 }));

@@ -3,7 +3,7 @@ import { fillField, pressButton, pressControl } from './renderApp';
 
 export async function chooseArea() {
   await pressButton('Area: Choose an area');
-  await fillField('Search by name or ward number', 'mvp');
+  await fillField('Search by name or ward', 'mvp');
   await pressControl('radio', /MVP Colony/);
 }
 

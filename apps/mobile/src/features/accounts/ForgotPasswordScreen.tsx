@@ -7,6 +7,7 @@ import { useConnection } from '../../session/useSession';
 import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';
 import { StateMessage } from '../../ui/StateMessage';
+import { useIsShortWindow } from '../../ui/windowSize';
 import { EmailField } from './accountFields';
 import { AccountFormScreen } from './AccountFormScreen';
 import { useAccountForm } from './useAccountForm';
@@ -14,6 +15,7 @@ import { useAccountForm } from './useAccountForm';
 export function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const connection = useConnection();
+  const isShortWindow = useIsShortWindow();
   const accountForm = useAccountForm({
     schema: forgotPasswordRequestSchema,
     defaultValues: forgotPasswordRequestSchema.safeParse(useLocalSearchParams()).data ?? { email: '' },
@@ -30,7 +32,7 @@ export function ForgotPasswordScreen(): ReactElement {
       submitLabel={t('passwordReset.sendCode')}
     >
       <StateMessage
-        illustration={<IconTile icon={KeyIcon} tone="warning" size={72} />}
+        illustration={!isShortWindow && <IconTile icon={KeyIcon} tone="warning" size={72} />}
         title={t('passwordReset.forgotHeading')}
         message={t('passwordReset.forgotIntro')}
       />

@@ -11,6 +11,7 @@ import { TextField } from '../../ui/fields/TextField';
 import { IconTile } from '../../ui/IconTile';
 import { Column } from '../../ui/layout';
 import { StateMessage } from '../../ui/StateMessage';
+import { useIsShortWindow } from '../../ui/windowSize';
 import { CurrentPasswordField } from './accountFields';
 import { AccountFormScreen } from './AccountFormScreen';
 import { useAccountForm } from './useAccountForm';
@@ -18,6 +19,7 @@ import { useAccountForm } from './useAccountForm';
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { connection, startSession } = useSession();
+  const isShortWindow = useIsShortWindow();
   const accountForm = useAccountForm({
     schema: signInRequestSchema,
     defaultValues: { identifier: '', password: '' },
@@ -33,7 +35,7 @@ export function SignInScreen(): ReactElement {
   return (
     <AccountFormScreen accountForm={accountForm} title={t('accounts.signIn')} submitLabel={t('accounts.signIn')}>
       <StateMessage
-        illustration={<IconTile icon={LighthouseIcon} tone="primary" size={72} />}
+        illustration={!isShortWindow && <IconTile icon={LighthouseIcon} tone="primary" size={72} />}
         title={t('accounts.signInTitle')}
         message={t('accounts.signInIntro')}
       />

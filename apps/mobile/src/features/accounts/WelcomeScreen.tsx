@@ -18,6 +18,7 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { TileRow } from '../../ui/TileRow';
+import { useIsShortWindow } from '../../ui/windowSize';
 import { useCityConfig } from '../city/cityQueries';
 import { EmergencyCallButton } from '../city/EmergencyCallButton';
 import { LanguageSwitch } from './LanguageSwitch';
@@ -27,8 +28,9 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { isRevoked } = useSession();
   const { emergencyNumber } = useCityConfig();
+  const isShortWindow = useIsShortWindow();
   const footer = (
-    <ActionBar isPlain>
+    <ActionBar isPlain={!isShortWindow}>
       {isRevoked && <Notice tone="warning" message={t('errors.invalidSession')} />}
       <Button label={t('accounts.signIn')} onPress={() => router.navigate('/sign-in')} />
       <Button variant="secondary" label={t('accounts.register')} onPress={() => router.navigate('/register')} />
@@ -67,9 +69,10 @@ function WelcomeBanner(): ReactElement {
   const colors = useColors();
   const language = useLanguage();
   const { cityName, cityNameTelugu } = useCityConfig();
+  const isShortWindow = useIsShortWindow();
   return (
     <>
-      <Column gap="xxxl" style={styles.banner}>
+      <Column gap={isShortWindow ? 'sm' : 'xxxl'} style={styles.banner}>
         <Row gap="sm" justify="space-between" canWrap>
           <Row gap="sm">
             <LighthouseIcon size={26} weight="duotone" color={colors.onHeader} />
@@ -79,11 +82,15 @@ function WelcomeBanner(): ReactElement {
           </Row>
           <LanguageSwitch variant="header" />
         </Row>
-        <Text role="heading" variant="display" color="onHeader">
+        <Text role="heading" variant={isShortWindow ? 'title' : 'display'} color="onHeader">
           {t('welcome.headline')}
         </Text>
       </Column>
-      <Coastline zoom={1.35} style={styles.coastline} />
+      {isShortWindow ? (
+        <Coastline style={styles.compactCoastline} />
+      ) : (
+        <Coastline zoom={1.35} style={styles.coastline} />
+      )}
     </>
   );
 }
@@ -91,5 +98,6 @@ function WelcomeBanner(): ReactElement {
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
   coastline: { marginTop: -spacing.md },
+  compactCoastline: { marginTop: -spacing.xxxl },
   features: { paddingTop: spacing.xl, paddingHorizontal: spacing.xs },
 });

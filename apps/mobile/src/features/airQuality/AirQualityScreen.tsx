@@ -6,12 +6,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
 import { Card } from '../../ui/Card';
+import { HaloIcon } from '../../ui/HaloIcon';
 import { IconTile } from '../../ui/IconTile';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { CardSkeleton, Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { StateMessage } from '../../ui/StateMessage';
 import { TileRow } from '../../ui/TileRow';
@@ -28,10 +29,10 @@ export function AirQualityScreen(): ReactElement {
 
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={280} />
-      <SkeletonBlock height={68} />
+      <CardSkeleton height={280} />
+      <CardSkeleton />
       <SkeletonBlock width={120} height={20} />
-      <SkeletonBlock height={130} />
+      <CardSkeleton height={130} />
     </Skeleton>
   );
 
@@ -70,7 +71,9 @@ function MissingReading({ match }: { match: SensorMatch<SensorSummary> | undefin
     <>
       <StateMessage
         isCentered={!match}
-        illustration={<IconTile icon={ClockIcon} tone="warning" size={64} />}
+        illustration={
+          match ? <IconTile icon={ClockIcon} tone="warning" size={64} /> : <HaloIcon icon={ClockIcon} tone="warning" />
+        }
         title={t('airQuality.noRecentReading')}
         message={t(match ? 'airQuality.staleSensor' : 'airQuality.noSensors')}
       />

@@ -5,8 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../ui/layout';
-import { SkeletonBlock } from '../../ui/Skeleton';
-import { StatCard } from '../../ui/StatCard';
+import { FigureSkeleton, StatCard } from '../../ui/StatCard';
 import { Text } from '../../ui/Text';
 import { useAirQuality } from './useAirQuality';
 
@@ -26,7 +25,7 @@ function AqiFigure(): ReactElement {
 
   if (!match?.isRecent) {
     const isFirstFetch = sensorsQuery.isFetching && !sensorsQuery.isFetchedAfterMount;
-    if (sensorsQuery.isPending || isFirstFetch) return <SkeletonBlock width={96} height={22} />;
+    if (sensorsQuery.isPending || isFirstFetch) return <FigureSkeleton />;
     return (
       <Text variant="label" color="textMuted">
         {t(sensorsQuery.data ? 'airQuality.noRecentReading' : 'airQuality.unavailable')}

@@ -15,16 +15,18 @@ import { DescriptionField } from '../reporting/DescriptionField';
 import type { ComplaintForm } from '../reporting/useComplaintForm';
 import { BinCard } from './BinCard';
 import { EarlierBinComplaint } from './EarlierBinComplaint';
+import { TypeBinNumberButton } from './TypeBinNumberButton';
 import { useBinQuery } from './useBinQuery';
 
 interface BinComplaintFormProps {
   code: string;
   complaintForm: ComplaintForm;
+  onCode: (code: string) => void;
   onScanAgain: () => void;
 }
 
 /** The form is usable before the server has answered. Only the server's refusal replaces it. */
-export function BinComplaintForm({ code, complaintForm, onScanAgain }: BinComplaintFormProps): ReactElement {
+export function BinComplaintForm({ code, complaintForm, onCode, onScanAgain }: BinComplaintFormProps): ReactElement {
   const { t } = useTranslation();
   const { data: bin, error, isPending } = useBinQuery(code);
   const isUnknown = hasErrorCode(error, 'binNotFound') || hasErrorCode(error, 'invalidInput');
@@ -38,6 +40,7 @@ export function BinComplaintForm({ code, complaintForm, onScanAgain }: BinCompla
           label={t('bins.scanAgain')}
           onPress={onScanAgain}
         />
+        {isUnknown && <TypeBinNumberButton onCode={onCode} />}
       </ActionBar>
     );
     return (

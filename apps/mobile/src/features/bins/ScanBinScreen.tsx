@@ -17,5 +17,7 @@ export function ScanBinScreen(): ReactElement {
   }
 
   if (code === '') return <BinScanner onCode={acceptCode} />;
-  return <BinComplaintForm code={code} complaintForm={complaintForm} onScanAgain={() => onChange('')} />;
+  return (
+    <BinComplaintForm code={code} complaintForm={complaintForm} onCode={acceptCode} onScanAgain={() => onChange('')} />
+  );
 }

@@ -2,7 +2,7 @@ import type { Area } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/i18n';
@@ -18,7 +18,7 @@ import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { getLocalName } from './cityLabels';
 import { useAreasQuery } from './cityQueries';
-import { searchAreas } from './searchAreas';
+import { searchAreas, sortAreas } from './searchAreas';
 
 interface AreaPickerSheetProps {
   selectedAreaId?: string;
@@ -31,6 +31,8 @@ export function AreaPickerSheet({ selectedAreaId, onSelect, onClose }: AreaPicke
   const { t } = useTranslation();
   const colors = useColors();
   const areasQuery = useAreasQuery();
+  const language = useLanguage();
+  const areas = useMemo(() => sortAreas(areasQuery.data ?? [], language), [areasQuery.data, language]);
   const [searchText, setSearchText] = useState('');
 
   function selectArea(area: Area): void {
@@ -60,7 +62,7 @@ export function AreaPickerSheet({ selectedAreaId, onSelect, onClose }: AreaPicke
         />
       </View>
       <FlatList
-        data={searchAreas(areasQuery.data ?? [], searchText)}
+        data={searchAreas(areas, searchText)}
         renderItem={({ item }) => (
           <AreaOption area={item} isSelected={item.id === selectedAreaId} onPress={() => selectArea(item)} />
         )}

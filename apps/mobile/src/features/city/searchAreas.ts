@@ -1,4 +1,6 @@
+import type { Language } from '@civic/contract/phone';
 import { type Area, convertTeluguDigits, normalizeText } from '@civic/contract/phone';
+import { getLocalName } from './cityLabels';
 
 /** Matches a ward number, or part of a name in either script. Case, spaces and punctuation are ignored. */
 export function searchAreas(areas: readonly Area[], searchText: string): Area[] {
@@ -9,6 +11,14 @@ export function searchAreas(areas: readonly Area[], searchText: string): Area[] 
     [name, nameTelugu, locality, localityTelugu].some((text) => createSearchKey(text).includes(searchKey)),
   );
   return [...new Set([...wardMatches, ...nameMatches])];
+}
+
+/** Sorts by the name that is shown in `language`. */
+export function sortAreas(areas: readonly Area[], language: Language): Area[] {
+  const collator = new Intl.Collator(language);
+  return [...areas].sort((first, second) =>
+    collator.compare(getLocalName(first, language), getLocalName(second, language)),
+  );
 }
 
 function createSearchKey(text: string): string {

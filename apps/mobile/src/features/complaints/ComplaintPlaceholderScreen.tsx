@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryPlaceholder, type QueryStatus } from '../../ui/QueryPlaceholder';
 import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { CardSkeleton, Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 
 /** Shown for a complaint of which the phone has nothing. */
 export function ComplaintPlaceholderScreen({ query }: { query: QueryStatus }): ReactElement {
@@ -12,8 +12,8 @@ export function ComplaintPlaceholderScreen({ query }: { query: QueryStatus }): R
     <Skeleton>
       <SkeletonBlock width="70%" height={32} />
       <SkeletonBlock height={132} />
-      <SkeletonBlock height={96} />
-      <SkeletonBlock height={180} />
+      <CardSkeleton />
+      <CardSkeleton height={180} />
     </Skeleton>
   );
   return (

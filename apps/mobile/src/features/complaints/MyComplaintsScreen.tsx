@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
-import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/Button';
 import { CardList, ListToolbar } from '../../ui/CardList';
-import { ChipGroup } from '../../ui/Chip';
+import { ChipGroup, FilterBar } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
+import { Notice } from '../../ui/Notice';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Screen } from '../../ui/Screen';
 import { LargeHeader } from '../../ui/ScreenHeader';
@@ -13,6 +11,7 @@ import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { getCategoryTile } from '../city/categoryTiles';
 import { FollowedList } from '../following/FollowedList';
 import { useFollowedListQuery } from '../following/followingQueries';
+import { ReportIssueButton } from '../reporting/ReportIssueButton';
 import { COMPLAINT_FILTERS } from './complaintCache';
 import { ComplaintCard, DraftCard } from './ComplaintCards';
 import { useMyComplaints } from './useMyComplaints';
@@ -26,6 +25,7 @@ export function MyComplaintsScreen(): ReactElement {
   // Loaded in every view, so that it is on the phone when the network is gone.
   const followedQuery = useFollowedListQuery();
   const { items, listQuery, dataUpdatedAt } = useMyComplaints(filter);
+  const hasOnlyDrafts = items.length > 0 && dataUpdatedAt === 0;
   const viewOptions = VIEWS.map((value) => ({ value, label: t(`complaints.filters.${value}`) }));
 
   const placeholder = (
@@ -35,11 +35,7 @@ export function MyComplaintsScreen(): ReactElement {
         title={t(`complaints.empty.${filter}.title`)}
         message={t(`complaints.empty.${filter}.message`)}
       >
-        <Button
-          icon={MegaphoneIcon}
-          label={t('reporting.reportIssue')}
-          onPress={() => router.navigate('/report-issue')}
-        />
+        <ReportIssueButton />
       </EmptyState>
     </QueryPlaceholder>
   );
@@ -47,7 +43,16 @@ export function MyComplaintsScreen(): ReactElement {
     <Screen header={<LargeHeader title={t('complaints.title')} />}>
       <ListToolbar>
         <StaleDataNotice query={view === 'following' ? followedQuery : { isError: listQuery.isError, dataUpdatedAt }} />
-        <ChipGroup label={t('complaints.filterLabel')} options={viewOptions} value={view} onChange={setView} />
+        {view !== 'following' && hasOnlyDrafts && listQuery.isError && (
+          <Notice
+            tone="warning"
+            message={t('complaints.listFailed')}
+            action={{ label: t('common.retry'), onPress: () => void listQuery.refetch() }}
+          />
+        )}
+        <FilterBar>
+          <ChipGroup label={t('complaints.filterLabel')} options={viewOptions} value={view} onChange={setView} />
+        </FilterBar>
       </ListToolbar>
       {view === 'following' ? (
         <FollowedList query={followedQuery} />

@@ -8,7 +8,7 @@ import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import type { QueryStatus } from '../../ui/QueryPlaceholder';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { CardSkeleton, Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { PhotoTile } from '../photos/PhotoTile';
@@ -33,7 +33,7 @@ export function Timeline({ events, escalations = [], query }: TimelineProps): Re
   if (!events)
     return (
       <Skeleton>
-        <SkeletonBlock height={120} />
+        <CardSkeleton height={120} />
       </Skeleton>
     );
 

@@ -1,5 +1,5 @@
 import type { Contact } from '@civic/contract/phone';
-import { spacing } from '@civic/theme';
+import { MIN_TOUCH_TARGET, spacing } from '@civic/theme';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { Fragment, type ReactElement } from 'react';
@@ -14,7 +14,10 @@ import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
 import { useDialer } from '../../ui/useDialer';
+import { useTextColumnStyle } from '../../ui/windowSize';
 import { buildMailUrl, type ContactGroup, getDialString } from './contactDirectory';
+
+const MIN_TEXT_WIDTH = 130;
 
 export function DepartmentCard({ group: { title, contacts } }: { group: ContactGroup }): ReactElement {
   const card = (
@@ -34,6 +37,7 @@ function ContactRow({ contact: { designation, phone, email } }: { contact: Conta
   const { t } = useTranslation();
   const { system } = useDeviceServices();
   const dialNumber = useDialer();
+  const textColumnStyle = useTextColumnStyle(MIN_TEXT_WIDTH);
 
   function startCall(): Promise<void> {
     return dialNumber(getDialString(phone));
@@ -44,29 +48,41 @@ function ContactRow({ contact: { designation, phone, email } }: { contact: Conta
   }
 
   return (
-    <Row gap="sm">
-      <Touchable disabled={!phone && !email} onPress={phone ? startCall : startEmail} style={styles.summary}>
+    <Row gap="sm" canWrap style={styles.row}>
+      <Touchable
+        disabled={!phone && !email}
+        onPress={phone ? startCall : startEmail}
+        style={[textColumnStyle, styles.summary]}
+      >
         <Text variant="bodyStrong">{designation}</Text>
         <Text variant="caption" color="textMuted">
           {[phone, email].filter(Boolean).join('\n')}
         </Text>
       </Touchable>
-      {email !== '' && (
-        <IconButton
-          variant="tinted"
-          icon={EnvelopeSimpleIcon}
-          label={t('contacts.email', { designation })}
-          onPress={startEmail}
-        />
-      )}
-      {phone !== '' && (
-        <IconButton variant="tinted" icon={PhoneIcon} label={t('contacts.call', { designation })} onPress={startCall} />
-      )}
+      <Row gap="sm">
+        {email !== '' && (
+          <IconButton
+            variant="tinted"
+            icon={EnvelopeSimpleIcon}
+            label={t('contacts.email', { designation })}
+            onPress={startEmail}
+          />
+        )}
+        {phone !== '' && (
+          <IconButton
+            variant="tinted"
+            icon={PhoneIcon}
+            label={t('contacts.call', { designation })}
+            onPress={startCall}
+          />
+        )}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xs, paddingRight: spacing.md },
-  summary: { flex: 1, paddingVertical: spacing.md },
+  row: { paddingVertical: spacing.md },
+  summary: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -6,7 +6,7 @@ import { Column } from '../../ui/layout';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { CardSkeleton, Skeleton } from '../../ui/Skeleton';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { useScreenRefreshOptions } from '../city/refreshOptions';
 import { MetricCard } from './MetricCard';
@@ -24,7 +24,7 @@ export function DashboardScreen(): ReactElement {
 
   const skeleton = (
     <Skeleton>
-      <CardLayout renderCard={(metricKey) => <SkeletonBlock height={metricKey === 'revenue' ? 210 : 150} />} />
+      <CardLayout renderCard={(metricKey) => <CardSkeleton height={metricKey === 'revenue' ? 210 : 150} />} />
     </Skeleton>
   );
 

@@ -1,6 +1,7 @@
 import type { DashboardMetric, MetricKey } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { router } from 'expo-router';
+import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +11,7 @@ import { BarPlot } from '../../ui/charts/BarPlot';
 import { CategoryAxis } from '../../ui/charts/CategoryAxis';
 import { ProgressRing } from '../../ui/charts/ProgressRing';
 import { RowPlot } from '../../ui/charts/RowPlot';
+import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MetricHeadline } from './MetricHeadline';
@@ -29,7 +31,7 @@ export function MetricCard({ metric }: { metric: DashboardMetric }): ReactElemen
       style={[styles.card, metric.key === 'streetLighting' && styles.rowCard]}
     >
       <MetricHeadline caption={t(`dashboard.${metric.key}.title`)} view={view} />
-      {view && <ChartPreview metricKey={metric.key} view={view} />}
+      {view ? <ChartPreview metricKey={metric.key} view={view} /> : <IconTile icon={ChartBarIcon} tone="neutral" />}
     </TouchableCard>
   );
 }

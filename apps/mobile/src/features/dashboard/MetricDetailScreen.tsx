@@ -25,7 +25,7 @@ import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { CardSkeleton, Skeleton } from '../../ui/Skeleton';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
@@ -49,8 +49,8 @@ export function MetricDetailScreen(): ReactElement {
 
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={130} />
-      <SkeletonBlock height={300} />
+      <CardSkeleton height={130} />
+      <CardSkeleton height={300} />
     </Skeleton>
   );
 

@@ -15,7 +15,7 @@ export function MetricHeadline({ caption, view }: { caption: string; view: Metri
 
   return (
     <Column style={styles.headline}>
-      <Row canWrap justify="space-between" style={styles.line}>
+      <Row gap="sm" canWrap justify="space-between">
         <Text variant="label" color="textMuted">
           {caption}
         </Text>
@@ -37,4 +37,4 @@ export function MetricHeadline({ caption, view }: { caption: string; view: Metri
   );
 }
 
-const styles = StyleSheet.create({ headline: { flexShrink: 1, gap: 2 }, line: { columnGap: spacing.xs + 2 } });
+const styles = StyleSheet.create({ headline: { flexShrink: 1, gap: spacing.xs }, line: { columnGap: spacing.xs + 2 } });

@@ -8,6 +8,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { getCategoryTile } from '../city/categoryTiles';
 import { FollowedCard } from '../complaints/ComplaintCards';
+import { ReportIssueButton } from '../reporting/ReportIssueButton';
 
 export function FollowedList({ query }: { query: UseInfiniteQueryResult<FollowedComplaint[]> }): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +18,9 @@ export function FollowedList({ query }: { query: UseInfiniteQueryResult<Followed
         tiles={[getCategoryTile('pothole'), { icon: UsersThreeIcon, tone: 'info' }]}
         title={t('following.emptyTitle')}
         message={t('following.emptyMessage')}
-      />
+      >
+        <ReportIssueButton />
+      </EmptyState>
     </QueryPlaceholder>
   );
 

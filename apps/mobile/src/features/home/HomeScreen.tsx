@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { BrandScreen } from '../../ui/BrandScreen';
 import { Grid } from '../../ui/Grid';
 import { Section } from '../../ui/Section';
+import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { AirQualityStat } from '../airQuality/AirQualityStat';
+import { useComplaintList } from '../complaints/complaintQueries';
 import { SosHomeNotices } from '../sos/SosHomeNotices';
 import { TaxDueStat } from '../tax/TaxDueStat';
 import { BANNER_OVERLAP_STYLE, HomeBanner } from './HomeBanner';
@@ -25,6 +27,7 @@ export function HomeScreen(): ReactElement {
         </Grid>
       </View>
       <SosHomeNotices />
+      <ConnectionNotice />
       <Section title={t('home.tellCity')}>
         <ReportingTiles />
       </Section>
@@ -32,4 +35,9 @@ export function HomeScreen(): ReactElement {
       <ServiceTiles />
     </BrandScreen>
   );
+}
+
+/** A component of its own, so that the query does not re-render the screen. */
+function ConnectionNotice(): ReactElement {
+  return <StaleDataNotice query={useComplaintList('all').listQuery} />;
 }

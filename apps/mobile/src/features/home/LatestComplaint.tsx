@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useDrafts } from '../../drafts/useDrafts';
 import { TouchableCard } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
-import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { Text } from '../../ui/Text';
 import { useCategoryName } from '../city/cityLabels';
 import { DraftCard } from '../complaints/ComplaintCards';
@@ -16,16 +15,10 @@ import { useDueText } from '../complaints/useDueText';
 /** The newest unsent complaint, else the progress of the newest open one. */
 export function LatestComplaint(): ReactElement | null {
   const draft = useDrafts('complaint').at(-1);
-  const { items, listQuery } = useComplaintList('all');
+  const { items } = useComplaintList('all');
   const complaint = items.find(({ status }) => isOpenStatus(status));
   if (draft) return <DraftCard draft={draft} />;
-  if (!complaint) return null;
-  return (
-    <>
-      <StaleDataNotice query={listQuery} />
-      <ProgressCard complaint={complaint} />
-    </>
-  );
+  return complaint ? <ProgressCard complaint={complaint} /> : null;
 }
 
 function ProgressCard({ complaint }: { complaint: ComplaintSummary }): ReactElement {
@@ -34,7 +27,7 @@ function ProgressCard({ complaint }: { complaint: ComplaintSummary }): ReactElem
 
   return (
     <TouchableCard onPress={() => router.navigate(`/complaint/${complaint.id}`)}>
-      <Column>
+      <Column gap="xs">
         <Row gap="xs" justify="space-between" canWrap>
           <Text variant="bodyStrong">{categoryName}</Text>
           <StatusBadge status={complaint.status} />

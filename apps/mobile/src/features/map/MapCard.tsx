@@ -6,7 +6,10 @@ import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextLink } from '../../ui/TextLink';
+import { useTextColumnStyle } from '../../ui/windowSize';
 import { PinMap } from './PinMap';
+
+const MIN_TEXT_WIDTH = 130;
 
 interface MapCardProps {
   position: Coordinates;
@@ -17,6 +20,8 @@ interface MapCardProps {
 }
 
 export function MapCard({ position, title, description, action }: MapCardProps): ReactElement {
+  const textColumnStyle = useTextColumnStyle(MIN_TEXT_WIDTH);
+
   return (
     <Card isFlush>
       <Pressable aria-hidden tabIndex={-1} disabled={!action} onPress={action?.onPress}>
@@ -24,14 +29,14 @@ export function MapCard({ position, title, description, action }: MapCardProps):
           <PinMap key={formatCoordinates(position)} initialCenter={position} pin={position} />
         </View>
       </Pressable>
-      <Row gap="md" style={styles.caption}>
-        <Column isFlexible>
+      <Row canWrap style={styles.caption}>
+        <Column style={textColumnStyle}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="textMuted" selectable>
             {description}
           </Text>
         </Column>
-        {action && <TextLink {...action} />}
+        {action && <TextLink isInline={false} align="right" {...action} />}
       </Row>
     </Card>
   );
@@ -39,5 +44,11 @@ export function MapCard({ position, title, description, action }: MapCardProps):
 
 const styles = StyleSheet.create({
   map: { height: 124, pointerEvents: 'none' },
-  caption: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  caption: {
+    minHeight: 64,
+    alignContent: 'center',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -1,4 +1,4 @@
-import type { Area, Coordinates } from '@civic/contract/phone';
+import { type Area, type Coordinates, findNearestArea } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../ui/theme';
 import { useAreasQuery } from '../city/cityQueries';
 import { SchematicLabels } from './SchematicLabels';
 import { SchematicTerrain } from './SchematicTerrain';
-import { convertToCoordinates, panViewport, type Viewport, zoomViewport } from './viewport';
+import { convertToCoordinates, panViewport, type Point, type Viewport, zoomViewport } from './viewport';
 
 const NO_AREAS: Area[] = [];
 
@@ -18,7 +18,10 @@ interface SchematicCanvasProps {
   onViewportChange: (update: (current: Viewport) => Viewport) => void;
   /** If false, the map is a picture that ignores touches. */
   isInteractive: boolean;
+  /** The area that contains this position is tinted, and its label has priority. */
   highlight?: Coordinates | null;
+  /** Labels keep clear of these. */
+  markerCenters: Point[];
   /** The height that another view covers at the bottom. */
   bottomInset?: number;
   onPress?: (position: Coordinates) => void;
@@ -28,10 +31,20 @@ interface SchematicCanvasProps {
 
 /** Draws the localities and the coast, and turns layout and gestures into viewport changes. It fills its parent. */
 export function SchematicCanvas(props: SchematicCanvasProps): ReactElement {
-  const { viewport, onViewportChange, isInteractive, highlight, bottomInset = 0, onPress, children } = props;
+  const {
+    viewport,
+    onViewportChange,
+    isInteractive,
+    highlight,
+    markerCenters,
+    bottomInset = 0,
+    onPress,
+    children,
+  } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const areas = useAreasQuery().data ?? NO_AREAS;
+  const highlightedArea = highlight ? findNearestArea(areas, highlight) : null;
 
   function resizeMap({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     onViewportChange((current) => ({ ...current, width: layout.width, height: layout.height }));
@@ -53,16 +66,14 @@ export function SchematicCanvas(props: SchematicCanvasProps): ReactElement {
     <View collapsable={false} style={[StyleSheet.absoluteFill, styles.land]} onLayout={resizeMap}>
       {viewport.width > 0 && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <SchematicTerrain viewport={viewport} areas={areas} highlight={highlight} />
-          <SchematicLabels viewport={viewport} areas={areas} />
-          <Text
-            variant="caption"
-            color="textMuted"
-            allowFontScaling={false}
-            style={[styles.credit, { bottom: bottomInset }]}
-          >
-            {t('location.schematicCredit')}
-          </Text>
+          <SchematicTerrain viewport={viewport} areas={areas} highlightedArea={highlightedArea} />
+          <SchematicLabels
+            viewport={viewport}
+            areas={areas}
+            highlightedArea={highlightedArea}
+            markerCenters={markerCenters}
+            bottomInset={bottomInset}
+          />
         </View>
       )}
       {isInteractive && (
@@ -71,6 +82,15 @@ export function SchematicCanvas(props: SchematicCanvasProps): ReactElement {
         </GestureDetector>
       )}
       {children}
+      <Text
+        aria-hidden
+        variant="caption"
+        color="textMuted"
+        allowFontScaling={false}
+        style={[styles.credit, { bottom: bottomInset }]}
+      >
+        {t('location.schematicCredit')}
+      </Text>
     </View>
   );
 
@@ -83,6 +103,9 @@ const useStyles = createThemedStyles((colors) => ({
   credit: {
     position: 'absolute',
     left: 0,
+    // Above every marker.
+    zIndex: 10,
+    pointerEvents: 'none',
     paddingHorizontal: spacing.sm,
     borderTopRightRadius: spacing.sm,
     fontSize: 10,

@@ -4,28 +4,29 @@ import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/i18n';
 import { Text } from '../../ui/Text';
 import { getLocalName } from '../city/cityLabels';
+import { LABEL_HEIGHT, LABEL_WIDTH, layOutLabels } from './labelLayout';
 import { convertToViewPoint, type Point, type Viewport } from './viewport';
 
-const LABEL_WIDTH = 104;
-const LABEL_HEIGHT = 36;
 const EDGE_MARGIN = LABEL_WIDTH / 2;
 
-/** Native text instead of SVG text, which does not shape Telugu conjuncts. Omits overlapping and cut labels. */
-export function SchematicLabels({ viewport, areas }: { viewport: Viewport; areas: readonly Area[] }): ReactElement[] {
-  const language = useLanguage();
-  const labels: (Point & { area: Area })[] = [];
-  for (const area of areas) {
-    const { x, y } = convertToViewPoint(viewport, area);
-    const hasOverlap = labels.some(
-      (label) => Math.abs(label.x - x) < LABEL_WIDTH && Math.abs(label.y - y) < LABEL_HEIGHT,
-    );
-    if (!hasOverlap) labels.push({ x, y, area });
-  }
+interface SchematicLabelsProps {
+  viewport: Viewport;
+  areas: readonly Area[];
+  highlightedArea: Area | null;
+  markerCenters: Point[];
+  bottomInset: number;
+}
 
-  return labels
-    .filter(
-      ({ x, y }) => x > EDGE_MARGIN && x < viewport.width - EDGE_MARGIN && y > 0 && y < viewport.height - LABEL_HEIGHT,
-    )
+/** Native text instead of SVG text, which does not shape Telugu conjuncts. Omits overlapping and cut labels. */
+export function SchematicLabels(props: SchematicLabelsProps): ReactElement[] {
+  const { viewport, areas, highlightedArea, markerCenters, bottomInset } = props;
+  const language = useLanguage();
+  const areasByPriority = highlightedArea ? [...new Set([highlightedArea, ...areas])] : areas;
+  const labels = areasByPriority.map((area) => ({ ...convertToViewPoint(viewport, area), area }));
+  const maxY = viewport.height - bottomInset - LABEL_HEIGHT;
+
+  return layOutLabels(labels, markerCenters)
+    .filter(({ x, y }) => x > EDGE_MARGIN && x < viewport.width - EDGE_MARGIN && y > 0 && y < maxY)
     .map(({ x, y, area }) => (
       <Text
         key={area.id}

@@ -39,7 +39,13 @@ export function SchematicMarkerMap({ camera, markers, insets, onCameraChange }: 
   }, [viewport]);
 
   return (
-    <SchematicCanvas isInteractive viewport={viewport} onViewportChange={setViewport} bottomInset={insets.bottom}>
+    <SchematicCanvas
+      isInteractive
+      viewport={viewport}
+      onViewportChange={setViewport}
+      markerCenters={markers.map(({ position }) => convertToViewPoint(viewport, position))}
+      bottomInset={insets.bottom}
+    >
       {viewport.width > 0 &&
         markers.map((marker) => <SchematicMarker key={marker.key} marker={marker} viewport={viewport} />)}
     </SchematicCanvas>

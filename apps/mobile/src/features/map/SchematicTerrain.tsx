@@ -1,4 +1,4 @@
-import { type Area, type Coordinates, findNearestArea, SEA_POLYGON } from '@civic/contract/phone';
+import { type Area, SEA_POLYGON } from '@civic/contract/phone';
 import { Delaunay } from 'd3-delaunay';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,16 +15,14 @@ const SEA_PATH = `M${SEA_POLYGON.map(projectToPlane)
 interface SchematicTerrainProps {
   viewport: Viewport;
   areas: readonly Area[];
-  /** The cell that contains this position is tinted. */
-  highlight?: Coordinates | null;
+  highlightedArea: Area | null;
 }
 
 /** Draws the sea, and for each area the cell of points that are nearest to its centre. */
-export function SchematicTerrain({ viewport, areas, highlight }: SchematicTerrainProps): ReactElement {
+export function SchematicTerrain({ viewport, areas, highlightedArea }: SchematicTerrainProps): ReactElement {
   const colors = useColors();
   const { center, metresPerPoint, width, height } = viewport;
   const cellPaths = useMemo(() => buildCellPaths(areas), [areas]);
-  const highlightedArea = highlight && findNearestArea(areas, highlight);
   const [widthM, heightM] = [width * metresPerPoint, height * metresPerPoint];
 
   return (

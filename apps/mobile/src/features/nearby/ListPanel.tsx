@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE, Text } from '../../ui/Text';
 import { TextLink } from '../../ui/TextLink';
 import { createThemedStyles } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -35,12 +35,13 @@ export function ListPanel({ title, isMapVisible, onMapVisibilityChange, children
         <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />
           <Row gap="sm" justify="space-between" style={{ minHeight: MIN_TOUCH_TARGET }}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {title}
             </Text>
             {onMapVisibilityChange && (
               <TextLink
                 label={t(isMapVisible ? 'nearby.hideMap' : 'nearby.showMap')}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 onPress={() => onMapVisibilityChange(!isMapVisible)}
               />
             )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../ui/Chip';
+import { ChipGroup, FilterBar } from '../../ui/Chip';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import type { NearbyFilter } from './useNearby';
 
@@ -25,7 +25,11 @@ export function PlaceFilterChips({ filter, onChange }: FilterProps): ReactElemen
   const { t } = useTranslation();
   if (getSegment(filter) !== 'places') return null;
   const options = PLACE_FILTERS.map((value) => ({ value, label: t(`nearby.placeFilters.${value}`) }));
-  return <ChipGroup label={t('nearby.segments.places')} options={options} value={filter} onChange={onChange} />;
+  return (
+    <FilterBar>
+      <ChipGroup label={t('nearby.segments.places')} options={options} value={filter} onChange={onChange} />
+    </FilterBar>
+  );
 }
 
 function getSegment(filter: NearbyFilter): (typeof SEGMENTS)[number] {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { type MapMarker, type MarkerMapProps, type StreetMapProps } from '../../device/map';
 import { IconButton } from '../../ui/IconButton';
-import { Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { ZoomButtons } from '../map/ZoomButtons';
 import { ClusterPin, PoiPin, PositionDot } from './MapPins';
 import { buildClusterIndex, type ClusterIndex, type PoiCluster } from './poiClusters';
@@ -84,7 +84,7 @@ export function NearbyMap({ MarkerMap, nearby, insets, onUnavailable }: NearbyMa
         onCameraChange={setVisibleCamera}
         onUnavailable={onUnavailable}
       />
-      <Row gap="sm" style={[styles.controls, { bottom: insets.bottom + spacing.md }]}>
+      <Column gap="sm" justify="flex-end" style={[styles.controls, insets]}>
         <ZoomButtons
           onZoom={(levelChange) => moveCamera({ ...visibleCamera, zoom: visibleCamera.zoom + levelChange })}
         />
@@ -94,7 +94,7 @@ export function NearbyMap({ MarkerMap, nearby, insets, onUnavailable }: NearbyMa
           label={t('location.useMyLocation')}
           onPress={showOwnPosition}
         />
-      </Row>
+      </Column>
     </>
   );
 }
@@ -107,4 +107,14 @@ function useClusterIndex(pois: readonly Poi[], nearestId: string | undefined): C
   return useMemo(() => buildClusterIndex(deferredPois), [deferredPois]);
 }
 
-const styles = StyleSheet.create({ controls: { position: 'absolute', right: spacing.md, pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    left: 0,
+    right: spacing.md,
+    paddingVertical: spacing.sm,
+    // On a short map the buttons continue in a second column, to the left of the first.
+    flexWrap: 'wrap-reverse',
+    pointerEvents: 'box-none',
+  },
+});

@@ -2,12 +2,13 @@ import { findNearestArea, type Poi, type WithDistance } from '@civic/contract/ph
 import { radius, spacing } from '@civic/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { TileRow } from '../../ui/TileRow';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowWindow } from '../../ui/windowSize';
 import { useAreaLabel } from '../city/cityLabels';
 import { useAreasQuery } from '../city/cityQueries';
 import { formatDistance } from '../location/formatDistance';
@@ -15,8 +16,6 @@ import { ToiletRatingRow } from '../toilets/ToiletRatingRow';
 import { DirectionsButton } from './DirectionsButton';
 import { POI_TILES } from './poiTiles';
 
-/** At 100% text size. A narrower window has no room for a button with text beside the name. */
-const MIN_TEXT_BUTTON_WINDOW_WIDTH = 360;
 /** Longer `details` appear only when the row is selected. */
 const MAX_INLINE_DETAILS_LENGTH = 24;
 
@@ -32,7 +31,7 @@ interface PoiRowProps {
 export function PoiRow({ poi, isNearest, isSelected, onPress, onRate }: PoiRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const hasInlineDetails = !isSelected && poi.details.length <= MAX_INLINE_DETAILS_LENGTH;
   const note = isNearest ? t('nearby.nearest') : hasInlineDetails && poi.details;
   const description = [formatDistance(t, poi.distanceM), note].filter(Boolean).join(' · ');
@@ -43,10 +42,7 @@ export function PoiRow({ poi, isNearest, isSelected, onPress, onRate }: PoiRowPr
         <Touchable aria-expanded={isSelected} onPress={onPress} style={styles.summary}>
           <TileRow {...POI_TILES[poi.kind]} title={poi.name} description={description} />
         </Touchable>
-        <DirectionsButton
-          poi={poi}
-          hasText={(isNearest || isSelected) && width >= MIN_TEXT_BUTTON_WINDOW_WIDTH * fontScale}
-        />
+        <DirectionsButton poi={poi} hasText={(isNearest || isSelected) && !isNarrowWindow} />
       </Row>
       {isSelected && <PoiDetails poi={poi} onRate={onRate} />}
     </View>

@@ -14,9 +14,12 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useTextColumnStyle } from '../../ui/windowSize';
 import { CameraModal } from './CameraModal';
 import { PhotoTile } from './PhotoTile';
 import { usePhotoImport } from './usePhotoImport';
+
+const MIN_CELL_WIDTH = 60;
 
 /** The `photoIds` field of the surrounding FormProvider. */
 export function PhotosField({
@@ -89,8 +92,10 @@ function SourceButton({
   onPress: () => void;
 }): ReactElement {
   const styles = useStyles();
+  const textColumnStyle = useTextColumnStyle(MIN_CELL_WIDTH);
+
   return (
-    <Touchable onPress={onPress} style={[styles.cell, styles.sourceButton]}>
+    <Touchable onPress={onPress} style={[styles.cell, styles.sourceButton, textColumnStyle]}>
       <SourceIcon size={26} weight="duotone" color={useColors().primary} />
       <Text variant="label" color="primary" align="center" style={{ flexShrink: 0 }}>
         {label}
@@ -100,7 +105,7 @@ function SourceButton({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { flexGrow: 1, flexBasis: 60, minHeight: 96 },
+  cell: { flexGrow: 1, flexBasis: MIN_CELL_WIDTH, minHeight: 96 },
   photo: { flex: 1 },
   sourceButton: {
     alignItems: 'center',

@@ -32,7 +32,7 @@ export function CategoryField({ kind }: { kind: ComplaintKind }): ReactElement {
         {...getCategoryTile(code)}
         title={getLocalName(category, language)}
         description={category.dueHours === null ? undefined : formatTimeTarget(t, category.dueHours)}
-        trailing={<TextLink label={t('common.change')} onPress={() => setIsChanging(true)} />}
+        trailing={<TextLink isInline={false} label={t('common.change')} onPress={() => setIsChanging(true)} />}
       />
     </Card>
   );

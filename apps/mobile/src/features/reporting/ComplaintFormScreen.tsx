@@ -1,6 +1,6 @@
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactElement, ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../ui/DiscardGuard';
 import { FormScreen } from '../../ui/FormScreen';
@@ -28,11 +28,14 @@ export function ComplaintFormScreen({
 }: ComplaintFormScreenProps): ReactElement {
   const { t } = useTranslation();
   const { form, isRestored, isEditingDraft, resetForm, discardStoredValues } = complaintForm;
+  const category = useWatch({ control: form.control, name: 'category' });
   return (
     <FormProvider {...form}>
       <FormScreen
         header={<ScreenHeader title={title} />}
         footer={<SubmitBar complaintForm={complaintForm} label={submitLabel} readyHint={submitHint} />}
+        // A choice collapses the category grid, which would leave the next field above the visible area.
+        scrollResetKey={category}
       >
         {isRestored && (
           <Notice

@@ -1,21 +1,20 @@
 import { type ComplaintStatus, complaintStatusSchema, listSanitationFeed } from '@civic/contract/phone';
-import { spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useLanguage } from '../../i18n/i18n';
 import { useFilteredList } from '../../session/usePagedQuery';
 import { useAccount } from '../../session/useSession';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
 import { CardList, ListToolbar } from '../../ui/CardList';
-import { ChipGroup } from '../../ui/Chip';
+import { ChipGroup, FilterBar } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { CardSkeleton, Skeleton } from '../../ui/Skeleton';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { getCategoryTile } from '../city/categoryTiles';
 import { getLocalityName } from '../city/cityLabels';
@@ -47,8 +46,14 @@ export function FeedScreen(): ReactElement {
       <Button icon={CameraIcon} label={t('sanitation.report')} onPress={() => router.navigate('/report-sanitation')} />
     </ActionBar>
   );
+  const skeleton = (
+    <Skeleton>
+      <CardSkeleton height={250} />
+      <CardSkeleton height={250} />
+    </Skeleton>
+  );
   const placeholder = (
-    <QueryPlaceholder query={listQuery} errorTitle={t('sanitation.feedFailed')}>
+    <QueryPlaceholder query={listQuery} errorTitle={t('sanitation.feedFailed')} skeleton={skeleton}>
       <EmptyState
         tiles={[getCategoryTile('streetNotSwept'), getCategoryTile('publicToiletDirty')]}
         title={t(`sanitation.${emptyKey}Title`)}
@@ -60,14 +65,9 @@ export function FeedScreen(): ReactElement {
     <Screen header={<ScreenHeader title={title} />} footer={footer}>
       <ListToolbar>
         <StaleDataNotice query={{ isError: listQuery.isError, dataUpdatedAt }} />
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={{ marginHorizontal: -spacing.lg }}
-          contentContainerStyle={{ paddingHorizontal: spacing.lg }}
-        >
+        <FilterBar>
           <ChipGroup label={t('complaints.filterLabel')} options={filterOptions} value={filter} onChange={setFilter} />
-        </ScrollView>
+        </FilterBar>
       </ListToolbar>
       <CardList
         key={filter}

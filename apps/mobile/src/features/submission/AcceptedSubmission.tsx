@@ -19,6 +19,7 @@ import { ScrollScreen } from '../../ui/Screen';
 import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
+import { useIsShortWindow } from '../../ui/windowSize';
 import { getGivenName } from '../accounts/givenName';
 import { getCategoryTile } from '../city/categoryTiles';
 import { useAddressLabel, useCategoryName } from '../city/cityLabels';
@@ -40,10 +41,11 @@ function Confirmation({ complaint }: { complaint: Complaint }): ReactElement {
   const categoryName = useCategoryName(complaint);
   const addressLabel = useAddressLabel(complaint);
   const dueText = useDueText(complaint);
+  const isShortWindow = useIsShortWindow();
   useEffect(() => system.playHaptic('success'), [system]);
 
   const footer = (
-    <ActionBar isPlain>
+    <ActionBar isPlain={!isShortWindow}>
       <Button
         label={t(`${getStringSection(complaint)}.track`)}
         onPress={() => router.replace(`/complaint/${complaint.id}`)}

@@ -2,6 +2,7 @@ import { getCategoryCode } from '@civic/contract/phone';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteDraftButton } from '../../drafts/DeleteDraftButton';
 import { ALREADY_RECEIVED_CODE } from '../../drafts/deliverDraft';
 import type { DraftOfType } from '../../drafts/draft';
 import { useIsSendingDraft } from '../../drafts/useDrafts';
@@ -14,13 +15,16 @@ import { Card } from '../../ui/Card';
 import { HaloIcon } from '../../ui/HaloIcon';
 import { Row } from '../../ui/layout';
 import { ScrollScreen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { goBack, ScreenHeader } from '../../ui/ScreenHeader';
 import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
+import { useIsShortWindow } from '../../ui/windowSize';
 import { EarlierBinComplaint } from '../bins/EarlierBinComplaint';
 import { useCategoryName } from '../city/cityLabels';
 import { PhotoTile } from '../photos/PhotoTile';
-import { DraftActions } from './DraftActions';
+import { EditDraftButton } from './EditDraftButton';
+
+const CARD_BUTTON_PROPS = { isCompact: true, variant: 'secondary', style: { flexGrow: 1 } } as const;
 
 export function UnsentSubmission({ draft }: { draft: DraftOfType<'complaint'> }): ReactElement {
   const { t } = useTranslation();
@@ -30,18 +34,21 @@ export function UnsentSubmission({ draft }: { draft: DraftOfType<'complaint'> })
   const isSending = useIsSendingDraft(draft.id);
   const categoryName = useCategoryName({ kind: content.kind, category: getCategoryCode(content) });
   const photoSources = draft.photos.map(({ id }) => ({ photoId: id }));
-  const canSend = draft.refusal?.code !== ALREADY_RECEIVED_CODE;
+  const isShortWindow = useIsShortWindow();
+  const hasArrived = draft.refusal?.code === ALREADY_RECEIVED_CODE;
+  // Unchanged, a refused draft is likely to be refused again.
+  const isEditNeeded = draft.refusal !== null && !hasArrived;
+  const sendButtonProps = {
+    label: t(isSending ? 'drafts.sending' : 'drafts.sendNow'),
+    isBusy: isSending,
+    onPress: () => void draftQueue.retryDraft(draft.id),
+  };
 
   const footer = (
-    <ActionBar isPlain>
-      {canSend && (
-        <Button
-          label={t(isSending ? 'drafts.sending' : 'drafts.sendNow')}
-          isBusy={isSending}
-          onPress={() => draftQueue.retryDraft(draft.id)}
-        />
-      )}
-      {!canSend && <Button label={t('submission.track')} onPress={() => router.navigate(`/complaint/${draft.id}`)} />}
+    <ActionBar isPlain={!isShortWindow}>
+      {draft.refusal === null && <Button {...sendButtonProps} />}
+      {isEditNeeded && <EditDraftButton draft={draft} />}
+      {hasArrived && <Button label={t('submission.track')} onPress={() => router.navigate(`/complaint/${draft.id}`)} />}
       <Button variant="secondary" label={t('common.backToHome')} onPress={() => router.dismissTo('/')} />
     </ActionBar>
   );
@@ -77,7 +84,11 @@ export function UnsentSubmission({ draft }: { draft: DraftOfType<'complaint'> })
             ))}
           </Row>
         )}
-        <DraftActions draft={draft} canEdit={canSend} />
+        <Row gap="sm" canWrap>
+          {draft.refusal === null && <EditDraftButton draft={draft} {...CARD_BUTTON_PROPS} />}
+          {isEditNeeded && <Button {...sendButtonProps} {...CARD_BUTTON_PROPS} />}
+          <DeleteDraftButton draftId={draft.id} onDeleted={goBack} />
+        </Row>
       </Card>
     </ScrollScreen>
   );

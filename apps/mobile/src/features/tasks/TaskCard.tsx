@@ -18,6 +18,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useDialer } from '../../ui/useDialer';
+import { useIsNarrowWindow } from '../../ui/windowSize';
 import { getCategoryTile } from '../city/categoryTiles';
 import { useAddressLabel, useCategoryName } from '../city/cityLabels';
 import { StatusBadge } from '../complaints/StatusBadge';
@@ -28,11 +29,11 @@ import { DueBadge } from './DueBadge';
 import type { Task, UpdateDraft } from './groupTasks';
 import { openUpdateForm } from './updateRoute';
 
-const THUMBNAIL_SIZE = 72;
-
 export function TaskCard({ task, position }: { task: Task; position: Coordinates | undefined }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
+  const thumbnailSize = isNarrowWindow ? 48 : 72;
   const { reports } = task;
   const [report] = reports;
   const categoryName = useCategoryName(report);
@@ -44,23 +45,28 @@ export function TaskCard({ task, position }: { task: Task; position: Coordinates
     report.landmark ?? addressLabel,
     position && formatDistance(t, getDistanceM(position, report)),
   ];
+  const badges = <TaskBadges task={task} isReopened={Boolean(reopenReason)} />;
+
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => router.navigate(`/task/${report.id}`)} style={styles.summary}>
-        {photoUrl ? (
-          <View style={styles.thumbnail}>
-            <Photo source={{ url: photoUrl }} variant="thumbnail" />
-          </View>
-        ) : (
-          <IconTile {...getCategoryTile(report.category)} size={THUMBNAIL_SIZE} />
-        )}
-        <Column isFlexible>
-          <Text variant="bodyStrong">{report.binId ? t('bins.name', { binId: report.binId }) : categoryName}</Text>
-          <Text variant="caption" color="textMuted">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-          <TaskBadges task={task} isReopened={Boolean(reopenReason)} />
-        </Column>
+        <Row gap="md" align="flex-start">
+          {photoUrl ? (
+            <View style={[styles.thumbnail, { width: thumbnailSize, height: thumbnailSize }]}>
+              <Photo source={{ url: photoUrl }} variant="thumbnail" />
+            </View>
+          ) : (
+            <IconTile {...getCategoryTile(report.category)} size={thumbnailSize} />
+          )}
+          <Column isFlexible>
+            <Text variant="bodyStrong">{report.binId ? t('bins.name', { binId: report.binId }) : categoryName}</Text>
+            <Text variant="caption" color="textMuted">
+              {details.filter(Boolean).join(' · ')}
+            </Text>
+            {!isNarrowWindow && badges}
+          </Column>
+        </Row>
+        {isNarrowWindow && badges}
       </Touchable>
       {reopenReason ? (
         <Text isUserText variant="caption" color="accent" numberOfLines={3}>
@@ -74,7 +80,7 @@ export function TaskCard({ task, position }: { task: Task; position: Coordinates
 
 function TaskBadges({ task, isReopened }: { task: Task; isReopened: boolean }): ReactElement {
   const { t } = useTranslation();
-  const [{ expectedStatus, dueAt, followerCount }] = task.reports;
+  const [{ expectedStatus, dueAt, followerCount = 0 }] = task.reports;
   const pendingUpdate = task.reports.flatMap(({ pendingUpdates }) => pendingUpdates)[0];
   return (
     <Row gap="xs" canWrap style={{ marginTop: 6 }}>
@@ -122,12 +128,6 @@ function TaskActions({ task: { reports } }: { task: Task }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: 14 },
-  summary: { flexDirection: 'row', gap: spacing.md },
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    overflow: 'hidden',
-    borderRadius: radius.control,
-    backgroundColor: colors.surfaceMuted,
-  },
+  summary: { gap: spacing.xs },
+  thumbnail: { overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.surfaceMuted },
 }));

@@ -1,4 +1,4 @@
-import { formatMobile, hasErrorCode, type TaskComplaint } from '@civic/contract/phone';
+import { formatMobile, hasErrorCode } from '@civic/contract/phone';
 import { router, useLocalSearchParams } from 'expo-router';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
@@ -10,8 +10,9 @@ import { useAccount } from '../../session/useSession';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { ChipGroup } from '../../ui/Chip';
+import { ChipGroup, FilterBar } from '../../ui/Chip';
 import { DetailRow } from '../../ui/DetailRow';
+import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { ScrollScreen } from '../../ui/Screen';
@@ -25,6 +26,7 @@ import { getIdLabel } from '../complaints/idLabel';
 import { LocationCard } from '../complaints/LocationCard';
 import { Timeline } from '../complaints/Timeline';
 import { useDirections } from '../location/useDirections';
+import type { CachedTask } from './groupTasks';
 import { getUpdatableReports, type Task } from './groupTasks';
 import { UpdateDraftCard } from './UpdateDraftCard';
 import { openUpdateForm } from './updateRoute';
@@ -52,6 +54,7 @@ export function TaskDetailScreen(): ReactElement {
       header={<ScreenHeader title={getIdLabel(t, report)} />}
       footer={task.state === 'open' && isOwnTask && !isReassigned && <UpdateButtons task={task} />}
       onRefresh={detailQuery.refetch}
+      scrollResetKey={report.expectedStatus}
     >
       {isReassigned ? (
         <Notice tone="warning" message={t('tasks.notAssigned')} />
@@ -66,12 +69,14 @@ export function TaskDetailScreen(): ReactElement {
         />
       )}
       {reportOptions.length > 1 && (
-        <ChipGroup
-          label={t('complaints.filterLabel')}
-          options={reportOptions}
-          value={id}
-          onChange={(value) => router.setParams({ id: value })}
-        />
+        <FilterBar>
+          <ChipGroup
+            label={t('complaints.filterLabel')}
+            options={reportOptions}
+            value={id}
+            onChange={(value) => router.setParams({ id: value })}
+          />
+        </FilterBar>
       )}
       {task.state === 'open' && report.reopenReason !== null && (
         <Notice
@@ -106,7 +111,7 @@ export function TaskDetailScreen(): ReactElement {
   );
 }
 
-function ReporterCard({ complaint: { name, mobile } }: { complaint: TaskComplaint }): ReactElement {
+function ReporterCard({ complaint: { name, mobile } }: { complaint: CachedTask }): ReactElement {
   const { t } = useTranslation();
   const dialNumber = useDialer();
   return (
@@ -118,13 +123,7 @@ function ReporterCard({ complaint: { name, mobile } }: { complaint: TaskComplain
         description={mobile === null ? undefined : formatMobile(mobile)}
         trailing={
           mobile !== null && (
-            <Button
-              isCompact
-              variant="secondary"
-              icon={PhoneIcon}
-              label={t('common.call')}
-              onPress={() => dialNumber(mobile)}
-            />
+            <IconButton variant="tinted" icon={PhoneIcon} label={t('common.call')} onPress={() => dialNumber(mobile)} />
           )
         }
       />

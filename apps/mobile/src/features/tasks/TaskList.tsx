@@ -28,6 +28,9 @@ interface TaskListProps {
 export function TaskList({ state, tasks, query, pagination, position }: TaskListProps): ReactElement {
   const { t } = useTranslation();
   const refusedUpdates = useDrafts('statusUpdate').filter(({ refusal }) => refusal !== null);
+  const pushOffer = (
+    <PushOffer style={{ marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm }} />
+  );
   const placeholder = (
     <QueryPlaceholder query={query} errorTitle={t('tasks.failed')}>
       <EmptyState
@@ -43,7 +46,7 @@ export function TaskList({ state, tasks, query, pagination, position }: TaskList
       renderItem={(item) =>
         'reports' in item ? <TaskCard task={item} position={position} /> : <UpdateDraftCard draft={item} />
       }
-      header={<PushOffer style={{ marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm }} />}
+      header={state === 'open' && refusedUpdates.length === 0 ? pushOffer : undefined}
       placeholder={placeholder}
       onRefresh={query.refetch}
       pagination={pagination}

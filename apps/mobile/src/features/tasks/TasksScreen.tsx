@@ -6,9 +6,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../session/useSession';
 import { ListToolbar } from '../../ui/CardList';
-import { Chip, ChipGroup } from '../../ui/Chip';
+import { Chip, ChipGroup, FilterBar } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
-import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { LargeHeader } from '../../ui/ScreenHeader';
@@ -39,7 +38,7 @@ export function TasksScreen(): ReactElement {
         {isOpenList && openQuery.data?.length === MAX_OPEN_TASK_COUNT && (
           <Notice tone="info" message={t('tasks.truncated', { maxCount: MAX_OPEN_TASK_COUNT })} />
         )}
-        <Row justify="space-between" canWrap>
+        <FilterBar>
           <ChipGroup label={t('complaints.filterLabel')} options={stateOptions} value={state} onChange={setState} />
           {isOpenList && (
             <Chip
@@ -48,7 +47,7 @@ export function TasksScreen(): ReactElement {
               onPress={() => setIsSortedByDistance(!isSortedByDistance)}
             />
           )}
-        </Row>
+        </FilterBar>
       </ListToolbar>
       <List
         key={state}

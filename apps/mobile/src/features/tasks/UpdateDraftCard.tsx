@@ -25,7 +25,7 @@ export function UpdateDraftCard({ draft }: { draft: UpdateDraft }): ReactElement
   const isConflict = draft.refusal?.code === 'notFound' || draft.refusal?.code === 'invalidTransition';
   return (
     <Card>
-      <Column>
+      <Column gap="xs">
         <Row gap="xs" justify="space-between" canWrap>
           <Text variant="bodyStrong">
             {t('tasks.yourUpdate', { status: t(`complaints.statuses.${content.status}`) })}

@@ -8,7 +8,10 @@ import type { DraftOfType } from '../../drafts/draft';
 
 export type UpdateDraft = DraftOfType<'statusUpdate'>;
 
-interface TaskReport extends TaskComplaint {
+/** A list that the first release cached has no `followerCount`. */
+export type CachedTask = Omit<TaskComplaint, 'followerCount'> & { followerCount?: number };
+
+interface TaskReport extends CachedTask {
   /** The status that the complaint will have when its unsent updates arrive. */
   expectedStatus: ComplaintStatus;
   /** Unsent and not refused, oldest first. */
@@ -24,7 +27,7 @@ export interface Task {
 }
 
 /** Keeps the order of `complaints`. */
-export function groupTasks(complaints: TaskComplaint[], updates: UpdateDraft[]): Task[] {
+export function groupTasks(complaints: CachedTask[], updates: UpdateDraft[]): Task[] {
   const tasksById = new Map<string, Task>();
   for (const complaint of keepLatestVersions(complaints)) {
     const pendingUpdates = updates.filter(({ payload, refusal }) => payload.complaint.id === complaint.id && !refusal);
@@ -42,8 +45,8 @@ export function groupTasks(complaints: TaskComplaint[], updates: UpdateDraft[]):
 }
 
 /** The open and done lists are fetched at different times, so both can hold one complaint. */
-function keepLatestVersions(complaints: TaskComplaint[]): TaskComplaint[] {
-  const complaintsById = new Map<string, TaskComplaint>();
+function keepLatestVersions(complaints: CachedTask[]): CachedTask[] {
+  const complaintsById = new Map<string, CachedTask>();
   for (const complaint of complaints) {
     const { updatedAt = '' } = complaintsById.get(complaint.id) ?? {};
     if (complaint.updatedAt > updatedAt) complaintsById.set(complaint.id, complaint);

@@ -1,17 +1,17 @@
-import { getStaffComplaint, listTasks, type StaffComplaint, type TaskComplaint } from '@civic/contract/phone';
+import { getStaffComplaint, listTasks, type StaffComplaint } from '@civic/contract/phone';
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDrafts } from '../../drafts/useDrafts';
 import { usePagedQuery } from '../../session/usePagedQuery';
 import { useConnection } from '../../session/useSession';
-import { groupTasks, type Task } from './groupTasks';
+import { type CachedTask, groupTasks, type Task } from './groupTasks';
 import { DONE_TASKS_QUERY_KEY, getTaskDetailQueryKey, OPEN_TASKS_QUERY_KEY } from './taskCache';
 
 const OPEN_TASKS_POLL_INTERVAL_MS = 120_000;
 
 interface TaskLists {
   tasks: Task[];
-  openQuery: UseQueryResult<TaskComplaint[]>;
-  doneQuery: UseInfiniteQueryResult<TaskComplaint[]>;
+  openQuery: UseQueryResult<CachedTask[]>;
+  doneQuery: UseInfiniteQueryResult<CachedTask[]>;
 }
 
 /** Returns the official's open tasks by due time, then the done ones, with the unsent updates applied. */

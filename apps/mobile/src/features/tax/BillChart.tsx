@@ -9,9 +9,8 @@ import { Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { formatLineLabel } from './taxLabels';
+import { AMOUNT_NAMES, formatLineLabel } from './taxLabels';
 
-const SERIES_NAMES = ['demand', 'paid'] as const;
 const PLOT_HEIGHT = 128;
 /** Each tick is a box of this height, centred on its value. It fits a label at 200% text size. */
 const TICK_HEIGHT = 36;
@@ -90,7 +89,7 @@ function Legend({ line }: { line: BillLine }): ReactElement {
         </Text>
         <Text variant="bodyStrong">{line.year}</Text>
       </Column>
-      {SERIES_NAMES.map((name) => (
+      {AMOUNT_NAMES.map((name) => (
         <Column key={name} align="flex-end">
           <Row gap="xs">
             <View style={[styles.swatch, styles[name]]} />
@@ -126,7 +125,7 @@ function YearBars({ line, axisMaximum, isSelected, onPress }: YearBarsProps): Re
     >
       <View style={styles.plot}>
         <Entrance effect="slide" style={styles.bars}>
-          {SERIES_NAMES.map((name) => (
+          {AMOUNT_NAMES.map((name) => (
             <View
               key={name}
               style={[

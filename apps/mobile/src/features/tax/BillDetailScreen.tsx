@@ -13,7 +13,7 @@ import { QueryPlaceholder, type QueryStatus } from '../../ui/QueryPlaceholder';
 import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { CardSkeleton, Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
@@ -90,9 +90,9 @@ function BillPlaceholder({ query }: { query: QueryStatus }): ReactElement {
   const { t } = useTranslation();
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={138} />
+      <CardSkeleton height={138} />
       <SkeletonBlock width="40%" height={24} />
-      <SkeletonBlock height={260} />
+      <CardSkeleton height={260} />
     </Skeleton>
   );
 

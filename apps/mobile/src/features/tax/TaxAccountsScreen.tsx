@@ -31,7 +31,7 @@ export function TaxAccountsScreen(): ReactElement {
     deletedAccount !== null && !accounts.some(({ assessmentNo }) => assessmentNo === deletedAccount.assessmentNo);
 
   const footer = (
-    <ActionBar isPlain>
+    <ActionBar isPlain={!query.isPending && accounts.length === 0}>
       {canUndo && <UndoNotice key={deletedAccount.id} account={deletedAccount} />}
       <Button icon={PlusIcon} label={t('tax.addAccount')} onPress={() => router.navigate('/add-tax-account')} />
     </ActionBar>

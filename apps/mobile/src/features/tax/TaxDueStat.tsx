@@ -5,8 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
-import { SkeletonBlock } from '../../ui/Skeleton';
-import { StatCard } from '../../ui/StatCard';
+import { FigureSkeleton, StatCard } from '../../ui/StatCard';
 import { Text } from '../../ui/Text';
 import { type TaxSummaryQuery, useTaxSummaryQuery } from './taxQueries';
 import { useBillFreshness } from './useBillFreshness';
@@ -29,7 +28,7 @@ function TotalFigure({ query }: { query: TaxSummaryQuery }): ReactElement {
   const { t } = useTranslation();
   const { data: summary, isPending } = query;
 
-  if (isPending) return <SkeletonBlock width={88} height={22} />;
+  if (isPending) return <FigureSkeleton />;
   if (summary?.items.length === 0) {
     return (
       <Text variant="bodyStrong" color="primary">
@@ -39,7 +38,7 @@ function TotalFigure({ query }: { query: TaxSummaryQuery }): ReactElement {
   }
   if (!summary || summary.missingBillCount === summary.items.length) {
     return (
-      <Text variant="bodyStrong" color="textMuted">
+      <Text variant="label" color="textMuted">
         {t('tax.notAvailable')}
       </Text>
     );

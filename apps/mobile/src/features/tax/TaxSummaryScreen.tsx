@@ -9,7 +9,7 @@ import { TouchableCard } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { ListSkeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { CardSkeleton, ListSkeleton } from '../../ui/Skeleton';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { useColors } from '../../ui/theme';
 import { AccountHeading } from './AccountHeading';
@@ -59,7 +59,7 @@ export function TaxSummaryScreen(): ReactElement {
 function SummarySkeleton(): ReactElement {
   return (
     <>
-      <SkeletonBlock height={168} />
+      <CardSkeleton height={168} />
       <ListSkeleton rowCount={3} />
     </>
   );

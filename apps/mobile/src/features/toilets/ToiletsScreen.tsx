@@ -5,7 +5,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/Card';
 import { CardList, ListToolbar } from '../../ui/CardList';
-import { ChipGroup } from '../../ui/Chip';
+import { ChipGroup, FilterBar } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Screen } from '../../ui/Screen';
@@ -56,7 +56,9 @@ export function ToiletsScreen(): ReactElement {
         <ListToolbar>
           <StaleDataNotice query={ratingsQuery.data ? ratingsQuery : toiletsQuery} />
           <DistanceOriginNotice origin={origin} />
-          <ChipGroup label={t('toilets.sortLabel')} options={sortOptions} value={sortOrder} onChange={setSortOrder} />
+          <FilterBar>
+            <ChipGroup label={t('toilets.sortLabel')} options={sortOptions} value={sortOrder} onChange={setSortOrder} />
+          </FilterBar>
         </ListToolbar>
       )}
       <CardList

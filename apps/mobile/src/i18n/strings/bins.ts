@@ -19,7 +19,7 @@ export const bins = defineStrings(
     scanAgain: 'Scan again',
     note: 'Note',
     notePlaceholder: 'For example: overflowing since morning',
-    routing: 'This goes straight to the officer for Ward {{wardNo}}.',
+    routing: 'This goes straight to the officer for Ward\u00a0{{wardNo}}.',
     submit: 'Ask for clearance',
   },
   {
@@ -40,7 +40,7 @@ export const bins = defineStrings(
     scanAgain: 'మళ్లీ స్కాన్ చేయండి',
     note: 'గమనిక',
     notePlaceholder: 'ఉదా. ఉదయం నుండి నిండిపోయి ఉంది',
-    routing: 'ఇది నేరుగా వార్డు {{wardNo}} అధికారికి వెళ్తుంది.',
+    routing: 'ఇది నేరుగా వార్డు\u00a0{{wardNo}} అధికారికి వెళ్తుంది.',
     submit: 'ఖాళీ చేయమని కోరండి',
   },
 );

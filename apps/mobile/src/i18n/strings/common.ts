@@ -10,8 +10,8 @@ export const common = defineStrings(
     call: 'Call',
     directions: 'Directions',
     directionsFailed: 'Could not open a map app on this phone.',
-    metres: '{{distance}} m',
-    kilometres: '{{distance}} km',
+    metres: '{{distance}}\u00a0m',
+    kilometres: '{{distance}}\u00a0km',
     optional: 'Optional',
     save: 'Save',
     hidePassword: 'Hide password',
@@ -36,8 +36,8 @@ export const common = defineStrings(
     call: 'కాల్ చేయండి',
     directions: 'దారి',
     directionsFailed: 'ఈ ఫోన్‌లో మ్యాప్ యాప్ తెరుచుకోలేదు.',
-    metres: '{{distance}} మీ.',
-    kilometres: '{{distance}} కి.మీ.',
+    metres: '{{distance}}\u00a0మీ.',
+    kilometres: '{{distance}}\u00a0కి.మీ.',
     optional: 'ఐచ్ఛికం',
     save: 'సేవ్ చేయండి',
     hidePassword: 'పాస్‌వర్డ్ దాచండి',
@@ -51,7 +51,7 @@ export const common = defineStrings(
     retry: 'మళ్లీ ప్రయత్నించండి',
     showMore: 'మరిన్ని చూపండి',
     showPassword: 'పాస్‌వర్డ్ చూపండి',
-    callFailed: 'కాల్ ప్రారంభం కాలేదు. దయచేసి {{phoneNumber}} కు డయల్ చేయండి.',
+    callFailed: 'కాల్ ప్రారంభం కాలేదు. దయచేసి {{phoneNumber}}\u00a0కు డయల్ చేయండి.',
   },
 );
 
@@ -97,6 +97,6 @@ export const navigation = defineStrings(
     notFoundMessage: 'లింక్ పాతది లేదా అసంపూర్ణం కావచ్చు.',
     crashTitle: 'ఏదో పొరపాటు జరిగింది',
     crashMessage: 'యాప్‌లో సమస్య వచ్చింది. దయచేసి మళ్లీ ప్రయత్నించండి.',
-    emergencyCall: 'అత్యవసరమా? {{phoneNumber}} కు కాల్ చేయండి',
+    emergencyCall: 'అత్యవసరమా? {{phoneNumber}}\u00a0కు కాల్ చేయండి',
   },
 );

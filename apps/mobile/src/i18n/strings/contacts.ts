@@ -16,9 +16,9 @@ export const contacts = defineStrings(
   {
     search: 'హోదా లేదా శాఖతో వెతకండి',
     clearSearch: 'వెతుకులాట తొలగించండి',
-    call: '{{designation}} కు కాల్ చేయండి',
-    email: '{{designation}} కు ఈమెయిల్ పంపండి',
-    emailFailed: 'ఈమెయిల్ యాప్ తెరుచుకోలేదు. దయచేసి {{email}} కు రాయండి.',
+    call: '{{designation}}\u00a0కు కాల్ చేయండి',
+    email: '{{designation}}\u00a0కు ఈమెయిల్ పంపండి',
+    emailFailed: 'ఈమెయిల్ యాప్ తెరుచుకోలేదు. దయచేసి {{email}}\u00a0కు రాయండి.',
     loadFailed: 'అధికారుల వివరాలు లోడ్ కాలేదు',
     emptyTitle: 'ఇంకా వివరాలు లేవు',
     emptyMessage: 'నగరం అధికారుల జాబితాను ఇంకా ప్రచురించలేదు. దయచేసి తర్వాత చూడండి.',

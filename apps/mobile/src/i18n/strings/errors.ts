@@ -60,7 +60,7 @@ export const fieldErrors = defineStrings(
     tooLong: 'This is too long. Please shorten it.',
     invalidCharacters: 'This has characters that cannot be sent. Please retype it.',
     invalidName: 'Write the name in letters, without digits or symbols.',
-    invalidUsername: 'Use 4 to 20 English letters, digits or _.',
+    invalidUsername: 'Use 4 to 20 English letters, digits or underscores.',
     invalidEmail: 'Enter an email address like name@example.com.',
     invalidMobile: 'Enter a 10-digit mobile number that starts with 6, 7, 8 or 9.',
     invalidAssessmentNo: 'Enter the 10-digit assessment number from your bill.',

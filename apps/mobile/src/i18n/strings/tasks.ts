@@ -61,7 +61,7 @@ export const tasks = defineStrings(
     reopenReason: 'తిరిగి తెరిచారు: “{{reason}}”',
     deletedAccount: 'ఖాతా తొలగించబడింది',
     notAssigned: 'ఈ పని ఇప్పుడు మీకు అప్పగించి లేదు.',
-    assignedToOther: 'దీన్ని {{name}} కు అప్పగించారు. కన్సోల్‌లో మరొకరికి అప్పగించవచ్చు.',
+    assignedToOther: 'దీన్ని {{name}}\u00a0కు అప్పగించారు. కన్సోల్‌లో మరొకరికి అప్పగించవచ్చు.',
     unassigned: 'దీన్ని ఇంకా ఎవరికీ అప్పగించలేదు. కన్సోల్‌లో అప్పగించవచ్చు.',
     overdueBy: '{{duration}} ఆలస్యం',
     dueIn: 'ఇంకా {{duration}}',

@@ -1,3 +1,4 @@
+import { spacing } from '@civic/theme';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement, ReactNode } from 'react';
 import { Column, Row } from '../layout';
@@ -26,7 +27,7 @@ export function Field({
   const hasFooter = Boolean(errorMessage ?? hint ?? counter);
   return (
     <Column style={{ gap: 6 }}>
-      <Row gap="xs" align="baseline" canWrap>
+      <Row align="baseline" canWrap style={{ columnGap: spacing.sm }}>
         <Text variant="label">{label}</Text>
         {note !== undefined && (
           <Text variant="caption" color="textMuted">

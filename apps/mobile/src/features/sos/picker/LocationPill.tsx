@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Row } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { MAX_BAR_FONT_SCALE, Text } from '../../../ui/Text';
 import { createThemedStyles, useColors } from '../../../ui/theme';
 import { useSosAccount } from '../useSos';
 
@@ -30,7 +30,7 @@ export function LocationPill(): ReactElement {
     <Row gap="xs" style={styles.pill}>
       <View style={[StyleSheet.absoluteFill, styles.shade]} />
       <PillIcon size={15} weight="bold" color={colors.onHeader} />
-      <Text variant="captionStrong" color="onHeader">
+      <Text variant="captionStrong" color="onHeader" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {getLabel()}
       </Text>
     </Row>

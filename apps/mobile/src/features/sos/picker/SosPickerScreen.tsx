@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '../../../ui/ActionBar';
 import { TouchableCard } from '../../../ui/Card';
@@ -14,22 +14,21 @@ import { IconTile } from '../../../ui/IconTile';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
+import { useIsNarrowWindow } from '../../../ui/windowSize';
 import { TYPE_ICONS } from '../appearance';
 import { CallButton } from '../CallButton';
 import { useCloseSos } from '../useCloseSos';
-import { useIsShortWindow } from '../useIsShortWindow';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { useSosAccount } from '../useSos';
 import { LocationPill } from './LocationPill';
 
-/** At 100% text size. Large text gets one column. */
-const MIN_TILE_WIDTH = 100;
+const MIN_TWO_COLUMN_WIDTH = 220;
 
 export function SosPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
-  const isShortWindow = useIsShortWindow();
+  const isCompact = useIsCompactLayout();
   const closeSos = useCloseSos();
   const { sosSender, user } = useSosAccount();
   const hasRaisedRef = useRef(false);
@@ -50,30 +49,21 @@ export function SosPickerScreen(): ReactElement {
       <StatusBar style="light" />
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <Column style={[styles.header, !isShortWindow && styles.tallHeader]}>
+        <Column style={[styles.header, !isCompact && styles.tallHeader]}>
           <Row justify="space-between">
             <LocationPill />
             <IconButton variant="header" icon={XIcon} label={t('common.close')} onPress={closeSos} />
           </Row>
-          <Text role="heading" variant={isShortWindow ? 'title' : 'display'} color="onHeader" style={styles.title}>
+          <Text role="heading" variant={isCompact ? 'title' : 'display'} color="onHeader" style={styles.title}>
             {t('sos.pickerTitle')}
           </Text>
-          <Text variant={isShortWindow ? 'label' : 'body'} color="onHeader">
+          <Text variant={isCompact ? 'label' : 'body'} color="onHeader">
             {t('sos.pickerMessage')}
           </Text>
         </Column>
         <Row gap="md" align="stretch" canWrap style={styles.sheet}>
           {sosTypeSchema.options.map((type) => (
-            <TouchableCard
-              key={type}
-              onPress={() => raiseAlert(type)}
-              style={[styles.tile, { minWidth }, isShortWindow && styles.shortTile]}
-            >
-              <IconTile icon={TYPE_ICONS[type]} tone="danger" size={isShortWindow ? 56 : 72} />
-              <Text variant={isShortWindow ? 'label' : 'bodyStrong'} align="center">
-                {t(`sos.types.${type}`)}
-              </Text>
-            </TouchableCard>
+            <TypeButton key={type} type={type} onPress={() => raiseAlert(type)} />
           ))}
         </Row>
       </ScrollView>
@@ -81,6 +71,24 @@ export function SosPickerScreen(): ReactElement {
         <CallButton variant="neutral" />
       </ActionBar>
     </View>
+  );
+}
+
+/** A tile, or with large text a row, so that every type stays on the screen. */
+function TypeButton({ type, onPress }: { type: SosType; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isCompact = useIsCompactLayout();
+  const isRow = useIsNarrowWindow(MIN_TWO_COLUMN_WIDTH);
+  const tileIconSize = isCompact ? 56 : 72;
+
+  return (
+    <TouchableCard onPress={onPress} style={isRow ? styles.row : [styles.tile, isCompact && styles.shortTile]}>
+      <IconTile icon={TYPE_ICONS[type]} tone="danger" size={isRow ? 40 : tileIconSize} />
+      <Text variant={isCompact ? 'label' : 'bodyStrong'} align={isRow ? undefined : 'center'}>
+        {t(`sos.types.${type}`)}
+      </Text>
+    </TouchableCard>
   );
 }
 
@@ -115,5 +123,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xl,
   },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   shortTile: { gap: spacing.xs, paddingVertical: spacing.sm },
 }));

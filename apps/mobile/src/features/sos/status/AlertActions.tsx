@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '../../../ui/Button';
 import { CallButton } from '../CallButton';
 import { getPhase, isActive, isBeingSent, type LocalAlert } from '../delivery/localAlert';
 import { useCloseSos } from '../useCloseSos';
-import { useIsShortWindow } from '../useIsShortWindow';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { useSmsBackup } from '../useSmsBackup';
 import { useSosAccount, useSosState } from '../useSos';
 import { useSecondsUntil } from './useSecondsUntil';
@@ -15,7 +15,7 @@ import { useSecondsUntil } from './useSecondsUntil';
 export function AlertActions({ alert, onCancel }: { alert: LocalAlert; onCancel: () => void }): ReactElement {
   const { t } = useTranslation();
   const { sosSender } = useSosAccount();
-  const isShortWindow = useIsShortWindow();
+  const isCompact = useIsCompactLayout();
   const openSmsBackup = useSmsBackup();
   const phaseAction = usePhaseAction(alert, onCancel);
 
@@ -28,10 +28,10 @@ export function AlertActions({ alert, onCancel }: { alert: LocalAlert; onCancel:
 
   const smsLabel = t(alert.receipt && isActive(alert) ? 'sos.alsoSendSms' : 'sos.sendSms');
   return (
-    <ActionBar isPlain={!isShortWindow}>
+    <ActionBar isPlain={!isCompact}>
       <CallButton variant="sos" />
       <Button variant="secondary" icon={ChatTextIcon} label={smsLabel} onPress={sendSms} />
-      <Button variant="text" isCompact={isShortWindow} {...phaseAction} />
+      <Button variant="text" isCompact={isCompact} {...phaseAction} />
     </ActionBar>
   );
 }

@@ -10,7 +10,7 @@ import { useColors, useToneColors } from '../../../ui/theme';
 import { useCityConfig } from '../../city/cityQueries';
 import { PHASE_APPEARANCES } from '../appearance';
 import { getPhase, type LocalAlert } from '../delivery/localAlert';
-import { useIsShortWindow } from '../useIsShortWindow';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { useSosState } from '../useSos';
 
 export function AlertHeadline({ alert }: { alert: LocalAlert }): ReactElement {
@@ -18,7 +18,8 @@ export function AlertHeadline({ alert }: { alert: LocalAlert }): ReactElement {
   const { emergencyNumber: phoneNumber } = useCityConfig();
   const { isSessionRevoked } = useSosState();
   const isOnline = useIsOnline();
-  const Illustration = useIsShortWindow() ? DiscIcon : HaloIcon;
+  const isCompact = useIsCompactLayout();
+  const Illustration = isCompact ? DiscIcon : HaloIcon;
   const phase = getPhase(alert);
 
   function getMessage(): string {
@@ -30,6 +31,7 @@ export function AlertHeadline({ alert }: { alert: LocalAlert }): ReactElement {
 
   return (
     <StateMessage
+      isCompact={isCompact}
       illustration={<Illustration key={phase} {...PHASE_APPEARANCES[phase]} />}
       title={t(`sos.phases.${phase}.title`)}
       message={getMessage()}
@@ -41,11 +43,7 @@ function DiscIcon({ icon: CenterIcon, tone }: { icon: Icon; tone: Tone }): React
   const { surface } = useColors();
   const { foreground: backgroundColor } = useToneColors(tone);
   return (
-    <Entrance
-      aria-hidden
-      effect="scale"
-      style={{ backgroundColor, padding: spacing.lg, marginVertical: -spacing.md, borderRadius: radius.pill }}
-    >
+    <Entrance aria-hidden effect="scale" style={{ backgroundColor, padding: spacing.lg, borderRadius: radius.pill }}>
       <CenterIcon size={32} weight="bold" color={surface} />
     </Entrance>
   );

@@ -27,7 +27,7 @@ export function AlertIdCard({ receipt }: { receipt: Receipt }): ReactElement {
         </Column>
         <Badge {...BADGE_APPEARANCES[status]} label={t(`sos.statuses.${status}`)} />
       </Row>
-      {alertId === null && (
+      {alertId === null && (status === 'Sent' || status === 'Acknowledged') && (
         <Text variant="caption" color="textMuted">
           {t('sos.alertIdPending')}
         </Text>

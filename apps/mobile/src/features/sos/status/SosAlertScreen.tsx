@@ -1,9 +1,9 @@
 import { spacing } from '@civic/theme';
 import { Redirect } from 'expo-router';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { ScrollScreen } from '../../../ui/Screen';
@@ -25,13 +25,7 @@ export function SosAlertScreen(): ReactElement {
   const { alert, isSessionRevoked } = useSosState();
   const closeSos = useCloseSos();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const scrollRef = useRef<ScrollView>(null);
-  const phase = alert && getPhase(alert);
 
-  // The new headline is at the top.
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [alert?.id, phase]);
   if (!alert) return <Redirect href="/sos-picker" />;
 
   function openCancelSheet(): void {
@@ -39,9 +33,13 @@ export function SosAlertScreen(): ReactElement {
   }
 
   const { receipt, isCancelRequested } = alert;
+  const phase = getPhase(alert);
   const canDismiss = phase === 'notDelivered' && !isSessionRevoked;
   return (
-    <ScrollScreen scrollRef={scrollRef} footer={<AlertActions alert={alert} onCancel={openCancelSheet} />}>
+    <ScrollScreen
+      scrollResetKey={`${alert.id} ${phase}`}
+      footer={<AlertActions alert={alert} onCancel={openCancelSheet} />}
+    >
       <View style={styles.backButton}>
         <IconButton icon={ArrowLeftIcon} label={t('common.back')} onPress={closeSos} />
       </View>

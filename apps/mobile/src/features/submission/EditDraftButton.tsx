@@ -3,15 +3,16 @@ import { router, useNavigation } from 'expo-router';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteDraftButton } from '../../drafts/DeleteDraftButton';
 import type { DraftOfType } from '../../drafts/draft';
 import { useAccount } from '../../session/useSession';
-import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
-import { goBack } from '../../ui/ScreenHeader';
+import { Button, type ButtonProps } from '../../ui/Button';
 import { FORM_PATHS } from '../reporting/formValues';
 
-export function DraftActions({ draft, canEdit }: { draft: DraftOfType<'complaint'>; canEdit: boolean }): ReactElement {
+interface EditDraftButtonProps extends Pick<ButtonProps, 'variant' | 'isCompact' | 'style'> {
+  draft: DraftOfType<'complaint'>;
+}
+
+export function EditDraftButton({ draft, ...buttonProps }: EditDraftButtonProps): ReactElement {
   const { t } = useTranslation();
   const { draftQueue } = useAccount();
   const navigation = useNavigation();
@@ -32,19 +33,12 @@ export function DraftActions({ draft, canEdit }: { draft: DraftOfType<'complaint
   }
 
   return (
-    <Row gap="sm" canWrap>
-      {canEdit && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon={PencilSimpleIcon}
-          label={t('drafts.edit')}
-          isBusy={editing.isPending}
-          onPress={editDraft}
-          style={{ flexGrow: 1 }}
-        />
-      )}
-      <DeleteDraftButton draftId={draft.id} onDeleted={goBack} />
-    </Row>
+    <Button
+      icon={PencilSimpleIcon}
+      label={t('drafts.edit')}
+      isBusy={editing.isPending}
+      onPress={editDraft}
+      {...buttonProps}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { binLookupQuerySchema } from '@civic/contract/phone';
-import type { ReactElement } from 'react';
+import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
+import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../ui/ActionBar';
@@ -8,15 +9,30 @@ import { createResolver } from '../../ui/fields/createResolver';
 import { TextField } from '../../ui/fields/TextField';
 import { Sheet } from '../../ui/Sheet';
 
+export function TypeBinNumberButton({ onCode }: { onCode: (code: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [isTyping, setIsTyping] = useState(false);
+
+  return (
+    <>
+      <Button variant="secondary" icon={KeyboardIcon} label={t('bins.typeNumber')} onPress={() => setIsTyping(true)} />
+      {isTyping && <BinNumberSheet onSubmit={onCode} onClose={() => setIsTyping(false)} />}
+    </>
+  );
+}
+
 interface BinNumberSheetProps {
   onSubmit: (code: string) => void;
   onClose: () => void;
 }
 
-export function BinNumberSheet({ onSubmit, onClose }: BinNumberSheetProps): ReactElement {
+function BinNumberSheet({ onSubmit, onClose }: BinNumberSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ resolver: createResolver(binLookupQuerySchema), defaultValues: { code: '' } });
-  const submitForm = form.handleSubmit(({ code }) => onSubmit(code));
+  const submitForm = form.handleSubmit(({ code }) => {
+    onClose();
+    onSubmit(code);
+  });
   const footer = (
     <ActionBar isPlain>
       <Button label={t('bins.findBin')} onPress={submitForm} />

@@ -1,0 +1,21 @@
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+// Every size here is given at 100% text size, and grows with the text.
+
+/** Whether decoration must shrink to leave room for the content. */
+export function useIsShortWindow(minHeight = 680): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  return height - top - bottom < minHeight * fontScale;
+}
+
+export function useIsNarrowWindow(minWidth = 360): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width < minWidth * fontScale;
+}
+
+/** For text in a wrapping Row. Its neighbour moves to the next line instead of leaving it less than `minWidth`. */
+export function useTextColumnStyle(minWidth: number): ViewStyle {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useWindowDimensions().fontScale };
+}
