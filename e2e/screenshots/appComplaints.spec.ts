@@ -65,11 +65,16 @@ defineAppScreenshots('complaint-list', async (app, capture) => {
 
 defineAppScreenshots('complaint-detail', async (app, capture) => {
   const user = await createCitizen(app.serverUrl);
-  const { id } = await reportIssue(user, DWARAKA_NAGAR);
+  const complaint = await reportIssue(user, DWARAKA_NAGAR);
+  const { id } = complaint;
   await captureFirstLoad(app, capture, {
     user,
     path: `/complaint/${id}`,
     requestPattern: `/complaints{?*,/${id}}`,
     errorKey: 'complaints.detailFailed',
   });
+
+  await replaceResponse(app, `/complaints/${id}`, { ...complaint, complaintId: null, forwardState: 'pending' });
+  await app.launch({ user, path: `/submission/${id}` });
+  await capture('id-pending', app.getText('submission.receivedTitle'));
 });
