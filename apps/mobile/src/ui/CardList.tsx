@@ -12,6 +12,7 @@ export interface Pagination {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
   fetchNextPage: () => Promise<unknown>;
 }
 
@@ -49,11 +50,16 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      onEndReached={() => pagination?.hasNextPage && !pagination.isFetching && pagination.fetchNextPage()}
+      onEndReached={() => pagination && canFetchAutomatically(pagination) && pagination.fetchNextPage()}
       ListHeaderComponent={header}
       ListFooterComponent={pagination?.hasNextPage ? <NextPageFooter {...pagination} /> : null}
     />
   );
+}
+
+/** FlashList calls `onEndReached` again after each new `data` array, which would retry a failure without end. */
+function canFetchAutomatically({ hasNextPage, isFetching, isFetchNextPageError }: Pagination): boolean {
+  return hasNextPage && !isFetching && !isFetchNextPageError;
 }
 
 /** The filters and notices above a CardList. */
