@@ -44,6 +44,11 @@ async function openFormWithLatestEntry(citizen) {
   return device;
 }
 
+/** FlashList positions each cell by its `index`, whatever its order in the tree. */
+function getRowIndex(element) {
+  return element.props.index ?? getRowIndex(element.parent);
+}
+
 describe('saving', () => {
   test('acceptance check 12, Health update: an edit shows the new values, and the history holds 2 entries', async () => {
     await renderSignedInApp(await createCitizen());
@@ -58,7 +63,7 @@ describe('saving', () => {
     await pressButton('Save update');
 
     await screen.findByText('Received');
-    const entries = screen.getAllByRole('listitem');
+    const entries = screen.getAllByRole('listitem').sort((first, second) => getRowIndex(first) - getRowIndex(second));
     expect(entries).toHaveLength(2);
     expect(entries[0]).toHaveTextContent(/[ap]m\s*Cough\s*Age 43/);
     expect(entries[1]).toHaveTextContent(/[ap]m\s*Fever\s*Age 42/);

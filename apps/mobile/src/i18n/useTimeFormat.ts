@@ -32,11 +32,12 @@ export function useTimeFormat(): TimeFormat {
   const now = useNow();
 
   function formatTime(instant: Instant): string {
-    return joinDayPeriod(formatCityTime(instant, language));
+    // Prevents a line break before "am" or "pm".
+    return formatCityTime(instant, language).replace(' ', '\u00a0');
   }
 
   function formatDateTime(instant: Instant): string {
-    return joinDayPeriod(formatCityDateTime(instant, now, language));
+    return formatCityDateTime(instant, now, language);
   }
 
   function formatRecentTime(instant: Instant): string {
@@ -64,9 +65,4 @@ export function useTimeFormat(): TimeFormat {
   }
 
   return { now, formatDateTime, formatRecentTime, formatListDate, formatDeadline, formatTimeDistance };
-}
-
-/** Prevents a line break before "am" or "pm". */
-function joinDayPeriod(text: string): string {
-  return text.replace(/ (?=[ap]m$)/i, '\u00a0');
 }

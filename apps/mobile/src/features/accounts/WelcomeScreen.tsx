@@ -18,7 +18,7 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { TileRow } from '../../ui/TileRow';
-import { useIsShortWindow } from '../../ui/windowSize';
+import { useIsNarrowWindow, useIsShortWindow } from '../../ui/windowSize';
 import { useCityConfig } from '../city/cityQueries';
 import { EmergencyCallButton } from '../city/EmergencyCallButton';
 import { LanguageSwitch } from './LanguageSwitch';
@@ -30,7 +30,7 @@ export function WelcomeScreen(): ReactElement {
   const { emergencyNumber } = useCityConfig();
   const isShortWindow = useIsShortWindow();
   const footer = (
-    <ActionBar isPlain={!isShortWindow}>
+    <ActionBar isPlain={!isShortWindow && !isRevoked}>
       {isRevoked && <Notice tone="warning" message={t('errors.invalidSession')} />}
       <Button label={t('accounts.signIn')} onPress={() => router.navigate('/sign-in')} />
       <Button variant="secondary" label={t('accounts.register')} onPress={() => router.navigate('/register')} />
@@ -69,13 +69,14 @@ function WelcomeBanner(): ReactElement {
   const colors = useColors();
   const language = useLanguage();
   const { cityName, cityNameTelugu } = useCityConfig();
+  const isNarrowWindow = useIsNarrowWindow();
   const isShortWindow = useIsShortWindow();
   return (
     <>
       <Column gap={isShortWindow ? 'sm' : 'xxxl'} style={styles.banner}>
         <Row gap="sm" justify="space-between" canWrap>
           <Row gap="sm">
-            <LighthouseIcon size={26} weight="duotone" color={colors.onHeader} />
+            {!isNarrowWindow && <LighthouseIcon size={26} weight="duotone" color={colors.onHeader} />}
             <Text variant="label" color="onHeader">
               {language === 'te' ? cityNameTelugu : cityName}
             </Text>

@@ -11,7 +11,7 @@ import { ActionBar } from '../../ui/ActionBar';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { goBack } from '../../ui/ScreenHeader';
-import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE, Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { TorchButton } from '../photos/TorchButton';
 
@@ -50,7 +50,7 @@ export function ScannerView({ onScan, alternative }: ScannerViewProps): ReactEle
         <Row gap="xs" style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
           <IconButton variant="header" icon={ArrowLeftIcon} label={t('common.back')} onPress={goBack} />
           <Column isFlexible>
-            <Text role="heading" variant="heading" color="onMedia">
+            <Text role="heading" variant="heading" color="onMedia" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {t('home.scanBin')}
             </Text>
           </Column>
