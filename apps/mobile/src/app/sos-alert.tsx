@@ -1,1 +1,2 @@
 export { SosAlertScreen as default } from '../features/sos/status/SosAlertScreen';
+export { CrashScreen as ErrorBoundary } from '../navigation/CrashScreen';

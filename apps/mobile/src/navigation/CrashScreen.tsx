@@ -11,7 +11,10 @@ import { HaloIcon } from '../ui/HaloIcon';
 import { ScrollScreen } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
 
-/** Replaces the root layout, so it has no session and no query cache. */
+/**
+ * Can replace the root layout, so it has no session and no query cache. Each child route of the root exports it too,
+ * because unmounting the root would stop the delivery of alerts and drafts.
+ */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   useRenderErrorReport(error);

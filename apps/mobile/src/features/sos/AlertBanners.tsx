@@ -11,9 +11,11 @@ import { PHASE_APPEARANCES } from './appearance';
 import { getPhase, type LocalAlert } from './delivery/localAlert';
 import { useActiveAlerts, useSosAccount } from './useSos';
 
-/** A link to each alert for which the citizen may still be waiting for help. */
+/** A link to one alert of each type for which the citizen may still be waiting for help. */
 export function AlertBanners(): ReactElement[] {
-  return useActiveAlerts().map((alert) => <AlertBanner key={alert.id} alert={alert} />);
+  return useActiveAlerts()
+    .filter((alert, _index, alerts) => alerts.find(({ type }) => type === alert.type) === alert)
+    .map((alert) => <AlertBanner key={alert.id} alert={alert} />);
 }
 
 function AlertBanner({ alert }: { alert: LocalAlert }): ReactElement {

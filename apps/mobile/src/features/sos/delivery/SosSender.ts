@@ -21,6 +21,7 @@ import {
   isActive,
   isBeingSent,
   isBetterFix,
+  isReplacedBy,
   type LocalAlert,
   localAlertSchema,
   mergeReceipt,
@@ -37,7 +38,7 @@ const MAX_RESTORED_AGE_MS = millisecondsInDay;
 /** An app that is reopened later than this after the last retry does not open the composer by itself. */
 const MAX_AUTOMATIC_SMS_DELAY_MS = millisecondsInHour;
 
-/** The longest that the automatic SMS waits to learn whether the server has the alert after all. */
+/** The automatic SMS is delayed by at most this timeout for the final status request. */
 const FINAL_LOOKUP_TIMEOUT_MS = 2_000;
 
 /** A stored format: the selected alert, and the others inside it so that one write stores them all. */
@@ -53,11 +54,11 @@ interface SosSenderDependencies extends CancellationDependencies {
 export interface SosState {
   /** The selected alert, which the alert screen shows. */
   alert: LocalAlert | null;
-  /** At most one of each other type. */
+  /** The most recently selected one is first. */
   otherAlerts: LocalAlert[];
   /** When `alert` is attempted again. */
   nextAttemptAtMs: number;
-  /** Whether the latest status request failed. */
+  /** Whether the latest status request of `alert` failed. */
   isStatusStale: boolean;
   isSessionRevoked: boolean;
 }
@@ -97,11 +98,11 @@ export class SosSender {
     });
   }
 
-  /** Replaces the previous alert of `type`. If that is still being sent, it continues instead. */
+  /** If an alert of `type` is still being sent, that one continues instead. */
   async raiseAlert(type: SosType, { name, mobile }: User): Promise<void> {
     const state = this.store.getState();
-    const previousAlert = listAlerts(state).find((alert) => alert.type === type);
-    if (previousAlert && isBeingSent(previousAlert)) {
+    const previousAlert = listAlerts(state).find((alert) => alert.type === type && isBeingSent(alert));
+    if (previousAlert) {
       await this.saveAsSelected(previousAlert);
       return this.sendAgain(previousAlert.id);
     }
@@ -208,15 +209,21 @@ export class SosSender {
     const isRecent = this.getNowMs() < getRetryDeadlineMs(alert) + MAX_AUTOMATIC_SMS_DELAY_MS;
     await this.updateAlert(alert.id, { delivery: 'notDelivered' });
 
-    const markSmsDue = async (): Promise<void> => {
-      const isNotDueYet = this.findAlert(alert.id)?.automaticSms === 'notDue';
-      if (isRecent && isNotDueYet && this.isSelected(alert.id))
-        await this.updateAlert(alert.id, { automaticSms: 'due' });
-    };
-    const lookupTimer = setTimeout(() => void markSmsDue(), FINAL_LOOKUP_TIMEOUT_MS);
+    if (!isRecent) return this.refreshStatus(alert);
+
+    const lookupTimer = setTimeout(() => void this.markSmsDue(alert.id), FINAL_LOOKUP_TIMEOUT_MS);
     await this.refreshStatus(alert);
     clearTimeout(lookupTimer);
-    await markSmsDue();
+    await this.markSmsDue(alert.id);
+  }
+
+  /** The composer suspends the app, so it waits for the retries of every alert, and opens for one of them. */
+  private async markSmsDue(expiredId: string): Promise<void> {
+    const alerts = listAlerts(this.store.getState());
+    const undeliveredAlerts = alerts.filter((alert) => getPhase(alert) === 'notDelivered');
+    if (alerts.some(isBeingSent) || !undeliveredAlerts.some(({ id }) => id === expiredId)) return;
+    const [alert] = undeliveredAlerts;
+    if (alert?.automaticSms === 'notDue') await this.saveAsSelected({ ...alert, automaticSms: 'due' });
   }
 
   /** For an undelivered alert this is only a look-up, which finds it if just the responses were lost. */
@@ -228,7 +235,7 @@ export class SosSender {
       : getSosAlert(connection, alert.id);
     const serverAlert = await request.catch(() => null);
     if (serverAlert) await this.saveReceipt(serverAlert);
-    else if (this.findAlert(alert.id)) this.store.setState({ isStatusStale: true });
+    else if (this.isSelected(alert.id)) this.store.setState({ isStatusStale: true });
     this.schedulePoll(alert.id);
   }
 
@@ -259,7 +266,7 @@ export class SosSender {
   private async saveReceipt(serverAlert: SosAlert): Promise<void> {
     const alert = this.findAlert(serverAlert.id);
     if (!alert) return;
-    this.store.setState({ isStatusStale: false });
+    if (this.isSelected(alert.id)) this.store.setState({ isStatusStale: false });
     await this.updateAlert(alert.id, { receipt: mergeReceipt(alert.receipt, serverAlert, this.getNowMs()) });
   }
 
@@ -270,10 +277,11 @@ export class SosSender {
     await this.saveAlerts(alerts.map((alert) => (alert.id === id ? { ...alert, ...changes } : alert)));
   }
 
-  /** Drops the alerts that have ended, and the one of the same type. */
+  /** Drops the alerts that have ended, and those that `alert` replaces. */
   private saveAsSelected(alert: LocalAlert): Promise<void> {
     const alerts = listAlerts(this.store.getState());
-    return this.saveAlerts([alert, ...alerts.filter((other) => other.type !== alert.type && isActive(other))]);
+    if (!this.isSelected(alert.id)) this.store.setState({ isStatusStale: false });
+    return this.saveAlerts([alert, ...alerts.filter((other) => isActive(other) && !isReplacedBy(other, alert))]);
   }
 
   /** Changes the state synchronously, and resolves when storage has been written. */

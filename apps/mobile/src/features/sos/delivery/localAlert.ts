@@ -62,6 +62,12 @@ export function isActive(alert: LocalAlert): boolean {
   return phase !== 'stopped' && phase !== 'Cancelled' && phase !== 'Closed';
 }
 
+/** A later alert of the same type replaces an undelivered one. One that the server has stays open there. */
+export function isReplacedBy(alert: LocalAlert, selectedAlert: LocalAlert): boolean {
+  if (alert.id === selectedAlert.id) return true;
+  return alert.receipt === null && alert.type === selectedAlert.type && alert.raisedAtMs < selectedAlert.raisedAtMs;
+}
+
 export function getRetryDeadlineMs({ retryWindowStartMs }: LocalAlert): number {
   return retryWindowStartMs + SOS_RETRY_WINDOW_MS;
 }
