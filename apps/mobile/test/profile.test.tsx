@@ -1,7 +1,7 @@
-import { getCurrentUser, signIn } from '@civic/contract';
+import { getCurrentUser, signIn, signOut } from '@civic/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildRegistration, createCitizen, guestConnection, PASSWORD, signInUser } from './support/api';
-import { createFakeDevice, dropResponse, injectFault } from './support/fakeDevice';
+import { createFakeDevice, dropResponse, failRequest, injectFault } from './support/fakeDevice';
 import {
   changeSettings,
   fillField,
@@ -176,6 +176,27 @@ describe('deleting the account', () => {
 
     await screen.findByRole('button', { name: 'Register' });
     expect(JSON.stringify(device.disk)).not.toContain(citizen.user.uid);
+  });
+
+  test('keeps the data at a later revocation if the request never arrived', async () => {
+    const { citizen, device } = await openProfile();
+    const formKey = `user.${citizen.user.uid}.form.healthUpdate`;
+    await device.services.storage.setItem(formKey, '{}');
+    injectFault(device, 'POST /auth/delete-account', failRequest);
+    await submitDeletion(PASSWORD);
+    await waitFor(() => expect(JSON.stringify(device.disk)).toContain('isDeletionPending'));
+    await changeSettings(device, { network: 'offline' });
+    // Only a stale profile is requested again.
+    const dateNow = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    await changeSettings(device, { network: 'online' });
+    dateNow.mockRestore();
+    await waitFor(() => expect(JSON.stringify(device.disk)).not.toContain('isDeletionPending'));
+
+    await signOut(citizen.connection);
+    restartApp(device);
+
+    await screen.findByRole('button', { name: 'Register' });
+    expect(await device.services.storage.getItem(formKey)).toBe('{}');
   });
 
   test('needs the password', async () => {

@@ -54,14 +54,15 @@ function SignOutSender(): null {
 /** While a user is signed in: synchronises the profile, sends the drafts, and caches what the forms need offline. */
 function AccountSynchronizer(): null {
   const { connection, updateUser } = useSession();
-  const { data: user } = useQuery({
+  const { data: user, dataUpdatedAt } = useQuery({
     queryKey: CURRENT_USER_QUERY_KEY,
     queryFn: () => getCurrentUser(connection),
     gcTime: 0,
   });
+  // An unchanged user keeps its identity, but that response also proves that the account still exists.
   useEffect(() => {
     if (user) void updateUser(user);
-  }, [user, updateUser]);
+  }, [user, dataUpdatedAt, updateUser]);
   useLanguageSynchronization();
   useDraftTriggers();
   useCityConfig();
