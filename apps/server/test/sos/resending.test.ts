@@ -5,11 +5,12 @@ import {
   getStaffSosAlert,
   resendSosAlert,
   retryDeliveries,
+  updateSosPosition,
 } from '@civic/contract';
 import { expect, vi } from 'vitest';
-import { createSentAlert } from '../support/sos';
+import { createSentAlert, POSITION } from '../support/sos';
 import { test } from '../support/testServer';
-import { connectAdministrator, createRefusedAlert } from '../systemStatus/support';
+import { connectAdministrator, createRefusedAlert, REFUSAL } from '../systemStatus/support';
 
 async function closeAlert({ operator, alert }) {
   await acknowledgeSosAlert(operator.connection, alert.id);
@@ -29,6 +30,31 @@ test('lets an operator resend a refused open alert', async ({ testServer }) => {
   expect(await getStaffSosAlert(operator.connection, alert.id)).toMatchObject({
     alertId: 'SOS-88121',
     forwardState: 'delivered',
+  });
+});
+
+test('lets an operator resend a refused cancellation', async ({ testServer }) => {
+  const updateAlert = vi.spyOn(testServer.commandCentre, 'updateAlert').mockRejectedValueOnce(REFUSAL);
+  const scenario = await createSentAlert(testServer);
+  await cancelAlert(scenario);
+  await testServer.runDueJobs();
+
+  await resendSosAlert(scenario.operator.connection, scenario.alert.id);
+  await testServer.runDueJobs();
+
+  expect(updateAlert.mock.calls.map(([, { status }]) => status)).toEqual(['Cancelled', 'Cancelled']);
+});
+
+test('keeps the status of a refusal when a position arrives 15 minutes later', async ({ testServer }) => {
+  const { citizen, operator, alert } = await createRefusedAlert(testServer);
+  testServer.clock.advanceBy({ minutes: 15 });
+
+  await updateSosPosition(citizen.connection, alert.id, POSITION);
+  await testServer.runDueJobs();
+
+  expect(await getStaffSosAlert(operator.connection, alert.id)).toMatchObject({
+    forwardState: 'refused',
+    forwardRefusalStatus: 422,
   });
 });
 

@@ -16,3 +16,8 @@ const REFERENCE_LENGTH = 8;
 export function getSosReference({ id, alertId }: { id: string; alertId: string | null }): string {
   return alertId ?? id.slice(0, REFERENCE_LENGTH);
 }
+
+/** An alert that has ended must not arrive as a new emergency, but responders who have it need its cancellation. */
+export function canResendAlert({ status, alertId }: { status: SosStatus; alertId: string | null }): boolean {
+  return OPEN_SOS_STATUSES.includes(status) || (status === 'Cancelled' && alertId !== null);
+}

@@ -1,4 +1,4 @@
-import { type ForwardState, OPEN_SOS_STATUSES } from '@civic/contract';
+import { canResendAlert, type ForwardState } from '@civic/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addMinutes } from 'date-fns/addMinutes';
 import { type Expression, sql } from 'kysely';
@@ -38,22 +38,27 @@ export function enqueueForwarding(database: Database, id: string, runAt: Date): 
   return enqueueJob(database, { name: FORWARD_JOB_NAME, id, runAt });
 }
 
-/** Queues an attempt now for each of `ids` that is pending, or refused and still open. Returns their number. */
+/**
+ * Queues an attempt now for each of `ids` that is pending, or refused and resendable. Returns their number.
+ * `database` is a transaction.
+ */
 export async function requeueAlerts({ database, clock }: Dependencies, ids: string[]): Promise<number> {
   const alerts = await database
+    .selectFrom('sosAlerts')
+    .select(['id', 'status', 'alertId', 'forwardState'])
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
+    .forNoKeyUpdate()
+    .execute();
+  const dueIds = alerts
+    .filter((alert) => alert.forwardState === 'pending' || (alert.forwardState === 'refused' && canResendAlert(alert)))
+    .map(({ id }) => id);
+  await database
     .updateTable('sosAlerts')
     .set({ forwardState: 'pending', forwardRefusalStatus: null, forwardAttemptedAt: clock.now() })
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
-    .where((eb) =>
-      eb.or([
-        eb('forwardState', '=', 'pending'),
-        eb('forwardState', '=', 'refused').and('status', 'in', OPEN_SOS_STATUSES),
-      ]),
-    )
-    .returning('id')
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(dueIds))))
     .execute();
-  await enqueueJobs(database, { name: FORWARD_JOB_NAME, ids: alerts.map(({ id }) => id), runAt: clock.now() });
-  return alerts.length;
+  await enqueueJobs(database, { name: FORWARD_JOB_NAME, ids: dueIds, runAt: clock.now() });
+  return dueIds.length;
 }
 
 /** Makes no attempt if the alert is no longer pending or another process holds its lease. */
@@ -90,11 +95,7 @@ function acquireLease({ database, clock }: Dependencies, id: string): Promise<So
     }
     const forwardState = getStateBeforeAttempt(alert, now);
     if (forwardState !== 'pending') {
-      await transaction
-        .updateTable('sosAlerts')
-        .set({ forwardState, forwardRefusalStatus: null })
-        .where('id', '=', id)
-        .execute();
+      await transaction.updateTable('sosAlerts').set({ forwardState }).where('id', '=', id).execute();
       return undefined;
     }
     const forwardLeaseExpiresAt = getLeaseExpiry(now, JOB_FORWARD_TIMEOUT_MS);

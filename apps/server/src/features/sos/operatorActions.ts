@@ -1,4 +1,4 @@
-import { type CloseSosRequest, OPEN_SOS_STATUSES, type SosStatus, type User } from '@civic/contract';
+import { canResendAlert, type CloseSosRequest, type SosStatus, type User } from '@civic/contract';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
 import { RequestError } from '../../http/RequestError';
@@ -44,14 +44,17 @@ export async function closeAlert(
   return alert;
 }
 
-/** Queues an undelivered alert for the command centre again. A refused alert that has ended is not sent. */
+/** Queues an undelivered alert for the command centre again. Throws for a refused one unless `canResendAlert`. */
 export async function resendAlert(dependencies: Dependencies, operator: User, id: string): Promise<StaffAlertRow> {
   await auditRetry(dependencies, { actor: operator, system: 'commandCentre' }, (transactionDependencies) =>
     requeueAlerts(transactionDependencies, [id]),
   );
   const alert = await getStaffAlert(dependencies.database, id);
-  if (alert.forwardState === 'refused' && !OPEN_SOS_STATUSES.includes(alert.status)) {
-    throw new RequestError('invalidTransition', `Only an open alert can be resent: id=${id}, status=${alert.status}`);
+  if (alert.forwardState === 'refused' && !canResendAlert(alert)) {
+    throw new RequestError(
+      'invalidTransition',
+      `Alert has ended and cannot be resent: id=${id}, status=${alert.status}`,
+    );
   }
   return alert;
 }

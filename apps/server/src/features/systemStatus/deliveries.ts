@@ -58,7 +58,7 @@ export function requeueDeliveries(
   { id }: RetryDeliveriesRequest,
 ): Promise<number> {
   const { query, requeue } = DELIVERY_QUEUES[system];
-  // An alert that was held back may be long over, so it is only ever sent by itself.
+  // An alert that was held back may be stale, so it requires an explicit `id`.
   const isHeldBack = sql`(subject = 'alert' and is_failed and refusal_status is null)`;
   const isSelected = id === undefined ? sql`not ${isHeldBack}` : sql`id = ${id}`;
   return auditRetry(dependencies, { actor, system }, async (transactionDependencies) => {

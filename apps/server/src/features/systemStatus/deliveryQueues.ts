@@ -26,7 +26,7 @@ const MAIL_SUBJECTS_BY_JOB_NAME: Record<string, DeliverySubject> = {
 };
 
 const alertQueue: DeliveryQueue = {
-  // A refused alert that has ended needs nothing more.
+  // A refused alert that has ended is shown only on the SOS desk, because nothing would remove it from this list.
   query: sql`
     select
       id::text,

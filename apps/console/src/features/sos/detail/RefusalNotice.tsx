@@ -1,4 +1,4 @@
-import { OPEN_SOS_STATUSES, resendSosAlert, type StaffSosAlert } from '@civic/contract';
+import { canResendAlert, resendSosAlert, type StaffSosAlert } from '@civic/contract';
 import { Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../../ui/errorMessages';
@@ -11,7 +11,7 @@ export function RefusalNotice({ alert }: { alert: StaffSosAlert }): ReactElement
   if (alert.forwardState !== 'refused') return null;
 
   const subject = alert.alertId ? 'an update' : 'this alert';
-  const resendButton = OPEN_SOS_STATUSES.includes(alert.status) && (
+  const resendButton = canResendAlert(alert) && (
     <NoticeButton loading={resend.isPending} onClick={() => resend.mutate()}>
       Send again
     </NoticeButton>
