@@ -89,25 +89,28 @@ const SYSTEMS = [
   },
 ];
 
-test.for(SYSTEMS)('no edge case in a response of $name causes a 500 or fails a job', async (system, { testServer }) => {
-  const { name, createClient, validBody, canBeUnavailable, runFeature } = system;
-  let body = validBody;
-  const { baseUrl, requests } = await startLoopbackServer((response) => response.end(JSON.stringify(body)));
-  Object.assign(testServer[name], createClient({ baseUrl, apiKey: 'test-key' }));
-  const runAsNewCitizen = async () => runFeature((await createCitizen(testServer)).connection, testServer);
-  await runAsNewCitizen();
-  expect(requests).toHaveLength(1);
+test.for(SYSTEMS)(
+  'no edge case in a response of $name fails the feature that called it',
+  async (system, { testServer }) => {
+    const { name, createClient, validBody, canBeUnavailable, runFeature } = system;
+    let body = validBody;
+    const { baseUrl, requests } = await startLoopbackServer((response) => response.end(JSON.stringify(body)));
+    Object.assign(testServer[name], createClient({ baseUrl, apiKey: 'test-key' }));
+    const runAsNewCitizen = async () => runFeature((await createCitizen(testServer)).connection, testServer);
+    await runAsNewCitizen();
+    expect(requests).toHaveLength(1);
 
-  const failures = [];
-  for (const mutation of listMutations(validBody)) {
-    body = mutation.mutant;
-    await runAsNewCitizen().catch((error) => {
-      if (!canBeUnavailable || error.status !== 503) failures.push(`${formatMutation(mutation)}: ${error.message}`);
-    });
-  }
+    const failures = [];
+    for (const mutation of listMutations(validBody)) {
+      body = mutation.mutant;
+      await runAsNewCitizen().catch((error) => {
+        if (!canBeUnavailable || error.status !== 503) failures.push(`${formatMutation(mutation)}: ${error.message}`);
+      });
+    }
 
-  expect(failures).toEqual([]);
-});
+    expect(failures).toEqual([]);
+  },
+);
 
 test('sends a reset mail before the older retries of a slow grievance system', async ({ testServer }) => {
   testServer.outages.grievance = true;

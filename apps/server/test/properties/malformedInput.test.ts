@@ -39,7 +39,10 @@ function mapValues(object, mapValue) {
 function isAcceptable({ status, fieldNames }, [partName, mutatedFieldName]) {
   if (status >= 500 || status === 429) return false;
   if (status !== 400 || partName === 'params') return true;
-  return fieldNames.every((name) => name.startsWith(mutatedFieldName) || COMBINED_FIELD_NAMES.includes(name));
+  return (
+    fieldNames.length > 0 &&
+    fieldNames.every((name) => name.startsWith(mutatedFieldName) || COMBINED_FIELD_NAMES.includes(name))
+  );
 }
 
 async function findMutationFailures({ route, prepareRequest }) {

@@ -51,11 +51,11 @@ test('filters by officer', async ({ testServer }) => {
   expect(getItemIds(page)).toEqual([complaint.id]);
 });
 
-test("shows an officer none of a colleague's complaints through the officer filter", async ({ testServer }) => {
+test("shows an officer none of another officer's complaints through the officer filter", async ({ testServer }) => {
   const { officer } = await createAssignedComplaint(testServer);
-  const { officer: colleague } = await createAssignedComplaint(testServer);
+  const { officer: otherOfficer } = await createAssignedComplaint(testServer);
 
-  expect((await listStaffComplaints(officer.connection, { officerUid: colleague.uid })).items).toEqual([]);
+  expect((await listStaffComplaints(officer.connection, { officerUid: otherOfficer.uid })).items).toEqual([]);
 });
 
 test('counts only the matches of the filters', async ({ testServer }) => {

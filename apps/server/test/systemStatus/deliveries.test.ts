@@ -40,13 +40,13 @@ async function createFailedPush(testServer) {
 
 test('lists failed deliveries before waiting ones', async ({ testServer }) => {
   testServer.outages.grievance = true;
-  const waiting = await createRegisteredComplaint(testServer);
+  const pendingScenario = await createRegisteredComplaint(testServer);
   testServer.clock.advanceBy({ minutes: 1 });
   const refused = await createRefusedComplaint(testServer);
 
   const page = await listDeliveries(await connectAdministrator(testServer), 'grievance');
 
-  expect(getItemIds(page)).toEqual([refused.complaint.id, waiting.complaint.id]);
+  expect(getItemIds(page)).toEqual([refused.complaint.id, pendingScenario.complaint.id]);
 });
 
 test.for([
@@ -87,13 +87,13 @@ test.for([
 
 test('retries only the chosen delivery', async ({ testServer }) => {
   const chosen = await createRefusedComplaint(testServer);
-  const other = await createRefusedComplaint(testServer);
+  const otherScenario = await createRefusedComplaint(testServer);
   const connection = await connectAdministrator(testServer);
 
   await retryDeliveries(connection, 'grievance', { id: chosen.complaint.id });
   await testServer.runDueJobs();
 
-  expect(getItemIds(await listDeliveries(connection, 'grievance'))).toEqual([other.complaint.id]);
+  expect(getItemIds(await listDeliveries(connection, 'grievance'))).toEqual([otherScenario.complaint.id]);
 });
 
 test('sends a waiting complaint before its backoff ends', async ({ testServer }) => {

@@ -31,22 +31,28 @@ async function addSystemMetrics(dependencies: Dependencies, registry: Registry):
   }
 
   const statuses = await selectSystemStatuses(dependencies);
-  const failing = addSystemGauge('civic_system_failing', '1 if the latest call to the system failed, otherwise 0.');
-  const lastSuccess = addSystemGauge(
+  const failingGauge = addSystemGauge(
+    'civic_system_failing',
+    '1 if the latest call to the system failed, otherwise 0.',
+  );
+  const lastSuccessGauge = addSystemGauge(
     'civic_system_last_success_timestamp_seconds',
     'Time of the latest successful call.',
   );
-  const waiting = addSystemGauge('civic_deliveries_waiting', 'Deliveries that jobs keep attempting.');
-  const oldestAge = addSystemGauge('civic_deliveries_oldest_age_seconds', 'Age of the oldest waiting delivery, or 0.');
-  const failed = addSystemGauge('civic_deliveries_failed', 'Deliveries that only an official can retry.');
+  const waitingGauge = addSystemGauge('civic_deliveries_waiting', 'Deliveries that jobs keep attempting.');
+  const oldestAgeGauge = addSystemGauge(
+    'civic_deliveries_oldest_age_seconds',
+    'Age of the oldest waiting delivery, or 0.',
+  );
+  const failedGauge = addSystemGauge('civic_deliveries_failed', 'Deliveries that only an official can retry.');
 
   for (const { system, state, lastSuccessAt, backlog } of statuses) {
-    failing.set({ system }, Number(state === 'failing'));
-    if (lastSuccessAt) lastSuccess.set({ system }, lastSuccessAt.getTime() / millisecondsInSecond);
+    failingGauge.set({ system }, Number(state === 'failing'));
+    if (lastSuccessAt) lastSuccessGauge.set({ system }, lastSuccessAt.getTime() / millisecondsInSecond);
     if (!backlog) continue;
-    waiting.set({ system }, backlog.waitingCount);
-    oldestAge.set({ system }, getAgeSeconds(backlog.oldestQueuedAt, dependencies.clock.now()));
-    failed.set({ system }, backlog.failedCount);
+    waitingGauge.set({ system }, backlog.waitingCount);
+    oldestAgeGauge.set({ system }, getAgeSeconds(backlog.oldestQueuedAt, dependencies.clock.now()));
+    failedGauge.set({ system }, backlog.failedCount);
   }
 }
 

@@ -17,8 +17,8 @@ export function DeactivateDialog({ official, onClose }: { official: Official; on
   // Mounting this query reloads the list, so the counts are current.
   const { data: officials = [] } = useOfficialsQuery();
   const workload = formatWorkload(officials.find((candidate) => candidate.uid === uid) ?? official);
-  const colleagues = officials.filter((candidate) => candidate.uid !== uid && candidate.state !== 'deactivated');
-  const uniquePermissions = findUniquePermissions(official, colleagues);
+  const otherOfficials = officials.filter((candidate) => candidate.uid !== uid && candidate.state !== 'deactivated');
+  const uniquePermissions = findUniquePermissions(official, otherOfficials);
   const isLastAdministrator = uniquePermissions.includes('manageStaff');
 
   const [successorUid, setSuccessorUid] = useState<string | null>(null);
@@ -42,7 +42,12 @@ export function DeactivateDialog({ official, onClose }: { official: Official; on
     >
       <IconList items={listEffects(workload)} />
       {workload !== '' && (
-        <SuccessorField official={official} colleagues={colleagues} value={successorUid} onChange={setSuccessorUid} />
+        <SuccessorField
+          official={official}
+          otherOfficials={otherOfficials}
+          value={successorUid}
+          onChange={setSuccessorUid}
+        />
       )}
       {isLastAdministrator && (
         <Notice tone="warning" title="The last administrator must stay">
@@ -58,11 +63,11 @@ export function DeactivateDialog({ official, onClose }: { official: Official; on
   );
 }
 
-/** Returns the permissions of `official` that none of the `colleagues` who can sign in has. */
-function findUniquePermissions(official: Official, colleagues: Official[]): Permission[] {
+/** Returns the permissions of `official` that none of the `otherOfficials` who can sign in has. */
+function findUniquePermissions(official: Official, otherOfficials: Official[]): Permission[] {
   return official.permissions.filter(
     (permission) =>
-      !colleagues.some((colleague) => colleague.state === 'active' && hasPermission(colleague, permission)),
+      !otherOfficials.some((candidate) => candidate.state === 'active' && hasPermission(candidate, permission)),
   );
 }
 

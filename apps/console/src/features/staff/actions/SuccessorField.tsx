@@ -5,23 +5,25 @@ import { formatQuantity } from '../../../ui/formatQuantity';
 
 interface SuccessorFieldProps {
   official: Official;
-  colleagues: Official[];
+  otherOfficials: Official[];
   /** Null selects the unassigned queue. */
   value: string | null;
   onChange: (successorUid: string | null) => void;
 }
 
-export function SuccessorField({ official, colleagues, value, onChange }: SuccessorFieldProps): ReactElement {
-  const peers = colleagues.filter(({ department }) => department !== null && department === official.department);
-  const others = colleagues.filter((colleague) => !peers.includes(colleague));
+export function SuccessorField({ official, otherOfficials, value, onChange }: SuccessorFieldProps): ReactElement {
+  const departmentOfficials = otherOfficials.filter(
+    ({ department }) => department !== null && department === official.department,
+  );
+  const remainingOfficials = otherOfficials.filter((candidate) => !departmentOfficials.includes(candidate));
 
   return (
     <SearchSelect
       label="Hand over to"
       data={[
         { value: '', label: 'The unassigned queue, for supervisors to assign' },
-        { group: 'Same department', items: peers.map(createOption) },
-        { group: 'Other officials', items: others.map(createOption) },
+        { group: 'Same department', items: departmentOfficials.map(createOption) },
+        { group: 'Other officials', items: remainingOfficials.map(createOption) },
       ]}
       value={value ?? ''}
       onChange={(uid) => onChange(uid || null)}

@@ -77,11 +77,11 @@ async function parseRows<Row, Stored extends Row>(
       return;
     }
     const key = getKey(result.value);
-    const earlier = rowsByKey.get(key);
-    if (!earlier) {
+    const previousRow = rowsByKey.get(key);
+    if (!previousRow) {
       rowsByKey.set(key, { row, value: result.value });
-    } else if (!isDeepStrictEqual(earlier.value, result.value)) {
-      const message = `has the same ${keyDescription.text} as row ${earlier.row.rowNumber}, with other values. Keep one of the two.`;
+    } else if (!isDeepStrictEqual(previousRow.value, result.value)) {
+      const message = `has the same ${keyDescription.text} as row ${previousRow.row.rowNumber}, with other values. Keep one of the two.`;
       errorLists.push(reader.createErrors(row, [{ fieldName: keyDescription.fieldName, message }]));
     }
   });
