@@ -81,6 +81,13 @@ defineAppScreenshots('deletion', async (app, capture) => {
   await capture('done', app.getText('accountDeletion.done'));
 });
 
+defineAppScreenshots('privacy-page', async ({ page, serverUrl, t }, capture) => {
+  await page.goto(`${serverUrl}/privacy`);
+  const heading = page.getByRole('heading', { name: t('privacy.title') });
+  if (!(await heading.isVisible())) await page.getByRole('link', { name: 'తెలుగు' }).click();
+  await capture('notice', heading);
+});
+
 defineAppScreenshots('deletion-page', async ({ page, serverUrl, t }, capture) => {
   const { email } = await createCitizen(serverUrl);
   await page.goto(`${serverUrl}/delete-account`);

@@ -35,6 +35,7 @@ export * from './photos/schemas';
 export * from './pois/client';
 export * from './pois/nearbyRadius';
 export * from './pois/schemas';
+export * from './privacy/notice';
 export * from './sos';
 export * from './staff/client';
 export * from './staff/schemas';

@@ -1,3 +1,4 @@
+import { PRIVACY_TOPICS } from '@civic/contract/phone';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BroomIcon } from 'phosphor-react-native/src/icons/Broom';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
@@ -19,18 +20,19 @@ import { Text } from '../../ui/Text';
 import { DeletionSummary } from './DeletionSummary';
 import { TopicCard } from './TopicCard';
 
-const TOPICS = [
-  { name: 'account', icon: UserCircleIcon, tone: 'primary' },
-  { name: 'complaints', icon: MegaphoneIcon, tone: 'warning' },
-  { name: 'neighbours', icon: BroomIcon, tone: 'success' },
-  { name: 'notifications', icon: BellIcon, tone: 'accent' },
-  { name: 'sos', icon: SirenIcon, tone: 'danger' },
-  { name: 'location', icon: MapPinIcon, tone: 'info' },
-  { name: 'tax', icon: ReceiptIcon, tone: 'primary' },
-  { name: 'health', icon: HeartbeatIcon, tone: 'accent' },
-  { name: 'toilets', icon: StarIcon, tone: 'warning' },
-  { name: 'phone', icon: DeviceMobileIcon, tone: 'info' },
-] as const;
+const TOPIC_TILES = {
+  account: { icon: UserCircleIcon, tone: 'primary' },
+  complaints: { icon: MegaphoneIcon, tone: 'warning' },
+  neighbours: { icon: BroomIcon, tone: 'success' },
+  notifications: { icon: BellIcon, tone: 'accent' },
+  sos: { icon: SirenIcon, tone: 'danger' },
+  location: { icon: MapPinIcon, tone: 'info' },
+  tax: { icon: ReceiptIcon, tone: 'primary' },
+  health: { icon: HeartbeatIcon, tone: 'accent' },
+  toilets: { icon: StarIcon, tone: 'warning' },
+  phone: { icon: DeviceMobileIcon, tone: 'info' },
+  monitoring: { icon: WrenchIcon, tone: 'neutral' },
+} as const;
 
 /** Register shows this screen in a modal, which `onBack` closes. */
 export function PrivacyScreen({ onBack }: { onBack?: () => void }): ReactElement {
@@ -40,15 +42,14 @@ export function PrivacyScreen({ onBack }: { onBack?: () => void }): ReactElement
   return (
     <ScrollScreen header={<ScreenHeader title={t('privacy.title')} onBack={onBack} />}>
       <Text color="textMuted">{t('privacy.intro')}</Text>
-      {TOPICS.map(({ name, ...tileProps }) => (
-        <TopicCard key={name} title={t(`privacy.${name}.title`)} text={t(`privacy.${name}.text`)} {...tileProps} />
+      {PRIVACY_TOPICS.map((topic) => (
+        <TopicCard
+          key={topic}
+          title={t(`privacy.${topic}.title`)}
+          text={t(topic === 'monitoring' && !eventReporter ? 'privacy.monitoring.offText' : `privacy.${topic}.text`)}
+          {...TOPIC_TILES[topic]}
+        />
       ))}
-      <TopicCard
-        icon={WrenchIcon}
-        tone="neutral"
-        title={t('privacy.monitoring.title')}
-        text={t(eventReporter ? 'privacy.monitoring.text' : 'privacy.monitoring.offText')}
-      />
       <Section title={t('privacy.deletionTitle')}>
         <DeletionSummary />
       </Section>

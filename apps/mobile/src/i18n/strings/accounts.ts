@@ -1,3 +1,4 @@
+import { DELETION_SUMMARY } from '@civic/contract/phone';
 import { defineStrings } from '../defineStrings';
 
 export const welcome = defineStrings(
@@ -172,12 +173,7 @@ export const passwordReset = defineStrings(
 export const accountDeletion = defineStrings(
   {
     title: 'Delete account',
-    deletedTitle: 'What is deleted',
-    deletedText:
-      'Your profile, saved tax accounts, health updates and comments on toilets. You are signed out on every phone.',
-    retainedTitle: 'What the city keeps',
-    retainedText:
-      'Your complaints and SOS alerts, with their text, photos and location, but without your name and mobile number. Star ratings stay in the averages. Copies already passed to the grievance system and the command centre stay there. A citizen portal account is not affected.',
+    ...DELETION_SUMMARY.en,
     start: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'This cannot be undone. You will no longer be able to follow or reopen your complaints.',
@@ -189,11 +185,7 @@ export const accountDeletion = defineStrings(
   },
   {
     title: 'ఖాతా తొలగించండి',
-    deletedTitle: 'తొలగిపోయేవి',
-    deletedText: 'మీ ప్రొఫైల్, సేవ్ చేసిన పన్ను ఖాతాలు, ఆరోగ్య వివరాలు, మరుగుదొడ్లపై వ్యాఖ్యలు. అన్ని ఫోన్‌లలో మీరు సైన్ అవుట్ అవుతారు.',
-    retainedTitle: 'నగరం వద్ద ఉండేవి',
-    retainedText:
-      'మీ ఫిర్యాదులు, SOS హెచ్చరికలు వాటి వివరణ, ఫోటోలు, లొకేషన్‌తో ఉంటాయి; మీ పేరు, మొబైల్ నంబర్ ఉండవు. స్టార్ రేటింగ్‌లు సగటులో కొనసాగుతాయి. ఫిర్యాదుల వ్యవస్థకు, కమాండ్ సెంటర్‌కు ఇప్పటికే పంపిన ప్రతులు అక్కడే ఉంటాయి. సిటిజన్ పోర్టల్ ఖాతాకు ఏ మార్పూ ఉండదు.',
+    ...DELETION_SUMMARY.te,
     start: 'నా ఖాతాను తొలగించండి',
     confirmTitle: 'మీ ఖాతాను తొలగించాలా?',
     confirmMessage: 'దీన్ని వెనక్కి తీసుకోలేరు. మీ ఫిర్యాదులను ఇకపై చూడలేరు, తిరిగి తెరవలేరు.',

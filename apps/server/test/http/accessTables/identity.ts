@@ -8,7 +8,8 @@ export default {
   'POST /auth/delete-account': ['citizen'],
   'POST /me/profile': ['citizen'],
   'POST /me/language': USERS,
+  'GET /privacy': EVERYONE,
   'GET /delete-account': EVERYONE,
   'POST /delete-account': EVERYONE,
-  'GET /delete-account/fonts/:fileName': EVERYONE,
+  'GET /fonts/:fileName': EVERYONE,
 };

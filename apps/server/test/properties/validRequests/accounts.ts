@@ -24,11 +24,12 @@ export default {
   'POST /me/profile': ({ citizen: { name, mobile, areaId } }) => ({ json: { name, mobile, areaId } }),
   'POST /me/language': () => ({ json: { language: 'te' } }),
   'PUT /me/push-token': () => ({ json: { pushToken: PUSH_TOKEN } }),
+  'GET /privacy': () => ({ query: { language: 'te' } }),
   'GET /delete-account': () => ({ query: { language: 'te' } }),
   'POST /delete-account': ({ citizen }) => ({
     form: { identifier: citizen.username, password: PASSWORD, confirmation: 'on' },
   }),
-  'GET /delete-account/fonts/:fileName': () => ({ params: { fileName: 'figtree-latin-400-normal.woff2' } }),
+  'GET /fonts/:fileName': () => ({ params: { fileName: 'figtree-latin-400-normal.woff2' } }),
   'POST /staff/officials': () => ({ json: buildOfficialFields() }),
   'POST /staff/officials/:uid': async ({ testServer }) => ({
     params: await createOfficialParams(testServer),

@@ -20,7 +20,7 @@ const FONTS = FONT_FAMILIES.flatMap((font) =>
 export const FONT_FACE_RULES = FONTS.map(
   ({ family, weight, fileName }) => `
   @font-face {
-    font-family: '${family}'; font-weight: ${weight}; font-display: swap; src: url(/delete-account/fonts/${fileName});
+    font-family: '${family}'; font-weight: ${weight}; font-display: swap; src: url(/fonts/${fileName});
   }`,
 ).join('');
 

@@ -1,19 +1,13 @@
-import type { CityConfig, Language, ServerErrorCode } from '@civic/contract';
-import { coastline } from '@civic/theme';
-import { ERROR_MESSAGES, PAGE_STRINGS } from './strings';
-import { PAGE_STYLES } from './styles';
-
-interface PageContext {
-  cityConfig: CityConfig;
-  language: Language;
-}
+import type { ServerErrorCode } from '@civic/contract';
+import { DELETION_STRINGS, ERROR_MESSAGES } from './deletionStrings';
+import { escapeHtml, type PageContext, renderDocument } from './document';
 
 export function renderFormPage(
   context: PageContext,
   { identifier, errorCode }: { identifier: string; errorCode?: ServerErrorCode },
 ): string {
   const { language } = context;
-  const strings = PAGE_STRINGS[language];
+  const strings = DELETION_STRINGS[language];
   const errorMessage = errorCode && (ERROR_MESSAGES[errorCode]?.[language] ?? strings.genericError);
   const content = `
     ${errorMessage ? `<p role="alert">${errorMessage}</p>` : ''}
@@ -41,36 +35,6 @@ export function renderFormPage(
 }
 
 export function renderConfirmationPage(context: PageContext): string {
-  const { doneTitle, doneText } = PAGE_STRINGS[context.language];
+  const { doneTitle, doneText } = DELETION_STRINGS[context.language];
   return renderDocument(context, doneTitle, `<p class="card">${doneText}</p>`);
-}
-
-function renderDocument({ cityConfig, language }: PageContext, title: string, content: string): string {
-  const cityName = escapeHtml(language === 'te' ? cityConfig.cityNameTelugu : cityConfig.cityName);
-  const otherLanguage = language === 'te' ? 'en' : 'te';
-  const coastlinePaths = coastline.paths.map(({ d, fill }) => `<path d="${d}" fill="${fill}"/>`).join('');
-  return `<!doctype html>
-<html lang="${language}">
-  <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${title} · ${cityName}</title>
-    <style>${PAGE_STYLES}</style>
-  </head>
-  <body>
-    <header>
-      <nav>
-        ${cityName}
-        <a href="?language=${otherLanguage}" lang="${otherLanguage}">${PAGE_STRINGS[otherLanguage].languageName}</a>
-      </nav>
-      <h1>${title}</h1>
-      <svg aria-hidden="true" viewBox="0 0 ${coastline.width} ${coastline.height}">${coastlinePaths}</svg>
-    </header>
-    <main>${content}</main>
-  </body>
-</html>`;
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

@@ -8,15 +8,20 @@ import { getClientAddress } from '../../../http/rateLimit';
 import { MAX_BODY_BYTES, readBody } from '../../../http/readBody';
 import { verifyLocalCredentials } from '../credentials';
 import { eraseAccount } from '../deletion';
+import { renderConfirmationPage, renderFormPage } from './deletionPages';
 import { sendFont } from './fonts';
-import { renderConfirmationPage, renderFormPage } from './pages';
+import { renderPrivacyPage } from './privacyPage';
 
 const formSchema = signInRequestSchema.extend({ confirmation: z.literal('on') });
 const enteredValuesSchema = z.object({ identifier: z.string() }).catch({ identifier: '' });
 
-/** Account deletion without the app, which both app stores require. It is a plain HTML form with no script. */
-export function addDeletionPageRoutes(router: Router, dependencies: Dependencies): void {
+/** The privacy notice and account deletion without the app, which the app stores require. They have no script. */
+export function addPublicPageRoutes(router: Router, dependencies: Dependencies): void {
   const { cityConfig, logger } = dependencies;
+
+  router.get('/privacy', (request, response) => {
+    response.send(renderPrivacyPage({ cityConfig, language: getLanguage(request) }));
+  });
 
   router.get('/delete-account', (request, response) => {
     response.send(renderFormPage({ cityConfig, language: getLanguage(request) }, { identifier: '' }));
@@ -36,7 +41,7 @@ export function addDeletionPageRoutes(router: Router, dependencies: Dependencies
     }
   });
 
-  router.get('/delete-account/fonts/:fileName', sendFont);
+  router.get('/fonts/:fileName', sendFont);
 }
 
 /** Returns the `language` query parameter, else the browser's preference, else English. */

@@ -1,15 +1,9 @@
-import type { Language, ServerErrorCode } from '@civic/contract';
+import { DELETION_SUMMARY, type Language, type ServerErrorCode } from '@civic/contract';
 
 const englishStrings = {
-  languageName: 'English',
   title: 'Delete your account',
   intro: 'This deletes your account in the city’s citizen services app. It cannot be undone.',
-  deletedTitle: 'What is deleted',
-  deletedText:
-    'Your profile, saved tax accounts, health updates and comments on toilets. You are signed out on every phone.',
-  retainedTitle: 'What the city keeps',
-  retainedText:
-    'Your complaints and SOS alerts, with their text, photos and location, but without your name and mobile number. Star ratings stay in the averages. Copies already passed to the grievance system and the command centre stay there. A citizen portal account is not affected.',
+  ...DELETION_SUMMARY.en,
   identifier: 'Username or email',
   password: 'Password',
   passwordHint: 'Forgot it? Choose “Forgot password?” on the app’s sign-in screen.',
@@ -21,17 +15,12 @@ const englishStrings = {
 };
 
 /** The Telugu is model-written. */
-export const PAGE_STRINGS: Record<Language, typeof englishStrings> = {
+export const DELETION_STRINGS: Record<Language, typeof englishStrings> = {
   en: englishStrings,
   te: {
-    languageName: 'తెలుగు',
     title: 'మీ ఖాతాను తొలగించండి',
     intro: 'ఇది నగర పౌర సేవల యాప్‌లోని మీ ఖాతాను తొలగిస్తుంది. దీన్ని వెనక్కి తీసుకోలేరు.',
-    deletedTitle: 'తొలగిపోయేవి',
-    deletedText: 'మీ ప్రొఫైల్, సేవ్ చేసిన పన్ను ఖాతాలు, ఆరోగ్య వివరాలు, మరుగుదొడ్లపై వ్యాఖ్యలు. అన్ని ఫోన్‌లలో మీరు సైన్ అవుట్ అవుతారు.',
-    retainedTitle: 'నగరం వద్ద ఉండేవి',
-    retainedText:
-      'మీ ఫిర్యాదులు, SOS హెచ్చరికలు వాటి వివరణ, ఫోటోలు, లొకేషన్‌తో ఉంటాయి; మీ పేరు, మొబైల్ నంబర్ ఉండవు. స్టార్ రేటింగ్‌లు సగటులో కొనసాగుతాయి. ఫిర్యాదుల వ్యవస్థకు, కమాండ్ సెంటర్‌కు ఇప్పటికే పంపిన ప్రతులు అక్కడే ఉంటాయి. సిటిజన్ పోర్టల్ ఖాతాకు ఏ మార్పూ ఉండదు.',
+    ...DELETION_SUMMARY.te,
     identifier: 'యూజర్‌నేమ్ లేదా ఈమెయిల్',
     password: 'పాస్‌వర్డ్',
     passwordHint: 'మర్చిపోయారా? యాప్ సైన్ ఇన్ స్క్రీన్‌లో “పాస్‌వర్డ్ మర్చిపోయారా?” ఎంచుకోండి.',

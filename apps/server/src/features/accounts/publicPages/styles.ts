@@ -22,8 +22,9 @@ export const PAGE_STYLES = `${FONT_FACE_RULES}
   nav { display: flex; align-items: center; justify-content: space-between; padding-left: 16px; font-weight: 600; }
   nav a { min-height: ${MIN_TOUCH_TARGET}px; padding: 12px 16px; color: inherit; }
   h1 { position: relative; padding: 0 48px 0 16px; font-size: 1.625rem; font-weight: 600; }
-  h2, label { font-size: 1rem; font-weight: 600; }
+  h2, label, b { font-size: 1rem; font-weight: 600; }
   p, small { color: var(--textMuted); }
+  main a { justify-self: start; padding: 12px 0; color: var(--primary); font-weight: 600; }
   main, .card { display: grid; gap: 12px; }
   .card { padding: 16px; border-radius: ${radius.card}px; background: var(--surface); box-shadow: 0 1px 4px var(--shadow); }
   .field { display: grid; gap: 6px; }
