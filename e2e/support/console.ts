@@ -3,21 +3,11 @@ import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { assignToDemoOfficer, createCitizen, DEMO_PASSWORD, reportIssue } from './api';
+import { createCitizen, DEMO_PASSWORD, reportIssue } from './api';
 
 export const QUEUE_URL_PATTERN = /\/staff\/complaints\?/;
 export const MAP_URL_PATTERN = /\/staff\/complaints\/map\?/;
 export const COMPLAINT_URL_PATTERN = /\/staff\/complaints\/[\da-f-]{36}$/;
-
-/** The options of `createIssue` for a complaint in the locality feed of MVP Colony. */
-export const SANITATION_FIELDS = {
-  kind: 'sanitation',
-  category: 'streetNotSwept',
-  areaId: 'mvp-colony',
-  name: 'Lakshmi Rao',
-  mobile: '9000000017',
-  photoNames: ['garbageDump'],
-};
 
 export function getPanel(page) {
   return page.getByRole('region', { name: 'Complaint details' });
@@ -120,41 +110,6 @@ export async function createIssue(serverUrl, { photoNames = [], ...fields } = {}
   return reportIssue(citizen, { photoIds, ...fields });
 }
 
-/** Opens the panel of a complaint beside a queue that lists only that complaint. */
-async function openComplaintUrl(page, serverUrl, username, { id, complaintId }) {
-  await signInToConsole(page, serverUrl, username, `complaints/${id}?search=${complaintId}`);
-  await expect(getTimelineEvents(page).first()).toBeVisible();
-  await expect(getQueueRows(page)).toHaveCount(1);
-}
-
-/** Creates an issue and opens it as the supervisor. */
-export async function openNewIssue(page, serverUrl, options = {}) {
-  const complaint = await createIssue(serverUrl, options);
-  await openComplaintUrl(page, serverUrl, 'supervisor', complaint);
-  return complaint;
-}
-
-/** Creates an issue, assigns it to the demo officer (S. Naidu) and opens it as `username`. */
-export async function openAssignedIssue(page, serverUrl, username) {
-  const complaint = await createIssue(serverUrl);
-  await assignToDemoOfficer(serverUrl, complaint);
-  await openComplaintUrl(page, serverUrl, username, complaint);
-  return complaint;
-}
-
-/** Creates an issue for each entry of `fieldSets`, and lists only those, newest first, to the supervisor. */
-export async function openNewIssueList(page, serverUrl, fieldSets) {
-  const citizen = await createCitizen(serverUrl);
-  const keyword = `lane${randomUUID().slice(0, 8)}`;
-  const complaints = [];
-  for (const fields of fieldSets) {
-    complaints.push(await reportIssue(citizen, { description: `At the end of ${keyword}`, ...fields }));
-  }
-  await signInToConsole(page, serverUrl, 'supervisor', `complaints?search=${keyword}`);
-  await expect(getQueueRows(page).first()).toBeVisible();
-  return complaints.reverse();
-}
-
 export async function openBulkDialog(page) {
   await page.getByRole('checkbox', { name: 'Select all' }).check();
   await page.getByRole('button', { name: /^Assign \d+ complaint/ }).click();
@@ -163,32 +118,6 @@ export async function openBulkDialog(page) {
 
 export function getQueueMap(page) {
   return page.getByRole('group', { name: 'Map of complaints' });
-}
-
-export function abortRequests(page, urlPattern, options = {}) {
-  return page.route(urlPattern, (route) => route.abort(), options);
-}
-
-/** Leaves matching requests without a response, so the page stays in its loading state. */
-export function suspendRequests(page, urlPattern) {
-  return page.route(urlPattern, () => {});
-}
-
-/** Replaces `fields` in the server's JSON responses, for states that the fake city systems cannot cause. */
-export function overrideResponseFields(page, urlPattern, fields) {
-  return page.route(urlPattern, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ json: { ...(await response.json()), ...fields } });
-  });
-}
-
-/** Makes the queue throw while it renders its counts. */
-export function injectRenderError(page) {
-  return page.addInitScript(() => {
-    Number.prototype.toLocaleString = () => {
-      throw new Error('Injected render error');
-    };
-  });
 }
 
 /** Changes the system preference and waits until the console has applied it. */

@@ -1,17 +1,16 @@
 import { expect } from '@playwright/test';
 import { assignToDemoOfficer } from '../../support/api';
 import {
-  abortRequests,
   assignOpenComplaint,
   createIssue,
   getPanel,
   getQueueRows,
   getTimelineEvents,
   openActionDialog,
-  openAssignedIssue,
-  openNewIssue,
   signInToConsole,
 } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
+import { openAssignedIssue, openNewIssue } from '../../support/consoleScenarios';
 import { test } from '../../support/test';
 
 test('preselects the suggested officer and shows their open count', async ({ page, serverUrl }) => {

@@ -7,7 +7,8 @@ import {
 } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { signInDemoUser } from '../../support/api';
-import { getQueueRows, overrideResponseFields, selectFilter, signInToConsole } from '../../support/console';
+import { getQueueRows, selectFilter, signInToConsole } from '../../support/console';
+import { overrideResponseFields } from '../../support/consoleFaults';
 import {
   AUDIT_LOG_URL_PATTERN,
   createOfficerWithTask,

@@ -13,7 +13,8 @@ import {
   openCityDialog,
   saveDialog,
 } from '../../support/cityData';
-import { abortRequests, getQueueRows, selectFilter, signInToConsole } from '../../support/console';
+import { getQueueRows, selectFilter, signInToConsole } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
 import { test } from '../../support/test';
 
 function getBinPanel(page) {

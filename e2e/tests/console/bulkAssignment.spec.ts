@@ -2,14 +2,9 @@ import { assignComplaint, listStaffComplaints } from '@civic/contract';
 import { startTemporaryServer } from '@civic/server/temporaryServer';
 import { expect } from '@playwright/test';
 import { assignToDemoOfficer, createCitizen, reportIssue, signInDemoUser } from '../../support/api';
-import {
-  abortRequests,
-  chooseOption,
-  getQueueRows,
-  openBulkDialog,
-  openNewIssueList,
-  signInToConsole,
-} from '../../support/console';
+import { chooseOption, getQueueRows, openBulkDialog, signInToConsole } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
+import { openNewIssueList } from '../../support/consoleScenarios';
 import { test as sharedServerTest } from '../../support/test';
 
 const test = sharedServerTest.extend({

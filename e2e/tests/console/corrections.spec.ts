@@ -1,17 +1,9 @@
 import { listSanitationFeed } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { createCitizen, resolveAsDemoOfficer } from '../../support/api';
-import {
-  abortRequests,
-  chooseOption,
-  getPanel,
-  getQueueRows,
-  getTimelineEvents,
-  openActionDialog,
-  openAssignedIssue,
-  openNewIssue,
-  SANITATION_FIELDS,
-} from '../../support/console';
+import { chooseOption, getPanel, getQueueRows, getTimelineEvents, openActionDialog } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
+import { openAssignedIssue, openNewIssue, SANITATION_FIELDS } from '../../support/consoleScenarios';
 import { test } from '../../support/test';
 
 const ACTION_NAME = 'Correct ward or category';

@@ -1,7 +1,8 @@
 import { PAGE_SIZE } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { createCitizen } from '../../support/api';
-import { abortRequests, getQueueRows, getTimelineEvents, selectFilter, signInToConsole } from '../../support/console';
+import { getQueueRows, getTimelineEvents, selectFilter, signInToConsole } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
 import { HEALTH_LIST_URL_PATTERN, openHealthHistory, openHealthPage, saveHealthUpdate } from '../../support/health';
 import { test } from '../../support/test';
 

@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { buildXlsx } from '../../../apps/server/test/support/importFiles';
-import { abortRequests } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
 import {
   chooseFile,
   getRowCounts,

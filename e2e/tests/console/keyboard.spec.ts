@@ -5,13 +5,11 @@ import {
   getQueueRows,
   getSearchField,
   openActionDialog,
-  openAssignedIssue,
   openComplaint,
-  openNewIssue,
-  openNewIssueList,
   resolveOpenComplaint,
   signInToConsole,
 } from '../../support/console';
+import { openAssignedIssue, openNewIssue, openNewIssueList } from '../../support/consoleScenarios';
 import { test } from '../../support/test';
 
 test('moves focus into the panel when a row is opened with Enter', async ({ page, serverUrl }) => {

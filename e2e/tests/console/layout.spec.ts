@@ -3,12 +3,11 @@ import {
   assignOpenComplaint,
   getPanel,
   getQueueRows,
-  injectRenderError,
-  openAssignedIssue,
-  openNewIssue,
   resolveOpenComplaint,
   signInToConsole,
 } from '../../support/console';
+import { injectRenderError } from '../../support/consoleFaults';
+import { openAssignedIssue, openNewIssue } from '../../support/consoleScenarios';
 import { createOfficial, getSidebarLinks } from '../../support/staff';
 import { test } from '../../support/test';
 

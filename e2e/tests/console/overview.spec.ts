@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { abortRequests, getQueueRows, signInToConsole } from '../../support/console';
+import { getQueueRows, signInToConsole } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
 import {
   CHART_URL_PATTERN,
   getChart,

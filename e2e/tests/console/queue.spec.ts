@@ -4,16 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { assignToDemoOfficer, signInDemoUser } from '../../support/api';
 import { connectAsEditor } from '../../support/cityData';
-import {
-  abortRequests,
-  createIssue,
-  getQueueRows,
-  openNewIssue,
-  openNewIssueList,
-  overrideResponseFields,
-  QUEUE_URL_PATTERN,
-  signInToConsole,
-} from '../../support/console';
+import { createIssue, getQueueRows, QUEUE_URL_PATTERN, signInToConsole } from '../../support/console';
+import { abortRequests, overrideResponseFields } from '../../support/consoleFaults';
+import { openNewIssue, openNewIssueList } from '../../support/consoleScenarios';
 import { test } from '../../support/test';
 
 const PAGE_SIZE = 50;

@@ -1,12 +1,7 @@
 import { expect } from '@playwright/test';
-import {
-  abortRequests,
-  getPanel,
-  getQueueMap,
-  MAP_URL_PATTERN,
-  openNewIssueList,
-  signInToConsole,
-} from '../../support/console';
+import { getPanel, getQueueMap, MAP_URL_PATTERN, signInToConsole } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
+import { openNewIssueList } from '../../support/consoleScenarios';
 import { test } from '../../support/test';
 
 async function openMap(page, serverUrl, fieldSets) {

@@ -1,9 +1,7 @@
 import { editOfficial } from '@civic/contract';
 import { expect } from '@playwright/test';
-import { requestConsoleResetCode, submitConsoleReset, waitForResetCode } from '../../support/accounts';
 import { signInDemoUser } from '../../support/api';
 import {
-  abortRequests,
   createIssue,
   getPanel,
   getQueueRows,
@@ -11,8 +9,8 @@ import {
   searchQueue,
   signInToConsole,
   submitSignInForm,
-  suspendRequests,
 } from '../../support/console';
+import { abortRequests, suspendRequests } from '../../support/consoleFaults';
 import { createOfficial, getSidebarLinks } from '../../support/staff';
 import { test } from '../../support/test';
 
@@ -105,38 +103,6 @@ test.describe('the sign-in form', () => {
     await page.getByRole('button', { name: 'Show password' }).click();
 
     await expect(page.getByLabel('Password', { exact: true })).toHaveAttribute('type', 'text');
-  });
-});
-
-test.describe('password reset', () => {
-  test.beforeEach(({ page, serverUrl }) => page.goto(`${serverUrl}/console/`));
-
-  test('lets an official sign in with a new password', async ({ page, serverUrl }) => {
-    // No other test signs in as this official.
-    const email = 'r_varma@example.org';
-    await requestConsoleResetCode(page, email);
-
-    await submitConsoleReset(page, await waitForResetCode(serverUrl, email), 'harbour2099');
-    await expect(page.getByText('Password saved')).toBeVisible();
-    await submitSignInForm(page, email, 'harbour2099');
-
-    await expect(page.getByRole('banner')).toContainText('R. Varma');
-  });
-
-  test('reports a wrong code', async ({ page }) => {
-    await requestConsoleResetCode(page, 'unknown@example.org');
-
-    await submitConsoleReset(page, '12345678', 'harbour2099');
-
-    await expect(page.getByRole('alert')).toContainText('This code is wrong or no longer works');
-  });
-
-  test('reports an unreachable server', async ({ page }) => {
-    await abortRequests(page, '**/auth/forgot');
-
-    await requestConsoleResetCode(page, 'unknown@example.org');
-
-    await expect(page.getByRole('alert')).toContainText("Can't reach the server");
   });
 });
 

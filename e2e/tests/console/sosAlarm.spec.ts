@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { openCityDialog } from '../../support/cityData';
-import { abortRequests, injectRenderError, signInToConsole, suspendRequests } from '../../support/console';
+import { signInToConsole } from '../../support/console';
+import { abortRequests, injectRenderError, suspendRequests } from '../../support/consoleFaults';
 import {
   acknowledgeOpenAlerts,
   ACTIVE_ALERTS_URL_PATTERN,

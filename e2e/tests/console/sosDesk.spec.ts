@@ -1,6 +1,7 @@
 import { cancelSosAlert, getSosAlert, updateSosPosition } from '@civic/contract';
 import { expect } from '@playwright/test';
-import { abortRequests, signInToConsole } from '../../support/console';
+import { signInToConsole } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
 import {
   acknowledgeOpenAlerts,
   closeOpenAlerts,

@@ -2,7 +2,8 @@ import { deactivateOfficial, getStaffComplaint, hasPermission, listOfficials } f
 import { expect } from '@playwright/test';
 import { submitConsoleReset, waitForResetCode } from '../../support/accounts';
 import { signInDemoUser } from '../../support/api';
-import { abortRequests, getQueueRows, selectFilter, signInToConsole, submitSignInForm } from '../../support/console';
+import { getQueueRows, selectFilter, signInToConsole, submitSignInForm } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
 import {
   buildOfficialRequest,
   createOfficerWithTask,

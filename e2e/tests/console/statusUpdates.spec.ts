@@ -2,15 +2,15 @@ import { assignComplaint, MAX_UPLOAD_BYTES } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { resolveAsDemoOfficer, signInDemoUser } from '../../support/api';
 import {
-  abortRequests,
   choosePhoto,
   fillResolveDialog,
   getDemoPhotoPath,
   getQueueRows,
   getTimelineEvents,
   openActionDialog,
-  openAssignedIssue,
 } from '../../support/console';
+import { abortRequests } from '../../support/consoleFaults';
+import { openAssignedIssue } from '../../support/consoleScenarios';
 import { test } from '../../support/test';
 
 const REMARK = 'Cleared by the morning crew.';

@@ -1,7 +1,8 @@
 import { removeWardBoundaries, replaceWardBoundaries } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { signInDemoUser } from '../../support/api';
-import { getPanel, openNewIssue } from '../../support/console';
+import { getPanel } from '../../support/console';
+import { openNewIssue } from '../../support/consoleScenarios';
 import { buildBoundaryFile, openBoundariesPage, previewBoundaryFile } from '../../support/imports';
 import { test } from '../../support/test';
 

@@ -211,9 +211,14 @@ test('keeps the first row of a file without a header', async ({ editor }) => {
 });
 
 test('previews each column with its first values', async ({ editor }) => {
-  const { columns, mapping } = await editor.importFile('wifi', 'ps,y,x\nHarbour,17.7,83.3\nAirport,17.72,83.22');
+  const { columns } = await editor.importFile('wifi', 'ps,y,x\nHarbour,17.7,83.3\nAirport,17.72,83.22');
 
   expect(columns[0]).toEqual({ name: 'ps', samples: ['Harbour', 'Airport'] });
+});
+
+test('maps the headings y and x to the coordinates', async ({ editor }) => {
+  const { mapping } = await editor.importFile('wifi', 'ps,y,x\nHarbour,17.7,83.3\nAirport,17.72,83.22');
+
   expect(mapping).toEqual({ name: null, lat: 'y', lng: 'x', details: null, active: null });
 });
 

@@ -116,12 +116,17 @@ describe('geocoding', () => {
 });
 
 describe('replacing', () => {
-  test('counts and audits wards, not features', async ({ editor }) => {
+  test('counts wards, not features', async ({ editor }) => {
     const result = await uploadWards(editor, ...[17, '017', 18].map((ward) => buildWard(ward, buildSquare(0.01))));
 
     expect(result).toEqual({ wardCount: 2 });
+  });
+
+  test('audits the number of wards', async ({ editor }) => {
+    await uploadWards(editor, buildWard(17, buildSquare(0.01)), buildWard(17, buildSquare(0.01, DISTANT_POSITION)));
+
     expect(await editor.selectRows('auditEvents')).toMatchObject([
-      { action: 'replaceWardBoundaries', details: result },
+      { action: 'replaceWardBoundaries', details: { wardCount: 1 } },
     ]);
   });
 

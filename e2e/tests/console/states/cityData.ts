@@ -8,7 +8,8 @@ import {
   getField,
   openCityDialog,
 } from '../../../support/cityData';
-import { abortRequests, overrideResponseFields, signInToConsole, suspendRequests } from '../../../support/console';
+import { signInToConsole } from '../../../support/console';
+import { abortRequests, overrideResponseFields, suspendRequests } from '../../../support/consoleFaults';
 
 const FIGURES_URL_PATTERN = /\/staff\/city-figures$/;
 

@@ -2,7 +2,6 @@ import { followComplaint } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { assignToDemoOfficer, createCitizen, resolveAsDemoOfficer } from '../../../support/api';
 import {
-  abortRequests,
   chooseOption,
   choosePhoto,
   COMPLAINT_URL_PATTERN,
@@ -12,19 +11,20 @@ import {
   getQueueMap,
   getQueueRows,
   getTimelineEvents,
-  injectRenderError,
   MAP_URL_PATTERN,
   openActionDialog,
   openBulkDialog,
-  openNewIssue,
-  openNewIssueList,
-  overrideResponseFields,
   QUEUE_URL_PATTERN,
-  SANITATION_FIELDS,
   signInToConsole,
   submitSignInForm,
-  suspendRequests,
 } from '../../../support/console';
+import {
+  abortRequests,
+  injectRenderError,
+  overrideResponseFields,
+  suspendRequests,
+} from '../../../support/consoleFaults';
+import { openNewIssue, openNewIssueList, SANITATION_FIELDS } from '../../../support/consoleScenarios';
 
 async function openQueue(page, serverUrl, query = '') {
   await signInToConsole(page, serverUrl, 'supervisor', `complaints${query}`);

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { abortRequests, getTimelineEvents, suspendRequests } from '../../../support/console';
+import { getTimelineEvents } from '../../../support/console';
+import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
 import {
   HEALTH_HISTORY_URL_PATTERN,
   HEALTH_LIST_URL_PATTERN,

@@ -1,6 +1,8 @@
 import { previewWardBoundaries } from '@civic/contract';
 import { signInDemoUser } from '../../../support/api';
-import { abortRequests, getPanel, openNewIssue, suspendRequests } from '../../../support/console';
+import { getPanel } from '../../../support/console';
+import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
+import { openNewIssue } from '../../../support/consoleScenarios';
 import {
   BOUNDARIES_URL_PATTERN,
   buildBoundaryFile,

@@ -1,4 +1,5 @@
-import { abortRequests, signInToConsole } from '../../../support/console';
+import { signInToConsole } from '../../../support/console';
+import { abortRequests } from '../../../support/consoleFaults';
 
 async function openNotifications(page, serverUrl, username, expectedText) {
   await signInToConsole(page, serverUrl, username);

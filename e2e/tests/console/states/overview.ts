@@ -1,4 +1,4 @@
-import { abortRequests, suspendRequests } from '../../../support/console';
+import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
 import {
   CHART_URL_PATTERN,
   getChart,

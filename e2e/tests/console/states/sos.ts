@@ -2,7 +2,8 @@ import { cancelSosAlert, getStaffSosAlert } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { signInDemoUser } from '../../../support/api';
 import { openCityDialog } from '../../../support/cityData';
-import { abortRequests, signInToConsole, suspendRequests } from '../../../support/console';
+import { signInToConsole } from '../../../support/console';
+import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
 import {
   acknowledgeOpenAlerts,
   ACTIVE_ALERTS_URL_PATTERN,

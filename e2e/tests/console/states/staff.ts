@@ -1,6 +1,6 @@
 import { deactivateOfficial, editOfficial, listLatestHealthUpdates, listStaffHealthHistory } from '@civic/contract';
 import { signInDemoUser } from '../../../support/api';
-import { abortRequests, suspendRequests } from '../../../support/console';
+import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
 import {
   AUDIT_LOG_URL_PATTERN,
   createOfficerWithTask,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { abortRequests, suspendRequests } from '../../../support/console';
+import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
 import {
   DELIVERIES_URL_PATTERN,
   getDeliveries,

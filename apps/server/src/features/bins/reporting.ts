@@ -1,7 +1,7 @@
 import { BIN_REPORT_INTERVAL_HOURS } from '@civic/contract';
 import type { Database } from '../../database/connection';
 import { RequestError } from '../../http/RequestError';
-import { isActiveOfficial } from '../complaints/transitionComplaint';
+import { isActiveOfficial } from '../accounts/isActiveOfficial';
 import { findRecentBinComplaint } from './queries';
 
 interface BinReport {

@@ -14,6 +14,7 @@ import { isUniqueViolation } from '../../database/errors';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { createIdConflictError, createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
+import { isActiveOfficial } from '../accounts/isActiveOfficial';
 import { notifyStatusChange } from '../notifications/complaintNotifications';
 import { attachPhotos } from '../photos/service';
 import { escalateComplaint } from './escalation';
@@ -143,13 +144,6 @@ async function planSteps(
       // The complaint may have been reopened, resolved again or closed since the closing job selected it.
       return status === 'Resolved' && resolvedAt && now >= getReopenDeadline(resolvedAt) ? [transition] : [];
   }
-}
-
-/** The share lock makes a concurrent deactivation wait for this transaction. */
-export async function isActiveOfficial(transaction: Database, uid: string): Promise<boolean> {
-  const query = transaction.selectFrom('users').select(['role', 'active']).where('uid', '=', uid).forShare();
-  const user = await query.executeTakeFirst();
-  return user?.role === 'official' && user.active;
 }
 
 /** Checks each step against the transition table, then writes their events and the complaint's final state. */

@@ -1,9 +1,10 @@
 import type { DeactivationRequest, Language } from '@civic/contract';
 import type { Dependencies } from '../../dependencies';
 import { createInputError } from '../../http/RequestError';
+import { isActiveOfficial } from '../accounts/isActiveOfficial';
 import { deletePasswordReset } from '../accounts/passwordReset';
 import { deleteUserSessions } from '../accounts/sessions';
-import { isActiveOfficial, type StatusChange, transitionComplaint } from '../complaints/transitionComplaint';
+import { type StatusChange, transitionComplaint } from '../complaints/transitionComplaint';
 import { notifyStatusChange } from '../notifications/complaintNotifications';
 import { changeOfficial, recordStaffAction, rejectLastAdministrator, type StaffAction } from './changeOfficial';
 import { queueInvitation } from './invitations';

@@ -1,11 +1,11 @@
-import { canResendAlert, type ForwardState } from '@civic/contract';
+import { type ForwardState } from '@civic/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addMinutes } from 'date-fns/addMinutes';
 import { type Expression, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { CitySystemError } from '../../integrations/citySystem';
-import { enqueueJob, enqueueJobs } from '../../jobs/job';
+import { enqueueJob } from '../../jobs/job';
 import type { SosAlertRow } from './tables';
 
 // Only the holder of an alert's lease calls the command centre: first the request that raised it, then jobs.
@@ -36,29 +36,6 @@ export function getLeaseExpiry(now: Date, timeoutMs: number): Date {
 
 export function enqueueForwarding(database: Database, id: string, runAt: Date): Promise<void> {
   return enqueueJob(database, { name: FORWARD_JOB_NAME, id, runAt });
-}
-
-/**
- * Queues an attempt now for each of `ids` that is pending, or refused and resendable. Returns their number.
- * `database` is a transaction.
- */
-export async function requeueAlerts({ database, clock }: Dependencies, ids: string[]): Promise<number> {
-  const alerts = await database
-    .selectFrom('sosAlerts')
-    .select(['id', 'status', 'alertId', 'forwardState'])
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
-    .forNoKeyUpdate()
-    .execute();
-  const dueIds = alerts
-    .filter((alert) => alert.forwardState === 'pending' || (alert.forwardState === 'refused' && canResendAlert(alert)))
-    .map(({ id }) => id);
-  await database
-    .updateTable('sosAlerts')
-    .set({ forwardState: 'pending', forwardRefusalStatus: null, forwardAttemptedAt: clock.now() })
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(dueIds))))
-    .execute();
-  await enqueueJobs(database, { name: FORWARD_JOB_NAME, ids: dueIds, runAt: clock.now() });
-  return dueIds.length;
 }
 
 /** Makes no attempt if the alert is no longer pending or another process holds its lease. */

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
 import { RequestError } from '../../http/RequestError';
 import { auditRetry } from '../systemStatus/auditRetry';
-import { requeueAlerts } from './forwarding';
 import { getStaffAlert, type StaffAlertRow } from './queries';
+import { requeueAlerts } from './requeueAlerts';
 
 /** The first acknowledgement counts, and a later one by any operator returns it. A cancelled alert is refused. */
 export async function acknowledgeAlert(

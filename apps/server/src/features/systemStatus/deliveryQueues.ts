@@ -7,7 +7,7 @@ import { clearRefusals, enqueueForwarding } from '../complaints/forwarding';
 import { EMAIL_CHANGE_JOB_NAME } from '../officials/emailChangeNotice';
 import { INVITATION_JOB_NAME } from '../officials/invitations';
 import { SEND_PUSH_JOB_NAME } from '../push/deliveries';
-import { requeueAlerts } from '../sos/forwarding';
+import { requeueAlerts } from '../sos/requeueAlerts';
 
 interface DeliveryQueue {
   /** Selects the waiting and the failed deliveries, with the columns of `QueuedDelivery`. */

@@ -10,8 +10,8 @@ import {
 } from '@civic/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
+import { isActiveOfficial } from '../../accounts/isActiveOfficial';
 import { selectAreas } from '../../city/queries';
-import { isActiveOfficial } from '../../complaints/transitionComplaint';
 import { checkUniqueness } from '../checkUniqueness';
 import { buildStatusCondition, buildVersionColumn } from '../expressions';
 import type { RecordStore } from '../recordStore';
