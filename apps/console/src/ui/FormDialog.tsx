@@ -47,7 +47,7 @@ export function FormDialog(props: FormDialogProps): ReactElement {
     onClose();
   }
 
-  function keepEditing(): void {
+  function cancelClose(): void {
     blocker.reset?.();
     setIsConfirmingClose(false);
   }
@@ -65,7 +65,7 @@ export function FormDialog(props: FormDialogProps): ReactElement {
           {notice}
           {mutation.error && <SaveErrorNotice error={mutation.error} message={errorMessage} />}
           {isConfirmingClose || blocker.state === 'blocked' ? (
-            <DiscardQuestion onDiscard={discardInput} onKeep={keepEditing} />
+            <DiscardQuestion onDiscard={discardInput} onKeep={cancelClose} />
           ) : (
             <Group gap="sm" justify="flex-end" wrap="nowrap">
               {status && (

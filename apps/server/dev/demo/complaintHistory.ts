@@ -9,7 +9,7 @@ import type { AreaRow } from '../../src/features/city/tables';
 import type { ComplaintTables } from '../../src/features/complaints/tables';
 import { attachPhotos } from '../../src/features/photos/service';
 import type { DemoUserLookup } from './accounts';
-import { HISTORY_ENTRIES, type HistoryEntry, pickItem } from './historyEntries';
+import { HISTORY_ENTRIES, type HistoryEntry, selectRandomItem } from './historyEntries';
 import { uploadDemoPhoto } from './photos';
 
 /** The history's numbers stay below those of the fake grievance system. */
@@ -58,7 +58,7 @@ function buildComplaint(entry: HistoryEntry, { areas, categories, getUser, now }
   const { uid, name, mobile } = getUser(index % 2 === 0 ? 'ravi_teja' : 'sujatha');
   const officer = getUser(entry.officer);
   const officerAreas = areas.filter(({ wardNo }) => officer.wardNos.includes(wardNo));
-  const area = pickItem(officerAreas, `area ${index}`);
+  const area = selectRandomItem(officerAreas, `area ${index}`);
   const createdAt = addHours(now, -entry.ageHours);
   const resolvedAt = addHours(createdAt, category.dueHours * entry.dueTimeShare);
   const closesAt = getReopenDeadline(resolvedAt);

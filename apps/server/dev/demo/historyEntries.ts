@@ -51,9 +51,9 @@ function getRandomNumber(seed: string): number {
   return createHash('sha256').update(seed).digest().readUInt32BE() / 2 ** 32;
 }
 
-export function pickItem<Item>(items: readonly Item[], seed: string): Item {
+export function selectRandomItem<Item>(items: readonly Item[], seed: string): Item {
   const item = items[Math.floor(getRandomNumber(seed) * items.length)];
-  if (item === undefined) throw new Error(`Cannot pick from an empty list: seed=${seed}`);
+  if (item === undefined) throw new Error(`items is empty: seed=${seed}`);
   return item;
 }
 
@@ -64,7 +64,9 @@ function getAgeHours(index: number): number {
 
 function buildEntry(ageHours: number, index: number): HistoryEntry {
   const isDemoOfficerEntry = index % 32 === 0 && ageHours > DEMO_OFFICER_MIN_AGE_HOURS;
-  const { officers, ...template } = isDemoOfficerEntry ? DEMO_OFFICER_TEMPLATE : pickItem(TEMPLATES, `type ${index}`);
+  const { officers, ...template } = isDemoOfficerEntry
+    ? DEMO_OFFICER_TEMPLATE
+    : selectRandomItem(TEMPLATES, `type ${index}`);
   const isReopened = getRandomNumber(`reopen ${index}`) < 0.08;
   const isFixed = getRandomNumber(`fixed ${index}`) < 0.9;
   const dueTimeShare = 0.12 + 1.1 * getRandomNumber(`duration ${index}`) ** 2 + (isReopened ? 0.6 : 0);
@@ -73,10 +75,10 @@ function buildEntry(ageHours: number, index: number): HistoryEntry {
     ...template,
     index,
     ageHours,
-    officer: pickItem(officers, `officer ${index}`),
+    officer: selectRandomItem(officers, `officer ${index}`),
     dueTimeShare,
-    resolutionCode: isFixed ? 'fixed' : pickItem(['duplicate', 'notFound', 'outOfScope'], `code ${index}`),
+    resolutionCode: isFixed ? 'fixed' : selectRandomItem(['duplicate', 'notFound', 'outOfScope'], `code ${index}`),
     isReopened,
-    rating: pickItem([...ratings, null, null, null], `rating ${index}`),
+    rating: selectRandomItem([...ratings, null, null, null], `rating ${index}`),
   };
 }

@@ -72,11 +72,11 @@ export async function createDemoPois({ database }: Dependencies): Promise<void> 
 }
 
 function buildAreaPois(area: Area): DemoPoi[] {
-  const unplacedPois = (['wifi', 'callbox', 'toilet'] as const).flatMap((kind) =>
+  const poisWithoutPosition = (['wifi', 'callbox', 'toilet'] as const).flatMap((kind) =>
     selectSites(area, SITES[kind]).map(([name, details]) => ({ kind, name: `${area.name} ${name}`, details })),
   );
   // The offsets point north and west, away from the sea.
-  return unplacedPois.map((poi, index) => ({
+  return poisWithoutPosition.map((poi, index) => ({
     ...poi,
     lat: Number((area.lat + MAX_OFFSET_DEGREES * Math.sin(area.wardNo + index * 1.1) ** 2).toFixed(5)),
     lng: Number((area.lng - MAX_OFFSET_DEGREES * Math.sin(area.wardNo * 3 + index * 2.3) ** 2).toFixed(5)),

@@ -11,9 +11,9 @@ import type { Tables } from './tables';
 const DEFAULT_POOL_SIZE = 10;
 /** The time that PostgreSQL has to report a statement timeout before its connection counts as lost. */
 const REPLY_MARGIN_MS = 5_000;
-/** PostgreSQL then releases the row locks of an instance whose host has vanished. */
+/** PostgreSQL then releases the row locks of an instance whose host is unreachable. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 45_000;
-/** TCP keep-alive probes detect an idle connection whose peer has vanished. */
+/** TCP keep-alive probes detect an idle connection whose peer is unreachable. */
 const CONNECTION_OPTIONS = { connectionTimeoutMillis: 5_000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 /** The connection pool, or a transaction on it. */

@@ -21,7 +21,7 @@ export interface LiveEvents {
 
 export function createLiveEvents(databaseUrl: string, logger: Logger): LiveEvents {
   const subscribers = new Set<Subscriber>();
-  /** Shared by all subscribers. The first subscription opens it, and so does the first after a loss. */
+  /** Shared by all subscribers. The first subscription opens it, and so does the first after a disconnection. */
   let listeningClient: Promise<pg.Client | undefined> | undefined;
   let isStopped = false;
 

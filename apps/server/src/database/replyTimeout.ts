@@ -2,7 +2,7 @@ import type { Socket } from 'node:net';
 
 /**
  * Destroys `socket` if something that it has sent gets no reply for `timeoutMs`. Keep-alive probes are not sent while
- * data is unacknowledged, so TCP alone takes about 15 minutes to notice that the host of a busy connection has vanished.
+ * data is unacknowledged, so TCP alone takes about 15 minutes to detect that a busy connection's host is unreachable.
  */
 export function setReplyTimeout(socket: Socket, timeoutMs: number): void {
   let answeredByteCount = socket.bytesWritten;

@@ -80,7 +80,7 @@ async function fetchText(
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       },
       body: body && JSON.stringify(body),
-      // Following a redirect would send personal data to an address that nobody configured.
+      // Following a redirect would send personal data to an unconfigured URL.
       redirect: 'manual',
       signal,
     });

@@ -71,15 +71,15 @@ test('concurrent and repeated jobs escalate once', async ({ testServer }) => {
 });
 
 test("notifies the right ward's supervisors after a correction of the ward", async ({ testServer }) => {
-  const wrongSupervisor = await createWardSupervisor(testServer, [18]);
-  const rightSupervisor = await createWardSupervisor(testServer, [17]);
+  const originalWardSupervisor = await createWardSupervisor(testServer, [18]);
+  const correctedWardSupervisor = await createWardSupervisor(testServer, [17]);
   const scenario = await createRegisteredComplaint(testServer);
   await getEscalationsAfter(testServer, scenario, { days: 2 });
 
-  await correctComplaint(wrongSupervisor.connection, scenario.complaint.id, { wardNo: 17 });
+  await correctComplaint(originalWardSupervisor.connection, scenario.complaint.id, { wardNo: 17 });
   await getEscalationsAfter(testServer, scenario, { minutes: 1 });
 
-  expect(await getNotificationTypes(rightSupervisor)).toEqual(['escalated']);
+  expect(await getNotificationTypes(correctedWardSupervisor)).toEqual(['escalated']);
 });
 
 test('withdraws the escalation of a complaint that is corrected to a request for new works', async ({ testServer }) => {

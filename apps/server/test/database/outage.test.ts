@@ -53,7 +53,7 @@ test('replaces a connection that stops answering without closing', async ({ test
   const databaseProxy = await startDatabaseProxy(databaseUrl);
   const database = createDatabase(databaseProxy.url, testServer.logger, { poolSize: 1, statementTimeoutMs: 2_000 });
   onTestFinished(() => databaseProxy.stop().then(() => database.destroy()));
-  void databaseProxy.withholdReply((reply) => reply.includes('SELECT'));
+  void databaseProxy.interceptReply((reply) => reply.includes('SELECT'));
 
   await expect(sql`select`.execute(database)).rejects.toSatisfy(isDatabaseUnavailable);
 

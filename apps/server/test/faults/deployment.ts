@@ -75,7 +75,7 @@ export async function sendReports(connection, reports = buildReports()) {
 }
 
 /** Production reads the system clock, so this makes every lease, job and job lock one minute older instead. */
-export async function skipOneMinute({ database }) {
+export async function backdateByOneMinute({ database }) {
   const forwardLeaseExpiresAt = sql`forward_lease_expires_at - interval '1 minute'`;
   await database.updateTable('complaints').set({ forwardLeaseExpiresAt }).execute();
   await database.updateTable('sosAlerts').set({ forwardLeaseExpiresAt }).execute();

@@ -32,8 +32,8 @@ const COMMAND_TAG = /(BEGIN|COMMIT|SELECT|INSERT|UPDATE|DELETE)[ \d]*\0/;
  */
 async function interruptEachStatement({ testServer, databaseProxy }, prepareRequest) {
   const requests = [];
-  const lostCommands = [];
-  while (lostCommands.length === requests.length) {
+  const interruptedCommands = [];
+  while (interruptedCommands.length === requests.length) {
     const request = await prepareRequest();
     requests.push(request);
     // Its background write would count as a statement of the request.
@@ -42,14 +42,14 @@ async function interruptEachStatement({ testServer, databaseProxy }, prepareRequ
     const commands = [];
     void databaseProxy
       .dropReply((reply) => COMMAND_TAG.test(reply) && commands.push(COMMAND_TAG.exec(reply)[1]) === requests.length)
-      .then(() => lostCommands.push(commands.at(-1)));
+      .then(() => interruptedCommands.push(commands.at(-1)));
     await request.send().catch((error) => {
       expect(error).toMatchObject({ status: 503 });
       return request.send();
     });
     databaseProxy.endOutage();
   }
-  expect(lostCommands).toContain('COMMIT');
+  expect(interruptedCommands).toContain('COMMIT');
   return requests;
 }
 

@@ -4,7 +4,7 @@ import { describe, expect, vi } from 'vitest';
 import { dropSchemas } from '../support/emptyDatabase';
 import { buildAlertRequest, createOperator, openEventStream, startSecondInstance } from '../support/sos';
 import { createCitizen } from '../support/users';
-import { buildReports, expectForwardedOnce, sendReports, skipOneMinute, test } from './deployment';
+import { backdateByOneMinute, buildReports, expectForwardedOnce, sendReports, test } from './deployment';
 
 vi.setConfig({ testTimeout: 120_000 });
 
@@ -19,7 +19,7 @@ describe('a killed process', () => {
 
     await Promise.all([instance.killProcess(), interruptedRequests]);
     citySystems.state = 'up';
-    await skipOneMinute(testServer);
+    await backdateByOneMinute(testServer);
     await sendReports((await startInstance()).getConnection(citizen), reports);
 
     await expectForwardedOnce(testServer, citySystems, reports);
@@ -31,7 +31,7 @@ describe('a killed process', () => {
       ({ databaseProxy }) =>
         Promise.all(
           ['forwardComplaint:', 'forwardSosAlert:'].map((jobKeyPrefix) =>
-            databaseProxy.withholdReply((reply) => reply.includes(jobKeyPrefix)),
+            databaseProxy.interceptReply((reply) => reply.includes(jobKeyPrefix)),
           ),
         ),
     ],
@@ -47,7 +47,7 @@ describe('a killed process', () => {
 
     await instance.killProcess();
     citySystems.state = 'up';
-    await skipOneMinute(testServer);
+    await backdateByOneMinute(testServer);
     await startInstance();
 
     await expectForwardedOnce(testServer, citySystems, reports);
@@ -69,7 +69,7 @@ describe('a lost database', () => {
     for (const response of citySystems.stalledResponses) response.destroy();
     await instance.waitForLog('Failed task');
     await expect(raiseSosAlert(connection, buildAlertRequest())).rejects.toMatchObject({ status: 503 });
-    await skipOneMinute(testServer);
+    await backdateByOneMinute(testServer);
     databaseProxy.endOutage();
 
     await expectForwardedOnce(testServer, citySystems, reports);
@@ -77,8 +77,8 @@ describe('a lost database', () => {
 
   test('runs jobs although a connection was lost while the workers started', async ({ testServer, deployment }) => {
     const { citySystems, databaseProxy, startInstance } = deployment;
-    const lostTaskList = databaseProxy.dropReply((reply) => reply.includes('forwardSosAlert'));
-    const [instance, citizen] = await Promise.all([startInstance(), createCitizen(testServer), lostTaskList]);
+    const droppedTaskListReply = databaseProxy.dropReply((reply) => reply.includes('forwardSosAlert'));
+    const [instance, citizen] = await Promise.all([startInstance(), createCitizen(testServer), droppedTaskListReply]);
 
     citySystems.state = 'down';
     const reports = await sendReports(instance.getConnection(citizen));

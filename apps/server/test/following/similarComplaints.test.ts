@@ -11,7 +11,7 @@ function moveNorth(distanceM) {
   return { ...GRID_POINT, lat: GRID_POINT.lat + distanceM / METRES_PER_LATITUDE_DEGREE };
 }
 
-async function getSimilar(citizen, position, category = 'garbageNotCollected') {
+async function fetchSimilarComplaints(citizen, position, category = 'garbageNotCollected') {
   return (await listSimilarComplaints(citizen.connection, { category, ...position })).items;
 }
 
@@ -22,7 +22,7 @@ test.for([
 ])('from %i m away, lists distances %j', async ([distanceM, expectedDistances], { testServer }) => {
   await createRegisteredComplaint(testServer, GRID_POINT);
 
-  const items = await getSimilar(await createCitizen(testServer), moveNorth(distanceM));
+  const items = await fetchSimilarComplaints(await createCitizen(testServer), moveNorth(distanceM));
 
   expect(items.map((item) => item.distanceM)).toEqual(expectedDistances);
 });
@@ -31,7 +31,7 @@ test('lists the nearest first', async ({ testServer }) => {
   const { complaint: fartherComplaint } = await createRegisteredComplaint(testServer, moveNorth(50));
   const { complaint: nearerComplaint } = await createRegisteredComplaint(testServer, GRID_POINT);
 
-  const items = await getSimilar(await createCitizen(testServer), GRID_POINT);
+  const items = await fetchSimilarComplaints(await createCitizen(testServer), GRID_POINT);
 
   expect(items).toMatchObject([{ id: nearerComplaint.id }, { id: fartherComplaint.id }]);
 });
@@ -39,21 +39,21 @@ test('lists the nearest first', async ({ testServer }) => {
 test('omits other categories', async ({ testServer }) => {
   await createRegisteredComplaint(testServer, GRID_POINT);
 
-  expect(await getSimilar(await createCitizen(testServer), GRID_POINT, 'pothole')).toEqual([]);
+  expect(await fetchSimilarComplaints(await createCitizen(testServer), GRID_POINT, 'pothole')).toEqual([]);
 });
 
 test('omits resolved complaints', async ({ testServer }) => {
   await resolveTask(await createAssignedComplaint(testServer, GRID_POINT));
 
-  expect(await getSimilar(await createCitizen(testServer), GRID_POINT)).toEqual([]);
+  expect(await fetchSimilarComplaints(await createCitizen(testServer), GRID_POINT)).toEqual([]);
 });
 
 test('says whether the caller owns or follows a complaint', async ({ testServer }) => {
   const { citizen, complaint } = await createRegisteredComplaint(testServer, GRID_POINT);
   const follower = await createFollower(testServer, complaint);
 
-  expect(await getSimilar(citizen, GRID_POINT)).toMatchObject([{ isOwn: true, isFollowed: false }]);
-  expect(await getSimilar(follower, GRID_POINT)).toMatchObject([{ isOwn: false, isFollowed: true }]);
+  expect(await fetchSimilarComplaints(citizen, GRID_POINT)).toMatchObject([{ isOwn: true, isFollowed: false }]);
+  expect(await fetchSimilarComplaints(follower, GRID_POINT)).toMatchObject([{ isOwn: false, isFollowed: true }]);
 });
 
 test('no query distinguishes two houses in one grid cell, not even at the edge of the range', async ({
@@ -66,7 +66,7 @@ test('no query distinguishes two houses in one grid cell, not even at the edge o
   const citizen = await createCitizen(testServer);
   const results = [];
   for (let distanceM = -140; distanceM <= 140; distanceM += 7)
-    results.push(await getSimilar(citizen, moveNorth(distanceM)));
+    results.push(await fetchSimilarComplaints(citizen, moveNorth(distanceM)));
 
   const [northDistances, southDistances] = houses.map(({ complaint }) =>
     results.map((items) => items.find(({ id }) => id === complaint.id)?.distanceM),

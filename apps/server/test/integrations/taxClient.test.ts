@@ -11,13 +11,13 @@ const ASSESSMENT = {
   lines: [{ year: '2024-25', demand: 4210, paid: 0 }],
 };
 
-async function findWithServer(respond, timeoutMs = 10_000) {
+async function findAssessmentWithServer(respond, timeoutMs = 10_000) {
   const { baseUrl } = await startLoopbackServer(respond);
   return createTaxClient({ baseUrl, apiKey: 'test-key' }).findAssessment(KEY, timeoutMs);
 }
 
-function findWithFields(overrides) {
-  return findWithServer((response) => response.end(JSON.stringify({ ...ASSESSMENT, ...overrides })));
+function findAssessmentWithFields(overrides) {
+  return findAssessmentWithServer((response) => response.end(JSON.stringify({ ...ASSESSMENT, ...overrides })));
 }
 
 test('requests the type and number with the API key', async () => {
@@ -31,25 +31,25 @@ test('requests the type and number with the API key', async () => {
 });
 
 test('returns the assessment', async () => {
-  await expect(findWithFields({})).resolves.toEqual(ASSESSMENT);
+  await expect(findAssessmentWithFields({})).resolves.toEqual(ASSESSMENT);
 });
 
 test('accepts a bill without a due date', async () => {
-  await expect(findWithFields({ dueDate: undefined })).resolves.toMatchObject({ dueDate: null });
+  await expect(findAssessmentWithFields({ dueDate: undefined })).resolves.toMatchObject({ dueDate: null });
 });
 
 test('sorts the lines by year', async () => {
   const lines = ['2024-25', '2023-24'].map((year) => ({ year, demand: 1, paid: 0 }));
 
-  await expect(findWithFields({ lines })).resolves.toMatchObject({ lines: lines.toReversed() });
+  await expect(findAssessmentWithFields({ lines })).resolves.toMatchObject({ lines: lines.toReversed() });
 });
 
 test('returns null for status 404', async () => {
-  await expect(findWithServer((response) => response.writeHead(404).end())).resolves.toBeNull();
+  await expect(findAssessmentWithServer((response) => response.writeHead(404).end())).resolves.toBeNull();
 });
 
 test.for([401, 500])('rejects status %i without quoting the number', async (status) => {
-  await expect(findWithServer((response) => response.writeHead(status).end())).rejects.toMatchObject({
+  await expect(findAssessmentWithServer((response) => response.writeHead(status).end())).rejects.toMatchObject({
     message: `GET /tax/:type/:assessmentNo failed: status=${status}`,
   });
 });
@@ -61,9 +61,9 @@ test.for([
   { ownerName: ' ' },
   { lines: null },
 ])('rejects a response with %j', async (overrides) => {
-  await expect(findWithFields(overrides)).rejects.toThrow('returned a malformed body');
+  await expect(findAssessmentWithFields(overrides)).rejects.toThrow('returned a malformed body');
 });
 
 test('times out', async () => {
-  await expect(findWithServer(() => undefined, 100)).rejects.toThrow('timed out: timeoutMs=100');
+  await expect(findAssessmentWithServer(() => undefined, 100)).rejects.toThrow('timed out: timeoutMs=100');
 });

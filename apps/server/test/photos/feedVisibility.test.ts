@@ -77,12 +77,14 @@ test.for([
 });
 
 test('continues the feed from a cursor whose photo was hidden', async ({ testServer }) => {
-  const older = await createPhotoComplaint(testServer);
+  const olderScenario = await createPhotoComplaint(testServer);
   const { photoIds, setHidden } = await createPhotoComplaint(testServer);
 
   await setHidden(photoIds[0], true);
 
-  expect(await listFeedPhotoUrls(testServer, { cursor: photoIds[0] })).toEqual([older.photoIds.map(getPhotoUrl)]);
+  expect(await listFeedPhotoUrls(testServer, { cursor: photoIds[0] })).toEqual([
+    olderScenario.photoIds.map(getPhotoUrl),
+  ]);
 });
 
 test('audits each change, but not a repeat', async ({ testServer }) => {

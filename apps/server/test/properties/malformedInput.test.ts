@@ -36,7 +36,7 @@ function mapValues(object, mapValue) {
 }
 
 /** A 429 would hide the route's answer, so it counts as a failure of the test. */
-function isAcceptable({ status, fieldNames }, [partName, mutatedFieldName]) {
+function isExpectedResponse({ status, fieldNames }, [partName, mutatedFieldName]) {
   if (status >= 500 || status === 429) return false;
   if (status !== 400 || partName === 'params') return true;
   return (
@@ -53,10 +53,10 @@ async function findMutationFailures({ route, prepareRequest }) {
   for (const index of listFieldMutations().keys()) {
     const mutation = listFieldMutations()[index];
     const result = await sendRequest(mutation.mutant);
-    if (!isAcceptable(result, mutation.path)) {
+    if (!isExpectedResponse(result, mutation.path)) {
       failures.push(`${route} ${formatMutation(mutation)}: ${JSON.stringify(result)}`);
     }
-    // An accepted write has used up its idempotency key or changed its record.
+    // An accepted write has consumed its idempotency key or changed its record.
     if (result.status < 400 && !isRead(route)) ({ validRequest, sendRequest } = await prepareRequest());
   }
 

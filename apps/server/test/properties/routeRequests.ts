@@ -11,7 +11,7 @@ import { createCitizen, createOfficial } from '../support/users';
 const builderTables = import.meta.glob('./validRequests/*.ts', { eager: true, import: 'default' });
 const BUILDERS_BY_ROUTE = Object.assign({}, ...Object.values(builderTables));
 
-/** Lists the router's routes, the reads last so that they meet what the writes stored. The default request is empty. */
+/** Lists the router's routes, the reads last so that they return what the writes stored. The default request is empty. */
 export async function listTargets(testServer) {
   const official = await createOfficial(testServer, { permissions: PERMISSIONS });
   const routes = listRoutes(createApp(testServer).router).sort((first, second) => isRead(first) - isRead(second));

@@ -22,21 +22,21 @@ async function assignAsSupervisor(testServer, assignments) {
 }
 
 test('gives each row its own result, and continues after a refusal', async ({ testServer }) => {
-  const valid = await createAssignment(testServer);
-  const resolved = await createResolvedComplaint(testServer);
+  const validAssignment = await createAssignment(testServer);
+  const resolvedScenario = await createResolvedComplaint(testServer);
 
   const results = await assignAsSupervisor(testServer, [
-    { ...valid, id: randomUUID() },
-    { ...valid, id: resolved.complaint.id, expectedOfficerUid: resolved.officer.uid },
+    { ...validAssignment, id: randomUUID() },
+    { ...validAssignment, id: resolvedScenario.complaint.id, expectedOfficerUid: resolvedScenario.officer.uid },
     await createAssignment(testServer, { active: false }),
-    valid,
+    validAssignment,
   ]);
 
   expect(results).toMatchObject([
     { outcome: 'notFound' },
     { outcome: 'notOpen' },
     { outcome: 'unknownOfficer', assigneeName: null },
-    { outcome: 'assigned', assigneeName: 'K. Raju', id: valid.id },
+    { outcome: 'assigned', assigneeName: 'K. Raju', id: validAssignment.id },
   ]);
 });
 

@@ -4,16 +4,16 @@ import { createAssignedComplaint, createRegisteredComplaint, getItemIds } from '
 import { test } from '../support/testServer';
 import { createSupervisor } from '../support/users';
 
-async function registerAt(testServer, timestamp) {
+async function createComplaintAt(testServer, timestamp) {
   testServer.clock.advanceBy({ seconds: (Date.parse(timestamp) - testServer.clock.now()) / 1000 });
   return (await createRegisteredComplaint(testServer)).complaint.id;
 }
 
 test("includes both ends of a date range, in the city's days", async ({ testServer }) => {
-  await registerAt(testServer, '2099-01-05T23:59:59+05:30');
-  const firstId = await registerAt(testServer, '2099-01-06T00:00:00+05:30');
-  const lastId = await registerAt(testServer, '2099-01-07T23:59:59+05:30');
-  await registerAt(testServer, '2099-01-08T00:00:00+05:30');
+  await createComplaintAt(testServer, '2099-01-05T23:59:59+05:30');
+  const firstId = await createComplaintAt(testServer, '2099-01-06T00:00:00+05:30');
+  const lastId = await createComplaintAt(testServer, '2099-01-07T23:59:59+05:30');
+  await createComplaintAt(testServer, '2099-01-08T00:00:00+05:30');
   const { connection } = await createSupervisor(testServer);
 
   const page = await listStaffComplaints(connection, { from: '2099-01-06', to: '2099-01-07' });
@@ -23,7 +23,7 @@ test("includes both ends of a date range, in the city's days", async ({ testServ
 
 test('pages a date range through equal registration times without a gap or repeat', async ({ testServer }) => {
   const ids = [];
-  for (let index = 0; index < 3; index++) ids.unshift(await registerAt(testServer, '2099-01-06T10:00:00+05:30'));
+  for (let index = 0; index < 3; index++) ids.unshift(await createComplaintAt(testServer, '2099-01-06T10:00:00+05:30'));
   const { connection } = await createSupervisor(testServer);
   const query = { from: '2099-01-06', limit: 2 };
 

@@ -10,7 +10,7 @@ import {
 import { test } from '../support/testServer';
 import { createCitizen, createSupervisor } from '../support/users';
 
-async function listAsSupervisor(testServer, query) {
+async function listQueueAsSupervisor(testServer, query) {
   return listStaffComplaints((await createSupervisor(testServer)).connection, query);
 }
 
@@ -20,7 +20,7 @@ test('orders open complaints by due time, with no due time last', async ({ testS
   await createRegisteredComplaint(testServer, { category: 'waterLeak' });
   await createResolvedComplaint(testServer);
 
-  const { items } = await listAsSupervisor(testServer, { view: 'open' });
+  const { items } = await listQueueAsSupervisor(testServer, { view: 'open' });
 
   expect(items.map(({ category }) => category)).toEqual(['waterLeak', 'pothole', 'newRoad']);
 });
@@ -34,8 +34,8 @@ test.for(['open', 'all'])(
     );
     await Promise.all(bodies.map((body) => createComplaint(connection, body)));
 
-    const firstPage = await listAsSupervisor(testServer, { view });
-    const secondPage = await listAsSupervisor(testServer, { view, cursor: firstPage.nextCursor });
+    const firstPage = await listQueueAsSupervisor(testServer, { view });
+    const secondPage = await listQueueAsSupervisor(testServer, { view, cursor: firstPage.nextCursor });
 
     expect([...getItemIds(firstPage), ...getItemIds(secondPage)].sort()).toEqual(bodies.map(({ id }) => id).sort());
   },
@@ -56,7 +56,7 @@ test.for([
   await createResolvedComplaint(testServer);
   await createRegisteredComplaint(testServer);
 
-  expect((await listAsSupervisor(testServer, { view, status: 'Resolved' })).items).toHaveLength(expectedCount);
+  expect((await listQueueAsSupervisor(testServer, { view, status: 'Resolved' })).items).toHaveLength(expectedCount);
 });
 
 test('counts each view', async ({ testServer }) => {
@@ -105,7 +105,7 @@ test.for([
   await createComplaint(connection, body);
   await createAssignedComplaint(testServer);
 
-  expect(getItemIds(await listAsSupervisor(testServer, query))).toEqual([body.id]);
+  expect(getItemIds(await listQueueAsSupervisor(testServer, query))).toEqual([body.id]);
 });
 
 test.for(['%', "' or 1=1 --", '!absent | park', "చెత్త' | park\\"])(
@@ -113,6 +113,6 @@ test.for(['%', "' or 1=1 --", '!absent | park', "చెత్త' | park\\"])(
   async (search, { testServer }) => {
     await createRegisteredComplaint(testServer);
 
-    expect((await listAsSupervisor(testServer, { search })).items).toEqual([]);
+    expect((await listQueueAsSupervisor(testServer, { search })).items).toEqual([]);
   },
 );

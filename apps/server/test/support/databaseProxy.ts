@@ -46,7 +46,7 @@ export async function startDatabaseProxy(databaseUrl) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   /** Discards the next reply whose text satisfies `isMatch`. Resolves with the socket that waits for it. */
-  function withholdReply(isMatch) {
+  function interceptReply(isMatch) {
     return new Promise((onMatch) => interceptors.add({ isMatch, onMatch }));
   }
 
@@ -58,9 +58,9 @@ export async function startDatabaseProxy(databaseUrl) {
 
   return {
     url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${server.address().port}` }).href,
-    withholdReply,
+    interceptReply,
     /** Closes a connection after PostgreSQL has run the statement whose reply satisfies `isMatch`. */
-    dropReply: async (isMatch) => (await withholdReply(isMatch)).destroy(),
+    dropReply: async (isMatch) => (await interceptReply(isMatch)).destroy(),
     startOutage,
     /** Also cancels the interceptions that have not matched. */
     endOutage() {

@@ -42,11 +42,11 @@ test('lists failed deliveries before waiting ones', async ({ testServer }) => {
   testServer.outages.grievance = true;
   const pendingScenario = await createRegisteredComplaint(testServer);
   testServer.clock.advanceBy({ minutes: 1 });
-  const refused = await createRefusedComplaint(testServer);
+  const refusedScenario = await createRefusedComplaint(testServer);
 
   const page = await listDeliveries(await connectAdministrator(testServer), 'grievance');
 
-  expect(getItemIds(page)).toEqual([refused.complaint.id, pendingScenario.complaint.id]);
+  expect(getItemIds(page)).toEqual([refusedScenario.complaint.id, pendingScenario.complaint.id]);
 });
 
 test.for([
@@ -85,12 +85,12 @@ test.for([
   expect(items).toMatchObject([{ address: 'MVP Colony, Ward 18' }]);
 });
 
-test('retries only the chosen delivery', async ({ testServer }) => {
-  const chosen = await createRefusedComplaint(testServer);
+test('retries only the selected delivery', async ({ testServer }) => {
+  const selectedScenario = await createRefusedComplaint(testServer);
   const otherScenario = await createRefusedComplaint(testServer);
   const connection = await connectAdministrator(testServer);
 
-  await retryDeliveries(connection, 'grievance', { id: chosen.complaint.id });
+  await retryDeliveries(connection, 'grievance', { id: selectedScenario.complaint.id });
   await testServer.runDueJobs();
 
   expect(getItemIds(await listDeliveries(connection, 'grievance'))).toEqual([otherScenario.complaint.id]);

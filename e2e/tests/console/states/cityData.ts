@@ -18,7 +18,7 @@ async function openPage(page, serverUrl, path, expectedText) {
   await page.getByRole('main').getByText(expectedText).first().waitFor();
 }
 
-/** The city data pages' part of CONSOLE_STATES. The lists share their loading, empty and error states. */
+/** The lists share their loading, empty and error states. */
 export const CITY_DATA_STATES = {
   'city-bins': async (page, serverUrl) => {
     await openPage(page, serverUrl, 'bins', '18-032');

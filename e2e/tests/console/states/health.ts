@@ -8,7 +8,6 @@ import {
   openHealthPage,
 } from '../../../support/health';
 
-/** The health page's part of CONSOLE_STATES. */
 export const HEALTH_STATES = {
   health: async (page, serverUrl) => {
     await openHealthPage(page, serverUrl);

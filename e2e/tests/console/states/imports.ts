@@ -35,7 +35,6 @@ async function stubBoundaries(page, serverUrl) {
   await page.route(BOUNDARIES_URL_PATTERN, (route) => route.fulfill({ json: { wards, updatedAt: new Date() } }));
 }
 
-/** The imports' and the ward boundaries' part of CONSOLE_STATES. */
 export const IMPORT_STATES = {
   import: async (page, serverUrl) => {
     await openImportDialog(page, serverUrl, 'bins');

@@ -7,7 +7,6 @@ import {
   stubEmptyOverview,
 } from '../../../support/overview';
 
-/** The overview's part of CONSOLE_STATES. */
 export const OVERVIEW_STATES = {
   overview: async (page, serverUrl) => {
     await openOverview(page, serverUrl);

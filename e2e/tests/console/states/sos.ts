@@ -17,7 +17,6 @@ import {
   stubEmptyActiveList,
 } from '../../../support/sos';
 
-/** The SOS desk's and the banners' part of CONSOLE_STATES. */
 export const SOS_STATES = {
   'sos-desk': async (page, serverUrl) => {
     const cancelledAlert = await createAlert(serverUrl, { type: 'crime', position: { ...POSITION, lng: 83.3221 } });

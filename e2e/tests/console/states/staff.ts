@@ -22,7 +22,6 @@ async function createDeactivatedOfficer(serverUrl) {
   return deactivateOfficial(connection, uid, { successorUid: null });
 }
 
-/** The Staff page's and the audit log's part of CONSOLE_STATES. */
 export const STAFF_STATES = {
   staff: async (page, serverUrl) => {
     await inviteOfficial(serverUrl);

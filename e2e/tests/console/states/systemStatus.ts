@@ -52,7 +52,6 @@ async function openWithProblems(page, serverUrl, path) {
   await page.getByText('Needs attention').waitFor();
 }
 
-/** The system status page's part of CONSOLE_STATES. */
 export const SYSTEM_STATUS_STATES = {
   'system-status': async (page, serverUrl) => {
     await openSystemStatus(page, serverUrl, '/mail');

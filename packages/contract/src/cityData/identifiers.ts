@@ -14,17 +14,17 @@ export function createBinQrPayload(binId: string): string {
   return `CITYBIN:${getBinIdKey(binId)}`;
 }
 
-/** Example: "mvp-colony", or "mvp-colony-2" if that is in `takenIds`. */
-export function createAreaId(name: string, takenIds: ReadonlySet<string>): string {
-  return findUnusedIdentifier(getLatinWords(name).join('-') || 'area', takenIds);
+/** Example: "mvp-colony", or "mvp-colony-2" if that is in `existingIds`. */
+export function createAreaId(name: string, existingIds: ReadonlySet<string>): string {
+  return findUnusedIdentifier(getLatinWords(name).join('-') || 'area', existingIds);
 }
 
 /** Example: "brokenFootpath". */
-export function createCategoryCode(name: string, takenCodes: ReadonlySet<string>): string {
+export function createCategoryCode(name: string, existingCodes: ReadonlySet<string>): string {
   const code = getLatinWords(name)
     .map((word, index) => (index === 0 ? word : word.charAt(0).toUpperCase() + word.slice(1)))
     .join('');
-  return findUnusedIdentifier(code || 'category', takenCodes);
+  return findUnusedIdentifier(code || 'category', existingCodes);
 }
 
 function getLatinWords(name: string): string[] {

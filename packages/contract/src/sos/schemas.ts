@@ -20,7 +20,7 @@ export const sosTypeSchema = z.enum([
 const sosStatusSchema = z.enum(['Sent', 'Acknowledged', 'Cancelled', 'Closed']);
 export const sosOutcomeSchema = z.enum(['helpProvided', 'handedOver', 'unreachable', 'falseAlarm', 'duplicate']);
 
-/** Phones send ages instead of instants, because their clocks can be wrong. An absurd age is capped, not refused. */
+/** Phones send ages instead of instants, because their clocks can be wrong. An out-of-range age is clamped, not refused. */
 const ageMsSchema = z
   .number()
   .min(0)
@@ -87,7 +87,7 @@ export const staffSosAlertSchema = commonAlertSchema.extend({
   remark: z.string(),
   /** Delivery of the alert's latest state to the command centre. `expired`: it ended long before it could be sent. */
   forwardState: z.enum([...staffComplaintSchema.shape.forwardState.options, 'expired']),
-  /** The HTTP status with which the command centre refused it. Null if the server held it back as too old. */
+  /** The HTTP status with which the command centre refused it. Null if this server stopped it as stale. */
   forwardRefusalStatus: z.number().nullable(),
 });
 

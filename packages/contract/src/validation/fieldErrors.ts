@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-/** The codes that the phone app can meet, and translates. */
+/** The codes that the phone app can receive, and translates. */
 const appFieldErrorCodeSchema = z.enum([
   'required',
   'invalid',

@@ -39,7 +39,7 @@ interface BaseMapProps {
   className: string | undefined;
   initialCenter?: Coordinates;
   initialZoom: number;
-  /** Labels keep clear of these, and of `pinPosition`. */
+  /** Labels overlap neither these nor `pinPosition`. */
   markerPositions?: Coordinates[];
   pinPosition?: Coordinates;
   /** Draws a pin at `pinPosition`. */
@@ -129,7 +129,7 @@ export function BaseMap(props: BaseMapProps): ReactElement {
   );
 }
 
-/** Leaflet notices only a resized window, but panels, banners and notices resize a map too. */
+/** Leaflet detects only a resized window, but panels, banners and notices resize a map too. */
 function SizeObserver(): null {
   const map = useMap();
   useEffect(() => {

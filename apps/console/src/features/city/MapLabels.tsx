@@ -30,7 +30,7 @@ interface MapLabelsProps {
   /** The areas nearest to it are named first. */
   pinPosition: Coordinates | undefined;
   markerPositions: Coordinates[];
-  /** Whether a ward's number wins over an area's name where only one fits. */
+  /** Whether a ward's number takes precedence over an area's name where only one fits. */
   hasWardPriority: boolean;
   areaZIndex: number;
   wardZIndex: number;

@@ -18,7 +18,7 @@ export interface FigureCardContent {
   tone: Tone;
   definition: string;
   unit?: string;
-  /** Says what the value rests on. */
+  /** Describes the data from which the value is computed. */
   getCaption: (figures: OverviewFigures) => string;
   /** Says why there is no value. */
   emptyCaption?: string;

@@ -10,18 +10,18 @@ import { useAreas } from '../city/queries';
 export function AreaCheck({ wards }: { wards: WardOutline[] }): ReactElement | null {
   const areas = useAreas();
   if (areas.length === 0) return null;
-  const misplacedAreas = areas.filter(
+  const areasOutsideWard = areas.filter(
     (area) => !wards.some((ward) => ward.wardNo === area.wardNo && isInsideWard(ward, area)),
   );
   const emptyWards = wards.filter((ward) => !areas.some((area) => area.wardNo === ward.wardNo));
 
   return (
     <>
-      {misplacedAreas.length === 0 ? (
+      {areasOutsideWard.length === 0 ? (
         <Notice tone="success" icon={CheckCircleIcon} title={`All ${areas.length} areas lie inside their own ward`} />
       ) : (
-        <Notice tone="warning" title={`Outside their own ward: ${misplacedAreas.length} of ${areas.length} areas`}>
-          {formatShortList(misplacedAreas.map(({ name }) => name))}. Check the file’s ward numbers, or correct these
+        <Notice tone="warning" title={`Outside their own ward: ${areasOutsideWard.length} of ${areas.length} areas`}>
+          {formatShortList(areasOutsideWard.map(({ name }) => name))}. Check the file’s ward numbers, or correct these
           under Areas.
         </Notice>
       )}

@@ -7,7 +7,7 @@ const ADDRESS_WINDOW = { maxRequestCount: MAX_ADDRESS_REQUEST_COUNT, windowMinut
 
 export const ACCOUNT_LIMITS = {
   failedSignIn: { name: 'failedSignIn', maxRequestCount: 10, windowMinutes: 15 },
-  /** Separate from `failedSignIn`, so that a stranger's guesses cannot block the owner's password change. */
+  /** Separate from `failedSignIn`, so that another client's failed sign-ins cannot block the owner's password change. */
   failedPasswordCheck: { name: 'failedPasswordCheck', maxRequestCount: 10, windowMinutes: 15 },
   registration: { name: 'registration', maxRequestCount: 20, windowMinutes: 15 },
   resetRequest: { name: 'resetRequest', maxRequestCount: 5, windowMinutes: 15 },

@@ -24,7 +24,7 @@ export async function submitComplaint(
   if (await isRepeatedSubmission(dependencies.database, citizen, request.id)) return;
   await enforceRateLimit(dependencies, SUBMISSION_LIMIT, citizen.uid);
   const complaint = await insertComplaint(dependencies, citizen, request);
-  // A concurrent request has committed this id since the check above, which now gives the answer.
+  // A concurrent request has committed this id since the check above, so the repeated check finds it.
   if (!complaint) return submitComplaint(dependencies, citizen, request);
   await forwardComplaint(dependencies, complaint);
 }

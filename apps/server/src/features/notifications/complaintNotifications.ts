@@ -20,10 +20,10 @@ export async function notifyStatusChange(
   change: AppliedChange,
 ): Promise<void> {
   const subject = await selectSubject(dependencies.database, complaintUuid);
-  await writeNotifications(dependencies, subject, addressStatusChange(subject, change));
+  await writeNotifications(dependencies, subject, buildStatusNotifications(subject, change));
 }
 
-function addressStatusChange(subject: NotificationSubject, change: AppliedChange): AddressedContent[] {
+function buildStatusNotifications(subject: NotificationSubject, change: AppliedChange): AddressedContent[] {
   const owner = { audience: 'owner', readerUids: subject.ownerUids } as const;
   const followers = { audience: 'follower', readerUids: subject.followerUids } as const;
   const assigneeUids = subject.assigneeUids.filter((uid) => uid !== change.actorUid);

@@ -83,7 +83,7 @@ async function validateFields<Fields extends OfficialChanges>(
   }
   // A local account would keep the portal's user of that name from signing in.
   if (username && !(await findUserByIdentifier(database, username))) {
-    if (await isPortalUsername(dependencies, username)) throw createTakenError('username');
+    if (await isPortalUsername(dependencies, username)) throw createDuplicateIdentifierError('username');
   }
   return department ? { ...fields, department: await normalizeDepartment(database, department) } : fields;
 }
@@ -95,11 +95,11 @@ async function normalizeDepartment(database: Database, department: string): Prom
 }
 
 function rejectTakenIdentifier(error: unknown): never {
-  if (isUniqueViolation(error, 'users_username_key')) throw createTakenError('username');
-  throw isUniqueViolation(error, 'users_email_key') ? createTakenError('email') : error;
+  if (isUniqueViolation(error, 'users_username_key')) throw createDuplicateIdentifierError('username');
+  throw isUniqueViolation(error, 'users_email_key') ? createDuplicateIdentifierError('email') : error;
 }
 
-function createTakenError(fieldName: 'username' | 'email'): RequestError {
+function createDuplicateIdentifierError(fieldName: 'username' | 'email'): RequestError {
   const code = `${fieldName}Taken` as const;
   return new RequestError(code, `Another account has the same ${fieldName}`, { [fieldName]: code });
 }

@@ -3,7 +3,7 @@ import type { Generated, GeneratedAlways } from 'kysely';
 export interface PushTables {
   /** Deleting a session deletes its token, and deleting a token deletes its deliveries. */
   pushTokens: { pushToken: string; sessionTokenHash: Buffer };
-  /** One notification on its way to one phone. A successful receipt deletes the row. */
+  /** The delivery of one notification to one push token. A successful receipt deletes the row. */
   pushDeliveries: {
     id: GeneratedAlways<string>;
     notificationId: string;

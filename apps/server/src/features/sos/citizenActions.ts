@@ -32,7 +32,7 @@ export async function raiseAlert(dependencies: Dependencies, citizen: User, requ
   if (await isRepeatedAlert(dependencies.database, citizen, request.id)) return;
   await enforceRateLimit(dependencies, SOS_FLOOD_LIMIT, citizen.uid);
   const alert = await insertAlert(dependencies, citizen, request);
-  // A concurrent request has committed this id since the check above, which now gives the answer.
+  // A concurrent request has committed this id since the check above, so the repeated check finds it.
   if (!alert) return raiseAlert(dependencies, citizen, request);
 
   // The alert is committed and its job is queued, so no failure here may tell the citizen that it was not sent.

@@ -5,7 +5,7 @@ import { finished } from 'node:stream';
 import type { Dependencies } from '../../dependencies';
 import { requirePermission } from '../../http/authentication';
 
-/** Streams until the client leaves, its session or permission ends, the database is lost or the server stops. */
+/** Streams until the client closes, its session or permission ends, the database is lost or the server stops. */
 export async function streamAlertEvents(
   dependencies: Dependencies,
   request: Request,

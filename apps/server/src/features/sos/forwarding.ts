@@ -1,4 +1,4 @@
-import { type ForwardState } from '@civic/contract';
+import type { ForwardState } from '@civic/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addMinutes } from 'date-fns/addMinutes';
 import { type Expression, sql } from 'kysely';
@@ -9,7 +9,7 @@ import { enqueueJob } from '../../jobs/job';
 import type { SosAlertRow } from './tables';
 
 // Only the holder of an alert's lease calls the command centre: first the request that raised it, then jobs.
-// Whoever takes the lease also queues a job for its expiry, so a terminated process delays an alert only by seconds.
+// The holder also queues a job for its expiry, so a terminated process delays an alert only by seconds.
 
 export const FORWARD_JOB_NAME = 'forwardSosAlert';
 /** The longest that the citizen's confirmation waits for the command centre's ID. */

@@ -58,9 +58,9 @@ export function requeueDeliveries(
   { id }: RetryDeliveriesRequest,
 ): Promise<number> {
   const { query, requeue } = DELIVERY_QUEUES[system];
-  // An alert that was held back may be stale, so it requires an explicit `id`.
-  const isHeldBack = sql`(subject = 'alert' and is_failed and refusal_status is null)`;
-  const isSelected = id === undefined ? sql`not ${isHeldBack}` : sql`id = ${id}`;
+  // An alert whose attempts this server stopped may be stale, so it requires an explicit `id`.
+  const isStaleAlert = sql`(subject = 'alert' and is_failed and refusal_status is null)`;
+  const isSelected = id === undefined ? sql`not ${isStaleAlert}` : sql`id = ${id}`;
   return auditRetry(dependencies, { actor, system }, async (transactionDependencies) => {
     const { rows } = await sql<{ id: string }>`
       select id from (${query}) as deliveries where ${isSelected} order by queued_at, id

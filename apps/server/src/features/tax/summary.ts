@@ -4,7 +4,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Dependencies } from '../../dependencies';
 import { createBillSnapshot, fetchAssessment, saveBillSnapshot } from './bills';
 
-/** A younger snapshot counts as current. No payment is this quick. */
+/** A newer snapshot counts as current: a payment takes longer than this. */
 const SNAPSHOT_TTL_SECONDS = 10;
 /** Bounds the concurrent tax system requests of one summary. */
 export const MAX_REFRESH_COUNT = 25;

@@ -10,7 +10,7 @@ import { mapInSlices } from '../imports/mapInSlices';
 import { splitIntoBatches } from '../imports/splitIntoBatches';
 import { groupIntoOutlines, type WardPolygon } from './wardPolygons';
 
-/** Where wards overlap the smaller one wins, so a ward inside another needs no matching hole. */
+/** Where wards overlap the smaller one takes precedence, so a ward inside another needs no matching hole. */
 export function buildContainingWardQuery({ lat, lng }: Placeholders<Coordinates>): RawBuilder<number | null> {
   const point = sql`point(${lng}, ${lat})`;
   return sql`(

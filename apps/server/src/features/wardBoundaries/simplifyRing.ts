@@ -7,7 +7,7 @@ const SECTION_EDGE_COUNT = 200;
 
 /** Drops the vertices of `ring` that a map would not show, and rounds the others to about 1 m. */
 export function simplifyRing(ring: Coordinates[]): Ring {
-  // GeoJSON repeats the first vertex at the end, but some exports leave that out. A second repeat is simplified away.
+  // GeoJSON repeats the first vertex at the end, but some exports leave that out. A second repeat is dropped.
   const closedRing = ring.concat(ring.slice(0, 1));
   const vertices = ring.slice(0, 1);
   for (let index = 0; index < ring.length; index += SECTION_EDGE_COUNT) {

@@ -30,7 +30,7 @@ export function AreaDialog(props: RecordDialogProps<AreaRecord, AreaInput>): Rea
   const changedFields = props.record && form.formState.dirtyFields;
 
   /** Takes both spellings of the locality that the area joins, since another spelling would be another feed. */
-  function adoptLocality(text: string): void {
+  function applyExistingLocality(text: string): void {
     const area = areas.find(({ locality }) => locality.toLowerCase() === text.trim().toLowerCase());
     if (!area || area.locality === props.record?.locality) return;
     for (const name of ['locality', 'localityTelugu'] as const) {
@@ -48,8 +48,8 @@ export function AreaDialog(props: RecordDialogProps<AreaRecord, AreaInput>): Rea
           name="locality"
           label="Locality"
           suggestions={areas.map(({ locality }) => locality)}
-          onOptionSubmit={adoptLocality}
-          onBlur={(event) => adoptLocality(event.currentTarget.value)}
+          onOptionSubmit={applyExistingLocality}
+          onBlur={(event) => applyExistingLocality(event.currentTarget.value)}
         />
         <TextField control={control} name="localityTelugu" label="Locality in Telugu" lang="te" />
         <TextField

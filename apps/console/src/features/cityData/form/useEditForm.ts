@@ -21,7 +21,7 @@ interface EditFormOptions<Stored, Values, Output, Result> {
 }
 
 export interface EditState extends Pick<FormDialogProps, 'mutation' | 'hasUnsavedInput' | 'onSubmit'> {
-  /** What someone else changed before the last attempt to save, or null if it met no conflict. */
+  /** What someone else changed before the last attempt to save, or null if there was no conflict. */
   conflictingChanges: string[] | null;
 }
 

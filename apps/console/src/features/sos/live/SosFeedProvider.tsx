@@ -39,7 +39,7 @@ function useAlertStream(): FeedState {
           if (name === 'alertChanged' || isFirstEvent) reloadAlerts(queryClient);
           else void reloadQueries(queryClient, ACTIVE_ALERTS_KEY);
         },
-        onLoss() {
+        onDisconnect() {
           setStreamState('lost');
           // This request still finds alerts if only the stream is broken, and reveals an ended session or permission.
           void reloadQueries(queryClient, ACTIVE_ALERTS_KEY);

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useSessionQuery } from '../../session/queries';
 import { useRepeatingSound } from './useRepeatingSound';
 
-/** Calls an operator back if the server ends the session: the sign-in page receives no alerts. */
+/** Alerts the operator if the server ends the session: the sign-in page receives no alerts. */
 export function SessionEndAlarm(): ReactElement | null {
   const { data: session } = useSessionQuery();
   const [wasOperator, setWasOperator] = useState(false);
@@ -15,7 +15,7 @@ export function SessionEndAlarm(): ReactElement | null {
   return wasOperator && session?.status === 'expired' ? <AlarmUntilInput /> : null;
 }
 
-/** Calls an operator back if a rendering error has unmounted the alert feed. */
+/** Alerts the operator if a rendering error has unmounted the alert feed. */
 export function CrashAlarm(): ReactElement | null {
   const { data: session } = useSessionQuery();
   return session?.status === 'signedIn' && hasPermission(session.official, 'handleSos') ? <AlarmUntilInput /> : null;

@@ -1,18 +1,18 @@
 import { SOS_EVENTS_PATH, SOS_HEARTBEAT_INTERVAL_MS, type SosEventName } from '@civic/contract';
 
 const EVENT_NAMES: SosEventName[] = ['heartbeat', 'alertChanged'];
-/** A broken network path raises no error, so missing heartbeats count as a loss. */
+/** A broken network path raises no error, so missing heartbeats count as a disconnection. */
 const HEARTBEAT_TIMEOUT_MS = 3 * SOS_HEARTBEAT_INTERVAL_MS;
 const RECONNECT_DELAY_MS = 1_000;
 
 interface StreamListeners {
   /** `isFirstEvent` marks the first event of each connection, before which changes may have been missed. */
   onEvent: (name: SosEventName, isFirstEvent: boolean) => void;
-  onLoss: () => void;
+  onDisconnect: () => void;
 }
 
-/** Reconnects until the returned function is called. EventSource alone gives up after an HTTP error status. */
-export function openAlertStream(baseUrl: string, { onEvent, onLoss }: StreamListeners): () => void {
+/** Reconnects until the returned function is called. EventSource does not reconnect after an HTTP error status. */
+export function openAlertStream(baseUrl: string, { onEvent, onDisconnect }: StreamListeners): () => void {
   let source: EventSource;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -24,21 +24,21 @@ export function openAlertStream(baseUrl: string, { onEvent, onLoss }: StreamList
   function openConnection(): void {
     let isFirstEvent = true;
     source = new EventSource(baseUrl + SOS_EVENTS_PATH);
-    source.addEventListener('error', handleLoss);
-    replaceTimer(handleLoss, HEARTBEAT_TIMEOUT_MS);
+    source.addEventListener('error', handleDisconnect);
+    replaceTimer(handleDisconnect, HEARTBEAT_TIMEOUT_MS);
     for (const name of EVENT_NAMES) {
       source.addEventListener(name, () => {
-        replaceTimer(handleLoss, HEARTBEAT_TIMEOUT_MS);
+        replaceTimer(handleDisconnect, HEARTBEAT_TIMEOUT_MS);
         onEvent(name, isFirstEvent);
         isFirstEvent = false;
       });
     }
   }
 
-  function handleLoss(): void {
+  function handleDisconnect(): void {
     source.close();
     replaceTimer(openConnection, RECONNECT_DELAY_MS);
-    onLoss();
+    onDisconnect();
   }
 
   openConnection();

@@ -32,6 +32,6 @@ export function SuccessorField({ official, otherOfficials, value, onChange }: Su
 }
 
 function createOption({ uid, name, designation, state, openTaskCount }: Official): { value: string; label: string } {
-  const load = state === 'invited' ? 'invited' : formatQuantity(openTaskCount, 'open task');
-  return { value: uid, label: [name, designation, load].filter(Boolean).join(' · ') };
+  const workloadLabel = state === 'invited' ? 'invited' : formatQuantity(openTaskCount, 'open task');
+  return { value: uid, label: [name, designation, workloadLabel].filter(Boolean).join(' · ') };
 }

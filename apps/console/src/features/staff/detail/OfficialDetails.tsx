@@ -15,7 +15,7 @@ export function OfficialDetails({ official }: { official: Official }): ReactElem
   const now = useNow();
   const canOpenTasks = hasPermission(useOfficial(), 'assignComplaints') && openTaskCount > 0;
   const workload = formatWorkload(official);
-  const facts = {
+  const valuesByLabel = {
     Username: official.username,
     Email: official.email,
     Mobile: mobile && formatMobile(mobile),
@@ -40,7 +40,7 @@ export function OfficialDetails({ official }: { official: Official }): ReactElem
         </Anchor>
       </Group>
       {state === 'invited' && <InvitationNotice official={official} />}
-      <PropertyList properties={Object.entries(facts)} />
+      <PropertyList properties={Object.entries(valuesByLabel)} />
       <Title order={3}>Permissions</Title>
       {permissions.length > 0 ? (
         <IconList items={permissions.map((permission) => PERMISSION_DETAILS[permission])} />

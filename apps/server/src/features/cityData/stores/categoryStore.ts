@@ -33,8 +33,8 @@ export const categoryStore: RecordStore<CategoryRecord, CategoryInput> = {
   },
 
   async insert(transaction, input) {
-    const takenCodes = new Set((await selectCategories(transaction)).map((category) => category.code));
-    const code = createCategoryCode(input.name, takenCodes);
+    const existingCodes = new Set((await selectCategories(transaction)).map((category) => category.code));
+    const code = createCategoryCode(input.name, existingCodes);
     await transaction
       .insertInto('categories')
       .values({ ...input, code })

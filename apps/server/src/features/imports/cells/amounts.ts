@@ -15,7 +15,7 @@ export function createAmountCellSchema(table: MatchedTable): z.ZodType<number, s
   const scaleNote = findScaleNote(table);
 
   return createCellSchema<string | number>((text) => {
-    if (unknownWord) return new CellProblem(`${describeUnclearHeading(unknownWord)} ${HEADING_ADVICE}`);
+    if (unknownWord) return new CellProblem(`${describeAmbiguousHeading(unknownWord)} ${HEADING_ADVICE}`);
     const amount = scale && !hasScale(removeDigits(text)) ? `${text} ${scale}` : text;
     if (hasScale(removeDigits(amount))) {
       // Crores and lakhs often have three decimals, so 4.125 is clear, and 4,125 is not.
@@ -34,7 +34,9 @@ export function createLightCountCellSchema(table: MatchedTable): z.ZodType<numbe
 
   return createCellSchema<string | number>((text) => {
     if (unknownWord)
-      return new CellProblem(`${describeUnclearHeading(unknownWord)} Give the full numbers under the heading “Count”.`);
+      return new CellProblem(
+        `${describeAmbiguousHeading(unknownWord)} Give the full numbers under the heading “Count”.`,
+      );
     if (scaleNote)
       return new CellProblem(
         `is unclear, because the file says “${getExcerpt(scaleNote)}”. Give the full numbers in a file without that note.`,
@@ -43,7 +45,7 @@ export function createLightCountCellSchema(table: MatchedTable): z.ZodType<numbe
   }).pipe(lightingInputSchema.shape.working);
 }
 
-function describeUnclearHeading(word: string): string {
+function describeAmbiguousHeading(word: string): string {
   return `is unclear, because its heading says “${getExcerpt(word)}”.`;
 }
 

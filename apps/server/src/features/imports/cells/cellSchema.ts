@@ -1,7 +1,7 @@
 import { convertTeluguDigits } from '@civic/contract';
 import * as z from 'zod';
 
-/** Completes a sentence that starts with the cell's text, or is a FieldErrorCode that messages.ts words so. */
+/** Completes a sentence that starts with the cell's text, or is a FieldErrorCode that messages.ts converts to one. */
 export class CellProblem {
   constructor(readonly message: string) {}
 }

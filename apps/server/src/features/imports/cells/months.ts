@@ -25,13 +25,16 @@ const NUMERIC_DATE_PATTERNS = [
 
 /** Returns a function that converts a date or a month among `columnTexts` to "2026-03". */
 export function createMonthParser(columnTexts: string[]): (text: string) => string | CellProblem {
-  const evidentPatterns = NUMERIC_DATE_PATTERNS.filter((pattern) => isEvidentOrder(pattern, columnTexts));
-  const patterns = [...MONTH_PATTERNS, ...(evidentPatterns.length === 1 ? evidentPatterns : NUMERIC_DATE_PATTERNS)];
+  const unambiguousPatterns = NUMERIC_DATE_PATTERNS.filter((pattern) => isUnambiguousOrder(pattern, columnTexts));
+  const patterns = [
+    ...MONTH_PATTERNS,
+    ...(unambiguousPatterns.length === 1 ? unambiguousPatterns : NUMERIC_DATE_PATTERNS),
+  ];
   return (text) => parseMonth(text, patterns);
 }
 
 /** Read in the other order, the column would have a month above 12, or every row in January. */
-function isEvidentOrder(pattern: RegExp, columnTexts: string[]): boolean {
+function isUnambiguousOrder(pattern: RegExp, columnTexts: string[]): boolean {
   const dates = columnTexts
     .map((text) => pattern.exec(normalizeDate(text))?.groups)
     .filter((date) => date !== undefined);

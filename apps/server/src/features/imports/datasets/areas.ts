@@ -23,7 +23,7 @@ const cellsSchema = areaInputSchema
 
 export async function createAreaImporter(dependencies: Dependencies): Promise<Importer<ImportedArea, AreaRow>> {
   const storedRecords = await selectAreas(dependencies.database);
-  const takenIds = new Set(storedRecords.map(({ id }) => id));
+  const existingIds = new Set(storedRecords.map(({ id }) => id));
   return {
     rowSchema: cellsSchema.and(createPositionSchema(storedRecords)),
     storedRecords,
@@ -37,8 +37,8 @@ export async function createAreaImporter(dependencies: Dependencies): Promise<Im
     },
     buildRecord(row, storedArea) {
       if (storedArea) return { ...storedArea, ...row };
-      const id = createAreaId(row.name, takenIds);
-      takenIds.add(id);
+      const id = createAreaId(row.name, existingIds);
+      existingIds.add(id);
       return { id, nameTelugu: '', localityTelugu: '', postcode: '', ...row };
     },
     // A new area needs the fields that the row of a stored one may leave empty.

@@ -79,7 +79,7 @@ export async function createBinImporter({ database }: Dependencies): Promise<Imp
   };
 }
 
-/** 1-11 and 11-1 have one key, but whoever wrote them means two bins. */
+/** 1-11 and 11-1 have one key, but identify two bins. */
 function isGroupedDifferently(firstId: string, secondId: string): boolean {
   const [firstGroups, secondGroups] = [firstId, secondId].map((id) =>
     /\d+(?:\D+\d+)+/.exec(id)?.[0].replace(/\D+/g, '-'),

@@ -53,7 +53,7 @@ export async function createContactImporter({
     partialMatcher,
     buildRecord(row, storedContact) {
       if (!storedContact) return { id: randomUUID(), active: true, ...row };
-      const phone = choosePhone(row.phone, storedContact.phone);
+      const phone = mergePhoneNumber(row.phone, storedContact.phone);
       return { ...storedContact, ...row, phone, email: row.email || storedContact.email };
     },
     saveRecords: (contacts) => upsertRecords(database, 'contacts', contacts),
@@ -72,6 +72,6 @@ function getPhoneKey(phone: string): string {
 }
 
 /** Keeps `storedPhone` if `importedPhone` is empty, or is what a number cell leaves of it. */
-function choosePhone(importedPhone: string, storedPhone: string): string {
+function mergePhoneNumber(importedPhone: string, storedPhone: string): string {
   return storedPhone.replace(/[^\d+]/g, '').endsWith(importedPhone) ? storedPhone : importedPhone;
 }

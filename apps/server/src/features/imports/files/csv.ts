@@ -12,7 +12,7 @@ import {
 } from './limits';
 import { normalizeCell, type SheetRow } from './sheet';
 
-/** The comma is last, so that it loses a tie: it also occurs inside values. */
+/** The comma is last, so that it has the lowest precedence: it also occurs inside values. */
 const DELIMITERS = ['\t', ';', '|', ','];
 /** Excel reads this line as an instruction, and does not count it as a row. */
 const DELIMITER_LINE = /^"?sep=(.).*(?:\r\n?|\n)/i;

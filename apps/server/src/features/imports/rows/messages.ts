@@ -18,7 +18,7 @@ const PROBLEM_PHRASES: Partial<Record<string, string>> = {
   invalidCount: 'is not a whole number of lights.',
 } satisfies Partial<Record<FieldErrorCode, string>>;
 
-/** Words the `message` of a FieldProblem. `cellText` is undefined for an empty cell. */
+/** Formats the `message` of a FieldProblem. `cellText` is undefined for an empty cell. */
 export function describeProblem(message: string, fieldLabel: string, cellText: string | undefined): string {
   if (message === 'phoneOrEmailRequired') return 'Give a phone number or an email address.';
   if (cellText === undefined) return `${fieldLabel} has no value.`;

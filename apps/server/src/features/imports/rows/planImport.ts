@@ -21,7 +21,7 @@ interface ParsedRows<Row> {
   errorLists: ImportError[][];
 }
 
-/** Works out what importing `dataRows` would change, and writes nothing. */
+/** Computes what importing `dataRows` would change, and writes nothing. */
 export async function planImport<Row, Stored extends Row>(
   importer: Importer<Row, Stored>,
   reader: RowReader,

@@ -11,7 +11,7 @@ const EMPTY_CELL = /^(?:\p{Pd}*|#?n\/a|n\.?a\.?|nil|null|none)$/iu;
 /** Examples: "#REF!", "#DIV/0!", "####", and LibreOffice's "Err:502". */
 const FORMULA_ERROR = /^(?:#[A-Z/0]+[!?]|##+|Err:\d{3})$/;
 /** Saving in a legacy encoding replaces each Telugu letter with "?". A wrong conversion leaves U+FFFD. */
-const LOST_LETTERS = /(?:^|\s)\?{3}|\ufffd/;
+const ENCODING_ERROR = /(?:^|\s)\?{3}|\ufffd/;
 
 export interface RowReader {
   parseRow: <Row>(schema: z.ZodType<Row>, row: SheetRow) => { value: Row } | { errors: ImportError[] };
@@ -57,18 +57,18 @@ export function createRowReader(dataset: ImportDataset, { columns, mapping }: Ma
       Object.assign(texts, { lat: String(position.lat), lng: String(position.lng) });
     }
     const result = schema.safeParse(texts);
-    const problems = [...findDamagedCells(texts), ...getFieldProblems(result.error)];
+    const problems = [...findCorruptCells(texts), ...getFieldProblems(result.error)];
     return result.success && problems.length === 0 ? { value: result.data } : { errors: createErrors(row, problems) };
   }
 
   return { parseRow, createErrors };
 }
 
-function findDamagedCells(texts: Record<string, string>): FieldProblem[] {
+function findCorruptCells(texts: Record<string, string>): FieldProblem[] {
   return Object.entries(texts).flatMap(([fieldName, text]) => {
     if (FORMULA_ERROR.test(text))
       return { fieldName, message: 'is a spreadsheet error. Correct the formula, or type the value.' };
-    if (LOST_LETTERS.test(text))
+    if (ENCODING_ERROR.test(text))
       return {
         fieldName,
         message: 'lost letters when the file was saved. Save the original as “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
