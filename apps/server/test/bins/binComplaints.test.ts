@@ -43,10 +43,10 @@ test("forwards the bin's ID to the grievance system", async ({ testServer }) => 
   expect(registerGrievance.mock.lastCall[0]).toMatchObject({ binId: BIN.id });
 });
 
-test('takes the ward from the bin', async ({ testServer }) => {
+test('takes the ward from the bin, and the locality from that ward', async ({ testServer }) => {
   const { citizen } = await createBin(testServer);
 
-  expect(await reportBin(citizen)).toMatchObject({ wardNo: 17, address: 'MVP Colony, Ward 17' });
+  expect(await reportBin(citizen)).toMatchObject({ wardNo: 17, address: 'Adarsh Nagar, Ward 17' });
 });
 
 test.for([

@@ -32,6 +32,21 @@ export const selectNearbyAreas = prepareQuery((database, position: Placeholders<
     .limit(sql.lit(NEARBY_AREA_COUNT)),
 );
 
+/** Falls back to the areas of other wards if `wardNo` has none. */
+export function findNearestWardArea(
+  database: Database,
+  position: Coordinates,
+  wardNo: number,
+): Promise<AreaRow | undefined> {
+  return database
+    .selectFrom('areas')
+    .selectAll()
+    .orderBy((eb) => eb('wardNo', '=', wardNo), 'desc')
+    .orderBy(buildSquaredDistance(position))
+    .limit(1)
+    .executeTakeFirst();
+}
+
 /** Returns the wards that have an area or a boundary. */
 export async function selectWardNos(database: Database): Promise<number[]> {
   const query = database

@@ -2,7 +2,7 @@ import { type Coordinates, type CreateComplaintRequest, getDistanceM } from '@ci
 import type { Database } from '../../database/connection';
 import { createInputError } from '../../http/RequestError';
 import { getBinByCode } from '../bins/queries';
-import { buildAddress, findAddress } from '../city/geocoding';
+import { buildAddress, findAddress, findAddressInWard } from '../city/geocoding';
 import { findArea } from '../city/queries';
 import type { ComplaintRow } from './tables';
 
@@ -28,7 +28,7 @@ export async function buildKindColumns(
       const bin = await getBinByCode(database, request.qrPayload);
       const reportedPosition = { lat: request.lat ?? bin.lat, lng: request.lng ?? bin.lng };
       const { lat, lng } = getDistanceM(reportedPosition, bin) <= MAX_BIN_DISTANCE_M ? reportedPosition : bin;
-      return { lat, lng, binId: bin.id, wardNo: bin.wardNo, ...(await findAddress(database, bin, bin.wardNo)) };
+      return { lat, lng, binId: bin.id, wardNo: bin.wardNo, ...(await findAddressInWard(database, bin, bin.wardNo)) };
     }
   }
 }

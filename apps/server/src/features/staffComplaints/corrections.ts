@@ -4,15 +4,14 @@ import {
   getDueAt,
   isCorrectableKind,
   isOverdue,
-  sortByDistance,
   type User,
 } from '@civic/contract';
 import type { Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { createInputError, RequestError } from '../../http/RequestError';
-import { buildAddress } from '../city/geocoding';
-import { findCategory, selectAreas, selectWardNos } from '../city/queries';
+import { findAddressInWard } from '../city/geocoding';
+import { findCategory, selectWardNos } from '../city/queries';
 import { withdrawOverdueEscalation } from '../complaints/escalation';
 import { lockComplaintRow } from '../complaints/queries';
 import type { ComplaintRow, ComplaintTables } from '../complaints/tables';
@@ -59,17 +58,15 @@ export async function applyCorrection(
   });
 }
 
-/** The locality becomes that of the ward's nearest area, or of the nearest of all if the ward has only a boundary. */
 async function planWardCorrection(
   database: Database,
   complaint: ComplaintRow,
   wardNo: number,
 ): Promise<PlannedCorrection> {
-  const areas = sortByDistance(await selectAreas(database), complaint);
-  const nearestArea = areas.find((area) => area.wardNo === wardNo) ?? areas[0];
+  const columns = await findAddressInWard(database, complaint, wardNo);
   const isKnownWard = (await selectWardNos(database)).includes(wardNo);
-  if (!nearestArea || !isKnownWard) throw createInputError({ wardNo: 'unknownArea' });
-  const columns = buildAddress({ ...nearestArea, wardNo });
+  if (!columns || !isKnownWard) throw createInputError({ wardNo: 'unknownArea' });
+
   return { field: 'wardNo', fromValue: complaint.address, toValue: columns.address, columns };
 }
 
