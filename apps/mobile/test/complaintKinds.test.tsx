@@ -143,6 +143,12 @@ describe('sanitation', () => {
     await pressButton('Submit complaint');
   }
 
+  test('says that neighbours see the photos', async () => {
+    await openSanitationForm();
+
+    expect(screen.getByText(/^Neighbours see your photos/)).toBeOnTheScreen();
+  });
+
   test('acceptance check 8, Sanitation photo: Submit is disabled without a photo', async () => {
     await openSanitationForm();
 

@@ -51,6 +51,19 @@ describe('a portal user without a mobile number and an area', () => {
     expect(device.systemActions).toEqual(['openUrl tel:112']);
   });
 
+  test('is led from the sanitation feed to the choice of an area', async () => {
+    await renderSignedInApp(await signInUser(createPortalUsername()));
+    await pressButton('Not now');
+    await pressButton('Sanitation');
+
+    await pressButton('Choose your area');
+    await fillField('Mobile number', '98480 22338');
+    await chooseArea();
+    await pressButton('Save');
+
+    expect(await screen.findByText('Sanitation in MVP Colony')).toBeOnTheScreen();
+  });
+
   test('can skip to Home', async () => {
     await renderSignedInApp(await signInUser(createPortalUsername()));
 

@@ -201,6 +201,23 @@ describe('summary', () => {
     expect(await screen.findByRole('button', { name: /1234567890/ })).toHaveTextContent(/₹4,210.*Not refreshed/);
   });
 
+  test('shows a credit as an advance payment with nothing due', async () => {
+    const device = overrideFirstAccount(createFakeDevice(), ({ bill }) => ({ bill: { ...bill, outstanding: -500 } }));
+
+    await renderSignedInApp(await createTaxpayer(PROPERTY), { device, path: '/tax-summary' });
+
+    expect(await screen.findByRole('button', { name: /1234567890/ })).toHaveTextContent(/₹0₹500 paid in advance/);
+  });
+
+  test("shows a bill's due date and fetch time", async () => {
+    const dueDate = '2099-03-31';
+    const device = overrideFirstAccount(createFakeDevice(), ({ bill }) => ({ bill: { ...bill, dueDate } }));
+
+    await renderSignedInApp(await createTaxpayer(PROPERTY), { device, path: '/tax-summary' });
+
+    expect(await screen.findByRole('button', { name: /1234567890/ })).toHaveTextContent(/31 Mar 2099.*just now/);
+  });
+
   test('says that the total lacks a bill', async () => {
     const device = overrideFirstAccount(createFakeDevice(), () => ({ billStatus: 'notFound', bill: null }));
 

@@ -41,6 +41,19 @@ describe('Air quality', () => {
     expect(screen.getByText(/^600 m away · Read at/)).toBeOnTheScreen();
   });
 
+  test('shows the advice and the pollutants, and marks a missing one', async () => {
+    const { reading } = await getAirQuality(citizen.connection, FAKE_POSITION);
+    const device = createFakeDevice();
+    const sensor = { ...reading, aqi: 210, pm25: 97, pm10: null, no2: 20, so2: 8, co: 1, o3: 30 };
+    replaceResponse(device, 'GET /air-quality/sensors', { items: [sensor], nextCursor: null });
+
+    await renderSignedInApp(citizen, { device, path: '/air-quality' });
+
+    expect(await screen.findByText('Cut down long or hard activity outdoors.')).toBeOnTheScreen();
+    expect(screen.getByText(/^97\b/)).toBeOnTheScreen();
+    expect(screen.getByText('No reading')).toBeOnTheScreen();
+  });
+
   test('Home does not ask for the location permission', async () => {
     const device = await renderSignedInApp(citizen, { device: createDeviceWithUnaskedPermission() });
 

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { listServerComplaints } from '../support/api';
-import { DESCRIPTION, renderFilledForm, submitComplaint, TAPPED_POSITION } from '../support/issueForm';
+import { failRequest, injectFault } from '../support/fakeDevice';
+import {
+  createDeviceWithStreetMap,
+  DESCRIPTION,
+  renderFilledForm,
+  submitComplaint,
+  TAPPED_POSITION,
+} from '../support/issueForm';
 import { changeSettings, fillField, pressButton, pressControl, restartApp } from '../support/renderApp';
+import { setInForeground } from '../support/sosScreens';
 
 describe('a half-filled form', () => {
   test('is restored with its photo after a restart', async () => {
@@ -16,6 +24,18 @@ describe('a half-filled form', () => {
       description: DESCRIPTION,
       photoUrls: [expect.any(String)],
     });
+  });
+
+  test('keeps a pin that is its only input', async () => {
+    const { device } = await renderFilledForm(createDeviceWithStreetMap().device);
+    await fillField('What is wrong?', '');
+    await pressButton('Move pin');
+    await pressButton('Street map');
+    await pressButton('Use this spot');
+
+    restartApp(device, '/report-issue');
+
+    expect(await screen.findByText('Madhurawada, Ward 7')).toBeOnTheScreen();
   });
 
   test('warns that its position is far from the new fix', async () => {
@@ -46,6 +66,23 @@ describe('a half-filled form', () => {
 
     expect(await screen.findByLabelText('What is wrong?')).toHaveDisplayValue('');
   });
+});
+
+test.each([
+  ['Send now', () => pressButton('Send now')],
+  ['a return to the foreground', () => setInForeground(true)],
+])('%s sends a failed draft before its backoff ends', async (_triggerName, triggerRetry) => {
+  const { device } = await renderFilledForm();
+  const removeFault = injectFault(device, 'POST /complaints', failRequest);
+  await pressButton('Submit complaint');
+  await screen.findByRole('button', { name: 'Send now' });
+  removeFault();
+  device.requestLines.length = 0;
+
+  await triggerRetry();
+
+  expect(device.requestLines).toContain('POST /complaints');
+  expect(await screen.findByText(/^GR-/)).toBeOnTheScreen();
 });
 
 describe('offline', () => {

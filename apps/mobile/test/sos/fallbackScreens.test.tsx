@@ -49,6 +49,16 @@ describe('an unsent alert', () => {
     expect(await findHeading('Alert sent')).toBeOnTheScreen();
   });
 
+  test('ends with Stop trying and a confirmation', async () => {
+    await renderHome({ network: 'offline' });
+    await raiseDogBite('Alert not sent yet');
+
+    await pressButton('Stop trying');
+    await pressButton('Yes, cancel the alert');
+
+    expect(await findHeading('Stopped trying')).toBeOnTheScreen();
+  });
+
   test('keeps the screen on until it is sent', async () => {
     const { device } = await renderHome({ network: 'offline' });
     const releaseLock = jest.fn();

@@ -43,6 +43,6 @@ export function convertToFormValues({
 }
 
 /** Whether the values hold input that is worth restoring. */
-export function hasUserInput({ description, landmark, photoIds }: ComplaintFormValues): boolean {
-  return (description + landmark).trim() !== '' || photoIds.length > 0;
+export function hasUserInput({ description, landmark, photoIds, location }: ComplaintFormValues): boolean {
+  return (description + landmark).trim() !== '' || photoIds.length > 0 || location?.source === 'pin';
 }

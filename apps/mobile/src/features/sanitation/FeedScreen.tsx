@@ -38,7 +38,7 @@ export function FeedScreen(): ReactElement {
     { value: 'all' as const, label: t('complaints.filters.all') },
     ...complaintStatusSchema.options.map((value) => ({ value, label: t(`complaints.statuses.${value}`) })),
   ];
-  const emptyKey = filter === 'all' ? 'empty' : 'noMatch';
+  const emptyKey = getEmptyStateKey(areaId, filter);
 
   const title = area ? t('sanitation.feedTitle', { locality: getLocalityName(area, language) }) : t('home.sanitation');
   const footer = (
@@ -58,7 +58,15 @@ export function FeedScreen(): ReactElement {
         tiles={[getCategoryTile('streetNotSwept'), getCategoryTile('publicToiletDirty')]}
         title={t(`sanitation.${emptyKey}Title`)}
         message={t(`sanitation.${emptyKey}Message`)}
-      />
+      >
+        {areaId === null && (
+          <Button
+            variant="secondary"
+            label={t('sanitation.chooseArea')}
+            onPress={() => router.navigate('/edit-profile')}
+          />
+        )}
+      </EmptyState>
     </QueryPlaceholder>
   );
   return (
@@ -80,4 +88,9 @@ export function FeedScreen(): ReactElement {
       />
     </Screen>
   );
+}
+
+function getEmptyStateKey(areaId: string | null, filter: ComplaintStatus | 'all'): 'noArea' | 'empty' | 'noMatch' {
+  if (areaId === null) return 'noArea';
+  return filter === 'all' ? 'empty' : 'noMatch';
 }

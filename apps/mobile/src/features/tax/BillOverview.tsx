@@ -34,13 +34,15 @@ export function BillOverview({ account, freshness }: { account: TaxAccount; fres
     differenceInMinutes(now, bill.fetchedAt) === 0
       ? t('tax.updatedJustNow')
       : t('tax.updatedAt', { time: formatRecentTime(bill.fetchedAt) });
+  const paidLabel =
+    bill.outstanding < 0 ? t('tax.paidInAdvance', { amount: formatRupees(-bill.outstanding) }) : t('tax.allPaid');
   const isStale = freshness === 'stale';
 
   return (
     <Column gap="xs">
       <Row gap="xs" justify="space-between" canWrap>
-        <Text variant="title">{formatRupees(bill.outstanding)}</Text>
-        {paymentState === 'paid' && <Badge icon={CheckIcon} tone="success" label={t('tax.allPaid')} />}
+        <Text variant="title">{formatRupees(Math.max(0, bill.outstanding))}</Text>
+        {paymentState === 'paid' && <Badge icon={CheckIcon} tone="success" label={paidLabel} />}
         {paymentState === 'overdue' && <Badge icon={WarningIcon} tone="danger" label={t('tax.overdue')} />}
         {paymentState === 'due' && (
           <Badge icon={CalendarBlankIcon} tone="warning" label={date ? t('tax.dueOn', { date }) : t('tax.unpaid')} />
