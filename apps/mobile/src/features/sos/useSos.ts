@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import type { Account } from '../../session/account';
 import { useAccount, useSession } from '../../session/useSession';
+import { listAlerts, type SosState } from './delivery/AlertRepository';
 import { isActive, type LocalAlert } from './delivery/localAlert';
-import { listAlerts, type SosState } from './delivery/SosSender';
 
 /** Returns the signed-in citizen's account, or that of a citizen whose session has just been revoked. */
 export function useOptionalSosAccount(): Account | null {

@@ -7,10 +7,11 @@ import {
   updateSosPosition,
   type User,
 } from '@civic/contract/phone';
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { createStore, type StoreApi } from 'zustand';
+import { millisecondsInHour } from 'date-fns/constants';
+import { type StoreApi } from 'zustand';
 import type { LocationService } from '../../../device/location';
 import type { SystemService } from '../../../device/system';
+import { AlertRepository, listAlerts, type SosState } from './AlertRepository';
 import { type CancellationDependencies, CancellationQueue } from './CancellationQueue';
 import {
   convertToPosition,
@@ -21,50 +22,23 @@ import {
   isActive,
   isBeingSent,
   isBetterFix,
-  isReplacedBy,
   type LocalAlert,
-  localAlertSchema,
   mergeReceipt,
   needsBetterFix,
 } from './localAlert';
-import { logStorageFailure } from './logStorageFailure';
 import { SosLocator } from './SosLocator';
 
-const STORAGE_KEY = 'sos.alert';
 const SENT_POLL_INTERVAL_MS = 3_000;
 const ACKNOWLEDGED_POLL_INTERVAL_MS = 10_000;
-/** An older alert is not restored at launch. */
-const MAX_RESTORED_AGE_MS = millisecondsInDay;
 /** An app that is reopened later than this after the last retry does not open the composer by itself. */
 const MAX_AUTOMATIC_SMS_DELAY_MS = millisecondsInHour;
 
 /** The automatic SMS is delayed by at most this timeout for the final status request. */
 const FINAL_LOOKUP_TIMEOUT_MS = 2_000;
 
-/** A stored format: the selected alert, and the others inside it so that one write stores them all. */
-const storedAlertsSchema = localAlertSchema
-  .extend({ otherAlerts: localAlertSchema.array().default([]) })
-  .transform(({ otherAlerts, ...alert }) => [alert, ...otherAlerts]);
-
 interface SosSenderDependencies extends CancellationDependencies {
   location: LocationService;
   system: SystemService;
-}
-
-export interface SosState {
-  /** The selected alert, which the alert screen shows. */
-  alert: LocalAlert | null;
-  /** The most recently selected one is first. */
-  otherAlerts: LocalAlert[];
-  /** When `alert` is attempted again. */
-  nextAttemptAtMs: number;
-  /** Whether the latest status request of `alert` failed. */
-  isStatusStale: boolean;
-  isSessionRevoked: boolean;
-}
-
-export function listAlerts({ alert, otherAlerts }: SosState): LocalAlert[] {
-  return alert ? [alert, ...otherAlerts] : [];
 }
 
 /** Delivers one user's alerts and follows their status, whichever screen is open. No method rejects. */
@@ -72,21 +46,13 @@ export class SosSender {
   readonly store: StoreApi<SosState>;
   readonly locator: SosLocator;
   readonly cancellationQueue: CancellationQueue;
+  private readonly repository: AlertRepository;
   private readonly timersById = new Map<string, ReturnType<typeof setTimeout>>();
   private isStopped = false;
 
   constructor(private readonly dependencies: SosSenderDependencies) {
-    const storedAlerts = dependencies.userStorage.getValue(STORAGE_KEY, storedAlertsSchema) ?? [];
-    const [alert = null, ...otherAlerts] = storedAlerts.filter(
-      ({ retryWindowStartMs }) => this.getNowMs() - retryWindowStartMs < MAX_RESTORED_AGE_MS,
-    );
-    this.store = createStore<SosState>(() => ({
-      alert,
-      otherAlerts,
-      nextAttemptAtMs: 0,
-      isStatusStale: false,
-      isSessionRevoked: false,
-    }));
+    this.repository = new AlertRepository(dependencies.userStorage, this.getNowMs());
+    this.store = this.repository.store;
     this.cancellationQueue = new CancellationQueue(dependencies, (serverAlert) => {
       void this.saveReceipt(serverAlert);
       // A cancellation that came too late leaves the alert open.
@@ -103,13 +69,13 @@ export class SosSender {
     const state = this.store.getState();
     const previousAlert = listAlerts(state).find((alert) => alert.type === type && isBeingSent(alert));
     if (previousAlert) {
-      await this.saveAsSelected(previousAlert);
+      await this.repository.saveAsSelected(previousAlert);
       return this.sendAgain(previousAlert.id);
     }
 
     const { fix, isWaiting } = this.locator.store.getState();
     const delivery = isWaiting && !state.isSessionRevoked ? 'locating' : 'sending';
-    await this.saveAsSelected({
+    await this.repository.saveAsSelected({
       id: this.dependencies.system.createUuid(),
       type,
       name,
@@ -126,26 +92,29 @@ export class SosSender {
   }
 
   async selectAlert(id: string): Promise<void> {
-    const alert = this.findAlert(id);
-    if (!alert || this.isSelected(id)) return;
-    await this.saveAsSelected(alert);
+    const alert = this.repository.findAlert(id);
+    if (!alert || this.repository.isSelected(id)) return;
+    await this.repository.saveAsSelected(alert);
     await this.advanceAlert(id);
   }
 
   /** Starts a new retry window with the same `id`. */
   async sendAgain(id: string): Promise<void> {
-    await this.updateAlert(id, { delivery: 'sending', retryWindowStartMs: this.getNowMs() });
+    await this.repository.updateAlert(id, { delivery: 'sending', retryWindowStartMs: this.getNowMs() });
     await this.synchronize();
   }
 
   /** Ends the attempts and queues a cancellation, because even an unconfirmed alert may have arrived. */
   async cancelAlert(id: string): Promise<void> {
-    await Promise.all([this.cancellationQueue.addCancellation(id), this.updateAlert(id, { isCancelRequested: true })]);
+    await Promise.all([
+      this.cancellationQueue.addCancellation(id),
+      this.repository.updateAlert(id, { isCancelRequested: true }),
+    ]);
     await this.cancellationQueue.sendCancellations();
   }
 
   recordSmsOpened(id: string): Promise<void> {
-    return this.updateAlert(id, { automaticSms: 'opened' });
+    return this.repository.updateAlert(id, { automaticSms: 'opened' });
   }
 
   /** Does the next step now, without waiting for the timer or for a fix. Requests are idempotent and may overlap. */
@@ -169,18 +138,19 @@ export class SosSender {
   /** After this call the sender stores nothing and starts no request. */
   stop(): void {
     this.isStopped = true;
+    this.repository.close();
     for (const timer of this.timersById.values()) clearTimeout(timer);
     this.cancellationQueue.stop();
   }
 
   private async advanceAlert(id: string): Promise<void> {
     clearTimeout(this.timersById.get(id));
-    const alert = this.findAlert(id);
+    const alert = this.repository.findAlert(id);
     const { isSessionRevoked } = this.store.getState();
     if (this.isStopped || !alert || !isActive(alert)) return;
     if (needsBetterFix(alert, this.getNowMs())) void this.locator.requestFix();
 
-    if (isSessionRevoked) return this.updateAlert(alert.id, { delivery: 'notDelivered' });
+    if (isSessionRevoked) return this.repository.updateAlert(alert.id, { delivery: 'notDelivered' });
     if (!isBeingSent(alert)) return this.refreshStatus(alert);
     // The clock decides, not a count of attempts: timers stop while the app is in the background.
     return this.getNowMs() < getRetryDeadlineMs(alert) ? this.attemptDelivery(alert) : this.expireAlert(alert);
@@ -190,9 +160,9 @@ export class SosSender {
     const { id, type, fix, raisedAtMs } = alert;
     const nowMs = this.getNowMs();
     const nextAttemptAtMs = Math.min(nowMs + SOS_RETRY_INTERVAL_MS, getRetryDeadlineMs(alert));
-    if (this.isSelected(id)) this.store.setState({ nextAttemptAtMs });
+    if (this.repository.isSelected(id)) this.store.setState({ nextAttemptAtMs });
     this.scheduleStep(id, nextAttemptAtMs - nowMs);
-    if (alert.delivery === 'locating') await this.updateAlert(id, { delivery: 'sending' });
+    if (alert.delivery === 'locating') await this.repository.updateAlert(id, { delivery: 'sending' });
 
     const request = { id, type, position: fix && convertToPosition(fix, nowMs), ageMs: getAgeMs(raisedAtMs, nowMs) };
     // Every failure is retried, because a proxy or a captive portal can answer with any status.
@@ -200,14 +170,14 @@ export class SosSender {
     if (serverAlert) {
       await this.saveReceipt(serverAlert);
       this.schedulePoll(id);
-    } else if (this.findAlert(id)?.delivery === 'sending') {
-      await this.updateAlert(id, { delivery: 'retrying' });
+    } else if (this.repository.findAlert(id)?.delivery === 'sending') {
+      await this.repository.updateAlert(id, { delivery: 'retrying' });
     }
   }
 
   private async expireAlert(alert: LocalAlert): Promise<void> {
     const isRecent = this.getNowMs() < getRetryDeadlineMs(alert) + MAX_AUTOMATIC_SMS_DELAY_MS;
-    await this.updateAlert(alert.id, { delivery: 'notDelivered' });
+    await this.repository.updateAlert(alert.id, { delivery: 'notDelivered' });
 
     if (!isRecent) return this.refreshStatus(alert);
 
@@ -223,7 +193,7 @@ export class SosSender {
     const undeliveredAlerts = alerts.filter((alert) => getPhase(alert) === 'notDelivered');
     if (alerts.some(isBeingSent) || !undeliveredAlerts.some(({ id }) => id === expiredId)) return;
     const [alert] = undeliveredAlerts;
-    if (alert?.automaticSms === 'notDue') await this.saveAsSelected({ ...alert, automaticSms: 'due' });
+    if (alert?.automaticSms === 'notDue') await this.repository.saveAsSelected({ ...alert, automaticSms: 'due' });
   }
 
   /** For an undelivered alert this is only a look-up, which finds it if just the responses were lost. */
@@ -235,7 +205,7 @@ export class SosSender {
       : getSosAlert(connection, alert.id);
     const serverAlert = await request.catch(() => null);
     if (serverAlert) await this.saveReceipt(serverAlert);
-    else if (this.isSelected(alert.id)) this.store.setState({ isStatusStale: true });
+    else if (this.repository.isSelected(alert.id)) this.store.setState({ isStatusStale: true });
     this.schedulePoll(alert.id);
   }
 
@@ -243,12 +213,12 @@ export class SosSender {
     const { fix, isWaiting } = this.locator.store.getState();
     const isLocating = getPhase(alert) === 'locating';
     const hasNewFix = fix !== null && needsBetterFix(alert, this.getNowMs()) && isBetterFix(alert, fix);
-    if (hasNewFix) void this.updateAlert(alert.id, { fix });
+    if (hasNewFix) void this.repository.updateAlert(alert.id, { fix });
     if ((isLocating && !isWaiting) || (hasNewFix && alert.receipt)) void this.advanceAlert(alert.id);
   }
 
   private schedulePoll(id: string): void {
-    const status = this.findAlert(id)?.receipt?.status;
+    const status = this.repository.findAlert(id)?.receipt?.status;
     if (status === 'Sent') this.scheduleStep(id, SENT_POLL_INTERVAL_MS);
     if (status === 'Acknowledged') this.scheduleStep(id, ACKNOWLEDGED_POLL_INTERVAL_MS);
   }
@@ -264,39 +234,10 @@ export class SosSender {
   }
 
   private async saveReceipt(serverAlert: SosAlert): Promise<void> {
-    const alert = this.findAlert(serverAlert.id);
+    const alert = this.repository.findAlert(serverAlert.id);
     if (!alert) return;
-    if (this.isSelected(alert.id)) this.store.setState({ isStatusStale: false });
-    await this.updateAlert(alert.id, { receipt: mergeReceipt(alert.receipt, serverAlert, this.getNowMs()) });
-  }
-
-  /** Does nothing if another alert has replaced `id`. */
-  private async updateAlert(id: string, changes: Partial<LocalAlert>): Promise<void> {
-    if (!this.findAlert(id)) return;
-    const alerts = listAlerts(this.store.getState());
-    await this.saveAlerts(alerts.map((alert) => (alert.id === id ? { ...alert, ...changes } : alert)));
-  }
-
-  /** Drops the alerts that have ended, and those that `alert` replaces. */
-  private saveAsSelected(alert: LocalAlert): Promise<void> {
-    const alerts = listAlerts(this.store.getState());
-    if (!this.isSelected(alert.id)) this.store.setState({ isStatusStale: false });
-    return this.saveAlerts([alert, ...alerts.filter((other) => isActive(other) && !isReplacedBy(other, alert))]);
-  }
-
-  /** Changes the state synchronously, and resolves when storage has been written. */
-  private async saveAlerts([alert, ...otherAlerts]: LocalAlert[]): Promise<void> {
-    if (this.isStopped) return;
-    this.store.setState({ alert, otherAlerts });
-    await this.dependencies.userStorage.setValue(STORAGE_KEY, { ...alert, otherAlerts }).catch(logStorageFailure);
-  }
-
-  private findAlert(id: string): LocalAlert | undefined {
-    return listAlerts(this.store.getState()).find((alert) => alert.id === id);
-  }
-
-  private isSelected(id: string): boolean {
-    return this.store.getState().alert?.id === id;
+    if (this.repository.isSelected(alert.id)) this.store.setState({ isStatusStale: false });
+    await this.repository.updateAlert(alert.id, { receipt: mergeReceipt(alert.receipt, serverAlert, this.getNowMs()) });
   }
 
   private getNowMs(): number {
