@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { chooseArea, submitSignIn } from './support/accountForms';
-import { buildRegistration, createCitizen, guestConnection, signInUser } from './support/api';
+import { buildRegistration, createCitizen, signInUser, waitForResetCode } from './support/api';
 import { failRequest, injectFault } from './support/fakeDevice';
 import { fillField, pressButton, pressControl, renderApp, renderSignedInApp, restartApp } from './support/renderApp';
 
@@ -14,13 +14,6 @@ async function submitForgotPassword(email) {
   await fillField('Username or email', email);
   await pressButton('Forgot password?');
   await pressButton('Send code');
-}
-
-function waitForResetCode(email) {
-  return waitFor(async () => {
-    const { items } = await (await guestConnection.fetch(`${guestConnection.baseUrl}/dev/mail`)).json();
-    return /^\d{8}$/m.exec(items.find(({ to }) => to === email).text)[0];
-  });
 }
 
 async function submitReset(code) {

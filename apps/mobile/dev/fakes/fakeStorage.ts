@@ -1,6 +1,6 @@
 import type { Storage } from '../../src/device/storage';
 
-/** The fake phone's persistent memory: the browser's localStorage in the preview, a plain object in tests. */
+/** The fake phone's persistent storage: the browser's localStorage in the preview, a plain object in tests. */
 export type FakeDisk = Record<string, string>;
 
 export function listDiskKeys(disk: FakeDisk, prefix: string): string[] {

@@ -20,6 +20,6 @@ export interface LocationService extends PermissionService {
   getCurrentFix: (timeoutMs: number) => Promise<LocationFix | null>;
   /** Shows no dialog and starts no sensor. The fix can have any age. */
   getLastKnownFix: () => Promise<TimedLocationFix | null>;
-  /** Shows the system's way to turn the location switch on. */
+  /** Opens the system dialog or settings page that enables location services. */
   promptToEnable: () => Promise<void>;
 }

@@ -8,7 +8,7 @@ export interface PinMapProps {
   /** Read at mount. Change the component's `key` to move the map. */
   initialCenter: Coordinates;
   pin: Coordinates | null;
-  /** If absent, the map is a picture that ignores touches. */
+  /** If absent, the map is static and ignores touches. */
   onPinChange?: (pin: Coordinates) => void;
 }
 

@@ -1,7 +1,7 @@
 import type { PermissionService } from './permission';
 
 export interface PushHandlers {
-  /** A message arrived while the app was in front. */
+  /** A message arrived while the app was in the foreground. */
   onReceive: () => void;
   /** The user tapped a message. */
   onOpen: (data: unknown) => void;

@@ -57,17 +57,18 @@ export class DraftQueue {
 
   /** Stores a new draft, or replaces the content of a paused one, and starts sending. Rejects if storing fails. */
   async submitDraft({ id, payload, photoIds }: Submission): Promise<void> {
-    const previous = this.findDraft(id);
+    const previousDraft = this.findDraft(id);
     await this.saveDraft({
       version: DRAFT_FORMAT_VERSION,
       id,
-      sequenceNo: previous?.sequenceNo ?? ++this.lastSequenceNo,
-      createdAt: previous?.createdAt ?? this.dependencies.clock.now().toISOString(),
+      sequenceNo: previousDraft?.sequenceNo ?? ++this.lastSequenceNo,
+      createdAt: previousDraft?.createdAt ?? this.dependencies.clock.now().toISOString(),
       payload,
       photos: photoIds.map(
-        (photoId) => previous?.photos.find((photo) => photo.id === photoId) ?? { id: photoId, isUploaded: false },
+        (photoId) => previousDraft?.photos.find((photo) => photo.id === photoId) ?? { id: photoId, isUploaded: false },
       ),
-      attemptState: previous && previous.attemptState !== 'unattempted' ? 'editedAfterAttempt' : 'unattempted',
+      attemptState:
+        previousDraft && previousDraft.attemptState !== 'unattempted' ? 'editedAfterAttempt' : 'unattempted',
       refusal: null,
     });
     this.resumeDraft(id);
@@ -124,7 +125,9 @@ export class DraftQueue {
 
   /** Sends the unrefused drafts that have `orderingKey` in order, until one stays unsent. */
   private async sendNextDraft(orderingKey: string): Promise<void> {
-    const draft = this.store.getState().drafts.find((next) => !next.refusal && getOrderingKey(next) === orderingKey);
+    const draft = this.store
+      .getState()
+      .drafts.find((candidate) => !candidate.refusal && getOrderingKey(candidate) === orderingKey);
     if (!draft || this.isStopped || this.pausedIds.has(draft.id)) return;
     const runningDelivery = this.deliveriesById.get(draft.id);
     if (runningDelivery) return runningDelivery.completion;

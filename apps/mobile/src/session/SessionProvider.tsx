@@ -59,7 +59,7 @@ function AccountSynchronizer(): null {
     queryFn: () => getCurrentUser(connection),
     gcTime: 0,
   });
-  // An unchanged user keeps its identity, but that response also proves that the account still exists.
+  // `dataUpdatedAt` reruns this for an unchanged `user`, because any response proves that the account still exists.
   useEffect(() => {
     if (user) void updateUser(user);
   }, [user, dataUpdatedAt, updateUser]);

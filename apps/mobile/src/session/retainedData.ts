@@ -3,7 +3,7 @@ import { deleteAccountData } from './account';
 import { listUserKeys, openUserStorage } from './userStorage';
 
 // A revoked session leaves its user's data for the next sign-in. The server answers a deleted account like a revoked
-// session, so only the person who holds the phone can know that no sign-in will follow.
+// session, so the app cannot tell them apart and leaves the deletion to the user.
 
 /** The other keys are flags, such as a dismissed offer. */
 const PERSONAL_KEY_PATTERN = /^(draft\.|form\.|sos\.alert$)/;

@@ -16,7 +16,7 @@ import { copyCityQueries, openQueryCache, type QueryCache } from './queryCache';
 import { enqueueSignOut } from './signOutQueue';
 import { deleteSession, loadSession, saveSession, saveUser } from './storedSession';
 
-/** Set while the server may have deleted the account without the phone knowing. */
+/** Set while the result of a deletion request is unknown. */
 const DELETION_PENDING_KEY = 'isDeletionPending';
 
 /** Replaced as a whole at each sign-in and sign-out, so that a late response cannot reach the next user. */

@@ -3,10 +3,10 @@ import * as z from 'zod';
 import type { DeviceServices } from '../device/deviceServices';
 import { parseStoredJson } from './storedJson';
 
-// The server sends push messages to a session until it learns of the sign-out, so an offline sign-out is retried.
+// The server sends push messages to a session until it receives the sign-out, so an offline sign-out is retried.
 
 const TOKENS_KEY = 'session.signedOutTokens';
-/** Keeps the value below the 2 KB that secure storage holds. */
+/** Keeps the value below the 2 kB that secure storage holds. */
 const MAX_TOKEN_COUNT = 20;
 
 export async function enqueueSignOut(deviceServices: DeviceServices, token: string): Promise<void> {

@@ -3,7 +3,7 @@ import { type InfiniteData, type QueryKey, useInfiniteQuery, type UseInfiniteQue
 import { useIsFocused } from 'expo-router';
 import { useConnection } from './useSession';
 
-/** A cursor-paged list as one array. If stale, it is refetched when its screen comes back into view. */
+/** A cursor-paged list as one array. If stale, it is refetched when its screen regains focus. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (connection: Connection, cursor: string | undefined) => Promise<Page<Item>>,

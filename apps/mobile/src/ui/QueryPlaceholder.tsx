@@ -18,7 +18,6 @@ interface QueryPlaceholderProps {
   children?: ReactNode;
 }
 
-/** Shows the first load and its failure. */
 export function QueryPlaceholder({
   query,
   errorTitle,

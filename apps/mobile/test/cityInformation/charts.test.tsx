@@ -59,7 +59,7 @@ test('a missing value breaks the line', () => {
   expect(screen.UNSAFE_getAllByType(Path).at(-1).props.d.match(/M/g)).toHaveLength(2);
 });
 
-test('a touch shows the value under the finger', () => {
+test('a touch selects the point at its x coordinate', () => {
   renderChart(SeriesChart, [10, 20, 30], BarPlot);
 
   fireEvent(screen.getByRole('slider'), 'responderGrant', { nativeEvent: { locationX: 150 } });

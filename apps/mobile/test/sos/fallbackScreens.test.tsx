@@ -71,7 +71,7 @@ describe('an unsent alert', () => {
     await waitFor(() => expect(releaseLock).toHaveBeenCalledTimes(1));
   });
 
-  test('does not blame the phone’s internet if the server is down', async () => {
+  test('reports an unreachable server if the phone is online', async () => {
     const { device } = await renderHome();
     injectFault(device, RAISE_LINE, failRequest);
 
@@ -169,7 +169,7 @@ describe('a revoked session', () => {
     ]);
   });
 
-  test('leads on to signing in', async () => {
+  test('opens Welcome from Back to the app', async () => {
     await renderRevokedAlert();
 
     await pressButton('Back to the app');

@@ -19,7 +19,7 @@ test('waits for GPS until 10 s after the start of the hold', async () => {
   expect(countAttempts()).toBe(1);
 });
 
-test('sends as soon as the fresh fix arrives, in place of the last known one', async () => {
+test('sends as soon as the fresh fix arrives, instead of the last known one', async () => {
   const { device, startHold, chooseType, listServerAlerts } = await startSender({ lastKnownFix: 'old' });
   const resolveFix = suspendGps(device);
   startHold();
@@ -60,9 +60,9 @@ test('updates a sent alert with a fix that arrives later', async () => {
 });
 
 test.each([
-  ['a more accurate fix', 8, 17.8],
-  ['no less accurate fix', 900, FAKE_POSITION.lat],
-])('replaces a fix within 350 m with %s', async (_description, accuracyM, expectedLat) => {
+  ['accepts a more accurate fix', 8, 17.8],
+  ['ignores a less accurate fix', 900, FAKE_POSITION.lat],
+])('%s after one with an accuracy of 350 m', async (_description, accuracyM, expectedLat) => {
   const { device, raiseAlert, advanceClock, getSender, getAlert } = await startSender({ location: 'inaccurate' });
   await raiseAlert();
   device.services.location.getCurrentFix = async () => ({ lat: 17.8, lng: 83.36, accuracyM });
@@ -95,7 +95,7 @@ test('delivers a fix that only a repeated attempt had', async () => {
   await waitFor(async () => expect(await testContext.listServerAlerts()).toMatchObject([FAKE_POSITION]));
 });
 
-test('does not move an alert when the button is touched later in another place', async () => {
+test('does not move an alert when the button is pressed later at another position', async () => {
   const { device, raiseAlert, advanceClock, startHold, getSender, listServerAlerts } = await startSender();
   await raiseAlert();
   advanceClock(600_000);

@@ -32,7 +32,7 @@ test('acceptance check 10, SOS: a long press and Dog bite create a Sent alert wi
 });
 
 describe('the button', () => {
-  test('explains itself, and opens nothing, if it is released before 2 s', async () => {
+  test('shows the hint, and not the picker, if it is released before 2 s', async () => {
     await renderHome();
     jest.useFakeTimers();
 
@@ -46,7 +46,7 @@ describe('the button', () => {
     expect(screen.queryByText('What is the emergency?')).not.toBeOnTheScreen();
   });
 
-  test('starts the GPS request when the finger goes down', async () => {
+  test('starts the GPS request at press-in', async () => {
     const { device } = await renderHome();
     const getCurrentFix = jest.spyOn(device.services.location, 'getCurrentFix');
 
@@ -182,7 +182,7 @@ describe('a sent alert', () => {
     expect(screen.getByText(/alert ID has not come from the command centre yet/)).toBeOnTheScreen();
   });
 
-  test('labels its status as old while it cannot be refreshed', async () => {
+  test('labels its status as stale while it cannot be refreshed', async () => {
     const { device } = await renderHome();
     await raiseDogBite('Alert sent');
 

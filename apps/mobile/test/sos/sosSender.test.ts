@@ -111,7 +111,7 @@ describe('retrying', () => {
     expect(await testContext.listServerAlerts()).toEqual([]);
   });
 
-  test('finds out after the 5 minutes that only the responses were lost', async () => {
+  test('detects after the 5 minutes that only the responses were lost', async () => {
     const testContext = await startSender();
     await raiseWithLostResponse(testContext);
 

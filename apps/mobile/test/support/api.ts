@@ -53,7 +53,7 @@ export async function createOfficer() {
 }
 
 /** Returns the code in the latest mail to `email`. */
-function waitForResetCode(email) {
+export function waitForResetCode(email) {
   return waitFor(async () => {
     const { items } = await (await guestConnection.fetch(`${guestConnection.baseUrl}/dev/mail`)).json();
     return /^\d{8}$/m.exec(items.find(({ to }) => to === email).text)[0];

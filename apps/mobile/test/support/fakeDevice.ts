@@ -50,11 +50,11 @@ export async function dropResponse(sendRequest) {
   failRequest();
 }
 
-/** Applies `fault(sendRequest)` to the requests that match `faultyLine`. Returns a function that removes the fault. */
-export function injectFault(device, faultyLine, fault) {
+/** Applies `fault(sendRequest)` to each `targetRequestLine` request. Returns a function that removes the fault. */
+export function injectFault(device, targetRequestLine, fault) {
   const { interceptRequest } = device;
   device.interceptRequest = (line, sendRequest) =>
-    line === faultyLine ? fault(sendRequest) : interceptRequest(line, sendRequest);
+    line === targetRequestLine ? fault(sendRequest) : interceptRequest(line, sendRequest);
   return () => {
     device.interceptRequest = interceptRequest;
   };

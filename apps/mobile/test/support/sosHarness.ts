@@ -36,7 +36,7 @@ export async function startSender(settings = {}) {
   return testContext;
 }
 
-/** The server has the alert, and the phone does not know. */
+/** Afterwards the server has the alert, and the phone's `receipt` is null. */
 export async function raiseWithLostResponse(testContext) {
   const removeFault = injectFault(testContext.device, RAISE_LINE, dropResponse);
   await testContext.raiseAlert();

@@ -29,7 +29,7 @@ function Scanner({ isTorchOn, onScan, onError }: ScannerProps): ReactElement {
   );
 }
 
-/** An in-app camera: a low-memory phone may kill this process while the system camera app is in front. */
+/** An in-app camera: a low-memory phone may kill this process while the system camera is in the foreground. */
 function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({

@@ -12,7 +12,7 @@ export function createNativePush(): PushService | null {
   if (isRunningInExpoGo() || !extra?.eas || (Platform.OS === 'android' && !extra.hasGoogleServicesFile)) return null;
   let unregistration: Promise<unknown> | undefined;
 
-  // Without a handler, a message that arrives while the app is in front is not displayed.
+  // Without a handler, a message that arrives while the app is in the foreground is not displayed.
   Notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),

@@ -35,7 +35,7 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
     defaultValues: { code: '', newPassword: '', repeatedPassword: '' },
     async sendRequest({ code, newPassword }) {
       await resetPassword(connection, { email, code, newPassword });
-      // The code is used up, so if this sign-in fails the user retries on Sign in, not with this form.
+      // The code is single-use, so if this sign-in fails the user retries on Sign in, not with this form.
       const session = await signIn(connection, { identifier: email, password: newPassword }).catch(() => undefined);
       if (session) await startSession(session);
       else router.dismissTo('/sign-in');

@@ -15,7 +15,7 @@ interface AccountFormOptions<Values> {
   sendRequest: (values: Values) => Promise<void>;
   /** Not called if the user has left the screen, so it can navigate. */
   onSuccess?: (values: Values) => void;
-  /** Words a failure that belongs to no field. */
+  /** Translates an error that belongs to no field. */
   translateFailure?: typeof translateError;
 }
 

@@ -15,7 +15,7 @@ import { useAddressLabel } from '../city/cityLabels';
 import { useLocationField } from '../location/useLocationField';
 import { PinMap } from '../map/PinMap';
 
-/** Takes the place of a LocationField: it records a GPS fix if one comes, and the bin's position is used otherwise. */
+/** Also binds the form's `location` field to the GPS fix. Without a fix, the server uses the bin's position. */
 export function BinCard({ bin, isChecking }: { bin: BinLookup | undefined; isChecking: boolean }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();

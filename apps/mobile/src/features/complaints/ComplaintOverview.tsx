@@ -21,7 +21,6 @@ interface ComplaintOverviewProps {
   children: ReactNode;
 }
 
-/** The title, status, photos, description, due time and followers. */
 export function ComplaintOverview({
   complaint,
   events = [],
@@ -37,7 +36,7 @@ export function ComplaintOverview({
     ? t('bins.name', { binId: complaint.binId })
     : t(`complaints.kinds.${complaint.kind}`);
   const hasDescription = complaint.description !== '';
-  const hasFacts = dueText !== null || followerCount > 0;
+  const hasDetailRows = dueText !== null || followerCount > 0;
   // After a reopen, the earlier resolution's photo no longer shows a result.
   const resolution =
     complaint.resolvedAt === null ? undefined : events.findLast(({ toStatus }) => toStatus === 'Resolved');
@@ -54,7 +53,7 @@ export function ComplaintOverview({
       </Column>
       <ComplaintPhotos photoUrls={complaint.photoUrls} resolutionPhotoUrl={resolution?.photoUrl ?? null} />
       {children}
-      {(hasDescription || hasFacts) && (
+      {(hasDescription || hasDetailRows) && (
         <Card>
           {hasDescription && (
             <Column gap="xs">
@@ -66,7 +65,7 @@ export function ComplaintOverview({
               </Text>
             </Column>
           )}
-          {hasDescription && hasFacts && <Divider />}
+          {hasDescription && hasDetailRows && <Divider />}
           {dueText && <DetailRow icon={ClockIcon} {...dueText} />}
           {followerCount > 0 && (
             <DetailRow icon={UsersThreeIcon} text={t('following.followerCount', { count: followerCount })} />

@@ -25,7 +25,7 @@ import { showToast } from '../../ui/toast';
 import { cacheComplaint, getComplaintQueryKey } from './complaintCache';
 
 const PRESET_REASONS = ['noWork', 'partlyDone', 'nobodyCame', 'cameBack'] as const;
-/** Leaves room in the request's `reason` for the preset that precedes the details. */
+/** Reserves 100 characters of the request's `reason` for the preset that precedes the details. */
 const MAX_DETAILS_LENGTH = MAX_REMARK_LENGTH - 100;
 const formSchema = z.object({ details: createTextSchema(0, MAX_DETAILS_LENGTH) });
 

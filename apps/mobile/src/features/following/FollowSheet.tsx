@@ -34,7 +34,7 @@ export function FollowSheet({ complaint, complaintForm, onClose }: FollowSheetPr
   /** Not called if the sheet was closed during the request, so a form that the citizen returned to keeps its input. */
   function replaceForm(): void {
     onClose();
-    // At worst the form is restored at its next visit.
+    // If this fails, the stored values are restored when the form is next opened.
     complaintForm.discardStoredValues().catch(() => undefined);
     router.replace(`/followed/${complaint.id}`);
     showToast('success', t('following.started'));

@@ -13,7 +13,7 @@ import { StatusBadge } from '../complaints/StatusBadge';
 import { useDueText } from '../complaints/useDueText';
 import type { KnownComplaint } from './followingQueries';
 
-/** The facts that a citizen may know about the complaint of another. */
+/** Shows only the fields that a citizen may read of another user's complaint. */
 export function FollowedSummary({ complaint }: { complaint: KnownComplaint }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useTimeFormat();

@@ -9,7 +9,6 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SYMPTOM_ICONS } from './symptomIcons';
 
-/** Everything that the citizen entered in one update. */
 export function HealthDetails({ content }: { content: HealthUpdateContent | HealthUpdate }): ReactElement {
   const { t } = useTranslation();
   const { age, symptoms, otherSymptom, quarantineStart } = content;

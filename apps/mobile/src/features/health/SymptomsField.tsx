@@ -54,7 +54,7 @@ interface SymptomCheckboxProps {
 function SymptomCheckbox({ symptom, isChecked, onPress }: SymptomCheckboxProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const box = isChecked ? (
+  const checkboxIcon = isChecked ? (
     <CheckSquareIcon size={28} weight="fill" color={colors.primary} />
   ) : (
     <SquareIcon size={28} color={colors.inputBorder} />
@@ -72,7 +72,7 @@ function SymptomCheckbox({ symptom, isChecked, onPress }: SymptomCheckboxProps):
         tone={isChecked ? 'primary' : 'neutral'}
         size={36}
         title={t(`health.symptoms.${symptom}`)}
-        trailing={box}
+        trailing={checkboxIcon}
       />
     </Touchable>
   );

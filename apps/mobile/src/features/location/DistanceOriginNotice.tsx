@@ -7,7 +7,7 @@ import { Notice } from '../../ui/Notice';
 import { getLocalName } from '../city/cityLabels';
 import type { DistanceOrigin } from './useDistanceOrigin';
 
-/** While there is no fix, says where distances are measured from, and offers the way to get one. */
+/** While `origin.fix` is undefined, names the fallback position and offers `requestFix`. */
 export function DistanceOriginNotice({ origin }: { origin: DistanceOrigin }): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();

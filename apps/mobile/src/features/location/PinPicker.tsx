@@ -76,14 +76,14 @@ export function PinPicker({ initialLocation, currentLocation, onConfirm, onClose
   return (
     <FullScreenModal title={t('location.pickerTitle')} onClose={onClose}>
       <Screen header={<ScreenHeader title={t('location.pickerTitle')} onBack={onClose} />} footer={footer}>
-        <Row gap="sm" align="stretch" style={styles.tools}>
+        <Row gap="sm" align="stretch" style={styles.toolbar}>
           <Button
             isCompact
             variant="secondary"
             icon={MagnifyingGlassIcon}
             label={t('city.chooseArea')}
             onPress={() => setIsAreaPickerOpen(true)}
-            style={styles.tool}
+            style={styles.toolbarButton}
           />
           <Button
             isCompact
@@ -92,7 +92,7 @@ export function PinPicker({ initialLocation, currentLocation, onConfirm, onClose
             label={t('location.useMyLocation')}
             isBusy={fixRequest.isPending}
             onPress={() => fixRequest.mutate(undefined, { onSuccess: moveToFix })}
-            style={styles.tool}
+            style={styles.toolbarButton}
           />
         </Row>
         <Column isFlexible>
@@ -111,6 +111,6 @@ function PinSummary({ pin }: { pin: Coordinates }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tools: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  tool: { flex: 1 },
+  toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  toolbarButton: { flex: 1 },
 });

@@ -28,7 +28,7 @@ export function NearbyScreen(): ReactElement {
   const { filter, poisQuery, nearbyPois } = nearby;
   const isMapVisible = isMapEnabled && !poisQuery.isLoadingError;
 
-  function showListAlone(): void {
+  function handleStreetMapFailure(): void {
     setHasStreetMapFailed(true);
     setIsMapEnabled(false);
   }
@@ -60,7 +60,7 @@ export function NearbyScreen(): ReactElement {
               MarkerMap={map && isOnline && !hasStreetMapFailed ? map.MarkerMap : SchematicMarkerMap}
               nearby={nearby}
               insets={{ top: segmentsTop + MIN_TOUCH_TARGET, bottom: radius.sheet }}
-              onUnavailable={showListAlone}
+              onUnavailable={handleStreetMapFailure}
             />
           </View>
         )}

@@ -37,8 +37,11 @@ export function buildClusterIndex(pois: readonly Poi[]): ClusterIndex {
   );
 
   function listItems({ lat, lng, zoom }: MapCamera, radiusPoints: number): (Poi | PoiCluster)[] {
-    const radius = radiusPoints * getDegreesPerPoint(zoom);
-    const features = index.getClusters([lng - radius, lat - radius, lng + radius, lat + radius], Math.floor(zoom));
+    const radiusDegrees = radiusPoints * getDegreesPerPoint(zoom);
+    const features = index.getClusters(
+      [lng - radiusDegrees, lat - radiusDegrees, lng + radiusDegrees, lat + radiusDegrees],
+      Math.floor(zoom),
+    );
     return features.map(({ properties, geometry }) => {
       if ('poi' in properties) return properties.poi;
       const [clusterLng = lng, clusterLat = lat] = geometry.coordinates;

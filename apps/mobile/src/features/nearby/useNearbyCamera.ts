@@ -13,7 +13,7 @@ const MIN_OVERVIEW_RADIUS_M = 300;
 const OVERVIEW_RADIUS_FRACTION = 0.12;
 
 interface NearbyCamera {
-  /** Where the map was last told to go. */
+  /** The target of the latest `moveCamera` call. */
   camera: MapCamera;
   /** `camera`, or where the user has since moved the map. */
   visibleCamera: MapCamera;
@@ -22,7 +22,7 @@ interface NearbyCamera {
   showOverview: () => void;
 }
 
-/** Moves the map when the selection, the origin or the points change. Otherwise it stays where the user has put it. */
+/** Moves the map when the selection, the origin or the points change. Otherwise it keeps the user's pan and zoom. */
 export function useNearbyCamera(nearby: Nearby, clusterIndex: ClusterIndex): NearbyCamera {
   const { origin, selectedPoi } = nearby;
   const overviewCamera = getOverviewCamera(nearby, useWindowDimensions().height * OVERVIEW_RADIUS_FRACTION);
@@ -36,9 +36,9 @@ export function useNearbyCamera(nearby: Nearby, clusterIndex: ClusterIndex): Nea
   }
 
   const subject = selectedPoi?.id ?? origin.position;
-  const [applied, setApplied] = useState({ subject, clusterIndex });
-  if (subject !== applied.subject || clusterIndex !== applied.clusterIndex) {
-    setApplied({ subject, clusterIndex });
+  const [previousInputs, setPreviousInputs] = useState({ subject, clusterIndex });
+  if (subject !== previousInputs.subject || clusterIndex !== previousInputs.clusterIndex) {
+    setPreviousInputs({ subject, clusterIndex });
     moveCamera(selectedPoi ? clusterIndex.getPoiCamera(selectedPoi, visibleCamera.zoom) : overviewCamera);
   }
 

@@ -20,7 +20,7 @@ export function NotificationsScreen(): ReactElement {
   const { remedy } = usePushPermission();
   const query = useNotificationsQuery({ staleTime: 0 });
   const notifications = query.data ?? [];
-  const newIds = useMarkAsRead(notifications);
+  const highlightedIds = useMarkAsRead(notifications);
 
   const placeholder = (
     <QueryPlaceholder query={query} errorTitle={t('notifications.failed')}>
@@ -39,7 +39,10 @@ export function NotificationsScreen(): ReactElement {
         {remedy && <Notice tone="info" icon={BellIcon} message={t('notifications.pushOff')} action={remedy} />}
       </ListToolbar>
       <CardList
-        items={notifications.map((notification) => ({ ...notification, isRead: !newIds.includes(notification.id) }))}
+        items={notifications.map((notification) => ({
+          ...notification,
+          isRead: !highlightedIds.includes(notification.id),
+        }))}
         renderItem={(notification) => <NotificationCard notification={notification} />}
         placeholder={placeholder}
         onRefresh={query.refetch}

@@ -6,7 +6,7 @@ import { useAccount } from '../../session/useSession';
 import { OfferCard } from '../offers/OfferCard';
 import { usePushPermission } from './usePushPermission';
 
-/** For screens on which the user has just gained something to be notified of. A final refusal ends the offer. */
+/** For screens with a complaint or task that can cause notifications. Hidden if the permission is `blocked`. */
 export function PushOffer({ style }: { style?: ViewStyle }): ReactElement | null {
   const { t } = useTranslation();
   const { role } = useAccount().user;

@@ -27,7 +27,7 @@ export function useMarkAsRead(notifications: ComplaintNotification[]): string[] 
   const queryClient = useQueryClient();
   const [markedIds, setMarkedIds] = useState<string[]>([]);
   const unreadNotifications = notifications.filter(({ isRead }) => !isRead);
-  const newIds = [...markedIds, ...unreadNotifications.map(({ id }) => id)];
+  const highlightedIds = [...markedIds, ...unreadNotifications.map(({ id }) => id)];
 
   function patchCache(newest: ComplaintNotification): void {
     patchPagedItems<ComplaintNotification>(queryClient, NOTIFICATIONS_QUERY_KEY, (items) =>
@@ -39,7 +39,7 @@ export function useMarkAsRead(notifications: ComplaintNotification[]): string[] 
   const { mutate } = useMutation({
     mutationFn: (newest: ComplaintNotification) => markNotificationRead(connection, newest.id, { includesOlder: true }),
     onMutate(newest) {
-      setMarkedIds(newIds);
+      setMarkedIds(highlightedIds);
       patchCache(newest);
     },
     // A refetch that started before the request may have overwritten the first patch.
@@ -50,5 +50,5 @@ export function useMarkAsRead(notifications: ComplaintNotification[]): string[] 
   useEffect(() => {
     if (newestUnread) mutate(newestUnread);
   }, [newestUnread, mutate]);
-  return newIds;
+  return highlightedIds;
 }

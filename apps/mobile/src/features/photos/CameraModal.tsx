@@ -43,8 +43,8 @@ function PhotoCapture({ onCapture, onClose }: CameraModalProps): ReactElement {
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const capture = useMutation({ mutationFn: async () => viewfinderRef.current?.takePhoto() });
-  const isBusy = cameraState === 'starting' || capture.isPending;
+  const captureMutation = useMutation({ mutationFn: async () => viewfinderRef.current?.takePhoto() });
+  const isBusy = cameraState === 'starting' || captureMutation.isPending;
 
   function finishCapture(uri: string | undefined): void {
     if (uri) onCapture(uri);
@@ -55,7 +55,7 @@ function PhotoCapture({ onCapture, onClose }: CameraModalProps): ReactElement {
     <Touchable
       aria-label={t('camera.takePhoto')}
       disabled={isBusy || cameraState === 'failed'}
-      onPress={() => capture.mutate(undefined, { onSuccess: finishCapture })}
+      onPress={() => captureMutation.mutate(undefined, { onSuccess: finishCapture })}
       style={styles.shutterRing}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={colors.onMedia} /> : <View style={styles.shutterDisc} />}
@@ -74,7 +74,7 @@ function PhotoCapture({ onCapture, onClose }: CameraModalProps): ReactElement {
         onReady={() => setCameraState('ready')}
         onError={() => setCameraState('failed')}
       />
-      {(cameraState === 'failed' || capture.isError) && (
+      {(cameraState === 'failed' || captureMutation.isError) && (
         <View style={styles.error}>
           <Notice tone="danger" message={t('camera.failed')} />
         </View>

@@ -13,7 +13,7 @@ import { StateMessage } from '../../ui/StateMessage';
 interface CameraPermissionGateProps {
   /** The header of the screen that replaces `children`. */
   header: ReactNode;
-  /** A button for doing the job without the camera. */
+  /** A button for the fallback action, which needs no camera. */
   alternative: ReactNode;
   children: ReactElement;
 }

@@ -4,7 +4,6 @@ import { EmptyState } from '../../ui/EmptyState';
 import { QueryPlaceholder, type QueryStatus } from '../../ui/QueryPlaceholder';
 import { TAX_TILES } from './taxTiles';
 
-/** The first load, its failure, or the empty state. */
 export function AccountsPlaceholder({ query, skeleton }: { query: QueryStatus; skeleton?: ReactNode }): ReactElement {
   const { t } = useTranslation();
 

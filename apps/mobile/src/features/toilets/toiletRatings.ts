@@ -22,7 +22,7 @@ export function useToiletRatingsQuery(refreshOptions: RefreshOptions): UseQueryR
   });
 }
 
-/** Shows a toilet's new rating at once. The refetch replaces any older response on its way, and the stored copy. */
+/** Shows a toilet's new rating at once. The refetch replaces any in-flight response, and the stored copy. */
 export function cacheToiletRating(queryClient: QueryClient, { toiletId, ...rating }: ToiletRating): void {
   queryClient.setQueryData<RatingsByToiletId>(
     RATINGS_QUERY_KEY,

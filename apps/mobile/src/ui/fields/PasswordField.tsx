@@ -10,7 +10,7 @@ export function PasswordField(
 ): ReactElement {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
-  const toggle = (
+  const visibilityButton = (
     <IconButton
       icon={isVisible ? EyeSlashIcon : EyeIcon}
       label={t(isVisible ? 'common.hidePassword' : 'common.showPassword')}
@@ -18,6 +18,12 @@ export function PasswordField(
     />
   );
   return (
-    <TextField secureTextEntry={!isVisible} autoCapitalize="none" autoCorrect={false} trailing={toggle} {...props} />
+    <TextField
+      secureTextEntry={!isVisible}
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={visibilityButton}
+      {...props}
+    />
   );
 }

@@ -13,7 +13,7 @@ import type { UserStorage } from '../../../session/userStorage';
 import { logStorageFailure } from './logStorageFailure';
 
 const STORAGE_KEY = 'sos.cancellations';
-/** For this long, an attempt that is still in the network can reach the server after its cancellation. */
+/** For this long, an in-flight attempt can reach the server after its cancellation. */
 const MAX_TRANSIT_TIME_MS = 60_000;
 
 const cancellationSchema = z.object({ id: z.string(), requestedAtMs: z.number() });
@@ -61,11 +61,11 @@ export class CancellationQueue {
 
   private async sendCancellation({ id, requestedAtMs }: Cancellation): Promise<void> {
     const { connection, clock } = this.dependencies;
-    const canStillArrive = clock.now().getTime() - requestedAtMs < MAX_TRANSIT_TIME_MS;
+    const canBeInTransit = clock.now().getTime() - requestedAtMs < MAX_TRANSIT_TIME_MS;
     try {
       this.onResponse(await reportFalseAlarm(connection, id));
     } catch (error) {
-      if (canStillArrive || !hasErrorCode(error, 'notFound')) return;
+      if (canBeInTransit || !hasErrorCode(error, 'notFound')) return;
     }
     await this.saveCancellations(this.store.getState().cancellations.filter((cancellation) => cancellation.id !== id));
   }

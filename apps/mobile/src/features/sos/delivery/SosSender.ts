@@ -117,7 +117,7 @@ export class SosSender {
     return this.repository.updateAlert(id, { automaticSms: 'opened' });
   }
 
-  /** Does the next step now, without waiting for the timer or for a fix. Requests are idempotent and may overlap. */
+  /** Advances every alert now, without waiting for its timer or a fix. Requests are idempotent and may overlap. */
   async synchronize(): Promise<void> {
     const steps = listAlerts(this.store.getState()).map(({ id }) => this.advanceAlert(id));
     await Promise.all([...steps, this.cancellationQueue.sendCancellations()]);
@@ -187,7 +187,7 @@ export class SosSender {
     await this.markSmsDue(alert.id);
   }
 
-  /** The composer suspends the app, so it waits for the retries of every alert, and opens for one of them. */
+  /** The composer suspends the app, so `automaticSms` becomes `due` for one alert, and only if none is being sent. */
   private async markSmsDue(expiredId: string): Promise<void> {
     const alerts = listAlerts(this.store.getState());
     const undeliveredAlerts = alerts.filter((alert) => getPhase(alert) === 'notDelivered');

@@ -6,7 +6,7 @@ import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { useSosAccount } from '../useSos';
 
-/** Not a ConfirmSheet, whose way out is labelled "Cancel". */
+/** Not a ConfirmSheet, whose dismiss button is labelled "Cancel". */
 export function CancelSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { sosSender } = useSosAccount();

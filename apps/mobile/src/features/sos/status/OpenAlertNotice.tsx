@@ -12,7 +12,7 @@ interface OpenAlertNoticeProps {
   isCancelRequested: boolean;
 }
 
-/** Qualifies the status of a Sent or Acknowledged alert, if it is not the whole truth. */
+/** For a Sent or Acknowledged alert: reports a revoked session, a pending or late cancellation, or a stale status. */
 export function OpenAlertNotice({ receipt, isCancelRequested }: OpenAlertNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatRecentTime } = useTimeFormat();
