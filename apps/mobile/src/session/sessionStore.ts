@@ -102,6 +102,17 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
   }
 
   async function endSession(): Promise<void> {
+    try {
+      await deleteSessionData();
+    } catch (error) {
+      // The user may still be signed in, and a stopped sender would ignore an SOS.
+      store.getState().queryCache.stopPersisting();
+      store.setState(await openScope(await loadSession(deviceServices)));
+      throw error;
+    }
+  }
+
+  async function deleteSessionData(): Promise<void> {
     const { connection, account, revokedAccount } = store.getState();
     const endedAccount = account ?? revokedAccount;
     stopBackgroundWork();

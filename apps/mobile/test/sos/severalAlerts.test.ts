@@ -49,6 +49,28 @@ test('makes the SMS due for an undelivered alert after the selected one was stop
   expect(getAlert()).toMatchObject({ type: 'residentialFire', automaticSms: 'due' });
 });
 
+test('makes one SMS due when two alerts expire together', async () => {
+  const { advanceClock, getSender } = await raiseTwoAlertsOffline();
+
+  advanceClock(RETRY_WINDOW_MS);
+  await getSender().synchronize();
+
+  expect(getSender().store.getState()).toMatchObject({
+    alert: { type: 'medical', automaticSms: 'due' },
+    otherAlerts: [{ automaticSms: 'opened' }],
+  });
+});
+
+test('makes the SMS due for another alert if that of the selected one was opened', async () => {
+  const { advanceClock, getSender, getAlert } = await raiseTwoAlertsOffline();
+  await getSender().recordSmsOpened(getAlert().id);
+
+  advanceClock(RETRY_WINDOW_MS);
+  await getSender().synchronize();
+
+  expect(getAlert()).toMatchObject({ type: 'residentialFire', automaticSms: 'due' });
+});
+
 test('delays the SMS while another alert is being retried', async () => {
   const { raiseAlert, advanceClock, getSender, getAlert } = await startSender({ network: 'offline' });
   await raiseAlert('residentialFire');

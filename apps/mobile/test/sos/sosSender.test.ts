@@ -148,6 +148,16 @@ describe('retrying', () => {
     expect(await listServerAlerts()).toEqual([]);
   });
 
+  test('sends an alert after a sign-out has failed', async () => {
+    const { device, raiseAlert, getState, getPhase } = await startSender();
+    jest.spyOn(device.services.secureStorage, 'removeItem').mockRejectedValue(new Error('Storage unavailable'));
+    await expect(getState().endSession()).rejects.toThrow('Storage unavailable');
+
+    await raiseAlert();
+
+    expect(getPhase()).toBe('Sent');
+  });
+
   test('leaves no alert on the phone after sign-out', async () => {
     const { device, raiseAlert, getState } = await startSender({ network: 'offline' });
     await raiseAlert();

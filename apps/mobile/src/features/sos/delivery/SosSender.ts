@@ -192,8 +192,12 @@ export class SosSender {
     const alerts = listAlerts(this.store.getState());
     const undeliveredAlerts = alerts.filter((alert) => getPhase(alert) === 'notDelivered');
     if (alerts.some(isBeingSent) || !undeliveredAlerts.some(({ id }) => id === expiredId)) return;
-    const [alert] = undeliveredAlerts;
-    if (alert?.automaticSms === 'notDue') await this.repository.saveAsSelected({ ...alert, automaticSms: 'due' });
+    const [alert, ...otherAlerts] = undeliveredAlerts.filter(({ automaticSms }) => automaticSms === 'notDue');
+    if (!alert) return;
+    await Promise.all([
+      ...otherAlerts.map(({ id }) => this.recordSmsOpened(id)),
+      this.repository.saveAsSelected({ ...alert, automaticSms: 'due' }),
+    ]);
   }
 
   /** For an undelivered alert this is only a look-up, which finds it if just the responses were lost. */
