@@ -44,7 +44,8 @@ describe('Air quality', () => {
   test('shows the advice and the pollutants, and marks a missing one', async () => {
     const { reading } = await getAirQuality(citizen.connection, FAKE_POSITION);
     const device = createFakeDevice();
-    const sensor = { ...reading, aqi: 210, pm25: 97, pm10: null, no2: 20, so2: 8, co: 1, o3: 30 };
+    const pollutants = { pm25: 97, pm10: null, no2: 20, so2: 8, co: 1, o3: 30 };
+    const sensor = { ...reading, ...buildPoi('Park', 600), ...pollutants, sensorId: '1', aqi: 210 };
     replaceResponse(device, 'GET /air-quality/sensors', { items: [sensor], nextCursor: null });
 
     await renderSignedInApp(citizen, { device, path: '/air-quality' });

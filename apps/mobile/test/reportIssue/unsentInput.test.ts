@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listServerComplaints } from '../support/api';
 import { failRequest, injectFault } from '../support/fakeDevice';
 import {
@@ -81,7 +81,8 @@ test.each([
 
   await triggerRetry();
 
-  expect(device.requestLines).toContain('POST /complaints');
+  // The first backoff is 5 s.
+  await waitFor(() => expect(device.requestLines).toContain('POST /complaints'), { timeout: 3_000 });
   expect(await screen.findByText(/^GR-/)).toBeOnTheScreen();
 });
 

@@ -150,7 +150,9 @@ describe('retrying', () => {
 
   test('sends an alert after a sign-out has failed', async () => {
     const { device, raiseAlert, getState, getPhase } = await startSender();
-    jest.spyOn(device.services.secureStorage, 'removeItem').mockRejectedValue(new Error('Storage unavailable'));
+    for (const storage of [device.services.storage, device.services.secureStorage]) {
+      jest.spyOn(storage, 'removeItem').mockRejectedValue(new Error('Storage unavailable'));
+    }
     await expect(getState().endSession()).rejects.toThrow('Storage unavailable');
 
     await raiseAlert();

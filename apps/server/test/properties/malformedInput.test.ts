@@ -36,9 +36,9 @@ function mapValues(object, mapValue) {
 }
 
 /** A 429 would hide the route's answer, so it counts as a failure of the test. */
-function isExpectedResponse({ status, fieldNames }, [partName, mutatedFieldName]) {
+function isExpectedResponse({ status, errorCode, fieldNames }, [partName, mutatedFieldName]) {
   if (status >= 500 || status === 429) return false;
-  if (status !== 400 || partName === 'params') return true;
+  if (errorCode !== 'invalidInput' || partName === 'params') return true;
   return (
     fieldNames.length > 0 &&
     fieldNames.every((name) => name.startsWith(mutatedFieldName) || COMBINED_FIELD_NAMES.includes(name))

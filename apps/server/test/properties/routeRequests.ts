@@ -46,8 +46,8 @@ async function sendRequest(connection, route, { params, query, ...content }) {
   const response = await fetchRaw(connection, url, { method, redirect: 'manual', ...encodeBody(content) });
   const contentType = response.headers.get('Content-Type') ?? '';
   const text = contentType.includes('event-stream') ? await response.body.cancel() : await response.text();
-  const fields = contentType.includes('json') ? JSON.parse(text).error?.fields : undefined;
-  return { status: response.status, fieldNames: Object.keys(fields ?? {}) };
+  const error = contentType.includes('json') ? JSON.parse(text).error : undefined;
+  return { status: response.status, errorCode: error?.code, fieldNames: Object.keys(error?.fields ?? {}) };
 }
 
 function encodeBody({ json, form, multipart }) {

@@ -15,7 +15,7 @@ const englishStrings = {
 };
 
 /** The Telugu is model-written. */
-export const DELETION_STRINGS: Record<Language, typeof englishStrings> = {
+export const DELETION_STRINGS: Record<Language, Record<keyof typeof englishStrings, string>> = {
   en: englishStrings,
   te: {
     title: 'మీ ఖాతాను తొలగించండి',
