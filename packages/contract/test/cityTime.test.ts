@@ -26,3 +26,7 @@ test.each([
 test('formats month names in Telugu', () => {
   expect(formatCityDate('2027-01-05T08:40:00Z', now, 'te')).toBe('5 జన');
 });
+
+test('formats a Telugu date of another year without a comma', () => {
+  expect(formatCityDate('2026-12-22T08:40:00Z', now, 'te')).toBe('22 డిసెం 2026');
+});

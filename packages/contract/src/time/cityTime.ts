@@ -79,7 +79,8 @@ export function formatCityTime(instant: Instant, language: Language): string {
 /** Examples: "5 Jan" in the year of `now`, otherwise "21 Dec 2026". */
 export function formatCityDate(instant: Instant, now: Date, language: Language): string {
   const isCurrentYear = shiftToCityTime(instant).getUTCFullYear() === shiftToCityTime(now).getUTCFullYear();
-  return formatInstant(instant, isCurrentYear ? 'date' : 'dateWithYear', language);
+  // The Telugu pattern with a year has a comma, after the day in some ICU versions.
+  return formatInstant(instant, isCurrentYear ? 'date' : 'dateWithYear', language).replace(',', '');
 }
 
 /** Example: "5 Jan, 2:10 pm". */
