@@ -1,9 +1,11 @@
-import { deleteAccount, signOut } from '@civic/contract';
+import { deleteAccount, getCurrentUser, signOut } from '@civic/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { submitSignIn } from './support/accountForms';
-import { listServerComplaints, PASSWORD, signInUser } from './support/api';
+import { createCitizen, listServerComplaints, PASSWORD, signInUser } from './support/api';
+import { dropResponse, injectFault } from './support/fakeDevice';
 import { DESCRIPTION, renderFilledForm } from './support/issueForm';
 import { changeSettings, pressButton, restartApp } from './support/renderApp';
+import { startSessionHarness } from './support/sessionHarness';
 
 const NOTICE = /from an earlier sign-in/;
 
@@ -47,4 +49,20 @@ test("a revoked session's draft is sent after the next sign-in", async () => {
   await waitFor(async () =>
     expect(await listServerComplaints(otherSession)).toMatchObject([{ description: DESCRIPTION }]),
   );
+});
+
+test('retains nothing after a deletion whose response was lost during a profile refresh', async () => {
+  const citizen = await createCitizen();
+  const { device, getState } = await startSessionHarness(citizen);
+  injectFault(device, 'POST /auth/delete-account', async (sendRequest) => {
+    await getState().updateUser(citizen.user);
+    return dropResponse(sendRequest);
+  });
+  await getState().account.userStorage.setValue('form.issue', { description: DESCRIPTION });
+  await expect(getState().eraseAccount({ password: PASSWORD })).rejects.toThrow();
+
+  await expect(getCurrentUser(getState().connection)).rejects.toMatchObject({ code: 'invalidSession' });
+
+  await waitFor(() => expect(getState().account).toBeNull());
+  expect(JSON.stringify(device.disk)).not.toContain(DESCRIPTION);
 });

@@ -46,6 +46,7 @@ export interface SessionState extends SessionScope {
 export async function openSessionStore(deviceServices: DeviceServices): Promise<StoreApi<SessionState>> {
   const { network, storage, photos, push } = deviceServices;
   let activeToken: string | undefined;
+  let isDeletionInFlight = false;
 
   async function openScope(session: Session | null): Promise<SessionScope> {
     const token = session?.token;
@@ -98,7 +99,10 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
     const { account } = store.getState();
     if (activeToken === undefined || account?.user.uid !== user.uid) return;
     store.setState({ account: { ...account, user } });
-    await Promise.all([saveUser(deviceServices, user), account.userStorage.removeValue(DELETION_PENDING_KEY)]);
+    await Promise.all([
+      saveUser(deviceServices, user),
+      !isDeletionInFlight && account.userStorage.removeValue(DELETION_PENDING_KEY),
+    ]);
   }
 
   async function endSession(): Promise<void> {
@@ -127,13 +131,16 @@ export async function openSessionStore(deviceServices: DeviceServices): Promise<
 
   async function eraseAccount(request: DeleteAccountRequest): Promise<void> {
     const { connection, account } = store.getState();
-    await account?.userStorage.setValue(DELETION_PENDING_KEY, true);
+    isDeletionInFlight = true;
     try {
+      await account?.userStorage.setValue(DELETION_PENDING_KEY, true);
       await deleteAccount(connection, request);
     } catch (error) {
       const isRefused = !isTransientError(error) && !hasErrorCode(error, 'invalidSession');
       if (isRefused) await account?.userStorage.removeValue(DELETION_PENDING_KEY);
       throw error;
+    } finally {
+      isDeletionInFlight = false;
     }
     await endSession();
   }
