@@ -1,8 +1,15 @@
+import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
 /** Runs axe's default rules, or only `ruleIds`. Loading axe is costly, so a page loads it once. */
 export async function findViolations(page, ruleIds) {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  // Some colours have a transition even with reduced motion, and axe would measure an intermediate value.
+  await expect.poll(() => countTransitions(page)).toBe(0);
   const options = { resultTypes: ['violations'], ...(ruleIds && { runOnly: ruleIds }) };
   return page.evaluate(async (runOptions) => (await window.axe.run(runOptions)).violations, options);
+}
+
+function countTransitions(page) {
+  return page.evaluate(() => document.getAnimations().filter((animation) => animation instanceof CSSTransition).length);
 }

@@ -40,7 +40,8 @@ test.each([
   ['/report-sanitation', 'Mobile number'],
 ])('on %s, typing in "%s" renders neither the map nor the photos', async (path, label) => {
   const { PinMap, getUri } = await renderWithRenderSpies(await createCitizen(), path);
-  await screen.findByText('MVP Colony, Ward 18');
+  await screen.findByText('Accurate to 12 m');
+  await screen.findAllByText('MVP Colony, Ward 18');
   await addPhoto();
 
   expect(await countRendersWhileTyping(label, [PinMap, getUri])).toEqual([0, 0]);
