@@ -2,8 +2,8 @@ import type { FailureCause } from '@civic/contract';
 import { createTransport } from 'nodemailer';
 import * as z from 'zod';
 
-/** Applies to each step of the SMTP conversation. nodemailer's defaults would occupy a job worker for minutes. */
-const SMTP_TIMEOUT_MS = 10_000;
+/** Covers the DNS look-up, the connection, the greeting and TLS. */
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Plain text only, so no value in a message can become markup. */
 export interface MailMessage {
@@ -13,13 +13,17 @@ export interface MailMessage {
 }
 
 export interface Mailer {
-  /** Rejects unless the mail server accepts `message`. The error never quotes the message or its recipient. */
-  sendMail: (message: MailMessage) => Promise<void>;
+  /**
+   * Rejects unless the mail server accepts `message` before `signal` aborts.
+   * The error never quotes the message or its recipient.
+   */
+  sendMail: (message: MailMessage, signal: AbortSignal) => Promise<void>;
 }
 
 /** The keys are nodemailer's error codes. */
 const FAILURE_CAUSES: Partial<Record<string, FailureCause>> = {
   ETIMEDOUT: 'timeout',
+  EABORT: 'timeout',
   EDNS: 'unreachable',
   ECONNECTION: 'unreachable',
   ESOCKET: 'unreachable',
@@ -37,16 +41,13 @@ export function createSmtpMailer({ smtpUrl, senderAddress }: { smtpUrl: string; 
     url: smtpUrl,
     // nodemailer would otherwise send the password in plain text if the server does not offer STARTTLS.
     requireTLS: new URL(smtpUrl).password !== '',
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
   });
 
   return {
-    async sendMail({ to, subject, text }) {
+    async sendMail({ to, subject, text }, signal) {
       // nodemailer would parse a string recipient as a list of addresses.
-      const mail = { from: senderAddress, to: { name: '', address: to }, subject, text };
+      const mail = { from: senderAddress, to: { name: '', address: to }, subject, text, signal };
       await transport.sendMail(mail).catch((error: unknown) => {
         // The server's reply can quote the recipient, and a job's error is logged and stored.
         const { code, responseCode } = smtpErrorSchema.parse(error);

@@ -4,8 +4,10 @@ import type { Dependencies } from '../dependencies';
 import { JOBS } from './jobList';
 import { type BackgroundTask, repeatTask } from './repeatTask';
 
-/** Longer than any job without a schedule runs, and than the forwarding lease that such a job takes. */
-const LOCK_TIMEOUT_SECONDS = 45;
+/** Shorter than SHUTDOWN_TIMEOUT_MS, so that a job can store its result before the process ends. */
+export const JOB_TIMEOUT_MS = 20_000;
+/** Longer than JOB_TIMEOUT_MS, and than the forwarding lease that a job takes. */
+export const LOCK_TIMEOUT_SECONDS = 45;
 const CHECK_INTERVAL_MS = 5_000;
 
 /**

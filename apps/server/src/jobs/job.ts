@@ -15,7 +15,8 @@ export interface Job {
   runsAtStartup?: boolean;
   /** Urgent jobs have workers of their own, so they never wait for another kind of job to finish. */
   isUrgent?: boolean;
-  run: (dependencies: Dependencies, payload: unknown) => Promise<void>;
+  /** `signal` aborts JOB_TIMEOUT_MS after the start. Pass it to every call that is not safe to repeat. */
+  run: (dependencies: Dependencies, payload: unknown, signal: AbortSignal) => Promise<void>;
 }
 
 interface JobRequest {

@@ -2,7 +2,7 @@ import { addJobAdhoc, parseCronItems, run, type Runner, type TaskList } from 'gr
 import type pg from 'pg';
 import { createPool } from '../database/connection';
 import type { Dependencies } from '../dependencies';
-import { startUnlockingAbandonedJobs } from './abandonedJobs';
+import { JOB_TIMEOUT_MS, startUnlockingAbandonedJobs } from './abandonedJobs';
 import type { Job } from './job';
 import { JOBS } from './jobList';
 import { createJobLogger } from './jobLogger';
@@ -14,7 +14,12 @@ const JOB_CONCURRENCY = 4;
 const POOL_OPTIONS = { poolSize: JOB_CONCURRENCY + 1 };
 
 export function createTaskList(dependencies: Dependencies, jobs: Job[] = JOBS): TaskList {
-  return Object.fromEntries(jobs.map((job) => [job.name, (payload: unknown) => job.run(dependencies, payload)]));
+  return Object.fromEntries(
+    jobs.map((job) => [
+      job.name,
+      (payload: unknown) => job.run(dependencies, payload, AbortSignal.timeout(JOB_TIMEOUT_MS)),
+    ]),
+  );
 }
 
 /** Starts one runner for the urgent jobs and one for the rest. A runner takes only the jobs in its task list. */

@@ -87,3 +87,10 @@ test('reports a refusal without the address of the recipient', async () => {
     new Error('SMTP delivery failed: code=EENVELOPE, responseCode=550'),
   );
 });
+
+test('stops waiting for a server that does not confirm the message when the signal aborts', async () => {
+  const controller = new AbortController();
+  const { mailer } = await startSmtpServer({ onData: (stream) => stream.resume().on('end', () => controller.abort()) });
+
+  await expect(mailer.sendMail(message, controller.signal)).rejects.toMatchObject({ cause: 'timeout' });
+});

@@ -7,7 +7,7 @@ import { deleteExpiredSessions } from './sessions';
 export const accountJobs: Job[] = [
   {
     name: RESET_MAIL_JOB_NAME,
-    run: (dependencies, payload) => sendResetCode(dependencies, idParamsSchema.parse(payload).id),
+    run: (dependencies, payload, signal) => sendResetCode(dependencies, idParamsSchema.parse(payload).id, signal),
   },
   { name: 'deleteExpiredSessions', schedule: '20 * * * *', run: deleteExpiredSessions },
   { name: 'deleteExpiredPasswordResets', schedule: '25 * * * *', run: deleteExpiredPasswordResets },

@@ -39,7 +39,11 @@ export async function queueResetMail({ database, clock }: Dependencies, email: s
 }
 
 /** Generates the code here, in the job, so that the queue never stores it. It replaces any earlier code of `uid`. */
-export async function sendResetCode({ database, clock, cityConfig, mailer }: Dependencies, uid: string): Promise<void> {
+export async function sendResetCode(
+  { database, clock, cityConfig, mailer }: Dependencies,
+  uid: string,
+  signal: AbortSignal,
+): Promise<void> {
   const pendingReset = await database
     .selectFrom('passwordResets')
     .select('uid')
@@ -49,6 +53,8 @@ export async function sendResetCode({ database, clock, cityConfig, mailer }: Dep
   if (!pendingReset) return;
 
   const { code, codeHash } = await generateResetCode();
+  // Hashing can queue behind sign-ins for so long that another run has mailed a code, which must stay valid.
+  signal.throwIfAborted();
   const recipient = await database
     .updateTable('passwordResets')
     .from('users')
@@ -57,7 +63,7 @@ export async function sendResetCode({ database, clock, cityConfig, mailer }: Dep
     .where('users.uid', '=', uid)
     .returning(['users.email', 'users.username', 'users.language'])
     .executeTakeFirst();
-  if (recipient) await mailer.sendMail(buildResetMail(cityConfig, recipient, code));
+  if (recipient) await mailer.sendMail(buildResetMail(cityConfig, recipient, code), signal);
 }
 
 export async function generateResetCode(): Promise<{ code: string; codeHash: string }> {

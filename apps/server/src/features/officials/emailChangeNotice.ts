@@ -22,6 +22,7 @@ export async function queueEmailChangeNotice({ database, clock }: Dependencies, 
 export async function sendEmailChangeNotice(
   { database, cityConfig, mailer }: Dependencies,
   auditSequenceNo: string,
+  signal: AbortSignal,
 ): Promise<void> {
   const change = await database
     .selectFrom('auditEvents')
@@ -33,5 +34,5 @@ export async function sendEmailChangeNotice(
     ])
     .where('sequenceNo', '=', auditSequenceNo)
     .executeTakeFirstOrThrow();
-  await mailer.sendMail(buildEmailChangeMail(cityConfig, change));
+  await mailer.sendMail(buildEmailChangeMail(cityConfig, change), signal);
 }

@@ -30,8 +30,11 @@ export function repeatInvitation(poolDependencies: Dependencies, action: StaffAc
 export async function sendInvitation(
   { database, clock, cityConfig, mailer }: Dependencies,
   uid: string,
+  signal: AbortSignal,
 ): Promise<void> {
   const { code, codeHash } = await generateResetCode();
+  // As in sendResetCode, a late run must not replace the code that another run has mailed.
+  signal.throwIfAborted();
   const recipient = await database.transaction().execute(async (transaction) => {
     // With the lock, a concurrent email change either comes first or deletes this code.
     const user = await transaction.selectFrom('users').selectAll().where('uid', '=', uid).forShare().executeTakeFirst();
@@ -40,7 +43,7 @@ export async function sendInvitation(
     await saveResetCode({ database: transaction, clock }, { uid, codeHash, ttlMinutes });
     return user;
   });
-  if (recipient) await mailer.sendMail(buildInvitationMail(cityConfig, recipient, code));
+  if (recipient) await mailer.sendMail(buildInvitationMail(cityConfig, recipient, code), signal);
 }
 
 function isInvited({ active, passwordHash }: UserRow): boolean {

@@ -8,10 +8,11 @@ const payloadSchema = z.object({ id: z.string() });
 export const officialJobs: Job[] = [
   {
     name: INVITATION_JOB_NAME,
-    run: (dependencies, payload) => sendInvitation(dependencies, payloadSchema.parse(payload).id),
+    run: (dependencies, payload, signal) => sendInvitation(dependencies, payloadSchema.parse(payload).id, signal),
   },
   {
     name: EMAIL_CHANGE_JOB_NAME,
-    run: (dependencies, payload) => sendEmailChangeNotice(dependencies, payloadSchema.parse(payload).id),
+    run: (dependencies, payload, signal) =>
+      sendEmailChangeNotice(dependencies, payloadSchema.parse(payload).id, signal),
   },
 ];

@@ -23,7 +23,7 @@ export function addCallRecording<Base extends Omit<Dependencies, 'callRecorder'>
     },
     taxSystem: { findAssessment: (...args) => recordCall('tax', taxSystem.findAssessment(...args)) },
     sensorFeed: { fetchReadings: () => recordCall('sensors', sensorFeed.fetchReadings()) },
-    mailer: { ...mailer, sendMail: (message) => recordCall('mail', mailer.sendMail(message)) },
+    mailer: { ...mailer, sendMail: (...args) => recordCall('mail', mailer.sendMail(...args)) },
     pushService: pushService && {
       ...pushService,
       sendMessages: (messages) => recordCall('push', pushService.sendMessages(messages)),
