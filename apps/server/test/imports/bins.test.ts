@@ -11,6 +11,16 @@ test('gives a new bin its QR payload', async ({ editor }) => {
   expect(await editor.selectRows('bins')).toMatchObject([{ id: '18-032', wardNo: 18, qrPayload: 'CITYBIN:18032' }]);
 });
 
+test.for([
+  ['Bin number', '18-032'],
+  ['Bin ID', '18-032'],
+  ['Bin No.,Bin ID', '1,18-032'],
+])('finds the bin number under the headings %j', async ([headings, cells], { editor }) => {
+  await editor.importFile('bins', `${headings},Ward,Lat,Lng\n${cells},18,17.74,83.33`);
+
+  expect(await editor.selectRows('bins')).toMatchObject([{ id: '18-032' }]);
+});
+
 test('keeps the stored values of absent columns and empty cells', async ({ editor }) => {
   await editor.importFile('bins', buildCsv('QR,Officer,Active', `OLD-LABEL,${editor.username},No`));
 

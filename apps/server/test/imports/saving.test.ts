@@ -109,12 +109,12 @@ test.for([
   ['toilet', 'spreadsheet error', 'Name,Lat,Lng\n#REF!,17.76,83.34', 'Name'],
   ['toilet', 'neither Yes nor No', 'Name,Lat,Lng,Active\nZoo,17.76,83.34,maybe', 'Active'],
   ['toilet', 'not a single point', buildGeoJson([{ name: 'Zoo' }, 'LineString', []]), null],
-  ['bins', 'same bin ID as row 2', 'Bin,Ward,Lat,Lng\n18-1,18,17.74,83.33\nBin 18/1,18,17.75,83.33', 'Bin'],
+  ['bins', 'same bin number as row 2', 'Bin,Ward,Lat,Lng\n18-1,18,17.74,83.33\nBin 18/1,18,17.75,83.33', 'Bin'],
   ['bins', 'same QR payload as bin 1', 'Bin,Ward,Lat,Lng,QR\n1,18,17.74,83.33,A\n2,18,17.74,83.33,A', 'Bin'],
   ['bins', 'an active official', 'Bin,Ward,Lat,Lng,Officer\n1,18,17.74,83.33,nobody', 'Officer'],
   [
     'bins',
-    'converted the ID',
+    'converted the bin number',
     buildXlsx({
       Bins: [
         ['Bin', 'Ward', 'GPS'],

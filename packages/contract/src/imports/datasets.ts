@@ -42,7 +42,7 @@ function createPoiFields(nameExample: string): ImportField[] {
 
 export const IMPORT_FIELDS: Record<ImportDataset, ImportField[]> = {
   bins: [
-    { name: 'id', label: 'Bin ID', isRequired: true, example: '18-032' },
+    { name: 'id', label: 'Bin number', isRequired: true, example: '18-032' },
     WARD_FIELD,
     ...POSITION_FIELDS,
     { name: 'officerUid', label: 'Officer', isRequired: false, example: 'The officer’s username, email or name' },

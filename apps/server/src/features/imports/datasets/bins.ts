@@ -40,9 +40,9 @@ export async function createBinImporter({ database }: Dependencies): Promise<Imp
     .superRefine((id, context) => {
       const storedId = storedIdsByKey.get(getBinIdKey(id));
       if (id !== storedId && isDate(id))
-        context.addIssue(`is a date: the spreadsheet has converted the ID. ${RETYPE_ADVICE}`);
+        context.addIssue(`is a date: the spreadsheet has converted the bin number. ${RETYPE_ADVICE}`);
       if (storedId && isGroupedDifferently(id, storedId))
-        context.addIssue(`cannot be told from bin ${storedId} when it is typed. Use that ID or another one.`);
+        context.addIssue(`cannot be told from bin ${storedId} when it is typed. Use that number or another one.`);
     });
 
   return {
@@ -59,7 +59,7 @@ export async function createBinImporter({ database }: Dependencies): Promise<Imp
       .and(createPositionSchema(await selectAreas(database))),
     storedRecords,
     getKey: ({ id }) => getBinIdKey(id),
-    keyDescription: { fieldName: 'id', text: 'bin ID' },
+    keyDescription: { fieldName: 'id', text: 'bin number' },
     partialMatcher,
     buildRecord: (row, storedBin) =>
       storedBin

@@ -5,7 +5,7 @@ import { getExcerpt } from '../files/sheet';
 const PROBLEM_PHRASES: Partial<Record<string, string>> = {
   tooLong: 'is too long. Shorten it.',
   invalidCharacters: 'has hidden characters that cannot be saved. Type it again.',
-  invalidBinId: 'is not a bin ID. Use English letters, digits and dashes, like 18-032.',
+  invalidBinId: 'is not a bin number. Use English letters, digits and dashes, like 18-032.',
   invalidWardNo: 'is not a ward number, like 18.',
   swappedCoordinates: 'has latitude and longitude swapped. The latitude is the smaller number.',
   outsideCity: 'is outside the city. Check the latitude and longitude.',

@@ -9,7 +9,8 @@ const POSITION_SYNONYMS =
 
 /** The usual headings of each field besides its label, best first. A final * stands for any ending. */
 const SYNONYMS: Record<string, string> = {
-  id: 'bin no, bin code, dustbin id, dustbin no, container id, container no, bin, asset id, id, code',
+  // Beside a "Bin ID" column, "Bin No." is usually a serial number.
+  id: 'bin id, bin number, bin code, dustbin id, dustbin no, container id, container no, bin, asset id, id, code',
   wardNo: 'ward no, ward id, ward code, వార్డు*',
   lat: `${GEOMETRY_HEADINGS.lat}, latitude, lat, lattitude, gps lat, gps latitude, అక్షాంశం, y, ${POSITION_SYNONYMS}`,
   lng: `${GEOMETRY_HEADINGS.lng}, longitude, lng, lon, long, longtitude, gps lng, gps long, gps longitude, రేఖాంశం, x, ${POSITION_SYNONYMS}`,
