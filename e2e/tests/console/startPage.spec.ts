@@ -1,0 +1,18 @@
+import { expect } from '@playwright/test';
+import { signInToConsole } from '../../support/console';
+import { createOfficial } from '../../support/staff';
+import { test } from '../../support/test';
+
+for (const [permission, expectedHeading] of [
+  ['readHealth', 'Health updates'],
+  ['manageStaff', 'Staff'],
+  ['editCityData', 'Bins'],
+]) {
+  test(`an official with only ${permission} starts on ${expectedHeading}`, async ({ page, serverUrl }) => {
+    const { username } = await createOfficial(serverUrl, { permissions: [permission] });
+
+    await signInToConsole(page, serverUrl, username, '');
+
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(expectedHeading);
+  });
+}
