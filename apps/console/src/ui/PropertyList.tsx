@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import classes from './PropertyList.module.css';
+import { TextWithEmails } from './TextWithEmails';
 
 export function PropertyList({ properties }: { properties: [label: string, value: ReactNode][] }): ReactElement {
   return (
@@ -7,7 +8,7 @@ export function PropertyList({ properties }: { properties: [label: string, value
       {properties.map(([label, value]) => (
         <div key={label}>
           <dt>{label}</dt>
-          <dd>{value || 'None'}</dd>
+          <dd>{value && typeof value === 'string' ? <TextWithEmails text={value} /> : value || 'None'}</dd>
         </div>
       ))}
     </dl>

@@ -3,6 +3,7 @@ import { Box, Stack, Text, Title } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { DataTable } from '../../ui/DataTable';
 import { formatQuantity } from '../../ui/formatQuantity';
+import { TextWithEmails } from '../../ui/TextWithEmails';
 import classes from './CompactTable.module.css';
 
 export function RowErrors({ preview: { errors, invalidCount, format } }: { preview: ImportResult }): ReactElement {
@@ -30,7 +31,9 @@ export function RowErrors({ preview: { errors, invalidCount, format } }: { previ
                 {rowNumber}
               </Text>
               <td>{column ?? 'All'}</td>
-              <td>{message}</td>
+              <td>
+                <TextWithEmails text={message} />
+              </td>
             </tr>
           ))}
         </DataTable>

@@ -5,6 +5,13 @@
   white-space: nowrap;
 }
 
+/* The panel shows a word that is wider than its column in full too. */
+.value {
+  overflow: clip visible;
+  overflow-wrap: normal;
+  text-overflow: ellipsis;
+}
+
 .primary,
 .secondary {
   width: max(116px, 21cqi);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useLocation } from 'react-router';
 import { RowLink, type TableColumn } from '../../../ui/DataTable';
 import { createSelectionColumn, SelectionCell } from '../../../ui/SelectionControls';
+import { TextWithEmails } from '../../../ui/TextWithEmails';
 import type { RowSelection } from '../../../ui/useRowSelection';
 import type { RecordType } from '../recordType';
 import { ActivationBadge } from './ActivationBadge';
@@ -51,7 +52,9 @@ export function RecordRow<Row extends CityRecord, Input>({
         ({ label, column, format }) =>
           column && (
             <td key={label} className={classes[column]}>
-              {format(record)}
+              <div className={classes.value}>
+                <TextWithEmails text={format(record)} />
+              </div>
             </td>
           ),
       )}

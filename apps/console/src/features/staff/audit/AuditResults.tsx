@@ -7,6 +7,7 @@ import { useNow } from '../../../services';
 import { EmptyState } from '../../../ui/EmptyState';
 import { IconTile } from '../../../ui/IconTile';
 import { QueryTable } from '../../../ui/QueryTable';
+import { TextWithEmails } from '../../../ui/TextWithEmails';
 import type { PagedQuery } from '../../../usePagedQuery';
 import { useCategories } from '../../city/queries';
 import { formatPermissions } from '../labels';
@@ -73,7 +74,7 @@ function EntryRow({ entry, context }: { entry: AuditEntry; context: DescriptionC
         <Group wrap="nowrap">
           <IconTile icon={icon} size={34} />
           <div style={{ overflowWrap: 'anywhere' }}>
-            {actor ?? 'The server’s operator'} {describeAction(entry, context)}.
+            {actor ?? 'The server’s operator'} <TextWithEmails text={describeAction(entry, context)} />.
             {entry.action === 'changePermissions' && (
               <Text size="sm" c="dimmed">
                 Before: {formatPermissions(entry.details.before)}. After: {formatPermissions(entry.details.after)}.
