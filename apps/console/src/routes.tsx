@@ -2,6 +2,7 @@ import type { Permission } from '@civic/contract';
 import type { RouteObject } from 'react-router';
 import { AreasPage } from './features/cityData/areas/AreasPage';
 import { BinsPage } from './features/cityData/bins/BinsPage';
+import { BinLabelsPage } from './features/cityData/bins/labels/BinLabelsPage';
 import { CategoriesPage } from './features/cityData/categories/CategoriesPage';
 import { ContactsPage } from './features/cityData/contacts/ContactsPage';
 import { CityFiguresPage } from './features/cityData/figures/CityFiguresPage';
@@ -69,5 +70,15 @@ export const routes: RouteObject[] = [
     ),
     // The inner boundary keeps the sidebar usable when a page crashes.
     children: [{ ErrorBoundary: CrashPage, children: pageRoutes }],
+  },
+  // This page opens in a tab of its own, so it has no sidebar and no second SOS alarm.
+  {
+    element: (
+      <SessionGuard>
+        <RequirePermission permission="editCityData" />
+      </SessionGuard>
+    ),
+    ErrorBoundary: CrashPage,
+    children: [{ path: 'bin-labels', Component: BinLabelsPage }],
   },
 ];

@@ -1,4 +1,5 @@
 import { listToiletComments } from '@civic/contract';
+import { openLabelPage } from '../../../support/binLabels';
 import {
   BIN_LIST_URL_PATTERN,
   causeEditConflict,
@@ -47,8 +48,12 @@ export const CITY_DATA_STATES = {
   'city-bin-conflict': (page, serverUrl) => causeEditConflict(page, serverUrl, '18-040'),
   'city-bin-deactivation': (page, serverUrl) => openCityDialog(page, serverUrl, 'bins/18-032', 'Deactivate'),
   'city-bin-labels': async (page, serverUrl) => {
-    const dialog = await openCityDialog(page, serverUrl, 'bins?wardNo=18', 'Print labels');
-    await dialog.getByRole('button', { name: 'Print' }).waitFor();
+    await openLabelPage(page, serverUrl, 'status=active');
+    await page.getByRole('button', { name: 'Print' }).waitFor();
+  },
+  'city-bin-labels-empty': async (page, serverUrl) => {
+    await openLabelPage(page, serverUrl, 'status=inactive');
+    await page.getByText('No labels to print').waitFor();
   },
   'city-toilet-details': async (page, serverUrl) => {
     const [{ toiletId }] = (await listToiletComments(await connectAsEditor(serverUrl))).items;

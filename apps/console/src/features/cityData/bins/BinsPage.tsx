@@ -1,7 +1,7 @@
 import { type Area, type BinInput, type BinRecord, binResource, MAX_CITY_PAGE_SIZE } from '@civic/contract';
 import { Button, Group, Title } from '@mantine/core';
 import { PrinterIcon, TrashIcon } from '@phosphor-icons/react';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { FilterSelect } from '../../../ui/FilterSelect';
 import { formatQuantity } from '../../../ui/formatQuantity';
 import { SelectionBar } from '../../../ui/SelectionControls';
@@ -14,8 +14,8 @@ import { useCityFilters } from '../list/useCityFilters';
 import { useRecordListQuery } from '../queries';
 import { COORDINATES_PROPERTY, createNearestAreaProperty, type RecordType } from '../recordType';
 import { BinDialog } from './BinDialog';
-import { LabelPreview } from './LabelSheets';
-import { type LabelSource, PrintLabelsDialog } from './PrintLabelsDialog';
+import { LabelPreview } from './labels/BinLabel';
+import { useOpenLabelTab } from './labels/labelSource';
 import { useBinOfficersQuery } from './queries';
 
 function createBinType(areas: Area[]): RecordType<BinRecord, BinInput> {
@@ -46,14 +46,14 @@ export function BinsPage(): ReactElement {
   const listedBins = useRecordListQuery(binResource, filters).data?.records ?? [];
   const activeBins = listedBins.filter(({ active }) => active);
   const selection = useRowSelection(activeBins, MAX_CITY_PAGE_SIZE);
-  const [labelSource, setLabelSource] = useState<LabelSource | null>(null);
+  const openLabelTab = useOpenLabelTab();
 
   const printButton = (
     <Button
       variant="light"
       flex="none"
       leftSection={<PrinterIcon weight="bold" />}
-      onClick={() => setLabelSource({ filters })}
+      onClick={() => openLabelTab({ filters })}
     >
       Print labels
     </Button>
@@ -62,7 +62,7 @@ export function BinsPage(): ReactElement {
     <SelectionBar
       selection={selection}
       actionLabel={`Print ${formatQuantity(selection.rows.length, 'label')}`}
-      onAction={() => setLabelSource({ bins: selection.rows })}
+      onAction={() => openLabelTab({ binIds: selection.rows.map(({ id }) => id) })}
     />
   );
 
@@ -74,7 +74,7 @@ export function BinsPage(): ReactElement {
           <div>
             <Group justify="space-between" mb="xs">
               <Title order={3}>Label</Title>
-              <Button variant="subtle" size="compact-md" onClick={() => setLabelSource({ bins: [bin] })}>
+              <Button variant="subtle" size="compact-md" onClick={() => openLabelTab({ binIds: [bin.id] })}>
                 Print this label
               </Button>
             </Group>
@@ -86,18 +86,15 @@ export function BinsPage(): ReactElement {
   }
 
   return (
-    <>
-      <RecordListPage
-        title="Bins"
-        recordType={recordType}
-        extraAction={printButton}
-        extraFilters={<BinFilters />}
-        selection={selection}
-        selectionBar={selectionBar}
-        renderDetails={renderDetails}
-      />
-      {labelSource && <PrintLabelsDialog source={labelSource} onClose={() => setLabelSource(null)} />}
-    </>
+    <RecordListPage
+      title="Bins"
+      recordType={recordType}
+      extraAction={printButton}
+      extraFilters={<BinFilters />}
+      selection={selection}
+      selectionBar={selectionBar}
+      renderDetails={renderDetails}
+    />
   );
 }
 

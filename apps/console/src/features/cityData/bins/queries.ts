@@ -1,14 +1,4 @@
-import {
-  type BinOfficer,
-  type BinRecord,
-  binResource,
-  type CityListQuery,
-  type CityRecordPage,
-  type Coordinates,
-  geocodePosition,
-  listBinOfficers,
-  listCityRecords,
-} from '@civic/contract';
+import { type BinOfficer, type Coordinates, geocodePosition, listBinOfficers } from '@civic/contract';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../../../services';
 import { CITY_DATA_QUERY_KEY } from '../queries';
@@ -18,16 +8,6 @@ export function useBinOfficersQuery(): UseQueryResult<BinOfficer[]> {
   return useQuery({
     queryKey: [CITY_DATA_QUERY_KEY, 'binOfficers'],
     queryFn: async () => (await listBinOfficers(connection)).items,
-  });
-}
-
-/** Nothing is cached, so a label is never printed from old data. */
-export function useLabelBatchQuery(listQuery: CityListQuery): UseQueryResult<CityRecordPage<BinRecord>> {
-  const { connection } = useServices();
-  return useQuery({
-    queryKey: ['binLabels', listQuery],
-    queryFn: () => listCityRecords(connection, binResource, listQuery),
-    gcTime: 0,
   });
 }
 

@@ -2,8 +2,15 @@ import { hasPermission } from '@civic/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useServices } from '../../../services';
+import { TitlePrefixContext } from '../../../ui/PageTitle';
 import { useOfficial } from '../../session/officialContext';
-import { ACTIVE_ALERTS_KEY, reloadAlerts, reloadQueries, useActiveAlertsQuery } from '../queries';
+import {
+  ACTIVE_ALERTS_KEY,
+  reloadAlerts,
+  reloadQueries,
+  useActiveAlertsQuery,
+  useUnacknowledgedAlerts,
+} from '../queries';
 import { type FeedState, FeedStateContext } from './feedState';
 import { openAlertStream } from './openAlertStream';
 
@@ -15,6 +22,7 @@ export function SosFeedProvider({ children }: PropsWithChildren): ReactNode {
 function OperatorFeed({ children }: PropsWithChildren): ReactElement {
   const streamState = useAlertStream();
   const { isSuccess, errorUpdatedAt, dataUpdatedAt } = useActiveAlertsQuery();
+  const { length: alertCount } = useUnacknowledgedAlerts();
 
   function getFeedState(): FeedState {
     // `error` alone would not do: a query that has never had data clears it during each new attempt.
@@ -22,7 +30,11 @@ function OperatorFeed({ children }: PropsWithChildren): ReactElement {
     return isSuccess ? streamState : 'connecting';
   }
 
-  return <FeedStateContext value={getFeedState()}>{children}</FeedStateContext>;
+  return (
+    <FeedStateContext value={getFeedState()}>
+      <TitlePrefixContext value={alertCount > 0 ? `${alertCount} new SOS · ` : ''}>{children}</TitlePrefixContext>
+    </FeedStateContext>
+  );
 }
 
 function useAlertStream(): FeedState {

@@ -1,19 +1,4 @@
-/* The measures are those of the common A4 sticker sheet with 2 × 4 labels. Labels are black on white in both themes. */
-.sheet {
-  display: grid;
-  grid-template-columns: auto auto;
-  place-content: start center;
-  column-gap: 2.5mm;
-  width: 210mm;
-  padding-top: 13.1mm;
-  background: white;
-  break-inside: avoid;
-
-  & + & {
-    break-before: page;
-  }
-}
-
+/* A label is black on white in both themes. */
 .label {
   display: grid;
   grid-template: 47mm 1fr / 47mm minmax(0, 1fr);
@@ -72,46 +57,5 @@
 
   @media (width >= 1440px) {
     zoom: 0.92;
-  }
-}
-
-.sheetPreview {
-  flex: none;
-  border: 1px solid var(--color-border);
-  box-shadow: 0 1px 3px var(--color-shadow);
-
-  .sheet {
-    height: 297mm;
-    zoom: 0.4;
-  }
-}
-
-.printout {
-  display: none;
-  page: binLabels;
-}
-
-@page binLabels {
-  size: A4;
-  margin: 0;
-}
-
-@media print {
-  .printout {
-    display: block;
-  }
-
-  :root:has(.printout) {
-    color-scheme: light;
-
-    body {
-      /* The open dialog's scroll lock is important too, and would clip the printout to one page. */
-      overflow: visible !important;
-      background: white;
-
-      > :not(.printout) {
-        display: none;
-      }
-    }
   }
 }

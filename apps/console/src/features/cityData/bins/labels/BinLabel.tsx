@@ -3,33 +3,11 @@ import { Box } from '@mantine/core';
 import { LighthouseIcon } from '@phosphor-icons/react';
 import { QRCodeSVG } from 'qrcode.react';
 import type { ReactElement } from 'react';
-import { createPortal } from 'react-dom';
-import { useCityConfig } from '../../city/queries';
-import classes from './LabelSheets.module.css';
+import { useCityConfig } from '../../../city/queries';
+import classes from './BinLabel.module.css';
 
-export const LABELS_PER_SHEET = 8;
 /** The blank border that the QR standard requires. */
 const QUIET_ZONE_MODULE_COUNT = 4;
-
-/** Shows the first sheet. While it is mounted, printing the page prints every sheet and nothing else. */
-export function LabelSheets({ bins }: { bins: BinRecord[] }): ReactElement {
-  const sheets = Array.from({ length: Math.ceil(bins.length / LABELS_PER_SHEET) }, (_, sheetIndex) => (
-    <div key={sheetIndex} className={classes.sheet}>
-      {bins.slice(sheetIndex * LABELS_PER_SHEET, (sheetIndex + 1) * LABELS_PER_SHEET).map((bin) => (
-        <BinLabel key={bin.id} bin={bin} />
-      ))}
-    </div>
-  ));
-
-  return (
-    <>
-      <div role="img" aria-label="Preview of the first sheet" className={classes.sheetPreview}>
-        {sheets[0]}
-      </div>
-      {createPortal(<div className={classes.printout}>{sheets}</div>, document.body)}
-    </>
-  );
-}
 
 export function LabelPreview({ bin }: { bin: BinRecord }): ReactElement {
   return (
@@ -39,7 +17,7 @@ export function LabelPreview({ bin }: { bin: BinRecord }): ReactElement {
   );
 }
 
-function BinLabel({ bin: { id, wardNo, qrPayload } }: { bin: BinRecord }): ReactElement {
+export function BinLabel({ bin: { id, wardNo, qrPayload } }: { bin: BinRecord }): ReactElement {
   const { cityName } = useCityConfig() ?? DEFAULT_CITY_CONFIG;
 
   return (
@@ -57,7 +35,7 @@ function BinLabel({ bin: { id, wardNo, qrPayload } }: { bin: BinRecord }): React
           <LighthouseIcon size="6mm" weight="duotone" />
           {cityName}
         </div>
-        Bin · <span lang="te">కుండీ</span>
+        Bin number · <span lang="te">కుండీ నంబర్</span>
         <Box className={classes.number} __vars={{ '--character-count': String(id.length) }}>
           {id}
         </Box>
