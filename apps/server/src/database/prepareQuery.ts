@@ -1,8 +1,22 @@
-import { type Compilable, type CompiledQuery, type Expression, sql } from 'kysely';
+import {
+  type Compilable,
+  type CompiledQuery,
+  type Expression,
+  type ShallowDehydrateObject,
+  type Simplify,
+  sql,
+} from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from './connection';
 
 /** An optional parameter that the caller omits has no placeholder, so a query can depend on its presence. */
 export type Placeholders<Parameters> = { [Name in keyof Parameters]: Expression<Exclude<Parameters[Name], undefined>> };
+
+type PreparedQuery<Parameters, Row, Variant> = (
+  database: Database,
+  parameters: Parameters,
+  variant?: Variant,
+) => Promise<Row[]>;
 
 class Placeholder {
   constructor(readonly name: string) {}
@@ -17,7 +31,7 @@ const statementNamesBySql = new Map<string, string>();
  */
 export function prepareQuery<Parameters extends object, Row, Variant extends string = never>(
   buildQuery: (database: Database, placeholders: Placeholders<Parameters>, variant?: Variant) => Compilable<Row>,
-): (database: Database, parameters: Parameters, variant?: Variant) => Promise<Row[]> {
+): PreparedQuery<Parameters, Row, Variant> {
   const queriesByShape = new Map<string, CompiledQuery<Row>>();
 
   function compileQuery(database: Database, names: string[], variant: Variant | undefined): CompiledQuery<Row> {
@@ -37,6 +51,19 @@ export function prepareQuery<Parameters extends object, Row, Variant extends str
       value instanceof Placeholder ? values.get(value.name) : value,
     );
     return (await database.executeQuery<Row>({ ...query, parameters: boundValues })).rows;
+  };
+}
+
+/** Like `prepareQuery`, but the rows arrive as one JSON value, which pg parses faster. Dates become ISO 8601 strings. */
+export function prepareJsonQuery<Parameters extends object, Row, Variant extends string = never>(
+  buildQuery: (database: Database, placeholders: Placeholders<Parameters>, variant?: Variant) => Expression<Row>,
+): PreparedQuery<Parameters, Simplify<ShallowDehydrateObject<Row>>, Variant> {
+  const selectJson = prepareQuery((database, placeholders: Placeholders<Parameters>, variant?: Variant) =>
+    database.selectNoFrom(jsonArrayFrom(buildQuery(database, placeholders, variant)).as('rows')),
+  );
+  return async (database, parameters, variant) => {
+    const [result] = await selectJson(database, parameters, variant);
+    return result?.rows ?? [];
   };
 }
 

@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { createHash, randomBytes } from 'node:crypto';
 import type { Database } from '../../database/connection';
-import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
+import { type Placeholders, prepareJsonQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 
 const TOKEN_BYTES = 32;
@@ -27,7 +27,7 @@ export async function createSession(
   return token;
 }
 
-const selectSessionUser = prepareQuery((database, { tokenHash }: Placeholders<{ tokenHash: Buffer }>) =>
+const selectSessionUser = prepareJsonQuery((database, { tokenHash }: Placeholders<{ tokenHash: Buffer }>) =>
   database
     .selectFrom('sessions')
     .innerJoin('users', 'users.uid', 'sessions.uid')
@@ -41,7 +41,7 @@ export async function findSessionUser({ database, clock }: Dependencies, token: 
   const tokenHash = hashToken(token);
   const now = clock.now();
   const [row] = await selectSessionUser(database, { tokenHash });
-  if (!row?.active || (row.expiresAt && row.expiresAt <= now)) return undefined;
+  if (!row?.active || (row.expiresAt && new Date(row.expiresAt) <= now)) return undefined;
 
   const expiresAt = addHours(now, CONSOLE_IDLE_TIMEOUT_HOURS);
   if (row.expiresAt && differenceInMinutes(expiresAt, row.expiresAt) >= EXPIRY_UPDATE_INTERVAL_MINUTES) {

@@ -3,7 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { buildSquaredDistance } from '../../database/distance';
-import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
+import { type Placeholders, prepareJsonQuery, prepareQuery } from '../../database/prepareQuery';
 import type { Tables } from '../../database/tables';
 import type { SensorReading } from '../../integrations/sensorFeed';
 import type { SensorSummaryRow } from './tables';
@@ -28,7 +28,7 @@ function buildSummaryQuery(
   );
 }
 
-export const selectSensorSummaries = prepareQuery((database) =>
+export const selectSensorSummaries = prepareJsonQuery((database) =>
   buildSummaryQuery(database).orderBy('sensorReadings.sensorId'),
 );
 

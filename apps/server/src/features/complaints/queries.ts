@@ -12,7 +12,7 @@ import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
-import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
+import { type Placeholders, prepareJsonQuery } from '../../database/prepareQuery';
 import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { createNotFoundError } from '../../http/RequestError';
@@ -77,10 +77,10 @@ const CORRECTIONS_SUBQUERY = expressionBuilder<Tables, 'complaints'>()
   .orderBy('correction.sequenceNo');
 
 export function addPhotoUrls<Row extends { photoIds: string[] }>(row: Row): Row & { photoUrls: string[] } {
-  return { ...row, photoUrls: row.photoIds.map(getPhotoUrl) };
+  return { photoUrls: row.photoIds.map(getPhotoUrl), ...row };
 }
 
-const selectOwnRows = prepareQuery(
+const selectOwnRows = prepareJsonQuery(
   (database, { uid, cursor }: Placeholders<{ uid: string; cursor?: string }>, filter?: ComplaintFilter) => {
     const ownComplaints = database.selectFrom('complaints').where('uid', '=', uid);
     let query = ownComplaints.select(SUMMARY_COLUMNS).orderBy('sequenceNo', 'desc').limit(PAGE_QUERY_LIMIT);
@@ -106,7 +106,7 @@ export async function getReadableComplaint(database: Database, user: User, id: s
 }
 
 /** One statement reads the row and its events, so they always agree. */
-const selectRecord = prepareQuery((database, { id }: Placeholders<{ id: string }>) =>
+const selectRecord = prepareJsonQuery((database, { id }: Placeholders<{ id: string }>) =>
   database
     .selectFrom('complaints')
     .select(SUMMARY_COLUMNS)
@@ -128,10 +128,10 @@ const selectRecord = prepareQuery((database, { id }: Placeholders<{ id: string }
 export async function getComplaintRecord(database: Database, id: string): Promise<ComplaintRecord> {
   const [row] = await selectRecord(database, { id });
   if (!row) throw createNotFoundError('Complaint', id);
-  const events = row.events.map((event) => ({ ...event, photoUrl: event.photoId && getPhotoUrl(event.photoId) }));
+  const events = row.events.map((event) => ({ photoUrl: event.photoId && getPhotoUrl(event.photoId), ...event }));
   const feedPhotoIds = row.isFeedComplaint ? row.photoIds : [];
   const feedPhotos = feedPhotoIds.map((photoId) => ({ photoId, isHidden: row.hiddenPhotoIds.includes(photoId) }));
-  return { ...addPhotoUrls(row), events, feedPhotos };
+  return addPhotoUrls({ feedPhotos, ...row, events });
 }
 
 /** Makes no access check. Other changes of the complaint wait until `transaction` ends. */

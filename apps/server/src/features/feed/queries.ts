@@ -3,7 +3,7 @@ import { type feedPageSchema, type FeedQuery, type User } from '@civic/contract'
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
-import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
+import { type Placeholders, prepareJsonQuery } from '../../database/prepareQuery';
 import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { addPhotoUrls, IS_FEED_COMPLAINT } from '../complaints/queries';
@@ -12,7 +12,7 @@ const VISIBLE_PHOTO_IDS = sql<string[]>`array(
   select photo_id from unnest(photo_ids) as photo_id where photo_id <> all(hidden_photo_ids)
 )`;
 
-const selectFeedRows = prepareQuery(
+const selectFeedRows = prepareJsonQuery(
   (
     database,
     { areaId, cursor }: Placeholders<{ areaId: string | null; cursor?: string }>,

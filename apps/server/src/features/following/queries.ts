@@ -1,8 +1,9 @@
 import type { followedComplaintPageSchema, followedComplaintSchema } from '@civic/contract';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { createNotFoundError } from '../../http/RequestError';
@@ -16,17 +17,21 @@ export const FOLLOWER_COUNT = sql<number>`(
   select count(*)::integer from complaint_followers where complaint_uuid = complaints.id
 )`.as('followerCount');
 
-export async function selectFollowedComplaints(
-  database: Database,
-  uid: string,
-  cursor: string | undefined,
-): Promise<z.input<typeof followedComplaintPageSchema>> {
+const selectFollowedRows = prepareQuery((database, { uid, cursor }: Placeholders<{ uid: string; cursor?: string }>) => {
   let query = buildFollowedQuery(database, uid).orderBy('complaints.sequenceNo', 'desc').limit(PAGE_QUERY_LIMIT);
   if (cursor) {
     const cursorSequenceNo = database.selectFrom('complaints').select('sequenceNo').where('id', '=', cursor);
     query = query.where('complaints.sequenceNo', '<', cursorSequenceNo);
   }
-  return createPage(await query.execute());
+  return query;
+});
+
+export async function selectFollowedComplaints(
+  database: Database,
+  uid: string,
+  cursor: string | undefined,
+): Promise<z.input<typeof followedComplaintPageSchema>> {
+  return createPage(await selectFollowedRows(database, { uid, cursor }));
 }
 
 /** Throws `notFound` unless `uid` follows the complaint. */
@@ -38,7 +43,7 @@ export function getFollowedRecord(database: Database, uid: string, id: string): 
 
 function buildFollowedQuery(
   database: Database,
-  uid: string,
+  uid: string | Expression<string>,
 ): SelectQueryBuilder<Tables, 'complaintFollowers' | 'complaints', FollowedRecord> {
   return database
     .selectFrom('complaintFollowers')

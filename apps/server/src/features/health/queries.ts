@@ -1,7 +1,8 @@
 import type { StaffHealthQuery, staffHealthUpdatePageSchema } from '@civic/contract';
-import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type Compilable, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 
@@ -19,14 +20,22 @@ export const ENTRY_COLUMNS = [
   'healthUpdates.updatedAt',
 ] as const;
 
-export function selectHealthHistory(database: Database, uid: string, cursor: string | undefined): Promise<EntryPage> {
+const selectHistoryRows = prepareQuery((database, { uid, cursor }: Placeholders<{ uid: string; cursor?: string }>) => {
   const ownEntries = database.selectFrom('healthUpdates').where('healthUpdates.uid', '=', uid);
   let query = ownEntries.orderBy('sequenceNo', 'desc');
   if (cursor) query = query.where('sequenceNo', '<', ownEntries.select('sequenceNo').where('id', '=', cursor));
-  return selectPage(query);
+  return buildPageQuery(query);
+});
+
+export async function selectHealthHistory(
+  database: Database,
+  uid: string,
+  cursor: string | undefined,
+): Promise<EntryPage> {
+  return createPage(await selectHistoryRows(database, { uid, cursor }));
 }
 
-export function selectLatestHealthUpdates(
+export async function selectLatestHealthUpdates(
   database: Database,
   { wardNo, cursor }: StaffHealthQuery,
 ): Promise<EntryPage> {
@@ -48,14 +57,15 @@ export function selectLatestHealthUpdates(
     // Given a join, the planner scans the whole city's entries for a ward that has few.
     query = query.where(sql<SqlBool>`health_updates.uid = any(array(${residentUids}))`);
   }
-  return selectPage(query);
+  return createPage((await database.executeQuery(buildPageQuery(query))).rows);
 }
 
-async function selectPage(orderedQuery: SelectQueryBuilder<Tables, 'healthUpdates', object>): Promise<EntryPage> {
-  const query = orderedQuery
+function buildPageQuery(
+  orderedQuery: SelectQueryBuilder<Tables, 'healthUpdates', object>,
+): Compilable<EntryPage['items'][number]> {
+  return orderedQuery
     .innerJoin('users', 'users.uid', 'healthUpdates.uid')
     .leftJoin('areas', 'areas.id', 'users.areaId')
     .select([...ENTRY_COLUMNS, 'users.name', 'users.mobile', 'areas.name as area', 'areas.wardNo'])
     .limit(PAGE_QUERY_LIMIT);
-  return createPage(await query.execute());
 }
