@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { type Placeholders, prepareQuery } from '../database/prepareQuery';
 import type { Dependencies } from '../dependencies';
 
 /**
@@ -11,6 +12,8 @@ export interface Job {
   name: string;
   /** A cron pattern in UTC, for a recurring job. */
   schedule?: string;
+  /** For a job that has a table of its own as its queue, and works in batches. Every instance runs it this often. */
+  pollIntervalMs?: number;
   /** Whether each server start, and each recovery from a database outage, also queues one run. */
   runsAtStartup?: boolean;
   /** Urgent jobs have workers of their own, so they never wait for another kind of job to finish. */
@@ -37,16 +40,23 @@ export function enqueueJob(database: Database, { id, ...request }: JobRequest): 
   return enqueueJobs(database, { ...request, ids: [id] });
 }
 
+const addJobs = prepareQuery(
+  (
+    database,
+    { name, ids, runAt, priority }: Placeholders<{ name: string; ids: string[]; runAt: Date; priority: number }>,
+  ) =>
+    database.selectFrom(sql`unnest(${ids}::text[])`.as('recordId')).select(
+      sql`(graphile_worker.add_job(
+        ${name}, json_build_object('id', record_id),
+        run_at => ${runAt}, job_key => ${name} || ':' || record_id, priority => ${priority}
+      )).id`.as('jobId'),
+    ),
+);
+
 /** Does what `enqueueJob` does for each of `ids`, in one statement. */
 export async function enqueueJobs(
   database: Database,
   { name, ids, runAt, isLowPriority }: Omit<JobRequest, 'id'> & { ids: string[] },
 ): Promise<void> {
-  const priority = isLowPriority ? LOW_PRIORITY : RECORD_JOB_PRIORITY;
-  await sql`
-    select from unnest(${ids}::text[]) as record_id, graphile_worker.add_job(
-      ${name}, json_build_object('id', record_id),
-      run_at => ${runAt}, job_key => ${name} || ':' || record_id, priority => ${priority}
-    )
-  `.execute(database);
+  await addJobs(database, { name, ids, runAt, priority: isLowPriority ? LOW_PRIORITY : RECORD_JOB_PRIORITY });
 }

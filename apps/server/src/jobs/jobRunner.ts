@@ -6,7 +6,7 @@ import { JOB_TIMEOUT_MS, startUnlockingAbandonedJobs } from './abandonedJobs';
 import type { Job } from './job';
 import { JOBS } from './jobList';
 import { createJobLogger } from './jobLogger';
-import type { BackgroundTask } from './repeatTask';
+import { type BackgroundTask, repeatTask } from './repeatTask';
 import { superviseRunner } from './superviseRunner';
 
 const JOB_CONCURRENCY = 4;
@@ -30,7 +30,19 @@ export async function startJobRunners(dependencies: Dependencies, databaseUrl: s
     await startJobRunner(dependencies, databaseUrl, urgentJobs),
     await startJobRunner(dependencies, databaseUrl, otherJobs),
     startUnlockingAbandonedJobs(dependencies),
+    ...startPolledJobs(dependencies),
   ];
+}
+
+function startPolledJobs(dependencies: Dependencies): BackgroundTask[] {
+  return JOBS.flatMap((job) => {
+    if (job.pollIntervalMs === undefined) return [];
+    return repeatTask(
+      () => job.run(dependencies, {}, AbortSignal.timeout(JOB_TIMEOUT_MS)),
+      job.pollIntervalMs,
+      (error) => dependencies.logger.warn({ err: error, jobName: job.name }, 'Polled job failed'),
+    );
+  });
 }
 
 async function startJobRunner(dependencies: Dependencies, databaseUrl: string, jobs: Job[]): Promise<BackgroundTask> {

@@ -11,6 +11,7 @@ import {
   PUSH_TOKEN,
   resolveTask,
 } from '../support/followThrough';
+import { startSecondInstance } from '../support/sos';
 import { test } from '../support/testServer';
 import { createCitizen } from '../support/users';
 
@@ -21,6 +22,7 @@ function selectRows({ database }, tableName) {
 async function runJobsAfter(testServer, duration) {
   testServer.clock.advanceBy(duration);
   await testServer.runScheduledJobs();
+  await testServer.runDueJobs();
 }
 
 async function sendResolutionPush(testServer) {
@@ -54,6 +56,17 @@ describe('sending', () => {
         data: { id, audience: 'owner', complaintUuid: complaint.id, uid: citizen.uid },
       },
     ]);
+  });
+
+  test('a running server sends a delivery without a queued job', async ({ testServer, databaseUrl }) => {
+    await resolveTask(await createComplaintWithPush(testServer));
+    const instance = await startSecondInstance(testServer, databaseUrl);
+
+    await testServer.database.updateTable('pushDeliveries').set({ dueAt: instance.clock.now() }).execute();
+
+    await expect
+      .poll(() => instance.pushService.sentMessages, { timeout: 15_000 })
+      .toMatchObject([{ pushToken: PUSH_TOKEN }]);
   });
 
   test('concurrent and repeated jobs send one message', async ({ testServer }) => {

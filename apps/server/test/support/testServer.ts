@@ -51,7 +51,7 @@ async function startTestServer(databaseUrl) {
     logLines,
     guestConnection: { baseUrl: `http://127.0.0.1:${server.port}`, fetch },
 
-    /** Runs the queued jobs that are due on the fake clock. */
+    /** Runs the queued jobs that are due on the fake clock, then each polled job once. */
     async runDueJobs() {
       const dueJobIds = sql`array(select id from graphile_worker.jobs where run_at <= ${clock.now()})`;
       await sql`select from graphile_worker.reschedule_jobs(${dueJobIds}, run_at => now())`.execute(database);
@@ -64,6 +64,7 @@ async function startTestServer(databaseUrl) {
         // Only with batching does runOnce wait until the jobs' results are stored.
         preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       });
+      for (const job of JOBS.filter(({ pollIntervalMs }) => pollIntervalMs)) await job.run(dependencies, {});
     },
 
     /** Runs every recurring job once. */

@@ -2,21 +2,48 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
-import { enqueuePushDeliveries } from '../push/deliveries';
 import { formatNotification, type NotificationContent } from './formatNotification';
 import type { NotificationSubject } from './subject';
 
 export type AddressedContent = NotificationContent & { readerUids: string[] };
 
-// One JSON parameter holds any number of followers. A statement can have at most 65,535 parameters.
+interface InsertParameters {
+  /** One JSON parameter holds any number of followers. A statement can have at most 65,535 parameters. */
+  rowsJson: string;
+  complaintUuid: string;
+  now: Date;
+  isPushEnabled: boolean;
+}
+
+/** Also inserts a delivery for each push token of each reader. The `sendPushMessages` job sends it after the commit. */
 const insertNotifications = prepareQuery(
-  (database, { rowsJson, complaintUuid, now }: Placeholders<{ rowsJson: string; complaintUuid: string; now: Date }>) =>
-    database
-      .insertInto('notifications')
-      .columns(['id', 'uid', 'type', 'audience', 'texts', 'complaintUuid', 'createdAt']).expression(sql`
-        select id, uid, type, audience, texts, ${complaintUuid}, ${now}
-        from json_populate_recordset(null::notifications, ${rowsJson})
-      `),
+  (database, { rowsJson, complaintUuid, now, isPushEnabled }: Placeholders<InsertParameters>) => {
+    const notificationRows = sql`
+      select id, uid, type, audience, texts, ${complaintUuid}, ${now}
+      from json_populate_recordset(null::notifications, ${rowsJson})
+    `;
+    // The lock skips a token that a concurrent sign-out deletes, which would otherwise violate the foreign key.
+    const deliveryRows = sql`
+      select notification.id, push_token, ${now}
+      from notification, lateral (
+        select push_token from sessions join push_tokens on session_token_hash = token_hash
+        where sessions.uid = notification.uid
+        for key share of push_tokens
+      ) as token
+      where ${isPushEnabled}
+    `;
+    return database
+      .with('notification', (query) =>
+        query
+          .insertInto('notifications')
+          .columns(['id', 'uid', 'type', 'audience', 'texts', 'complaintUuid', 'createdAt'])
+          .expression(notificationRows)
+          .returning(['id', 'uid']),
+      )
+      .insertInto('pushDeliveries')
+      .columns(['notificationId', 'pushToken', 'dueAt'])
+      .expression(deliveryRows);
+  },
 );
 
 /** Writes a notification for each reader and queues its push. `dependencies.database` is the change's transaction. */
@@ -41,9 +68,10 @@ export async function writeNotifications(
   });
   if (rows.length === 0) return;
 
-  await insertNotifications(dependencies.database, { rowsJson: JSON.stringify(rows), complaintUuid: subject.id, now });
-  await enqueuePushDeliveries(
-    dependencies,
-    rows.map(({ id }) => id),
-  );
+  await insertNotifications(dependencies.database, {
+    rowsJson: JSON.stringify(rows),
+    complaintUuid: subject.id,
+    now,
+    isPushEnabled: Boolean(dependencies.pushService),
+  });
 }

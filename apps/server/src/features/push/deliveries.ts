@@ -1,42 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
-import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { PUSH_BATCH_SIZE, type PushMessage, REQUEST_FAILED } from '../../integrations/pushService';
-import { enqueueJob } from '../../jobs/job';
 import { type Delivery, recordPushFailure } from './failures';
 
-export const SEND_PUSH_JOB_NAME = 'sendPushMessages';
 /** Expo advises this delay between sending a message and reading its receipt. */
 export const RECEIPT_DELAY_MINUTES = 15;
-
-// The lock skips a token that a concurrent sign-out deletes, which would otherwise violate the foreign key.
-const insertDeliveries = prepareQuery(
-  (database, { notificationIds, now }: Placeholders<{ notificationIds: string[]; now: Date }>) =>
-    database
-      .insertInto('pushDeliveries')
-      .columns(['notificationId', 'pushToken', 'dueAt'])
-      .expression(
-        sql`
-        select notifications.id, push_token, ${now}
-        from notifications join sessions using (uid) join push_tokens on session_token_hash = token_hash
-        where notifications.id = any(${notificationIds})
-        for key share of push_tokens
-      `,
-      )
-      .returning('id'),
-);
-
-/** Only writes rows, so that no failure of the push service can affect the caller's transaction. */
-export async function enqueuePushDeliveries(
-  { database, clock, pushService }: Dependencies,
-  notificationIds: string[],
-): Promise<void> {
-  if (!pushService) return;
-  const now = clock.now();
-  const [delivery] = await insertDeliveries(database, { notificationIds, now });
-  if (delivery) await enqueueJob(database, { name: SEND_PUSH_JOB_NAME, id: delivery.id, runAt: now });
-}
 
 /** Sends every pending delivery that is due, and stops at the first call that fails. */
 export async function sendPushMessages(dependencies: Dependencies): Promise<void> {
@@ -49,11 +18,16 @@ export async function sendPushMessages(dependencies: Dependencies): Promise<void
     logger.warn({ err: error }, 'Sending push messages failed');
     return [];
   });
+  const ticketIdsByDeliveryId: Record<string, string> = {};
   for (const [index, delivery] of deliveries.entries()) {
     const ticket = tickets[index] ?? { errorCode: REQUEST_FAILED };
     if ('errorCode' in ticket) await recordPushFailure(dependencies, delivery, ticket.errorCode);
-    else await database.updateTable('pushDeliveries').set(ticket).where('id', '=', delivery.id).execute();
+    else ticketIdsByDeliveryId[delivery.id] = ticket.ticketId;
   }
+  await sql`
+    update push_deliveries set ticket_id = ${JSON.stringify(ticketIdsByDeliveryId)}::jsonb ->> id::text
+    where id = any(${Object.keys(ticketIdsByDeliveryId)})
+  `.execute(database);
   if (tickets.length === PUSH_BATCH_SIZE) await sendPushMessages(dependencies);
 }
 

@@ -1,12 +1,10 @@
 import type { DeliverySubject, DeliverySystem, Permission } from '@civic/contract';
 import { type RawBuilder, sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
-import { enqueueJobs } from '../../jobs/job';
 import { RESET_MAIL_JOB_NAME } from '../accounts/passwordReset';
 import { clearRefusals, enqueueForwarding } from '../complaints/forwarding';
 import { EMAIL_CHANGE_JOB_NAME } from '../officials/emailChangeNotice';
 import { INVITATION_JOB_NAME } from '../officials/invitations';
-import { SEND_PUSH_JOB_NAME } from '../push/deliveries';
 import { requeueAlerts } from '../sos/requeueAlerts';
 
 interface DeliveryQueue {
@@ -91,8 +89,6 @@ const pushQueue: DeliveryQueue = {
       .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
       .where('state', '!=', 'sent')
       .executeTakeFirst();
-    // One job sends every delivery that is due.
-    await enqueueJobs(database, { name: SEND_PUSH_JOB_NAME, ids: ids.slice(0, 1), runAt: now });
     return Number(numUpdatedRows);
   },
 };
