@@ -1,21 +1,14 @@
 import { BIN_REPORT_INTERVAL_HOURS } from '@civic/contract';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import { RequestError } from '../../http/RequestError';
-import { isActiveOfficial } from '../accounts/isActiveOfficial';
-import { findRecentBinComplaint } from './queries';
-
-interface BinReport {
-  complaintUuid: string;
-  binId: string;
-  uid: string;
-  now: Date;
-}
+import { buildActiveOfficialQuery } from '../accounts/isActiveOfficial';
+import { type BinReport, findRecentBinComplaint } from './queries';
 
 /** Throws if the citizen has recently reported the bin. The caller must hold the lock of `lockActiveUser`. */
 export async function enforceBinReportInterval(transaction: Database, report: BinReport): Promise<void> {
   const recentComplaint = await findRecentBinComplaint(transaction, report);
-  // A concurrent repeat of the same request is not a second report.
-  if (recentComplaint && recentComplaint.id !== report.complaintUuid) {
+  if (recentComplaint) {
     throw new RequestError(
       'binAlreadyReported',
       `Bin was reported in the last ${BIN_REPORT_INTERVAL_HOURS} hours: id=${recentComplaint.id}`,
@@ -23,8 +16,14 @@ export async function enforceBinReportInterval(transaction: Database, report: Bi
   }
 }
 
-export async function findActiveBinOfficer(transaction: Database, binId: string): Promise<string | null> {
-  const query = transaction.selectFrom('bins').select('officerUid').where('id', '=', binId);
-  const { officerUid } = await query.executeTakeFirstOrThrow();
-  return officerUid !== null && (await isActiveOfficial(transaction, officerUid)) ? officerUid : null;
+const lockBinOfficer = prepareQuery((transaction, { binId }: Placeholders<{ binId: string }>) =>
+  buildActiveOfficialQuery(
+    transaction,
+    transaction.selectFrom('bins').select('officerUid').where('id', '=', binId).$asScalar(),
+  ),
+);
+
+export async function findActiveBinOfficer(transaction: Database, binId: string): Promise<string | undefined> {
+  const [officer] = await lockBinOfficer(transaction, { binId });
+  return officer?.uid;
 }

@@ -1,6 +1,6 @@
 import { type Coordinates, findNearestArea } from '@civic/contract';
 import type { Database } from '../../database/connection';
-import { findNearestWardArea, selectNearbyAreas } from './queries';
+import { selectNearbyAreas, selectNearestWardArea } from './queries';
 import type { AreaRow } from './tables';
 
 interface AddressFields {
@@ -28,7 +28,7 @@ export async function findAddressInWard(
   position: Coordinates,
   wardNo: number,
 ): Promise<AddressFields | undefined> {
-  const area = await findNearestWardArea(database, position, wardNo);
+  const [area] = await selectNearestWardArea(database, { lat: position.lat, lng: position.lng, wardNo });
   return area && buildAddress({ ...area, wardNo });
 }
 

@@ -8,6 +8,17 @@ import type { AreaRow } from './tables';
 
 /** `findNearestArea` chooses among this many areas, so that the server and the app agree at boundaries. */
 const NEARBY_AREA_COUNT = 4;
+const AREA_COLUMNS = [
+  'id',
+  'name',
+  'nameTelugu',
+  'locality',
+  'localityTelugu',
+  'wardNo',
+  'postcode',
+  'lat',
+  'lng',
+] as const;
 
 export function selectAreas(database: Database): Promise<AreaRow[]> {
   return database.selectFrom('areas').selectAll().orderBy('name').execute();
@@ -25,27 +36,22 @@ export const selectNearbyAreas = prepareQuery((database, position: Placeholders<
       (query) => query.selectNoFrom(buildContainingWardQuery(position).as('containingWardNo')),
     )
     .selectFrom(['ward', 'areas'])
-    .select(['id', 'name', 'nameTelugu', 'locality', 'localityTelugu', 'postcode', 'lat', 'lng'])
-    .select(['wardNo', 'containingWardNo'])
+    .select([...AREA_COLUMNS, 'containingWardNo'])
     .orderBy(sql`ward_no = containing_ward_no`, 'desc')
     .orderBy(buildSquaredDistance(position))
     .limit(sql.lit(NEARBY_AREA_COUNT)),
 );
 
 /** Falls back to the areas of other wards if `wardNo` has none. */
-export function findNearestWardArea(
-  database: Database,
-  position: Coordinates,
-  wardNo: number,
-): Promise<AreaRow | undefined> {
-  return database
-    .selectFrom('areas')
-    .selectAll()
-    .orderBy((eb) => eb('wardNo', '=', wardNo), 'desc')
-    .orderBy(buildSquaredDistance(position))
-    .limit(1)
-    .executeTakeFirst();
-}
+export const selectNearestWardArea = prepareQuery(
+  (database, { wardNo, ...position }: Placeholders<Coordinates & { wardNo: number }>) =>
+    database
+      .selectFrom('areas')
+      .select(AREA_COLUMNS)
+      .orderBy((eb) => eb('wardNo', '=', wardNo), 'desc')
+      .orderBy(buildSquaredDistance(position))
+      .limit(sql.lit(1)),
+);
 
 /** Returns the wards that have an area or a boundary. */
 export async function selectWardNos(database: Database): Promise<number[]> {

@@ -1,5 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { CitySystemError } from '../../integrations/citySystem';
 import type { Grievance } from '../../integrations/grievanceSystem';
@@ -17,6 +18,24 @@ const LEASE_MARGIN_MS = 15_000;
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
+export const FORWARD_COLUMNS = [
+  'id',
+  'kind',
+  'category',
+  'description',
+  'name',
+  'mobile',
+  'createdAt',
+  'lat',
+  'lng',
+  'address',
+  'landmark',
+  'wardNo',
+  'binId',
+  'forwardFailureCount',
+] as const;
+export type LeasedComplaint = Pick<ComplaintRow, (typeof FORWARD_COLUMNS)[number]>;
+
 export function getLeaseExpiry(now: Date, timeoutMs: number): Date {
   return addMilliseconds(now, timeoutMs + LEASE_MARGIN_MS);
 }
@@ -26,15 +45,15 @@ export function enqueueForwarding(database: Database, ids: string[], runAt: Date
 }
 
 /** Makes the submitting request's attempt, stores its result and releases the lease, which the caller must hold. */
-export async function forwardComplaint(dependencies: Dependencies, complaint: ComplaintRow): Promise<void> {
+export async function forwardComplaint(dependencies: Dependencies, complaint: LeasedComplaint): Promise<void> {
   const complaintId = await requestComplaintId(dependencies, complaint, REQUEST_FORWARD_TIMEOUT_MS);
-  if (complaintId !== null) await storeComplaintId(dependencies.database, complaint.id, complaintId);
+  if (complaintId !== null) await storeComplaintId(dependencies.database, { id: complaint.id, complaintId });
 }
 
 /** Returns null after it has recorded a failure of the grievance system. */
 async function requestComplaintId(
   dependencies: Dependencies,
-  complaint: ComplaintRow,
+  complaint: LeasedComplaint,
   timeoutMs: number,
 ): Promise<string | null> {
   try {
@@ -47,18 +66,18 @@ async function requestComplaintId(
   }
 }
 
-/** Returns false if the complaint already has its ID, from a process that took over an expired lease. */
-async function storeComplaintId(database: Database, id: string, complaintId: string): Promise<boolean> {
-  const { numUpdatedRows } = await database
-    .updateTable('complaints')
-    .set({ complaintId, forwardState: 'delivered', forwardLeaseExpiresAt: null })
-    .where('id', '=', id)
-    .where('complaintId', 'is', null)
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
-}
+/** Returns no row if the complaint already has its ID, from a process that took over an expired lease. */
+const storeComplaintId = prepareQuery(
+  (database, { id, complaintId }: Placeholders<{ id: string; complaintId: string }>) =>
+    database
+      .updateTable('complaints')
+      .set({ complaintId, forwardState: 'delivered', forwardLeaseExpiresAt: null })
+      .where('id', '=', id)
+      .where('complaintId', 'is', null)
+      .returning('id'),
+);
 
-function buildGrievance(complaint: ComplaintRow): Grievance {
+function buildGrievance(complaint: LeasedComplaint): Grievance {
   const { id, kind, category, description, name, mobile, createdAt } = complaint;
   const { lat, lng, address, landmark, wardNo, binId } = complaint;
   return { id, kind, category, description, name, mobile, createdAt, lat, lng, address, landmark, wardNo, binId };
@@ -66,7 +85,7 @@ function buildGrievance(complaint: ComplaintRow): Grievance {
 
 async function recordFailure(
   { database, clock, logger }: Dependencies,
-  { id, forwardFailureCount }: ComplaintRow,
+  { id, forwardFailureCount }: LeasedComplaint,
   error: CitySystemError,
 ): Promise<void> {
   logger.warn({ err: error, complaintUuid: id }, 'Forwarding to the grievance system failed');
@@ -102,13 +121,13 @@ export async function retryForwarding(
     .where('id', '=', id)
     .where('forwardState', '=', 'pending')
     .where((eb) => eb('forwardLeaseExpiresAt', 'is', null).or('forwardLeaseExpiresAt', '<=', now))
-    .returningAll()
+    .returning(FORWARD_COLUMNS)
     .executeTakeFirst();
   const complaintId = complaint && (await requestComplaintId(dependencies, complaint, timeoutMs));
   if (!complaintId) return;
   await dependencies.database.transaction().execute(async (transaction) => {
-    const isStored = await storeComplaintId(transaction, id, complaintId);
-    if (isStored) await notifyOwner({ ...dependencies, database: transaction }, id, 'complaintIdIssued');
+    const [updatedRow] = await storeComplaintId(transaction, { id, complaintId });
+    if (updatedRow) await notifyOwner({ ...dependencies, database: transaction }, id, 'complaintIdIssued');
   });
 }
 

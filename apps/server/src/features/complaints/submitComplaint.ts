@@ -1,7 +1,9 @@
 import { type CreateComplaintRequest, getCategoryCode, getDueAt, type User } from '@civic/contract';
+import type { Insertable } from 'kysely';
 import type { Database } from '../../database/connection';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
+import { writeOnce } from '../../http/idempotency';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, createInputError } from '../../http/RequestError';
 import { lockActiveUser } from '../accounts/lockActiveUser';
@@ -9,11 +11,17 @@ import { enforceBinReportInterval, findActiveBinOfficer } from '../bins/reportin
 import { findCategory } from '../city/queries';
 import { attachPhotos } from '../photos/service';
 import { buildKindColumns } from './complaintColumns';
-import { forwardComplaint, getLeaseExpiry, REQUEST_FORWARD_TIMEOUT_MS } from './forwarding';
-import type { ComplaintRow } from './tables';
+import {
+  FORWARD_COLUMNS,
+  forwardComplaint,
+  getLeaseExpiry,
+  type LeasedComplaint,
+  REQUEST_FORWARD_TIMEOUT_MS,
+} from './forwarding';
+import type { ComplaintTables } from './tables';
 import { transitionComplaint } from './transitionComplaint';
 
-const SUBMISSION_LIMIT = { name: 'complaintSubmission', maxRequestCount: 60, windowMinutes: 60 };
+export const SUBMISSION_LIMIT = { name: 'complaintSubmission', maxRequestCount: 60, windowMinutes: 60 };
 
 /** Commits the complaint, then asks the grievance system for its ID. A repeat by `citizen` changes nothing. */
 export async function submitComplaint(
@@ -21,74 +29,83 @@ export async function submitComplaint(
   citizen: User,
   request: CreateComplaintRequest,
 ): Promise<void> {
-  if (await isRepeatedSubmission(dependencies.database, citizen, request.id)) return;
-  await enforceRateLimit(dependencies, SUBMISSION_LIMIT, citizen.uid);
-  const complaint = await insertComplaint(dependencies, citizen, request);
-  // A concurrent request has committed this id since the check above, so the repeated check finds it.
-  if (!complaint) return submitComplaint(dependencies, citizen, request);
-  await forwardComplaint(dependencies, complaint);
+  const complaint = await writeOnce({
+    write: () => storeComplaint(dependencies, citizen, request),
+    isRepeat: () => isRepeatedSubmission(dependencies.database, citizen, request.id),
+  });
+  if (complaint) await forwardComplaint(dependencies, complaint);
 }
-
-const selectOwner = prepareQuery((database, { id }: Placeholders<{ id: string }>) =>
-  database.selectFrom('complaints').select('uid').where('id', '=', id),
-);
 
 /** Throws if `id` is another user's complaint. */
 async function isRepeatedSubmission(database: Database, citizen: User, id: string): Promise<boolean> {
-  const [row] = await selectOwner(database, { id });
+  const row = await database.selectFrom('complaints').select('uid').where('id', '=', id).executeTakeFirst();
   if (row && row.uid !== citizen.uid) throw createIdConflictError(id);
   return row !== undefined;
 }
 
-/** Returns the new row, whose forwarding lease the caller holds, or undefined if `request.id` exists. */
-async function insertComplaint(
+/** Also inserts the Registered event. Returns no row if `row.id` exists. */
+const insertComplaint = prepareQuery((transaction, row: Placeholders<Insertable<ComplaintTables['complaints']>>) =>
+  transaction
+    .with('complaint', (query) =>
+      query
+        .insertInto('complaints')
+        .values(row)
+        .onConflict((conflict) => conflict.column('id').doNothing())
+        .returningAll(),
+    )
+    .with('event', (query) =>
+      query
+        .insertInto('complaintEvents')
+        .columns(['complaintUuid', 'at', 'byUid', 'toStatus'])
+        .expression((eb) => eb.selectFrom('complaint').select(['id', 'createdAt', 'uid', 'status'])),
+    )
+    .selectFrom('complaint')
+    .select(FORWARD_COLUMNS),
+);
+
+/** Returns the new complaint, whose forwarding lease the caller holds. */
+async function storeComplaint(
   dependencies: Dependencies,
   { uid, name, mobile }: User,
   request: CreateComplaintRequest,
-): Promise<ComplaintRow | undefined> {
+): Promise<LeasedComplaint> {
   const { database, clock } = dependencies;
-  const { id: complaintUuid, kind, description, photoIds } = request;
+  const { id, kind, description, photoIds } = request;
   const category = await findCategory(database, getCategoryCode(request));
   if (category?.kind !== kind) throw createInputError({ category: 'unknownCategory' });
   const kindColumns = await buildKindColumns(database, request);
   const { binId } = kindColumns;
 
   return database.transaction().execute(async (transaction) => {
+    const transactionDependencies = { ...dependencies, database: transaction };
     await lockActiveUser(transaction, uid);
+    // In the transaction, so that a repeat or a refused complaint is not counted.
+    await enforceRateLimit(transactionDependencies, SUBMISSION_LIMIT, uid);
     const now = clock.now();
-    if (binId) await enforceBinReportInterval(transaction, { complaintUuid, binId, uid, now });
-    const complaint = await transaction
-      .insertInto('complaints')
-      .values({
-        id: complaintUuid,
-        uid,
-        name,
-        mobile,
-        kind,
-        category: category.code,
-        description,
-        photoIds,
-        ...kindColumns,
-        status: 'Registered',
-        dueAt: getDueAt(category, now),
-        createdAt: now,
-        updatedAt: now,
-        forwardLeaseExpiresAt: getLeaseExpiry(now, REQUEST_FORWARD_TIMEOUT_MS),
-      })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (!complaint) return undefined;
+    if (binId) await enforceBinReportInterval(transaction, { binId, uid, now });
+    const [complaint] = await insertComplaint(transaction, {
+      id,
+      uid,
+      name,
+      mobile,
+      kind,
+      category: category.code,
+      description,
+      photoIds,
+      ...kindColumns,
+      status: 'Registered',
+      dueAt: getDueAt(category, now),
+      createdAt: now,
+      updatedAt: now,
+      forwardLeaseExpiresAt: getLeaseExpiry(now, REQUEST_FORWARD_TIMEOUT_MS),
+    });
+    if (!complaint) throw createIdConflictError(id);
 
-    await attachPhotos(transaction, { photoIds, uploaderUid: uid, complaintUuid, fieldName: 'photoIds' });
-    await transaction
-      .insertInto('complaintEvents')
-      .values({ complaintUuid, at: now, byUid: uid, toStatus: 'Registered' })
-      .execute();
+    await attachPhotos(transaction, { photoIds, uploaderUid: uid, complaintUuid: id, fieldName: 'photoIds' });
     const officerUid = binId && (await findActiveBinOfficer(transaction, binId));
     if (officerUid) {
       const change = { toStatus: 'Assigned', assignedTo: officerUid } as const;
-      await transitionComplaint({ ...dependencies, database: transaction }, complaintUuid, { actor: 'system', change });
+      await transitionComplaint(transactionDependencies, id, { actor: 'system', change });
     }
     return complaint;
   });

@@ -8,17 +8,17 @@ import {
   type ResolutionCode,
   type User,
 } from '@civic/contract';
-import type { Insertable, Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
-import { isUniqueViolation } from '../../database/errors';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
+import { writeOnce } from '../../http/idempotency';
 import { createIdConflictError, createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
 import { isActiveOfficial } from '../accounts/isActiveOfficial';
 import { notifyStatusChange } from '../notifications/complaintNotifications';
 import { attachPhotos } from '../photos/service';
 import { escalateComplaint } from './escalation';
-import type { ComplaintRow, ComplaintTables } from './tables';
+import { type ComplaintUpdate, type NewEvent, storeStatusChange } from './storeStatusChange';
+import type { ComplaintRow } from './tables';
 
 /** Each field is a column of the event that the change writes. `requestId` is the idempotency key. */
 export type StatusChange = { requestId?: string; remark?: string; photoId?: string } & (
@@ -49,57 +49,62 @@ type ComplaintState = Pick<ComplaintRow, (typeof STATE_COLUMNS)[number]>;
 
 /**
  * The only function that changes a complaint's status. A repeat of `change.requestId` changes nothing.
- * If `database` is a transaction, the change becomes part of it.
+ * If `database` is a transaction, the change becomes part of it and must have no `requestId`.
  */
 export async function transitionComplaint(
   dependencies: Dependencies,
   id: string,
   transition: Transition,
 ): Promise<void> {
-  const { database, clock } = dependencies;
-  async function applyTransition(transaction: Database): Promise<void> {
-    let [complaint] = await lockComplaint(transaction, { id });
-    if (!complaint) throw createNotFoundError('Complaint', id);
-    if (await isRepeatedRequest(transaction, id, transition)) return;
-    if (getRoles(transition, complaint).length === 0) throw createNotFoundError('Complaint', id);
+  const { database } = dependencies;
+  if (database.isTransaction) return applyTransition(dependencies, id, transition);
+  await writeOnce({
+    write: () =>
+      database
+        .transaction()
+        .execute((transaction) => applyTransition({ ...dependencies, database: transaction }, id, transition)),
+    isRepeat: () => isRepeatedRequest(database, id, transition),
+  });
+}
 
-    const { expectedReopenCount = complaint.reopenCount } = transition;
-    if (expectedReopenCount !== complaint.reopenCount) {
-      throw new RequestError(
-        'invalidTransition',
-        `Complaint was reopened: expectedReopenCount=${expectedReopenCount}, reopenCount=${complaint.reopenCount}`,
-      );
-    }
-
-    const now = clock.now();
-    const fromStatus = complaint.status;
-    const steps = await planSteps(transaction, complaint, transition, now);
-    if (steps.length === 0) return;
-    complaint = await applySteps(transaction, complaint, steps, now);
-    if (transition.isHandover) return;
-
-    const { toStatus } = transition.change;
-    const transactionDependencies = { ...dependencies, database: transaction };
-    await notifyStatusChange(transactionDependencies, id, { fromStatus, toStatus, actorUid: getActorUid(transition) });
-    if (toStatus === 'Reopened' && complaint.reopenCount === MAX_REOPEN_COUNT) {
-      await escalateComplaint(transactionDependencies, id, 'secondReopen');
-    }
+/** `dependencies.database` is a transaction. */
+async function applyTransition(dependencies: Dependencies, id: string, transition: Transition): Promise<void> {
+  const { database: transaction, clock } = dependencies;
+  const [complaint] = await lockComplaint(transaction, { id });
+  if (!complaint || getRoles(transition, complaint).length === 0) throw createNotFoundError('Complaint', id);
+  const { expectedReopenCount = complaint.reopenCount } = transition;
+  if (expectedReopenCount !== complaint.reopenCount) {
+    throw new RequestError(
+      'invalidTransition',
+      `Complaint was reopened: expectedReopenCount=${expectedReopenCount}, reopenCount=${complaint.reopenCount}`,
+    );
   }
-  await (database.isTransaction ? applyTransition(database) : database.transaction().execute(applyTransition));
+  const now = clock.now();
+  const steps = await planSteps(transaction, complaint, transition, now);
+  if (steps.length === 0) return;
+  const { reopenCount } = await applySteps(transaction, complaint, steps, now);
+  if (transition.isHandover) return;
+
+  const { toStatus } = transition.change;
+  const actorUid = getActorUid(transition);
+  await notifyStatusChange(dependencies, id, { fromStatus: complaint.status, toStatus, actorUid });
+  if (toStatus === 'Reopened' && reopenCount === MAX_REOPEN_COUNT) {
+    await escalateComplaint(dependencies, id, 'secondReopen');
+  }
 }
 
 const lockComplaint = prepareQuery((transaction, { id }: Placeholders<{ id: string }>) =>
   transaction.selectFrom('complaints').select(STATE_COLUMNS).where('id', '=', id).forNoKeyUpdate(),
 );
 
-const selectRequestEvent = prepareQuery((transaction, { requestId }: Placeholders<{ requestId: string }>) =>
-  transaction.selectFrom('complaintEvents').select(['complaintUuid', 'byUid']).where('requestId', '=', requestId),
-);
-
 /** Throws if `change.requestId` was used by another user or on another complaint. */
-async function isRepeatedRequest(transaction: Database, id: string, { actor, change }: Transition): Promise<boolean> {
+async function isRepeatedRequest(database: Database, id: string, { actor, change }: Transition): Promise<boolean> {
   if (change.requestId === undefined || actor === 'system') return false;
-  const [event] = await selectRequestEvent(transaction, { requestId: change.requestId });
+  const event = await database
+    .selectFrom('complaintEvents')
+    .select(['complaintUuid', 'byUid'])
+    .where('requestId', '=', change.requestId)
+    .executeTakeFirst();
   if (event && (event.byUid !== actor.uid || event.complaintUuid !== id)) throw createIdConflictError(change.requestId);
   return event !== undefined;
 }
@@ -153,12 +158,12 @@ async function applySteps(
   steps: Transition[],
   now: Date,
 ): Promise<ComplaintState> {
-  const events: Insertable<ComplaintTables['complaintEvents']>[] = [];
-  const columns: Updateable<ComplaintTables['complaints']> = { updatedAt: now };
+  const events: NewEvent[] = [];
+  const columns: ComplaintUpdate = { updatedAt: now };
   let state = complaint;
   for (const step of steps) {
     const { id: complaintUuid, status: fromStatus } = state;
-    const { toStatus, photoId } = step.change;
+    const { toStatus, photoId, remark = '' } = step.change;
     const errorCode = getTransitionError(fromStatus, toStatus, getRoles(step, state));
     if (errorCode) throw new RequestError(errorCode, `Status transition refused: from=${fromStatus}, to=${toStatus}`);
 
@@ -166,32 +171,16 @@ async function applySteps(
     if (photoId && byUid) {
       await attachPhotos(transaction, { photoIds: [photoId], uploaderUid: byUid, complaintUuid, fieldName: 'photoId' });
     }
-    events.push({ ...step.change, complaintUuid, at: now, byUid, fromStatus });
+    events.push({ complaintUuid, at: now, byUid, fromStatus, ...step.change, remark });
     Object.assign(columns, { status: toStatus }, getChangedColumns(state, step.change, now));
     state = { ...state, ...columns };
   }
 
-  await transaction
-    .with('events', (query) => query.insertInto('complaintEvents').values(events))
-    .updateTable('complaints')
-    .set(columns)
-    .where('id', '=', complaint.id)
-    .execute()
-    .catch((error: unknown) => {
-      // The row lock does not exclude a concurrent request that uses this requestId on another complaint.
-      const requestId = events.find((event) => event.requestId)?.requestId;
-      throw requestId && isUniqueViolation(error, 'complaint_events_request_key')
-        ? createIdConflictError(requestId)
-        : error;
-    });
+  await storeStatusChange(transaction, complaint.id, columns, events);
   return state;
 }
 
-function getChangedColumns(
-  complaint: ComplaintState,
-  change: StatusChange,
-  now: Date,
-): Updateable<ComplaintTables['complaints']> {
+function getChangedColumns(complaint: ComplaintState, change: StatusChange, now: Date): ComplaintUpdate {
   switch (change.toStatus) {
     case 'Registered':
       return { assignedTo: null };

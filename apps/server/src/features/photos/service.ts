@@ -1,5 +1,7 @@
 import { getActorRoles, type User } from '@civic/contract';
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { enforceRateLimit, type RateLimit } from '../../http/rateLimit';
 import { createIdConflictError, createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
@@ -63,18 +65,23 @@ interface Attachment {
   fieldName: string;
 }
 
+const updateUnattachedPhotos = prepareQuery(
+  (transaction, { photoIds, uploaderUid, complaintUuid }: Placeholders<Omit<Attachment, 'fieldName'>>) =>
+    transaction
+      .updateTable('photos')
+      .set({ complaintUuid })
+      .where((eb) => eb('id', '=', eb.fn.any(photoIds)))
+      .where('uid', '=', uploaderUid)
+      // Given `is null`, the planner can scan the whole index of unattached photos, which it expects to be nearly empty.
+      .where(sql`num_nulls(complaint_uuid)`, '=', 1)
+      .returning('id'),
+);
+
 /** Throws unless every photo is an unattached upload of `uploaderUid`. */
-export async function attachPhotos(transaction: Database, attachment: Attachment): Promise<void> {
-  const { photoIds, uploaderUid, complaintUuid, fieldName } = attachment;
-  if (photoIds.length === 0) return;
-  const { numUpdatedRows } = await transaction
-    .updateTable('photos')
-    .set({ complaintUuid })
-    .where('id', 'in', photoIds)
-    .where('uid', '=', uploaderUid)
-    .where('complaintUuid', 'is', null)
-    .executeTakeFirstOrThrow();
-  if (Number(numUpdatedRows) !== photoIds.length) throw createInputError({ [fieldName]: 'unknownPhoto' });
+export async function attachPhotos(transaction: Database, { fieldName, ...attachment }: Attachment): Promise<void> {
+  if (attachment.photoIds.length === 0) return;
+  const attachedPhotos = await updateUnattachedPhotos(transaction, attachment);
+  if (attachedPhotos.length !== attachment.photoIds.length) throw createInputError({ [fieldName]: 'unknownPhoto' });
 }
 
 /** Deletes the rows of the unattached uploads of `uid`. The caller deletes the returned photos' files after commit. */

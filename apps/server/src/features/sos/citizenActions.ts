@@ -7,17 +7,25 @@ import {
   type User,
 } from '@civic/contract';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
-import { sql } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
+import { writeOnce } from '../../http/idempotency';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, RequestError } from '../../http/RequestError';
 import { lockActiveUser } from '../accounts/lockActiveUser';
 import { findAddress } from '../city/geocoding';
-import { enqueueForwarding, forwardAlert, getLeaseExpiry, REQUEST_FORWARD_TIMEOUT_MS } from './forwarding';
-import { getOwnAlert } from './queries';
-import type { SosAlertRow } from './tables';
+import {
+  enqueueForwarding,
+  FORWARD_COLUMNS,
+  forwardAlert,
+  getLeaseExpiry,
+  type LeasedAlert,
+  REQUEST_FORWARD_TIMEOUT_MS,
+} from './forwarding';
+import { getOwnAlert, type OwnAlert } from './queries';
+import type { SosAlertRow, SosTables } from './tables';
 
 /** Counts one user's new alerts, not retries. */
 export const SOS_FLOOD_LIMIT = { name: 'sosFlood', maxRequestCount: 120, windowMinutes: 5 };
@@ -29,11 +37,11 @@ type PositionColumns = Pick<SosAlertRow, 'lat' | 'lng' | 'accuracyM' | 'locatedA
 
 /** Commits the alert, which publishes it to the consoles, then forwards it. A repeat by `citizen` changes nothing. */
 export async function raiseAlert(dependencies: Dependencies, citizen: User, request: RaiseSosRequest): Promise<void> {
-  if (await isRepeatedAlert(dependencies.database, citizen, request.id)) return;
-  await enforceRateLimit(dependencies, SOS_FLOOD_LIMIT, citizen.uid);
-  const alert = await insertAlert(dependencies, citizen, request);
-  // A concurrent request has committed this id since the check above, so the repeated check finds it.
-  if (!alert) return raiseAlert(dependencies, citizen, request);
+  const alert = await writeOnce({
+    write: () => storeAlert(dependencies, citizen, request),
+    isRepeat: () => isRepeatedAlert(dependencies.database, citizen, request.id),
+  });
+  if (!alert) return;
 
   // The alert is committed and its job is queued, so no failure here may tell the citizen that it was not sent.
   await forwardAlert(dependencies, alert, REQUEST_FORWARD_TIMEOUT_MS).catch((error: unknown) => {
@@ -61,7 +69,7 @@ export async function updatePosition(
 }
 
 /** Records the false alarm in any case. Throws `cancelTooLate` if that has not cancelled the alert. */
-export async function cancelAlert(dependencies: Dependencies, citizen: User, id: string): Promise<void> {
+export async function cancelAlert(dependencies: Dependencies, citizen: User, id: string): Promise<OwnAlert> {
   const now = dependencies.clock.now();
   const canCancel = sql`status = 'Sent' and created_at >= ${subMilliseconds(now, SOS_CANCEL_WINDOW_MS)}`;
   await dependencies.database.transaction().execute(async (transaction) => {
@@ -78,54 +86,44 @@ export async function cancelAlert(dependencies: Dependencies, citizen: User, id:
     if (numUpdatedRows > 0) await enqueueForwarding(transaction, id, now);
   });
 
-  const { status } = await getOwnAlert(dependencies, citizen, id);
-  if (status !== 'Cancelled') {
-    throw new RequestError('cancelTooLate', `Alert can no longer be cancelled: id=${id}, status=${status}`);
-  }
+  const alert = await getOwnAlert(dependencies, citizen, id);
+  if (alert.status === 'Cancelled') return alert;
+  throw new RequestError('cancelTooLate', `Alert can no longer be cancelled: id=${id}, status=${alert.status}`);
 }
-
-const selectOwner = prepareQuery((database, { id }: Placeholders<{ id: string }>) =>
-  database.selectFrom('sosAlerts').select('uid').where('id', '=', id),
-);
 
 /** Throws if `id` is another user's alert. */
 async function isRepeatedAlert(database: Database, citizen: User, id: string): Promise<boolean> {
-  const [alert] = await selectOwner(database, { id });
+  const alert = await database.selectFrom('sosAlerts').select('uid').where('id', '=', id).executeTakeFirst();
   if (alert && alert.uid !== citizen.uid) throw createIdConflictError(id);
   return alert !== undefined;
 }
 
-/** Returns the new row, whose forwarding lease the caller holds, or undefined if `id` exists. */
-async function insertAlert(
+const insertAlert = prepareQuery((transaction, row: Placeholders<Insertable<SosTables['sosAlerts']>>) =>
+  transaction
+    .insertInto('sosAlerts')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning(FORWARD_COLUMNS),
+);
+
+/** Returns the new alert, whose forwarding lease the caller holds. */
+async function storeAlert(
   dependencies: Dependencies,
   { uid, name, mobile }: User,
   { id, type, position, ageMs = 0 }: RaiseSosRequest,
-): Promise<SosAlertRow | undefined> {
+): Promise<LeasedAlert> {
   const createdAt = dependencies.clock.now();
   const raisedAt = subMilliseconds(createdAt, ageMs);
   const forwardLeaseExpiresAt = getLeaseExpiry(createdAt, REQUEST_FORWARD_TIMEOUT_MS);
   const positionColumns = position && (await buildPositionColumns(dependencies, position));
+  const columns = { id, uid, name, mobile, type, raisedAt, createdAt, forwardLeaseExpiresAt, ...positionColumns };
 
   return dependencies.database.transaction().execute(async (transaction) => {
     await lockActiveUser(transaction, uid);
-    const alert = await transaction
-      .insertInto('sosAlerts')
-      .values({
-        id,
-        uid,
-        name,
-        mobile,
-        type,
-        status: 'Sent',
-        ...positionColumns,
-        raisedAt,
-        createdAt,
-        forwardLeaseExpiresAt,
-      })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (alert) await enqueueForwarding(transaction, id, forwardLeaseExpiresAt);
+    await enforceRateLimit({ ...dependencies, database: transaction }, SOS_FLOOD_LIMIT, uid);
+    const [alert] = await insertAlert(transaction, { status: 'Sent', ...columns });
+    if (!alert) throw createIdConflictError(id);
+    await enqueueForwarding(transaction, id, forwardLeaseExpiresAt);
     return alert;
   });
 }

@@ -3,6 +3,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addMinutes } from 'date-fns/addMinutes';
 import { type Expression, sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { CitySystemError } from '../../integrations/citySystem';
 import { enqueueJob } from '../../jobs/job';
@@ -23,6 +24,25 @@ const MAX_RETRY_DELAY_MS = 5_000;
 const ENDED_ALERT_TTL_MINUTES = 15;
 /** Attempts are seconds apart. A gap this long means that the database was restored, or that no server was running. */
 const MAX_ATTEMPT_GAP_MINUTES = 15;
+
+export const FORWARD_COLUMNS = [
+  'id',
+  'alertId',
+  'type',
+  'status',
+  'name',
+  'mobile',
+  'raisedAt',
+  'lat',
+  'lng',
+  'accuracyM',
+  'locatedAt',
+  'address',
+  'falseAlarmReportedAt',
+  'revision',
+  'forwardFailureCount',
+] as const;
+export type LeasedAlert = Pick<SosAlertRow, (typeof FORWARD_COLUMNS)[number]>;
 
 /** What the command centre is known to have. */
 interface Delivery {
@@ -45,7 +65,7 @@ export async function forwardPendingAlert(dependencies: Dependencies, id: string
 }
 
 /** Makes one attempt, stores its result and releases the lease, which the caller must hold. */
-export async function forwardAlert(dependencies: Dependencies, alert: SosAlertRow, timeoutMs: number): Promise<void> {
+export async function forwardAlert(dependencies: Dependencies, alert: LeasedAlert, timeoutMs: number): Promise<void> {
   try {
     await recordDelivery(dependencies, alert.id, await callCommandCentre(dependencies, alert, timeoutMs));
   } catch (error) {
@@ -54,7 +74,7 @@ export async function forwardAlert(dependencies: Dependencies, alert: SosAlertRo
   }
 }
 
-function acquireLease({ database, clock }: Dependencies, id: string): Promise<SosAlertRow | undefined> {
+function acquireLease({ database, clock }: Dependencies, id: string): Promise<LeasedAlert | undefined> {
   return database.transaction().execute(async (transaction) => {
     const alert = await transaction
       .selectFrom('sosAlerts')
@@ -99,7 +119,7 @@ function getStateBeforeAttempt(alert: SosAlertRow, now: Date): SosAlertRow['forw
 
 async function callCommandCentre(
   { commandCentre }: Dependencies,
-  alert: SosAlertRow,
+  alert: LeasedAlert,
   timeoutMs: number,
 ): Promise<Delivery> {
   const { lat, lng, accuracyM, locatedAt, address } = alert;
@@ -115,25 +135,28 @@ async function callCommandCentre(
   return { alertId, revision };
 }
 
-async function recordDelivery({ database, clock }: Dependencies, id: string, delivery: Delivery): Promise<void> {
-  const { forwardState } = await database
+const storeDelivery = prepareQuery((database, { id, alertId, revision }: Placeholders<Delivery & { id: string }>) =>
+  database
     .updateTable('sosAlerts')
     .set({
-      alertId: delivery.alertId,
-      forwardState: buildForwardState('delivered', delivery.revision),
+      alertId,
+      forwardState: buildForwardState('delivered', revision),
       forwardLeaseExpiresAt: null,
       forwardFailureCount: 0,
       forwardRefusalStatus: null,
     })
     .where('id', '=', id)
-    .returning('forwardState')
-    .executeTakeFirstOrThrow();
-  if (forwardState === 'pending') await enqueueForwarding(database, id, clock.now());
+    .returning('forwardState'),
+);
+
+async function recordDelivery({ database, clock }: Dependencies, id: string, delivery: Delivery): Promise<void> {
+  const [alert] = await storeDelivery(database, { id, ...delivery });
+  if (alert?.forwardState === 'pending') await enqueueForwarding(database, id, clock.now());
 }
 
 async function recordFailure(
   { database, clock, logger }: Dependencies,
-  { id, revision, forwardFailureCount }: SosAlertRow,
+  { id, revision, forwardFailureCount }: LeasedAlert,
   error: CitySystemError,
 ): Promise<void> {
   logger.warn({ err: error, alertUuid: id }, 'Forwarding to the command centre failed');
@@ -153,6 +176,6 @@ async function recordFailure(
 }
 
 /** The result of forwarding `revision` is `state`. An alert that has a later revision stays pending. */
-function buildForwardState(state: ForwardState, revision: number): Expression<ForwardState> {
+function buildForwardState(state: ForwardState, revision: number | Expression<number>): Expression<ForwardState> {
   return sql`case when revision = ${revision} then ${state} else 'pending' end`;
 }

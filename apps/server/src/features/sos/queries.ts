@@ -5,13 +5,16 @@ import {
   OPEN_SOS_STATUSES,
   type Page,
   SOS_CANCEL_WINDOW_MS,
+  sosAlertSchema,
   type SosHistoryQuery,
   type User,
 } from '@civic/contract';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { subHours } from 'date-fns/subHours';
 import { type SelectQueryBuilder, sql } from 'kysely';
+import type * as z from 'zod';
 import type { Database } from '../../database/connection';
+import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Tables } from '../../database/tables';
 import type { Dependencies } from '../../dependencies';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
@@ -25,13 +28,19 @@ const WORD_SEPARATORS = /[./\p{Pd}]/gu;
 
 export type StaffAlertRow = SosAlertRow & { acknowledgedByName: string | null; closedByName: string | null };
 
-export async function getOwnAlert(
-  { database, clock }: Dependencies,
-  citizen: User,
-  id: string,
-): Promise<SosAlertRow & { cancelRemainingMs: number }> {
-  const alert = await database.selectFrom('sosAlerts').selectAll().where('id', '=', id).executeTakeFirst();
-  if (alert?.uid !== citizen.uid) throw createNotFoundError('Alert', id);
+export type OwnAlert = z.input<typeof sosAlertSchema>;
+
+const selectOwnAlert = prepareQuery((database, { id, uid }: Placeholders<{ id: string; uid: string }>) =>
+  database
+    .selectFrom('sosAlerts')
+    .select(sosAlertSchema.omit({ cancelRemainingMs: true }).keyof().options)
+    .where('id', '=', id)
+    .where('uid', '=', uid),
+);
+
+export async function getOwnAlert({ database, clock }: Dependencies, citizen: User, id: string): Promise<OwnAlert> {
+  const [alert] = await selectOwnAlert(database, { id, uid: citizen.uid });
+  if (!alert) throw createNotFoundError('Alert', id);
   const remainingMs = SOS_CANCEL_WINDOW_MS - differenceInMilliseconds(clock.now(), alert.createdAt);
   return { ...alert, cancelRemainingMs: alert.status === 'Sent' ? Math.max(0, remainingMs) : 0 };
 }

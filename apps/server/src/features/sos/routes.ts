@@ -46,8 +46,7 @@ export function addSosRoutes(router: Router, sharedDependencies: Dependencies): 
   router.post('/sos-alerts/:id/cancel', async (request, response) => {
     const citizen = await requireRole(dependencies, request, 'citizen');
     const { id } = parseRequest(idParamsSchema, request.params);
-    await cancelAlert(dependencies, citizen, id);
-    sendJson(response, sosAlertSchema, await getOwnAlert(dependencies, citizen, id));
+    sendJson(response, sosAlertSchema, await cancelAlert(dependencies, citizen, id));
   });
 
   // A search can be slow, so the history stays off the reserved pool.
