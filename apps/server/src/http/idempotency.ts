@@ -1,7 +1,7 @@
 import { RequestError } from './RequestError';
 
 interface IdempotentWrite<Result> {
-  /** Runs in a transaction of its own, and throws `idConflict` if its idempotency key is already stored. */
+  /** Runs in a transaction of its own, and throws a RequestError if its idempotency key is already stored. */
   write: () => Promise<Result>;
   /** Returns whether the key belongs to an earlier copy of the request. Throws `idConflict` if it is another request's. */
   isRepeat: () => Promise<boolean>;

@@ -1,3 +1,4 @@
+import { writeOnce } from '../../http/idempotency';
 import type { ToiletFeedbackRequest } from '@civic/contract';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
@@ -11,25 +12,29 @@ const FEEDBACK_RATE_LIMIT = { name: 'toiletFeedback', maxRequestCount: 10, windo
 type Feedback = ToiletFeedbackRequest & { toiletId: string; uid: string };
 
 /** Stores one rating for each user, toilet and city day. A repeat of `feedback.id` changes nothing. */
-export async function submitFeedback(dependencies: Dependencies, feedback: Feedback): Promise<void> {
+export function submitFeedback(dependencies: Dependencies, feedback: Feedback): Promise<void> {
+  return writeOnce({
+    write: () => storeFeedback(dependencies, feedback),
+    isRepeat: () => isRepeatedRequest(dependencies.database, feedback),
+  });
+}
+
+async function storeFeedback(dependencies: Dependencies, feedback: Feedback): Promise<void> {
   const { database, clock } = dependencies;
   const { toiletId, uid, comment } = feedback;
-  if (await isRepeatedRequest(database, feedback)) return;
   await requireActiveToilet(database, toiletId);
-  await enforceRateLimit(dependencies, FEEDBACK_RATE_LIMIT, uid);
-
-  const insertedRow = await database.transaction().execute(async (transaction) => {
+  await database.transaction().execute(async (transaction) => {
     await lockActiveUser(transaction, uid);
-    return transaction
+    await enforceRateLimit({ ...dependencies, database: transaction }, FEEDBACK_RATE_LIMIT, uid);
+    const insertedRow = await transaction
       .insertInto('toiletFeedback')
       .values({ ...feedback, comment: comment || null, at: clock.now() })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
+    if (insertedRow) return;
+    throw new RequestError('toiletAlreadyRated', `Toilet already rated by this user today: toiletId=${toiletId}`);
   });
-  // The conflicting row is either a concurrent repeat of this request or an earlier rating of the same day.
-  if (insertedRow || (await isRepeatedRequest(database, feedback))) return;
-  throw new RequestError('toiletAlreadyRated', `Toilet already rated by this user today: toiletId=${toiletId}`);
 }
 
 /** Throws if `id` was used by another user or for another toilet. */
