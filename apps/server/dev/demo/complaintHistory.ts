@@ -7,7 +7,7 @@ import { buildAddress } from '../../src/features/city/geocoding';
 import { selectAreas, selectCategories } from '../../src/features/city/queries';
 import type { AreaRow } from '../../src/features/city/tables';
 import type { ComplaintTables } from '../../src/features/complaints/tables';
-import { attachPhotos } from '../../src/features/photos/service';
+import { attachPhotos } from '../../src/features/photos/attachments';
 import type { DemoUserLookup } from './accounts';
 import { HISTORY_ENTRIES, type HistoryEntry, selectRandomItem } from './historyEntries';
 import { uploadDemoPhoto } from './photos';

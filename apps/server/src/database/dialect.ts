@@ -25,6 +25,17 @@ export function createKyselyConfig(pool: pg.Pool): KyselyConfig {
   return { dialect, plugins: [new CamelCaseRowsPlugin()] };
 }
 
+/** Returns `rows` as the argument of `json_populate_recordset`, which matches keys to the database's column names. */
+export function encodeRows(rows: object[]): string {
+  return JSON.stringify(
+    rows.map((row) => Object.fromEntries(Object.entries(row).map(([key, value]) => [convertToSnakeCase(key), value]))),
+  );
+}
+
+function convertToSnakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, '_$&').toLowerCase();
+}
+
 class SnakeCaseDialect extends PostgresDialect {
   override createQueryCompiler(): QueryCompiler {
     return new SnakeCaseCompiler();
@@ -33,7 +44,7 @@ class SnakeCaseDialect extends PostgresDialect {
 
 class SnakeCaseCompiler extends PostgresQueryCompiler {
   protected override compileUnwrappedIdentifier(node: IdentifierNode): void {
-    super.compileUnwrappedIdentifier({ ...node, name: node.name.replace(/[A-Z]/g, '_$&').toLowerCase() });
+    super.compileUnwrappedIdentifier({ ...node, name: convertToSnakeCase(node.name) });
   }
 }
 
@@ -43,7 +54,7 @@ class CamelCaseRowsPlugin extends CamelCasePlugin {
     return node;
   }
 
-  /** pg keeps its array of rows reachable until a major garbage collection, which would grow an export by 100 MB. */
+  /** Empties pg's array of rows, which stays reachable until a major garbage collection and adds 100 MB to an export. */
   override transformResult({ result, queryId }: PluginTransformResultArgs): Promise<QueryResult<UnknownRow>> {
     return super.transformResult({ result: { ...result, rows: result.rows.splice(0) }, queryId });
   }

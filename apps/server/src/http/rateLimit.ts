@@ -60,8 +60,10 @@ export async function clearRateLimit({ database }: Dependencies, limit: RateLimi
   await database.deleteFrom('rateLimits').where('keyHash', '=', hashKey(limit, subject)).execute();
 }
 
+/** Skips a counter that is in use. Waiting for it would keep other counters locked, which an SOS may need. */
 export async function deleteExpiredRateLimits({ database, clock }: Dependencies): Promise<void> {
-  await database.deleteFrom('rateLimits').where('expiresAt', '<=', clock.now()).execute();
+  const expiredKeys = database.selectFrom('rateLimits').select('keyHash').where('expiresAt', '<=', clock.now());
+  await database.deleteFrom('rateLimits').where('keyHash', 'in', expiredKeys.forUpdate().skipLocked()).execute();
 }
 
 /** Express has no address for a client that has already disconnected. */

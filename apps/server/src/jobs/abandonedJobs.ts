@@ -23,7 +23,7 @@ export function startUnlockingAbandonedJobs({ database, logger }: Dependencies):
 }
 
 async function unlockAbandonedJobs(database: Database): Promise<void> {
-  const jobNames = JOBS.filter(({ schedule }) => schedule === undefined).map(({ name }) => name);
+  const jobNames = JOBS.filter(({ schedule, pollIntervalMs }) => !schedule && !pollIntervalMs).map(({ name }) => name);
   // graphile-worker sets locked_at from PostgreSQL's clock.
   await sql`
     select graphile_worker.force_unlock_workers(array(

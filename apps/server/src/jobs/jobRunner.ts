@@ -25,6 +25,7 @@ export function createTaskList(dependencies: Dependencies, jobs: Job[] = JOBS): 
 /** Starts one runner for the urgent jobs and one for the rest. A runner takes only the jobs in its task list. */
 export async function startJobRunners(dependencies: Dependencies, databaseUrl: string): Promise<BackgroundTask[]> {
   const urgentJobs = JOBS.filter((job) => job.isUrgent);
+  // Includes the polled jobs, because an upgraded database can hold queued runs of them.
   const otherJobs = JOBS.filter((job) => !job.isUrgent);
   return [
     await startJobRunner(dependencies, databaseUrl, urgentJobs),

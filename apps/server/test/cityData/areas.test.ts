@@ -8,9 +8,9 @@ import {
   listSanitationFeed,
   updateCityRecord,
 } from '@civic/contract';
-import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { buildComplaintRequest } from '../support/complaints';
+import { waitUntilBlocked } from '../support/locks';
 import { uploadTestPhoto } from '../support/photos';
 import { createCitizen } from '../support/users';
 import { test } from './support';
@@ -31,11 +31,6 @@ async function reportSanitation(citizen) {
 
 async function countFeedItems(citizen) {
   return (await listSanitationFeed(citizen.connection, {})).items.length;
-}
-
-async function countBlockedQueries({ database }) {
-  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  return (await query.execute(database)).rows.length;
 }
 
 test('offers a new area to residents who register', async ({ testServer, editor }) => {
@@ -80,7 +75,7 @@ test('keeps a complaint in the feed if it arrives while its locality is being re
 
   const submission = reportSanitation(citizen);
   try {
-    await expect.poll(() => countBlockedQueries(testServer), { timeout: 10_000 }).toBe(1);
+    await waitUntilBlocked(testServer, 1);
   } finally {
     await rename.commit().execute();
   }

@@ -1,10 +1,10 @@
 import { MAX_REPORTED_ROW_COUNT } from '@civic/contract';
-import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { lockCityData } from '../../src/features/cityData/lockCityData';
 import { fetchRaw } from '../support/http';
 import { buildGeoJson, buildXlsx } from '../support/importFiles';
 import { test } from '../support/imports';
+import { waitUntilBlocked } from '../support/locks';
 
 const TOILETS = 'Name,Latitude,Longitude\nMarket,17.72,83.31\nBeach,17.7142,83.3237\n';
 
@@ -53,13 +53,12 @@ test.for([
 
 test('waits for a row that another instance is saving, and does not add it again', async ({ editor, testServer }) => {
   const { database } = testServer;
-  const waitingQuery = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
   const transaction = await database.startTransaction().execute();
   await lockCityData(transaction);
   await transaction.insertInto('pois').values({ kind: 'toilet', name: 'Market', lat: 17.72, lng: 83.31 }).execute();
 
   const request = editor.importFile('toilet', TOILETS);
-  await expect.poll(async () => (await waitingQuery.execute(database)).rows, { timeout: 10_000 }).toHaveLength(1);
+  await waitUntilBlocked(testServer, 1);
   await transaction.commit().execute();
 
   expect(await request).toMatchObject({ createdCount: 1, unchangedCount: 1 });

@@ -101,6 +101,7 @@ describe('sending', () => {
 
     await resolveTask(scenario);
     await testServer.runDueJobs();
+    await testServer.runDueJobs();
 
     expect(sendMessages.mock.calls.map(([messages]) => messages.length)).toEqual([100, 1]);
   });

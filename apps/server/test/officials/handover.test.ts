@@ -10,7 +10,6 @@ import {
   updateComplaintStatus,
   updateLanguage,
 } from '@civic/contract';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { transitionComplaint } from '../../src/features/complaints/transitionComplaint';
@@ -21,6 +20,7 @@ import {
   createAssignedComplaint,
 } from '../support/complaints';
 import { sendConcurrently } from '../support/concurrency';
+import { waitUntilBlocked } from '../support/locks';
 import { createAdministrator, findOfficial, readAuditLog } from '../support/officials';
 import { test } from '../support/testServer';
 import { createOfficial, deactivateUser, signInAs } from '../support/users';
@@ -48,11 +48,6 @@ async function createHandover(testServer) {
   };
 }
 
-function waitForBlockedQueries({ database }, expectedCount) {
-  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  return expect.poll(async () => (await query.execute(database)).rows, { timeout: 10_000 }).toHaveLength(expectedCount);
-}
-
 /** Sends the request after the deactivation has locked the officer. Returns its response or its error. */
 async function sendDuringDeactivation(testServer, { complaint, successor, deactivateOfficer }, sendRequest) {
   const requests = [];
@@ -60,9 +55,9 @@ async function sendDuringDeactivation(testServer, { complaint, successor, deacti
     // The deactivation waits for this lock on the officer's task.
     await transaction.selectFrom('complaints').where('id', '=', complaint.id).forUpdate().execute();
     requests.push(deactivateOfficer(successor.uid));
-    await waitForBlockedQueries(testServer, 1);
+    await waitUntilBlocked(testServer, 1);
     requests.push(sendRequest().catch((error) => error));
-    await waitForBlockedQueries(testServer, 2);
+    await waitUntilBlocked(testServer, 2);
   });
   return (await Promise.all(requests))[1];
 }
@@ -180,7 +175,7 @@ describe('under concurrent requests', () => {
       const change = { toStatus: 'Assigned', assignedTo: officer.uid };
       await transitionComplaint({ ...testServer, database }, id, { actor: supervisor, change });
       deactivation = deactivateOfficer(successor.uid);
-      await waitForBlockedQueries(testServer, 1);
+      await waitUntilBlocked(testServer, 1);
     });
     await deactivation;
 

@@ -52,6 +52,18 @@ test('pages done tasks by latest resolution', async ({ testServer }) => {
   expect([...getItemIds(firstPage), ...getItemIds(secondPage)]).toEqual(ids);
 });
 
+test("continues the done tasks after a cursor's complaint has been reopened", async ({ testServer }) => {
+  const { supervisor, officer, complaint: olderComplaint } = await createResolvedComplaint(testServer);
+  const { citizen, complaint } = await createRegisteredComplaint(testServer);
+  await assignComplaint(supervisor.connection, complaint.id, { officerUid: officer.uid });
+  await updateComplaintStatus(officer.connection, complaint.id, buildResolution());
+  await reopenComplaint(citizen.connection, complaint.id, { reason: 'Nobody came.' });
+
+  const page = await listTasks(officer.connection, { state: 'done', cursor: complaint.id });
+
+  expect(getItemIds(page)).toEqual([olderComplaint.id]);
+});
+
 test('refuses a delayed resolution of a complaint that was reopened meanwhile', async ({ testServer }) => {
   const { citizen, officer, complaint } = await createResolvedComplaint(testServer);
   await reopenComplaint(citizen.connection, complaint.id, { reason: 'Nobody came.' });

@@ -141,6 +141,16 @@ test('lists mail without attempts left as failed', async ({ testServer }) => {
   expect(items).toMatchObject([{ subject: 'resetCode', isFailed: true }]);
 });
 
+test('does not list a failed mail that a newer one has superseded', async ({ testServer }) => {
+  const email = await createUndeliveredMail(testServer);
+  await requestPasswordReset(testServer.guestConnection, { email });
+  await testServer.runDueJobs();
+
+  const { items } = await listDeliveries(await connectAdministrator(testServer), 'mail');
+
+  expect(items).toEqual([]);
+});
+
 test('retries mail without attempts left', async ({ testServer }) => {
   const email = await createUndeliveredMail(testServer);
 

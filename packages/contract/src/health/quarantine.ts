@@ -1,13 +1,11 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { getCityDayOffset } from '../time/cityTime';
+import { formatCityIsoDate, getCityDayOffset } from '../time/cityTime';
 
 /** A constant, so that a stored draft never becomes invalid as time passes. */
 export const MIN_QUARANTINE_START = '2020-01-01';
 
 /** Returns the city's calendar date at `now` as YYYY-MM-DD: a quarantine cannot start in the future. */
 export function getMaxQuarantineStart(now: Date): string {
-  const daysSinceEpoch = getCityDayOffset(now, new Date(0));
-  return new Date(daysSinceEpoch * millisecondsInDay).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return formatCityIsoDate(now);
 }
 
 /** Returns the day of the quarantine on which the server received `entry`. `quarantineStart` is day 1. */

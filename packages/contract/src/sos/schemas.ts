@@ -20,7 +20,7 @@ export const sosTypeSchema = z.enum([
 const sosStatusSchema = z.enum(['Sent', 'Acknowledged', 'Cancelled', 'Closed']);
 export const sosOutcomeSchema = z.enum(['helpProvided', 'handedOver', 'unreachable', 'falseAlarm', 'duplicate']);
 
-/** Phones send ages instead of instants, because their clocks can be wrong. An out-of-range age is clamped, not refused. */
+/** Phones send ages instead of instants, because their clocks can be wrong. An age above MAX_AGE_MS is clamped. */
 const ageMsSchema = z
   .number()
   .min(0)

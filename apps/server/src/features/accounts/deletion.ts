@@ -1,10 +1,11 @@
 import type { Dependencies } from '../../dependencies';
 import { RequestError } from '../../http/RequestError';
+import { eraseComplaintUserData } from '../complaints/userData';
 import { eraseFollowingUserData } from '../following/userData';
 import { eraseHealthUserData } from '../health/userData';
 import { eraseNotificationUserData } from '../notifications/userData';
+import { deleteUnattachedUploads } from '../photos/attachments';
 import { deletePhotoFiles } from '../photos/photoFiles';
-import { deleteUnattachedUploads } from '../photos/service';
 import { eraseSosUserData } from '../sos/userData';
 import { eraseTaxUserData } from '../tax/userData';
 import { eraseToiletUserData } from '../toilets/userData';
@@ -25,10 +26,10 @@ export async function eraseAccount(
     await lockVerifiedUser(transaction, verifiedUser);
     await transaction.updateTable('users').set(buildTombstone(uid)).where('uid', '=', uid).execute();
     await deletePasswordReset(transaction, uid);
-    await transaction.updateTable('complaints').set({ name: '', mobile: null }).where('uid', '=', uid).execute();
-    // After the complaints: this deletes push tokens, and a status change locks its complaint and then push tokens.
-    await deleteUserSessions(transaction, uid);
+    // In the lock order of a status change: the complaint, its followers, then the sessions' push tokens.
+    await eraseComplaintUserData(transaction, uid);
     await eraseFollowingUserData(transaction, uid);
+    await deleteUserSessions(transaction, uid);
     await eraseNotificationUserData(transaction, uid);
     await eraseSosUserData(transaction, uid);
     await eraseTaxUserData(transaction, uid);

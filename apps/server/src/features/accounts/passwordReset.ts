@@ -20,7 +20,7 @@ import { buildResetMail } from './resetMail';
 import { deleteUserSessions } from './sessions';
 
 export const RESET_MAIL_JOB_NAME = 'sendResetCode';
-/** The mail job stops retrying after this time, when nobody is waiting for the code any more. */
+/** The mail job stops retrying this long after the request. */
 const DELIVERY_TIMEOUT_MINUTES = 60;
 
 /** Runs the same statements whether or not an account has `email`, so that timing does not reveal which. */

@@ -4,12 +4,10 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { buildSquaredDistance } from '../../database/distance';
 import { type Placeholders, prepareJsonQuery, prepareQuery } from '../../database/prepareQuery';
+import { splitIntoBatches } from '../../database/splitIntoBatches';
 import type { Tables } from '../../database/tables';
 import type { SensorReading } from '../../integrations/sensorFeed';
 import type { SensorSummaryRow } from './tables';
-
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 1_000;
 
 function buildSummaryQuery(
   database: Database,
@@ -47,10 +45,10 @@ export const selectNearestSensors = prepareQuery(
 
 /** Stores the readings that are new, and updates each sensor's summary. */
 export async function storeReadings(database: Database, readings: SensorReading[]): Promise<void> {
-  for (let offset = 0; offset < readings.length; offset += INSERT_BATCH_SIZE) {
+  for (const batch of splitIntoBatches(readings)) {
     await database
       .insertInto('sensorReadings')
-      .values(readings.slice(offset, offset + INSERT_BATCH_SIZE))
+      .values(batch)
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }

@@ -1,5 +1,12 @@
-import { type AuditQuery, hasPermission, type Page, parseCityIsoDate, type Role, type User } from '@civic/contract';
-import { addHours } from 'date-fns/addHours';
+import {
+  addCityDays,
+  type AuditQuery,
+  hasPermission,
+  type Page,
+  parseCityIsoDate,
+  type Role,
+  type User,
+} from '@civic/contract';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
@@ -39,7 +46,7 @@ function buildKeyQuery(database: Database, { action, officialUid, from, to, curs
     .limit(PAGE_QUERY_LIMIT);
   if (action) query = query.where('action', '=', action);
   if (from) query = query.where('at', '>=', parseCityIsoDate(from));
-  if (to) query = query.where('at', '<', addHours(parseCityIsoDate(to), 24));
+  if (to) query = query.where('at', '<', addCityDays(parseCityIsoDate(to), 1));
   if (cursor) {
     query = query.where(
       sql<SqlBool>`(at, sequence_no) < (select at, sequence_no from audit_events where sequence_no = ${cursor})`,

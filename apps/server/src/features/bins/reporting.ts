@@ -2,7 +2,7 @@ import { BIN_REPORT_INTERVAL_HOURS } from '@civic/contract';
 import type { Database } from '../../database/connection';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import { RequestError } from '../../http/RequestError';
-import { buildActiveOfficialQuery } from '../accounts/isActiveOfficial';
+import { buildActiveOfficialQuery } from '../accounts/lockActiveOfficial';
 import { type BinReport, findRecentBinComplaint } from './queries';
 
 /** Throws if the citizen has recently reported the bin. The caller must hold the lock of `lockActiveUser`. */

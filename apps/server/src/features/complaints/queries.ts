@@ -106,7 +106,7 @@ export async function getReadableComplaint(database: Database, user: User, id: s
 }
 
 /** One statement reads the row and its events, so they always agree. */
-const selectRecord = prepareJsonQuery((database, { id }: Placeholders<{ id: string }>) =>
+const selectComplaintRows = prepareJsonQuery((database, { id }: Placeholders<{ id: string }>) =>
   database
     .selectFrom('complaints')
     .select(SUMMARY_COLUMNS)
@@ -126,7 +126,7 @@ const selectRecord = prepareJsonQuery((database, { id }: Placeholders<{ id: stri
 
 /** Makes no access check. */
 export async function getComplaintRecord(database: Database, id: string): Promise<ComplaintRecord> {
-  const [row] = await selectRecord(database, { id });
+  const [row] = await selectComplaintRows(database, { id });
   if (!row) throw createNotFoundError('Complaint', id);
   const events = row.events.map((event) => ({ photoUrl: event.photoId && getPhotoUrl(event.photoId), ...event }));
   const feedPhotoIds = row.isFeedComplaint ? row.photoIds : [];

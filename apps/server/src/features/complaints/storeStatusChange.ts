@@ -1,5 +1,6 @@
 import { type Insertable, sql, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
+import { encodeRows } from '../../database/dialect';
 import { isUniqueViolation } from '../../database/errors';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import { createIdConflictError } from '../../http/RequestError';
@@ -8,32 +9,27 @@ import type { ComplaintTables } from './tables';
 export type ComplaintUpdate = Updateable<ComplaintTables['complaints']>;
 export type NewEvent = Insertable<ComplaintTables['complaintEvents']>;
 
+const EVENT_COLUMNS = [
+  'complaintUuid',
+  'requestId',
+  'at',
+  'byUid',
+  'fromStatus',
+  'toStatus',
+  'assignedTo',
+  'remark',
+  'resolutionCode',
+  'photoId',
+] as const;
+
 const updateWithEvents = prepareQuery(
   (transaction, { id, eventsJson, ...columns }: Placeholders<ComplaintUpdate & { id: string; eventsJson: string }>) => {
     const eventRows = sql`
-      select * from json_to_recordset(${eventsJson}) as event(
-        "complaintUuid" uuid, "requestId" uuid, at timestamptz, "byUid" uuid, "fromStatus" text,
-        "toStatus" text, "assignedTo" uuid, remark text, "resolutionCode" text, "photoId" uuid
-      )
+      select ${sql.join(EVENT_COLUMNS.map((name) => sql.ref(name)))}
+      from json_populate_recordset(null::complaint_events, ${eventsJson})
     `;
     return transaction
-      .with('events', (query) =>
-        query
-          .insertInto('complaintEvents')
-          .columns([
-            'complaintUuid',
-            'requestId',
-            'at',
-            'byUid',
-            'fromStatus',
-            'toStatus',
-            'assignedTo',
-            'remark',
-            'resolutionCode',
-            'photoId',
-          ])
-          .expression(eventRows),
-      )
+      .with('events', (query) => query.insertInto('complaintEvents').columns(EVENT_COLUMNS).expression(eventRows))
       .updateTable('complaints')
       .set(columns)
       .where('id', '=', id);
@@ -48,7 +44,7 @@ export async function storeStatusChange(
   events: NewEvent[],
 ): Promise<void> {
   try {
-    await updateWithEvents(transaction, { id, eventsJson: JSON.stringify(events), ...columns });
+    await updateWithEvents(transaction, { id, eventsJson: encodeRows(events), ...columns });
   } catch (error) {
     const requestId = events.find((event) => event.requestId)?.requestId;
     if (requestId && isUniqueViolation(error, 'complaint_events_request_key')) throw createIdConflictError(requestId);

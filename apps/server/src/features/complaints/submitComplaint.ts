@@ -9,7 +9,7 @@ import { createIdConflictError, createInputError } from '../../http/RequestError
 import { lockActiveUser } from '../accounts/lockActiveUser';
 import { enforceBinReportInterval, findActiveBinOfficer } from '../bins/reporting';
 import { findCategory } from '../city/queries';
-import { attachPhotos } from '../photos/service';
+import { attachPhotos } from '../photos/attachments';
 import { buildKindColumns } from './complaintColumns';
 import {
   FORWARD_COLUMNS,

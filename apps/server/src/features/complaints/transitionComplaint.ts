@@ -13,9 +13,10 @@ import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { writeOnce } from '../../http/idempotency';
 import { createIdConflictError, createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
-import { isActiveOfficial } from '../accounts/isActiveOfficial';
+import { lockActiveOfficial } from '../accounts/lockActiveOfficial';
+import { preventAccountDeletion } from '../accounts/lockActiveUser';
 import { notifyStatusChange } from '../notifications/complaintNotifications';
-import { attachPhotos } from '../photos/service';
+import { attachPhotos } from '../photos/attachments';
 import { escalateComplaint } from './escalation';
 import { type ComplaintUpdate, type NewEvent, storeStatusChange } from './storeStatusChange';
 import type { ComplaintRow } from './tables';
@@ -70,6 +71,8 @@ export async function transitionComplaint(
 /** `dependencies.database` is a transaction. */
 async function applyTransition(dependencies: Dependencies, id: string, transition: Transition): Promise<void> {
   const { database: transaction, clock } = dependencies;
+  const { actor } = transition;
+  if (actor !== 'system' && actor.role === 'citizen') await preventAccountDeletion(transaction, actor.uid);
   const [complaint] = await lockComplaint(transaction, { id });
   if (!complaint || getRoles(transition, complaint).length === 0) throw createNotFoundError('Complaint', id);
   const { expectedReopenCount = complaint.reopenCount } = transition;
@@ -131,7 +134,7 @@ async function planSteps(
     case 'Assigned': {
       if (change.assignedTo === assignedTo && resolvedAt === null) return [];
       if (expectedOfficerUid !== assignedTo) throw new OfficerChangedError(expectedOfficerUid, assignedTo);
-      if (await isActiveOfficial(transaction, change.assignedTo)) return [transition];
+      if (await lockActiveOfficial(transaction, change.assignedTo)) return [transition];
       throw createInputError({ officerUid: 'unknownOfficer' });
     }
     case 'Registered':
@@ -142,7 +145,7 @@ async function planSteps(
     case 'Reopened': {
       const errorCode = getReopenError(complaint, now);
       if (errorCode) throw new RequestError(errorCode, `Complaint cannot be reopened: id=${id}, status=${status}`);
-      if (assignedTo === null || !(await isActiveOfficial(transaction, assignedTo))) return [transition];
+      if (assignedTo === null || !(await lockActiveOfficial(transaction, assignedTo))) return [transition];
       return [transition, { actor: 'system', change: { toStatus: 'Assigned', assignedTo } }];
     }
     case 'Closed':

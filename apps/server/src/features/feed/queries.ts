@@ -32,7 +32,7 @@ const selectFeedRows = prepareJsonQuery(
     if (status) query = query.where('status', '=', sql.lit(status));
     if (cursor) {
       // The cursor's complaint may have left the feed since the previous page.
-      const cursorComplaint = database.selectFrom('complaints').where(hasAttachedPhoto(cursor));
+      const cursorComplaint = database.selectFrom('complaints').where(buildAttachedPhotoCondition(cursor));
       query = query.where('sequenceNo', '<', cursorComplaint.select('sequenceNo'));
     }
     return query;
@@ -53,7 +53,7 @@ export async function isFeedPhoto(database: Database, user: User, photoId: strin
   if (user.role !== 'citizen') return false;
   const complaint = await buildFeedQuery(database, sql.val(user.areaId))
     .select('id')
-    .where(hasAttachedPhoto(photoId))
+    .where(buildAttachedPhotoCondition(photoId))
     .where(sql<SqlBool>`${photoId} = any(${VISIBLE_PHOTO_IDS})`)
     .executeTakeFirst();
   return complaint !== undefined;
@@ -68,6 +68,6 @@ function buildFeedQuery(
   return database.selectFrom('complaints').where(IS_FEED_COMPLAINT).where('locality', '=', locality);
 }
 
-function hasAttachedPhoto(photoId: string | Expression<string>): Expression<SqlBool> {
+function buildAttachedPhotoCondition(photoId: string | Expression<string>): Expression<SqlBool> {
   return sql`id = (select complaint_uuid from photos where photos.id = ${photoId})`;
 }

@@ -31,7 +31,7 @@ export async function selectNotifications(
 }
 
 /** Does nothing if `id` is not a notification of `uid`. */
-export async function markRead(
+export async function markNotificationsRead(
   database: Database,
   uid: string,
   id: string,

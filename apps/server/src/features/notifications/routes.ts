@@ -9,7 +9,7 @@ import type { Dependencies } from '../../dependencies';
 import { requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
-import { markRead, selectNotifications } from './queries';
+import { markNotificationsRead, selectNotifications } from './queries';
 
 export function addNotificationRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;
@@ -27,7 +27,7 @@ export function addNotificationRoutes(router: Router, dependencies: Dependencies
   router.post('/notifications/:id/read', async (request, response) => {
     const user = await requireUser(dependencies, request);
     const { id } = parseRequest(idParamsSchema, request.params);
-    await markRead(database, user.uid, id, parseRequest(markReadRequestSchema, request.body));
+    await markNotificationsRead(database, user.uid, id, parseRequest(markReadRequestSchema, request.body));
     response.sendStatus(204);
   });
 }

@@ -32,7 +32,10 @@ const selectSubjectRows = prepareQuery((database, { complaintUuid }: Placeholder
         'localityNames',
       ),
       sql<string[]>`array(select uid from users where uid = complaints.uid and active)`.as('ownerUids'),
-      sql<string[]>`array(select uid from complaint_followers where complaint_uuid = complaints.id)`.as('followerUids'),
+      // With the lock, a citizen who stops following meanwhile also deletes the new notification.
+      sql<string[]>`array(select uid from complaint_followers where complaint_uuid = complaints.id for key share)`.as(
+        'followerUids',
+      ),
       sql<string[]>`array_remove(array[assigned_to], null)`.as('assigneeUids'),
     ])
     .where('complaints.id', '=', complaintUuid),

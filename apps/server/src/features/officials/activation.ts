@@ -1,7 +1,7 @@
 import type { DeactivationRequest, Language } from '@civic/contract';
 import type { Dependencies } from '../../dependencies';
 import { createInputError } from '../../http/RequestError';
-import { isActiveOfficial } from '../accounts/isActiveOfficial';
+import { lockActiveOfficial } from '../accounts/lockActiveOfficial';
 import { deletePasswordReset } from '../accounts/passwordReset';
 import { deleteUserSessions } from '../accounts/sessions';
 import { type StatusChange, transitionComplaint } from '../complaints/transitionComplaint';
@@ -35,7 +35,7 @@ export function deactivateAccount(
     if (!official.active) return;
     await rejectLastAdministrator(database, official);
     await database.updateTable('users').set({ active: false }).where('uid', '=', uid).execute();
-    if (successorUid && !(await isActiveOfficial(database, successorUid))) {
+    if (successorUid && !(await lockActiveOfficial(database, successorUid))) {
       throw createInputError({ successorUid: 'unknownOfficer' });
     }
 

@@ -5,9 +5,10 @@ import { requireUser } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { readUpload } from '../../http/readUpload';
 import { sendJson } from '../../http/sendJson';
+import { getReadablePhoto } from './getReadablePhoto';
 import type { PhotoVariant } from './imageProcessing';
 import { getPhotoPath } from './photoFiles';
-import { getReadablePhoto, storePhoto } from './service';
+import { storePhoto } from './storePhoto';
 
 export function addPhotoRoutes(router: Router, dependencies: Dependencies): void {
   async function sendPhoto(request: Request, response: Response, variant: PhotoVariant): Promise<void> {

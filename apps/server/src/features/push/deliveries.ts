@@ -7,7 +7,7 @@ import { type Delivery, recordPushFailure } from './failures';
 /** Expo advises this delay between sending a message and reading its receipt. */
 export const RECEIPT_DELAY_MINUTES = 15;
 
-/** Sends every pending delivery that is due, and stops at the first call that fails. */
+/** Sends the oldest PUSH_BATCH_SIZE deliveries that are due. One call to Expo ends in time for a shutdown. */
 export async function sendPushMessages(dependencies: Dependencies): Promise<void> {
   const { database, logger, pushService } = dependencies;
   if (!pushService) return;
@@ -28,7 +28,6 @@ export async function sendPushMessages(dependencies: Dependencies): Promise<void
     update push_deliveries set ticket_id = ${JSON.stringify(ticketIdsByDeliveryId)}::jsonb ->> id::text
     where id = any(${Object.keys(ticketIdsByDeliveryId)})
   `.execute(database);
-  if (tickets.length === PUSH_BATCH_SIZE) await sendPushMessages(dependencies);
 }
 
 /** Commits the `sent` state before the call, so that neither a concurrent job nor a retried one sends a message again. */

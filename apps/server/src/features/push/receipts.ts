@@ -6,7 +6,7 @@ import { PUSH_BATCH_SIZE } from '../../integrations/pushService';
 import { RECEIPT_DELAY_MINUTES } from './deliveries';
 import { recordPushFailure } from './failures';
 
-/** Expo keeps a receipt for this time, and an older message is no longer worth a push. */
+/** Expo keeps a receipt for this time. An unsent delivery expires after it too. */
 const DELIVERY_RETENTION_HOURS = 24;
 
 export async function readPushReceipts(dependencies: Dependencies): Promise<void> {

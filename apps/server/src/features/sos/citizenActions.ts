@@ -14,7 +14,7 @@ import type { Dependencies } from '../../dependencies';
 import { writeOnce } from '../../http/idempotency';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, RequestError } from '../../http/RequestError';
-import { lockActiveUser } from '../accounts/lockActiveUser';
+import { preventAccountDeletion } from '../accounts/lockActiveUser';
 import { findAddress } from '../city/geocoding';
 import {
   enqueueForwarding,
@@ -119,7 +119,7 @@ async function storeAlert(
   const columns = { id, uid, name, mobile, type, raisedAt, createdAt, forwardLeaseExpiresAt, ...positionColumns };
 
   return dependencies.database.transaction().execute(async (transaction) => {
-    await lockActiveUser(transaction, uid);
+    await preventAccountDeletion(transaction, uid);
     await enforceRateLimit({ ...dependencies, database: transaction }, SOS_FLOOD_LIMIT, uid);
     const [alert] = await insertAlert(transaction, { status: 'Sent', ...columns });
     if (!alert) throw createIdConflictError(id);

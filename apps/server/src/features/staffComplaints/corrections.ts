@@ -40,20 +40,20 @@ export async function applyCorrection(
       corrections.push(await planCategoryCorrection(transaction, complaint, category));
     }
 
+    if (corrections.length === 0) return;
+
     const now = clock.now();
-    for (const { columns, ...correction } of corrections) {
-      await transaction
-        .updateTable('complaints')
-        .set({ ...columns, updatedAt: now })
-        .where('id', '=', id)
-        .execute();
-      await transaction
-        .insertInto('complaintCorrections')
-        .values({ ...correction, complaintUuid: id, at: now, byUid: actor.uid })
-        .execute();
-      if (correction.field === 'wardNo' || !isOverdue({ ...complaint, ...columns }, now)) {
-        await withdrawOverdueEscalation(transaction, id);
-      }
+    const columns: PlannedCorrection['columns'] = { updatedAt: now };
+    for (const correction of corrections) Object.assign(columns, correction.columns);
+    // A second update of the row would lock its owner, and could deadlock with the deletion of that account.
+    await transaction.updateTable('complaints').set(columns).where('id', '=', id).execute();
+    const commonColumns = { complaintUuid: id, at: now, byUid: actor.uid };
+    await transaction
+      .insertInto('complaintCorrections')
+      .values(corrections.map(({ field, fromValue, toValue }) => ({ ...commonColumns, field, fromValue, toValue })))
+      .execute();
+    if (columns.wardNo !== undefined || !isOverdue({ ...complaint, ...columns }, now)) {
+      await withdrawOverdueEscalation(transaction, id);
     }
   });
 }

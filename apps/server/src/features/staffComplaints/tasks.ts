@@ -37,7 +37,13 @@ export async function selectTasks(
     .orderBy('resolvedAt', 'desc')
     .orderBy('sequenceNo', 'desc')
     .limit(PAGE_QUERY_LIMIT);
-  const isAfterCursor = sql<SqlBool>`(resolved_at, sequence_no) < (select resolved_at, sequence_no from complaints where id = ${cursor})`;
+  // The cursor's complaint has no resolved_at if it was reopened after the previous page was read.
+  const isAfterCursor = sql<SqlBool>`(resolved_at, sequence_no) < (
+    select
+      coalesce(resolved_at, (select max(at) from complaint_events where complaint_uuid = id and to_status = 'Resolved')),
+      sequence_no
+    from complaints where id = ${cursor}
+  )`;
   const rows = await (cursor ? doneQuery.where(isAfterCursor) : doneQuery).execute();
   return createPage(rows.map(addPhotoUrls));
 }

@@ -64,6 +64,7 @@ const mailQueue: DeliveryQueue = {
     from graphile_worker.jobs
     join json_each_text(${JSON.stringify(MAIL_SUBJECTS_BY_JOB_NAME)}) as subjects (task_identifier, subject)
       using (task_identifier)
+    where key is not null -- A job loses its key when a newer mail supersedes it.
   `,
   async requeue({ database, clock }, ids) {
     const { rows } = await sql`

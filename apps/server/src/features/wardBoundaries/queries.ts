@@ -3,11 +3,11 @@ import { type RawBuilder, sql } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
 import type { Placeholders } from '../../database/prepareQuery';
+import { splitIntoBatches } from '../../database/splitIntoBatches';
 import type { Dependencies } from '../../dependencies';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { lockCityData } from '../cityData/lockCityData';
 import { mapInSlices } from '../imports/mapInSlices';
-import { splitIntoBatches } from '../imports/splitIntoBatches';
 import { groupIntoOutlines, type WardPolygon } from './wardPolygons';
 
 /** Where wards overlap the smaller one takes precedence, so a ward inside another needs no matching hole. */

@@ -10,7 +10,7 @@ import {
 } from '@civic/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
-import { isActiveOfficial } from '../../accounts/isActiveOfficial';
+import { lockActiveOfficial } from '../../accounts/lockActiveOfficial';
 import { selectAreas } from '../../city/queries';
 import { checkUniqueness } from '../checkUniqueness';
 import { buildStatusCondition, buildVersionColumn } from '../expressions';
@@ -44,7 +44,7 @@ export const binStore: RecordStore<BinRecord, BinInput> = {
     return {
       id: record && record.id !== id ? 'immutable' : checkUniqueness(equalBins, record),
       position: getPositionError(await selectAreas(transaction), input),
-      officerUid: officerUid !== null && !(await isActiveOfficial(transaction, officerUid)) && 'unknownOfficer',
+      officerUid: officerUid !== null && !(await lockActiveOfficial(transaction, officerUid)) && 'unknownOfficer',
     };
   },
 

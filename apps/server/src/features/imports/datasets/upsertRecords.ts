@@ -1,7 +1,7 @@
 import { type Insertable, sql } from 'kysely';
 import type { Database } from '../../../database/connection';
+import { splitIntoBatches } from '../../../database/splitIntoBatches';
 import type { Tables } from '../../../database/tables';
-import { splitIntoBatches } from '../splitIntoBatches';
 
 type TableName = 'bins' | 'pois' | 'contacts' | 'areas';
 

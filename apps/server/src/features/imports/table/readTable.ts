@@ -68,8 +68,10 @@ function markShiftedRows({ header, dataRows }: Table): SheetRow[] {
   if (!header) return dataRows;
   const error =
     'This row has more values than there are headings. Put quotation marks around a value that contains a comma.';
-  const getWidth = ({ cells }: SheetRow): number => cells.findLastIndex((cell) => cell !== '');
+  const findLastFilledIndex = ({ cells }: SheetRow): number => cells.findLastIndex((cell) => cell !== '');
   return dataRows.map((row) =>
-    row.cells.length > header.cells.length && getWidth(row) > getWidth(header) ? { ...row, error } : row,
+    row.cells.length > header.cells.length && findLastFilledIndex(row) > findLastFilledIndex(header)
+      ? { ...row, error }
+      : row,
   );
 }

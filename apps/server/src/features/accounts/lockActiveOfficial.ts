@@ -17,11 +17,12 @@ export function buildActiveOfficialQuery(
     .forShare();
 }
 
-const lockActiveOfficial = prepareQuery((transaction, { uid }: Placeholders<{ uid: string }>) =>
+const lockOfficialRow = prepareQuery((transaction, { uid }: Placeholders<{ uid: string }>) =>
   buildActiveOfficialQuery(transaction, uid),
 );
 
-export async function isActiveOfficial(transaction: Database, uid: string): Promise<boolean> {
-  const [official] = await lockActiveOfficial(transaction, { uid });
+/** Returns false if `uid` is not an active official. */
+export async function lockActiveOfficial(transaction: Database, uid: string): Promise<boolean> {
+  const [official] = await lockOfficialRow(transaction, { uid });
   return official !== undefined;
 }
