@@ -103,3 +103,34 @@ defineAppScreenshots('sos-unsent', async (app, capture) => {
   await app.getButton('sos.types.crime').click();
   await capture('signed-out', getPhaseTitle(app, 'notDelivered'));
 });
+
+defineAppScreenshots('sos-late-cancellation', async (app, capture) => {
+  const { page, serverUrl } = app;
+  await app.launch({ user: await createCitizen(serverUrl) });
+  // The server gets the alert, and the app no response.
+  await page.route(`${serverUrl}/sos-alerts`, (route) => route.fetch().then(() => route.abort()));
+  await raiseAlert(app, 'crime');
+  await capture('unreachable', getPhaseTitle(app, 'retrying'));
+  await app.changeSetting('network', 'offline');
+  await page.unroute(`${serverUrl}/sos-alerts`);
+  await acknowledgeOpenAlerts(serverUrl);
+  await app.getButton('sos.stopTrying').click();
+  await app.getButton('sos.confirmCancel.confirm').click();
+  await app.getButton('common.back').click();
+  await raiseAlert(app, 'medical');
+
+  await app.changeSetting('network', 'online');
+  await getPhaseTitle(app, 'Sent').waitFor();
+  await app.getButton('sos.types.crime').scrollIntoViewIfNeeded();
+  await capture('other-alert', app.getText('sos.cancellationStates.tooLate'));
+  await app.getButton('sos.types.crime').click();
+  await capture('too-late', app.getText('sos.cancelTooLate'));
+  await app.getButton('common.back').click();
+  await capture('banners', app.getText('home.tellCity'));
+});
+
+defineAppScreenshots('sos-no-config', async (app, capture) => {
+  await app.launch({ user: await createCitizen(app.serverUrl), path: '/sos-picker', settings: { network: 'offline' } });
+  await app.getButton('sos.types.dogBite').click();
+  await capture('retrying', getPhaseTitle(app, 'retrying'));
+});

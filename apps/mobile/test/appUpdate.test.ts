@@ -63,7 +63,7 @@ describe("offline, with the first release's cache", () => {
     const device = renderUpdatedApp('citizen', '/sos-picker');
 
     await pressButton('Dog bite');
-    await pressButton('Send by SMS');
+    await pressButton('SMS the command centre');
 
     await waitFor(() => expect(device.systemActions.join()).toContain('+910000000000'));
   });

@@ -23,6 +23,8 @@ export interface EventReporterDependencies {
 export class EventReporter {
   private state: z.infer<typeof stateSchema>;
   private route = '/';
+  /** Its signal is aborted while sending is paused. */
+  private pauseController = new AbortController();
 
   constructor(private readonly dependencies: EventReporterDependencies) {
     try {
@@ -49,19 +51,28 @@ export class EventReporter {
     this.saveEvents();
   }
 
-  /** Sends the events if a batch is due, and otherwise stores them. A batch is attempted once. */
+  /** Aborts a batch that is in flight, and sends none until the returned function is called. */
+  pauseSending(): () => void {
+    this.pauseController.abort();
+    return () => {
+      this.pauseController = new AbortController();
+    };
+  }
+
+  /** Sends the events if a batch is due and sending is not paused, and otherwise stores them. A batch is attempted once. */
   flushEvents(): void {
     const { items, lastSentAtMs } = this.state;
     const nowMs = this.dependencies.clock.now().getTime();
     if (items.length === 0) return;
-    if (this.countDistinctCrashes() > 0 || Math.abs(nowMs - lastSentAtMs) >= MIN_SEND_INTERVAL_MS) {
+    const isDue = this.countDistinctCrashes() > 0 || Math.abs(nowMs - lastSentAtMs) >= MIN_SEND_INTERVAL_MS;
+    if (isDue && !this.pauseController.signal.aborted) {
       this.state = { lastSentAtMs: nowMs, items: [] };
       this.sendBatch(items).catch(() => undefined);
     }
     this.saveEvents();
   }
 
-  saveEvents(): void {
+  private saveEvents(): void {
     try {
       this.dependencies.file.write(JSON.stringify(this.state));
     } catch {
@@ -91,7 +102,7 @@ export class EventReporter {
       // A cookie would identify the phone.
       credentials: 'omit',
       body: JSON.stringify(batchSchema.parse({ ...runtime, items })),
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      signal: AbortSignal.any([this.pauseController.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]),
     });
   }
 }

@@ -89,6 +89,30 @@ describe('a batch', () => {
   });
 });
 
+describe('a pause', () => {
+  test('aborts the batch that is in flight', () => {
+    const { createReporter, fetch } = createMonitoringHarness();
+    const reporter = createReporter();
+    reportScreen(reporter, '/');
+
+    reporter.pauseSending();
+
+    expect(fetch.mock.lastCall[1].signal.aborted).toBe(true);
+  });
+
+  test('keeps its events for the first batch after it', () => {
+    const { createReporter, listBatches } = createMonitoringHarness();
+    const reporter = createReporter();
+    const resumeSending = reporter.pauseSending();
+    reportScreen(reporter, '/sos-alert');
+
+    resumeSending();
+    reportScreen(reporter, '/');
+
+    expect(listBatches()).toMatchObject([{ items: [{ event: { route: '/sos-alert' } }, { event: { route: '/' } }] }]);
+  });
+});
+
 describe('routes', () => {
   test('are every route file except the health screens', () => {
     const filePatterns = readdirSync('src/app', { recursive: true })

@@ -74,25 +74,47 @@ test('sends a fatal error at the next launch', async () => {
   expect(listEvents()).toContainEqual(expect.objectContaining({ kind: 'fatal' }));
 });
 
-describe('sends nothing', () => {
-  test('while an SOS screen is open', async () => {
-    const { fetch } = await renderMonitoredApp();
-    await activateWithScreenReader();
-    await screen.findByRole('button', { name: 'Dog bite' });
+test('sends nothing while an SOS screen is open', async () => {
+  const { fetch } = await renderMonitoredApp();
+  await activateWithScreenReader();
+  await screen.findByRole('button', { name: 'Dog bite' });
+
+  await enterBackground();
+
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+describe('while an alert is being retried behind another screen, sends nothing', () => {
+  async function renderHomeWithUnsentAlert() {
+    const testContext = await renderMonitoredApp();
+    injectFault(testContext.device, RAISE_LINE, failRequest);
+    await raiseDogBite('Alert not sent yet');
+    await pressButton('Back');
+    await screen.findByText('Hello, Lakshmi');
+    return testContext;
+  }
+
+  test('on entering the background', async () => {
+    const { fetch } = await renderHomeWithUnsentAlert();
 
     await enterBackground();
 
     expect(fetch).not.toHaveBeenCalled();
   });
 
-  test('while an alert is being retried behind another screen', async () => {
-    const { device, fetch } = await renderMonitoredApp();
-    injectFault(device, RAISE_LINE, failRequest);
-    await raiseDogBite('Alert not sent yet');
-    await pressButton('Back');
-    await screen.findByText('Hello, Lakshmi');
+  test('after a render error', async () => {
+    const { device, fetch } = await renderHomeWithUnsentAlert();
 
-    await enterBackground();
+    await openFailingForm(device, 'Report issue');
+
+    expect(fetch).not.toHaveBeenCalled();
+  });
+
+  test('at launch', async () => {
+    const { device, fetch } = await renderHomeWithUnsentAlert();
+
+    restartApp(device);
+    await screen.findByText('Hello, Lakshmi');
 
     expect(fetch).not.toHaveBeenCalled();
   });

@@ -1,4 +1,5 @@
 import { signOut } from '@civic/contract';
+import { lightColors } from '@civic/theme';
 import { screen, waitFor } from '@testing-library/react-native';
 import { failRequest, injectFault } from '../support/fakeDevice';
 import { changeSettings, pressButton, restartApp, waitUntilCached } from '../support/renderApp';
@@ -116,9 +117,45 @@ describe('the SMS backup', () => {
     await waitUntilCached(device, SMS_LINE);
     await raiseDogBite('Alert sent');
 
-    await pressButton('Also send by SMS');
+    await pressButton('SMS the command centre');
 
     expect(listComposedMessages(device)).toEqual([expect.stringContaining(`openComposer ${SMS_LINE} SOS-`)]);
+  });
+
+  test('is addressed to the emergency number, and says so, if the configuration has never loaded', async () => {
+    const { device } = await renderHome({ network: 'offline' });
+    await raiseDogBite('Alert not sent yet');
+
+    await pressButton('Send SMS to 112');
+
+    expect(listComposedMessages(device)).toEqual([expect.stringContaining('openComposer 112 SOS')]);
+    expect(await screen.findByText(/^The SMS goes to 112/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['secondary', 'Alert sent', 'online', lightColors.primaryTint],
+    ['main', 'Alert not sent yet', 'offline', lightColors.primary],
+  ])('is a %s action on "%s"', async (_emphasis, title, network, backgroundColor) => {
+    await renderHome({ network });
+
+    await raiseDogBite(title);
+
+    expect(screen.getByRole('button', { name: /SMS/ })).toHaveStyle({ backgroundColor });
+  });
+
+  test('waits for the picker to close before it opens by itself', async () => {
+    const { device, advanceClock } = await renderHome({ network: 'offline' });
+    await raiseDogBite('Alert not sent yet');
+    await pressButton('Back');
+    await activateWithScreenReader();
+    advanceClock(RETRY_WINDOW_MS);
+    await setInForeground(true);
+    await screen.findByText('Not delivered', { includeHiddenElements: true });
+    expect(listComposedMessages(device)).toEqual([]);
+
+    await pressButton('Close');
+
+    await waitFor(() => expect(listComposedMessages(device)).toHaveLength(1));
   });
 
   test('opens by itself only the first time that the retries run out', async () => {
@@ -138,7 +175,7 @@ describe('the SMS backup', () => {
     await raiseDogBite('Alert sent');
     const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
 
-    await pressButton('Also send by SMS');
+    await pressButton('SMS the command centre');
 
     await waitFor(() => expect(consoleWarn).toHaveBeenCalledWith('Opening the SMS composer failed', expect.any(Error)));
     expect(screen.getByText('Sent')).toBeOnTheScreen();
@@ -161,7 +198,7 @@ describe('a revoked session', () => {
     const { device } = await renderRevokedAlert();
 
     await pressButton('Call 112');
-    await pressButton('Send by SMS');
+    await pressButton('SMS the command centre');
 
     expect(device.systemActions).toEqual([
       'openUrl tel:112',

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { type ReactElement, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { router, usePathname } from 'expo-router';
+import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { useDeviceServices } from '../../device/deviceServices';
 import {
   type AlertPhase,
@@ -10,6 +11,7 @@ import {
   type LocalAlert,
   needsBetterFix,
 } from './delivery/localAlert';
+import { useOpenAlert } from './useOpenAlert';
 import { useSmsBackup } from './useSmsBackup';
 import { useActiveAlerts, useOptionalSosAccount, useSosAccount, useSosState } from './useSos';
 
@@ -28,6 +30,7 @@ export function SosMonitor(): ReactElement | null {
 function CitizenSosMonitor(): null {
   useSynchronizationTriggers();
   useWakeLock();
+  useMonitoringPause();
   usePhaseHaptics();
   useRevocationRedirect();
   useAutomaticSms();
@@ -55,6 +58,16 @@ function needsWakeLock(alert: LocalAlert, nowMs: number): boolean {
   return isBeingSent(alert) || (needsBetterFix(alert, nowMs) && nowMs < getRetryDeadlineMs(alert));
 }
 
+/** On a weak network a monitoring batch would compete with an alert's requests. */
+function useMonitoringPause(): void {
+  const { eventReporter } = useDeviceServices();
+  const { cancellations } = useStore(useSosAccount().sosSender.cancellationQueue.store);
+  const activeAlerts = useActiveAlerts();
+  const isNeeded = usePathname().startsWith('/sos-') || activeAlerts.length > 0 || cancellations.length > 0;
+  // A layout effect runs before the effects that flush events at launch and after a render error.
+  useLayoutEffect(() => (isNeeded ? eventReporter?.pauseSending() : undefined), [isNeeded, eventReporter]);
+}
+
 function usePhaseHaptics(): void {
   const { system } = useDeviceServices();
   const { sosSender } = useSosAccount();
@@ -78,23 +91,24 @@ function useRevocationRedirect(): void {
   }, [isBlockedByRevocation]);
 }
 
-/** The composer stops the app's timers, so it opens by itself only once, after the last retry. */
+/** Opens the composer for the undelivered alerts, over the first one's screen. It never covers the picker. */
 function useAutomaticSms(): void {
   const { sosSender } = useSosAccount();
-  const { alert } = useSosState();
-  const openSmsBackup = useSmsBackup();
+  const sosState = useSosState();
+  const openAlert = useOpenAlert();
+  const { openComposer } = useSmsBackup();
   const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
-  const isDue = alert?.automaticSms === 'due' && getPhase(alert) === 'notDelivered';
+  const canOpen = usePathname() !== '/sos-picker' && isInForeground;
 
-  const openComposer = useEffectEvent(async () => {
-    if (!alert) return;
-    router.navigate('/sos-alert');
-    await sosSender.recordSmsOpened(alert.id);
-    openSmsBackup(alert);
+  const openComposerIfDue = useEffectEvent(async () => {
+    const alerts = await sosSender.claimAutomaticSms();
+    if (!alerts[0]) return;
+    openAlert(alerts[0].id);
+    openComposer(alerts);
   });
   useEffect(() => {
-    if (isDue && isInForeground) void openComposer();
-  }, [isDue, isInForeground]);
+    if (canOpen) void openComposerIfDue();
+  }, [canOpen, sosState]);
 }
 
 function subscribeToFocus(onChange: () => void): () => void {

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand';
 import type { UserStorage } from '../../../session/userStorage';
-import { isActive, isReplacedBy, type LocalAlert, localAlertSchema } from './localAlert';
+import { isRetained, type LocalAlert, localAlertSchema } from './localAlert';
 import { logStorageFailure } from './logStorageFailure';
 
 const STORAGE_KEY = 'sos.alert';
@@ -63,11 +63,11 @@ export class AlertRepository {
     await this.saveAlerts(alerts.map((alert) => (alert.id === id ? { ...alert, ...changes } : alert)));
   }
 
-  /** Drops the alerts that have ended, and those that `alert` replaces. */
+  /** Drops the other alerts that `isRetained` rejects. */
   saveAsSelected(alert: LocalAlert): Promise<void> {
-    const alerts = listAlerts(this.store.getState());
+    const otherAlerts = listAlerts(this.store.getState()).filter(({ id }) => id !== alert.id);
     if (!this.isSelected(alert.id)) this.store.setState({ isStatusStale: false });
-    return this.saveAlerts([alert, ...alerts.filter((other) => isActive(other) && !isReplacedBy(other, alert))]);
+    return this.saveAlerts([alert, ...otherAlerts.filter((other) => isRetained(other, alert))]);
   }
 
   /** Changes the state synchronously, and resolves when storage has been written. */

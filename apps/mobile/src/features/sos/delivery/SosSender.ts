@@ -7,7 +7,6 @@ import {
   updateSosPosition,
   type User,
 } from '@civic/contract/phone';
-import { millisecondsInHour } from 'date-fns/constants';
 import { type StoreApi } from 'zustand';
 import type { LocationService } from '../../../device/location';
 import type { SystemService } from '../../../device/system';
@@ -22,6 +21,7 @@ import {
   isActive,
   isBeingSent,
   isBetterFix,
+  listAutomaticSmsAlerts,
   type LocalAlert,
   mergeReceipt,
   needsBetterFix,
@@ -30,10 +30,7 @@ import { SosLocator } from './SosLocator';
 
 const SENT_POLL_INTERVAL_MS = 3_000;
 const ACKNOWLEDGED_POLL_INTERVAL_MS = 10_000;
-/** An app that is reopened later than this after the last retry does not open the composer by itself. */
-const MAX_AUTOMATIC_SMS_DELAY_MS = millisecondsInHour;
-
-/** The automatic SMS is delayed by at most this timeout for the final status request. */
+/** How long an expired alert waits for its final status request before it becomes `notDelivered`. */
 const FINAL_LOOKUP_TIMEOUT_MS = 2_000;
 
 interface SosSenderDependencies extends CancellationDependencies {
@@ -117,15 +114,17 @@ export class SosSender {
     return this.repository.updateAlert(id, { automaticSms: 'opened' });
   }
 
+  /** Returns the alerts for which the caller must open the composer now. Each alert is returned at most once. */
+  async claimAutomaticSms(): Promise<LocalAlert[]> {
+    const alerts = listAutomaticSmsAlerts(listAlerts(this.store.getState()), this.getNowMs());
+    await Promise.all(alerts.map(({ id }) => this.recordSmsOpened(id)));
+    return alerts;
+  }
+
   /** Advances every alert now, without waiting for its timer or a fix. Requests are idempotent and may overlap. */
   async synchronize(): Promise<void> {
     const steps = listAlerts(this.store.getState()).map(({ id }) => this.advanceAlert(id));
     await Promise.all([...steps, this.cancellationQueue.sendCancellations()]);
-  }
-
-  hasUnsentRequest(): boolean {
-    const { cancellations } = this.cancellationQueue.store.getState();
-    return listAlerts(this.store.getState()).some(isBeingSent) || cancellations.length > 0;
   }
 
   /** Ends all requests. The alert stays available for Call and SMS, and for "Send again" after the next sign-in. */
@@ -152,6 +151,7 @@ export class SosSender {
 
     if (isSessionRevoked) return this.repository.updateAlert(alert.id, { delivery: 'notDelivered' });
     if (!isBeingSent(alert)) return this.refreshStatus(alert);
+    if (alert.delivery === 'locating') await this.repository.updateAlert(id, { delivery: 'sending' });
     // The clock decides, not a count of attempts: timers stop while the app is in the background.
     return this.getNowMs() < getRetryDeadlineMs(alert) ? this.attemptDelivery(alert) : this.expireAlert(alert);
   }
@@ -162,7 +162,6 @@ export class SosSender {
     const nextAttemptAtMs = Math.min(nowMs + SOS_RETRY_INTERVAL_MS, getRetryDeadlineMs(alert));
     if (this.repository.isSelected(id)) this.store.setState({ nextAttemptAtMs });
     this.scheduleStep(id, nextAttemptAtMs - nowMs);
-    if (alert.delivery === 'locating') await this.repository.updateAlert(id, { delivery: 'sending' });
 
     const request = { id, type, position: fix && convertToPosition(fix, nowMs), ageMs: getAgeMs(raisedAtMs, nowMs) };
     // Every failure is retried, because a proxy or a captive portal can answer with any status.
@@ -176,28 +175,18 @@ export class SosSender {
   }
 
   private async expireAlert(alert: LocalAlert): Promise<void> {
-    const isRecent = this.getNowMs() < getRetryDeadlineMs(alert) + MAX_AUTOMATIC_SMS_DELAY_MS;
-    await this.repository.updateAlert(alert.id, { delivery: 'notDelivered' });
-
-    if (!isRecent) return this.refreshStatus(alert);
-
-    const lookupTimer = setTimeout(() => void this.markSmsDue(alert.id), FINAL_LOOKUP_TIMEOUT_MS);
+    const lookupTimer = setTimeout(() => void this.markNotDelivered(alert.id), FINAL_LOOKUP_TIMEOUT_MS);
     await this.refreshStatus(alert);
     clearTimeout(lookupTimer);
-    await this.markSmsDue(alert.id);
+    await this.markNotDelivered(alert.id);
   }
 
-  /** The composer suspends the app, so `automaticSms` becomes `due` for one alert, and only if none is being sent. */
-  private async markSmsDue(expiredId: string): Promise<void> {
-    const alerts = listAlerts(this.store.getState());
-    const undeliveredAlerts = alerts.filter((alert) => getPhase(alert) === 'notDelivered');
-    if (alerts.some(isBeingSent) || !undeliveredAlerts.some(({ id }) => id === expiredId)) return;
-    const [alert, ...otherAlerts] = undeliveredAlerts.filter(({ automaticSms }) => automaticSms === 'notDue');
-    if (!alert) return;
-    await Promise.all([
-      ...otherAlerts.map(({ id }) => this.recordSmsOpened(id)),
-      this.repository.saveAsSelected({ ...alert, automaticSms: 'due' }),
-    ]);
+  /** Does nothing if the alert was found, stopped or sent again during its final status request. */
+  private async markNotDelivered(id: string): Promise<void> {
+    const alert = this.repository.findAlert(id);
+    if (!alert || !isBeingSent(alert) || this.getNowMs() < getRetryDeadlineMs(alert)) return;
+    const automaticSms = alert.automaticSms === 'opened' ? 'opened' : 'due';
+    await this.repository.updateAlert(id, { delivery: 'notDelivered', automaticSms });
   }
 
   /** For an undelivered alert this is only a look-up, which finds it if just the responses were lost. */

@@ -7,7 +7,7 @@ import {
   type SosStatus,
   sosTypeSchema,
 } from '@civic/contract/phone';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import * as z from 'zod';
 
 /** A fix counts as fresh if it was taken at most this long before the retry window started. */
@@ -16,6 +16,8 @@ const MAX_FRESH_FIX_AGE_MS = 30_000;
 const LATE_FIX_WINDOW_MS = 30 * millisecondsInMinute;
 /** A less accurate fix is probably a cell tower's position, so the phone asks for a better one. */
 const MAX_FINAL_ACCURACY_M = 100;
+/** An app that is reopened later than this after the last retry does not open the composer by itself. */
+const MAX_AUTOMATIC_SMS_DELAY_MS = millisecondsInHour;
 const STATUS_ORDER: Record<SosStatus, number> = { Sent: 0, Acknowledged: 1, Cancelled: 2, Closed: 2 };
 
 const sosFixSchema = sosPositionSchema.omit({ ageMs: true }).extend({
@@ -37,6 +39,7 @@ export const localAlertSchema = z.object({
   /** Meaningful only while `receipt` is null. */
   delivery: z.enum(['locating', 'sending', 'retrying', 'notDelivered']),
   isCancelRequested: z.boolean(),
+  /** `due` from the end of the retries until the composer opens. */
   automaticSms: z.enum(['notDue', 'due', 'opened']),
   /** The server's latest answer. Null until the server is known to have the alert. */
   receipt: sosAlertSchema.extend({ checkedAtMs: z.number(), cancelDeadlineMs: z.number() }).nullable(),
@@ -56,16 +59,41 @@ export function isBeingSent(alert: LocalAlert): boolean {
   return phase === 'locating' || phase === 'sending' || phase === 'retrying';
 }
 
-/** Whether the citizen may still be waiting for help. */
+export function hasDeliveryFailed(alert: LocalAlert): boolean {
+  const phase = getPhase(alert);
+  return phase === 'retrying' || phase === 'notDelivered';
+}
+
+/** Whether the citizen may still be waiting for help, or the city may still be sending it. */
 export function isActive(alert: LocalAlert): boolean {
   const phase = getPhase(alert);
   return phase !== 'stopped' && phase !== 'Cancelled' && phase !== 'Closed';
 }
 
-/** A later alert of the same type replaces an undelivered one. One that the server has stays open there. */
-export function isReplacedBy(alert: LocalAlert, selectedAlert: LocalAlert): boolean {
-  if (alert.id === selectedAlert.id) return true;
-  return alert.receipt === null && alert.type === selectedAlert.type && alert.raisedAtMs < selectedAlert.raisedAtMs;
+/** Whether the phone keeps `alert` after `selectedAlert` has been selected instead. */
+export function isRetained(alert: LocalAlert, selectedAlert: LocalAlert): boolean {
+  const phase = getPhase(alert);
+  const isRepeated = alert.type === selectedAlert.type && alert.raisedAtMs < selectedAlert.raisedAtMs;
+  if (phase === 'notDelivered') return !isRepeated;
+  // A stopped alert becomes active again if it had arrived and its cancellation is too late.
+  return phase === 'stopped' || isActive(alert);
+}
+
+/** For an active alert: returns the state of its cancellation, or null if it has none. */
+export function getCancellationState({ isCancelRequested, receipt }: LocalAlert): 'pending' | 'tooLate' | null {
+  if (receipt?.falseAlarmReportedAt) return 'tooLate';
+  return isCancelRequested ? 'pending' : null;
+}
+
+/** Returns the alerts for the automatic SMS. The composer suspends the retries, so none while an alert is being sent. */
+export function listAutomaticSmsAlerts(alerts: LocalAlert[], nowMs: number): LocalAlert[] {
+  if (alerts.some(isBeingSent)) return [];
+  return alerts.filter(
+    (alert) =>
+      getPhase(alert) === 'notDelivered' &&
+      alert.automaticSms === 'due' &&
+      nowMs < getRetryDeadlineMs(alert) + MAX_AUTOMATIC_SMS_DELAY_MS,
+  );
 }
 
 export function getRetryDeadlineMs({ retryWindowStartMs }: LocalAlert): number {
@@ -102,9 +130,10 @@ export function convertToPosition({ lat, lng, accuracyM, takenAtMs }: SosFix, no
   return { lat, lng, accuracyM, ageMs: getAgeMs(takenAtMs, nowMs) };
 }
 
-/** Responses can arrive late and out of order, so the status never goes back and the countdown never goes up. */
+/** Responses can arrive late and out of order, so an outdated one is ignored and the countdown never goes up. */
 export function mergeReceipt(previous: Receipt | null, serverAlert: SosAlert, nowMs: number): Receipt {
   if (previous && STATUS_ORDER[serverAlert.status] < STATUS_ORDER[previous.status]) return previous;
+  if (previous?.falseAlarmReportedAt && !serverAlert.falseAlarmReportedAt) return previous;
   const cancelDeadlineMs = Math.min(nowMs + serverAlert.cancelRemainingMs, previous?.cancelDeadlineMs ?? Infinity);
   return { ...serverAlert, checkedAtMs: nowMs, cancelDeadlineMs };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../../ui/ActionBar';
 import { Button, type ButtonProps } from '../../../ui/Button';
 import { CallButton } from '../CallButton';
-import { getPhase, isActive, isBeingSent, type LocalAlert } from '../delivery/localAlert';
+import { getPhase, hasDeliveryFailed, isBeingSent, type LocalAlert } from '../delivery/localAlert';
 import { useCloseSos } from '../useCloseSos';
 import { useIsCompactLayout } from '../useIsCompactLayout';
 import { useSmsBackup } from '../useSmsBackup';
@@ -16,21 +16,24 @@ export function AlertActions({ alert, onCancel }: { alert: LocalAlert; onCancel:
   const { t } = useTranslation();
   const { sosSender } = useSosAccount();
   const isCompact = useIsCompactLayout();
-  const openSmsBackup = useSmsBackup();
+  const { recipient, openComposer } = useSmsBackup();
   const phaseAction = usePhaseAction(alert, onCancel);
 
   function sendSms(): void {
     // The composer suspends the app, so a waiting alert is sent first.
     void sosSender.synchronize();
     void sosSender.recordSmsOpened(alert.id);
-    openSmsBackup(alert);
+    openComposer([alert]);
   }
 
-  const smsLabel = t(alert.receipt && isActive(alert) ? 'sos.alsoSendSms' : 'sos.sendSms');
+  const smsLabel = recipient.isCommandCentre
+    ? t('sos.smsCommandCentre')
+    : t('sos.smsNumber', { phoneNumber: recipient.phoneNumber });
+  const smsVariant = hasDeliveryFailed(alert) ? 'primary' : 'secondary';
   return (
     <ActionBar isPlain={!isCompact}>
       <CallButton variant="sos" />
-      <Button variant="secondary" icon={ChatTextIcon} label={smsLabel} onPress={sendSms} />
+      <Button variant={smsVariant} icon={ChatTextIcon} label={smsLabel} onPress={sendSms} />
       <Button variant="text" isCompact={isCompact} {...phaseAction} />
     </ActionBar>
   );

@@ -1,29 +1,23 @@
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useTimeFormat } from '../../../i18n/useTimeFormat';
 import { Notice } from '../../../ui/Notice';
-import type { Receipt } from '../delivery/localAlert';
-import { useSosAccount, useSosState } from '../useSos';
-
-interface OpenAlertNoticeProps {
-  receipt: Receipt;
-  isCancelRequested: boolean;
-}
+import { getCancellationState, isActive, type LocalAlert } from '../delivery/localAlert';
+import { useSosState } from '../useSos';
 
 /** For a Sent or Acknowledged alert: reports a revoked session, a pending or late cancellation, or a stale status. */
-export function OpenAlertNotice({ receipt, isCancelRequested }: OpenAlertNoticeProps): ReactElement | null {
+export function OpenAlertNotice({ alert }: { alert: LocalAlert }): ReactElement | null {
   const { t } = useTranslation();
   const { formatRecentTime } = useTimeFormat();
   const { isSessionRevoked, isStatusStale } = useSosState();
-  const { cancellations } = useStore(useSosAccount().sosSender.cancellationQueue.store);
+  const cancellationState = getCancellationState(alert);
 
+  if (!alert.receipt || !isActive(alert)) return null;
   if (isSessionRevoked) return <Notice tone="warning" message={t('sos.signedOutNotice')} />;
-  if (cancellations.some(({ id }) => id === receipt.id))
-    return <Notice tone="warning" message={t('sos.cancelPending')} />;
-  if (isCancelRequested) return <Notice tone="info" message={t('sos.cancelTooLate')} />;
+  if (cancellationState === 'pending') return <Notice tone="warning" message={t('sos.cancelPending')} />;
+  if (cancellationState === 'tooLate') return <Notice tone="info" message={t('sos.cancelTooLate')} />;
   if (!isStatusStale) return null;
-  const time = formatRecentTime(new Date(receipt.checkedAtMs));
+  const time = formatRecentTime(new Date(alert.receipt.checkedAtMs));
   return <Notice tone="warning" icon={CloudSlashIcon} message={t('common.refreshFailed', { time })} />;
 }

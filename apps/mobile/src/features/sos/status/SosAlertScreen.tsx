@@ -19,39 +19,42 @@ import { CancelSheet } from './CancelSheet';
 import { DeliveryProgressCard } from './DeliveryProgressCard';
 import { LocationNotice } from './LocationNotice';
 import { OpenAlertNotice } from './OpenAlertNotice';
+import { OtherAlerts } from './OtherAlerts';
+import { SmsRecipientNotice } from './SmsRecipientNotice';
 
 export function SosAlertScreen(): ReactElement {
   const { t } = useTranslation();
   const { alert, isSessionRevoked } = useSosState();
   const closeSos = useCloseSos();
-  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  // The automatic SMS can select another alert while the sheet is open.
+  const [idToCancel, setIdToCancel] = useState<string>();
 
   if (!alert) return <Redirect href="/sos-picker" />;
 
-  function openCancelSheet(): void {
-    setIsConfirmingCancel(true);
-  }
-
-  const { receipt, isCancelRequested } = alert;
+  const { id, receipt } = alert;
   const phase = getPhase(alert);
   const canDismiss = phase === 'notDelivered' && !isSessionRevoked;
   return (
     <ScrollScreen
-      scrollResetKey={`${alert.id} ${phase}`}
-      footer={<AlertActions alert={alert} onCancel={openCancelSheet} />}
+      scrollResetKey={`${id} ${phase}`}
+      footer={<AlertActions alert={alert} onCancel={() => setIdToCancel(id)} />}
     >
       <View style={styles.backButton}>
         <IconButton icon={ArrowLeftIcon} label={t('common.back')} onPress={closeSos} />
       </View>
       <AlertHeadline alert={alert} />
       {isBeingSent(alert) && <DeliveryProgressCard alert={alert} />}
-      {receipt && isActive(alert) && <OpenAlertNotice receipt={receipt} isCancelRequested={isCancelRequested} />}
+      <OpenAlertNotice alert={alert} />
+      {isActive(alert) && <SmsRecipientNotice />}
       {isActive(alert) && !isBeingSent(alert) && <LocationNotice alert={alert} />}
       {!isActive(alert) && <AlertBanners />}
       {receipt && <AlertIdCard receipt={receipt} />}
       <AlertDetailsCard alert={alert} />
-      {canDismiss && <Button isCompact variant="text" label={t('sos.noLongerNeeded')} onPress={openCancelSheet} />}
-      {isConfirmingCancel && <CancelSheet id={alert.id} onClose={() => setIsConfirmingCancel(false)} />}
+      {canDismiss && (
+        <Button isCompact variant="text" label={t('sos.noLongerNeeded')} onPress={() => setIdToCancel(id)} />
+      )}
+      {isActive(alert) && <OtherAlerts selectedId={id} />}
+      {idToCancel !== undefined && <CancelSheet id={idToCancel} onClose={() => setIdToCancel(undefined)} />}
     </ScrollScreen>
   );
 }
