@@ -40,6 +40,27 @@ defineAppScreenshots('bin', async (app, capture) => {
   await capture('offline', app.getText('bins.uncheckedTitle'));
 });
 
+defineAppScreenshots('bin-pin', async (app, capture) => {
+  const { page } = app;
+  await app.launch({ user: await createCitizen(app.serverUrl), path: '/scan-bin', settings: { location: 'denied' } });
+  await page.getByRole('button', { name: 'City bin' }).click();
+  await capture('denied', app.getText('bins.cityBin'));
+  await app.getButton('location.movePin').click();
+  await app.getButton('location.zoomIn').click();
+  await page.mouse.click(40, page.viewportSize().height / 2);
+  await capture('too-far', app.getText('bins.pinTooFar', { distanceM: 100 }));
+  await app.changeSetting('location', 'inaccurate');
+  await app.getButton('location.useMyLocation').click();
+  await app.getButton('location.confirmPin').click();
+  await capture('inaccurate', app.getText('location.fromGps'));
+
+  await app.getButton('bins.scanAgain').click();
+  await app.changeSetting('location', 'allowed');
+  await app.changeSetting('network', 'offline');
+  await page.getByRole('button', { name: 'City bin' }).click();
+  await capture('offline', app.getText('bins.uncheckedTitle'));
+});
+
 defineAppScreenshots('sanitation', async (app, capture) => {
   await app.launch({ user: await createCitizen(app.serverUrl, { areaId: 'bheemili' }), path: '/sanitation' });
   await capture('feed-empty', app.getText('sanitation.emptyTitle'));

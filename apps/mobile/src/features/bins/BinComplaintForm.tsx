@@ -13,7 +13,7 @@ import { PhotosField } from '../photos/PhotosField';
 import { ComplaintFormScreen } from '../reporting/ComplaintFormScreen';
 import { DescriptionField } from '../reporting/DescriptionField';
 import type { ComplaintForm } from '../reporting/useComplaintForm';
-import { BinCard } from './BinCard';
+import { BinLocationField } from './BinLocationField';
 import { EarlierBinComplaint } from './EarlierBinComplaint';
 import { TypeBinNumberButton } from './TypeBinNumberButton';
 import { useBinQuery } from './useBinQuery';
@@ -72,7 +72,7 @@ export function BinComplaintForm({ code, complaintForm, onCode, onScanAgain }: B
       submitLabel={t('bins.submit')}
       submitHint={bin && t('bins.routing', { wardNo: bin.wardNo })}
     >
-      <BinCard bin={bin} isChecking={isPending} />
+      <BinLocationField bin={bin} isChecking={isPending} />
       <DescriptionField label={t('bins.note')} note={t('common.optional')} placeholder={t('bins.notePlaceholder')} />
       <PhotosField />
       <Button isCompact variant="text" icon={QrCodeIcon} label={t('bins.scanAgain')} onPress={onScanAgain} />

@@ -13,6 +13,8 @@ export function ScanBinScreen(): ReactElement {
   /** A scanned code is only ever sent to the server. It is never opened as a URL. */
   function acceptCode(scannedCode: string): void {
     system.playHaptic('tick');
+    // An earlier position belongs to the previous code.
+    complaintForm.form.setValue('location', null);
     onChange(scannedCode);
   }
 

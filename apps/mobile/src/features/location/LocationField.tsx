@@ -1,8 +1,10 @@
 import { getDistanceM, MAX_ACCURATE_RADIUS_M } from '@civic/contract/phone';
+import type { TFunction } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/Notice';
 import { MapCard } from '../map/MapCard';
+import { AccuracyNotice } from './AccuracyNotice';
 import type { ChosenLocation } from './chosenLocation';
 import { formatDistance } from './formatDistance';
 import { MissingLocationCard } from './MissingLocationCard';
@@ -23,6 +25,7 @@ export function LocationField(): ReactElement {
       ) : (
         <MissingLocationCard currentLocation={currentLocation} onPlacePin={() => setIsPickerOpen(true)} />
       )}
+      <AccuracyNotice location={value} />
       {/* A restored form has the position at which it was started. */}
       {fix && value?.source === 'gps' && getDistanceM(fix, value) > MAX_ACCURATE_RADIUS_M + (fix.accuracyM ?? 0) && (
         <Notice
@@ -51,27 +54,18 @@ function ChosenLocationCard({
   onMovePin: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const title = usePositionLabel(location);
-  const { description, warning } = useAccuracyText(location);
   return (
-    <>
-      <MapCard
-        position={location}
-        title={title}
-        description={description}
-        action={{ label: t('location.movePin'), onPress: onMovePin }}
-      />
-      {warning !== undefined && <Notice tone="warning" message={warning} />}
-    </>
+    <MapCard
+      position={location}
+      title={usePositionLabel(location)}
+      description={describeSource(t, location)}
+      action={{ label: t('location.movePin'), onPress: onMovePin }}
+    />
   );
 }
 
-function useAccuracyText(location: ChosenLocation): { description: string; warning?: string } {
-  const { t } = useTranslation();
-  if (location.source === 'pin') return { description: t('location.pinPlaced') };
-  if (location.accuracyM === null)
-    return { description: t('location.fromGps'), warning: t('location.unknownAccuracy') };
-  const accuracyM = Math.ceil(location.accuracyM);
-  if (accuracyM <= MAX_ACCURATE_RADIUS_M) return { description: t('location.accuracy', { accuracyM }) };
-  return { description: t('location.fromGps'), warning: t('location.inaccurate', { accuracyM }) };
+function describeSource(t: TFunction, location: ChosenLocation): string {
+  if (location.source === 'pin') return t('location.pinPlaced');
+  const accuracyM = Math.ceil(location.accuracyM ?? Infinity);
+  return accuracyM <= MAX_ACCURATE_RADIUS_M ? t('location.accuracy', { accuracyM }) : t('location.fromGps');
 }

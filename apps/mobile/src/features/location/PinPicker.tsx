@@ -23,16 +23,28 @@ import type { ChosenLocation } from './chosenLocation';
 import type { CurrentLocation } from './useCurrentLocation';
 import { usePositionLabel } from './useGeocoding';
 
+/** Limits the pin to the surroundings of `center`. */
+interface PinRestriction {
+  center: Coordinates;
+  /** Labels the button that moves the pin to `center`. It replaces the area list. */
+  centerLabel: string;
+  isAllowed: (position: Coordinates) => boolean;
+  /** Shown while the pin is not allowed. */
+  hint: string;
+}
+
 interface PinPickerProps {
   initialLocation: ChosenLocation | null;
   currentLocation: CurrentLocation;
+  restriction?: PinRestriction;
   onConfirm: (location: ChosenLocation) => void;
   /** Also called after `onConfirm`. */
   onClose: () => void;
 }
 
 /** Without `initialLocation` the map opens on the user's area with no pin: its centre is never a position. */
-export function PinPicker({ initialLocation, currentLocation, onConfirm, onClose }: PinPickerProps): ReactElement {
+export function PinPicker(props: PinPickerProps): ReactElement {
+  const { initialLocation, currentLocation, restriction, onConfirm, onClose } = props;
   const { t } = useTranslation();
   const homeArea = useArea(useAccount().user.areaId);
   const [pin, setPin] = useState(initialLocation);
@@ -48,8 +60,8 @@ export function PinPicker({ initialLocation, currentLocation, onConfirm, onClose
     setPin({ lat, lng, source: 'pin' });
   }
 
-  function moveToArea(area: Coordinates): void {
-    placePin(area);
+  function moveToPosition(position: Coordinates): void {
+    placePin(position);
     setMapKey(mapKey + 1);
   }
 
@@ -64,27 +76,26 @@ export function PinPicker({ initialLocation, currentLocation, onConfirm, onClose
     onClose();
   }
 
+  function findInvalidPinHint(): string | undefined {
+    if (!pin) return t('location.pickerHint');
+    return restriction && !restriction.isAllowed(pin) ? restriction.hint : undefined;
+  }
+
+  const shortcutProps = restriction
+    ? { icon: MapPinIcon, label: restriction.centerLabel, onPress: () => moveToPosition(restriction.center) }
+    : { icon: MagnifyingGlassIcon, label: t('city.chooseArea'), onPress: () => setIsAreaPickerOpen(true) };
+  const hint = findInvalidPinHint();
   const footer = (
-    <ActionBar
-      hint={pin ? undefined : t('location.pickerHint')}
-      errorMessage={failure && t(`location.failures.${failure}.title`)}
-    >
+    <ActionBar hint={hint} errorMessage={failure && t(`location.failures.${failure}.title`)}>
       {pin && <PinSummary pin={pin} />}
-      <Button label={t('location.confirmPin')} isDisabled={!pin} onPress={confirmPin} />
+      <Button label={t('location.confirmPin')} isDisabled={hint !== undefined} onPress={confirmPin} />
     </ActionBar>
   );
   return (
     <FullScreenModal title={t('location.pickerTitle')} onClose={onClose}>
       <Screen header={<ScreenHeader title={t('location.pickerTitle')} onBack={onClose} />} footer={footer}>
         <Row gap="sm" align="stretch" style={styles.toolbar}>
-          <Button
-            isCompact
-            variant="secondary"
-            icon={MagnifyingGlassIcon}
-            label={t('city.chooseArea')}
-            onPress={() => setIsAreaPickerOpen(true)}
-            style={styles.toolbarButton}
-          />
+          <Button isCompact variant="secondary" {...shortcutProps} style={styles.toolbarButton} />
           <Button
             isCompact
             variant="secondary"
@@ -99,7 +110,7 @@ export function PinPicker({ initialLocation, currentLocation, onConfirm, onClose
           <PinMap key={mapKey} initialCenter={pin ?? homeArea ?? CITY_CENTER} pin={pin} onPinChange={placePin} />
         </Column>
       </Screen>
-      {isAreaPickerOpen && <AreaPickerSheet onSelect={moveToArea} onClose={() => setIsAreaPickerOpen(false)} />}
+      {isAreaPickerOpen && <AreaPickerSheet onSelect={moveToPosition} onClose={() => setIsAreaPickerOpen(false)} />}
     </FullScreenModal>
   );
 }

@@ -1,13 +1,10 @@
-import { type Coordinates, type CreateComplaintRequest, getDistanceM } from '@civic/contract';
+import { type Coordinates, type CreateComplaintRequest, isNearBin } from '@civic/contract';
 import type { Database } from '../../database/connection';
 import { createInputError } from '../../http/RequestError';
 import { getBinByCode } from '../bins/queries';
 import { buildAddress, findAddress, findAddressInWard } from '../city/geocoding';
 import { findArea } from '../city/queries';
 import type { ComplaintRow } from './tables';
-
-/** A bin complaint from farther away was typed in elsewhere, or has a poor fix, so the bin's position replaces it. */
-const MAX_BIN_DISTANCE_M = 100;
 
 /** Returns the columns whose source depends on the complaint's kind. */
 export async function buildKindColumns(
@@ -27,7 +24,7 @@ export async function buildKindColumns(
     case 'bin': {
       const bin = await getBinByCode(database, request.qrPayload);
       const reportedPosition = { lat: request.lat ?? bin.lat, lng: request.lng ?? bin.lng };
-      const { lat, lng } = getDistanceM(reportedPosition, bin) <= MAX_BIN_DISTANCE_M ? reportedPosition : bin;
+      const { lat, lng } = isNearBin(reportedPosition, bin) ? reportedPosition : bin;
       return { lat, lng, binId: bin.id, wardNo: bin.wardNo, ...(await findAddressInWard(database, bin, bin.wardNo)) };
     }
   }
