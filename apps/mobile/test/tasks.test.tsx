@@ -95,6 +95,18 @@ test('restores a half-written remark', async () => {
   expect(await screen.findByLabelText('Remark')).toHaveDisplayValue('Vehicle is on');
 });
 
+test('restores an outcome that is the only input', async () => {
+  await renderTasks((await createAssignment()).officer);
+  await pressButton(/Garbage not collected/);
+  await pressButton('Mark resolved');
+  await pressControl('radio', 'Not found at the spot');
+
+  await pressButton('Back');
+  await pressButton('Mark resolved');
+
+  expect(await screen.findByRole('radio', { name: 'Not found at the spot' })).toBeChecked();
+});
+
 test('sends offline updates in order, even if the first attempt fails', async () => {
   const { officer, complaint, getServerCopy } = await createAssignment();
   const device = await renderTasks(officer, 'offline');

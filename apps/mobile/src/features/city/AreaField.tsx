@@ -6,11 +6,16 @@ import { AreaPickerSheet } from './AreaPickerSheet';
 import { useAreaLabel } from './cityLabels';
 
 /** The `areaId` field of the surrounding FormProvider. */
-export function AreaField(): ReactElement {
+export function AreaField({ onPick }: { onPick?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { value, onChange, onBlur, errorMessage } = useStringField('areaId');
   const valueLabel = useAreaLabel(value);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function pickArea({ id }: { id: string }): void {
+    onChange(id);
+    onPick?.();
+  }
 
   function closePicker(): void {
     setIsPickerOpen(false);
@@ -26,9 +31,7 @@ export function AreaField(): ReactElement {
         errorMessage={errorMessage}
         onPress={() => setIsPickerOpen(true)}
       />
-      {isPickerOpen && (
-        <AreaPickerSheet selectedAreaId={value} onSelect={(area) => onChange(area.id)} onClose={closePicker} />
-      )}
+      {isPickerOpen && <AreaPickerSheet selectedAreaId={value} onSelect={pickArea} onClose={closePicker} />}
     </>
   );
 }

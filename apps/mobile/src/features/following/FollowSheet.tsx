@@ -11,7 +11,7 @@ import { Divider } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
-import { hasUserInput } from '../reporting/formValues';
+import { hasProblemDetails } from '../reporting/formValues';
 import type { ComplaintForm } from '../reporting/useComplaintForm';
 import { FollowedSummary } from './FollowedSummary';
 import { useFollowActions } from './followingQueries';
@@ -43,7 +43,7 @@ export function FollowSheet({ complaint, complaintForm, onClose }: FollowSheetPr
   const footer = (
     <ActionBar
       isPlain
-      hint={hasUserInput(complaintForm.form.getValues()) ? t('following.discardsInput') : undefined}
+      hint={hasProblemDetails(complaintForm.form.getValues()) ? t('following.discardsInput') : undefined}
       errorMessage={error ? translateError(t, error) : undefined}
     >
       <Button

@@ -14,12 +14,16 @@ export const formValuesSchema = z.object({
   photoIds: z.array(z.string()).default([]),
   qrPayload: z.string().default(''),
   areaId: z.string().default(''),
+  /** False while `areaId` has only followed the pin. */
+  isAreaPicked: z.boolean().default(false),
   landmark: z.string().default(''),
   name: z.string().default(''),
   mobile: z.string().default(''),
 });
 
 export type ComplaintFormValues = z.infer<typeof formValuesSchema>;
+
+const PREFILLABLE_FIELD_NAMES = ['category', 'name', 'mobile'] as const;
 
 export const FORM_PATHS: Record<ComplaintContent['kind'], string> = {
   issue: '/report-issue',
@@ -42,7 +46,19 @@ export function convertToFormValues({
   return formValuesSchema.parse({ ...content, id, location, photoIds: photos.map((photo) => photo.id) });
 }
 
-/** Whether the values hold input that is worth restoring. */
-export function hasUserInput({ description, landmark, photoIds, location }: ComplaintFormValues): boolean {
+/** Whether the values have text, a photo or a pin, which tie them to one position. */
+export function hasProblemDetails({ description, landmark, photoIds, location }: ComplaintFormValues): boolean {
   return (description + landmark).trim() !== '' || photoIds.length > 0 || location?.source === 'pin';
+}
+
+/** A GPS position is not input. Nor is a scanned code: restoring it would show an old bin instead of the scanner. */
+export function hasUserInput(values: ComplaintFormValues, initialValues: Partial<ComplaintFormValues>): boolean {
+  const hasChangedField = PREFILLABLE_FIELD_NAMES.some((name) => values[name] !== (initialValues[name] ?? ''));
+  return hasChangedField || values.isAreaPicked || hasProblemDetails(values);
+}
+
+/** Removes the stored GPS position, and the area that followed it, unless the input belongs to that position. */
+export function removeOutdatedPosition(storedValues: ComplaintFormValues): ComplaintFormValues {
+  if (hasProblemDetails(storedValues) || storedValues.isAreaPicked) return storedValues;
+  return { ...storedValues, location: null, areaId: '' };
 }

@@ -15,6 +15,7 @@ import {
   convertToFormValues,
   formValuesSchema,
   hasUserInput,
+  removeOutdatedPosition,
 } from './formValues';
 
 const resolver = createResolver(z.preprocess(convertToContentInput, complaintContentSchema));
@@ -47,10 +48,15 @@ export function useComplaintForm(
   }
 
   function hasChanges(values: ComplaintFormValues): boolean {
-    return draftValues ? JSON.stringify(values) !== JSON.stringify(draftValues) : hasUserInput(values);
+    return draftValues ? JSON.stringify(values) !== JSON.stringify(draftValues) : hasUserInput(values, initialValues);
   }
 
-  const [restoredValues, setRestoredValues] = useState(() => userStorage.getValue(storageKey, formValuesSchema));
+  function loadStoredValues(): ComplaintFormValues | undefined {
+    const storedValues = userStorage.getValue(storageKey, formValuesSchema);
+    return storedValues && !draftId ? removeOutdatedPosition(storedValues) : storedValues;
+  }
+
+  const [restoredValues, setRestoredValues] = useState(loadStoredValues);
   const [defaultValues] = useState(() => restoredValues ?? createUnchangedValues());
   const form = useForm({ resolver, defaultValues, mode: 'onTouched' });
   const discardStoredValues = useFormStorage(form, storageKey, hasChanges);

@@ -31,7 +31,7 @@ export function AreaFields(): ReactElement {
 
   return (
     <>
-      <AreaField />
+      <AreaField onPick={() => setValue('isAreaPicked', true)} />
       {area && (
         <Row gap="sm" align="stretch">
           <DerivedValue label={t('sanitation.locality')} text={getLocalityName(area, language)} />

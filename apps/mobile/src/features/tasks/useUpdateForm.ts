@@ -20,6 +20,8 @@ const formValuesSchema = z.object({
 
 export type UpdateFormValues = z.infer<typeof formValuesSchema>;
 
+const DEFAULT_RESOLUTION_CODE = 'fixed';
+
 const resolver = createResolver(z.preprocess((values: UpdateFormValues) => values, statusUpdateContentSchema));
 
 interface UpdateForm {
@@ -41,7 +43,7 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
     () =>
       userStorage.getValue(storageKey, formValuesSchema) ?? {
         status,
-        resolutionCode: 'fixed',
+        resolutionCode: DEFAULT_RESOLUTION_CODE,
         remark: refusedUpdate?.payload.content.remark ?? '',
         photoIds: refusedUpdate?.photos.map(({ id }) => id) ?? [],
       },
@@ -74,6 +76,6 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
   return { form, submitForm: () => form.handleSubmit(queueUpdates)() };
 }
 
-function hasUserInput({ remark, photoIds }: UpdateFormValues): boolean {
-  return remark.trim() !== '' || photoIds.length > 0;
+function hasUserInput({ resolutionCode, remark, photoIds }: UpdateFormValues): boolean {
+  return resolutionCode !== DEFAULT_RESOLUTION_CODE || remark.trim() !== '' || photoIds.length > 0;
 }
