@@ -1,6 +1,7 @@
 import { getComplaint, reopenComplaint } from '@civic/contract';
 import { screen } from '@testing-library/react-native';
 import { createCitizen, reportIssue, resolveComplaint, signInUser } from './support/api';
+import { replaceResponse } from './support/cityInformation';
 import { createFakeDevice, dropResponse, failRequest, injectFault } from './support/fakeDevice';
 import {
   changeSettings,
@@ -141,6 +142,51 @@ describe('detail', () => {
 
     await screen.findByText(complaint.description);
     expect(screen.queryByRole('button', { name: 'Not fixed? Reopen' })).toBeNull();
+  });
+});
+
+describe('the due time in the detail', () => {
+  test.each([
+    ['2027-03-01T04:00:00Z', 'Expected by 9:30 am tomorrow'],
+    ['2027-03-02T04:01:00Z', 'Overdue. It was expected by 9:30 am today.'],
+  ])('is in the city\'s time zone: at %s it reads "%s"', async (now, expectedText) => {
+    const citizen = await createCitizen();
+    const complaint = await reportIssue(citizen);
+    const device = createFakeDevice();
+    device.services.clock = { now: () => new Date(now) };
+    replaceResponse(device, `GET /complaints/${complaint.id}`, { ...complaint, dueAt: '2027-03-02T04:00:00.000Z' });
+
+    await renderSignedInApp(citizen, { device, path: `/complaint/${complaint.id}` });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('is shown for a new issue', async () => {
+    const citizen = await createCitizen();
+    const { id } = await reportIssue(citizen);
+
+    await renderSignedInApp(citizen, { path: `/complaint/${id}` });
+
+    expect(await screen.findByText(/^Expected by /)).toBeOnTheScreen();
+  });
+
+  test('is absent from a request for new works', async () => {
+    const citizen = await createCitizen();
+    const { id, description } = await reportIssue(citizen, { kind: 'request', category: 'newDrain' });
+
+    await renderSignedInApp(citizen, { path: `/complaint/${id}` });
+
+    await screen.findByText(description);
+    expect(screen.queryByText(/expected by/i)).toBeNull();
+  });
+
+  test('is absent from a resolved complaint', async () => {
+    const { citizen, complaint, path } = await createResolvedComplaint();
+
+    await renderSignedInApp(citizen, { path });
+
+    await screen.findByText(complaint.description);
+    expect(screen.queryByText(/expected by/i)).toBeNull();
   });
 });
 

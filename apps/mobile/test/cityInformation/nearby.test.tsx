@@ -1,13 +1,14 @@
-import { listNearbyPois } from '@civic/contract';
+import { listNearbyPois, listToiletComments } from '@civic/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Button } from 'react-native';
 import { FAKE_LAST_KNOWN_POSITION, FAKE_POSITION } from '../../dev/fakes/fakeLocation';
-import { createCitizen } from '../support/api';
+import { createCitizen, signInUser } from '../support/api';
 import { createDeviceWithUnaskedPermission, createPrefetchedDevice, replaceResponse } from '../support/cityInformation';
 import { createFakeDevice } from '../support/fakeDevice';
 import { buildPoi } from '../support/pois';
 import {
   changeSettings,
+  fillField,
   pressButton,
   pressControl,
   renderApp,
@@ -114,6 +115,25 @@ test('a row moves the map to its pin', async () => {
   fireEvent.press(await screen.findByText('Library'));
 
   await waitFor(() => expect(streetMap.camera).toMatchObject({ lat: library.lat, lng: library.lng }));
+});
+
+test('sends the rating of a toilet from its row', async () => {
+  // The Toilets dashboard's tests count the ratings of the nearest toilets.
+  const toilet = (await listNearbyPois(citizen.connection, 'toilet', FAKE_POSITION)).items.at(-1);
+  const comment = `Rated by ${citizen.user.username}.`;
+  await renderNearby([toilet]);
+  await pressControl('radio', 'Places & toilets');
+  await pressControl('radio', 'Toilets');
+  fireEvent.press(await screen.findByText(toilet.name));
+
+  await pressButton('Rate');
+  await pressControl('radio', '4 stars');
+  await fillField('Comment', comment);
+  await pressButton('Send rating');
+
+  await screen.findByText('Thank you for your rating.');
+  const { items } = await listToiletComments((await signInUser('admin')).connection, { toiletId: toilet.id });
+  expect(items).toContainEqual(expect.objectContaining({ rating: 4, comment }));
 });
 
 test('shows the list alone if the street map fails', async () => {
