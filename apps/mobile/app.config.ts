@@ -9,11 +9,14 @@ const permissionTexts = {
     NSCameraUsageDescription: "The camera lets you photograph a problem and scan a bin's code.",
     NSLocationWhenInUseUsageDescription:
       'Your location shows the city where a problem is, and where to send help after an SOS.',
+    // expo-location links Core Motion, so App Store Connect refuses a build without this text (ITMS-90683).
+    NSMotionUsageDescription: 'Vizag Citizen does not read your motion or fitness activity.',
     NSPhotoLibraryUsageDescription: 'The photos that you choose are added to your complaint.',
   },
   te: {
     NSCameraUsageDescription: 'సమస్యను ఫోటో తీయడానికి, చెత్త కుండీ కోడ్‌ను స్కాన్ చేయడానికి కెమెరా అవసరం.',
     NSLocationWhenInUseUsageDescription: 'సమస్య ఎక్కడ ఉందో, SOS పంపినప్పుడు సహాయం ఎక్కడికి పంపాలో మీ లొకేషన్ ద్వారా నగరానికి తెలుస్తుంది.',
+    NSMotionUsageDescription: 'ఈ యాప్ మీ కదలికల, ఫిట్‌నెస్ సమాచారాన్ని చదవదు.',
     NSPhotoLibraryUsageDescription: 'మీరు ఎంచుకున్న ఫోటోలు మీ ఫిర్యాదుకు జోడించబడతాయి.',
   },
 };
@@ -95,10 +98,7 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
-    [
-      'expo-location',
-      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
-    ],
+    ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'te'] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],

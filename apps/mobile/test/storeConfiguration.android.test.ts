@@ -67,6 +67,7 @@ describe('iOS', () => {
     expect(listUsageKeys(infoPlist)).toEqual([
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
