@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,14 +10,18 @@ import {
   type MarkerMapProps,
   type StreetMapProps,
 } from '../map';
+import { useCanMountMap } from './useCanMountMap';
 import { useMapLoadTimeout } from './useMapLoadTimeout';
+import { useMountOrder } from './useMountOrder';
 
 const CAMERA_ANIMATION_MS = 300;
 const MARKER_DRAW_TIME_MS = 500;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
-export function NativeMarkerMap(props: MarkerMapProps & StreetMapProps): ReactElement {
-  const { camera, markers, insets, onCameraChange, onUnavailable } = props;
+export function NativeMarkerMap(props: MarkerMapProps & StreetMapProps): ReactElement | null {
+  const { camera, insets, onCameraChange, onUnavailable } = props;
+  const markers = useMountOrder(props.markers);
+  const canMount = useCanMountMap();
   const handleMapLoaded = useMapLoadTimeout(onUnavailable);
   const colorScheme = useColorScheme();
   const { width } = useWindowDimensions();
@@ -25,16 +29,31 @@ export function NativeMarkerMap(props: MarkerMapProps & StreetMapProps): ReactEl
   const mapRef = useRef<MapView>(null);
   // Until the Android map is ready, it ignores camera commands, and a change of padding crashes it.
   const [isReady, setIsReady] = useState(false);
+  // A remounted map returns to where the user left it, unless `camera` has changed since.
+  const [lastMovement, setLastMovement] = useState({ from: camera, to: camera });
+  const targetRegion = convertToRegion(lastMovement.from === camera ? lastMovement.to : camera, width);
+  const moveToTarget = useEffectEvent(() => mapRef.current?.animateToRegion(targetRegion, durationMs));
 
   useEffect(() => {
-    if (isReady) mapRef.current?.animateToRegion(convertToRegion(camera, width), durationMs);
-  }, [isReady, camera, width, durationMs]);
+    if (isReady) moveToTarget();
+  }, [isReady, camera]);
+
+  function handleRegionChange({ latitude, longitude, longitudeDelta }: Region): void {
+    const visibleCamera = { lat: latitude, lng: longitude, zoom: getZoomLevel(longitudeDelta / width) };
+    if (isReady) setLastMovement({ from: camera, to: visibleCamera });
+    onCameraChange(visibleCamera);
+  }
+
+  if (!canMount) {
+    if (isReady) setIsReady(false);
+    return null;
+  }
 
   return (
     <MapView
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      initialRegion={convertToRegion(camera, width)}
+      initialRegion={targetRegion}
       mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
@@ -42,9 +61,7 @@ export function NativeMarkerMap(props: MarkerMapProps & StreetMapProps): ReactEl
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
       onMapLoaded={handleMapLoaded}
-      onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) =>
-        onCameraChange({ lat: latitude, lng: longitude, zoom: getZoomLevel(longitudeDelta / width) })
-      }
+      onRegionChangeComplete={handleRegionChange}
     >
       {markers.map((marker) => (
         <NativeMarker key={`${colorScheme} ${marker.key}`} marker={marker} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type LatLng, Marker } from 'react-native-maps';
 import type { PinMapProps, StreetMapProps } from '../map';
+import { useCanMountMap } from './useCanMountMap';
 import { useMapLoadTimeout } from './useMapLoadTimeout';
 
 /** About 400 m. */
@@ -13,7 +14,8 @@ export function NativePinMap({
   pin,
   onPinChange,
   onUnavailable,
-}: PinMapProps & StreetMapProps): ReactElement {
+}: PinMapProps & StreetMapProps): ReactElement | null {
+  const canMount = useCanMountMap();
   const handleMapLoaded = useMapLoadTimeout(onUnavailable);
   const isInteractive = onPinChange !== undefined;
 
@@ -21,6 +23,7 @@ export function NativePinMap({
     onPinChange?.({ lat: coordinate.latitude, lng: coordinate.longitude });
   }
 
+  if (!canMount) return null;
   return (
     <MapView
       style={StyleSheet.absoluteFill}
