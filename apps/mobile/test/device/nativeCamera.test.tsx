@@ -1,7 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
 import { nativeCamera } from '../../src/device/native/nativeCamera';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn(() => true) }));
 
 test.each([
   ['a code that stays in view once', ['18-032', '18-032', '18-033']],
@@ -13,4 +15,18 @@ test.each([
   for (const data of framePayloads) fireEvent(screen.root, 'barcodeScanned', { data });
 
   expect(onScan.mock.calls).toEqual([['18-032']]);
+});
+
+test('the scanner releases the camera while another screen covers it', () => {
+  useIsFocused.mockReturnValueOnce(false);
+
+  render(<nativeCamera.Scanner />);
+
+  expect(screen.toJSON()).toBeNull();
+});
+
+test('the viewfinder orients a photo by how the phone is held, despite its rotation lock', () => {
+  render(<nativeCamera.Viewfinder />);
+
+  expect(screen.root).toHaveProp('responsiveOrientationWhenOrientationLocked', true);
 });

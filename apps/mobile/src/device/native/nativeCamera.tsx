@@ -1,4 +1,5 @@
 import { Camera, CameraView } from 'expo-camera';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CameraService, ScannerProps, ViewfinderProps } from '../camera';
@@ -11,9 +12,11 @@ export const nativeCamera: CameraService = {
   Viewfinder,
 };
 
-function Scanner({ isTorchOn, onScan, onError }: ScannerProps): ReactElement {
+function Scanner({ isTorchOn, onScan, onError }: ScannerProps): ReactElement | null {
   // The camera reports a code in every frame, faster than a state change can unmount it.
   const hasScannedRef = useRef(false);
+  // A covered screen stays mounted, and would keep the camera and the torch on.
+  if (!useIsFocused()) return null;
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
@@ -43,6 +46,8 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): Reac
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
+      // Otherwise an iPhone with its rotation lock on stores a landscape photo sideways.
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onError}
     />
