@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createCitizen } from './support/api';
 import { createFakeDevice } from './support/fakeDevice';
 import { pressButton, renderApp, renderSignedInApp } from './support/renderApp';
@@ -31,4 +32,24 @@ test('recovers from a failed start through the crash screen', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Register' })).toBeOnTheScreen();
+});
+
+test("leaves a drag along a chart to the chart, not to iOS's back gesture", async () => {
+  await renderSignedInApp(await createCitizen(), { path: '/metric/revenue' });
+
+  const chart = await screen.findByRole('slider');
+
+  const edgeSwipeScreens = screen.UNSAFE_getAllByProps({ fullScreenSwipeEnabled: false });
+  expect(edgeSwipeScreens.flatMap((stackScreen) => within(stackScreen).queryAllByRole('slider'))).toContain(chart);
+});
+
+test("gives the tab bar the role that the platform's screen reader knows", async () => {
+  await renderSignedInApp(await createCitizen());
+  await screen.findByText('Hello, Lakshmi');
+
+  const tabBar = screen.UNSAFE_getByProps(
+    Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' },
+  );
+
+  expect(within(tabBar).getAllByRole('tab')).toHaveLength(4);
 });

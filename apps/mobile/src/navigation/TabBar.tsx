@@ -6,7 +6,7 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { SosButton } from '../features/sos/button/SosButton';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -25,6 +25,8 @@ const MAX_LABEL_SCALE = 1.1;
 const NARROW_WINDOW_WIDTH = 360;
 /** How far the SOS button rises over the screen's content, which ends with this much padding. */
 const SOS_OVERLAP = spacing.xxl;
+/** iOS has no trait for `tab` or `tablist`. VoiceOver calls a control a tab if its parent is a `tabbar`. */
+const BAR_ROLE_PROPS: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +49,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     );
   });
   return (
-    <Row role="tablist" align="flex-start" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Row
+      {...BAR_ROLE_PROPS}
+      collapsable={false}
+      align="flex-start"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       <View style={styles.surface} />
       {tabButtons.slice(0, TABS.length / 2)}
       <SosButton>
