@@ -187,6 +187,21 @@ describe('push', () => {
     expect(await screen.findByText('Hello, Lakshmi')).toBeOnTheScreen();
   });
 
+  test("opens an officer's task, above the task list, from a tap that starts the app", async () => {
+    const officer = await createOfficer();
+    const complaint = await reportIssue(await createCitizen());
+    await assignToOfficer(complaint, officer);
+    const [notification] = (await listNotifications(officer.connection)).items;
+    const device = createFakeDevice();
+    device.services.push.openMessage({ ...notification, uid: officer.user.uid });
+
+    await renderSignedInApp(officer, { device });
+    await screen.findByRole('heading', { name: complaint.complaintId });
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'My tasks' })).toBeOnTheScreen();
+  });
+
   test('marks only the tapped notification as read', async () => {
     const { citizen, pushData } = await createNotifiedCitizen();
     const device = await renderSignedInApp(citizen);
