@@ -1,5 +1,4 @@
-// i18next selects plural forms with Intl.PluralRules, which Hermes lacks.
-import 'intl-pluralrules';
+import './pluralRulesPolyfill';
 
 import { type Language, LANGUAGES } from '@civic/contract/phone';
 import i18next from 'i18next';
