@@ -1,11 +1,12 @@
+import { roundDuration } from '@civic/contract';
+
 const MINUTE_MS = 60_000;
+const UNIT_LABELS = { minutes: 'min', hours: 'h', days: 'days' };
 
 /** Examples: "40 min", "2 h", "3 days". The shortest result is "1 min". */
 export function formatDuration(durationMs: number): string {
-  const minutes = Math.max(1, Math.round(durationMs / MINUTE_MS));
-  if (minutes < 60) return `${minutes} min`;
-  const hours = Math.round(minutes / 60);
-  return hours < 48 ? `${hours} h` : `${Math.floor(hours / 24)} days`;
+  const { count, unit } = roundDuration(durationMs);
+  return `${count} ${UNIT_LABELS[unit]}`;
 }
 
 /** Examples: "Just now", "2 h ago". */

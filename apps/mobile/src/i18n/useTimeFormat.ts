@@ -4,8 +4,9 @@ import {
   formatCityTime,
   getCityDayOffset,
   type Instant,
+  roundDuration,
 } from '@civic/contract/phone';
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../device/useNow';
@@ -58,10 +59,8 @@ export function useTimeFormat(): TimeFormat {
   }
 
   function formatTimeDistance(instant: Instant): string {
-    const minutes = Math.abs(differenceInMinutes(instant, now));
-    if (minutes < minutesInHour) return t('time.minutes', { duration: Math.max(1, minutes) });
-    if (minutes < 2 * minutesInDay) return t('time.hours', { duration: Math.round(minutes / minutesInHour) });
-    return t('time.days', { duration: Math.round(minutes / minutesInDay) });
+    const { count, unit } = roundDuration(Math.abs(differenceInMilliseconds(instant, now)));
+    return t(`time.${unit}`, { duration: count });
   }
 
   return { now, formatDateTime, formatRecentTime, formatListDate, formatDeadline, formatTimeDistance };

@@ -35,7 +35,7 @@ test.each([
 });
 
 test('one faulty light keeps the figure below 100%', () => {
-  expect(buildStreetLightingView(buildSeries({ working: 9_999, faulty: 1 }), context).figure).toBe('99%');
+  expect(buildStreetLightingView(buildSeries({ working: 9_999, faulty: 1 }), context).figure).toBe('>99%');
 });
 
 test('toilet feedback shows the mean rating', () => {

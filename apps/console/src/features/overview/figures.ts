@@ -1,4 +1,4 @@
-import type { OverviewFigures } from '@civic/contract';
+import { formatPercentage, type OverviewFigures } from '@civic/contract';
 import * as z from 'zod';
 import { formatDuration } from '../../ui/formatDuration';
 import { formatCount } from '../../ui/formatQuantity';
@@ -24,7 +24,7 @@ export const FIGURES: Record<FigureName, Figure> = {
   onTime: {
     label: 'Fixed on time',
     getValue: ({ fixedOnTimeCount, lateCount }) => getShare(fixedOnTimeCount, fixedOnTimeCount + lateCount),
-    formatValue: formatShare,
+    formatValue: formatPercentage,
   },
   median: {
     label: 'Median time to resolve',
@@ -35,7 +35,7 @@ export const FIGURES: Record<FigureName, Figure> = {
   reopened: {
     label: 'Reopen rate',
     getValue: ({ reopenedCount, everResolvedCount }) => getShare(reopenedCount, everResolvedCount),
-    formatValue: formatShare,
+    formatValue: formatPercentage,
   },
   rating: { label: 'Rating', getValue: ({ averageRating }) => averageRating, formatValue: (value) => value.toFixed(1) },
 };
@@ -47,11 +47,4 @@ export function formatFigure(name: FigureName, figures: OverviewFigures): string
 
 function getShare(count: number, totalCount: number): number | null {
   return totalCount === 0 ? null : count / totalCount;
-}
-
-/** "0%" means none and "100%" means all, so no other share is rounded to them. */
-function formatShare(share: number): string {
-  if (share > 0 && share < 0.01) return '<1%';
-  if (share > 0.99 && share < 1) return '>99%';
-  return `${Math.round(share * 100)}%`;
 }

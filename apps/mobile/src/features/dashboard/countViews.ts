@@ -1,4 +1,4 @@
-import { GRIEVANCE_OUTCOMES, type MetricSeries } from '@civic/contract/phone';
+import { formatPercentage, GRIEVANCE_OUTCOMES, type MetricSeries } from '@civic/contract/phone';
 import type { TFunction } from 'i18next';
 import { type ChartPoint, formatNumber } from '../../ui/charts/chartData';
 import { getLocalName } from '../city/cityLabels';
@@ -22,7 +22,7 @@ export function buildGrievanceView(series: MetricSeries, { t }: MetricContext): 
     decidedCount === 0
       ? { figure: formatNumber(totalCount), qualifier: t('dashboard.grievances.received') }
       : {
-          figure: formatPercent(onTimeCount, decidedCount),
+          figure: formatPercentage(onTimeCount / decidedCount),
           qualifier: t('dashboard.grievances.onTime'),
           fraction: onTimeCount / decidedCount,
           note: `${formatNumber(totalCount)} ${t('dashboard.grievances.received')}`,
@@ -79,7 +79,7 @@ export function buildStreetLightingView(series: MetricSeries, { t }: MetricConte
   if (totalCount === 0) return null;
 
   return {
-    figure: formatPercent(workingCount, totalCount),
+    figure: formatPercentage(workingCount / totalCount),
     qualifier: t('dashboard.streetLighting.ofTotal', { total: formatNumber(totalCount) }),
     fraction: workingCount / totalCount,
     unitLabel: t('dashboard.streetLighting.unit'),
@@ -104,11 +104,4 @@ function createCountPoint(t: TFunction, label: string, count: number, totalCount
     value: count,
     valueText: t('dashboard.share', { part: formatNumber(count), total: formatNumber(totalCount) }),
   };
-}
-
-/** Rounding never gives 0% or 100%: those mean none and all. */
-function formatPercent(count: number, totalCount: number): string {
-  const percent = Math.round((100 * count) / totalCount);
-  const isPartial = count > 0 && count < totalCount;
-  return `${isPartial ? Math.max(1, Math.min(99, percent)) : percent}%`;
 }

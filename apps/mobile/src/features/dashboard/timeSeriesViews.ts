@@ -1,23 +1,22 @@
 import {
+  abbreviateRupees,
   formatCityDate,
   formatInstant,
   getCityDayOffset,
+  RUPEES_PER_UNIT,
   type Language,
   type MetricSeries,
 } from '@civic/contract/phone';
 import { addHours } from 'date-fns/addHours';
 import type { TFunction } from 'i18next';
-import { formatNumber } from '../../ui/charts/chartData';
 import { formatAqi } from '../airQuality/formatAqi';
 import type { MetricContext, MetricView } from './metricView';
-
-const RUPEES_PER_UNIT = { crore: 10_000_000, lakh: 100_000, thousand: 1_000, rupee: 1 };
 
 export function buildRevenueView(series: MetricSeries, context: MetricContext): MetricView | null {
   const { t, language } = context;
   const latest = series.at(-1);
   if (!latest) return null;
-  const axisUnit = selectRupeeUnit(Math.max(...series.map(({ value }) => value)));
+  const axisUnit = abbreviateRupees(Math.max(...series.map(({ value }) => value))).unit;
 
   return {
     figure: formatRevenue(t, latest.value),
@@ -73,14 +72,10 @@ function getRevenueChange(series: MetricSeries, { t, language }: MetricContext):
   };
 }
 
-function selectRupeeUnit(rupees: number): keyof typeof RUPEES_PER_UNIT {
-  return (['crore', 'lakh', 'thousand'] as const).find((unit) => rupees >= RUPEES_PER_UNIT[unit]) ?? 'rupee';
-}
-
 /** Example: "₹48.2 crore". */
 function formatRevenue(t: TFunction, rupees: number): string {
-  const unit = selectRupeeUnit(rupees);
-  return t(`dashboard.revenue.amounts.${unit}`, { amount: formatNumber(rupees / RUPEES_PER_UNIT[unit]) });
+  const { amount, unit } = abbreviateRupees(rupees);
+  return t(`dashboard.revenue.amounts.${unit}`, { amount });
 }
 
 /** Officials enter the labels. One that is not a month such as "2026-12" is shown as entered. */

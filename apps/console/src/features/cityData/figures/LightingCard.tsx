@@ -1,4 +1,4 @@
-import type { LightingInput } from '@civic/contract';
+import { formatPercentage, type LightingInput } from '@civic/contract';
 import { Button, ColorSwatch, Group, Progress, Stack, Text, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
@@ -35,17 +35,17 @@ export function LightingCard({ counts }: { counts: LightingInput | null }): Reac
 
 function LightingSummary({ counts }: { counts: LightingInput }): ReactElement {
   const totalCount = counts.working + counts.faulty;
-  const workingPercent = totalCount && (100 * counts.working) / totalCount;
+  const workingFraction = totalCount && counts.working / totalCount;
 
   return (
     <>
       <div>
         <Text size="xl" fw={700} lh={1.2}>
-          {Math.floor(workingPercent)}%
+          {formatPercentage(workingFraction)}
         </Text>
         <Text c="dimmed">working, of {formatQuantity(totalCount, 'light')}</Text>
       </div>
-      <Progress aria-label="Working lights" size="lg" bg={getColor('rating')} value={workingPercent} />
+      <Progress aria-label="Working lights" size="lg" bg={getColor('rating')} value={100 * workingFraction} />
       {LIGHT_STATES.map(({ key, label, color }) => (
         <Group key={key} gap="sm">
           <ColorSwatch color={color} size={10} withShadow={false} />
