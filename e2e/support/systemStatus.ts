@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createIssue, signInToConsole } from './console';
 
 export const SYSTEMS_URL_PATTERN = /\/staff\/systems$/;
@@ -28,4 +29,48 @@ export async function runDuringOutage(serverUrl, system, outage, action) {
 
 export function createRefusedIssue(serverUrl) {
   return runDuringOutage(serverUrl, 'grievance', 401, () => createIssue(serverUrl));
+}
+
+export function getPastTime(minutes) {
+  return new Date(Date.now() - minutes * 60_000).toISOString();
+}
+
+export function buildBacklog(fields) {
+  return { failedCount: 0, heldBackCount: 0, waitingCount: 0, oldestQueuedAt: null, ...fields };
+}
+
+export function buildStatus(system, state, fields = {}) {
+  return { system, state, lastSuccessAt: getPastTime(0), lastFailure: null, backlog: null, ...fields };
+}
+
+export function buildDelivery(ageMinutes, fields) {
+  return {
+    id: randomUUID(),
+    subject: 'complaint',
+    isFailed: false,
+    isHeldBack: false,
+    refusalStatus: null,
+    errorCode: null,
+    address: 'MVP Colony, Ward 18',
+    queuedAt: getPastTime(ageMinutes),
+    ...fields,
+  };
+}
+
+export function stubList(page, urlPattern, items) {
+  return page.route(urlPattern, (route) => route.fulfill({ json: { items, nextCursor: null } }));
+}
+
+/** Shows one held-back alert, which it returns, and `waitingCount` others. A real one needs a 15-minute server outage. */
+export async function openHeldBackAlert(page, serverUrl, waitingCount = 0) {
+  const heldBackAlert = buildDelivery(50, { subject: 'alert', isFailed: true, isHeldBack: true, attemptCount: 1 });
+  const waitingAlerts = Array.from({ length: waitingCount }, () =>
+    buildDelivery(0, { subject: 'alert', attemptCount: 2 }),
+  );
+  const backlog = buildBacklog({ failedCount: 1, heldBackCount: 1, waitingCount });
+  await stubList(page, SYSTEMS_URL_PATTERN, [buildStatus('commandCentre', 'hasFailedDeliveries', { backlog })]);
+  await stubList(page, DELIVERIES_URL_PATTERN, [heldBackAlert, ...waitingAlerts]);
+  await openSystemStatus(page, serverUrl, '/commandCentre');
+  await getDeliveries(page).first().waitFor();
+  return heldBackAlert;
 }

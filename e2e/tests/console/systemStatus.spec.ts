@@ -5,7 +5,9 @@ import {
   createRefusedIssue,
   getDeliveries,
   getSystemRow,
+  openHeldBackAlert,
   openSystemStatus,
+  RETRY_URL_PATTERN,
   runDuringOutage,
 } from '../../support/systemStatus';
 import { test } from '../../support/test';
@@ -50,6 +52,29 @@ test('shows the system as working after a retry of all deliveries', async ({ pag
   await page.getByRole('button', { name: 'Retry all now' }).click();
 
   await expect(getSystemRow(page, 'Grievance system')).toHaveText(/Working.*Nothing waiting/);
+});
+
+test('asks for a call to the citizen before it retries a held-back alert', async ({ page, serverUrl }) => {
+  const { id } = await openHeldBackAlert(page, serverUrl);
+  await page.getByRole('button', { name: 'Retry now' }).click();
+  const dialog = page.getByRole('dialog').filter({ hasText: 'Call the citizen before you send it again.' });
+  const retryRequest = page.waitForRequest(RETRY_URL_PATTERN);
+
+  await dialog.getByRole('button', { name: 'Send again' }).click();
+
+  expect((await retryRequest).postDataJSON()).toEqual({ id });
+});
+
+test('says that a retry of all deliveries skips a held-back alert', async ({ page, serverUrl }) => {
+  await openHeldBackAlert(page, serverUrl, 1);
+
+  await expect(page.getByText('Retry all now skips 1 held-back SOS alert.')).toBeVisible();
+});
+
+test('offers no retry of all deliveries when each one is held back', async ({ page, serverUrl }) => {
+  await openHeldBackAlert(page, serverUrl);
+
+  await expect(page.getByRole('button', { name: 'Retry all now' })).toBeHidden();
 });
 
 test('has no system status for an official without manageStaff', async ({ page, serverUrl }) => {

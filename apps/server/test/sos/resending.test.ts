@@ -3,6 +3,7 @@ import {
   cancelSosAlert,
   closeSosAlert,
   getStaffSosAlert,
+  listDeliveries,
   resendSosAlert,
   retryDeliveries,
   updateSosPosition,
@@ -10,7 +11,7 @@ import {
 import { expect, vi } from 'vitest';
 import { createSentAlert, POSITION } from '../support/sos';
 import { test } from '../support/testServer';
-import { connectAdministrator, createRefusedAlert, REFUSAL } from '../systemStatus/support';
+import { connectAdministrator, createRefusedAlert, getSystemStatus, REFUSAL } from '../systemStatus/support';
 
 async function closeAlert({ operator, alert }) {
   await acknowledgeSosAlert(operator.connection, alert.id);
@@ -128,6 +129,25 @@ test('holds back an alert that was pending in a restored backup', async ({ testS
     forwardState: 'refused',
     forwardRefusalStatus: null,
   });
+});
+
+test.for([
+  ['held-back', restorePendingAlert, true],
+  ['refused', createRefusedAlert, false],
+])('sets isHeldBack in the delivery of a %s alert', async ([, createFailedAlert, isHeldBack], { testServer }) => {
+  await createFailedAlert(testServer);
+
+  const { items } = await listDeliveries(await connectAdministrator(testServer), 'commandCentre');
+
+  expect(items).toMatchObject([{ isFailed: true, isHeldBack }]);
+});
+
+test('counts a held-back alert in the backlog', async ({ testServer }) => {
+  await restorePendingAlert(testServer);
+
+  const { backlog } = await getSystemStatus(testServer, 'commandCentre');
+
+  expect(backlog).toMatchObject({ failedCount: 1, heldBackCount: 1 });
 });
 
 test('retrying all deliveries skips an alert that was held back', async ({ testServer }) => {

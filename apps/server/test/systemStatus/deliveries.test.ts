@@ -64,6 +64,7 @@ test.for([
         id: expect.any(String),
         subject: expect.any(String),
         isFailed: true,
+        isHeldBack: false,
         queuedAt: '2099-01-05T04:00:00.000Z',
         attemptCount: 1,
         refusalStatus: 422,

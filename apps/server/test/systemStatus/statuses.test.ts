@@ -114,7 +114,12 @@ test('reports the backlog and the time of its oldest delivery', async ({ testSer
 
   const { backlog } = await getSystemStatus(testServer, 'grievance');
 
-  expect(backlog).toEqual({ failedCount: 1, waitingCount: 2, oldestQueuedAt: '2099-01-05T04:10:00.000Z' });
+  expect(backlog).toEqual({
+    failedCount: 1,
+    heldBackCount: 0,
+    waitingCount: 2,
+    oldestQueuedAt: '2099-01-05T04:10:00.000Z',
+  });
 });
 
 test('reports a working system with an old backlog as delayed', async ({ testServer }) => {

@@ -1,46 +1,34 @@
-import { randomUUID } from 'node:crypto';
 import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
 import {
+  buildBacklog,
+  buildDelivery,
+  buildStatus,
   DELIVERIES_URL_PATTERN,
   getDeliveries,
+  getPastTime,
+  openHeldBackAlert,
   openSystemStatus,
   RETRY_URL_PATTERN,
+  stubList,
   SYSTEMS_URL_PATTERN,
 } from '../../../support/systemStatus';
-
-function getPastTime(minutes) {
-  return new Date(Date.now() - minutes * 60_000).toISOString();
-}
-
-function buildStatus(system, state, fields = {}) {
-  return { system, state, lastSuccessAt: getPastTime(0), lastFailure: null, backlog: null, ...fields };
-}
-
-function buildDelivery(ageMinutes, fields) {
-  const delivery = { id: randomUUID(), subject: 'complaint', isFailed: false, refusalStatus: null, errorCode: null };
-  return { ...delivery, address: 'MVP Colony, Ward 18', queuedAt: getPastTime(ageMinutes), ...fields };
-}
-
-function stubList(page, urlPattern, items) {
-  return page.route(urlPattern, (route) => route.fulfill({ json: { items, nextCursor: null } }));
-}
 
 /** Real outages would affect the other tests that share the server. */
 async function openWithProblems(page, serverUrl, path) {
   await stubList(page, SYSTEMS_URL_PATTERN, [
     buildStatus('commandCentre', 'hasFailedDeliveries', {
       lastFailure: { at: getPastTime(6), cause: 'refused', detail: 'POST /sos failed: status=422' },
-      backlog: { failedCount: 1, waitingCount: 0, oldestQueuedAt: null },
+      backlog: buildBacklog({ failedCount: 1 }),
     }),
     buildStatus('grievance', 'failing', {
       lastSuccessAt: getPastTime(47),
       lastFailure: { at: getPastTime(0), cause: 'timeout', detail: 'POST /grievance timed out: timeoutMs=20000' },
-      backlog: { failedCount: 1, waitingCount: 2, oldestQueuedAt: getPastTime(42) },
+      backlog: buildBacklog({ failedCount: 1, waitingCount: 2, oldestQueuedAt: getPastTime(42) }),
     }),
     buildStatus('portal', 'unused', { lastSuccessAt: null }),
     buildStatus('tax', 'working'),
     buildStatus('sensors', 'working', { lastSuccessAt: getPastTime(9) }),
-    buildStatus('mail', 'delayed', { backlog: { failedCount: 0, waitingCount: 4, oldestQueuedAt: getPastTime(8) } }),
+    buildStatus('mail', 'delayed', { backlog: buildBacklog({ waitingCount: 4, oldestQueuedAt: getPastTime(8) }) }),
     buildStatus('push', 'notConfigured', { lastSuccessAt: null }),
   ]);
   await stubList(page, DELIVERIES_URL_PATTERN, [
@@ -61,6 +49,11 @@ export const SYSTEM_STATUS_STATES = {
   'system-status-deliveries': async (page, serverUrl) => {
     await openWithProblems(page, serverUrl, '/grievance');
     await getDeliveries(page).first().waitFor();
+  },
+  'system-status-held-back': async (page, serverUrl) => {
+    await openHeldBackAlert(page, serverUrl, 1);
+    await page.getByRole('button', { name: 'Retry now' }).first().click();
+    await page.getByRole('dialog').waitFor();
   },
   'system-status-retry-error': async (page, serverUrl) => {
     await abortRequests(page, RETRY_URL_PATTERN);

@@ -18,6 +18,8 @@ const backlogSchema = z.object({
   oldestQueuedAt: timestampSchema.nullable(),
   /** Deliveries that get no further attempt unless an official retries them. */
   failedCount: z.number(),
+  /** The failed deliveries that have `isHeldBack`. */
+  heldBackCount: z.number(),
 });
 
 const systemStatusSchema = z.object({
@@ -45,6 +47,8 @@ const deliverySchema = z.object({
     'notification',
   ]),
   isFailed: z.boolean(),
+  /** An SOS alert whose attempts this server stopped. It may be stale, so only a request with its `id` retries it. */
+  isHeldBack: z.boolean(),
   queuedAt: timestampSchema,
   attemptCount: z.number(),
   /** The HTTP status with which a city system refused it. */
@@ -58,7 +62,7 @@ const deliverySchema = z.object({
 export const deliveryListSchema = createPageSchema(deliverySchema);
 
 export const retryDeliveriesRequestSchema = z.object({
-  /** One delivery's `id`. If absent, every failed and waiting delivery is retried. */
+  /** One delivery's `id`. If absent, every failed and waiting delivery that is not held back is retried. */
   id: z
     .string()
     .regex(/^[\da-f-]{1,36}$/)

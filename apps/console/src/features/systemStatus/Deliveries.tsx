@@ -1,33 +1,42 @@
-import { type DeliverySystem, MAX_LISTED_DELIVERY_COUNT } from '@civic/contract';
+import { type DeliverySystem, MAX_LISTED_DELIVERY_COUNT, type QueuedDelivery } from '@civic/contract';
 import { Button, Group, Text, Title } from '@mantine/core';
 import { ArrowClockwiseIcon } from '@phosphor-icons/react';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { getErrorMessage } from '../../ui/errorMessages';
 import { ErrorState } from '../../ui/ErrorState';
-import { formatCount } from '../../ui/formatQuantity';
+import { formatCount, formatQuantity } from '../../ui/formatQuantity';
 import { ListSkeleton } from '../../ui/ListSkeleton';
 import { Notice } from '../../ui/Notice';
 import classes from './Deliveries.module.css';
 import { DeliveryItem } from './DeliveryItem';
+import { HeldBackAlertDialog } from './HeldBackAlertDialog';
 import { useDeliveriesQuery, useRetryMutation } from './queries';
 
-export function Deliveries({ system, totalCount }: { system: DeliverySystem; totalCount: number }): ReactElement {
-  const sectionRef = useRef<HTMLDivElement>(null);
-  const retry = useRetryMutation(system);
-  const pendingRequest = retry.isPending ? retry.variables : undefined;
-  const formattedCount = formatCount(totalCount);
+interface DeliveriesProps {
+  system: DeliverySystem;
+  totalCount: number;
+  heldBackCount: number;
+}
 
-  function startRetry(id?: string): void {
+export function Deliveries({ system, totalCount, heldBackCount }: DeliveriesProps): ReactElement {
+  const sectionRef = useRef<HTMLDivElement>(null);
+  const retryMutation = useRetryMutation(system);
+  const pendingRequest = retryMutation.isPending ? retryMutation.variables : undefined;
+  const [deliveryToConfirm, setDeliveryToConfirm] = useState<QueuedDelivery | null>(null);
+  const retryAllCount = totalCount - heldBackCount;
+
+  function startRetry(delivery?: QueuedDelivery): void {
     // The pressed button disappears with its delivery, which would drop the focus.
     sectionRef.current?.focus({ preventScroll: true });
-    retry.mutate({ id }, { onError: () => sectionRef.current?.scrollIntoView() });
+    if (delivery?.isHeldBack) setDeliveryToConfirm(delivery);
+    else retryMutation.mutate({ id: delivery?.id }, { onError: () => sectionRef.current?.scrollIntoView() });
   }
 
   return (
     <div ref={sectionRef} tabIndex={-1} className={classes.section}>
       <Group justify="space-between">
-        <Title order={3}>Not delivered{totalCount > 0 && ` (${formattedCount})`}</Title>
-        {totalCount > 0 && (
+        <Title order={3}>Not delivered{totalCount > 0 && ` (${formatCount(totalCount)})`}</Title>
+        {retryAllCount > 0 && (
           <Button
             size="sm"
             leftSection={<ArrowClockwiseIcon size={16} weight="bold" />}
@@ -38,16 +47,25 @@ export function Deliveries({ system, totalCount }: { system: DeliverySystem; tot
           </Button>
         )}
       </Group>
-      {retry.error && (
+      {retryAllCount > 0 && heldBackCount > 0 && (
+        <Text size="sm" c="dimmed">
+          Retry all now skips {formatQuantity(heldBackCount, 'held-back SOS alert')}.
+        </Text>
+      )}
+      {retryMutation.error && (
         <Notice tone="danger" title="Can't retry">
-          {getErrorMessage(retry.error)}
+          {getErrorMessage(retryMutation.error)}
         </Notice>
       )}
       <DeliveryList system={system} retryingId={pendingRequest?.id} onRetry={startRetry} />
       {totalCount > MAX_LISTED_DELIVERY_COUNT && (
         <Text size="sm" c="dimmed">
-          These are the first {MAX_LISTED_DELIVERY_COUNT}. Retry all now covers all {formattedCount}.
+          These are the first {MAX_LISTED_DELIVERY_COUNT}.{' '}
+          {retryAllCount > 0 && `Retry all now covers ${formatQuantity(retryAllCount, 'delivery', 'deliveries')}.`}
         </Text>
+      )}
+      {deliveryToConfirm && (
+        <HeldBackAlertDialog system={system} delivery={deliveryToConfirm} onClose={() => setDeliveryToConfirm(null)} />
       )}
     </div>
   );
@@ -56,7 +74,7 @@ export function Deliveries({ system, totalCount }: { system: DeliverySystem; tot
 interface DeliveryListProps {
   system: DeliverySystem;
   retryingId: string | undefined;
-  onRetry: (id: string) => void;
+  onRetry: (delivery: QueuedDelivery) => void;
 }
 
 function DeliveryList({ system, retryingId, onRetry }: DeliveryListProps): ReactElement {
@@ -71,7 +89,7 @@ function DeliveryList({ system, retryingId, onRetry }: DeliveryListProps): React
           key={delivery.id}
           delivery={delivery}
           isRetrying={delivery.id === retryingId}
-          onRetry={() => onRetry(delivery.id)}
+          onRetry={() => onRetry(delivery)}
         />
       ))}
     </ul>

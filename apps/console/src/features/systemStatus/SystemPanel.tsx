@@ -51,7 +51,11 @@ export function SystemPanel({ status, onClose }: { status: SystemStatus; onClose
         </Code>
       )}
       {deliverySystem && backlog && (
-        <Deliveries system={deliverySystem} totalCount={backlog.failedCount + backlog.waitingCount} />
+        <Deliveries
+          system={deliverySystem}
+          totalCount={backlog.failedCount + backlog.waitingCount}
+          heldBackCount={backlog.heldBackCount}
+        />
       )}
     </SidePanel>
   );

@@ -15,6 +15,7 @@ import {
   WarningCircleIcon,
   XCircleIcon,
 } from '@phosphor-icons/react';
+import { HELD_BACK_WARNING } from '../sos/heldBackWarning';
 
 export const STATE_BADGES: Record<SystemState, { tone: Tone; icon: Icon; label: string }> = {
   working: { tone: 'success', icon: CheckCircleIcon, label: 'Working' },
@@ -57,14 +58,8 @@ const PUSH_FAILURE_CAUSES: Partial<Record<string, FailureCause>> = {
 };
 
 /** Returns null if the queue stores no cause for the delivery. */
-export function describeDeliveryFailure({
-  subject,
-  isFailed,
-  refusalStatus,
-  errorCode,
-}: QueuedDelivery): string | null {
-  if (subject === 'alert' && isFailed && refusalStatus === null)
-    return 'Held back after the server was down or restored';
+export function describeDeliveryFailure({ isHeldBack, refusalStatus, errorCode }: QueuedDelivery): string | null {
+  if (isHeldBack) return HELD_BACK_WARNING.title;
   if (refusalStatus !== null) return `${CAUSE_LABELS[getFailureCause(refusalStatus)]} (HTTP\u00a0${refusalStatus})`;
   return errorCode && CAUSE_LABELS[PUSH_FAILURE_CAUSES[errorCode] ?? 'unknown'];
 }

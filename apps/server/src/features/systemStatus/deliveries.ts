@@ -18,9 +18,12 @@ export interface Backlog {
   waitingCount: number;
   oldestQueuedAt: Date | null;
   failedCount: number;
+  heldBackCount: number;
 }
 
 type DeliveryRow = Omit<QueuedDelivery, 'queuedAt'> & { queuedAt: Date };
+
+const isHeldBack = sql`(subject = 'alert' and is_failed and refusal_status is null)`;
 
 export async function selectBacklogs(database: Database): Promise<Backlog[]> {
   const queries = deliverySystemSchema.options.map(
@@ -29,7 +32,8 @@ export async function selectBacklogs(database: Database): Promise<Backlog[]> {
         ${system} as system,
         count(*) filter (where not is_failed)::integer as waiting_count,
         min(queued_at) filter (where not is_failed) as oldest_queued_at,
-        count(*) filter (where is_failed)::integer as failed_count
+        count(*) filter (where is_failed)::integer as failed_count,
+        count(*) filter (where ${isHeldBack})::integer as held_back_count
       from (${DELIVERY_QUEUES[system].query}) as deliveries
     `,
   );
@@ -44,7 +48,8 @@ export async function selectDeliveries(
 ): Promise<DeliveryRow[]> {
   const { query, readPermission } = DELIVERY_QUEUES[system];
   const { rows } = await sql<DeliveryRow>`
-    select * from (${query}) as deliveries order by is_failed desc, queued_at, id limit ${MAX_LISTED_DELIVERY_COUNT}
+    select *, ${isHeldBack} as is_held_back from (${query}) as deliveries
+    order by is_failed desc, queued_at, id limit ${MAX_LISTED_DELIVERY_COUNT}
   `.execute(database);
   const canReadRecords = readPermission !== undefined && hasPermission(reader, readPermission);
   return canReadRecords ? rows : rows.map((row) => ({ ...row, address: null }));
@@ -58,9 +63,7 @@ export function requeueDeliveries(
   { id }: RetryDeliveriesRequest,
 ): Promise<number> {
   const { query, requeue } = DELIVERY_QUEUES[system];
-  // An alert whose attempts this server stopped may be stale, so it requires an explicit `id`.
-  const isStaleAlert = sql`(subject = 'alert' and is_failed and refusal_status is null)`;
-  const isSelected = id === undefined ? sql`not ${isStaleAlert}` : sql`id = ${id}`;
+  const isSelected = id === undefined ? sql`not ${isHeldBack}` : sql`id = ${id}`;
   return auditRetry(dependencies, { actor, system }, async (transactionDependencies) => {
     const { rows } = await sql<{ id: string }>`
       select id from (${query}) as deliveries where ${isSelected} order by queued_at, id

@@ -3,33 +3,31 @@ import { Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../../ui/errorMessages';
 import { Notice, NoticeButton } from '../../../ui/Notice';
+import { HELD_BACK_WARNING } from '../heldBackWarning';
 import { useAlertMutation } from '../queries';
 
 /** Stays mounted while the alert is sent again, so that it can tell a repeated refusal from the first. */
 export function RefusalNotice({ alert }: { alert: StaffSosAlert }): ReactElement | null {
-  const resend = useAlertMutation((connection) => resendSosAlert(connection, alert.id));
+  const resendMutation = useAlertMutation((connection) => resendSosAlert(connection, alert.id));
   if (alert.forwardState !== 'refused') return null;
 
   const subject = alert.alertId ? 'an update' : 'this alert';
   const resendButton = canResendAlert(alert) && (
-    <NoticeButton loading={resend.isPending} onClick={() => resend.mutate()}>
+    <NoticeButton loading={resendMutation.isPending} onClick={() => resendMutation.mutate()}>
       Send again
     </NoticeButton>
   );
   const { title, message } =
     alert.forwardRefusalStatus === null
-      ? {
-          title: 'Held back after the server was down or restored',
-          message: 'The command centre may have handled it already. Call the citizen before you send it again.',
-        }
+      ? HELD_BACK_WARNING
       : {
-          title: `The command centre system refused ${subject}${resend.isSuccess ? ' again' : ''}`,
+          title: `The command centre system refused ${subject}${resendMutation.isSuccess ? ' again' : ''}`,
           message: `Pass it on yourself, and tell your administrator (HTTP status ${alert.forwardRefusalStatus}).`,
         };
   return (
     <Notice tone="danger" title={title} action={resendButton}>
       {message}
-      {resend.error && resendButton && <Text fw={600}>{getErrorMessage(resend.error)}</Text>}
+      {resendMutation.error && resendButton && <Text fw={600}>{getErrorMessage(resendMutation.error)}</Text>}
     </Notice>
   );
 }
