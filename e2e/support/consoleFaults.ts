@@ -2,6 +2,18 @@ export function abortRequests(page, urlPattern, options = {}) {
   return page.route(urlPattern, (route) => route.abort(), options);
 }
 
+/** Lets the next matching request reach the server, and drops its response. */
+export function dropNextResponse(page, urlPattern) {
+  return page.route(
+    urlPattern,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
 /** Leaves matching requests without a response, so the page stays in its loading state. */
 export function suspendRequests(page, urlPattern) {
   return page.route(urlPattern, () => {});

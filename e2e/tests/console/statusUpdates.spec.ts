@@ -1,6 +1,13 @@
-import { assignComplaint, MAX_UPLOAD_BYTES } from '@civic/contract';
+import { assignComplaint, MAX_UPLOAD_BYTES, reopenComplaint } from '@civic/contract';
 import { expect } from '@playwright/test';
-import { resolveAsDemoOfficer, signInDemoUser } from '../../support/api';
+import { randomUUID } from 'node:crypto';
+import {
+  assignToDemoOfficer,
+  createCitizen,
+  reportIssue,
+  resolveAsDemoOfficer,
+  signInDemoUser,
+} from '../../support/api';
 import {
   choosePhoto,
   fillResolveDialog,
@@ -8,8 +15,9 @@ import {
   getQueueRows,
   getTimelineEvents,
   openActionDialog,
+  signInToConsole,
 } from '../../support/console';
-import { abortRequests } from '../../support/consoleFaults';
+import { abortRequests, dropNextResponse } from '../../support/consoleFaults';
 import { openAssignedIssue } from '../../support/consoleScenarios';
 import { test } from '../../support/test';
 
@@ -19,18 +27,6 @@ async function prepareResolution(page, serverUrl, remark = REMARK) {
   const complaint = await openAssignedIssue(page, serverUrl, 'officer');
   const dialog = await fillResolveDialog(page, remark);
   return { complaint, dialog, submitButton: dialog.getByRole('button', { name: 'Resolve' }) };
-}
-
-/** Lets the next status update reach the server, and drops its response. */
-function dropNextResponse(page) {
-  return page.route(
-    '**/status',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
 }
 
 for (const remark of ['', 'Vehicle is on the way.']) {
@@ -96,7 +92,7 @@ test('keeps the remark when the save fails', async ({ page, serverUrl }) => {
 
 test('resolves once when a retry follows a lost response', async ({ page, serverUrl }) => {
   const { dialog, submitButton } = await prepareResolution(page, serverUrl);
-  await dropNextResponse(page);
+  await dropNextResponse(page, '**/status');
   await submitButton.click();
   await expect(dialog.getByRole('alert')).toContainText('Not confirmed');
 
@@ -107,7 +103,7 @@ test('resolves once when a retry follows a lost response', async ({ page, server
 });
 
 test('does not report an edit as saved when the first attempt had arrived', async ({ page, serverUrl }) => {
-  await dropNextResponse(page);
+  await dropNextResponse(page, '**/status');
   const { dialog, submitButton } = await prepareResolution(page, serverUrl);
   await submitButton.click();
   await dialog.getByLabel('Remark').fill('Cleared by the evening crew.');
@@ -140,6 +136,20 @@ test('explains a conflicting change and keeps the remark', async ({ page, server
 
   await expect(dialog.getByRole('alert')).toContainText('S. Naidu changed this complaint to “Resolved: Fixed”');
   await expect(dialog.getByLabel('Remark')).toHaveValue(REMARK);
+});
+
+test('does not resolve a complaint that was reopened after the dialog opened', async ({ page, serverUrl }) => {
+  const citizen = await createCitizen(serverUrl);
+  const complaint = await reportIssue(citizen);
+  await assignToDemoOfficer(serverUrl, complaint);
+  await signInToConsole(page, serverUrl, 'supervisor', `complaints/${complaint.id}`);
+  const dialog = await fillResolveDialog(page, REMARK);
+  await resolveAsDemoOfficer(serverUrl, complaint);
+  await reopenComplaint(citizen.connection, complaint.id, { id: randomUUID(), reason: 'The bin is still full.' });
+
+  await dialog.getByRole('button', { name: 'Resolve' }).click();
+
+  await expect(dialog.getByRole('alert')).toContainText('The citizen has reopened this complaint.');
 });
 
 test('explains a reassignment to another officer and keeps the remark', async ({ page, serverUrl }) => {

@@ -23,15 +23,17 @@ export function ActionForm({ complaint, ...dialogProps }: ActionFormProps): Reac
       {...dialogProps}
       subtitle={`${categoryName} · ${getIdLabel(complaint)}`}
       canSubmit={!isConflictError(error)}
-      errorMessage={isConflictError(error) ? <ConflictMessage id={complaint.id} error={error} /> : undefined}
+      errorMessage={isConflictError(error) ? <ConflictMessage complaint={complaint} error={error} /> : undefined}
     />
   );
 }
 
-function ConflictMessage({ id, error }: { id: string; error: unknown }): string {
-  const latestEvent = useComplaintQuery(id).data?.events.at(-1);
+function ConflictMessage({ complaint, error }: { complaint: StaffComplaintSummary; error: unknown }): string {
+  const { events = [], reopenCount = complaint.reopenCount } = useComplaintQuery(complaint.id).data ?? {};
+  const latestEvent = events.at(-1);
 
   if (hasErrorCode(error, 'notFound')) return 'This complaint is no longer assigned to you.';
+  if (reopenCount > complaint.reopenCount) return 'The citizen has reopened this complaint. Read their reason first.';
   if (!latestEvent?.byName) return 'This complaint changed while you were working on it.';
   return `${latestEvent.byName} changed this complaint to “${getEventTitle(latestEvent)}” while you were working on it.`;
 }

@@ -12,7 +12,7 @@ import { RemarkField } from './RemarkField';
 const formSchema = resolveRequestSchema.pick({ resolutionCode: true, remark: true });
 
 export function ResolveDialog({ complaint, onClose }: ActionDialogProps): ReactElement {
-  const mutation = useStatusMutation(complaint.id);
+  const mutation = useStatusMutation(complaint);
   const [photo, setPhoto] = useState<SelectedPhoto>();
   const { control, register, handleSubmit, formState } = useForm<z.infer<typeof formSchema>>({
     resolver: zodResolver(formSchema),

@@ -9,7 +9,7 @@ import { RemarkField } from './RemarkField';
 const formSchema = startWorkRequestSchema.pick({ remark: true });
 
 export function StartWorkDialog({ complaint, onClose }: ActionDialogProps): ReactElement {
-  const mutation = useStatusMutation(complaint.id);
+  const mutation = useStatusMutation(complaint);
   const { register, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { remark: '' },

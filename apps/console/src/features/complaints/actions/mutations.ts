@@ -9,6 +9,7 @@ import {
   resendComplaint,
   type ResolutionCode,
   type StaffComplaint,
+  type StaffComplaintSummary,
   STATUS_LABELS,
   updateComplaintStatus,
   updateFeedPhoto,
@@ -64,7 +65,8 @@ export function useResendMutation(id: string): ComplaintMutation<void> {
   );
 }
 
-export function useStatusMutation(id: string): ComplaintMutation<StatusSubmission> {
+/** Takes the complaint as it was when the dialog opened. The server refuses the update if it was reopened since. */
+export function useStatusMutation({ id, reopenCount }: StaffComplaintSummary): ComplaintMutation<StatusSubmission> {
   const { connection } = useServices();
   const uploadedPhotoId = useRef<string>(undefined);
   const requestIds = useRef(new Map<string, string>());
@@ -81,7 +83,7 @@ export function useStatusMutation(id: string): ComplaintMutation<StatusSubmissio
     if (photo && photo.id !== uploadedPhotoId.current) {
       uploadedPhotoId.current = (await uploadPhoto(connection, photo)).id;
     }
-    const update = { ...fields, photoId: photo?.id };
+    const update = { ...fields, photoId: photo?.id, expectedReopenCount: reopenCount };
     return updateComplaintStatus(connection, id, { ...update, id: getIdempotencyKey(update) });
   });
 }
