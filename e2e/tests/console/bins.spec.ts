@@ -46,6 +46,18 @@ test('keeps a typed ward when the pin moves', async ({ page, serverUrl }) => {
   await expect(getField(dialog, 'Ward')).toHaveValue('6');
 });
 
+test("removes the previous pin's ward when geocoding fails", async ({ page, serverUrl }) => {
+  const dialog = await openCityDialog(page, serverUrl, 'bins', 'Add bin');
+  await fillFields(dialog, { Coordinates: '17.811, 83.3648' });
+  await expect(getField(dialog, 'Ward')).toHaveValue('7');
+  await abortRequests(page, /\/geocode/);
+
+  await fillFields(dialog, { Coordinates: '17.7431, 83.3381' });
+
+  await expect(dialog.getByText("Can't check the pin's ward.")).toBeVisible();
+  await expect(getField(dialog, 'Ward')).toHaveValue('');
+});
+
 test('places the pin with a click on the map', async ({ page, serverUrl }) => {
   const dialog = await openCityDialog(page, serverUrl, 'bins', 'Add bin');
 

@@ -10,7 +10,7 @@ import { flattenPosition, formatPositionValue } from '../form/positionValue';
 import { useRecordForm } from '../form/useRecordForm';
 import type { RecordDialogProps } from '../recordType';
 import { OfficerSelect } from './OfficerSelect';
-import { useSuggestedWardNo } from './queries';
+import { useSuggestedWardQuery } from './queries';
 
 const formSchema = binInputSchema
   .omit({ lat: true, lng: true })
@@ -28,12 +28,14 @@ export function BinDialog(props: RecordDialogProps<BinRecord, BinInput>): ReactE
   const { control, setValue } = form;
   const [positionText, wardText] = useWatch({ control, name: ['position', 'wardNo'] });
   const wardNo = binInputSchema.shape.wardNo.safeParse(wardText).data;
-  const suggestedWardNo = useSuggestedWardNo(useCityPosition(positionText));
+  const { data: suggestedWardNo, isLoadingError } = useSuggestedWardQuery(useCityPosition(positionText));
 
   // A late suggestion must not mix with typed text, so it is applied synchronously, and only until the field has focus.
   const [isWardAutomatic, setIsWardAutomatic] = useState(!record);
   useLayoutEffect(() => {
-    if (isWardAutomatic && suggestedWardNo) setValue('wardNo', String(suggestedWardNo), { shouldValidate: true });
+    // Without a suggestion the field is emptied, so that the previous position's ward cannot be saved.
+    if (isWardAutomatic)
+      setValue('wardNo', String(suggestedWardNo ?? ''), { shouldValidate: Boolean(suggestedWardNo) });
   }, [isWardAutomatic, suggestedWardNo, setValue]);
 
   const wardHint = suggestedWardNo && suggestedWardNo !== wardNo && `The pin suggests ${suggestedWardNo}.`;
@@ -56,7 +58,7 @@ export function BinDialog(props: RecordDialogProps<BinRecord, BinInput>): ReactE
           name="wardNo"
           label="Ward"
           inputMode="numeric"
-          description={wardHint}
+          description={isLoadingError ? "Can't check the pin's ward." : wardHint}
           w={180}
           onFocus={() => setIsWardAutomatic(false)}
         />

@@ -11,11 +11,11 @@ export function useBinOfficersQuery(): UseQueryResult<BinOfficer[]> {
   });
 }
 
-export function useSuggestedWardNo(position: Coordinates | undefined): number | undefined {
+export function useSuggestedWardQuery(position: Coordinates | undefined): UseQueryResult<number | null> {
   const { connection } = useServices();
-  const { data } = useQuery({
+  return useQuery({
     queryKey: ['geocode', position],
     queryFn: position ? () => geocodePosition(connection, position) : skipToken,
+    select: ({ wardNo }) => wardNo,
   });
-  return data?.wardNo ?? undefined;
 }
