@@ -2,8 +2,9 @@ import { getDashboard, getPoiCatalog, listAreas, listCategories, listContacts, r
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { createCitizen } from '../../support/api';
-import { fillFields, getField, openCityDialog, saveDialog } from '../../support/cityData';
+import { clickSave, fillFields, getField, openCityDialog, saveDialog } from '../../support/cityData';
 import { signInToConsole } from '../../support/console';
+import { dropNextResponse } from '../../support/consoleFaults';
 import { test } from '../../support/test';
 
 /** Returns the items that a resident's app gets from the client function `fetchList`. */
@@ -62,6 +63,25 @@ test("adds a month's revenue to the app's dashboard, and removes it", async ({ p
   await dialog.getByRole('button', { name: 'Remove' }).click();
   await expect(dialog).toBeHidden();
   expect(await fetchDashboardValues(serverUrl, 'revenue')).not.toContain(517_500_000);
+});
+
+test('opens no Remove dialog for a month that is added again after a lost response', async ({ page, serverUrl }) => {
+  await dropNextResponse(page, /\/city-figures\/revenue\?/);
+  await signInToConsole(page, serverUrl, 'admin', 'city-figures');
+  const dialog = page.getByRole('dialog');
+  const removeButton = page.getByRole('button', { name: 'Remove' }).last();
+  const monthName = (await removeButton.getAttribute('aria-label')).replace('Remove ', '');
+  await removeButton.click();
+  await dialog.getByRole('button', { name: 'Remove' }).click();
+  await expect(dialog).toBeHidden();
+
+  await page.getByRole('button', { name: 'Add month' }).click();
+  await getField(dialog, 'Month').selectOption(monthName);
+  await fillFields(dialog, { Amount: '30 crore' });
+  await clickSave(dialog);
+
+  await expect(page.getByRole('row', { name: '₹30,00,00,000' })).toBeVisible();
+  await expect(dialog).toBeHidden();
 });
 
 test("updates the street lighting of the app's dashboard", async ({ page, serverUrl }) => {

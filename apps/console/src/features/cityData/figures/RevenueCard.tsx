@@ -26,9 +26,11 @@ const COLUMNS = [
 
 export function RevenueCard({ figures }: { figures: RevenueInput[] }): ReactElement {
   const refreshCityData = useRefreshCityData();
-  const [editing, setEditing] = useState<{ figure: RevenueInput | null } | null>(null);
+  const [editDialog, setEditDialog] = useState<{ figure: RevenueInput | null } | null>(null);
   const [monthToRemove, setMonthToRemove] = useState<string | null>(null);
   const figureToRemove = figures.find(({ month }) => month === monthToRemove);
+  // A refresh can remove the month, and so its dialog, without a call to onClose.
+  if (monthToRemove !== null && !figureToRemove) setMonthToRemove(null);
   const maxAmount = Math.max(1, ...figures.map(({ amount }) => amount));
 
   return (
@@ -38,7 +40,7 @@ export function RevenueCard({ figures }: { figures: RevenueInput[] }): ReactElem
           <Title order={2}>Revenue by month</Title>
           <Text c="dimmed">The app shows the latest {DASHBOARD_REVENUE_MONTH_COUNT} months.</Text>
         </div>
-        <Button leftSection={<PlusIcon weight="bold" />} onClick={() => setEditing({ figure: null })}>
+        <Button leftSection={<PlusIcon weight="bold" />} onClick={() => setEditDialog({ figure: null })}>
           Add month
         </Button>
       </Group>
@@ -58,18 +60,18 @@ export function RevenueCard({ figures }: { figures: RevenueInput[] }): ReactElem
                 key={figure.month}
                 figure={figure}
                 maxAmount={maxAmount}
-                onEdit={() => setEditing({ figure })}
+                onEdit={() => setEditDialog({ figure })}
                 onRemove={() => setMonthToRemove(figure.month)}
               />
             ))}
           </DataTable>
         </div>
       )}
-      {editing && (
+      {editDialog && (
         <RevenueDialog
-          figure={editing.figure}
+          figure={editDialog.figure}
           enteredMonths={figures.map(({ month }) => month)}
-          onClose={() => setEditing(null)}
+          onClose={() => setEditDialog(null)}
         />
       )}
       {figureToRemove && (
