@@ -109,6 +109,22 @@ test('previews the sheet that is chosen', async ({ page, serverUrl }) => {
   await expect(getSubmitButton(dialog)).toHaveText('Import 2 rows');
 });
 
+test('allows another sheet after the chosen one is refused', async ({ page, serverUrl }) => {
+  const rows = [
+    ['Month', 'Amount'],
+    ['Jan 2019', 5],
+  ];
+  const twoTables = [...rows, ['Amount', 'Month'], [6, 'Feb 2019']];
+  const dialog = await openImportDialog(page, serverUrl, 'city-figures');
+  await chooseFile(page, await buildXlsx({ Actual: rows, Budget: twoTables }), 'revenue.xlsx');
+  await dialog.getByLabel('Sheet').selectOption('Budget');
+  await dialog.getByText("Can't use this file").waitFor();
+
+  await dialog.getByLabel('Sheet').selectOption('Actual');
+
+  await expect(getSubmitButton(dialog)).toHaveText('Import 1 row');
+});
+
 test('previews a file that is dropped beside the field', async ({ page, serverUrl }) => {
   const dialog = await openImportDialog(page, serverUrl, 'settings/areas');
   const dataTransfer = await page.evaluateHandle(() => {

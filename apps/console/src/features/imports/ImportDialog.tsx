@@ -15,6 +15,7 @@ import { showConfirmation } from '../../ui/showConfirmation';
 import { FileField, type SelectedFile } from '../../ui/upload/FileField';
 import { PreviewPlaceholder } from '../../ui/upload/PreviewPlaceholder';
 import { usePreviewQuery } from '../../ui/upload/usePreviewQuery';
+import { ChoiceFields } from './ChoiceFields';
 import { ColumnGuide } from './ColumnGuide';
 import { ImportPreview } from './ImportPreview';
 import { DATASET_LABELS } from './labels';
@@ -42,6 +43,9 @@ export function ImportDialog({ dataset, onImported, onClose }: ImportDialogProps
     onSettled: () => void onImported(),
   });
   const preview = previewQuery.data;
+  // Keeps the sheet and column fields available when the server refuses a choice.
+  const [previousPreview, setPreviousPreview] = useState<ImportResult>();
+  const latestPreview = preview ?? previousPreview;
   const changeCount = preview?.errors.length === 0 ? preview.createdCount + preview.updatedCount : 0;
   const formats = dataset === 'contacts' || dataset === 'metrics' ? 'Excel or CSV' : 'Excel, CSV or GeoJSON';
 
@@ -58,7 +62,13 @@ export function ImportDialog({ dataset, onImported, onClose }: ImportDialogProps
     // A corrected copy of the same file keeps the sheet and columns that were chosen for it.
     if (selectedFile.name !== file?.name || previewQuery.isError) setChoices({});
     setFile(selectedFile);
+    setPreviousPreview(undefined);
     mutation.reset();
+  }
+
+  function changeChoices(newChoices: ImportChoices): void {
+    setPreviousPreview(latestPreview);
+    setChoices(newChoices);
   }
 
   function getStatus(): string {
@@ -90,17 +100,19 @@ export function ImportDialog({ dataset, onImported, onClose }: ImportDialogProps
         value={file}
         onChange={selectFile}
       />
-      {file && !preview && <PreviewPlaceholder query={previewQuery} />}
-      {preview && (
-        <ImportPreview
+      {file && !latestPreview && <PreviewPlaceholder query={previewQuery} />}
+      {latestPreview && (
+        <ChoiceFields
           dataset={dataset}
-          preview={preview}
+          preview={latestPreview}
           choices={choices}
           isDisabled={mutation.isPending}
-          onChange={setChoices}
-        />
+          onChange={changeChoices}
+        >
+          {preview ? <ImportPreview preview={preview} /> : <PreviewPlaceholder query={previewQuery} />}
+        </ChoiceFields>
       )}
-      {!preview && !previewQuery.isFetching && <ColumnGuide dataset={dataset} />}
+      {!latestPreview && !previewQuery.isFetching && <ColumnGuide dataset={dataset} />}
     </FormDialog>
   );
 }
