@@ -1,4 +1,4 @@
-import type { Permission } from '@civic/contract';
+import type { ComponentType } from 'react';
 import type { RouteObject } from 'react-router';
 import { AreasPage } from './features/cityData/areas/AreasPage';
 import { BinsPage } from './features/cityData/bins/BinsPage';
@@ -14,6 +14,7 @@ import { CrashPage } from './features/layout/CrashPage';
 import { NotFoundPage } from './features/layout/NotFoundPage';
 import { StartPage } from './features/layout/StartPage';
 import { OverviewPage } from './features/overview/OverviewPage';
+import type { PagePath } from './features/session/pagePermissions';
 import { RequirePermission } from './features/session/RequirePermission';
 import { SessionGuard } from './features/session/SessionGuard';
 import { SettingsStartPage } from './features/settings/SettingsPage';
@@ -24,31 +25,28 @@ import { StaffPage } from './features/staff/StaffPage';
 import { SystemStatusPage } from './features/systemStatus/SystemStatusPage';
 import { WardBoundariesPage } from './features/wardBoundaries/WardBoundariesPage';
 
-function restrictRoutes(permission: Permission, children: RouteObject[]): RouteObject {
-  return { element: <RequirePermission permission={permission} />, children };
+/** `pathSuffix` is the part of the route pattern after `pagePath`. */
+function createPageRoute(pagePath: PagePath, Component: ComponentType, pathSuffix = ''): RouteObject {
+  return { element: <RequirePermission pagePath={pagePath} />, children: [{ path: pagePath + pathSuffix, Component }] };
 }
 
 const pageRoutes: RouteObject[] = [
   { index: true, Component: StartPage },
-  { path: 'complaints/:id?', Component: ComplaintsPage },
-  { path: 'settings', Component: SettingsStartPage },
-  restrictRoutes('assignComplaints', [{ path: 'overview', Component: OverviewPage }]),
-  restrictRoutes('handleSos', [{ path: 'sos/:id?', Component: SosDeskPage }]),
-  restrictRoutes('readHealth', [{ path: 'health-updates/:uid?', Component: HealthUpdatesPage }]),
-  restrictRoutes('editCityData', [
-    { path: 'bins/:id?', Component: BinsPage },
-    { path: 'places/:kind?/:id?', Component: PlacesPage },
-    { path: 'contacts/:id?', Component: ContactsPage },
-    { path: 'city-figures', Component: CityFiguresPage },
-    { path: 'settings/categories/:id?', Component: CategoriesPage },
-    { path: 'settings/areas/:id?', Component: AreasPage },
-    { path: 'settings/ward-boundaries', Component: WardBoundariesPage },
-  ]),
-  restrictRoutes('manageStaff', [
-    { path: 'staff/audit-log', Component: AuditLogPage },
-    { path: 'staff/:uid?', Component: StaffPage },
-    { path: 'settings/system-status/:system?', Component: SystemStatusPage },
-  ]),
+  createPageRoute('/overview', OverviewPage),
+  createPageRoute('/complaints', ComplaintsPage, '/:id?'),
+  createPageRoute('/sos', SosDeskPage, '/:id?'),
+  createPageRoute('/health-updates', HealthUpdatesPage, '/:uid?'),
+  createPageRoute('/bins', BinsPage, '/:id?'),
+  createPageRoute('/places', PlacesPage, '/:kind?/:id?'),
+  createPageRoute('/contacts', ContactsPage, '/:id?'),
+  createPageRoute('/city-figures', CityFiguresPage),
+  createPageRoute('/staff', AuditLogPage, '/audit-log'),
+  createPageRoute('/staff', StaffPage, '/:uid?'),
+  { path: '/settings', Component: SettingsStartPage },
+  createPageRoute('/settings/categories', CategoriesPage, '/:id?'),
+  createPageRoute('/settings/areas', AreasPage, '/:id?'),
+  createPageRoute('/settings/ward-boundaries', WardBoundariesPage),
+  createPageRoute('/settings/system-status', SystemStatusPage, '/:system?'),
   { path: '*', Component: NotFoundPage },
 ];
 
@@ -75,10 +73,10 @@ export const routes: RouteObject[] = [
   {
     element: (
       <SessionGuard>
-        <RequirePermission permission="editCityData" />
+        <RequirePermission pagePath="/bin-labels" />
       </SessionGuard>
     ),
     ErrorBoundary: CrashPage,
-    children: [{ path: 'bin-labels', Component: BinLabelsPage }],
+    children: [{ path: '/bin-labels', Component: BinLabelsPage }],
   },
 ];

@@ -10,19 +10,26 @@ import {
   type WardBoundaries,
   type WardOutline,
 } from '@civic/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../../services';
 
 /** Another official may add a category or change its department, which decides the suggested officer. */
 const REFRESH_INTERVAL_MS = 120_000;
 const RETRY_INTERVAL_MS = 5_000;
-const WARD_BOUNDARIES_NAME = 'wardBoundaries';
+
+export const AREAS_KEY = ['city', 'areas'];
+export const CATEGORIES_KEY = ['city', 'categories'];
+const CONFIG_KEY = ['city', 'config'];
+const WARD_BOUNDARIES_KEY = ['city', 'wardBoundaries'];
 
 /** Pages stay usable without reference data, so a failed request is repeated in the background. */
-function useReferenceData<Data>(name: string, fetchData: (connection: Connection) => Promise<Data>): Data | undefined {
+function useReferenceData<Data>(
+  queryKey: QueryKey,
+  fetchData: (connection: Connection) => Promise<Data>,
+): Data | undefined {
   const { connection } = useServices();
   return useQuery({
-    queryKey: ['city', name],
+    queryKey,
     queryFn: () => fetchData(connection),
     staleTime: REFRESH_INTERVAL_MS,
     refetchInterval: ({ state }) => (state.status === 'error' ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS),
@@ -30,15 +37,15 @@ function useReferenceData<Data>(name: string, fetchData: (connection: Connection
 }
 
 export function useCityConfig(): CityConfig | undefined {
-  return useReferenceData('config', getCityConfig);
+  return useReferenceData(CONFIG_KEY, getCityConfig);
 }
 
 export function useAreas(): Area[] {
-  return useReferenceData('areas', listAreas)?.items ?? [];
+  return useReferenceData(AREAS_KEY, listAreas)?.items ?? [];
 }
 
 export function useWards(): WardOutline[] {
-  return useReferenceData(WARD_BOUNDARIES_NAME, getWardBoundaries)?.wards ?? [];
+  return useReferenceData(WARD_BOUNDARIES_KEY, getWardBoundaries)?.wards ?? [];
 }
 
 /** Returns every ward that has an area or a boundary, in order. */
@@ -50,11 +57,11 @@ export function useWardOptions(): { value: number; label: string }[] {
 /** Shares the cache of `useWards`, but loads again on mount and exposes failures. */
 export function useWardBoundariesQuery(): UseQueryResult<WardBoundaries> {
   const { connection } = useServices();
-  return useQuery({ queryKey: ['city', WARD_BOUNDARIES_NAME], queryFn: () => getWardBoundaries(connection) });
+  return useQuery({ queryKey: WARD_BOUNDARIES_KEY, queryFn: () => getWardBoundaries(connection) });
 }
 
 export function useCategories(): Category[] {
-  return useReferenceData('categories', listCategories)?.items ?? [];
+  return useReferenceData(CATEGORIES_KEY, listCategories)?.items ?? [];
 }
 
 export function useCategoryName(categoryCode: string): string {

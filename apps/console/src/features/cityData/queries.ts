@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '../../services';
+import { AREAS_KEY, CATEGORIES_KEY } from '../city/queries';
 
 export const CITY_DATA_QUERY_KEY = 'cityData';
 
@@ -40,6 +41,6 @@ export function useRecordQuery<Row extends CityRecord>(
 /** The returned function also reloads the areas and categories that the console's other pages have cached. */
 export function useRefreshCityData(): () => Promise<unknown> {
   const queryClient = useQueryClient();
-  const queryKeys = [[CITY_DATA_QUERY_KEY], ['city', 'areas'], ['city', 'categories']];
+  const queryKeys = [[CITY_DATA_QUERY_KEY], AREAS_KEY, CATEGORIES_KEY];
   return () => Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }

@@ -1,19 +1,15 @@
-import { hasPermission, type Permission } from '@civic/contract';
+import { hasPermission } from '@civic/contract';
 import type { ReactElement } from 'react';
 import { Navigate } from 'react-router';
 import { useOfficial } from '../session/officialContext';
+import { canOpenPage, type PagePath } from '../session/pagePermissions';
 
-/** In order of precedence. */
-const START_PAGES: { permission: Permission; path: string }[] = [
-  { permission: 'assignComplaints', path: '/complaints' },
-  { permission: 'handleSos', path: '/sos' },
-  { permission: 'readHealth', path: '/health-updates' },
-  { permission: 'manageStaff', path: '/staff' },
-  { permission: 'editCityData', path: '/bins' },
-];
+/** For an official who is not a supervisor, in order of precedence. */
+const START_PATHS: PagePath[] = ['/sos', '/health-updates', '/staff', '/bins'];
 
 export function StartPage(): ReactElement {
   const official = useOfficial();
-  const startPage = START_PAGES.find(({ permission }) => hasPermission(official, permission));
-  return <Navigate to={startPage?.path ?? '/complaints'} replace />;
+  const isSupervisor = hasPermission(official, 'assignComplaints');
+  const startPath = isSupervisor ? undefined : START_PATHS.find((path) => canOpenPage(official, path));
+  return <Navigate to={startPath ?? '/complaints'} replace />;
 }

@@ -1,4 +1,4 @@
-import { type AreaInput, areaInputSchema, type AreaRecord, positionTextSchema } from '@civic/contract';
+import { type AreaInput, areaInputSchema, type AreaRecord } from '@civic/contract';
 import { SimpleGrid } from '@mantine/core';
 import { InfoIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
@@ -8,16 +8,13 @@ import { TextField } from '../../../ui/TextField';
 import { useAreas } from '../../city/queries';
 import { EditDialog } from '../form/EditDialog';
 import { PositionField } from '../form/PositionField';
-import { flattenPosition, formatPositionValue } from '../form/positionValue';
+import { formatPositionValue, positionFieldSchema } from '../form/positionValue';
 import { useRecordForm } from '../form/useRecordForm';
 import type { RecordDialogProps } from '../recordType';
 
 const EMPTY_TEXT_FIELDS = { name: '', nameTelugu: '', locality: '', localityTelugu: '', postcode: '' };
 
-const formSchema = areaInputSchema
-  .omit({ lat: true, lng: true })
-  .extend({ position: positionTextSchema })
-  .transform(flattenPosition);
+const formSchema = areaInputSchema.omit({ lat: true, lng: true }).and(positionFieldSchema);
 
 export function AreaDialog(props: RecordDialogProps<AreaRecord, AreaInput>): ReactElement {
   const areas = useAreas();

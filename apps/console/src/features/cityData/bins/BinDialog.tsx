@@ -1,4 +1,4 @@
-import { type BinInput, binInputSchema, type BinRecord, positionTextSchema } from '@civic/contract';
+import { type BinInput, binInputSchema, type BinRecord } from '@civic/contract';
 import { Group } from '@mantine/core';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
@@ -6,16 +6,13 @@ import { getFieldErrorMessage } from '../../../ui/errorMessages';
 import { TextField } from '../../../ui/TextField';
 import { EditDialog } from '../form/EditDialog';
 import { PositionField, useCityPosition } from '../form/PositionField';
-import { flattenPosition, formatPositionValue } from '../form/positionValue';
+import { formatPositionValue, positionFieldSchema } from '../form/positionValue';
 import { useRecordForm } from '../form/useRecordForm';
 import type { RecordDialogProps } from '../recordType';
 import { OfficerSelect } from './OfficerSelect';
 import { useSuggestedWardQuery } from './queries';
 
-const formSchema = binInputSchema
-  .omit({ lat: true, lng: true })
-  .extend({ position: positionTextSchema })
-  .transform(flattenPosition);
+const formSchema = binInputSchema.omit({ lat: true, lng: true }).and(positionFieldSchema);
 
 export function BinDialog(props: RecordDialogProps<BinRecord, BinInput>): ReactElement {
   const { record, recordType } = props;

@@ -1,10 +1,11 @@
-import { ApiError, isEditConflictError } from '@civic/contract';
+import { isEditConflictError } from '@civic/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import type { FormDialogProps } from '../../../ui/FormDialog';
+import { hasServerFieldErrors, showServerFieldErrors } from '../../../ui/serverFieldErrors';
 import { useRefreshCityData } from '../queries';
 
 /** `Stored` is what the server holds, `Values` what the fields hold, and `Output` the validated values. */
@@ -51,20 +52,6 @@ export function useEditForm<Stored, Values extends FieldValues, Output, Result>(
     void refreshCityData();
   }
 
-  function isFieldName(name: string): name is Path<Values> {
-    return name in form.getValues();
-  }
-
-  /** Rethrows an `error` that names no field of the form. */
-  function showFieldErrors(error: unknown): void {
-    const fieldErrors = error instanceof ApiError ? error.fields : {};
-    const fieldNames = Object.keys(fieldErrors).filter(isFieldName);
-    if (fieldNames.length === 0) throw error;
-    fieldNames.forEach((name, index) =>
-      form.setError(name, { message: fieldErrors[name] }, { shouldFocus: index === 0 }),
-    );
-  }
-
   async function submitForm(output: Output): Promise<void> {
     setConflictingChanges(null);
     try {
@@ -73,7 +60,8 @@ export function useEditForm<Stored, Values extends FieldValues, Output, Result>(
       onSaved(result);
     } catch (error) {
       if (isEditConflictError(error)) mergeLatestData(await fetchLatestData(output));
-      else showFieldErrors(error);
+      else if (hasServerFieldErrors(form, error)) showServerFieldErrors(form, error);
+      else throw error;
     }
   }
 

@@ -1,18 +1,15 @@
-import { type PoiInput, poiInputSchema, type PoiRecord, positionTextSchema } from '@civic/contract';
+import { type PoiInput, poiInputSchema, type PoiRecord } from '@civic/contract';
 import { Textarea } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { getFieldErrorMessage } from '../../../ui/errorMessages';
 import { TextField } from '../../../ui/TextField';
 import { EditDialog } from '../form/EditDialog';
 import { PositionField } from '../form/PositionField';
-import { flattenPosition, formatPositionValue } from '../form/positionValue';
+import { formatPositionValue, positionFieldSchema } from '../form/positionValue';
 import { useRecordForm } from '../form/useRecordForm';
 import type { RecordDialogProps } from '../recordType';
 
-const formSchema = poiInputSchema
-  .omit({ lat: true, lng: true })
-  .extend({ position: positionTextSchema })
-  .transform(flattenPosition);
+const formSchema = poiInputSchema.omit({ lat: true, lng: true }).and(positionFieldSchema);
 
 export function PlaceDialog(props: RecordDialogProps<PoiRecord, PoiInput>): ReactElement {
   const { icon, fixedFilters } = props.recordType;

@@ -1,6 +1,5 @@
 import {
   addOfficial,
-  ApiError,
   editOfficial,
   formatWardRanges,
   getOfficialChanges,
@@ -15,13 +14,12 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useLocation, useNavigate } from 'react-router';
 import { FormDialog } from '../../../ui/FormDialog';
+import { hasServerFieldErrors, showServerFieldErrors } from '../../../ui/serverFieldErrors';
 import { showConfirmation } from '../../../ui/showConfirmation';
 import { useOfficialMutation } from '../queries';
 import { EditWarnings } from './EditWarnings';
 import { PermissionsField } from './PermissionsField';
 import { ProfileFields } from './ProfileFields';
-
-const FIELD_NAMES = officialFormSchema.keyof().options;
 
 interface OfficialDialogProps {
   /** If absent, the dialog adds an official. */
@@ -45,23 +43,17 @@ export function OfficialDialog({ official, onClose }: OfficialDialogProps): Reac
     },
   });
 
-  function showFieldErrors(saveError: Error): void {
-    for (const name of FIELD_NAMES) {
-      const code = saveError instanceof ApiError ? saveError.fields[name] : undefined;
-      if (code) form.setError(name, { message: code }, { shouldFocus: true });
-    }
-  }
-
-  const isFieldError = error instanceof ApiError && FIELD_NAMES.some((name) => error.fields[name]);
   return (
     <FormDialog
       title={official ? 'Edit official' : 'Add official'}
       subtitle={official?.name ?? 'They get an email, and choose their own password.'}
       submitLabel={official ? 'Save' : 'Add and invite'}
       size={920}
-      mutation={{ isPending, error: isFieldError ? null : error }}
+      mutation={{ isPending, error: hasServerFieldErrors(form, error) ? null : error }}
       hasUnsavedInput={form.formState.isDirty}
-      onSubmit={form.handleSubmit((values) => mutate(values, { onError: showFieldErrors }))}
+      onSubmit={form.handleSubmit((values) =>
+        mutate(values, { onError: (saveError) => showServerFieldErrors(form, saveError) }),
+      )}
       onClose={onClose}
     >
       <FormProvider {...form}>
