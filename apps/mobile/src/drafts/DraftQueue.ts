@@ -11,13 +11,13 @@ import {
   getEditStorageKey,
   getOrderingKey,
 } from './draft';
-import { type DraftServer, hasComplaintArrived } from './draftRequests';
+import { type DraftRequestContext, hasComplaintArrived } from './draftRequests';
 
 const KEY_PREFIX = 'draft.';
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
-interface DraftQueueDependencies extends DraftServer {
+interface DraftQueueDependencies extends DraftRequestContext {
   userStorage: UserStorage;
   photoDirectory: PhotoDirectory;
   clock: Clock;

@@ -1,7 +1,7 @@
 import { ApiError, hasErrorCode, isTransientError, uploadPhoto } from '@civic/contract/phone';
 import type { PhotoDirectory } from '../device/photos';
 import type { Draft } from './draft';
-import { type DraftServer, hasComplaintArrived, sendDraftRequest } from './draftRequests';
+import { type DraftRequestContext, hasComplaintArrived, sendDraftRequest } from './draftRequests';
 
 const MAX_UPLOAD_RETRY_COUNT = 3;
 
@@ -10,7 +10,7 @@ export const ALREADY_RECEIVED_CODE = 'alreadyReceived';
 
 export type DeliveryOutcome = 'sent' | 'refused' | 'pending';
 
-interface DeliveryContext extends DraftServer {
+interface DeliveryContext extends DraftRequestContext {
   queueUpload: (upload: () => Promise<unknown>) => Promise<unknown>;
   photoDirectory: PhotoDirectory;
   /** Stores `changes` to the draft, and returns the changed draft. */

@@ -12,13 +12,13 @@ import { cacheHealthUpdate } from '../features/health/healthCache';
 import { cacheTask } from '../features/tasks/taskCache';
 import type { Draft } from './draft';
 
-export interface DraftServer {
+export interface DraftRequestContext {
   connection: Connection;
   queryClient: QueryClient;
 }
 
 /** Sends the request of a draft whose photos are uploaded, and puts the response in the query cache. */
-export async function sendDraftRequest({ connection, queryClient }: DraftServer, draft: Draft): Promise<void> {
+export async function sendDraftRequest({ connection, queryClient }: DraftRequestContext, draft: Draft): Promise<void> {
   const { id, payload } = draft;
   const photoIds = draft.photos.map((photo) => photo.id);
   switch (payload.type) {
@@ -35,7 +35,10 @@ export async function sendDraftRequest({ connection, queryClient }: DraftServer,
 }
 
 /** Asks whether the server has the complaint of the draft `id`, and caches the complaint if so. */
-export async function hasComplaintArrived({ connection, queryClient }: DraftServer, id: string): Promise<boolean> {
+export async function hasComplaintArrived(
+  { connection, queryClient }: DraftRequestContext,
+  id: string,
+): Promise<boolean> {
   try {
     await cacheComplaint(queryClient, await getComplaint(connection, id));
     return true;

@@ -37,7 +37,7 @@ export interface ButtonProps {
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon: ButtonIcon, isCompact, isDisabled, isBusy, style } = props;
   const colors = useColors();
-  const hasIconRoom = !useIsNarrowWindow(MIN_ICON_WINDOW_WIDTH);
+  const canShowIcon = !useIsNarrowWindow(MIN_ICON_WINDOW_WIDTH);
   const { foreground, background } = BUTTON_COLORS[isDisabled ? 'disabled' : variant];
   return (
     <Touchable
@@ -48,7 +48,7 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && hasIconRoom && ButtonIcon && (
+      {!isBusy && canShowIcon && ButtonIcon && (
         <ButtonIcon size={isCompact ? 18 : 20} weight="bold" color={colors[foreground]} />
       )}
       <Text variant={isCompact ? 'label' : 'button'} color={foreground} align="center">

@@ -17,11 +17,11 @@ interface TileRowProps extends IconTileProps {
 
 export function TileRow({ title, description, trailing, ...tileProps }: TileRowProps): ReactElement {
   const textColumnStyle = useTextColumnStyle(MIN_TEXT_WIDTH);
-  const hasTileRoom = !useIsNarrowWindow(MIN_THREE_COLUMN_WIDTH) || !trailing;
+  const canShowTile = !useIsNarrowWindow(MIN_THREE_COLUMN_WIDTH) || !trailing;
 
   return (
     <Row gap="md">
-      {hasTileRoom && <IconTile {...tileProps} />}
+      {canShowTile && <IconTile {...tileProps} />}
       <Row isFlexible canWrap style={{ columnGap: spacing.md, rowGap: spacing.xs }}>
         <Column style={textColumnStyle}>
           <Text variant="bodyStrong">{title}</Text>

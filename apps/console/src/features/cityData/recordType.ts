@@ -37,7 +37,7 @@ export interface RecordType<Row extends CityRecord, Input> {
   icon: Icon;
   noun: string;
   pluralNoun: string;
-  /** One sentence on where residents meet these records. */
+  /** One sentence that says where the app shows these records. */
   purpose: string;
   /** One sentence on what deactivation does. Absent if the records cannot be deactivated. */
   deactivationEffect?: string;

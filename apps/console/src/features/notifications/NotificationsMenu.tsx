@@ -13,12 +13,12 @@ import { useMarkReadMutation, useNotificationsQuery } from './queries';
 export function NotificationsMenu({ className }: { className: string | undefined }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const query = useNotificationsQuery();
-  const markRead = useMarkReadMutation();
+  const markReadMutation = useMarkReadMutation();
   const newestUnread = query.data?.find(({ isRead }) => !isRead);
 
   function selectNotification({ id, isRead }: ComplaintNotification): void {
     setIsOpen(false);
-    if (!isRead) markRead.mutate({ id, includesOlder: false });
+    if (!isRead) markReadMutation.mutate({ id, includesOlder: false });
   }
 
   return (
@@ -46,16 +46,16 @@ export function NotificationsMenu({ className }: { className: string | undefined
             <Button
               variant="light"
               size="xs"
-              loading={markRead.isPending}
-              onClick={() => markRead.mutate({ id: newestUnread.id, includesOlder: true })}
+              loading={markReadMutation.isPending}
+              onClick={() => markReadMutation.mutate({ id: newestUnread.id, includesOlder: true })}
             >
               Mark all as read
             </Button>
           )}
         </Group>
-        {markRead.isError && (
+        {markReadMutation.isError && (
           <Notice tone="danger" title="Not marked as read">
-            {getErrorMessage(markRead.error)}
+            {getErrorMessage(markReadMutation.error)}
           </Notice>
         )}
         {query.isRefetchError && <StaleDataNotice query={query} />}

@@ -10,7 +10,7 @@ import { Column } from '../../ui/layout';
 import { ZoomButtons } from '../map/ZoomButtons';
 import { ClusterPin, PoiPin, PositionDot } from './MapPins';
 import { buildClusterIndex, type ClusterIndex, type PoiCluster } from './poiClusters';
-import type { Nearby } from './useNearby';
+import type { NearbyState } from './useNearby';
 import { useNearbyCamera } from './useNearbyCamera';
 
 /** Markers exist this many window widths from the centre, so that a short pan shows no empty map. */
@@ -19,7 +19,7 @@ const NO_POIS: Poi[] = [];
 
 interface NearbyMapProps extends StreetMapProps, Pick<MarkerMapProps, 'insets'> {
   MarkerMap: ComponentType<MarkerMapProps & StreetMapProps>;
-  nearby: Nearby;
+  nearby: NearbyState;
 }
 
 /** Shows the selected point, or else an overview of the origin and its nearest points. */

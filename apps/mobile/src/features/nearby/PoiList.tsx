@@ -16,10 +16,10 @@ import { EmergencyCallButton } from '../city/EmergencyCallButton';
 import { DistanceOriginNotice } from '../location/DistanceOriginNotice';
 import { PlaceFilterChips } from './NearbyFilters';
 import { PoiRow } from './PoiRow';
-import type { Nearby } from './useNearby';
+import type { NearbyState } from './useNearby';
 
 interface PoiListProps {
-  nearby: Nearby;
+  nearby: NearbyState;
   /** Shown above the list's own notices. */
   notice: ReactNode;
   onRate: (toilet: Poi) => void;
@@ -82,7 +82,7 @@ export function PoiList({ nearby, notice, onRate }: PoiListProps): ReactElement 
   );
 }
 
-function ListPlaceholder({ nearby: { filter, poisQuery, nearestPoi } }: { nearby: Nearby }): ReactElement {
+function ListPlaceholder({ nearby: { filter, poisQuery, nearestPoi } }: { nearby: NearbyState }): ReactElement {
   const { t } = useTranslation();
   const { emergencyNumber } = useCityConfig();
 

@@ -9,7 +9,7 @@ import { type PoisQuery, usePoisQuery } from './poiQueries';
 export type NearbyFilter = PoiKind | 'places';
 
 /** The state that the map and the list share. */
-export interface Nearby {
+export interface NearbyState {
   filter: NearbyFilter;
   origin: DistanceOrigin;
   poisQuery: PoisQuery;
@@ -22,7 +22,7 @@ export interface Nearby {
   selectPoi: (poiId: string | undefined) => void;
 }
 
-export function useNearby(): Nearby {
+export function useNearby(): NearbyState {
   const [filter, setFilter] = useState<NearbyFilter>('wifi');
   const [selectedId, setSelectedId] = useState<string>();
   const origin = useDistanceOrigin({ maxAgeMs: millisecondsInMinute, canAskPermission: true });

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { getZoomLevel, type MapCamera } from '../../device/map';
 import { METRES_PER_LNG_DEGREE } from '../map/viewport';
 import type { ClusterIndex } from './poiClusters';
-import type { Nearby } from './useNearby';
+import type { NearbyState } from './useNearby';
 
 const MIN_ZOOM = 10;
 const MAX_ZOOM = 17.2;
@@ -23,7 +23,7 @@ interface NearbyCamera {
 }
 
 /** Moves the map when the selection, the origin or the points change. Otherwise it keeps the user's pan and zoom. */
-export function useNearbyCamera(nearby: Nearby, clusterIndex: ClusterIndex): NearbyCamera {
+export function useNearbyCamera(nearby: NearbyState, clusterIndex: ClusterIndex): NearbyCamera {
   const { origin, selectedPoi } = nearby;
   const overviewCamera = getOverviewCamera(nearby, useWindowDimensions().height * OVERVIEW_RADIUS_FRACTION);
   const [camera, setCamera] = useState(overviewCamera);
@@ -46,7 +46,7 @@ export function useNearbyCamera(nearby: Nearby, clusterIndex: ClusterIndex): Nea
 }
 
 /** Centres the origin, and fits its nearest few points within `radiusPoints`. */
-function getOverviewCamera({ origin, nearbyPois, nearestPoi }: Nearby, radiusPoints: number): MapCamera {
+function getOverviewCamera({ origin, nearbyPois, nearestPoi }: NearbyState, radiusPoints: number): MapCamera {
   const outermostPoi = nearbyPois.slice(0, OVERVIEW_POI_COUNT).at(-1) ?? nearestPoi;
   const radiusDegrees = Math.max(MIN_OVERVIEW_RADIUS_M, outermostPoi?.distanceM ?? 0) / METRES_PER_LNG_DEGREE;
   return limitZoom({ ...origin.position, zoom: getZoomLevel(radiusDegrees / radiusPoints) });

@@ -17,7 +17,7 @@ import { usePushPermission } from './usePushPermission';
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
   const { role } = useAccount().user;
-  const { remedy } = usePushPermission();
+  const { enableAction } = usePushPermission();
   const query = useNotificationsQuery({ staleTime: 0 });
   const notifications = query.data ?? [];
   const highlightedIds = useMarkAsRead(notifications);
@@ -36,7 +36,9 @@ export function NotificationsScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t('notifications.title')} />}>
       <ListToolbar>
         <StaleDataNotice query={query} />
-        {remedy && <Notice tone="info" icon={BellIcon} message={t('notifications.pushOff')} action={remedy} />}
+        {enableAction && (
+          <Notice tone="info" icon={BellIcon} message={t('notifications.pushOff')} action={enableAction} />
+        )}
       </ListToolbar>
       <CardList
         items={notifications.map((notification) => ({

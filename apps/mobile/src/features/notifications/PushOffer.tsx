@@ -10,8 +10,8 @@ import { usePushPermission } from './usePushPermission';
 export function PushOffer({ style }: { style?: ViewStyle }): ReactElement | null {
   const { t } = useTranslation();
   const { role } = useAccount().user;
-  const { state, remedy } = usePushPermission();
-  if (!remedy || state === 'blocked') return null;
+  const { state, enableAction } = usePushPermission();
+  if (!enableAction || state === 'blocked') return null;
 
   return (
     <OfferCard
@@ -20,7 +20,7 @@ export function PushOffer({ style }: { style?: ViewStyle }): ReactElement | null
       tone="warning"
       title={t(`notifications.offers.${role}.title`)}
       description={t(`notifications.offers.${role}.message`)}
-      action={remedy}
+      action={enableAction}
       style={style}
     />
   );

@@ -7,7 +7,7 @@ interface PushPermission {
   /** Undefined while it is being read, and in a build without push. */
   state: PermissionState | undefined;
   /** The action that can turn push on. Null if there is nothing to turn on. */
-  remedy: { label: string; onPress: () => void } | null;
+  enableAction: { label: string; onPress: () => void } | null;
 }
 
 /** Read again at each return to the app, which may be from the system settings. */
@@ -25,9 +25,9 @@ export function usePushPermission(): PushPermission {
     onSettled: () => refetch(),
   });
 
-  if (state === undefined || state === 'granted') return { state, remedy: null };
+  if (state === undefined || state === 'granted') return { state, enableAction: null };
   return {
     state,
-    remedy: { label: t(state === 'blocked' ? 'common.openSettings' : 'notifications.turnOn'), onPress: mutate },
+    enableAction: { label: t(state === 'blocked' ? 'common.openSettings' : 'notifications.turnOn'), onPress: mutate },
   };
 }

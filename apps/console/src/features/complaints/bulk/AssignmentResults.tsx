@@ -26,8 +26,8 @@ export function AssignmentResults({ rows, onDismiss }: { rows: RowResult[]; onDi
   const hasRefusal = refusedRows.length > 0;
   const [isDialogOpen, setIsDialogOpen] = useState(hasRefusal);
 
-  const fraction = assignedRows.length < rows.length ? `${assignedRows.length} of ` : '';
-  const title = `${fraction}${formatQuantity(rows.length, 'complaint')} assigned`;
+  const countPrefix = assignedRows.length < rows.length ? `${assignedRows.length} of ` : '';
+  const title = `${countPrefix}${formatQuantity(rows.length, 'complaint')} assigned`;
   const actions = (
     <Group gap="sm" my={-4}>
       {/* It takes the focus from the selection's bar, which has just disappeared. */}

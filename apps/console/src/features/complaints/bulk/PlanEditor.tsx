@@ -34,7 +34,7 @@ export function PlanEditor({ plan, officers }: PlanEditorProps): ReactElement {
         maw={400}
         officers={officers}
         value={plan.commonUid}
-        onChange={plan.chooseForAll}
+        onChange={plan.setCommonOfficer}
       />
       <div className={classes.viewport}>
         <DataTable label="Assignments" columns={COLUMNS}>
@@ -48,7 +48,7 @@ export function PlanEditor({ plan, officers }: PlanEditorProps): ReactElement {
                   emptyLabel={row.complaint.assigneeName ? `Keep ${row.complaint.assigneeName}` : 'Leave unassigned'}
                   officers={listCandidates(officers, row)}
                   value={row.officer?.uid}
-                  onChange={(officerUid) => plan.chooseForRow(row.complaint.id, officerUid)}
+                  onChange={(officerUid) => plan.setRowOfficer(row.complaint.id, officerUid)}
                 />
               </td>
               <td>
@@ -84,7 +84,7 @@ function RowNote({ row: { complaint, department, officer, suggestedUid } }: { ro
   return <ToneBadge tone="info" icon={MapPinIcon} label="Suggested from another ward" />;
 }
 
-/** Shows how the plan changes the open count of the officers whom it leaves busiest. */
+/** Lists the MAX_WORKLOAD_COUNT officers in `plan` with the highest open complaint count after assignment. */
 function Workloads({ plan, officers }: PlanEditorProps): ReactElement {
   const workloads = officers
     .map((officer) => {

@@ -16,8 +16,8 @@ export interface AssignmentPlan {
   hasRowChoices: boolean;
   /** The officer who replaces the suggestions. */
   commonUid: string | undefined;
-  chooseForRow: (id: string, officerUid: string | undefined) => void;
-  chooseForAll: (officerUid: string | undefined) => void;
+  setRowOfficer: (id: string, officerUid: string | undefined) => void;
+  setCommonOfficer: (officerUid: string | undefined) => void;
 }
 
 /** Only unassigned complaints get a suggestion, so that selecting a whole page takes no work from its officer. */
@@ -44,8 +44,8 @@ export function useAssignmentPlan(complaints: StaffComplaintSummary[], officers:
     rows: complaints.map(planRow).sort((a, b) => Number(isChoiceNeeded(b)) - Number(isChoiceNeeded(a))),
     hasRowChoices: chosenUids.size > 0,
     commonUid,
-    chooseForRow: (id, officerUid) => setChosenUids(new Map(chosenUids).set(id, officerUid)),
-    chooseForAll(officerUid) {
+    setRowOfficer: (id, officerUid) => setChosenUids(new Map(chosenUids).set(id, officerUid)),
+    setCommonOfficer(officerUid) {
       setCommonUid(officerUid);
       setChosenUids(new Map());
     },

@@ -12,7 +12,7 @@ interface ComplaintPhotosProps {
   complaint: StaffComplaint | undefined;
 }
 
-/** The citizen's photos, beside the officer's photo of the resolution while that stands. */
+/** Shows the citizen's photos and, if `resolvedAt` is set, the photo of the latest Resolved event. */
 export function ComplaintPhotos({ summary: { photoUrls }, complaint }: ComplaintPhotosProps): ReactElement | null {
   const official = useOfficial();
   const afterUrl =

@@ -33,7 +33,7 @@ const FORWARD_STATE_LABELS: Record<SosForwardState, string> = {
 export function AlertDetails({ alert }: { alert: StaffSosAlert }): ReactElement {
   const { id, type, status, raisedAt, forwardState } = alert;
   const now = useNow();
-  const acknowledgement = useAlertMutation((connection) => acknowledgeSosAlert(connection, id));
+  const acknowledgeMutation = useAlertMutation((connection) => acknowledgeSosAlert(connection, id));
   const [isClosing, setIsClosing] = useState(false);
 
   return (
@@ -56,25 +56,25 @@ export function AlertDetails({ alert }: { alert: StaffSosAlert }): ReactElement 
             bg={getColor('sos')}
             c={getColor('onHeader')}
             leftSection={<CheckIcon size={20} weight="bold" />}
-            loading={acknowledgement.isPending}
-            onClick={() => acknowledgement.mutate()}
+            loading={acknowledgeMutation.isPending}
+            onClick={() => acknowledgeMutation.mutate()}
           >
             Acknowledge
           </Button>
         )}
         {/* It takes the focus from the Acknowledge button that it replaces. */}
         {status === 'Acknowledged' && (
-          <Button autoFocus={!acknowledgement.isIdle} onClick={() => setIsClosing(true)}>
+          <Button autoFocus={!acknowledgeMutation.isIdle} onClick={() => setIsClosing(true)}>
             Close alert
           </Button>
         )}
         {!OPEN_SOS_STATUSES.includes(status) && <ToneBadge {...STATUS_APPEARANCES[status]} label={status} />}
       </Group>
-      {acknowledgement.error && alert.acknowledgedAt === null && (
+      {acknowledgeMutation.error && alert.acknowledgedAt === null && (
         <Notice tone="danger" title="Not acknowledged">
-          {hasErrorCode(acknowledgement.error, 'invalidTransition')
+          {hasErrorCode(acknowledgeMutation.error, 'invalidTransition')
             ? 'The citizen cancelled this alert first.'
-            : getErrorMessage(acknowledgement.error)}
+            : getErrorMessage(acknowledgeMutation.error)}
         </Notice>
       )}
       <AlertNotices alert={alert} />

@@ -25,7 +25,7 @@ function OperatorFeed({ children }: PropsWithChildren): ReactElement {
   const { length: alertCount } = useUnacknowledgedAlerts();
 
   function getFeedState(): FeedState {
-    // `error` alone would not do: a query that has never had data clears it during each new attempt.
+    // Compares timestamps because a query without data resets `error` to null during each refetch.
     if (streamState === 'lost' || errorUpdatedAt > dataUpdatedAt) return 'lost';
     return isSuccess ? streamState : 'connecting';
   }

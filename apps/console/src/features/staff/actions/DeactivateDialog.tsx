@@ -13,7 +13,7 @@ import { SuccessorField } from './SuccessorField';
 
 export function DeactivateDialog({ official, onClose }: { official: Official; onClose: () => void }): ReactElement {
   const { uid, name } = official;
-  const isSignedIn = useOfficial().uid === uid;
+  const isCurrentOfficial = useOfficial().uid === uid;
   // Mounting this query reloads the list, so the counts are current.
   const { data: officials = [] } = useOfficialsQuery();
   const workload = formatWorkload(officials.find((candidate) => candidate.uid === uid) ?? official);
@@ -32,7 +32,7 @@ export function DeactivateDialog({ official, onClose }: { official: Official; on
 
   return (
     <FormDialog
-      title={isSignedIn ? 'Deactivate your own account?' : `Deactivate ${name}?`}
+      title={isCurrentOfficial ? 'Deactivate your own account?' : `Deactivate ${name}?`}
       subtitle={official.email}
       submitLabel="Deactivate"
       canSubmit={!isLastAdministrator}

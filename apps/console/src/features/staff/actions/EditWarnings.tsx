@@ -9,7 +9,7 @@ export function EditWarnings({ official }: { official: Official }): ReactElement
   const { control } = useFormContext<OfficialFormValues>();
   const [emailText, permissions] = useWatch({ control, name: ['email', 'permissions'] });
   const email = emailSchema.safeParse(emailText).data ?? official.email;
-  const isSignedIn = useOfficial().uid === official.uid;
+  const isCurrentOfficial = useOfficial().uid === official.uid;
 
   return (
     <>
@@ -20,7 +20,7 @@ export function EditWarnings({ official }: { official: Official }): ReactElement
             : `The change is logged, and ${official.email} is told of it.`}
         </Notice>
       )}
-      {isSignedIn && !hasPermission({ permissions }, 'manageStaff') && (
+      {isCurrentOfficial && !hasPermission({ permissions }, 'manageStaff') && (
         <Notice tone="warning" title="You will lose this page">
           Only another official who manages staff can give it back.
         </Notice>

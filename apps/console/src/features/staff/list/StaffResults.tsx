@@ -56,14 +56,14 @@ export function StaffResults({ query }: { query: UseQueryResult<Official[]> }): 
 function OfficialRow({ official }: { official: Official }): ReactElement {
   const { uid, name, designation, department, wardNos, permissions, openTaskCount, state } = official;
   const { search } = useLocation();
-  const isSignedIn = useOfficial().uid === uid;
+  const isCurrentOfficial = useOfficial().uid === uid;
 
   return (
     <tr>
       <td>
         <RowLink
           to={{ pathname: `/staff/${uid}`, search }}
-          title={isSignedIn ? `${name} (you)` : name}
+          title={isCurrentOfficial ? `${name} (you)` : name}
           subtitle={designation}
         />
       </td>
