@@ -11,6 +11,7 @@ import { DeactivateDialog } from './actions/DeactivateDialog';
 import { OfficialDialog } from './actions/OfficialDialog';
 import { OfficialPanel, type StaffDialog } from './detail/OfficialPanel';
 import { formatPermissions } from './labels';
+import { MissingPermissionsNotice } from './list/MissingPermissionsNotice';
 import { StaffFilterBar } from './list/StaffFilterBar';
 import { useStaffFilters } from './list/staffFilters';
 import { StaffResults } from './list/StaffResults';
@@ -65,6 +66,7 @@ export function StaffPage(): ReactElement {
     <Page title="Staff" actions={actions} panel={panel}>
       <StaffFilterBar officials={query.data} />
       {query.isRefetchError && <StaleDataNotice query={query} />}
+      {query.data && <MissingPermissionsNotice officials={query.data} />}
       <ResultsCard key={search}>
         <StaffResults query={query} />
       </ResultsCard>
