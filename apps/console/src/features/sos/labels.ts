@@ -22,6 +22,10 @@ export function getAreaLabel({ address, lat }: StaffSosAlert): string {
   return address ?? (lat === null ? 'No position' : 'Outside the city');
 }
 
+export function getAccuracyLabel({ accuracyM }: StaffSosAlert): string {
+  return accuracyM === null ? 'accuracy unknown' : `within ${Math.ceil(accuracyM)} m`;
+}
+
 export function getIntervalMs(start: Instant, end: Instant): number {
   return Math.max(0, new Date(end).getTime() - new Date(start).getTime());
 }

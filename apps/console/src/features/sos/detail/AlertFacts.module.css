@@ -16,5 +16,6 @@
     font-size: var(--mantine-font-size-lg);
     font-weight: 600;
     overflow-wrap: anywhere;
+    text-wrap: balance;
   }
 }

@@ -2,12 +2,12 @@ import { formatCityTime, formatCoordinates, formatMobile, type StaffSosAlert } f
 import { Anchor } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
 import { ElapsedTime } from '../ElapsedTime';
-import { formatInterval, getAreaLabel } from '../labels';
+import { formatInterval, getAccuracyLabel, getAreaLabel } from '../labels';
 import classes from './AlertFacts.module.css';
+import { CopyAlertButton } from './CopyAlertButton';
 
 export function AlertFacts({ alert }: { alert: StaffSosAlert }): ReactElement {
-  const { name, mobile, lat, lng, accuracyM, locatedAt, acknowledgedAt, closedAt } = alert;
-  const accuracy = accuracyM === null ? 'accuracy unknown' : `within ${Math.ceil(accuracyM)} m`;
+  const { name, mobile, lat, lng, locatedAt, acknowledgedAt, closedAt } = alert;
   return (
     <dl className={classes.facts}>
       <Fact label="Citizen">{name || 'Account deleted'}</Fact>
@@ -21,7 +21,9 @@ export function AlertFacts({ alert }: { alert: StaffSosAlert }): ReactElement {
         )}
       </Fact>
       <Fact label="Area">{getAreaLabel(alert)}</Fact>
-      {lat !== null && lng !== null && <Fact label={`Position, ${accuracy}`}>{formatCoordinates({ lat, lng })}</Fact>}
+      {lat !== null && lng !== null && (
+        <Fact label={`Position, ${getAccuracyLabel(alert)}`}>{formatCoordinates({ lat, lng })}</Fact>
+      )}
       {locatedAt && (
         <Fact label="Position age">
           <ElapsedTime since={locatedAt} />
@@ -33,6 +35,11 @@ export function AlertFacts({ alert }: { alert: StaffSosAlert }): ReactElement {
       )}
       {closedAt && (
         <Fact label={`Closed after ${formatInterval(alert.createdAt, closedAt)}`}>{alert.closedByName}</Fact>
+      )}
+      {alert.status === 'Acknowledged' && (
+        <Fact label="To pass on">
+          <CopyAlertButton alert={alert} />
+        </Fact>
       )}
     </dl>
   );

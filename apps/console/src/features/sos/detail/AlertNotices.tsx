@@ -24,7 +24,7 @@ export function AlertNotices({ alert }: { alert: StaffSosAlert }): ReactElement 
       {falseAlarmReportedAt && (
         <Notice tone="warning" icon={HandPalmIcon} title="The citizen reported a false alarm">
           This came {formatInterval(createdAt, falseAlarmReportedAt)} after the alert.
-          {status !== 'Closed' && ' Call to confirm that they are safe.'}
+          {status !== 'Closed' && alert.mobile !== null && ' Call to confirm that they are safe.'}
         </Notice>
       )}
       {OPEN_SOS_STATUSES.includes(status) && <PositionNotice alert={alert} />}
@@ -43,14 +43,14 @@ export function AlertNotices({ alert }: { alert: StaffSosAlert }): ReactElement 
   );
 }
 
-function PositionNotice({ alert: { locatedAt, createdAt } }: { alert: StaffSosAlert }): ReactElement | null {
+function PositionNotice({ alert: { locatedAt, createdAt, mobile } }: { alert: StaffSosAlert }): ReactElement | null {
   if (locatedAt && getIntervalMs(locatedAt, createdAt) <= MAX_CURRENT_POSITION_AGE_MS) return null;
   const title = locatedAt
     ? `The position was already ${formatInterval(locatedAt, createdAt)} old when it arrived`
     : 'The phone sent no position';
   return (
     <Notice tone="warning" icon={GpsSlashIcon} title={title}>
-      Call the citizen to ask where they are.
+      {mobile === null ? 'There is no number to call.' : 'Call the citizen to ask where they are.'}
     </Notice>
   );
 }

@@ -32,6 +32,7 @@ export function CloseAlertDialog({ alert, onClose }: { alert: StaffSosAlert; onC
 
   function showNextAlert(): void {
     showConfirmation(`${getSosReference(alert)} closed.`);
+    onClose();
     void navigate({ pathname: '/sos', search });
   }
 
