@@ -16,3 +16,9 @@ for (const [permission, expectedHeading] of [
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(expectedHeading);
   });
 }
+
+test('an empty complaint list tells an official that it holds only their own', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'health_officer');
+
+  await expect(page.getByText('You see only the complaints that are assigned to you.')).toBeVisible();
+});

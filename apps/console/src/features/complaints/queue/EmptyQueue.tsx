@@ -1,8 +1,10 @@
 import type { QueueView } from '@civic/contract';
+import { hasPermission } from '@civic/contract';
 import { Button } from '@mantine/core';
 import { CheckCircleIcon, MagnifyingGlassIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../ui/EmptyState';
+import { useOfficial } from '../../session/officialContext';
 import { useQueueFilters } from './queueFilters';
 
 const EMPTY_VIEW_TITLES: Record<QueueView, string> = {
@@ -13,7 +15,10 @@ const EMPTY_VIEW_TITLES: Record<QueueView, string> = {
   all: 'No complaints yet',
 };
 
+const OWN_COMPLAINTS_MESSAGE = 'You see only the complaints that are assigned to you.';
+
 export function EmptyQueue(): ReactElement {
+  const canSeeAll = hasPermission(useOfficial(), 'assignComplaints');
   const { filters, layout, changeFilters, resetFilters } = useQueueFilters();
   const { view, ...conditions } = filters;
 
@@ -22,7 +27,11 @@ export function EmptyQueue(): ReactElement {
       ? 'Search for a complaint ID or its last digits, a 10-digit mobile number or whole words.'
       : 'Try another view or fewer filters.';
     return (
-      <EmptyState icon={MagnifyingGlassIcon} title="No complaints match" message={message}>
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title="No complaints match"
+        message={canSeeAll ? message : OWN_COMPLAINTS_MESSAGE}
+      >
         <Button variant="light" onClick={() => resetFilters({ view, layout })}>
           Clear filters
         </Button>
@@ -30,10 +39,14 @@ export function EmptyQueue(): ReactElement {
     );
   }
   return (
-    <EmptyState icon={CheckCircleIcon} title={EMPTY_VIEW_TITLES[view]} message="This list updates by itself.">
+    <EmptyState
+      icon={CheckCircleIcon}
+      title={EMPTY_VIEW_TITLES[view]}
+      message={canSeeAll ? 'This list updates by itself.' : OWN_COMPLAINTS_MESSAGE}
+    >
       {view !== 'all' && (
         <Button variant="light" onClick={() => changeFilters({ view: 'all' })}>
-          Show all complaints
+          {canSeeAll ? 'Show all complaints' : 'Show all of yours'}
         </Button>
       )}
     </EmptyState>
