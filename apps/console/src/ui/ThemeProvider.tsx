@@ -12,7 +12,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <MantineProvider theme={theme} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">
       <IconContext value={ICON_DEFAULTS}>
-        <Notifications position="bottom-center" containerWidth={360} />
+        <Notifications position="bottom-center" containerWidth={440} />
         {children}
       </IconContext>
     </MantineProvider>

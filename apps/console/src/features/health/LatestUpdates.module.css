@@ -4,6 +4,7 @@
 
 .area {
   width: 24%;
+  text-wrap: balance;
 }
 
 .updated {
