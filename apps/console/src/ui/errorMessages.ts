@@ -15,6 +15,7 @@ const REQUEST_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
 const FIELD_ERROR_MESSAGES: Partial<Record<FieldErrorCode, string>> = {
   invalidEmail: 'Enter an email address like name@example.com.',
   weakPassword: 'Use at least 8 characters, with a letter and a digit.',
+  wrongPassword: 'This password is wrong.',
   passwordMismatch: 'The two passwords are not the same.',
   invalidResetCode: 'Enter the 8 digits from the email.',
   wrongResetCode: 'This code is wrong or no longer works. Check it, or ask for a new one.',

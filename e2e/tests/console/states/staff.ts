@@ -1,6 +1,12 @@
-import { deactivateOfficial, editOfficial, listLatestHealthUpdates, listStaffHealthHistory } from '@civic/contract';
+import {
+  deactivateOfficial,
+  editOfficial,
+  listLatestHealthUpdates,
+  listOfficials,
+  listStaffHealthHistory,
+} from '@civic/contract';
 import { signInDemoUser } from '../../../support/api';
-import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
+import { abortRequests, overrideResponseFields, suspendRequests } from '../../../support/consoleFaults';
 import {
   AUDIT_LOG_URL_PATTERN,
   createOfficerWithTask,
@@ -27,6 +33,21 @@ export const STAFF_STATES = {
     await inviteOfficial(serverUrl);
     await openStaffPage(page, serverUrl);
     await page.getByText('K. Raju').waitFor();
+  },
+  'staff-first-day': async (page, serverUrl) => {
+    const { connection, uid } = await signInDemoUser(serverUrl, 'admin');
+    const administrator = (await listOfficials(connection)).items.find((official) => official.uid === uid);
+    await overrideResponseFields(page, OFFICIALS_URL_PATTERN, {
+      items: [{ ...administrator, permissions: ['manageStaff'] }],
+    });
+    await openStaffPage(page, serverUrl);
+    await page.getByText('No official hears an SOS').waitFor();
+  },
+  'change-password': async (page, serverUrl) => {
+    await openStaffPage(page, serverUrl);
+    const dialog = await openStaffDialog(page, 'Change password');
+    await dialog.getByRole('button', { name: 'Save password' }).click();
+    await dialog.getByText('Enter your current password').waitFor();
   },
   'staff-loading': async (page, serverUrl) => {
     await suspendRequests(page, OFFICIALS_URL_PATTERN);

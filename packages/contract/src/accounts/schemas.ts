@@ -54,6 +54,10 @@ export const changePasswordRequestSchema = z.object({
   newPassword: newPasswordSchema,
 });
 
+export const changePasswordFormSchema = changePasswordRequestSchema
+  .extend({ repeatedPassword: repeatedPasswordSchema })
+  .refine((values) => values.newPassword === values.repeatedPassword, PASSWORD_MISMATCH_ISSUE);
+
 export const changeEmailRequestSchema = z.object({ email: emailSchema, password: existingPasswordSchema });
 
 export const languageRequestSchema = z.object({ language: languageSchema });

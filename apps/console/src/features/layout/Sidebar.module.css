@@ -54,3 +54,8 @@
   font-size: var(--mantine-font-size-md);
   font-weight: 600;
 }
+
+.accountActions {
+  display: grid;
+  grid-template-columns: 1fr auto;
+}

@@ -1,10 +1,12 @@
 import { Loader, UnstyledButton } from '@mantine/core';
-import { SignOutIcon } from '@phosphor-icons/react';
+import { KeyIcon, SignOutIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
+import { useState } from 'react';
 import { NavLink } from 'react-router';
 import { Notice } from '../../ui/Notice';
 import { CityLogo } from '../city/CityLogo';
 import { NotificationsMenu } from '../notifications/NotificationsMenu';
+import { ChangePasswordDialog } from '../session/ChangePasswordDialog';
 import { useOfficial } from '../session/officialContext';
 import { useSignOutMutation } from '../session/queries';
 import { getNavigationItems } from './navigation';
@@ -13,6 +15,7 @@ import classes from './Sidebar.module.css';
 export function Sidebar(): ReactElement {
   const official = useOfficial();
   const signOutMutation = useSignOutMutation();
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
 
   return (
     <header className={classes.sidebar}>
@@ -42,14 +45,25 @@ export function Sidebar(): ReactElement {
         <div className={classes.name}>{official.name}</div>
         {official.designation}
       </div>
-      <UnstyledButton
-        className={classes.item}
-        disabled={signOutMutation.isPending}
-        onClick={() => signOutMutation.mutate()}
-      >
-        {signOutMutation.isPending ? <Loader size={20} color="currentColor" /> : <SignOutIcon size={20} />}
-        Sign out
-      </UnstyledButton>
+      <div className={classes.accountActions}>
+        <UnstyledButton
+          className={classes.item}
+          disabled={signOutMutation.isPending}
+          onClick={() => signOutMutation.mutate()}
+        >
+          {signOutMutation.isPending ? <Loader size={20} color="currentColor" /> : <SignOutIcon size={20} />}
+          Sign out
+        </UnstyledButton>
+        <UnstyledButton
+          aria-label="Change password"
+          title="Change password"
+          className={classes.item}
+          onClick={() => setIsChangingPassword(true)}
+        >
+          <KeyIcon size={20} />
+        </UnstyledButton>
+      </div>
+      {isChangingPassword && <ChangePasswordDialog onClose={() => setIsChangingPassword(false)} />}
     </header>
   );
 }

@@ -9,11 +9,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Stack, TextInput } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useServices } from '../../services';
 import { getErrorMessage, getFieldErrorMessage } from '../../ui/errorMessages';
 import { Notice } from '../../ui/Notice';
-import { PasswordField } from './PasswordField';
+import { NewPasswordFields } from './NewPasswordFields';
 
 const formSchema = resetPasswordFormSchema.safeExtend({ email: emailSchema });
 
@@ -25,10 +25,11 @@ interface ResetPasswordFormProps {
 
 export function ResetPasswordForm({ email, onSuccess }: ResetPasswordFormProps): ReactElement {
   const { connection } = useServices();
-  const { register, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email, code: '', newPassword: '', repeatedPassword: '' },
   });
+  const { register, handleSubmit, setError, formState } = form;
   const { mutate, isPending } = useMutation({
     mutationFn: (request: ResetPasswordRequest) => resetPassword(connection, request),
     onSuccess,
@@ -63,19 +64,9 @@ export function ResetPasswordForm({ email, onSuccess }: ResetPasswordFormProps):
           autoComplete="one-time-code"
           error={getFieldErrorMessage(errors.code, 'Enter the code from the email.')}
         />
-        <PasswordField
-          {...register('newPassword')}
-          label="New password"
-          description="At least 8 characters, with a letter and a digit."
-          autoComplete="new-password"
-          error={getFieldErrorMessage(errors.newPassword, 'Enter a new password.')}
-        />
-        <PasswordField
-          {...register('repeatedPassword')}
-          label="Repeat password"
-          autoComplete="new-password"
-          error={getFieldErrorMessage(errors.repeatedPassword, 'Enter the new password again.')}
-        />
+        <FormProvider {...form}>
+          <NewPasswordFields />
+        </FormProvider>
         {errors.root?.message && <Notice tone="danger" title={errors.root.message} />}
         <Button type="submit" size="lg" mt="sm" loading={isPending}>
           Save password

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { getFieldErrorMessage } from '../../ui/errorMessages';
+import { PasswordField } from './PasswordField';
+
+export function NewPasswordFields(): ReactElement {
+  const { register, formState } = useFormContext<{ newPassword: string; repeatedPassword: string }>();
+
+  return (
+    <>
+      <PasswordField
+        {...register('newPassword')}
+        label="New password"
+        description="At least 8 characters, with a letter and a digit."
+        autoComplete="new-password"
+        error={getFieldErrorMessage(formState.errors.newPassword, 'Enter a new password.')}
+      />
+      <PasswordField
+        {...register('repeatedPassword')}
+        label="Repeat password"
+        autoComplete="new-password"
+        error={getFieldErrorMessage(formState.errors.repeatedPassword, 'Enter the new password again.')}
+      />
+    </>
+  );
+}
