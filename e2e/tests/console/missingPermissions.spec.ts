@@ -12,6 +12,6 @@ test('warns that nobody hears an SOS while no operator has accepted their invita
 
   await openStaffPage(page, serverUrl);
 
-  await expect(page.getByText('Nobody has “Answer SOS”')).toBeVisible();
-  await expect(page.getByText('Nobody has “Assign complaints”')).toBeHidden();
+  await expect(page.getByText('No active official has “Answer SOS”')).toBeVisible();
+  await expect(page.getByText('No active official has “Assign complaints”')).toBeHidden();
 });

@@ -41,7 +41,7 @@ export const STAFF_STATES = {
       items: [{ ...administrator, permissions: ['manageStaff'] }],
     });
     await openStaffPage(page, serverUrl);
-    await page.getByText('No official hears an SOS').waitFor();
+    await page.getByText('Nobody hears an SOS').waitFor();
   },
   'change-password': async (page, serverUrl) => {
     await openStaffPage(page, serverUrl);

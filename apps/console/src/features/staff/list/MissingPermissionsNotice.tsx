@@ -4,7 +4,7 @@ import { Notice } from '../../../ui/Notice';
 import { formatPermissions } from '../labels';
 
 const CONSEQUENCES: [Permission, string][] = [
-  ['handleSos', 'No official hears an SOS.'],
+  ['handleSos', 'Nobody hears an SOS.'],
   ['assignComplaints', 'New complaints wait without an officer.'],
   ['readHealth', 'Health updates stay unread.'],
   ['editCityData', 'Bins, places and contacts cannot be added.'],
@@ -22,7 +22,7 @@ export function MissingPermissionsNotice({ officials }: { officials: Official[] 
     <Notice tone="warning" title="Some work has no official. Add one, or edit someone’s permissions.">
       {consequences.map(([permission, consequence]) => (
         <div key={permission}>
-          Nobody has {formatPermissions([permission])}. {consequence}
+          No active official has {formatPermissions([permission])}. {consequence}
         </div>
       ))}
     </Notice>
