@@ -1,4 +1,4 @@
-import type { ServerErrorCode } from '@civic/contract';
+import { PRIVACY_NOTICE, type ServerErrorCode } from '@civic/contract';
 import { DELETION_STRINGS, ERROR_MESSAGES } from './deletionStrings';
 import { escapeHtml, type PageContext, renderDocument } from './document';
 
@@ -9,14 +9,15 @@ export function renderFormPage(
   const { language } = context;
   const strings = DELETION_STRINGS[language];
   const errorMessage = errorCode && (ERROR_MESSAGES[errorCode]?.[language] ?? strings.genericError);
+  // After a refusal, the fragment in `action` scrolls to the form and its error.
   const content = `
-    ${errorMessage ? `<p role="alert">${errorMessage}</p>` : ''}
     <p>${strings.intro}</p>
     <div class="card">
       <section><h2>${strings.deletedTitle}</h2><p>${strings.deletedText}</p></section>
       <section><h2>${strings.retainedTitle}</h2><p>${strings.retainedText}</p></section>
     </div>
-    <form class="card" method="post" action="?language=${language}">
+    <form id="form" class="card" method="post" action="?language=${language}#form">
+      ${errorMessage ? `<p role="alert">${errorMessage}</p>` : ''}
       <div class="field">
         <label for="identifier">${strings.identifier}</label>
         <input id="identifier" name="identifier" value="${escapeHtml(identifier)}" required
@@ -30,7 +31,8 @@ export function renderFormPage(
       </div>
       <label class="checkbox"><input name="confirmation" type="checkbox" required>${strings.confirmation}</label>
       <button>${strings.submit}</button>
-    </form>`;
+    </form>
+    <a href="/privacy?language=${language}">${PRIVACY_NOTICE[language].title}</a>`;
   return renderDocument(context, strings.title, content);
 }
 

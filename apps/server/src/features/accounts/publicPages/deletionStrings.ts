@@ -2,7 +2,7 @@ import { DELETION_SUMMARY, type Language, type ServerErrorCode } from '@civic/co
 
 const englishStrings = {
   title: 'Delete your account',
-  intro: 'This deletes your account in the city’s citizen services app. It cannot be undone.',
+  intro: 'This deletes your account in the Vizag Citizen app. It cannot be undone.',
   ...DELETION_SUMMARY.en,
   identifier: 'Username or email',
   password: 'Password',
@@ -19,7 +19,7 @@ export const DELETION_STRINGS: Record<Language, Record<keyof typeof englishStrin
   en: englishStrings,
   te: {
     title: 'మీ ఖాతాను తొలగించండి',
-    intro: 'ఇది నగర పౌర సేవల యాప్‌లోని మీ ఖాతాను తొలగిస్తుంది. దీన్ని వెనక్కి తీసుకోలేరు.',
+    intro: 'ఇది Vizag Citizen యాప్‌లోని మీ ఖాతాను తొలగిస్తుంది. దీన్ని వెనక్కి తీసుకోలేరు.',
     ...DELETION_SUMMARY.te,
     identifier: 'యూజర్‌నేమ్ లేదా ఈమెయిల్',
     password: 'పాస్‌వర్డ్',

@@ -22,7 +22,13 @@ export const PAGE_STYLES = `${FONT_FACE_RULES}
   nav { display: flex; align-items: center; justify-content: space-between; padding-left: 16px; font-weight: 600; }
   nav a { min-height: ${MIN_TOUCH_TARGET}px; padding: 12px 16px; color: inherit; }
   h1 { position: relative; padding: 0 48px 0 16px; font-size: 1.625rem; font-weight: 600; }
-  h2, label, b { font-size: 1rem; font-weight: 600; }
+  h2, label, b { font-weight: 600; }
+  h1:lang(en) { line-height: 1.2; }
+  h2 { font-size: 1.125rem; }
+  b { color: var(--text); }
+  a { text-underline-offset: 0.3em; }
+  section { display: grid; gap: 4px; }
+  section + section { margin-top: 4px; padding-top: 16px; border-top: 1px solid var(--border); }
   p, small { color: var(--textMuted); }
   main a { justify-self: start; padding: 12px 0; color: var(--primary); font-weight: 600; }
   main, .card { display: grid; gap: 12px; }
