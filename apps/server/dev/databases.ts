@@ -6,8 +6,10 @@ import { migrateDatabase } from '../src/database/migrate';
 import { readDevSettings } from './settings';
 
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
+const EMPTY_TEMPLATE_NAME = 'template0';
 
 interface TemporaryDatabase {
+  name: string;
   url: string;
   drop: () => Promise<void>;
 }
@@ -19,22 +21,31 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   } catch (cause) {
     const isMissing = cause instanceof pg.DatabaseError && cause.code === UNKNOWN_DATABASE_SQLSTATE;
     if (!isMissing) throw createConnectionError(databaseUrl, cause);
-    await createEmptyDatabase(databaseUrl, decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+    await copyDatabase(databaseUrl, EMPTY_TEMPLATE_NAME, decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
   }
 }
 
 /** Creates and migrates a database with a random name on the PostgreSQL server of DATABASE_URL. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
-  const serverUrl = readDevSettings().DATABASE_URL;
-  const databaseName = `civic_test_${randomBytes(6).toString('hex')}`;
-  const url = replaceDatabaseName(serverUrl, databaseName);
-  await createEmptyDatabase(serverUrl, databaseName);
-  await migrateDatabase(url, pino({ level: 'warn' }));
-  return { url, drop: () => runMaintenanceStatement(serverUrl, `drop database ${databaseName} with (force)`) };
+  const database = await createTemporaryCopy(EMPTY_TEMPLATE_NAME);
+  await migrateDatabase(database.url, pino({ level: 'warn' }));
+  return database;
 }
 
-function createEmptyDatabase(serverUrl: string, databaseName: string): Promise<void> {
-  const statement = `create database ${pg.escapeIdentifier(databaseName)} encoding 'UTF8' template template0`;
+/** Copies the database `templateName`, which must have no open connection, to one with a random name. */
+export async function createTemporaryCopy(templateName: string): Promise<TemporaryDatabase> {
+  const serverUrl = readDevSettings().DATABASE_URL;
+  const name = `civic_test_${randomBytes(6).toString('hex')}`;
+  await copyDatabase(serverUrl, templateName, name);
+  return {
+    name,
+    url: replaceDatabaseName(serverUrl, name),
+    drop: () => runMaintenanceStatement(serverUrl, `drop database ${name} with (force)`),
+  };
+}
+
+function copyDatabase(serverUrl: string, templateName: string, databaseName: string): Promise<void> {
+  const statement = `create database ${pg.escapeIdentifier(databaseName)} encoding 'UTF8' template ${templateName}`;
   return runMaintenanceStatement(serverUrl, statement);
 }
 

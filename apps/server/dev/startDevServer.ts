@@ -7,7 +7,7 @@ import { createLogger } from '../src/logger';
 import { startServer } from '../src/startServer';
 import { createDevApp } from './createDevApp';
 import { loadDemoData } from './demo/loadDemoData';
-import { createDevDependencies } from './devDependencies';
+import { createDevDependencies, type DevDependencies } from './devDependencies';
 
 interface DevServerOptions {
   databaseUrl: string;
@@ -18,8 +18,12 @@ interface DevServerOptions {
   mapTileUrl?: string;
 }
 
+interface DevServer extends RunningServer {
+  dependencies: DevDependencies;
+}
+
 /** Migrates the database, loads the demo data if it has no users, and serves it with fake city systems. */
-export async function startDevServer(options: DevServerOptions): Promise<RunningServer> {
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { databaseUrl, photoDirectory, logLevel, port, host, mapTileUrl } = options;
   const logger = createLogger(logLevel, createPrettyStream({ singleLine: true, ignore: 'pid,hostname', sync: true }));
   await migrateDatabase(databaseUrl, logger);
@@ -33,5 +37,6 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
     mapTileUrl,
   });
   await loadDemoData(dependencies);
-  return startServer({ app: createDevApp(dependencies), dependencies, databaseUrl, port, host });
+  const server = await startServer({ app: createDevApp(dependencies), dependencies, databaseUrl, port, host });
+  return { ...server, dependencies };
 }

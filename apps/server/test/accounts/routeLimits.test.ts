@@ -29,8 +29,6 @@ function setRequestCounts(testServer, requestCount) {
   return testServer.database.updateTable('rateLimits').set({ requestCount }).execute();
 }
 
-test.beforeEach(({ testServer }) => testServer.database.deleteFrom('rateLimits').execute());
-
 describe('sign-in', () => {
   test('works after 9 failures', async ({ testServer }) => {
     const { username } = await createCitizen(testServer);

@@ -3,11 +3,9 @@ import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import { expect } from 'vitest';
-import { clearCityInformation, getPositionAtDistance, ORIGIN, pollReadings } from '../support/cityInformation';
+import { getPositionAtDistance, ORIGIN, pollReadings } from '../support/cityInformation';
 import { test } from '../support/testServer';
 import { createCitizen } from '../support/users';
-
-test.beforeEach(clearCityInformation);
 
 async function readAirQuality(testServer, origin = ORIGIN) {
   return getAirQuality((await createCitizen(testServer)).connection, origin);

@@ -2,12 +2,10 @@ import { getDashboard, METRIC_KEYS, rateToilet, updateComplaintStatus } from '@c
 import { subHours } from 'date-fns/subHours';
 import { expect } from 'vitest';
 import { saveMetric } from '../../src/features/dashboard/saveMetric';
-import { buildFeedback, clearCityInformation, createPoi, pollReadings } from '../support/cityInformation';
+import { buildFeedback, createPoi, pollReadings } from '../support/cityInformation';
 import { buildResolution, createAssignedComplaint, createRegisteredComplaint } from '../support/complaints';
 import { test } from '../support/testServer';
 import { createCitizen } from '../support/users';
-
-test.beforeEach(clearCityInformation);
 
 /** Returns the metric's non-zero values by label. */
 async function readMetric(testServer, metricKey) {

@@ -1,11 +1,9 @@
 import { getPoiCatalog, listNearbyPois } from '@civic/contract';
 import { expect } from 'vitest';
-import { clearCityInformation, createPoi, getPositionAtDistance, ORIGIN, updatePoi } from '../support/cityInformation';
+import { createPoi, getPositionAtDistance, ORIGIN, updatePoi } from '../support/cityInformation';
 import { fetchRaw } from '../support/http';
 import { test } from '../support/testServer';
 import { createCitizen } from '../support/users';
-
-test.beforeEach(clearCityInformation);
 
 async function listNearbyHotspots(testServer) {
   return (await listNearbyPois((await createCitizen(testServer)).connection, 'wifi', ORIGIN)).items;

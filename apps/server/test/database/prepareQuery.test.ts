@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
+import { createDatabase } from '../../src/database/connection';
 import { prepareQuery } from '../../src/database/prepareQuery';
 import { test } from '../support/testServer';
 
@@ -37,12 +38,12 @@ test('does not reuse the SQL of another variant', async ({ testServer }) => {
   expect(await getWardNos(testServer, { maxWardNo: 2 }, 'desc')).toEqual([2, 1]);
 });
 
-test('prepares one statement for repeated calls', async ({ testServer }) => {
-  const { rows } = await testServer.database.connection().execute(async (database) => {
-    await getWardNos({ database }, { maxWardNo: 1 });
-    await getWardNos({ database }, { maxWardNo: 2 });
-    return sql`select name from pg_prepared_statements`.execute(database);
-  });
+test('prepares one statement for repeated calls', async ({ testServer, databaseUrl }) => {
+  const database = createDatabase(databaseUrl, testServer.logger, { poolSize: 1 });
+  onTestFinished(() => database.destroy());
 
-  expect(rows).toHaveLength(1);
+  await getWardNos({ database }, { maxWardNo: 1 });
+  await getWardNos({ database }, { maxWardNo: 2 });
+
+  expect((await sql`select name from pg_prepared_statements`.execute(database)).rows).toHaveLength(1);
 });

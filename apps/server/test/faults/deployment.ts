@@ -1,10 +1,6 @@
 import { createComplaint, raiseSosAlert } from '@civic/contract';
-import { build } from 'esbuild';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
 import { expect, onTestFinished, vi } from 'vitest';
-import { dependencies } from '../../package.json';
 import { buildComplaintRequest } from '../support/complaints';
 import { startDatabaseProxy } from '../support/databaseProxy';
 import { startLoopbackServer } from '../support/loopbackServer';
@@ -13,19 +9,9 @@ import { buildAlertRequest } from '../support/sos';
 import { test as serverTest } from '../support/testServer';
 
 /** `deployment` starts production processes on the test server's database. */
-export const test = serverTest
-  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
-  .extend('entryPointPath', { scope: 'file' }, async ({}, { onCleanup }) => {
-    // Compiled code starts three times as fast as source. It must be one directory deep, like dist/main.js.
-    const outfile = `.data/main-${randomUUID()}.js`;
-    const external = Object.keys(dependencies).filter((name) => !name.startsWith('@civic/'));
-    await build({ entryPoints: ['src/main.ts'], outfile, external, bundle: true, platform: 'node', format: 'esm' });
-    onCleanup(() => rm(outfile));
-    return outfile;
-  })
-  .extend('deployment', ({ entryPointPath, databaseUrl }) => startDeployment(entryPointPath, databaseUrl));
+export const test = serverTest.extend('deployment', ({ databaseUrl }) => startDeployment(databaseUrl));
 
-async function startDeployment(entryPointPath, databaseUrl) {
+async function startDeployment(databaseUrl) {
   const citySystems = await startCitySystems();
   const databaseProxy = await startDatabaseProxy(databaseUrl);
   onTestFinished(databaseProxy.stop);
@@ -33,7 +19,7 @@ async function startDeployment(entryPointPath, databaseUrl) {
   const settings = await buildSettings(databaseProxy.url, urls);
 
   async function startInstance() {
-    const server = spawnServer([entryPointPath], settings);
+    const server = spawnServer(settings);
     const { port } = await server.waitForLog('Server listening');
     return { ...server, getConnection: (user) => ({ ...user.connection, baseUrl: `http://127.0.0.1:${port}` }) };
   }

@@ -11,8 +11,6 @@ function countRequests(testServer, requestCount) {
   return sendConcurrently(requestCount, () => enforceRateLimit(testServer, limit, subject));
 }
 
-test.beforeEach(({ testServer }) => testServer.database.deleteFrom('rateLimits').execute());
-
 describe('enforceRateLimit', () => {
   test('accepts exactly maxRequestCount of several concurrent requests', async ({ testServer }) => {
     expect(await countRequests(testServer, 4)).toEqual(['accepted', 'accepted', 'rateLimited', 'rateLimited']);

@@ -8,7 +8,7 @@ import {
   readAuditLog,
   redeemCode,
 } from '../support/officials';
-import { createOperator, openEventStream } from '../support/sos';
+import { createOperator, openEventStream, pauseHeartbeats } from '../support/sos';
 import { test } from '../support/testServer';
 import { createCitizen, createOfficial, readMailedCode, requestResetCode } from '../support/users';
 
@@ -127,9 +127,11 @@ describe('a change of permissions', () => {
   test('ends an idle SOS event stream if it removes handleSos', async ({ testServer }) => {
     const { connection } = await createAdministrator(testServer);
     const operator = await createOperator(testServer);
+    const advanceToNextHeartbeat = pauseHeartbeats();
     const stream = await openEventStream(operator.connection);
 
     await editOfficial(connection, operator.uid, { permissions: [] });
+    advanceToNextHeartbeat();
 
     expect(await stream.readChangedId()).toBeNull();
   });

@@ -6,6 +6,7 @@ import {
   createOperator,
   createSentAlert,
   openEventStream,
+  pauseHeartbeats,
   POSITION,
   startSecondInstance,
 } from '../support/sos';
@@ -56,9 +57,11 @@ test.for([
 });
 
 test('ends a stream whose session has ended', async ({ testServer }) => {
+  const advanceToNextHeartbeat = pauseHeartbeats();
   const { operator, stream } = await connectOperator(testServer);
 
   await signOut(operator.connection);
+  advanceToNextHeartbeat();
 
   expect(await stream.readChangedId()).toBeNull();
 });

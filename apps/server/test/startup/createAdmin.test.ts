@@ -12,7 +12,7 @@ const PROFILE = { username: 'g_murthy', name: 'G. Murthy', email: 'murthy@exampl
 const PROFILE_ARGUMENTS = Object.entries(PROFILE).flatMap(([name, value]) => [`--${name}`, value]);
 
 function runCommand(commandArguments, env = {}) {
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/createAdmin.ts', ...commandArguments], { env });
+  return promisify(execFile)(process.execPath, ['dist/createAdmin.js', ...commandArguments], { env });
 }
 
 test('creates an administrator in an empty database, given only DATABASE_URL', async ({ testServer, databaseUrl }) => {

@@ -6,12 +6,11 @@ import { buildSettings, spawnServer, WAIT_OPTIONS } from '../support/productionS
 import { test } from '../support/testServer';
 import { buildRegistration } from '../support/users';
 
-const NODE_ARGUMENTS = ['--import', 'tsx', 'src/main.ts'];
 const GRIEVANCE_RESPONSE = JSON.stringify({ complaintId: 'GR-2024-004512' });
 
 async function startProductionServer(databaseUrl, respondToGrievance) {
   const { baseUrl } = await startLoopbackServer(respondToGrievance);
-  const server = spawnServer(NODE_ARGUMENTS, await buildSettings(databaseUrl, { GRIEVANCE_URL: baseUrl }));
+  const server = spawnServer(await buildSettings(databaseUrl, { GRIEVANCE_URL: baseUrl }));
   const { port } = await server.waitForLog('Server listening');
   const guestConnection = { baseUrl: `http://127.0.0.1:${port}`, fetch };
   const { token } = await registerCitizen(guestConnection, buildRegistration());
@@ -19,7 +18,7 @@ async function startProductionServer(databaseUrl, respondToGrievance) {
 }
 
 test('names each missing or invalid setting and exits', async () => {
-  const server = spawnServer(NODE_ARGUMENTS, { PAYMENT_URL: 'pay.example.org', SMS_LINE: '' });
+  const server = spawnServer({ PAYMENT_URL: 'pay.example.org', SMS_LINE: '' });
 
   expect(await server.exitCode).toBe(1);
   expect((await server.errorOutput).split('\n')).toEqual(
@@ -35,14 +34,14 @@ test('names each missing or invalid setting and exits', async () => {
 test('reports an unusable database address without its password', async ({ databaseUrl }) => {
   const { host } = new URL(databaseUrl);
 
-  const server = spawnServer(NODE_ARGUMENTS, await buildSettings(`postgres://unknown_role:s3cret@${host}/civic`));
+  const server = spawnServer(await buildSettings(`postgres://unknown_role:s3cret@${host}/civic`));
 
   expect(await server.errorOutput).toContain(`Cannot use PostgreSQL at postgres://unknown_role@${host}/civic`);
   expect(await server.errorOutput).not.toContain('s3cret');
 });
 
 test('listens only on HOST', async ({ databaseUrl }) => {
-  const server = spawnServer(NODE_ARGUMENTS, await buildSettings(databaseUrl, { HOST: '127.0.0.1' }));
+  const server = spawnServer(await buildSettings(databaseUrl, { HOST: '127.0.0.1' }));
   const { port } = await server.waitForLog('Server listening');
 
   await expect(fetch(`http://127.0.0.1:${port}/healthz`)).resolves.toMatchObject({ status: 200 });

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 
 const METRES_PER_LAT_DEGREE = (6_371_000 * Math.PI) / 180;
@@ -8,11 +7,6 @@ export const ORIGIN = { lat: 17.7435, lng: 83.3388 };
 
 export function getPositionAtDistance(distanceM) {
   return { ...ORIGIN, lat: ORIGIN.lat + distanceM / METRES_PER_LAT_DEGREE };
-}
-
-/** A `beforeEach` hook. These tables do not refer to users, so the test server does not empty them. */
-export async function clearCityInformation({ testServer }) {
-  await sql`truncate pois, contacts, sensor_readings, dashboard_metrics cascade`.execute(testServer.database);
 }
 
 export function createPoi(testServer, overrides = {}) {

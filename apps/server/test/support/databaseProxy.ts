@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { createTemporaryDatabase } from '../../dev/databases';
-import { test as serverTest } from './testServer';
+import { createTestDatabase, test as serverTest } from './testServer';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
@@ -9,7 +8,7 @@ const DEFAULT_POSTGRES_PORT = 5432;
 export const test = serverTest
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
   .extend('databaseProxy', { scope: 'file' }, async ({}, { onCleanup }) => {
-    const temporaryDatabase = await createTemporaryDatabase();
+    const temporaryDatabase = await createTestDatabase();
     const proxy = await startDatabaseProxy(temporaryDatabase.url);
     onCleanup(() => proxy.stop().then(temporaryDatabase.drop));
     return proxy;

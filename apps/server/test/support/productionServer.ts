@@ -6,11 +6,11 @@ import { text } from 'node:stream/consumers';
 import { onTestFinished, vi } from 'vitest';
 import { startLoopbackServer } from './loopbackServer';
 
-export const WAIT_OPTIONS = { timeout: 50_000, interval: 200 };
+export const WAIT_OPTIONS = { timeout: 50_000, interval: 50 };
 
-/** Runs the production entry point in a process of its own, with `settings` as its whole environment. */
-export function spawnServer(nodeArguments, settings) {
-  const child = spawn(process.execPath, nodeArguments, { env: settings });
+/** Runs the production build in a process of its own, with `settings` as its whole environment. */
+export function spawnServer(settings) {
+  const child = spawn(process.execPath, ['dist/main.js'], { env: settings });
   const exitCode = once(child, 'exit').then(([code]) => code);
   const logEntries = [];
   createInterface(child.stdout).on('line', (line) => logEntries.push(JSON.parse(line)));

@@ -1,7 +1,7 @@
-import { raiseSosAlert, SOS_EVENTS_PATH, systemClock } from '@civic/contract';
+import { raiseSosAlert, SOS_EVENTS_PATH, SOS_HEARTBEAT_INTERVAL_MS, systemClock } from '@civic/contract';
 import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { randomUUID } from 'node:crypto';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { createDevDependencies } from '../../dev/devDependencies';
 import { createApp } from '../../src/createApp';
 import { createDatabase } from '../../src/database/connection';
@@ -38,6 +38,15 @@ export async function openEventStream(connection) {
     return value.event === 'alertChanged' ? JSON.parse(value.data).id : readChangedId();
   }
   return { readChangedId };
+}
+
+/** Stops the heartbeat timers of streams that open later. The returned function lets one interval pass on them. */
+export function pauseHeartbeats() {
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  return function advanceToNextHeartbeat() {
+    vi.advanceTimersByTime(SOS_HEARTBEAT_INTERVAL_MS).useRealTimers();
+  };
 }
 
 /** Starts another server on the test's database, with the system clock and running job workers. */

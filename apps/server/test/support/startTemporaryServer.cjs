@@ -6,10 +6,20 @@ const path = require('node:path');
 exports.startTemporaryServer = async function startTemporaryServer() {
   const child = fork(path.join(__dirname, 'temporaryServer.ts'), { execArgv: ['--import', 'tsx'], cwd: __dirname });
   const exitEvent = once(child, 'exit');
-  const [message] = await Promise.race([once(child, 'message'), exitEvent]);
-  if (!message?.url) throw new Error(`Temporary server failed to start: exitCode=${child.exitCode}`);
+
+  async function readMessage() {
+    const [message] = await Promise.race([once(child, 'message'), exitEvent.then(() => [])]);
+    if (!message) throw new Error(`Temporary server exited: exitCode=${child.exitCode}`);
+    return message;
+  }
+
   return {
-    ...message,
+    ...(await readMessage()),
+    /** Restores the demo data, ends the simulated outages and discards the sent messages. */
+    async resetData() {
+      child.send('resetData');
+      await readMessage();
+    },
     async stop() {
       child.disconnect();
       await exitEvent;

@@ -1,14 +1,18 @@
 // The server process of the phone tests and the end-to-end tests: demo data in a temporary database, on a free
-// loopback port. It sends its address to the parent process, and removes its data when the parent disconnects.
+// loopback port. It sends its address to the parent process, answers each message by restoring the demo data, and
+// removes its data when the parent disconnects.
 import closeWithGrace from 'close-with-grace';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createTemporaryDatabase } from '../../dev/databases';
+import { DEMO_PASSWORD } from '../../dev/demo/accounts';
 import { startDevServer } from '../../dev/startDevServer';
 import { exitOnStartupError } from '../../src/StartupError';
+import { createRestorableDatabase } from './databaseSnapshot';
+import { saveInitialData } from './initialData';
+import { createLowCostHash } from './passwords';
 
-const database = await createTemporaryDatabase().catch(exitOnStartupError);
+const database = await createRestorableDatabase().catch(exitOnStartupError);
 const photoDirectory = await mkdtemp(path.join(tmpdir(), 'civic-photos-'));
 const server = await startDevServer({
   databaseUrl: database.url,
@@ -25,4 +29,13 @@ const { close } = closeWithGrace(async ({ err }) => {
   await rm(photoDirectory, { recursive: true });
 });
 process.once('disconnect', close);
+
+const passwordHash = await createLowCostHash(DEMO_PASSWORD);
+await server.dependencies.database
+  .updateTable('users')
+  .set({ passwordHash })
+  .where('passwordHash', 'is not', null)
+  .execute();
+const resetData = await saveInitialData(server.dependencies);
+process.on('message', () => resetData().then(() => process.send('dataReset')));
 process.send({ url: `http://127.0.0.1:${server.port}` });

@@ -3,46 +3,63 @@ import { sql } from 'kysely';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { test as baseTest } from 'vitest';
-import { createTemporaryDatabase } from '../../dev/databases';
+import { pino } from 'pino';
+import { test as baseTest, inject } from 'vitest';
+import { createTemporaryCopy } from '../../dev/databases';
 import { createDevDependencies } from '../../dev/devDependencies';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createApp } from '../../src/createApp';
-import { createDatabase } from '../../src/database/connection';
+import { createDatabase, createPool } from '../../src/database/connection';
+import { createReservedDatabase } from '../../src/features/sos/reservedPool';
 import { startHttpServer } from '../../src/http/httpServer';
 import { JOBS } from '../../src/jobs/jobList';
 import { createJobLogger } from '../../src/jobs/jobLogger';
 import { createTaskList } from '../../src/jobs/jobRunner';
 import { createLogger } from '../../src/logger';
+import { restoreDatabaseSnapshot } from './databaseSnapshot';
 
 /** Far in the future, so that no queued job is due by PostgreSQL's clock until `runDueJobs` releases it. */
 const START_TIME = new Date('2099-01-05T04:00:00Z');
 
-/** Each file has its own database. Each test has its own server, clock and fakes, and starts without users. */
+/**
+ * Each file has its own database and connection pools. Each test has its own server, clock and fakes, and starts with
+ * only the rows that the migrations insert.
+ */
 export const test = baseTest
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
   .extend('databaseUrl', { scope: 'file' }, async ({}, { onCleanup }) => {
-    const temporaryDatabase = await createTemporaryDatabase();
+    const temporaryDatabase = await createTestDatabase();
     onCleanup(temporaryDatabase.drop);
     return temporaryDatabase.url;
   })
-  .extend('testServer', async ({ databaseUrl }, { onCleanup }) => {
-    const testServer = await startTestServer(databaseUrl);
+  .extend('pools', { scope: 'file' }, ({ databaseUrl }, { onCleanup }) => {
+    const logger = pino({ enabled: false });
+    const database = createDatabase(databaseUrl, logger);
+    const reservedDatabase = createReservedDatabase(databaseUrl, logger);
+    const jobPool = createPool(databaseUrl, logger, { poolSize: 2 });
+    onCleanup(() => Promise.all([database.destroy(), reservedDatabase.destroy(), jobPool.end()]));
+    return { database, reservedDatabase, jobPool };
+  })
+  .extend('testServer', async ({ databaseUrl, pools }, { onCleanup }) => {
+    await restoreDatabaseSnapshot(pools.database);
+    const testServer = await startTestServer(databaseUrl, pools);
     onCleanup(testServer.stop);
     return testServer;
   });
 
-async function startTestServer(databaseUrl) {
+export function createTestDatabase() {
+  return createTemporaryCopy(inject('templateDatabaseName'));
+}
+
+async function startTestServer(databaseUrl, { database, reservedDatabase, jobPool }) {
   const logLines = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const clock = createFakeClock(START_TIME);
-  const database = createDatabase(databaseUrl, logger);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'civic-photos-'));
-  const dependencies = createDevDependencies({ database, databaseUrl, clock, logger, photoDirectory });
-  await sql`
-    truncate users, rate_limits, latest_system_calls, overview_snapshots, graphile_worker._private_jobs
-    restart identity cascade
-  `.execute(database);
+  const dependencies = {
+    ...createDevDependencies({ database, databaseUrl, clock, logger, photoDirectory }),
+    reservedDatabase,
+  };
   const server = await startHttpServer(createApp(dependencies), { port: 0, host: '127.0.0.1' });
 
   return {
@@ -57,7 +74,7 @@ async function startTestServer(databaseUrl) {
       await sql`select from graphile_worker.reschedule_jobs(${dueJobIds}, run_at => now())`.execute(database);
       const taskList = createTaskList(dependencies);
       await runOnce({
-        connectionString: databaseUrl,
+        pgPool: jobPool,
         taskList,
         logger: createJobLogger(logger),
         noHandleSignals: true,
@@ -75,7 +92,6 @@ async function startTestServer(databaseUrl) {
     async stop() {
       await Promise.all([server.stop(), dependencies.liveEvents.stopListening()]);
       await dependencies.callRecorder.flushCalls();
-      await Promise.all([database.destroy(), dependencies.reservedDatabase.destroy()]);
       await rm(photoDirectory, { recursive: true });
     },
   };

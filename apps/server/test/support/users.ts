@@ -1,11 +1,11 @@
 import { requestPasswordReset, signIn } from '@civic/contract';
 import { randomUUID } from 'node:crypto';
-import { hashPassword } from '../../src/features/accounts/passwords';
 import { createSession } from '../../src/features/accounts/sessions';
+import { createLowCostHash } from './passwords';
 
 export const PASSWORD = 'lighthouse7';
 export const NEW_PASSWORD = 'harbour2099';
-const passwordHash = await hashPassword(PASSWORD);
+const passwordHash = await createLowCostHash(PASSWORD);
 
 export function buildRegistration(overrides = {}) {
   const username = `user_${randomUUID().slice(0, 8)}`;
