@@ -1,9 +1,9 @@
 import { spacing } from '@civic/theme';
-import { router } from 'expo-router';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { goBack } from './goBack';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { MAX_BAR_FONT_SCALE, Text } from './Text';
@@ -13,12 +13,6 @@ export const HEADER_HEIGHT = 60;
 interface HeaderProps {
   title: string;
   actions?: ReactNode;
-}
-
-/** A screen that a link has opened may be the only one on the stack. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 /** The header of a pushed screen or a full-screen modal. */

@@ -18,6 +18,7 @@ import { Card } from '../../ui/Card';
 import { TextField } from '../../ui/fields/TextField';
 import { TileRow } from '../../ui/TileRow';
 import { showToast } from '../../ui/toast';
+import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 import { NewPasswordFields } from './accountFields';
 import { AccountFormScreen } from './AccountFormScreen';
 import { useAccountForm } from './useAccountForm';
@@ -30,6 +31,7 @@ export function ResetPasswordScreen(): ReactElement {
 function ResetPasswordForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const { connection, startSession } = useSession();
+  const runWhenFocused = useRunWhenFocused();
   const accountForm = useAccountForm({
     schema: resetPasswordFormSchema,
     defaultValues: { code: '', newPassword: '', repeatedPassword: '' },
@@ -38,7 +40,7 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
       // The code is single-use, so if this sign-in fails the user retries on Sign in, not with this form.
       const session = await signIn(connection, { identifier: email, password: newPassword }).catch(() => undefined);
       if (session) await startSession(session);
-      else router.dismissTo('/sign-in');
+      else runWhenFocused(() => router.dismissTo('/sign-in'));
       showToast('success', t('accounts.passwordChanged'));
     },
   });

@@ -6,6 +6,7 @@ import { useDeviceServices } from '../../device/deviceServices';
 import { translateError } from '../../i18n/errorMessages';
 import { createResolver } from '../../ui/fields/createResolver';
 import { showServerFieldErrors } from '../../ui/fields/showServerFieldErrors';
+import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 
 type StringValues = Record<string, string>;
 
@@ -13,7 +14,7 @@ interface AccountFormOptions<Values> {
   schema: z.ZodType<Values, StringValues>;
   defaultValues: StringValues;
   sendRequest: (values: Values) => Promise<void>;
-  /** Not called if the user has left the screen, so it can navigate. */
+  /** Called only while the screen has focus, so it can navigate. */
   onSuccess?: (values: Values) => void;
   /** Translates an error that belongs to no field. */
   translateFailure?: typeof translateError;
@@ -34,6 +35,7 @@ export function useAccountForm<Values>(options: AccountFormOptions<Values>): Acc
   const { schema, defaultValues, sendRequest, onSuccess, translateFailure = translateError } = options;
   const { t } = useTranslation();
   const { eventReporter } = useDeviceServices();
+  const runWhenFocused = useRunWhenFocused();
   const form = useForm({ resolver: createResolver(schema), mode: 'onTouched', defaultValues });
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: sendRequest,
@@ -44,7 +46,7 @@ export function useAccountForm<Values>(options: AccountFormOptions<Values>): Acc
     },
   });
   const submitValues = form.handleSubmit((values) => {
-    if (!isPending) mutate(values, { onSuccess: () => onSuccess?.(values) });
+    if (!isPending) mutate(values, { onSuccess: () => runWhenFocused(() => onSuccess?.(values)) });
   });
 
   return {

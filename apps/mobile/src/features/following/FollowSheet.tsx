@@ -11,6 +11,7 @@ import { Divider } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
+import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 import { hasProblemDetails } from '../reporting/formValues';
 import type { ComplaintForm } from '../reporting/useComplaintForm';
 import { FollowedSummary } from './FollowedSummary';
@@ -26,6 +27,7 @@ interface FollowSheetProps {
 export function FollowSheet({ complaint, complaintForm, onClose }: FollowSheetProps): ReactElement {
   const { t } = useTranslation();
   const { eventReporter } = useDeviceServices();
+  const runWhenFocused = useRunWhenFocused();
   const { mutate, isPending, error } = useMutation({
     mutationFn: useFollowActions().startFollowing,
     onMutate: () => eventReporter?.recordSubmit('follow'),
@@ -36,7 +38,7 @@ export function FollowSheet({ complaint, complaintForm, onClose }: FollowSheetPr
     onClose();
     // If this fails, the stored values are restored when the form is next opened.
     complaintForm.discardStoredValues().catch(() => undefined);
-    router.replace(`/followed/${complaint.id}`);
+    runWhenFocused(() => router.replace(`/followed/${complaint.id}`));
     showToast('success', t('following.started'));
   }
 

@@ -8,10 +8,12 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { DetailRow } from '../../ui/DetailRow';
+import { goBack } from '../../ui/goBack';
 import { Notice } from '../../ui/Notice';
 import { ScrollScreen } from '../../ui/Screen';
-import { goBack, ScreenHeader } from '../../ui/ScreenHeader';
+import { ScreenHeader } from '../../ui/ScreenHeader';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
+import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 import { ComplaintPlaceholderScreen } from '../complaints/ComplaintPlaceholderScreen';
 import { Timeline } from '../complaints/Timeline';
 import { PushOffer } from '../notifications/PushOffer';
@@ -48,6 +50,7 @@ export function FollowedComplaintScreen(): ReactElement {
 function UnfollowBar({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const { stopFollowing } = useFollowActions();
+  const runWhenFocused = useRunWhenFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -58,7 +61,7 @@ function UnfollowBar({ id }: { id: string }): ReactElement {
           title={t('following.stopTitle')}
           message={t('following.stopMessage')}
           confirmLabel={t('following.stopConfirm')}
-          onConfirm={() => stopFollowing(id).then(goBack)}
+          onConfirm={() => stopFollowing(id).then(() => runWhenFocused(goBack))}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -6,6 +6,7 @@ import { useDeviceServices } from '../../device/deviceServices';
 import { useFormStorage } from '../../drafts/useFormStorage';
 import { useAccount } from '../../session/useSession';
 import { createResolver } from '../../ui/fields/createResolver';
+import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 import { convertToFormValues, formValuesSchema, type HealthFormValues, validFormSchema } from './formValues';
 import { useHealthHistory } from './useHealthHistory';
 
@@ -24,6 +25,7 @@ interface HealthForm {
 export function useHealthForm(): HealthForm {
   const { userStorage, draftQueue } = useAccount();
   const { drafts, latestContent } = useHealthHistory();
+  const runWhenFocused = useRunWhenFocused();
   const [id] = useState(useDeviceServices().system.createUuid);
   const latestValues = useMemo(() => convertToFormValues(latestContent), [latestContent]);
   const [restoredValues, setRestoredValues] = useState(() => userStorage.getValue(STORAGE_KEY, formValuesSchema));
@@ -55,7 +57,7 @@ export function useHealthForm(): HealthForm {
     // The form started from the newest draft. If the server refused that draft, this update is its correction.
     if (drafts[0]?.refusal) await draftQueue.deleteDraft(drafts[0].id);
     await discardStoredValues();
-    router.dismissTo('/health-update');
+    runWhenFocused(() => router.dismissTo('/health-update'));
   }
 
   return {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { goBack } from '../../ui/ScreenHeader';
+import { goBack } from '../../ui/goBack';
 import { TileRow } from '../../ui/TileRow';
 import { ContactFields, NameField } from '../accounts/accountFields';
 import { AccountFormScreen } from '../accounts/AccountFormScreen';

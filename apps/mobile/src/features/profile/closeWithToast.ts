@@ -1,4 +1,4 @@
-import { goBack } from '../../ui/ScreenHeader';
+import { goBack } from '../../ui/goBack';
 import { showToast } from '../../ui/toast';
 
 /** Leaves a form whose change has been saved. */

@@ -9,6 +9,7 @@ import { useDrafts } from '../../drafts/useDrafts';
 import { useFormStorage } from '../../drafts/useFormStorage';
 import { useAccount } from '../../session/useSession';
 import { createResolver } from '../../ui/fields/createResolver';
+import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 import {
   type ComplaintFormValues,
   convertToContentInput,
@@ -38,6 +39,7 @@ export function useComplaintForm(
 ): ComplaintForm {
   const { system, eventReporter } = useDeviceServices();
   const { userStorage, draftQueue } = useAccount();
+  const runWhenFocused = useRunWhenFocused();
   const { draftId } = useLocalSearchParams<{ draftId?: string }>();
   const draft = useDrafts('complaint').find(({ id }) => id === draftId);
   const draftValues = draft && convertToFormValues(draft);
@@ -76,7 +78,7 @@ export function useComplaintForm(
     await draftQueue.submitDraft({ id, payload: { type: 'complaint', content }, photoIds });
     await discardStoredValues();
     // Replaces the form, so that Back never returns to it.
-    router.dismissTo(`/submission/${id}`);
+    runWhenFocused(() => router.dismissTo(`/submission/${id}`));
   }
 
   return {

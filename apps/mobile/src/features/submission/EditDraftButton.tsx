@@ -16,7 +16,7 @@ export function EditDraftButton({ draft, ...buttonProps }: EditDraftButtonProps)
   const { t } = useTranslation();
   const { draftQueue } = useAccount();
   const navigation = useNavigation();
-  const editing = useMutation({
+  const pauseMutation = useMutation({
     mutationFn: () => draftQueue.pauseDraft(draft.id),
   });
 
@@ -26,8 +26,8 @@ export function EditDraftButton({ draft, ...buttonProps }: EditDraftButtonProps)
   }
 
   async function editDraft(): Promise<void> {
-    const isEditable = await editing.mutateAsync();
-    // The look-up can outlast the user's stay on this screen.
+    const isEditable = await pauseMutation.mutateAsync();
+    // pauseDraft can wait for a request, during which this screen can lose focus.
     if (navigation.isFocused()) openForm(isEditable);
     else draftQueue.resumeDraft(draft.id);
   }
@@ -36,7 +36,7 @@ export function EditDraftButton({ draft, ...buttonProps }: EditDraftButtonProps)
     <Button
       icon={PencilSimpleIcon}
       label={t('drafts.edit')}
-      isBusy={editing.isPending}
+      isBusy={pauseMutation.isPending}
       onPress={editDraft}
       {...buttonProps}
     />

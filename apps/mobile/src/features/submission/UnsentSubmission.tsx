@@ -12,12 +12,14 @@ import { ActionBar } from '../../ui/ActionBar';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { goBack } from '../../ui/goBack';
 import { HaloIcon } from '../../ui/HaloIcon';
 import { Row } from '../../ui/layout';
 import { ScrollScreen } from '../../ui/Screen';
-import { goBack, ScreenHeader } from '../../ui/ScreenHeader';
+import { ScreenHeader } from '../../ui/ScreenHeader';
 import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
+import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 import { useIsShortWindow } from '../../ui/windowSize';
 import { EarlierBinComplaint } from '../bins/EarlierBinComplaint';
 import { useCategoryName } from '../city/cityLabels';
@@ -29,6 +31,7 @@ const CARD_BUTTON_PROPS = { isCompact: true, variant: 'secondary', style: { flex
 export function UnsentSubmission({ draft }: { draft: DraftOfType<'complaint'> }): ReactElement {
   const { t } = useTranslation();
   const { draftQueue } = useAccount();
+  const runWhenFocused = useRunWhenFocused();
   const { content } = draft.payload;
   const { state, badge, explanation } = useDraftStatus(draft);
   const isSending = useIsSendingDraft(draft.id);
@@ -87,7 +90,7 @@ export function UnsentSubmission({ draft }: { draft: DraftOfType<'complaint'> })
         <Row gap="sm" canWrap>
           {draft.refusal === null && <EditDraftButton draft={draft} {...CARD_BUTTON_PROPS} />}
           {isEditNeeded && <Button {...sendButtonProps} {...CARD_BUTTON_PROPS} />}
-          <DeleteDraftButton draftId={draft.id} onDeleted={goBack} />
+          <DeleteDraftButton draftId={draft.id} onDeleted={() => runWhenFocused(goBack)} />
         </Row>
       </Card>
     </ScrollScreen>

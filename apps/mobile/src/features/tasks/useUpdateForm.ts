@@ -7,7 +7,8 @@ import { useDrafts } from '../../drafts/useDrafts';
 import { useFormStorage } from '../../drafts/useFormStorage';
 import { useAccount } from '../../session/useSession';
 import { createResolver } from '../../ui/fields/createResolver';
-import { goBack } from '../../ui/ScreenHeader';
+import { goBack } from '../../ui/goBack';
+import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 import { getUpdatableReports, type Task } from './groupTasks';
 
 /** The unvalidated values. A stored format: give each new field a default. */
@@ -33,6 +34,7 @@ interface UpdateForm {
 export function useUpdateForm(task: Task, status: StatusUpdateContent['status']): UpdateForm {
   const { system, eventReporter } = useDeviceServices();
   const { draftQueue, photoDirectory, userStorage } = useAccount();
+  const runWhenFocused = useRunWhenFocused();
   const [{ id: firstId }] = task.reports;
   const storageKey = `form.task.${firstId}.${status}`;
   const updates = useDrafts('statusUpdate');
@@ -70,7 +72,7 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
     await discardStoredValues();
     // The form showed its remark and photo, so the new update replaces it.
     if (refusedUpdate) await draftQueue.deleteDraft(refusedUpdate.id);
-    goBack();
+    runWhenFocused(goBack);
   }
 
   return { form, submitForm: () => form.handleSubmit(queueUpdates)() };

@@ -6,12 +6,13 @@ import { useDeviceServices } from '../../device/deviceServices';
 import { useConnection } from '../../session/useSession';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
+import { goBack } from '../../ui/goBack';
 import { Column, Divider } from '../../ui/layout';
-import { goBack } from '../../ui/ScreenHeader';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TileRow } from '../../ui/TileRow';
 import { showToast } from '../../ui/toast';
+import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 import { translateLookupError } from './taxLabels';
 import { addCachedAccount, invalidateTaxSummary } from './taxQueries';
 import { TAX_TILES } from './taxTiles';
@@ -22,6 +23,7 @@ export function ConfirmOwnerSheet({ owner, onClose }: { owner: AssessmentOwner; 
   const { eventReporter } = useDeviceServices();
   const connection = useConnection();
   const queryClient = useQueryClient();
+  const runWhenFocused = useRunWhenFocused();
   const { ownerName, ...key } = owner;
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => createTaxAccount(connection, key),
@@ -34,11 +36,11 @@ export function ConfirmOwnerSheet({ owner, onClose }: { owner: AssessmentOwner; 
   });
 
   function saveAccount(): void {
-    // This callback runs only while the sheet is mounted, so a late response cannot close another screen.
+    // This callback runs only while the sheet is mounted, so a form that the user returned to stays open.
     mutate(undefined, {
       onSuccess() {
         onClose();
-        goBack();
+        runWhenFocused(goBack);
       },
     });
   }
