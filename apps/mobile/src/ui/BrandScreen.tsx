@@ -1,8 +1,7 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LightStatusBar } from './LightStatusBar';
 import { useScrollContentStyle } from './Screen';
 import { createThemedStyles } from './theme';
 import { useRefreshControl } from './useRefreshControl';
@@ -19,12 +18,11 @@ interface BrandScreenProps {
 export function BrandScreen({ banner, footer, onRefresh, children }: BrandScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const refreshControl = useRefreshControl(onRefresh);
   const contentStyle = useScrollContentStyle();
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <View style={[styles.banner, { height: insets.top }]} />
       <ScrollView refreshControl={refreshControl} bounces={onRefresh !== undefined}>
         <View style={styles.banner}>{banner}</View>

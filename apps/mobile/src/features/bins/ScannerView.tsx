@@ -1,5 +1,4 @@
 import { darkColors, radius, spacing } from '@civic/theme';
-import { StatusBar } from 'expo-status-bar';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { ActionBar } from '../../ui/ActionBar';
 import { goBack } from '../../ui/goBack';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
+import { LightStatusBar } from '../../ui/LightStatusBar';
 import { MAX_BAR_FONT_SCALE, Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { TorchButton } from '../photos/TorchButton';
@@ -32,7 +32,7 @@ export function ScannerView({ onScan, alternative }: ScannerViewProps): ReactEle
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <Column isFlexible>
         <camera.Scanner isTorchOn={isTorchOn} onScan={onScan} onError={() => setHasFailed(true)} />
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.frame]}>

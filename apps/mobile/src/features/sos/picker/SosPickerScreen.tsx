@@ -1,7 +1,6 @@
 import { type SosType, sosTypeSchema } from '@civic/contract/phone';
 import { radius, spacing } from '@civic/theme';
 import { router } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { TouchableCard } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { IconTile } from '../../../ui/IconTile';
 import { Column, Row } from '../../../ui/layout';
+import { LightStatusBar } from '../../../ui/LightStatusBar';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
 import { useIsNarrowWindow } from '../../../ui/windowSize';
@@ -46,7 +46,7 @@ export function SosPickerScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <Column style={[styles.header, !isCompact && styles.tallHeader]}>
