@@ -9,11 +9,11 @@ import { useAccount } from '../../session/useSession';
 import { createResolver } from '../../ui/fields/createResolver';
 import { goBack } from '../../ui/goBack';
 import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
-import { getUpdatableReports, type Task } from './groupTasks';
+import { getUpdatableReports, type Task, type UpdateDraft } from './groupTasks';
 
 /** The unvalidated values. A stored format: give each new field a default. */
 const formValuesSchema = z.object({
-  status: z.string(),
+  status: z.enum(['InProgress', 'Resolved']),
   resolutionCode: resolutionCodeSchema,
   remark: z.string(),
   photoIds: z.array(z.string()),
@@ -23,7 +23,7 @@ export type UpdateFormValues = z.infer<typeof formValuesSchema>;
 
 const DEFAULT_RESOLUTION_CODE = 'fixed';
 
-const resolver = createResolver(z.preprocess((values: UpdateFormValues) => values, statusUpdateContentSchema));
+const resolver = createResolver(z.preprocess(convertToContent, statusUpdateContentSchema));
 
 interface UpdateForm {
   form: UseFormReturn<UpdateFormValues, unknown, StatusUpdateContent>;
@@ -35,20 +35,11 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
   const { system, eventReporter } = useDeviceServices();
   const { draftQueue, photoDirectory, userStorage } = useAccount();
   const runWhenFocused = useRunWhenFocused();
-  const [{ id: firstId }] = task.reports;
-  const storageKey = `form.task.${firstId}.${status}`;
+  const storageKey = `form.task.${task.reports[0].id}.${status}`;
   const updates = useDrafts('statusUpdate');
-  const [refusedUpdate] = useState(() =>
-    updates.findLast(({ payload, refusal }) => refusal && payload.complaint.id === firstId),
-  );
+  const [refusedUpdates] = useState(() => findRefusedUpdates(updates, task, status));
   const [defaultValues] = useState<UpdateFormValues>(
-    () =>
-      userStorage.getValue(storageKey, formValuesSchema) ?? {
-        status,
-        resolutionCode: DEFAULT_RESOLUTION_CODE,
-        remark: refusedUpdate?.payload.content.remark ?? '',
-        photoIds: refusedUpdate?.photos.map(({ id }) => id) ?? [],
-      },
+    () => userStorage.getValue(storageKey, formValuesSchema) ?? createFormValues(status, refusedUpdates.at(-1)),
   );
   const form = useForm({ resolver, defaultValues });
   const discardStoredValues = useFormStorage(form, storageKey, hasUserInput);
@@ -70,12 +61,31 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
       });
     }
     await discardStoredValues();
-    // The form showed its remark and photo, so the new update replaces it.
-    if (refusedUpdate) await draftQueue.deleteDraft(refusedUpdate.id);
+    // The form started from their content, so the new updates replace them.
+    for (const { id } of refusedUpdates) await draftQueue.deleteDraft(id);
     runWhenFocused(goBack);
   }
 
   return { form, submitForm: () => form.handleSubmit(queueUpdates)() };
+}
+
+/** Returns the latest refused update of `task` to `status`, with its copies for the task's other reports. */
+function findRefusedUpdates(updates: UpdateDraft[], task: Task, status: StatusUpdateContent['status']): UpdateDraft[] {
+  const refusedUpdates = updates.filter(
+    ({ payload: { complaint, content }, refusal }) =>
+      refusal && content.status === status && task.reports.some(({ id }) => id === complaint.id),
+  );
+  const latestRemark = refusedUpdates.at(-1)?.payload.content.remark;
+  return refusedUpdates.filter(({ payload }) => payload.content.remark === latestRemark);
+}
+
+function createFormValues(status: StatusUpdateContent['status'], draft: UpdateDraft | undefined): UpdateFormValues {
+  const photoIds = draft?.photos.map(({ id }) => id) ?? [];
+  return { status, resolutionCode: DEFAULT_RESOLUTION_CODE, remark: '', ...draft?.payload.content, photoIds };
+}
+
+function convertToContent({ status, resolutionCode, remark }: UpdateFormValues): StatusUpdateContent {
+  return status === 'Resolved' ? { status, resolutionCode, remark } : { status, remark };
 }
 
 function hasUserInput({ resolutionCode, remark, photoIds }: UpdateFormValues): boolean {
