@@ -4,22 +4,25 @@ import type { DraftOfType } from '../../drafts/draft';
 import { chosenLocationSchema } from '../location/chosenLocation';
 
 /** The unvalidated values of any complaint form. A stored format: give each new field a default. */
-export const formValuesSchema = z.object({
-  /** The complaint's idempotency key. */
-  id: z.string(),
-  kind: complaintKindSchema,
-  category: z.string().default(''),
-  description: z.string().default(''),
-  location: chosenLocationSchema.nullable().default(null),
-  photoIds: z.array(z.string()).default([]),
-  qrPayload: z.string().default(''),
-  areaId: z.string().default(''),
-  /** False while `areaId` has only followed the pin. */
-  isAreaPicked: z.boolean().default(false),
-  landmark: z.string().default(''),
-  name: z.string().default(''),
-  mobile: z.string().default(''),
-});
+export const formValuesSchema = z
+  .object({
+    /** The complaint's idempotency key. */
+    id: z.string(),
+    kind: complaintKindSchema,
+    category: z.string().default(''),
+    description: z.string().default(''),
+    location: chosenLocationSchema.nullable().default(null),
+    photoIds: z.array(z.string()).default([]),
+    qrPayload: z.string().default(''),
+    areaId: z.string().default(''),
+    /** False while `areaId` has only followed the pin. */
+    isAreaPicked: z.boolean().optional(),
+    landmark: z.string().default(''),
+    name: z.string().default(''),
+    mobile: z.string().default(''),
+  })
+  // Drafts and the first release's forms lack `isAreaPicked`. Their area may have been picked, so it is kept.
+  .transform(({ isAreaPicked, ...values }) => ({ ...values, isAreaPicked: isAreaPicked ?? values.areaId !== '' }));
 
 export type ComplaintFormValues = z.infer<typeof formValuesSchema>;
 

@@ -1,5 +1,5 @@
 import { radius, spacing } from '@civic/theme';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
@@ -12,22 +12,19 @@ import { useArea } from '../city/cityQueries';
 import { useAddressMatch } from '../location/useGeocoding';
 import type { ComplaintFormValues } from '../reporting/formValues';
 
-/** The area with its locality and ward number. It follows the pin until the citizen picks another area. */
+/** The area with its locality and ward number. It follows the pin until the citizen picks an area. */
 export function AreaFields(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { control, setValue } = useFormContext<ComplaintFormValues>();
-  const [location, areaId] = useWatch({ control, name: ['location', 'areaId'] });
+  const [location, areaId, isAreaPicked] = useWatch({ control, name: ['location', 'areaId', 'isAreaPicked'] });
   const pinAreaId = useAddressMatch(location).areaId;
-  const previousPinAreaIdRef = useRef(pinAreaId);
   const area = useArea(areaId);
 
   useEffect(() => {
-    const isFollowingPin = areaId === '' || areaId === previousPinAreaIdRef.current;
-    if (pinAreaId === null) return;
-    previousPinAreaIdRef.current = pinAreaId;
-    if (isFollowingPin && areaId !== pinAreaId) setValue('areaId', pinAreaId, { shouldValidate: true });
-  }, [areaId, pinAreaId, setValue]);
+    if (isAreaPicked || pinAreaId === null || pinAreaId === areaId) return;
+    setValue('areaId', pinAreaId, { shouldValidate: true });
+  }, [areaId, isAreaPicked, pinAreaId, setValue]);
 
   return (
     <>
