@@ -1,5 +1,6 @@
 import type { Clock } from '@civic/contract/phone';
 import { createStore, type StoreApi } from 'zustand';
+import type { DeviceServices } from '../device/deviceServices';
 import type { PhotoDirectory } from '../device/photos';
 import type { UserStorage } from '../session/userStorage';
 import { ALREADY_RECEIVED_CODE, deliverDraft, type DeliveryOutcome } from './deliverDraft';
@@ -21,6 +22,7 @@ interface DraftQueueDependencies extends DraftRequestContext {
   userStorage: UserStorage;
   photoDirectory: PhotoDirectory;
   clock: Clock;
+  eventReporter: DeviceServices['eventReporter'];
 }
 
 interface DraftQueueState {
@@ -134,8 +136,11 @@ export class DraftQueue {
 
     const abortController = new AbortController();
     const completion = this.sendDraft(draft, abortController.signal)
-      // A storage failure leaves the draft as it was, for the next attempt.
-      .catch(() => 'pending')
+      // deliverDraft handles request errors, so this is a storage failure or a bug. The draft stays for the next attempt.
+      .catch((error: unknown): DeliveryOutcome => {
+        if (!abortController.signal.aborted) this.dependencies.eventReporter?.recordCrash('nonFatal', error);
+        return 'pending';
+      })
       .then(async (outcome) => {
         if (abortController.signal.aborted) return;
         this.endDelivery(draft.id);

@@ -10,6 +10,8 @@ export const ALREADY_RECEIVED_CODE = 'alreadyReceived';
 
 export type DeliveryOutcome = 'sent' | 'refused' | 'pending';
 
+class MissingPhotoError extends Error {}
+
 interface DeliveryContext extends DraftRequestContext {
   queueUpload: (upload: () => Promise<unknown>) => Promise<unknown>;
   photoDirectory: PhotoDirectory;
@@ -31,11 +33,17 @@ export async function deliverDraft(context: DeliveryContext, draft: Draft): Prom
     });
     return 'sent';
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
     if (isTransientError(error) || hasErrorCode(error, 'invalidSession')) return 'pending';
-    await context.updateDraft({ refusal: { code: error.code, fieldErrorCode: Object.values(error.fields)[0] } });
+    await context.updateDraft({ refusal: convertToRefusal(error) });
     return 'refused';
   }
+}
+
+/** Rethrows an `error` that is not caused by the draft's content. */
+function convertToRefusal(error: unknown): Draft['refusal'] {
+  if (error instanceof MissingPhotoError) return { code: 'missingPhoto', fieldErrorCode: 'unreadablePhoto' };
+  if (error instanceof ApiError) return { code: error.code, fieldErrorCode: Object.values(error.fields)[0] };
+  throw error;
 }
 
 async function uploadAndSend(context: DeliveryContext, draft: Draft): Promise<void> {
@@ -53,10 +61,7 @@ async function uploadWithRetries(
   id: string,
 ): Promise<void> {
   const file = await photoDirectory.readPhoto(id);
-  if (!file) {
-    const message = `Photo file does not exist: id=${id}`;
-    throw new ApiError({ status: 400, code: 'invalidInput', message, fields: { photo: 'unreadablePhoto' } });
-  }
+  if (!file) throw new MissingPhotoError(`Photo file does not exist: id=${id}`);
   for (let retryCount = 0; ; retryCount++) {
     try {
       await queueUpload(() => uploadPhoto(connection, { id, file }));

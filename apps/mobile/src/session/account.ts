@@ -16,13 +16,13 @@ export interface Account {
 }
 
 export async function openAccount(
-  { storage, photos, clock, location, system }: DeviceServices,
+  { storage, photos, clock, location, system, eventReporter }: DeviceServices,
   user: User,
   server: { connection: Connection; queryClient: QueryClient },
 ): Promise<Account> {
   const userStorage = await openUserStorage(storage, user.uid);
   const photoDirectory = photos.openDirectory(user.uid);
-  const draftQueue = new DraftQueue({ ...server, userStorage, photoDirectory, clock });
+  const draftQueue = new DraftQueue({ ...server, userStorage, photoDirectory, clock, eventReporter });
   const sosSender = new SosSender({ connection: server.connection, userStorage, clock, location, system });
   const account = { user, userStorage, photoDirectory, draftQueue, sosSender };
   deleteUnreferencedPhotos(account);

@@ -152,6 +152,43 @@ test('keeps a refused draft with the reason', async () => {
   expect(harness.getDrafts()).toMatchObject([{ refusal: { code: 'invalidInput', fieldErrorCode: 'unknownCategory' } }]);
 });
 
+test('refuses a draft whose photo file is missing', async () => {
+  const { harness } = await startCitizenSession();
+  const payload = { type: 'complaint', content: buildIssueContent() };
+
+  await harness.getQueue().submitDraft({ id: crypto.randomUUID(), payload, photoIds: [crypto.randomUUID()] });
+  await harness.waitUntilIdle();
+
+  expect(harness.getDrafts()[0].refusal).toEqual({ code: 'missingPhoto', fieldErrorCode: 'unreadablePhoto' });
+});
+
+describe('crash reports', () => {
+  async function startMonitoredSession(settings) {
+    const device = createFakeDevice(settings);
+    const recordCrash = jest.fn();
+    device.services.eventReporter = { recordCrash };
+    return { recordCrash, harness: await startSessionHarness(await createCitizen(), device) };
+  }
+
+  test('records an unexpected delivery error as a non-fatal crash', async () => {
+    const { harness, recordCrash } = await startMonitoredSession();
+    const error = new TypeError('Injected error');
+    harness.getState().account.photoDirectory.readPhoto = () => Promise.reject(error);
+
+    await harness.attemptIssue({ photoCount: 1 });
+
+    expect(recordCrash.mock.calls).toEqual([['nonFatal', error]]);
+  });
+
+  test('records no crash for a network failure', async () => {
+    const { harness, recordCrash } = await startMonitoredSession({ network: 'offline' });
+
+    await harness.attemptIssue();
+
+    expect(recordCrash).not.toHaveBeenCalled();
+  });
+});
+
 test('sends the draft that follows a refused one', async () => {
   const { citizen, harness, device } = await startCitizenSession({ network: 'offline' });
   await harness.attemptIssue({ category: 'unknown' });
