@@ -1,4 +1,4 @@
-import { ApiError, changePassword, changePasswordFormSchema, type ChangePasswordRequest } from '@civic/contract';
+import { changePassword, changePasswordFormSchema, type ChangePasswordRequest } from '@civic/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useServices } from '../../services';
 import { getFieldErrorMessage } from '../../ui/errorMessages';
 import { FormDialog } from '../../ui/FormDialog';
+import { hasServerFieldErrors, showServerFieldErrors } from '../../ui/serverFieldErrors';
 import { showConfirmation } from '../../ui/showConfirmation';
 import { NewPasswordFields } from './NewPasswordFields';
 import { PasswordField } from './PasswordField';
@@ -22,10 +23,7 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
       showConfirmation('Password changed.');
       onClose();
     },
-    onError(requestError) {
-      if (isWrongPasswordError(requestError))
-        form.setError('currentPassword', { message: 'wrongPassword' }, { shouldFocus: true });
-    },
+    onError: (requestError) => showServerFieldErrors(form, requestError),
   });
 
   return (
@@ -34,7 +32,7 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
       subtitle="This signs you out on every other computer and phone."
       size={480}
       submitLabel="Save password"
-      mutation={{ isPending, error: isWrongPasswordError(error) ? null : error }}
+      mutation={{ isPending, error: hasServerFieldErrors(form, error) ? null : error }}
       hasUnsavedInput={form.formState.isDirty}
       onSubmit={form.handleSubmit(({ repeatedPassword, ...request }) => mutate(request))}
       onClose={onClose}
@@ -51,8 +49,4 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
       </FormProvider>
     </FormDialog>
   );
-}
-
-function isWrongPasswordError(error: Error | null): boolean {
-  return error instanceof ApiError && error.fields.currentPassword === 'wrongPassword';
 }

@@ -1,10 +1,4 @@
-import {
-  ApiError,
-  emailSchema,
-  resetPassword,
-  resetPasswordFormSchema,
-  type ResetPasswordRequest,
-} from '@civic/contract';
+import { emailSchema, resetPassword, resetPasswordFormSchema, type ResetPasswordRequest } from '@civic/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Stack, TextInput } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
@@ -13,6 +7,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useServices } from '../../services';
 import { getErrorMessage, getFieldErrorMessage } from '../../ui/errorMessages';
 import { Notice } from '../../ui/Notice';
+import { hasServerFieldErrors, showServerFieldErrors } from '../../ui/serverFieldErrors';
 import { NewPasswordFields } from './NewPasswordFields';
 
 const formSchema = resetPasswordFormSchema.safeExtend({ email: emailSchema });
@@ -34,8 +29,7 @@ export function ResetPasswordForm({ email, onSuccess }: ResetPasswordFormProps):
     mutationFn: (request: ResetPasswordRequest) => resetPassword(connection, request),
     onSuccess,
     onError(error) {
-      const codeError = error instanceof ApiError ? error.fields.code : undefined;
-      if (codeError) setError('code', { message: codeError }, { shouldFocus: true });
+      if (hasServerFieldErrors(form, error)) showServerFieldErrors(form, error);
       else setError('root', { message: getErrorMessage(error) });
     },
   });
