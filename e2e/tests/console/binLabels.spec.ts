@@ -77,6 +77,12 @@ test('announces a new SOS while the print window is open', async ({ page, server
   await expect(page).toHaveTitle('1 new SOS · Bins · City console');
 });
 
+test('the label tab cannot share a process with the console', async ({ page, serverUrl }) => {
+  await openLabelPage(page, serverUrl, 'wardNo=18');
+
+  expect(await page.evaluate(() => window.crossOriginIsolated)).toBe(true);
+});
+
 test('prints no label for an inactive bin', async ({ page, serverUrl }) => {
   await createBins(serverUrl, ['93-100', '93-101'], { wardNo: 93 });
   await setCityRecordActive(await connectAsEditor(serverUrl), binResource, { id: '93-100', active: false });
