@@ -1,9 +1,4 @@
-import {
-  changePassword,
-  changePasswordRequestSchema,
-  PASSWORD_MISMATCH_ISSUE,
-  repeatedPasswordSchema,
-} from '@civic/contract/phone';
+import { changePassword, changePasswordFormSchema } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../session/useSession';
@@ -14,15 +9,11 @@ import { AccountFormScreen } from '../accounts/AccountFormScreen';
 import { useAccountForm } from '../accounts/useAccountForm';
 import { closeWithToast } from './closeWithToast';
 
-const formSchema = changePasswordRequestSchema
-  .extend({ repeatedPassword: repeatedPasswordSchema })
-  .refine((values) => values.newPassword === values.repeatedPassword, PASSWORD_MISMATCH_ISSUE);
-
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const connection = useConnection();
   const accountForm = useAccountForm({
-    schema: formSchema,
+    schema: changePasswordFormSchema,
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
     sendRequest: ({ repeatedPassword, ...request }) => changePassword(connection, request),
     onSuccess: () => closeWithToast(t('accounts.passwordChanged')),
