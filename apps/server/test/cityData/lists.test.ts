@@ -9,6 +9,7 @@ import {
 } from '@civic/contract';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { MAX_SEARCH_ID_COUNT } from '../../src/features/cityData/queries';
 import { buildFeedback, createPoi } from '../support/cityInformation';
 import { getItemIds } from '../support/complaints';
 import { createCitizen } from '../support/users';
@@ -55,6 +56,23 @@ test.for([
 
   expect((await listPois(editor, filters)).items.map(({ name }) => name)).toEqual(expectedNames);
 });
+
+test('ignores the case of a letter outside ASCII', async ({ testServer, editor }) => {
+  const { id } = await createPoi(testServer, { name: 'BEACH CAFÉ' });
+
+  expect(getItemIds(await listPois(editor, { search: 'café' }))).toEqual([id]);
+});
+
+test.for([MAX_SEARCH_ID_COUNT, MAX_SEARCH_ID_COUNT + 2])(
+  'counts all %i matches of a search',
+  async (matchCount, { testServer, editor }) => {
+    const gate = { kind: 'wifi', name: 'Gate', lat: 17.7, lng: 83.3 };
+    await testServer.database.insertInto('pois').values(Array(matchCount).fill(gate)).execute();
+    await createPoi(testServer, { name: 'Library' });
+
+    expect(await listPois(editor, { search: 'gate' })).toMatchObject({ totalCount: matchCount });
+  },
+);
 
 test('finds a contact by a phone number without separators', async ({ editor }) => {
   const { id } = await createCityRecord(editor.connection, contactResource, CONTACT);

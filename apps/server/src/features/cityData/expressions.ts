@@ -2,6 +2,8 @@ import { type CityFilters, convertTeluguDigits } from '@civic/contract';
 import { type AliasedExpression, type Expression, sql, type SqlBool } from 'kysely';
 import type { Tables } from '../../database/tables';
 
+const NON_ASCII_CASED_LETTER = /(?!\p{ASCII})\p{Cased}/u;
+
 /** A hash of the row itself, so that imports and other writers have no version to maintain. */
 export function buildVersionColumn(tableName: keyof Tables): AliasedExpression<string, 'version'> {
   return sql<string>`md5(${sql.table(tableName)}::text)`.as('version');
@@ -17,7 +19,10 @@ export function buildSearchCondition(columns: Expression<unknown>, search = ''):
   const patterns = convertTeluguDigits(search)
     .split(/\s+/)
     .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`concat_ws(' ', ${columns}) ilike all (${patterns})`;
+  const text = sql`concat_ws(' ', ${columns})`;
+  if (NON_ASCII_CASED_LETTER.test(search)) return sql`${text} ilike all (${patterns})`;
+  // The C collation folds only A to Z, in less than half the time. Telugu has no letter case.
+  return sql`lower(${text} collate "C") like all (${patterns.map((pattern) => pattern.toLowerCase())})`;
 }
 
 /** Matches the rows that have `values` in their text columns, in any letter case. */

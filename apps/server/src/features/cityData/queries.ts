@@ -1,8 +1,16 @@
-import { type CityListQuery, type CityRecord, type CityRecordPage, DEFAULT_CITY_PAGE_SIZE } from '@civic/contract';
-import { type RawBuilder, sql } from 'kysely';
+import {
+  type CityFilters,
+  type CityListQuery,
+  type CityRecord,
+  type CityRecordPage,
+  DEFAULT_CITY_PAGE_SIZE,
+} from '@civic/contract';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../http/RequestError';
 import type { RecordStore } from './recordStore';
+
+export const MAX_SEARCH_ID_COUNT = 2_000;
 
 /** The cursor is the `id` of the page's first record. */
 export async function selectRecordPage<Row extends CityRecord, Input>(
@@ -10,7 +18,7 @@ export async function selectRecordPage<Row extends CityRecord, Input>(
   store: RecordStore<Row, Input>,
   { cursor, pageSize = DEFAULT_CITY_PAGE_SIZE, ...filters }: CityListQuery,
 ): Promise<CityRecordPage<Row>> {
-  const matches = store.buildQuery(dependencies, filters);
+  const matches = await buildMatchesQuery(dependencies, store, filters);
   const { sortKey } = store;
   const isOnOrAfterCursor = cursor
     ? sql`(${sortKey}) >= (select ${sortKey} from (${buildRecordQuery(dependencies, store, cursor)}) as first_record)`
@@ -36,6 +44,22 @@ export async function getRecord<Row extends CityRecord, Input>(
   const [record] = (await buildRecordQuery(dependencies, store, id).execute(dependencies.database)).rows;
   if (!record) throw createNotFoundError('Record', id);
   return record;
+}
+
+/** A search reads every row. Unless it has many matches it runs once, and the page and the count look up its ids. */
+async function buildMatchesQuery<Row extends CityRecord, Input>(
+  dependencies: Dependencies,
+  store: RecordStore<Row, Input>,
+  filters: CityFilters,
+): Promise<Expression<Row>> {
+  const matches = store.buildQuery(dependencies, filters);
+  if (!filters.search) return matches;
+
+  const { rows } = await sql<{ id: string }>`
+    select id from ${matches} as records limit ${MAX_SEARCH_ID_COUNT + 1}
+  `.execute(dependencies.database);
+  if (rows.length > MAX_SEARCH_ID_COUNT) return matches;
+  return sql`(select * from ${matches} as records where id = any(${rows.map(({ id }) => id)}))`;
 }
 
 function buildRecordQuery<Row extends CityRecord, Input>(
