@@ -19,6 +19,7 @@ import * as wardBoundaries from './migrations/0013_ward_boundaries';
 import * as officials from './migrations/0014_officials';
 import * as overview from './migrations/0015_overview';
 import * as systemStatus from './migrations/0016_system_status';
+import * as queueIndexes from './migrations/0017_queue_indexes';
 
 /** Applied in the order of their names. A released migration is never edited, renamed or removed. */
 const migrations = {
@@ -38,6 +39,7 @@ const migrations = {
   '0014_officials': officials,
   '0015_overview': overview,
   '0016_system_status': systemStatus,
+  '0017_queue_indexes': queueIndexes,
 };
 
 /** Applies the job queue's and our pending migrations. An advisory lock serialises concurrent calls. */

@@ -1,4 +1,4 @@
-import { listComplaints, reopenComplaint } from '@civic/contract';
+import { listComplaints, listStaffComplaints, reopenComplaint } from '@civic/contract';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { runMigrations } from 'graphile-worker';
 import { Migrator, sql } from 'kysely';
@@ -10,7 +10,7 @@ import { getEventStatuses } from '../support/complaints';
 import { dropSchemas } from '../support/emptyDatabase';
 import { fetchRaw } from '../support/http';
 import { test } from '../support/testServer';
-import { signInAs } from '../support/users';
+import { createSupervisor, signInAs } from '../support/users';
 import { recordedAt, responses } from './release0009/responses.json';
 import rowsSql from './release0009/rows.sql?raw';
 
@@ -76,4 +76,13 @@ test('lets a citizen sign in and reopen a complaint from before the upgrade', as
   const complaint = await reopenComplaint(connection, id, { reason: 'It has come back.' });
 
   expect(getEventStatuses(complaint).slice(-3)).toEqual(['Resolved', 'Reopened', 'Assigned']);
+});
+
+test('finds a complaint from before the upgrade by the start of a Telugu word', async ({ testServer, databaseUrl }) => {
+  await migrateDatabase(databaseUrl, testServer.logger);
+  const { connection } = await createSupervisor(testServer);
+
+  const { items } = await listStaffComplaints(connection, { search: 'వీధి', wardNo: 18 });
+
+  expect(items).toMatchObject([{ complaintId: 'GR-2099-004514' }]);
 });

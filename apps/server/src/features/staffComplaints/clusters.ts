@@ -10,6 +10,8 @@ const CELL_SIZE_PX = 80;
 const MARKER_SIZE_CELLS = 0.7;
 /** Limits the size of the response for bounds that are larger than a screen. */
 const MAX_CELLS_PER_SIDE = 50;
+/** More than the cells around the world at the highest zoom, so that each cell has its own number. */
+const CELL_NUMBERS_PER_ROW = 10_000_000;
 
 /** Groups every match within the bounds by the cells of a grid. The grid is fixed, so panning keeps the groups. */
 export async function selectClusters(
@@ -18,8 +20,18 @@ export async function selectClusters(
   request: QueueMapQuery,
 ): Promise<ComplaintCluster[]> {
   const cellSize = getCellSizeDegrees(request);
-  const isOverdue = sql`resolved_at is null and due_order < ${dependencies.clock.now()}`;
-  const cells = buildFilteredQuery(dependencies, official, request)
+  // `offset 0` hides the source of `cellNo`. PostgreSQL would expect a cell for each position, and sort instead of hash.
+  const matches = buildFilteredQuery(dependencies, official, request)
+    .select([
+      'lat',
+      'lng',
+      'sequenceNo',
+      sql`resolved_at is null and due_order < ${dependencies.clock.now()}`.as('isOverdue'),
+      sql`floor(lat / ${cellSize}) * ${CELL_NUMBERS_PER_ROW} + floor(lng / ${cellSize})`.as('cellNo'),
+    ])
+    .offset(sql.lit(0));
+  const cells = dependencies.database
+    .selectFrom(matches.as('matches'))
     .select([
       sql<number>`avg(lat)`.as('lat'),
       sql<number>`avg(lng)`.as('lng'),
@@ -27,12 +39,10 @@ export async function selectClusters(
         'south', min(lat), 'west', min(lng), 'north', max(lat), 'east', max(lng)
       )`.as('bounds'),
       sql<number>`count(*)::integer`.as('complaintCount'),
-      sql<number>`count(*) filter (where ${isOverdue})::integer`.as('overdueCount'),
+      sql<number>`count(*) filter (where is_overdue)::integer`.as('overdueCount'),
       sql<string>`min(sequence_no)`.as('sampleSequenceNo'),
     ])
-    .groupBy([sql`floor(lat / ${cellSize})`, sql`floor(lng / ${cellSize})`])
-    // Never reached. Without it PostgreSQL expects a cell for each complaint, and reads the whole table for the join.
-    .limit((MAX_CELLS_PER_SIDE + 2) ** 2);
+    .groupBy('cellNo');
 
   const rows = await dependencies.database
     .selectFrom(cells.as('cell'))

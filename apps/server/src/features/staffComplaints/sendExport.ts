@@ -4,12 +4,12 @@ import type { Response } from 'express';
 import { Readable } from 'node:stream';
 import type { Dependencies } from '../../dependencies';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
-import { EXPORT_COLUMNS, selectExportRows } from './exportRows';
-import { buildFilteredQuery, type ComplaintsQuery } from './filters';
-import { orderByNewest } from './queue';
+import { EXPORT_COLUMNS, type ExportRow, selectExportRows } from './exportRows';
+import { checkDateRange } from './filters';
+import { selectNewestMatches } from './newest';
 
 /** A larger batch would block other requests for longer, and would survive minor garbage collections. */
-export const EXPORT_BATCH_SIZE = 100;
+export const EXPORT_BATCH_SIZE = 250;
 
 // Text is always quoted, because a spreadsheet that also splits at ";" or a tab could find a formula inside it.
 const CSV_OPTIONS: Options = { record_delimiter: 'windows', escape_formulas: true, quoted_string: true };
@@ -21,13 +21,13 @@ export async function sendExport(
   filters: QueueFilters,
   response: Response,
 ): Promise<void> {
-  const query = buildFilteredQuery(dependencies, actor, filters);
+  checkDateRange(filters);
   // A search can be a mobile number or a name.
   const { search, ...auditedFilters } = filters;
   const details = { ...auditedFilters, hasSearch: Boolean(search) };
   await recordAuditEvent(dependencies, { actorUid: actor.uid, action: 'exportComplaints', subjectUids: [], details });
 
-  const csvStream = Readable.from(generateCsv(query, filters), { objectMode: false });
+  const csvStream = Readable.from(generateCsv(dependencies, actor, filters), { objectMode: false });
   csvStream.once('error', (error) => {
     dependencies.logger.error({ err: error }, 'Complaint export failed');
     // A proxy that speaks HTTP/1.0 would take an orderly close for the end of the file.
@@ -38,15 +38,19 @@ export async function sendExport(
 }
 
 /** Each batch is a statement of its own, so no connection or snapshot is held while the client reads. */
-async function* generateCsv(query: ComplaintsQuery, filters: QueueFilters): AsyncGenerator<string> {
+async function* generateCsv(dependencies: Dependencies, actor: User, filters: QueueFilters): AsyncGenerator<string> {
   // Excel reads a file as UTF-8 only if it starts with a byte-order mark.
   yield stringify([Object.keys(EXPORT_COLUMNS)], { ...CSV_OPTIONS, bom: true });
 
-  const cellGetters = Object.values(EXPORT_COLUMNS);
   let cursor: string | undefined;
   do {
-    const rows = await selectExportRows(orderByNewest(query, filters, cursor).limit(EXPORT_BATCH_SIZE));
-    const records = rows.map((row) => cellGetters.map((getCell) => getCell(row)));
+    const rows: ExportRow[] = await selectNewestMatches(
+      dependencies,
+      actor,
+      { ...filters, cursor, rowCount: EXPORT_BATCH_SIZE },
+      selectExportRows,
+    );
+    const records = rows.map(({ cells }) => cells);
     yield stringify(records, CSV_OPTIONS);
     cursor = rows[EXPORT_BATCH_SIZE - 1]?.id;
   } while (cursor);
