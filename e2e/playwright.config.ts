@@ -7,6 +7,7 @@ const MAX_WORKER_COUNT = 3;
 
 export default defineConfig({
   forbidOnly: true,
+  fullyParallel: true,
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 15_000 },
@@ -20,7 +21,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
   projects: [
-    { name: 'tests', testDir: 'tests' },
-    { name: 'screenshots', testDir: 'screenshots', timeout: 180_000, fullyParallel: true },
+    // Animations cost CPU time and delay each click. The keyboard, swipe and lifecycle tests turn them on.
+    { name: 'tests', testDir: 'tests', use: { reducedMotion: 'reduce' } },
+    { name: 'screenshots', testDir: 'screenshots', timeout: 180_000 },
   ],
 });

@@ -2,8 +2,14 @@ import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** Each of these starts a renderer process for every test. */
-const UNUSED_RENDERER_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'];
+/** Each of these starts a renderer process for every window, or a compositor for every navigation. */
+const UNUSED_RENDERER_FEATURES = [
+  'RenderDocument',
+  'ProactivelySwapBrowsingInstance',
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+];
 
 /** Chromium reads only the last --disable-features, so it must repeat what Playwright disables. */
 const PLAYWRIGHT_DISABLED_FEATURES = [
@@ -28,6 +34,8 @@ export const CHROMIUM_ARGS = [
   // Compositing in software costs less than emulating a GPU.
   '--disable-gpu',
   '--disable-software-rasterizer',
+  // Stops the animations of the browser's own toolbar. Pages follow the context's `reducedMotion`.
+  '--force-prefers-reduced-motion',
   `--disable-features=${[...PLAYWRIGHT_DISABLED_FEATURES, ...UNUSED_RENDERER_FEATURES].join(',')}`,
   // Replaces the click on Sign in, which allows the SOS alarm to sound and which a sign-in through the API lacks.
   '--autoplay-policy=no-user-gesture-required',

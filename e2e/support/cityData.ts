@@ -1,7 +1,7 @@
 import { binResource, createCityRecord, updateCityRecord } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { signInDemoUser } from './api';
-import { signInToConsole } from './console';
+import { signInToConsole, waitForDialog } from './console';
 
 export const BIN_LIST_URL_PATTERN = /\/staff\/bins(\?|$)/;
 
@@ -21,9 +21,7 @@ export async function createBins(serverUrl, ids, overrides = {}) {
 export async function openCityDialog(page, serverUrl, path, buttonName) {
   await signInToConsole(page, serverUrl, 'admin', path);
   await page.getByRole('button', { name: buttonName, exact: true }).click();
-  const dialog = page.getByRole('dialog');
-  await dialog.waitFor();
-  return dialog;
+  return waitForDialog(page);
 }
 
 export function getField(dialog, name) {

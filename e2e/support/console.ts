@@ -55,6 +55,12 @@ export async function selectFilter(page, label, optionName) {
   await page.getByRole('option', { name: optionName, exact: true }).click();
 }
 
+/** Also waits until the page has rendered the new URL, which a reload and the next filter start from. */
+export async function applyFilter(page, label, optionName) {
+  await selectFilter(page, label, optionName);
+  await expect(page.getByRole('combobox', { name: label })).toHaveValue(optionName);
+}
+
 /** Chooses an option of the open dialog's select `label`. */
 export async function chooseOption(page, label, optionName) {
   await page.getByRole('dialog').getByRole('combobox', { name: label }).click();
@@ -68,9 +74,29 @@ export async function openComplaint(page, complaintId) {
   await expect(getTimelineEvents(page).first()).toBeVisible();
 }
 
+export async function waitForDialog(page) {
+  const dialog = page.getByRole('dialog');
+  // A dialog takes the focus in a timer. Text that is typed meanwhile could go to the wrong field.
+  await dialog.and(page.locator(':focus-within')).waitFor();
+  return dialog;
+}
+
+export function waitForSkeleton(page) {
+  return page
+    .getByRole('status', { name: /^Loading/ })
+    .first()
+    .waitFor({ state: 'attached' });
+}
+
+/** Reloads once the URL matches `urlPattern`. The router changes the URL asynchronously. */
+export async function reloadAtUrl(page, urlPattern) {
+  await expect(page).toHaveURL(urlPattern);
+  await page.reload();
+}
+
 export async function openActionDialog(page, actionName) {
   await getPanel(page).getByRole('button', { name: actionName, exact: true }).click();
-  return page.getByRole('dialog');
+  return waitForDialog(page);
 }
 
 /** Opens the Resolve dialog and types `remark` without submitting. */
@@ -113,7 +139,7 @@ export async function createIssue(serverUrl, { photoNames = [], ...fields } = {}
 export async function openBulkDialog(page) {
   await page.getByRole('checkbox', { name: 'Select all' }).check();
   await page.getByRole('button', { name: /^Assign \d+ complaint/ }).click();
-  return page.getByRole('dialog');
+  return waitForDialog(page);
 }
 
 export function getQueueMap(page) {

@@ -1,5 +1,6 @@
-import { listAreas } from '@civic/contract';
-import { signInToConsole } from './console';
+import { listAreas, replaceWardBoundaries } from '@civic/contract';
+import { signInDemoUser } from './api';
+import { signInToConsole, waitForDialog } from './console';
 
 export const IMPORT_PREVIEW_URL_PATTERN = /\/staff\/imports\/\w+\?dryRun=true/;
 export const IMPORT_SAVE_URL_PATTERN = /\/staff\/imports\/\w+\?dryRun=false/;
@@ -11,7 +12,7 @@ const MAX_WARD_RADIUS_DEGREES = 0.025;
 export async function openImportDialog(page, serverUrl, path) {
   await signInToConsole(page, serverUrl, 'admin', path);
   await page.getByRole('button', { name: 'Import', exact: true }).click();
-  return page.getByRole('dialog');
+  return waitForDialog(page);
 }
 
 export function openBoundariesPage(page, serverUrl) {
@@ -37,6 +38,14 @@ export async function buildBoundaryFile(serverUrl) {
     geometry: { type: 'Polygon', coordinates: [buildVoronoiRing(area, areas)] },
   }));
   return JSON.stringify({ type: 'FeatureCollection', features });
+}
+
+export async function saveBoundaries(serverUrl) {
+  const { connection } = await signInDemoUser(serverUrl, 'admin');
+  return replaceWardBoundaries(connection, {
+    file: new Blob([await buildBoundaryFile(serverUrl)]),
+    wardProperty: 'ward',
+  });
 }
 
 export async function previewBoundaryFile(page, serverUrl) {

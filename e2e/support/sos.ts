@@ -45,11 +45,6 @@ export async function openSosDesk(page, serverUrl, path = 'sos') {
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
 }
 
-/** Other tests' cancelled alerts stay in the real list for an hour. */
-export function stubEmptyActiveList(page) {
-  return page.route(ACTIVE_ALERTS_URL_PATTERN, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
-}
-
 /** Suspends audio until the next click, as a browser does in a tab that was opened without a gesture. */
 export function blockAudio(page) {
   return page.addInitScript(() => {

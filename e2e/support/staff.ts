@@ -2,12 +2,12 @@ import { addOfficial, assignComplaint, resetPassword } from '@civic/contract';
 import { randomInt } from 'node:crypto';
 import { waitForResetCode } from './accounts';
 import { DEMO_PASSWORD, signInDemoUser } from './api';
-import { createIssue, signInToConsole } from './console';
+import { createIssue, signInToConsole, waitForDialog } from './console';
 
 export const OFFICIALS_URL_PATTERN = /\/staff\/officials$/;
 export const AUDIT_LOG_URL_PATTERN = /(?<!console)\/staff\/audit-log/;
 
-/** No other test has a complaint in this department and these wards, so officer suggestions stay the same. */
+/** No demo complaint is in this department and these wards, so officer suggestions stay the same. */
 export function buildOfficialRequest(overrides = {}) {
   // A name cannot hold digits, so random initials make it unique.
   const initials = Array.from({ length: 4 }, () => String.fromCharCode(65 + randomInt(26))).join('');
@@ -61,7 +61,7 @@ export function openStaffPage(page, serverUrl, suffix = '') {
 
 export async function openStaffDialog(page, buttonName) {
   await page.getByRole('button', { name: buttonName, exact: true }).click();
-  return page.getByRole('dialog');
+  return waitForDialog(page);
 }
 
 export async function fillOfficialForm(dialog, { name, designation, username, email }) {

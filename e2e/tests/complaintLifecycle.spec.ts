@@ -10,6 +10,9 @@ import {
 } from '../support/console';
 import { test } from '../support/test';
 
+// These tests run with the animations that most users get.
+test.use({ reducedMotion: 'no-preference' });
+
 test('a complaint goes from the phone to the console and back', async ({ page, context, previewUrl, serverUrl }) => {
   test.slow();
   const app = createAppDriver({ page, previewUrl, serverUrl });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createCitizen } from '../support/api';
 import { createAppDriver } from '../support/app';
-import { getAlertDetails, holdSosButton, openSosDesk, pressSosButton, resetSosState } from '../support/sos';
+import { getAlertDetails, holdSosButton, openSosDesk, pressSosButton } from '../support/sos';
 import { test } from '../support/test';
 
 async function launchApp({ page, previewUrl, serverUrl }) {
@@ -9,8 +9,6 @@ async function launchApp({ page, previewUrl, serverUrl }) {
   await app.launch({ user: await createCitizen(serverUrl, { name: 'Padma Reddy' }) });
   return app;
 }
-
-test.afterEach(resetSosState);
 
 test('the phone shows Acknowledged after a hold and an acknowledgement in the console', async ({
   page,

@@ -5,7 +5,7 @@ import { createAppDriver } from '../../support/app';
 import { dragLeft } from '../../support/dragLeft';
 import { test } from '../../support/test';
 
-test.use({ viewport: { width: 390, height: 844 } });
+test.use({ viewport: { width: 390, height: 844 }, reducedMotion: 'no-preference' });
 
 async function swipeSavedAccount(app, distancePx) {
   const user = await createCitizen(app.serverUrl);
@@ -23,7 +23,7 @@ test('a long swipe deletes a tax account and offers undo', async ({ page, previe
   const { user } = await swipeSavedAccount(app, 200);
 
   await expect(app.getButton('tax.undo')).toBeVisible();
-  expect((await getTaxSummary(user.connection)).items).toEqual([]);
+  await expect.poll(async () => (await getTaxSummary(user.connection)).items).toEqual([]);
 });
 
 test('after a short swipe the account still opens its bill', async ({ page, previewUrl, serverUrl }) => {

@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 import { findViolations } from '../../support/accessibility';
 import { setColorScheme } from '../../support/console';
-import { resetSosState } from '../../support/sos';
 import { test } from '../../support/test';
 import { CONSOLE_STATES } from './states';
 
@@ -17,11 +16,6 @@ async function findSeriousViolations(page, ruleIds) {
     )
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })));
 }
-
-test.describe.configure({ mode: 'parallel' });
-// axe would measure contrast in the middle of a transition.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-test.afterEach(resetSosState);
 
 for (const [name, openState] of Object.entries(CONSOLE_STATES)) {
   test(`${name} has no serious accessibility violation in either colour scheme`, async ({ page, serverUrl }) => {

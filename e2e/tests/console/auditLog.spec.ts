@@ -7,7 +7,7 @@ import {
 } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { signInDemoUser } from '../../support/api';
-import { getQueueRows, selectFilter, signInToConsole } from '../../support/console';
+import { applyFilter, getQueueRows, reloadAtUrl, signInToConsole } from '../../support/console';
 import { overrideResponseFields } from '../../support/consoleFaults';
 import {
   AUDIT_LOG_URL_PATTERN,
@@ -63,12 +63,12 @@ test('keeps the action, the official and the dates in the URL', async ({ page, s
   await openStaffPage(page, serverUrl, '/audit-log?to=2020-01-31');
   await expect(page.getByText('No entries match')).toBeVisible();
 
-  await selectFilter(page, 'Action', 'Official added');
-  await selectFilter(page, 'Official', `${name} (${username})`);
+  await applyFilter(page, 'Action', 'Official added');
+  await applyFilter(page, 'Official', `${name} (${username})`);
   await page.getByRole('button', { name: /^Date/ }).click();
   await expect(page.getByLabel('Logged to')).toHaveValue('2020-01-31');
   await page.getByRole('button', { name: 'Last 7 days' }).click();
-  await page.reload();
+  await reloadAtUrl(page, /from=/);
 
   await expect(getQueueRows(page)).toHaveText([new RegExp(`added ${name}`)]);
 });

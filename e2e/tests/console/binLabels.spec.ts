@@ -6,7 +6,7 @@ import { createCitizen } from '../../support/api';
 import { openLabelPage, openLabelTab } from '../../support/binLabels';
 import { connectAsEditor, createBins } from '../../support/cityData';
 import { setColorScheme, signInToConsole } from '../../support/console';
-import { createAlert, resetSosState } from '../../support/sos';
+import { createAlert } from '../../support/sos';
 import { test } from '../../support/test';
 
 const A4_SIZE_PT = [595, 842];
@@ -28,8 +28,6 @@ async function decodeQrCode(label) {
   return jsQR(new Uint8ClampedArray(data), info.width, info.height).data;
 }
 
-test.afterEach(resetSosState);
-
 test('each printed code leads the app to the bin whose number is beside it', async ({ page, serverUrl }) => {
   const ids = [...buildBinIds(91, 8), 'Zone 4/Market Road.12-b'];
   await createBins(serverUrl, ids, { wardNo: 91 });
@@ -38,10 +36,10 @@ test('each printed code leads the app to the bin whose number is beside it', asy
   await setColorScheme(page, 'dark');
 
   const labels = await getPrintedLabels(page);
+  await expect(labels).toContainText(ids);
   const scannedIds = [];
   for (const label of await labels.all()) scannedIds.push((await lookUpBin(connection, await decodeQrCode(label))).id);
 
-  await expect(labels).toContainText(ids);
   expect(scannedIds).toEqual(ids);
 });
 

@@ -1,4 +1,4 @@
-import { binResource, DEFAULT_CITY_PAGE_SIZE, getCityRecord } from '@civic/contract';
+import { binResource, DEFAULT_CITY_PAGE_SIZE, getCityRecord, setCityRecordActive } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { signInDemoUser } from '../../support/api';
@@ -13,7 +13,7 @@ import {
   openCityDialog,
   saveDialog,
 } from '../../support/cityData';
-import { getQueueRows, selectFilter, signInToConsole } from '../../support/console';
+import { applyFilter, getQueueRows, selectFilter, signInToConsole } from '../../support/console';
 import { abortRequests } from '../../support/consoleFaults';
 import { test } from '../../support/test';
 
@@ -100,9 +100,14 @@ test('saves the same input again after a network failure', async ({ page, server
   await expect(getBinPanel(page).getByRole('heading', { name: '18-103' })).toBeVisible();
 });
 
-test("shows another editor's change, and then saves both", async ({ page, serverUrl }) => {
+test("shows another editor's change", async ({ page, serverUrl }) => {
   const dialog = await causeEditConflict(page, serverUrl, '18-104');
+
   await expect(dialog.getByRole('listitem')).toHaveText(['Officer: S. Naidu']);
+});
+
+test("saves both editors' changes after a conflict", async ({ page, serverUrl }) => {
+  const dialog = await causeEditConflict(page, serverUrl, '18-104');
 
   await saveDialog(dialog);
 
@@ -120,23 +125,25 @@ test("removes a bin's officer", async ({ page, serverUrl }) => {
   await expect(getBinPanel(page)).toContainText('No officer');
 });
 
-test('deactivates and reactivates a bin', async ({ page, serverUrl }) => {
-  await createBins(serverUrl, ['18-105']);
-  const dialog = await openCityDialog(page, serverUrl, 'bins/18-105?search=18-105', 'Deactivate');
+for (const { actionName, active, expectedStatus } of [
+  { actionName: 'Deactivate', active: true, expectedStatus: 'Inactive' },
+  { actionName: 'Reactivate', active: false, expectedStatus: 'Active' },
+]) {
+  test(`lists a bin as ${expectedStatus} after ${actionName}`, async ({ page, serverUrl }) => {
+    await setCityRecordActive(await connectAsEditor(serverUrl), binResource, { id: '18-032', active });
+    const dialog = await openCityDialog(page, serverUrl, 'bins/18-032?search=18-032', actionName);
 
-  await dialog.getByRole('button', { name: 'Deactivate' }).click();
-  await expect(getQueueRows(page)).toHaveText([/Inactive/]);
+    await dialog.getByRole('button', { name: actionName }).click();
 
-  await getBinPanel(page).getByRole('button', { name: 'Reactivate' }).click();
-  await dialog.getByRole('button', { name: 'Reactivate' }).click();
-  await expect(getQueueRows(page)).toHaveText([/Active/]);
-});
+    await expect(getQueueRows(page)).toHaveText([new RegExp(expectedStatus)]);
+  });
+}
 
 test('keeps the filters after a reload', async ({ page, serverUrl }) => {
   await signInToConsole(page, serverUrl, 'admin', 'bins');
 
-  await selectFilter(page, 'Officer', 'S. Naidu');
-  await selectFilter(page, 'Ward', 'Ward 27');
+  await applyFilter(page, 'Officer', 'S. Naidu');
+  await applyFilter(page, 'Ward', 'Ward 27');
   await page.reload();
 
   await expect(page.getByRole('combobox', { name: 'Officer' })).toHaveValue('S. Naidu');

@@ -1,21 +1,10 @@
 import { assignComplaint, listStaffComplaints } from '@civic/contract';
-import { startTemporaryServer } from '@civic/server/temporaryServer';
 import { expect } from '@playwright/test';
 import { assignToDemoOfficer, createCitizen, reportIssue, signInDemoUser } from '../../support/api';
 import { chooseOption, getQueueRows, openBulkDialog, signInToConsole } from '../../support/console';
 import { abortRequests } from '../../support/consoleFaults';
 import { openNewIssueList } from '../../support/consoleScenarios';
-import { test as sharedServerTest } from '../../support/test';
-
-const test = sharedServerTest.extend({
-  // For the test that empties the Unassigned view, whose demo complaints other tests need.
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  ownServerUrl: async ({}, use) => {
-    const server = await startTemporaryServer();
-    await use(server.url);
-    await server.stop();
-  },
-});
+import { test } from '../../support/test';
 
 /** Leaves exactly `complaintCount` complaints unassigned, alternating between two departments. */
 async function fillUnassignedView(serverUrl, complaintCount) {
@@ -28,10 +17,9 @@ async function fillUnassignedView(serverUrl, complaintCount) {
   }
 }
 
-test('assigns 25 unassigned complaints to their suggested officers in 4 clicks', async ({ page, ownServerUrl }) => {
-  test.slow();
-  await fillUnassignedView(ownServerUrl, 25);
-  await signInToConsole(page, ownServerUrl, 'supervisor');
+test('assigns 25 unassigned complaints to their suggested officers in 4 clicks', async ({ page, serverUrl }) => {
+  await fillUnassignedView(serverUrl, 25);
+  await signInToConsole(page, serverUrl, 'supervisor');
   await page.evaluate(() => {
     window.clickCount = 0;
     document.addEventListener('pointerdown', () => window.clickCount++, { capture: true });

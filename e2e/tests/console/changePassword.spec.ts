@@ -1,7 +1,7 @@
 import { signIn } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { DEMO_PASSWORD } from '../../support/api';
-import { signInToConsole } from '../../support/console';
+import { signInToConsole, waitForDialog } from '../../support/console';
 import { createOfficial } from '../../support/staff';
 import { test } from '../../support/test';
 
@@ -11,6 +11,7 @@ async function submitPasswordChange(page, serverUrl, currentPassword) {
   const { username } = await createOfficial(serverUrl);
   await signInToConsole(page, serverUrl, username);
   await page.getByRole('button', { name: 'Change password' }).click();
+  await waitForDialog(page);
   await page.getByLabel('Current password').fill(currentPassword);
   await page.getByLabel('New password').fill(NEW_PASSWORD);
   await page.getByLabel('Repeat password').fill(NEW_PASSWORD);

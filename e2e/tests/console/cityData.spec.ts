@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { createCitizen } from '../../support/api';
 import { clickSave, fillFields, getField, openCityDialog, saveDialog } from '../../support/cityData';
-import { signInToConsole } from '../../support/console';
+import { signInToConsole, waitForDialog } from '../../support/console';
 import { dropNextResponse } from '../../support/consoleFaults';
 import { test } from '../../support/test';
 
@@ -51,18 +51,25 @@ test("adds a contact to a suggested department of the app's directory", async ({
   );
 });
 
-test("adds a month's revenue to the app's dashboard, and removes it", async ({ page, serverUrl }) => {
+test("adds a month's revenue to the app's dashboard", async ({ page, serverUrl }) => {
   const dialog = await openCityDialog(page, serverUrl, 'city-figures', 'Add month');
-
   await getField(dialog, 'Month').selectOption({ index: 1 });
   await fillFields(dialog, { Amount: '₹ 51.75 crore' });
-  await saveDialog(dialog);
-  expect((await fetchDashboardValues(serverUrl, 'revenue')).at(-1)).toBe(517_500_000);
 
-  await page.getByRole('row', { name: '₹51,75,00,000' }).getByRole('button', { name: 'Remove' }).click();
+  await saveDialog(dialog);
+
+  expect((await fetchDashboardValues(serverUrl, 'revenue')).at(-1)).toBe(517_500_000);
+});
+
+test("removes a month's revenue from the app's dashboard", async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'admin', 'city-figures');
+  await page.getByRole('row', { name: '₹48,20,00,000' }).getByRole('button', { name: 'Remove' }).click();
+  const dialog = await waitForDialog(page);
+
   await dialog.getByRole('button', { name: 'Remove' }).click();
+
   await expect(dialog).toBeHidden();
-  expect(await fetchDashboardValues(serverUrl, 'revenue')).not.toContain(517_500_000);
+  expect(await fetchDashboardValues(serverUrl, 'revenue')).not.toContain(482_000_000);
 });
 
 test('opens no Remove dialog for a month that is added again after a lost response', async ({ page, serverUrl }) => {

@@ -41,15 +41,21 @@ test('shows markup in a description as text', async ({ page, serverUrl }) => {
   await expect(getPanel(page).getByText(description)).toBeVisible();
 });
 
-test('names nearby areas on a map that requests no tiles', async ({ page, serverUrl }) => {
-  const origins = new Set();
-  page.on('request', (request) => origins.add(new URL(request.url()).origin));
-
+test('names nearby areas on the map, with their source', async ({ page, serverUrl }) => {
   await openNewIssue(page, serverUrl);
 
   const map = page.getByRole('group', { name: 'Map of the location' });
   await expect(map.getByText('Isukathota')).toBeVisible();
   await expect(map.getByRole('link', { name: 'OpenStreetMap' })).toBeVisible();
+});
+
+test('draws the map without a request to another origin', async ({ page, serverUrl }) => {
+  const origins = new Set();
+  page.on('request', (request) => origins.add(new URL(request.url()).origin));
+
+  await openNewIssue(page, serverUrl);
+  await page.getByRole('group', { name: 'Map of the location' }).getByText('Isukathota').waitFor();
+
   expect([...origins]).toEqual([serverUrl]);
 });
 

@@ -25,6 +25,7 @@ async function getLinesInContactTable(page, serverUrl, contact) {
   const input = { department: 'Horticulture', phone: '', ...contact };
   await createCityRecord(await connectAsEditor(serverUrl), contactResource, input);
   await signInToConsole(page, serverUrl, 'admin', 'contacts?search=Horticulture');
+  await page.getByText(contact.email).waitFor();
   await page.evaluate(() => document.fonts.ready);
   return page.getByText(contact.email).evaluate(getRenderedLines);
 }

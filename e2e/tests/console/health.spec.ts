@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { createCitizen } from '../../support/api';
-import { getQueueRows, getTimelineEvents, selectFilter, signInToConsole } from '../../support/console';
+import { applyFilter, getQueueRows, getTimelineEvents, signInToConsole } from '../../support/console';
 import { abortRequests } from '../../support/consoleFaults';
 import { HEALTH_LIST_URL_PATTERN, openHealthHistory, openHealthPage, saveHealthUpdate } from '../../support/health';
 import { test } from '../../support/test';
@@ -17,7 +17,7 @@ test('lists residents with breathlessness before those with newer updates', asyn
 test('keeps the ward filter after a reload', async ({ page, serverUrl }) => {
   await openHealthPage(page, serverUrl);
 
-  await selectFilter(page, 'Ward', 'Ward 96');
+  await applyFilter(page, 'Ward', 'Ward 96');
   await page.reload();
 
   await expect(getQueueRows(page)).toHaveText([/Pendurthi, Ward 96/]);

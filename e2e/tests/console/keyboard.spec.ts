@@ -12,6 +12,9 @@ import {
 import { openAssignedIssue, openNewIssue, openNewIssueList } from '../../support/consoleScenarios';
 import { test } from '../../support/test';
 
+// Focus moves when a transition starts or ends.
+test.use({ reducedMotion: 'no-preference' });
+
 test('moves focus into the panel when a row is opened with Enter', async ({ page, serverUrl }) => {
   await signInToConsole(page, serverUrl, 'supervisor');
 
@@ -82,6 +85,7 @@ test('selects and assigns rows without the mouse', async ({ page, serverUrl }) =
 
 test('skips the sidebar from the first tab stop', async ({ page, serverUrl }) => {
   await signInToConsole(page, serverUrl, 'supervisor');
+  await getSearchField(page).waitFor();
 
   for (const key of ['Tab', 'Enter', 'Tab']) await page.keyboard.press(key);
 

@@ -7,7 +7,6 @@ import { test } from '../../support/test';
 test.beforeEach(({ page, serverUrl }) => page.goto(`${serverUrl}/console/`));
 
 test('lets an official sign in with a new password', async ({ page, serverUrl }) => {
-  // No other test signs in as this official.
   const email = 'r_varma@example.org';
   await requestConsoleResetCode(page, email);
 

@@ -122,10 +122,13 @@ test('exports every match, including the pages that are not loaded', async ({ pa
   expect(csvText.match(/^"GR-/gm)).toHaveLength(PAGE_SIZE + 1);
 });
 
-test('offers neither selection nor export to an official who cannot assign', async ({ page, serverUrl }) => {
-  await signInToConsole(page, serverUrl, 'officer');
-  await expect(getQueueRows(page).first()).toBeVisible();
+test.describe('an official who cannot assign', () => {
+  test.beforeEach(async ({ page, serverUrl }) => {
+    await signInToConsole(page, serverUrl, 'officer');
+    await getQueueRows(page).first().waitFor();
+  });
 
-  await expect(page.getByRole('checkbox')).toHaveCount(0);
-  await expect(page.getByRole('link', { name: 'Export as CSV' })).toBeHidden();
+  test('is offered no selection', ({ page }) => expect(page.getByRole('checkbox')).toHaveCount(0));
+
+  test('is offered no export', ({ page }) => expect(page.getByRole('link', { name: 'Export as CSV' })).toBeHidden());
 });

@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 import { createCitizen, reportIssue, resolveAsDemoOfficer } from '../../support/api';
 import {
+  applyFilter,
   createIssue,
   getQueueRows,
   getSearchField,
+  reloadAtUrl,
   searchQueue,
   selectFilter,
   signInToConsole,
@@ -54,7 +56,7 @@ for (const { label, option, expectedRow } of [
   test(`keeps the ${label} filter after a reload`, async ({ page, serverUrl }) => {
     await signInToConsole(page, serverUrl, 'supervisor');
 
-    await selectFilter(page, label, option);
+    await applyFilter(page, label, option);
     await page.reload();
 
     await expect(page.getByRole('combobox', { name: label })).toHaveValue(option);
@@ -144,7 +146,7 @@ test('keeps a date range after a reload', async ({ page, serverUrl }) => {
   await signInToConsole(page, serverUrl, 'supervisor');
 
   await applyDateRange(page, '2001-03-05', '2001-03-09');
-  await page.reload();
+  await reloadAtUrl(page, /from=2001-03-05/);
 
   await expect(page.getByRole('button', { name: 'Date: 5 Mar 2001 – 9 Mar 2001' })).toBeVisible();
   await expect(page.getByText('No complaints match')).toBeVisible();

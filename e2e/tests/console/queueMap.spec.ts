@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getPanel, getQueueMap, MAP_URL_PATTERN, signInToConsole } from '../../support/console';
+import { getPanel, getQueueMap, MAP_URL_PATTERN, reloadAtUrl, signInToConsole } from '../../support/console';
 import { abortRequests } from '../../support/consoleFaults';
 import { openNewIssueList } from '../../support/consoleScenarios';
 import { test } from '../../support/test';
@@ -11,12 +11,19 @@ async function openMap(page, serverUrl, fieldSets) {
   return complaints;
 }
 
-test('keeps the map when the view changes and after a reload', async ({ page, serverUrl }) => {
-  await signInToConsole(page, serverUrl, 'supervisor');
-  await page.getByRole('button', { name: 'Show map' }).click();
+test('keeps the map when the view changes', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor', 'complaints?layout=map');
 
   await page.getByRole('link', { name: /^Overdue/ }).click();
-  await page.reload();
+
+  await expect(getQueueMap(page).getByRole('status')).toHaveText(/^(\d+) complaints in view\1 overdue$/);
+});
+
+test('keeps the map after a reload', async ({ page, serverUrl }) => {
+  await signInToConsole(page, serverUrl, 'supervisor', 'complaints?view=overdue');
+  await page.getByRole('button', { name: 'Show map' }).click();
+
+  await reloadAtUrl(page, /layout=map/);
 
   await expect(getQueueMap(page).getByRole('status')).toHaveText(/^(\d+) complaints in view\1 overdue$/);
 });

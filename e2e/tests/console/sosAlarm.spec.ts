@@ -10,8 +10,6 @@ import {
   EVENTS_URL_PATTERN,
   getAlertDetails,
   openSosDesk,
-  resetSosState,
-  stubEmptyActiveList,
 } from '../../support/sos';
 import { test } from '../../support/test';
 
@@ -46,7 +44,6 @@ function getConnectionBanner(page) {
 }
 
 test.beforeEach(({ page }) => page.addInitScript(trackAudioSources));
-test.afterEach(resetSosState);
 
 test('leads from a banner on another page to the new alert', async ({ page, serverUrl }) => {
   await signInToConsole(page, serverUrl, 'operator', 'complaints');
@@ -75,7 +72,7 @@ test('keeps the banner usable above a tall dialog', async ({ page, serverUrl }) 
   const deskLink = page.getByRole('link', { name: 'Open SOS desk' });
 
   const bannerBox = await deskLink.locator('..').boundingBox();
-  expect((await dialog.boundingBox()).y).toBeGreaterThan(bannerBox.y + bannerBox.height);
+  await expect.poll(async () => (await dialog.boundingBox()).y).toBeGreaterThan(bannerBox.y + bannerBox.height);
   await deskLink.click();
 
   await expect(getAlertDetails(page)).toContainText(alert.alertId);
@@ -117,17 +114,24 @@ test('plays the alarm once as a test', async ({ page, serverUrl }) => {
   await expect.poll(() => listAudibleSounds(page)).toEqual([{ ...NEW_ALERT_SOUND, isRepeating: false }]);
 });
 
-test('warns while the browser blocks audio, and sounds a waiting alarm once it is allowed', async ({
-  page,
-  serverUrl,
-}) => {
+test('warns until the browser allows audio', async ({ page, serverUrl }) => {
+  await blockAudio(page);
+  await signInToConsole(page, serverUrl, 'operator', 'complaints');
+  const warning = page.getByText('The browser is blocking sound');
+  await warning.waitFor();
+
+  await page.getByRole('button', { name: 'Turn on sound' }).click();
+
+  await expect(warning).toBeHidden();
+});
+
+test('sounds a pending alarm once the browser allows audio', async ({ page, serverUrl }) => {
   await blockAudio(page);
   await createAlert(serverUrl);
   await signInToConsole(page, serverUrl, 'operator', 'complaints');
 
   await page.getByRole('button', { name: 'Turn on sound' }).click();
 
-  await expect(page.getByText('The browser is blocking sound')).toBeHidden();
   await expect.poll(() => listAudibleSounds(page)).toEqual([NEW_ALERT_SOUND]);
 });
 
@@ -158,7 +162,6 @@ test('treats 15 s without a heartbeat as a lost connection', async ({ page, serv
 });
 
 test('never shows an empty list while the connection is lost', async ({ page, serverUrl }) => {
-  await stubEmptyActiveList(page);
   await abortRequests(page, EVENTS_URL_PATTERN);
 
   await signInToConsole(page, serverUrl, 'operator', 'sos');

@@ -9,7 +9,6 @@ import {
   getAlertDetails,
   openSosDesk,
   POSITION,
-  resetSosState,
   setCommandCentreOutage,
 } from '../../support/sos';
 import { test } from '../../support/test';
@@ -31,8 +30,6 @@ async function fillCloseDialog(page) {
 function submitCloseDialog(page) {
   return page.getByRole('dialog').getByRole('button', { name: 'Close alert' }).click();
 }
-
-test.afterEach(resetSosState);
 
 test('is the operator’s start page', async ({ page, serverUrl }) => {
   await signInToConsole(page, serverUrl, 'operator', '');
@@ -67,10 +64,17 @@ test('adds the pin when a later fix arrives', async ({ page, serverUrl }) => {
   await expect(page.getByRole('group', { name: 'Map of alerts' }).getByTitle(alert.alertId)).toBeInViewport();
 });
 
-test('shows an alert while the command centre is down, and its ID afterwards', async ({ page, serverUrl }) => {
+test('shows an alert while the command centre is down', async ({ page, serverUrl }) => {
+  await setCommandCentreOutage(serverUrl, true);
+
+  await openNewAlert(page, serverUrl);
+
+  await expect(getAlertDetails(page)).toContainText('Sending to the command centre system');
+});
+
+test('adds the ID to an open alert when the command centre recovers', async ({ page, serverUrl }) => {
   await setCommandCentreOutage(serverUrl, true);
   await openNewAlert(page, serverUrl);
-  await expect(getAlertDetails(page)).toContainText('Sending to the command centre system');
 
   await setCommandCentreOutage(serverUrl, false);
 

@@ -1,10 +1,8 @@
 import { deleteAccount } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { DEMO_PASSWORD } from '../../support/api';
-import { createAlert, getAlertDetails, openSosDesk, resetSosState } from '../../support/sos';
+import { createAlert, getAlertDetails, openSosDesk } from '../../support/sos';
 import { test } from '../../support/test';
-
-test.afterEach(resetSosState);
 
 test('copies the details that a crew needs', async ({ page, serverUrl }) => {
   const { id, alertId } = await createAlert(serverUrl);
@@ -14,15 +12,17 @@ test('copies the details that a crew needs', async ({ page, serverUrl }) => {
 
   await page.getByRole('button', { name: 'Copy details' }).click();
 
-  const text = await page.evaluate(() => navigator.clipboard.readText());
-  expect(text.split('\n')).toEqual([
-    `Dog bite, ${alertId}`,
-    'Lakshmi Rao',
-    expect.stringMatching(/^90000\s00017$/),
-    'MVP Colony, Ward 18',
-    '17.74310, 83.33810 (within 8 m)',
-    expect.stringMatching(/^Position taken \d+ \w+, \d+:\d\d/),
-  ]);
+  const readClipboardLines = () => page.evaluate(async () => (await navigator.clipboard.readText()).split('\n'));
+  await expect
+    .poll(readClipboardLines)
+    .toEqual([
+      `Dog bite, ${alertId}`,
+      'Lakshmi Rao',
+      expect.stringMatching(/^90000\s00017$/),
+      'MVP Colony, Ward 18',
+      '17.74310, 83.33810 (within 8 m)',
+      expect.stringMatching(/^Position taken \d+ \w+, \d+:\d\d/),
+    ]);
 });
 
 test('does not ask the operator to call a citizen who has no number', async ({ page, serverUrl }) => {

@@ -1,8 +1,8 @@
-import { deactivateOfficial, getStaffComplaint, hasPermission, listOfficials } from '@civic/contract';
+import { getStaffComplaint } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { submitConsoleReset, waitForResetCode } from '../../support/accounts';
 import { signInDemoUser } from '../../support/api';
-import { getQueueRows, selectFilter, signInToConsole, submitSignInForm } from '../../support/console';
+import { applyFilter, getQueueRows, signInToConsole, submitSignInForm } from '../../support/console';
 import { abortRequests } from '../../support/consoleFaults';
 import {
   buildOfficialRequest,
@@ -53,8 +53,8 @@ test.describe('the list', () => {
   test.beforeEach(({ page, serverUrl }) => openStaffPage(page, serverUrl));
 
   test('keeps its filters in the URL', async ({ page }) => {
-    await selectFilter(page, 'Ward', 'Ward 7');
-    await selectFilter(page, 'Department', 'Engineering');
+    await applyFilter(page, 'Ward', 'Ward 7');
+    await applyFilter(page, 'Department', 'Engineering');
 
     await page.reload();
 
@@ -160,12 +160,7 @@ test.describe('deactivation', () => {
   });
 
   test('is not offered for the last administrator', async ({ page, serverUrl }) => {
-    const { uid, connection } = await signInDemoUser(serverUrl, 'admin');
-    // Earlier tests on this server may have added administrators.
-    for (const official of (await listOfficials(connection)).items) {
-      if (official.uid !== uid && hasPermission(official, 'manageStaff'))
-        await deactivateOfficial(connection, official.uid, {});
-    }
+    const { uid } = await signInDemoUser(serverUrl, 'admin');
     await openStaffPage(page, serverUrl, `/${uid}`);
 
     const dialog = await openStaffDialog(page, 'Deactivate');

@@ -106,6 +106,7 @@ test('does not report an edit as saved when the first attempt had arrived', asyn
   await dropNextResponse(page, '**/status');
   const { dialog, submitButton } = await prepareResolution(page, serverUrl);
   await submitButton.click();
+  await dialog.getByText('Not confirmed').waitFor();
   await dialog.getByLabel('Remark').fill('Cleared by the evening crew.');
 
   await submitButton.click();

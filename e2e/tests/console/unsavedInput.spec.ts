@@ -27,9 +27,11 @@ test("leaves the page when the browser's Back button is confirmed", async ({ pag
 });
 
 test('asks before the tab closes', async ({ page }) => {
-  const browserDialog = page.waitForEvent('dialog');
+  const dialogEvent = page.waitForEvent('dialog');
 
   await page.close({ runBeforeUnload: true });
 
-  expect((await browserDialog).type()).toBe('beforeunload');
+  const browserDialog = await dialogEvent;
+  await browserDialog.dismiss();
+  expect(browserDialog.type()).toBe('beforeunload');
 });

@@ -1,23 +1,10 @@
-import { removeWardBoundaries, replaceWardBoundaries } from '@civic/contract';
 import { expect } from '@playwright/test';
-import { signInDemoUser } from '../../support/api';
 import { getPanel } from '../../support/console';
 import { openNewIssue } from '../../support/consoleScenarios';
-import { buildBoundaryFile, openBoundariesPage, previewBoundaryFile } from '../../support/imports';
+import { openBoundariesPage, previewBoundaryFile, saveBoundaries } from '../../support/imports';
 import { test } from '../../support/test';
 
 const PROPERTY_LABEL = 'Property with the ward number';
-
-async function saveBoundaries(serverUrl) {
-  const { connection } = await signInDemoUser(serverUrl, 'admin');
-  return replaceWardBoundaries(connection, {
-    file: new Blob([await buildBoundaryFile(serverUrl)]),
-    wardProperty: 'ward',
-  });
-}
-
-// Boundaries would change the wards of the complaints that this worker's later tests create.
-test.afterEach(async ({ serverUrl }) => removeWardBoundaries((await signInDemoUser(serverUrl, 'admin')).connection));
 
 test('saves uploaded boundaries and draws them', async ({ page, serverUrl }) => {
   await openBoundariesPage(page, serverUrl);

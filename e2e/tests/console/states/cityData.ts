@@ -9,7 +9,7 @@ import {
   getField,
   openCityDialog,
 } from '../../../support/cityData';
-import { signInToConsole } from '../../../support/console';
+import { signInToConsole, waitForSkeleton } from '../../../support/console';
 import { abortRequests, overrideResponseFields, suspendRequests } from '../../../support/consoleFaults';
 
 const FIGURES_URL_PATTERN = /\/staff\/city-figures$/;
@@ -28,6 +28,7 @@ export const CITY_DATA_STATES = {
   'city-bins-loading': async (page, serverUrl) => {
     await suspendRequests(page, BIN_LIST_URL_PATTERN);
     await openPage(page, serverUrl, 'bins', 'Bin number');
+    await waitForSkeleton(page);
   },
   'city-bins-empty': async (page, serverUrl) => {
     await overrideResponseFields(page, BIN_LIST_URL_PATTERN, { items: [], nextCursor: null, totalCount: 0 });

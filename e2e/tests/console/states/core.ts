@@ -17,6 +17,7 @@ import {
   QUEUE_URL_PATTERN,
   signInToConsole,
   submitSignInForm,
+  waitForSkeleton,
 } from '../../../support/console';
 import {
   abortRequests,
@@ -96,6 +97,7 @@ export const CORE_STATES = {
   'queue-loading': async (page, serverUrl) => {
     await suspendRequests(page, QUEUE_URL_PATTERN);
     await openQueue(page, serverUrl);
+    await waitForSkeleton(page);
   },
   'queue-empty': async (page, serverUrl) => {
     await signInToConsole(page, serverUrl, 'operator');
@@ -262,7 +264,10 @@ export const CORE_STATES = {
     await dialog.getByRole('button', { name: 'Resolve' }).click();
     await waitForText(page, 'Not saved');
   },
-  'not-found': (page, serverUrl) => signInToConsole(page, serverUrl, 'supervisor', 'unknown'),
+  'not-found': async (page, serverUrl) => {
+    await signInToConsole(page, serverUrl, 'supervisor', 'unknown');
+    await waitForText(page, 'Page not found');
+  },
   crash: async (page, serverUrl) => {
     await injectRenderError(page);
     await signInToConsole(page, serverUrl, 'supervisor');

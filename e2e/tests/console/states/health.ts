@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getTimelineEvents } from '../../../support/console';
+import { getTimelineEvents, waitForSkeleton } from '../../../support/console';
 import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
 import {
   HEALTH_HISTORY_URL_PATTERN,
@@ -16,6 +16,7 @@ export const HEALTH_STATES = {
   'health-loading': async (page, serverUrl) => {
     await suspendRequests(page, HEALTH_LIST_URL_PATTERN);
     await openHealthPage(page, serverUrl);
+    await waitForSkeleton(page);
   },
   'health-empty': async (page, serverUrl) => {
     await openHealthPage(page, serverUrl, '?wardNo=3');

@@ -1,17 +1,15 @@
-import { previewWardBoundaries } from '@civic/contract';
-import { signInDemoUser } from '../../../support/api';
-import { getPanel } from '../../../support/console';
+import { getPanel, waitForSkeleton } from '../../../support/console';
 import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
 import { openNewIssue } from '../../../support/consoleScenarios';
 import {
   BOUNDARIES_URL_PATTERN,
-  buildBoundaryFile,
   chooseFile,
   IMPORT_PREVIEW_URL_PATTERN,
   IMPORT_SAVE_URL_PATTERN,
   openBoundariesPage,
   openImportDialog,
   previewBoundaryFile,
+  saveBoundaries,
 } from '../../../support/imports';
 
 const BINS = `Dustbins of Zone 3
@@ -26,13 +24,6 @@ async function previewBins(page, serverUrl, content, expectedText) {
   const dialog = await openImportDialog(page, serverUrl, 'bins');
   await chooseFile(page, content, 'Zone 3 dustbins.csv');
   await dialog.getByText(expectedText).waitFor();
-}
-
-/** Shows boundaries without saving them, because they would change the wards of other tests' complaints. */
-async function stubBoundaries(page, serverUrl) {
-  const { connection } = await signInDemoUser(serverUrl, 'admin');
-  const { wards } = await previewWardBoundaries(connection, { file: new Blob([await buildBoundaryFile(serverUrl)]) });
-  await page.route(BOUNDARIES_URL_PATTERN, (route) => route.fulfill({ json: { wards, updatedAt: new Date() } }));
 }
 
 export const IMPORT_STATES = {
@@ -56,13 +47,14 @@ export const IMPORT_STATES = {
     await page.getByText('Not confirmed').waitFor();
   },
   'ward-boundaries': async (page, serverUrl) => {
-    await stubBoundaries(page, serverUrl);
+    await saveBoundaries(serverUrl);
     await openBoundariesPage(page, serverUrl);
     await page.getByRole('group', { name: 'Map of the wards' }).waitFor();
   },
   'ward-boundaries-loading': async (page, serverUrl) => {
     await suspendRequests(page, BOUNDARIES_URL_PATTERN);
     await openBoundariesPage(page, serverUrl);
+    await waitForSkeleton(page);
   },
   'ward-boundaries-empty': async (page, serverUrl) => {
     await openBoundariesPage(page, serverUrl);
@@ -78,7 +70,7 @@ export const IMPORT_STATES = {
     await previewBoundaryFile(page, serverUrl);
   },
   'ward-boundaries-complaint': async (page, serverUrl) => {
-    await stubBoundaries(page, serverUrl);
+    await saveBoundaries(serverUrl);
     await openNewIssue(page, serverUrl);
     await getPanel(page).locator('.leaflet-wards-pane path').first().waitFor({ state: 'attached' });
   },

@@ -8,7 +8,7 @@ import { SOS_STATES } from './sos';
 import { STAFF_STATES } from './staff';
 import { SYSTEM_STATUS_STATES } from './systemStatus';
 
-/** Each function brings a new page to one state, for axe and the screenshots. Call `resetSosState` after it. */
+/** Each function brings a new page to one state, for axe and the screenshots. */
 export const CONSOLE_STATES = {
   ...CORE_STATES,
   ...SOS_STATES,

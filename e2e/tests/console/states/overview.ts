@@ -1,3 +1,4 @@
+import { waitForSkeleton } from '../../../support/console';
 import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
 import {
   CHART_URL_PATTERN,
@@ -29,6 +30,7 @@ export const OVERVIEW_STATES = {
   'overview-loading': async (page, serverUrl) => {
     await suspendRequests(page, OVERVIEW_URL_PATTERN);
     await openOverview(page, serverUrl);
+    await waitForSkeleton(page);
   },
   'overview-empty': async (page, serverUrl) => {
     await stubEmptyOverview(page);

@@ -14,7 +14,6 @@ import {
   openSosDesk,
   POSITION,
   setCommandCentreOutage,
-  stubEmptyActiveList,
 } from '../../../support/sos';
 
 export const SOS_STATES = {
@@ -99,7 +98,6 @@ export const SOS_STATES = {
     await expect(page.getByRole('status', { name: 'Loading alerts' })).toBeVisible();
   },
   'sos-empty-sound-blocked': async (page, serverUrl) => {
-    await stubEmptyActiveList(page);
     await blockAudio(page);
     await openSosDesk(page, serverUrl);
     await expect(page.getByRole('button', { name: 'Sound off' })).toBeVisible();

@@ -6,6 +6,7 @@ import {
   listStaffHealthHistory,
 } from '@civic/contract';
 import { signInDemoUser } from '../../../support/api';
+import { waitForSkeleton } from '../../../support/console';
 import { abortRequests, overrideResponseFields, suspendRequests } from '../../../support/consoleFaults';
 import {
   AUDIT_LOG_URL_PATTERN,
@@ -52,6 +53,7 @@ export const STAFF_STATES = {
   'staff-loading': async (page, serverUrl) => {
     await suspendRequests(page, OFFICIALS_URL_PATTERN);
     await openStaffPage(page, serverUrl, '/unknown');
+    await waitForSkeleton(page);
   },
   'staff-not-found': async (page, serverUrl) => {
     await openStaffPage(page, serverUrl, '/unknown?search=nobody');
@@ -100,6 +102,7 @@ export const STAFF_STATES = {
   'staff-invitation-code': async (page, serverUrl) => {
     await page.goto(`${serverUrl}/console/`);
     await page.getByRole('button', { name: 'I have a code' }).click();
+    await page.getByLabel('8-digit code').waitFor();
   },
   'audit-log': async (page, serverUrl) => {
     const { connection } = await signInDemoUser(serverUrl, 'health_officer');
@@ -111,6 +114,7 @@ export const STAFF_STATES = {
   'audit-log-loading': async (page, serverUrl) => {
     await suspendRequests(page, AUDIT_LOG_URL_PATTERN);
     await openStaffPage(page, serverUrl, '/audit-log');
+    await waitForSkeleton(page);
   },
   'audit-log-empty': async (page, serverUrl) => {
     await openStaffPage(page, serverUrl, '/audit-log?action=changePermissions&to=2020-01-31');

@@ -1,3 +1,4 @@
+import { waitForSkeleton } from '../../../support/console';
 import { abortRequests, suspendRequests } from '../../../support/consoleFaults';
 import {
   buildBacklog,
@@ -13,7 +14,7 @@ import {
   SYSTEMS_URL_PATTERN,
 } from '../../../support/systemStatus';
 
-/** Real outages would affect the other tests that share the server. */
+/** The fake city systems cannot cause these ages and states. */
 async function openWithProblems(page, serverUrl, path) {
   await stubList(page, SYSTEMS_URL_PATTERN, [
     buildStatus('commandCentre', 'hasFailedDeliveries', {
@@ -65,6 +66,7 @@ export const SYSTEM_STATUS_STATES = {
   'system-status-loading': async (page, serverUrl) => {
     await suspendRequests(page, SYSTEMS_URL_PATTERN);
     await openSystemStatus(page, serverUrl);
+    await waitForSkeleton(page);
   },
   'system-status-error': async (page, serverUrl) => {
     await abortRequests(page, SYSTEMS_URL_PATTERN);
