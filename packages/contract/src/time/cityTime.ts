@@ -58,12 +58,7 @@ export function addCityDays(instant: Date, dayCount: number): Date {
 
 /** Example: "2027-01-05". */
 export function formatCityIsoDate(instant: Instant): string {
-  return formatCityTimestamp(instant).slice(0, 10);
-}
-
-/** Example: "2027-01-05 14:10:00", which a spreadsheet reads as a date and time in every locale. */
-export function formatCityTimestamp(instant: Instant): string {
-  return shiftToCityTime(instant).toISOString().slice(0, 19).replace('T', ' ');
+  return shiftToCityTime(instant).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Counts the city's calendar days from `now` to `instant`: 0 is today, 1 tomorrow and -1 yesterday. */
