@@ -1,4 +1,4 @@
-import { acknowledgeSosAlert } from '@civic/contract';
+import { acknowledgeSosAlert, signOut } from '@civic/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { dropResponse, failRequest, injectFault } from '../support/fakeDevice';
 import { changeSettings, pressButton, restartApp } from '../support/renderApp';
@@ -101,6 +101,21 @@ test('Home leads to the first alert while the second is open', async () => {
   await pressButton(/SOS · Dog bite/);
 
   await findHeading('Alert sent');
+  expect(screen.getByText('Dog bite')).toBeOnTheScreen();
+});
+
+test('a revoked session shows the unsent first alert at launch, although the second was stopped', async () => {
+  const { citizen, device } = await renderHome({ network: 'offline' });
+  await raiseDogBite('Alert not sent yet');
+  await raiseAnotherAlert('Crime', 'Alert not sent yet');
+  await pressButton('Stop trying');
+  await pressButton('Yes, cancel the alert');
+  await signOut(citizen.connection);
+
+  restartApp(device);
+  device.settings.setState({ network: 'online' });
+
+  await screen.findByText(/^You have been signed out. Call 112/);
   expect(screen.getByText('Dog bite')).toBeOnTheScreen();
 });
 

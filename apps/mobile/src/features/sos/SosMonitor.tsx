@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useDeviceServices } from '../../device/deviceServices';
@@ -84,11 +84,12 @@ function usePhaseHaptics(): void {
 
 /** Shows Call and SMS, instead of Welcome, when a revocation leaves an alert undelivered. */
 function useRevocationRedirect(): void {
-  const { alert, isSessionRevoked } = useSosState();
-  const isBlockedByRevocation = isSessionRevoked && alert !== null && getPhase(alert) === 'notDelivered';
+  const { isSessionRevoked } = useSosState();
+  const undeliveredId = useActiveAlerts().find((alert) => getPhase(alert) === 'notDelivered')?.id;
+  const openAlert = useEffectEvent(useOpenAlert());
   useEffect(() => {
-    if (isBlockedByRevocation) router.navigate('/sos-alert');
-  }, [isBlockedByRevocation]);
+    if (isSessionRevoked && undeliveredId !== undefined) openAlert(undeliveredId);
+  }, [isSessionRevoked, undeliveredId]);
 }
 
 /** Opens the composer for the undelivered alerts, over the first one's screen. It never covers the picker. */
