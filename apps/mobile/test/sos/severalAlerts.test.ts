@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { dropResponse, failRequest, injectFault } from '../support/fakeDevice';
 import { changeSettings, pressButton, restartApp } from '../support/renderApp';
 import { getOperator, listServerAlerts, RAISE_LINE, RETRY_WINDOW_MS } from '../support/sos';
-import { startSender } from '../support/sosHarness';
+import { raiseWithLostResponse, startSender } from '../support/sosHarness';
 import { activateWithScreenReader, findHeading, raiseDogBite, renderHome } from '../support/sosScreens';
 
 async function raiseTwoAlertsOffline() {
@@ -56,6 +56,16 @@ test('keeps following a delivered alert after its repeat was cancelled', async (
   await cancelAlert();
 
   expect(getSender().store.getState().otherAlerts).toMatchObject([{ id: firstId, receipt: { status: 'Sent' } }]);
+});
+
+test('raises a new alert after the 5 minutes of one whose timers have not run', async () => {
+  const testContext = await startSender();
+  await raiseWithLostResponse(testContext);
+  testContext.advanceClock(RETRY_WINDOW_MS);
+
+  await testContext.chooseType();
+
+  expect(await testContext.listServerAlerts()).toHaveLength(2);
 });
 
 test('replaces an undelivered alert with a new one of its type', async () => {

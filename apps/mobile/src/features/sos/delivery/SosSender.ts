@@ -63,6 +63,8 @@ export class SosSender {
 
   /** If an alert of `type` is still being sent, that one continues instead. */
   async raiseAlert(type: SosType, { name, mobile }: User): Promise<void> {
+    // An expired alert must not absorb a new emergency: it may have arrived, and been closed since.
+    for (const { id } of listAlerts(this.store.getState())) void this.markNotDelivered(id);
     const state = this.store.getState();
     const previousAlert = listAlerts(state).find((alert) => alert.type === type && isBeingSent(alert));
     if (previousAlert) {
@@ -181,7 +183,7 @@ export class SosSender {
     await this.markNotDelivered(alert.id);
   }
 
-  /** Does nothing if the alert was found, stopped or sent again during its final status request. */
+  /** Does nothing unless the alert is still being sent after its retry deadline. */
   private async markNotDelivered(id: string): Promise<void> {
     const alert = this.repository.findAlert(id);
     if (!alert || !isBeingSent(alert) || this.getNowMs() < getRetryDeadlineMs(alert)) return;
