@@ -49,8 +49,14 @@ test("a restored form keeps a picked area that is nearest to the pin but outside
   );
 });
 
-test('the area of an edited draft does not follow the pin', () => {
+test.each([
+  [true, true],
+  [false, false],
+  [undefined, true],
+])('a draft with isAreaPicked=%s is edited with isAreaPicked=%s', (isAreaPicked, expected) => {
   const content = { kind: 'sanitation', areaId: 'mvp-colony', lat: 17.74, lng: 83.33 };
 
-  expect(convertToFormValues({ id: 'draft', payload: { content }, photos: [] }).isAreaPicked).toBe(true);
+  const values = convertToFormValues({ id: 'draft', payload: { content, isAreaPicked }, photos: [] });
+
+  expect(values.isAreaPicked).toBe(expected);
 });

@@ -10,7 +10,12 @@ export const DRAFT_FORMAT_VERSION = 1;
 
 /** What a draft sends, without its idempotency key and photos. */
 const draftPayloadSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('complaint'), content: complaintContentSchema }),
+  z.object({
+    type: z.literal('complaint'),
+    content: complaintContentSchema,
+    /** Not sent. While it is false, the area follows the pin when the draft is edited. */
+    isAreaPicked: z.boolean().optional(),
+  }),
   z.object({
     type: z.literal('statusUpdate'),
     /** The complaint as the official saw it. */

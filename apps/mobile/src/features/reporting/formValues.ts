@@ -21,7 +21,7 @@ export const formValuesSchema = z
     name: z.string().default(''),
     mobile: z.string().default(''),
   })
-  // Drafts and the first release's forms lack `isAreaPicked`. Their area may have been picked, so it is kept.
+  // Older drafts and forms lack `isAreaPicked`. Their area may have been picked, so it is kept.
   .transform(({ isAreaPicked, ...values }) => ({ ...values, isAreaPicked: isAreaPicked ?? values.areaId !== '' }));
 
 export type ComplaintFormValues = z.infer<typeof formValuesSchema>;
@@ -42,11 +42,11 @@ export function convertToContentInput(values: ComplaintFormValues): object {
 
 export function convertToFormValues({
   id,
-  payload: { content },
+  payload: { content, isAreaPicked },
   photos,
 }: DraftOfType<'complaint'>): ComplaintFormValues {
   const location = content.lat === undefined ? null : { lat: content.lat, lng: content.lng, source: 'pin' };
-  return formValuesSchema.parse({ ...content, id, location, photoIds: photos.map((photo) => photo.id) });
+  return formValuesSchema.parse({ ...content, id, location, isAreaPicked, photoIds: photos.map((photo) => photo.id) });
 }
 
 /** Whether the values have text, a photo or a pin, which tie them to one position. */

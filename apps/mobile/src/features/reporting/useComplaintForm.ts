@@ -73,9 +73,9 @@ export function useComplaintForm(
   }
 
   async function queueComplaint(content: ComplaintContent): Promise<void> {
-    const { id, photoIds } = form.getValues();
+    const { id, photoIds, isAreaPicked } = form.getValues();
     eventReporter?.recordSubmit('complaint');
-    await draftQueue.submitDraft({ id, payload: { type: 'complaint', content }, photoIds });
+    await draftQueue.submitDraft({ id, payload: { type: 'complaint', content, isAreaPicked }, photoIds });
     await discardStoredValues();
     // Replaces the form, so that Back never returns to it.
     runWhenFocused(() => router.dismissTo(`/submission/${id}`));
