@@ -6,7 +6,6 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { PHASE_APPEARANCES } from './appearance';
 import { type AlertSummary, useAlertSummaries } from './useAlertSummaries';
 import { useOpenAlert } from './useOpenAlert';
 
@@ -15,17 +14,16 @@ export function AlertBanners(): ReactElement[] {
   return useAlertSummaries().map((summary) => <AlertBanner key={summary.id} {...summary} />);
 }
 
-function AlertBanner({ id, type, phase, statusText }: AlertSummary): ReactElement {
+function AlertBanner({ id, type, icon: StatusIcon, statusText }: AlertSummary): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const openAlert = useOpenAlert();
-  const { icon: PhaseIcon } = PHASE_APPEARANCES[phase];
 
   return (
     <Touchable onPress={() => openAlert(id)}>
       <Row gap="md" style={styles.banner}>
-        <PhaseIcon size={28} weight="bold" color={colors.onHeader} />
+        <StatusIcon size={28} weight="bold" color={colors.onHeader} />
         <Column isFlexible>
           <Text variant="button" color="onHeader">
             {statusText}

@@ -37,3 +37,6 @@ export const PHASE_APPEARANCES: Record<AlertPhase, { icon: Icon; tone: Tone }> =
   Cancelled: { icon: XIcon, tone: 'neutral' },
   Closed: { icon: ChecksIcon, tone: 'neutral' },
 };
+
+/** For an alert that is still active although the citizen has cancelled it. */
+export const CANCELLATION_APPEARANCE = { icon: WarningIcon, tone: 'warning' } as const;

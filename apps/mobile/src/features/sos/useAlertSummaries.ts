@@ -1,12 +1,16 @@
 import type { SosType } from '@civic/contract/phone';
+import type { Tone } from '@civic/theme';
+import type { Icon } from 'phosphor-react-native';
 import { useTranslation } from 'react-i18next';
-import { type AlertPhase, getCancellationState, getPhase } from './delivery/localAlert';
+import { CANCELLATION_APPEARANCE, PHASE_APPEARANCES } from './appearance';
+import { getCancellationState, getPhase } from './delivery/localAlert';
 import { useActiveAlerts } from './useSos';
 
 export interface AlertSummary {
   id: string;
   type: SosType;
-  phase: AlertPhase;
+  icon: Icon;
+  tone: Tone;
   statusText: string;
 }
 
@@ -19,7 +23,8 @@ export function useAlertSummaries(): AlertSummary[] {
     const statusText = t(
       cancellationState ? `sos.cancellationStates.${cancellationState}` : `sos.phases.${phase}.title`,
     );
-    return { id: alert.id, type: alert.type, phase, statusText };
+    const appearance = cancellationState ? CANCELLATION_APPEARANCE : PHASE_APPEARANCES[phase];
+    return { id: alert.id, type: alert.type, statusText, ...appearance };
   });
   return summaries.filter(
     (summary) =>

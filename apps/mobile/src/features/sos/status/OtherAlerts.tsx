@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkCard } from '../../../ui/LinkCard';
 import { Section } from '../../../ui/Section';
-import { PHASE_APPEARANCES, TYPE_ICONS } from '../appearance';
+import { TYPE_ICONS } from '../appearance';
 import { useAlertSummaries } from '../useAlertSummaries';
 import { useOpenAlert } from '../useOpenAlert';
 
@@ -15,11 +15,11 @@ export function OtherAlerts({ selectedId }: { selectedId: string }): ReactElemen
 
   return (
     <Section title={t('sos.otherAlerts')}>
-      {summaries.map(({ id, type, phase, statusText }) => (
+      {summaries.map(({ id, type, tone, statusText }) => (
         <LinkCard
           key={id}
           icon={TYPE_ICONS[type]}
-          tone={PHASE_APPEARANCES[phase].tone}
+          tone={tone}
           title={t(`sos.types.${type}`)}
           description={statusText}
           onPress={() => openAlert(id)}
