@@ -11,7 +11,10 @@ interface IdempotentWrite<Result> {
  * Returns the result of `write`, or undefined for a repeat, which succeeds whichever rule would refuse it now.
  * `isRepeat` runs only after a refusal, which saves the first request a query and also detects a concurrent copy.
  */
-export async function writeOnce<Result>({ write, isRepeat }: IdempotentWrite<Result>): Promise<Result | undefined> {
+export async function runIdempotentWrite<Result>({
+  write,
+  isRepeat,
+}: IdempotentWrite<Result>): Promise<Result | undefined> {
   try {
     return await write();
   } catch (error) {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { reportAs } from '../validation/fieldErrors';
+import { buildErrorParams } from '../validation/fieldErrors';
 import { convertTeluguDigits, countCharacters, createTextSchema } from '../validation/text';
 
 export const RESET_CODE_LENGTH = 8;
@@ -13,36 +13,36 @@ const MAX_IDENTIFIER_LENGTH = 254;
 /** A username or an email address, without the format rules of either. */
 export const identifierSchema = createTextSchema(1, MAX_IDENTIFIER_LENGTH).overwrite(convertTeluguDigits);
 
-export const usernameSchema = identifierSchema.regex(/^\w{4,20}$/, reportAs('invalidUsername'));
+export const usernameSchema = identifierSchema.regex(/^\w{4,20}$/, buildErrorParams('invalidUsername'));
 
-export const emailSchema = identifierSchema.toLowerCase().regex(z.regexes.email, reportAs('invalidEmail'));
+export const emailSchema = identifierSchema.toLowerCase().regex(z.regexes.email, buildErrorParams('invalidEmail'));
 
 export const nameSchema = createTextSchema(1, MAX_NAME_LENGTH)
   .overwrite((name) => name.replace(/\s+/g, ' '))
-  .regex(/^\p{L}(?:[\p{L}\p{M} .,'’()/-]|\u200c|\u200d)*$/u, reportAs('invalidName'));
+  .regex(/^\p{L}(?:[\p{L}\p{M} .,'’()/-]|\u200c|\u200d)*$/u, buildErrorParams('invalidName'));
 
 export const mobileSchema = createTextSchema(1, MAX_IDENTIFIER_LENGTH)
   .overwrite(normalizeMobile)
-  .regex(/^[6-9]\d{9}$/, reportAs('invalidMobile'));
+  .regex(/^[6-9]\d{9}$/, buildErrorParams('invalidMobile'));
 
 /** Not trimmed. NFC makes the same text from two keyboards hash alike. */
 export const existingPasswordSchema = z
   .string()
   .normalize('NFC')
-  .min(1, reportAs('required'))
-  .max(MAX_PASSWORD_LENGTH, reportAs('tooLong'));
+  .min(1, buildErrorParams('required'))
+  .max(MAX_PASSWORD_LENGTH, buildErrorParams('tooLong'));
 
-export const newPasswordSchema = existingPasswordSchema.refine(isStrongPassword, reportAs('weakPassword'));
+export const newPasswordSchema = existingPasswordSchema.refine(isStrongPassword, buildErrorParams('weakPassword'));
 
 /** The second entry of a new password. Only forms have it. */
-export const repeatedPasswordSchema = z.string().normalize('NFC').min(1, reportAs('required'));
+export const repeatedPasswordSchema = z.string().normalize('NFC').min(1, buildErrorParams('required'));
 
 /** The parameters of the refinement that compares `repeatedPassword` with the new password. */
-export const PASSWORD_MISMATCH_ISSUE = { ...reportAs('passwordMismatch'), path: ['repeatedPassword'] };
+export const PASSWORD_MISMATCH_ISSUE = { ...buildErrorParams('passwordMismatch'), path: ['repeatedPassword'] };
 
 export const resetCodeSchema = createTextSchema(1, MAX_IDENTIFIER_LENGTH)
   .overwrite((code) => convertTeluguDigits(code).replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), reportAs('invalidResetCode'));
+  .regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), buildErrorParams('invalidResetCode'));
 
 function isStrongPassword(password: string): boolean {
   return countCharacters(password) >= MIN_PASSWORD_LENGTH && /\p{L}/u.test(password) && /\p{Nd}/u.test(password);

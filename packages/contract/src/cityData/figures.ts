@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { rupeeAmountSchema } from '../money/rupeeAmount';
 import { formatInstant, getCityDayOffset } from '../time/cityTime';
-import { reportAs } from '../validation/fieldErrors';
+import { buildErrorParams } from '../validation/fieldErrors';
 import { createIntegerSchema } from '../validation/numbers';
 
 const lightCountSchema = createIntegerSchema({ min: 0, max: 10_000_000 }, 'invalidCount');
@@ -10,8 +10,8 @@ export const revenueInputSchema = z.object({
   /** Example: "2026-12". */
   month: z
     .string()
-    .min(1, reportAs('required'))
-    .regex(/^20\d\d-(0[1-9]|1[0-2])$/, reportAs('invalidMonth')),
+    .min(1, buildErrorParams('required'))
+    .regex(/^20\d\d-(0[1-9]|1[0-2])$/, buildErrorParams('invalidMonth')),
   amount: rupeeAmountSchema,
 });
 

@@ -3,7 +3,7 @@ import { emailSchema } from '../accounts/fields';
 import { complaintKindSchema } from '../city/schemas';
 import { coordinatesSchema } from '../geo/coordinates';
 import { poiKindSchema } from '../pois/schemas';
-import { reportAs } from '../validation/fieldErrors';
+import { buildErrorParams } from '../validation/fieldErrors';
 import { createIntegerSchema, parseGroupedNumber } from '../validation/numbers';
 import { uuidSchema } from '../validation/primitives';
 import { convertTeluguDigits, createTextSchema } from '../validation/text';
@@ -36,7 +36,7 @@ export const binInputSchema = coordinatesSchema.extend({
   /** The number on the label. It never changes. */
   id: createLineSchema(1, MAX_BIN_ID_LENGTH)
     .overwrite(normalizeDigitsAndDashes)
-    .refine((id) => BIN_ID.test(id) && getBinIdKey(id) !== '', reportAs('invalidBinId')),
+    .refine((id) => BIN_ID.test(id) && getBinIdKey(id) !== '', buildErrorParams('invalidBinId')),
   wardNo: wardNoSchema,
   /** If null, the bin's complaints go to the unassigned queue. */
   officerUid: uuidSchema.nullable(),
@@ -54,13 +54,16 @@ export const contactInputSchema = z
     designation: requiredLineSchema,
     phone: createLineSchema(0)
       .overwrite(normalizeDigitsAndDashes)
-      .refine((phone) => phone === '' || PHONE_NUMBER.test(phone), reportAs('invalidPhone')),
+      .refine((phone) => phone === '' || PHONE_NUMBER.test(phone), buildErrorParams('invalidPhone')),
     email: createLineSchema(0)
       .overwrite(convertTeluguDigits)
       .toLowerCase()
-      .refine((email) => email === '' || emailSchema.safeParse(email).success, reportAs('invalidEmail')),
+      .refine((email) => email === '' || emailSchema.safeParse(email).success, buildErrorParams('invalidEmail')),
   })
-  .refine(({ phone, email }) => phone !== '' || email !== '', { ...reportAs('phoneOrEmailRequired'), path: ['phone'] });
+  .refine(({ phone, email }) => phone !== '' || email !== '', {
+    ...buildErrorParams('phoneOrEmailRequired'),
+    path: ['phone'],
+  });
 
 export const areaInputSchema = coordinatesSchema.extend({
   name: requiredLineSchema,
@@ -70,7 +73,7 @@ export const areaInputSchema = coordinatesSchema.extend({
   wardNo: wardNoSchema,
   postcode: requiredLineSchema
     .overwrite((postcode) => convertTeluguDigits(postcode).replace(/[ -]/g, ''))
-    .regex(/^[1-9]\d{5}$/, reportAs('invalidPostcode')),
+    .regex(/^[1-9]\d{5}$/, buildErrorParams('invalidPostcode')),
 });
 
 export const categoryInputSchema = z
@@ -84,7 +87,7 @@ export const categoryInputSchema = z
     dueHours: createIntegerSchema({ min: 1, max: MAX_DUE_HOURS }, 'invalidDueHours').nullable(),
   })
   .refine(({ kind, dueHours }) => (kind === 'request') === (dueHours === null), {
-    ...reportAs('invalidDueHours'),
+    ...buildErrorParams('invalidDueHours'),
     path: ['dueHours'],
   });
 

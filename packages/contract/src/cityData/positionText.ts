@@ -1,5 +1,5 @@
 import { type Coordinates, coordinatesSchema } from '../geo/coordinates';
-import { reportAs } from '../validation/fieldErrors';
+import { buildErrorParams } from '../validation/fieldErrors';
 import { convertTeluguDigits, createTextSchema } from '../validation/text';
 
 const MAX_MAP_LINK_LENGTH = 2_000;
@@ -19,7 +19,7 @@ const ANGLE_PAIR = new RegExp(String.raw`^[(\[]?(${ANGLE})(?: ?[,;] ?| )(${ANGLE
 /** Reads a latitude and a longitude, in decimal degrees or with minutes and seconds, or a map link that holds them. */
 export const positionTextSchema = createTextSchema(1, MAX_MAP_LINK_LENGTH)
   .transform(parsePosition)
-  .refine((position) => coordinatesSchema.safeParse(position).success, reportAs('invalidCoordinates'));
+  .refine((position) => coordinatesSchema.safeParse(position).success, buildErrorParams('invalidCoordinates'));
 
 /** The result holds NaN if `text` has no coordinates. */
 function parsePosition(text: string): Coordinates {

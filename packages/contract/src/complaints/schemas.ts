@@ -4,7 +4,7 @@ import { complaintKindSchema, referenceCodeSchema } from '../city/schemas';
 import { coordinatesSchema } from '../geo/coordinates';
 import { createPageSchema, pageQuerySchema } from '../http/pagination';
 import { photoIdsSchema } from '../photos/schemas';
-import { reportAs } from '../validation/fieldErrors';
+import { buildErrorParams } from '../validation/fieldErrors';
 import { timestampSchema, uuidSchema } from '../validation/primitives';
 import { ratingSchema } from '../validation/rating';
 import { createTextSchema } from '../validation/text';
@@ -62,7 +62,10 @@ const submissionFields = {
 
 export const createComplaintRequestSchema = z.discriminatedUnion('kind', [
   issueContentSchema.extend(submissionFields),
-  sanitationContentSchema.extend({ ...submissionFields, photoIds: photoIdsSchema.min(1, reportAs('required')) }),
+  sanitationContentSchema.extend({
+    ...submissionFields,
+    photoIds: photoIdsSchema.min(1, buildErrorParams('required')),
+  }),
   binContentSchema.extend(submissionFields),
 ]);
 

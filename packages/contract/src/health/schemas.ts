@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { createPageSchema } from '../http/pagination';
 import { queueQuerySchema } from '../staff/schemas';
-import { reportAs } from '../validation/fieldErrors';
+import { buildErrorParams } from '../validation/fieldErrors';
 import { timestampSchema, uuidSchema } from '../validation/primitives';
 import { createTextSchema } from '../validation/text';
 import { MIN_QUARANTINE_START } from './quarantine';
@@ -13,15 +13,15 @@ export const symptomSchema = z.enum(['fever', 'cough', 'breathlessness', 'lossOf
 
 /** What the citizen enters. Drafts store it, so only the server compares `quarantineStart` with the current date. */
 export const healthUpdateContentSchema = z.object({
-  age: z.int(reportAs('invalidAge')).min(0).max(MAX_AGE),
+  age: z.int(buildErrorParams('invalidAge')).min(0).max(MAX_AGE),
   /** Parsing removes repeats and applies the order of `symptomSchema`. */
   symptoms: z
     .array(symptomSchema)
     .overwrite((symptoms) => symptomSchema.options.filter((symptom) => symptoms.includes(symptom))),
   otherSymptom: createTextSchema(0, MAX_OTHER_SYMPTOM_LENGTH).optional(),
   quarantineStart: z.iso
-    .date(reportAs('invalidDate'))
-    .refine((date) => date >= MIN_QUARANTINE_START, reportAs('invalidDate')),
+    .date(buildErrorParams('invalidDate'))
+    .refine((date) => date >= MIN_QUARANTINE_START, buildErrorParams('invalidDate')),
 });
 
 export const createHealthUpdateRequestSchema = healthUpdateContentSchema.extend({

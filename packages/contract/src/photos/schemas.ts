@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { reportAs } from '../validation/fieldErrors';
+import { buildErrorParams } from '../validation/fieldErrors';
 import { uuidSchema } from '../validation/primitives';
 
 export const MAX_PHOTO_COUNT = 3;
@@ -19,7 +19,7 @@ export const UNATTACHED_PHOTO_TTL_HOURS = 7 * 24;
 
 export const photoIdsSchema = z
   .array(uuidSchema)
-  .max(MAX_PHOTO_COUNT, reportAs('tooManyPhotos'))
+  .max(MAX_PHOTO_COUNT, buildErrorParams('tooManyPhotos'))
   .overwrite((photoIds) => [...new Set(photoIds)]);
 
 export const uploadedPhotoSchema = z.object({ id: z.string(), url: z.string() });

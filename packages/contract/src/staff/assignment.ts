@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { createPageSchema } from '../http/pagination';
-import { reportAs } from '../validation/fieldErrors';
+import { buildErrorParams } from '../validation/fieldErrors';
 import { uuidSchema } from '../validation/primitives';
 
 export const MAX_BULK_ASSIGNMENT_COUNT = 100;
@@ -19,8 +19,8 @@ const assignmentSchema = assignRequestSchema.extend({
 export const bulkAssignRequestSchema = z.object({
   assignments: z
     .array(assignmentSchema)
-    .min(1, reportAs('required'))
-    .max(MAX_BULK_ASSIGNMENT_COUNT, reportAs('tooLong')),
+    .min(1, buildErrorParams('required'))
+    .max(MAX_BULK_ASSIGNMENT_COUNT, buildErrorParams('tooLong')),
 });
 
 const assignmentResultSchema = z.object({

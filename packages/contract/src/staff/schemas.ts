@@ -9,7 +9,7 @@ import {
 import { complaintStatusSchema, resolutionCodeSchema } from '../complaints/statusFlow';
 import { coordinatesQuerySchema } from '../geo/coordinates';
 import { createPageSchema, PAGE_SIZE, pageQuerySchema } from '../http/pagination';
-import { reportAs } from '../validation/fieldErrors';
+import { buildErrorParams } from '../validation/fieldErrors';
 import { uuidSchema } from '../validation/primitives';
 import { createTextSchema } from '../validation/text';
 import { correctionSchema } from './corrections';
@@ -21,7 +21,7 @@ const MAX_WARD_NO = 999;
 /** `all` lists every status, newest first. The other views list open complaints, earliest due time first. */
 export const queueViewSchema = z.enum(['open', 'unassigned', 'overdue', 'mine', 'all']);
 
-const cityDaySchema = z.iso.date(reportAs('invalidDate'));
+const cityDaySchema = z.iso.date(buildErrorParams('invalidDate'));
 
 /** Selects the same complaints for the list, the counts, the map and the export. */
 export const queueFiltersSchema = z.object({

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { reportAs } from '../validation/fieldErrors';
+import { buildErrorParams } from '../validation/fieldErrors';
 import { timestampSchema } from '../validation/primitives';
 import { convertTeluguDigits, normalizeText } from '../validation/text';
 
@@ -10,7 +10,7 @@ export const TAX_TYPES = taxTypeSchema.options;
 const assessmentNoSchema = z
   .string()
   .overwrite((text) => convertTeluguDigits(normalizeText(text)).replace(/[\s\u2010-\u2015-]/g, ''))
-  .regex(/^\d{10}$/, reportAs('invalidAssessmentNo'));
+  .regex(/^\d{10}$/, buildErrorParams('invalidAssessmentNo'));
 
 /** Identifies an assessment in the tax system. It is sent in request bodies, because proxies log URLs. */
 export const assessmentKeySchema = z.object({ type: taxTypeSchema, assessmentNo: assessmentNoSchema });

@@ -53,7 +53,7 @@ export type FieldErrorCode = z.infer<typeof fieldErrorCodeSchema>;
 export type FieldErrors = Record<string, FieldErrorCode>;
 
 /** Builds the zod parameters that make a check report `code` as its message. Clients translate the code. */
-export function reportAs(code: FieldErrorCode): { error: FieldErrorCode } {
+export function buildErrorParams(code: FieldErrorCode): { error: FieldErrorCode } {
   return { error: code };
 }
 

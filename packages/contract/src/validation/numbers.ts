@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { type FieldErrorCode, reportAs } from './fieldErrors';
+import { type FieldErrorCode, buildErrorParams } from './fieldErrors';
 import { convertTeluguDigits, normalizeText } from './text';
 
 const MAX_NUMBER_TEXT_LENGTH = 60;
@@ -27,11 +27,11 @@ export function parseGroupedNumber(text: string, exponent = 0): number {
 /** Builds the schema of a required number that arrives as a number or as typed text. */
 export function createNumberSchema({ parseText, isValid, errorCode }: NumberRule): z.ZodType<number, number | string> {
   return z
-    .union([z.number(), z.string().overwrite(normalizeText)], reportAs(errorCode))
-    .refine((input) => input !== '', reportAs('required'))
-    .refine((input) => String(input).length <= MAX_NUMBER_TEXT_LENGTH, reportAs('tooLong'))
+    .union([z.number(), z.string().overwrite(normalizeText)], buildErrorParams(errorCode))
+    .refine((input) => input !== '', buildErrorParams('required'))
+    .refine((input) => String(input).length <= MAX_NUMBER_TEXT_LENGTH, buildErrorParams('tooLong'))
     .transform((input) => (typeof input === 'number' ? input : parseText(convertTeluguDigits(input))))
-    .refine(isValid, reportAs(errorCode));
+    .refine(isValid, buildErrorParams(errorCode));
 }
 
 export function createIntegerSchema(

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { reportAs } from './fieldErrors';
+import { buildErrorParams } from './fieldErrors';
 
 const TELUGU_ZERO_CODE_POINT = 0x0c66;
 // Zero-width space, direction marks and byte-order mark, which pasting from contacts and chat apps inserts.
@@ -33,8 +33,8 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
   return z
     .string()
     .overwrite(normalizeText)
-    .refine((text) => minLength === 0 || text !== '', reportAs('required'))
-    .refine((text) => countCharacters(text) >= minLength, reportAs('tooShort'))
-    .refine((text) => countCharacters(text) <= maxLength, { ...reportAs('tooLong'), abort: true })
-    .refine((text) => !CONTROL_CHARACTER.test(text), reportAs('invalidCharacters'));
+    .refine((text) => minLength === 0 || text !== '', buildErrorParams('required'))
+    .refine((text) => countCharacters(text) >= minLength, buildErrorParams('tooShort'))
+    .refine((text) => countCharacters(text) <= maxLength, { ...buildErrorParams('tooLong'), abort: true })
+    .refine((text) => !CONTROL_CHARACTER.test(text), buildErrorParams('invalidCharacters'));
 }

@@ -30,8 +30,11 @@ export function NativeMarkerMap(props: MarkerMapProps & StreetMapProps): ReactEl
   // Until the Android map is ready, it ignores camera commands, and a change of padding crashes it.
   const [isReady, setIsReady] = useState(false);
   // A remounted map returns to where the user left it, unless `camera` has changed since.
-  const [lastMovement, setLastMovement] = useState({ from: camera, to: camera });
-  const targetRegion = convertToRegion(lastMovement.from === camera ? lastMovement.to : camera, width);
+  const [lastMovement, setLastMovement] = useState({ requestedCamera: camera, visibleCamera: camera });
+  const targetRegion = convertToRegion(
+    lastMovement.requestedCamera === camera ? lastMovement.visibleCamera : camera,
+    width,
+  );
   const moveToTarget = useEffectEvent(() => mapRef.current?.animateToRegion(targetRegion, durationMs));
 
   useEffect(() => {
@@ -40,7 +43,7 @@ export function NativeMarkerMap(props: MarkerMapProps & StreetMapProps): ReactEl
 
   function handleRegionChange({ latitude, longitude, longitudeDelta }: Region): void {
     const visibleCamera = { lat: latitude, lng: longitude, zoom: getZoomLevel(longitudeDelta / width) };
-    if (isReady) setLastMovement({ from: camera, to: visibleCamera });
+    if (isReady) setLastMovement({ requestedCamera: camera, visibleCamera });
     onCameraChange(visibleCamera);
   }
 

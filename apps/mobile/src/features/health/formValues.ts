@@ -1,10 +1,10 @@
 import {
+  buildErrorParams,
   convertTeluguDigits,
   type HealthUpdate,
   type HealthUpdateContent,
   healthUpdateContentSchema,
   normalizeText,
-  reportAs,
   symptomSchema,
 } from '@civic/contract/phone';
 import * as z from 'zod';
@@ -27,7 +27,7 @@ export const validFormSchema = healthUpdateContentSchema.extend({
     .string()
     .overwrite(normalizeText)
     .overwrite(convertTeluguDigits)
-    .regex(/^\d+$/, reportAs('invalidAge'))
+    .regex(/^\d+$/, buildErrorParams('invalidAge'))
     .transform(Number)
     .pipe(shape.age),
   otherSymptom: shape.otherSymptom.unwrap(),

@@ -2,15 +2,15 @@ import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfferCard } from '../offers/OfferCard';
-import { useLocationRemedy } from './useLocationRemedy';
+import { useLocationPrompt } from './useLocationPrompt';
 
 /** Offers the location permission before an emergency, because no alert stops to ask for it. */
 export function LocationOffer(): ReactElement | null {
   const { t } = useTranslation();
-  const remedy = useLocationRemedy();
-  if (!remedy) return null;
+  const prompt = useLocationPrompt();
+  if (!prompt) return null;
 
-  const dismissalKey = remedy.isApproximate ? 'sos.isPrecisionOfferDismissed' : 'sos.isLocationOfferDismissed';
+  const dismissalKey = prompt.isApproximate ? 'sos.isPrecisionOfferDismissed' : 'sos.isLocationOfferDismissed';
   return (
     <OfferCard
       key={dismissalKey}
@@ -18,8 +18,8 @@ export function LocationOffer(): ReactElement | null {
       icon={GpsSlashIcon}
       tone="warning"
       title={t('sos.locationOffer.title')}
-      description={t(remedy.isApproximate ? 'sos.locationOffer.approximateMessage' : 'sos.locationOffer.message')}
-      action={remedy.action}
+      description={t(prompt.isApproximate ? 'sos.locationOffer.approximateMessage' : 'sos.locationOffer.message')}
+      action={prompt.action}
     />
   );
 }

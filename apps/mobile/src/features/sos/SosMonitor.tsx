@@ -50,8 +50,9 @@ function useWakeLock(): void {
   const { wakeLock, clock } = useDeviceServices();
   // Each status poll changes this state, so the deadline is checked again.
   const { isSessionRevoked } = useSosState();
-  const isNeeded = useActiveAlerts().some((alert) => needsWakeLock(alert, clock.now().getTime())) && !isSessionRevoked;
-  useEffect(() => (isNeeded ? wakeLock.acquireLock() : undefined), [isNeeded, wakeLock]);
+  const isPauseRequired =
+    useActiveAlerts().some((alert) => needsWakeLock(alert, clock.now().getTime())) && !isSessionRevoked;
+  useEffect(() => (isPauseRequired ? wakeLock.acquireLock() : undefined), [isPauseRequired, wakeLock]);
 }
 
 function needsWakeLock(alert: LocalAlert, nowMs: number): boolean {
@@ -63,9 +64,12 @@ function useMonitoringPause(): void {
   const { eventReporter } = useDeviceServices();
   const { cancellations } = useStore(useSosAccount().sosSender.cancellationQueue.store);
   const activeAlerts = useActiveAlerts();
-  const isNeeded = usePathname().startsWith('/sos-') || activeAlerts.length > 0 || cancellations.length > 0;
+  const isPauseRequired = usePathname().startsWith('/sos-') || activeAlerts.length > 0 || cancellations.length > 0;
   // A layout effect runs before the effects that flush events at launch and after a render error.
-  useLayoutEffect(() => (isNeeded ? eventReporter?.pauseSending() : undefined), [isNeeded, eventReporter]);
+  useLayoutEffect(
+    () => (isPauseRequired ? eventReporter?.pauseSending() : undefined),
+    [isPauseRequired, eventReporter],
+  );
 }
 
 function usePhaseHaptics(): void {
@@ -92,14 +96,14 @@ function useRevocationRedirect(): void {
   }, [isSessionRevoked, undeliveredId]);
 }
 
-/** Opens the composer for the undelivered alerts, over the first one's screen. It never covers the picker. */
+/** Opens the composer for the undelivered alerts, over the first one's screen. Deferred while the picker is open. */
 function useAutomaticSms(): void {
   const { sosSender } = useSosAccount();
   const sosState = useSosState();
   const openAlert = useOpenAlert();
   const { openComposer } = useSmsBackup();
   const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
-  const canOpen = usePathname() !== '/sos-picker' && isInForeground;
+  const canOpenComposer = usePathname() !== '/sos-picker' && isInForeground;
 
   const openComposerIfDue = useEffectEvent(async () => {
     const alerts = await sosSender.claimAutomaticSms();
@@ -108,8 +112,8 @@ function useAutomaticSms(): void {
     openComposer(alerts);
   });
   useEffect(() => {
-    if (canOpen) void openComposerIfDue();
-  }, [canOpen, sosState]);
+    if (canOpenComposer) void openComposerIfDue();
+  }, [canOpenComposer, sosState]);
 }
 
 function subscribeToFocus(onChange: () => void): () => void {

@@ -23,7 +23,7 @@ const lockBinOfficer = prepareQuery((transaction, { binId }: Placeholders<{ binI
   ),
 );
 
-export async function findActiveBinOfficer(transaction: Database, binId: string): Promise<string | undefined> {
+export async function lockActiveBinOfficer(transaction: Database, binId: string): Promise<string | undefined> {
   const [officer] = await lockBinOfficer(transaction, { binId });
   return officer?.uid;
 }

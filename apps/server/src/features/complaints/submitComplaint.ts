@@ -3,11 +3,11 @@ import type { Insertable } from 'kysely';
 import type { Database } from '../../database/connection';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
-import { writeOnce } from '../../http/idempotency';
+import { runIdempotentWrite } from '../../http/idempotency';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, createInputError } from '../../http/RequestError';
 import { lockActiveUser } from '../accounts/lockActiveUser';
-import { enforceBinReportInterval, findActiveBinOfficer } from '../bins/reporting';
+import { enforceBinReportInterval, lockActiveBinOfficer } from '../bins/reporting';
 import { findCategory } from '../city/queries';
 import { attachPhotos } from '../photos/attachments';
 import { buildKindColumns } from './complaintColumns';
@@ -29,7 +29,7 @@ export async function submitComplaint(
   citizen: User,
   request: CreateComplaintRequest,
 ): Promise<void> {
-  const complaint = await writeOnce({
+  const complaint = await runIdempotentWrite({
     write: () => storeComplaint(dependencies, citizen, request),
     isRepeat: () => isRepeatedSubmission(dependencies.database, citizen, request.id),
   });
@@ -102,7 +102,7 @@ async function storeComplaint(
     if (!complaint) throw createIdConflictError(id);
 
     await attachPhotos(transaction, { photoIds, uploaderUid: uid, complaintUuid: id, fieldName: 'photoIds' });
-    const officerUid = binId && (await findActiveBinOfficer(transaction, binId));
+    const officerUid = binId && (await lockActiveBinOfficer(transaction, binId));
     if (officerUid) {
       const change = { toStatus: 'Assigned', assignedTo: officerUid } as const;
       await transitionComplaint(transactionDependencies, id, { actor: 'system', change });

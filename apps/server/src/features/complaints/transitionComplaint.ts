@@ -11,7 +11,7 @@ import {
 import type { Database } from '../../database/connection';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
-import { writeOnce } from '../../http/idempotency';
+import { runIdempotentWrite } from '../../http/idempotency';
 import { createIdConflictError, createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
 import { lockActiveOfficial } from '../accounts/lockActiveOfficial';
 import { preventAccountDeletion } from '../accounts/lockActiveUser';
@@ -59,7 +59,7 @@ export async function transitionComplaint(
 ): Promise<void> {
   const { database } = dependencies;
   if (database.isTransaction) return applyTransition(dependencies, id, transition);
-  await writeOnce({
+  await runIdempotentWrite({
     write: () =>
       database
         .transaction()

@@ -11,7 +11,7 @@ import { type Insertable, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
-import { writeOnce } from '../../http/idempotency';
+import { runIdempotentWrite } from '../../http/idempotency';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, RequestError } from '../../http/RequestError';
 import { preventAccountDeletion } from '../accounts/lockActiveUser';
@@ -37,7 +37,7 @@ type PositionColumns = Pick<SosAlertRow, 'lat' | 'lng' | 'accuracyM' | 'locatedA
 
 /** Commits the alert, which publishes it to the consoles, then forwards it. A repeat by `citizen` changes nothing. */
 export async function raiseAlert(dependencies: Dependencies, citizen: User, request: RaiseSosRequest): Promise<void> {
-  const alert = await writeOnce({
+  const alert = await runIdempotentWrite({
     write: () => storeAlert(dependencies, citizen, request),
     isRepeat: () => isRepeatedAlert(dependencies.database, citizen, request.id),
   });

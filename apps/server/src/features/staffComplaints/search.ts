@@ -35,7 +35,7 @@ export function buildSearchCondition(search: string): Expression<SqlBool> {
 }
 
 /**
- * Has the matches of `buildSearchCondition`. For a prefix in a tsquery, GIN collects every entry before it intersects
+ * Matches the same rows as `buildSearchCondition`. For a tsquery prefix, GIN collects every entry before it intersects
  * any, so this looks Telugu words up among the indexed prefixes instead.
  */
 export function buildIndexedSearchCondition(search: string): Expression<SqlBool> {

@@ -23,7 +23,7 @@ export interface Backlog {
 
 type DeliveryRow = Omit<QueuedDelivery, 'queuedAt'> & { queuedAt: Date };
 
-const isHeldBack = sql`(subject = 'alert' and is_failed and refusal_status is null)`;
+const IS_HELD_BACK = sql`(subject = 'alert' and is_failed and refusal_status is null)`;
 
 export async function selectBacklogs(database: Database): Promise<Backlog[]> {
   const queries = deliverySystemSchema.options.map(
@@ -33,7 +33,7 @@ export async function selectBacklogs(database: Database): Promise<Backlog[]> {
         count(*) filter (where not is_failed)::integer as waiting_count,
         min(queued_at) filter (where not is_failed) as oldest_queued_at,
         count(*) filter (where is_failed)::integer as failed_count,
-        count(*) filter (where ${isHeldBack})::integer as held_back_count
+        count(*) filter (where ${IS_HELD_BACK})::integer as held_back_count
       from (${DELIVERY_QUEUES[system].query}) as deliveries
     `,
   );
@@ -48,7 +48,7 @@ export async function selectDeliveries(
 ): Promise<DeliveryRow[]> {
   const { query, readPermission } = DELIVERY_QUEUES[system];
   const { rows } = await sql<DeliveryRow>`
-    select *, ${isHeldBack} as is_held_back from (${query}) as deliveries
+    select *, ${IS_HELD_BACK} as is_held_back from (${query}) as deliveries
     order by is_failed desc, queued_at, id limit ${MAX_LISTED_DELIVERY_COUNT}
   `.execute(database);
   const canReadRecords = readPermission !== undefined && hasPermission(reader, readPermission);
@@ -63,7 +63,7 @@ export function requeueDeliveries(
   { id }: RetryDeliveriesRequest,
 ): Promise<number> {
   const { query, requeue } = DELIVERY_QUEUES[system];
-  const isSelected = id === undefined ? sql`not ${isHeldBack}` : sql`id = ${id}`;
+  const isSelected = id === undefined ? sql`not ${IS_HELD_BACK}` : sql`id = ${id}`;
   return auditRetry(dependencies, { actor, system }, async (transactionDependencies) => {
     const { rows } = await sql<{ id: string }>`
       select id from (${query}) as deliveries where ${isSelected} order by queued_at, id

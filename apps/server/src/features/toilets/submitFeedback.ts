@@ -1,7 +1,7 @@
-import { writeOnce } from '../../http/idempotency';
 import type { ToiletFeedbackRequest } from '@civic/contract';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
+import { runIdempotentWrite } from '../../http/idempotency';
 import { enforceRateLimit } from '../../http/rateLimit';
 import { createIdConflictError, createNotFoundError, RequestError } from '../../http/RequestError';
 import { lockActiveUser } from '../accounts/lockActiveUser';
@@ -13,7 +13,7 @@ type Feedback = ToiletFeedbackRequest & { toiletId: string; uid: string };
 
 /** Stores one rating for each user, toilet and city day. A repeat of `feedback.id` changes nothing. */
 export function submitFeedback(dependencies: Dependencies, feedback: Feedback): Promise<void> {
-  return writeOnce({
+  return runIdempotentWrite({
     write: () => storeFeedback(dependencies, feedback),
     isRepeat: () => isRepeatedRequest(dependencies.database, feedback),
   });

@@ -10,7 +10,7 @@ const CONSEQUENCES: [Permission, string][] = [
   ['editCityData', 'Bins, places and contacts cannot be added.'],
 ];
 
-/** Names the permissions that nobody who can sign in has. */
+/** Lists the permissions that no active member of `officials` has. */
 export function MissingPermissionsNotice({ officials }: { officials: Official[] }): ReactElement | null {
   const activeOfficials = officials.filter(({ state }) => state === 'active');
   const consequences = CONSEQUENCES.filter(

@@ -73,8 +73,8 @@ export function isActive(alert: LocalAlert): boolean {
 /** Whether the phone keeps `alert` after `selectedAlert` has been selected instead. */
 export function isRetained(alert: LocalAlert, selectedAlert: LocalAlert): boolean {
   const phase = getPhase(alert);
-  const isRepeated = alert.type === selectedAlert.type && alert.raisedAtMs < selectedAlert.raisedAtMs;
-  if (phase === 'notDelivered') return !isRepeated;
+  const isSuperseded = alert.type === selectedAlert.type && alert.raisedAtMs < selectedAlert.raisedAtMs;
+  if (phase === 'notDelivered') return !isSuperseded;
   // A stopped alert becomes active again if it had arrived and its cancellation is too late.
   return phase === 'stopped' || isActive(alert);
 }

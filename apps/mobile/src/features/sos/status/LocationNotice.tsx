@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../ui/Notice';
 import { hasFreshFix, type LocalAlert } from '../delivery/localAlert';
-import { useLocationRemedy } from '../useLocationRemedy';
+import { useLocationPrompt } from '../useLocationPrompt';
 
 /**
  * Says what the alert's position lacks, if anything. Only for an alert that is no longer being sent, because a
@@ -11,14 +11,14 @@ import { useLocationRemedy } from '../useLocationRemedy';
  */
 export function LocationNotice({ alert }: { alert: LocalAlert }): ReactElement | null {
   const { t } = useTranslation();
-  const remedy = useLocationRemedy();
+  const prompt = useLocationPrompt();
 
   function getMessage(): string | null {
     if (!alert.fix) return t('sos.noLocationAdvice');
     if (!hasFreshFix(alert)) return t('sos.earlierLocationAdvice');
-    return remedy?.isApproximate ? t('sos.approximateLocationAdvice') : null;
+    return prompt?.isApproximate ? t('sos.approximateLocationAdvice') : null;
   }
 
   const message = getMessage();
-  return message ? <Notice tone="warning" icon={GpsSlashIcon} message={message} action={remedy?.action} /> : null;
+  return message ? <Notice tone="warning" icon={GpsSlashIcon} message={message} action={prompt?.action} /> : null;
 }

@@ -1,4 +1,4 @@
-import { type Contact, contactInputSchema, reportAs } from '@civic/contract';
+import { buildErrorParams, type Contact, contactInputSchema } from '@civic/contract';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import type { Dependencies } from '../../../dependencies';
@@ -25,7 +25,10 @@ const rowSchema = z
     active: activeCellSchema,
   })
   .transform(({ phone, mobile, ...fields }) => ({ ...fields, phone: phone ?? mobile ?? '' }))
-  .refine(({ phone, email }) => phone !== '' || email !== '', { ...reportAs('phoneOrEmailRequired'), path: ['phone'] });
+  .refine(({ phone, email }) => phone !== '' || email !== '', {
+    ...buildErrorParams('phoneOrEmailRequired'),
+    path: ['phone'],
+  });
 
 /** Several officials can have one designation, and share a switchboard or a mailbox. */
 const partialMatcher: PartialMatcher<ImportedContact, StoredContact> = {

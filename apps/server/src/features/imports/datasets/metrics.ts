@@ -1,4 +1,4 @@
-import { isFutureMonth, lightingInputSchema, reportAs, revenueInputSchema } from '@civic/contract';
+import { buildErrorParams, isFutureMonth, lightingInputSchema, revenueInputSchema } from '@civic/contract';
 import * as z from 'zod';
 import type { Dependencies } from '../../../dependencies';
 import { saveLighting, saveRevenue, selectLighting, selectRevenue } from '../../dashboard/enteredFigures';
@@ -48,7 +48,7 @@ export async function createMetricImporter(
     key: z.literal('revenue'),
     label: createCellSchema(parseMonth)
       .pipe(revenueInputSchema.shape.month)
-      .refine((month) => !isFutureMonth(month, clock.now()), reportAs('futureMonth')),
+      .refine((month) => !isFutureMonth(month, clock.now()), buildErrorParams('futureMonth')),
     value: createAmountCellSchema(table),
   });
   const lightingRowSchema = z.object({

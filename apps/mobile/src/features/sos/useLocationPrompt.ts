@@ -4,21 +4,21 @@ import { useDeviceServices } from '../../device/deviceServices';
 import type { LocationService } from '../../device/location';
 import { requestPermissionOrOpenSettings } from '../../device/permission';
 
-type LocationRemedy = 'requestPermission' | 'openSettings' | 'enableLocation' | 'requestPrecision';
+type SetupStep = 'requestPermission' | 'openSettings' | 'enableLocation' | 'requestPrecision';
 
-interface RemedyOffer {
+interface LocationPrompt {
   /** Whether the phone gives a position, but only an approximate one. */
   isApproximate: boolean;
   action: { label: string; onPress: () => void };
 }
 
 /** Returns the action that lets an alert include a precise position, or undefined if none is needed. */
-export function useLocationRemedy(): RemedyOffer | undefined {
+export function useLocationPrompt(): LocationPrompt | undefined {
   const { t } = useTranslation();
   const { location, system } = useDeviceServices();
-  const { data: remedy, refetch } = useQuery({
-    queryKey: ['locationRemedy'],
-    queryFn: () => findRemedy(location),
+  const { data: setupStep, refetch } = useQuery({
+    queryKey: ['locationSetupStep'],
+    queryFn: () => findSetupStep(location),
     // Read again on each return from the system settings, and never persisted.
     staleTime: 0,
     gcTime: 0,
@@ -30,21 +30,21 @@ export function useLocationRemedy(): RemedyOffer | undefined {
     if (await location.isApproximate()) await system.openSettings();
   }
 
-  async function applyRemedy(): Promise<void> {
-    if (remedy === 'enableLocation') await location.promptToEnable();
-    else if (remedy === 'requestPrecision') await requestPrecision();
+  async function runSetupStep(): Promise<void> {
+    if (setupStep === 'enableLocation') await location.promptToEnable();
+    else if (setupStep === 'requestPrecision') await requestPrecision();
     else await requestPermissionOrOpenSettings(location, system.openSettings);
     await refetch();
   }
 
-  if (!remedy) return undefined;
+  if (!setupStep) return undefined;
   return {
-    isApproximate: remedy === 'requestPrecision',
-    action: { label: t(`sos.locationOffer.${remedy}`), onPress: () => void applyRemedy() },
+    isApproximate: setupStep === 'requestPrecision',
+    action: { label: t(`sos.locationOffer.${setupStep}`), onPress: () => void runSetupStep() },
   };
 }
 
-async function findRemedy(location: LocationService): Promise<LocationRemedy | null> {
+async function findSetupStep(location: LocationService): Promise<SetupStep | null> {
   const permission = await location.getPermission();
   if (permission !== 'granted') return permission === 'blocked' ? 'openSettings' : 'requestPermission';
   if (!(await location.isEnabled())) return 'enableLocation';
