@@ -14,6 +14,14 @@ const TRANSFORMED_PACKAGES = [
   'kdbush',
 ];
 
+// The parts of those packages that are already CommonJS.
+const COMPILED_FILE_PATTERNS = [
+  '/lib/commonjs/.*\\.js$',
+  '/expo-router/build/',
+  '/expo/virtual/streams',
+  '/react-native/Libraries/Renderer/implementations/',
+];
+
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
@@ -23,7 +31,9 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, ...COMPILED_FILE_PATTERNS],
+    // Reading a global is slow in Jest's sandbox, and React reads these for each element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   };
 }
 

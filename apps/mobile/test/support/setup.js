@@ -3,14 +3,18 @@ const { configure } = require('@testing-library/react-native');
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
-// expo-router's testing library installs Reanimated's own mock, which lacks this hook.
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// Reanimated's mock lacks this hook. The mock itself is extended, because expo-router's testing library reinstalls it.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
 
-// Screens wait for a real server, which may share two cores with the tests.
-configure({ asyncUtilTimeout: 15_000 });
+// React captures a stack trace for each element. This is V8's default depth, which Jest raises to 100.
+Error.stackTraceLimit = 10;
+
+// With an empty cache, the wait for a screen includes its compilation.
+configure({ asyncUtilTimeout: 60_000 });
 
 // Responses update the screen at any time, not only inside act(). Tests wait for the result with findBy queries.
 beforeAll(() => {
