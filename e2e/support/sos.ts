@@ -34,7 +34,7 @@ export function setCommandCentreOutage(serverUrl, isDown) {
   return fetch(`${serverUrl}/dev/outages`, { method: 'PUT', headers: { 'Content-Type': 'application/json' }, body });
 }
 
-/** An `afterEach` hook. An open alert would put its banner into the other tests that share the server. */
+/** Ends the outage of the command centre and closes the open alerts. */
 export async function resetSosState({ serverUrl }) {
   await setCommandCentreOutage(serverUrl, false);
   await closeOpenAlerts(serverUrl);

@@ -68,11 +68,15 @@ test('announces a new SOS while the print window is open', async ({ page, server
   const labelTab = await openLabelTab(page, 'Print this label');
   await labelTab.getByRole('button', { name: 'Print' }).waitFor();
   // Headless Chromium has no print window. An alert pauses scripts in the same way.
-  await Promise.all([labelTab.waitForEvent('dialog'), labelTab.evaluate(() => setTimeout(alert))]);
+  const [printWindow] = await Promise.all([
+    labelTab.waitForEvent('dialog'),
+    labelTab.evaluate(() => setTimeout(alert)),
+  ]);
 
   await createAlert(serverUrl);
 
   await expect(page).toHaveTitle('1 new SOS · Bins · City console');
+  await printWindow.dismiss();
 });
 
 test('the label tab cannot share a process with the console', async ({ page, serverUrl }) => {

@@ -142,7 +142,7 @@ test.describe('a signed-in official', () => {
     await page.getByRole('button', { name: 'Sign out' }).click();
     await suspendRequests(page, QUEUE_URL_PATTERN);
 
-    await submitSignInForm(page, 'health_officer');
+    await submitSignInForm(page, 'r_varma');
 
     await expect(page.getByRole('status', { name: 'Loading complaints' })).toBeVisible();
     await expect(getQueueRows(page)).toHaveCount(0);

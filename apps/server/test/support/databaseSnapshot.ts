@@ -1,4 +1,4 @@
-// Returns a database to a saved state between tests. Undoing only the changed rows costs a tenth of TRUNCATE or of a
+// Returns a database to a saved state between tests. Undoing only the changed rows costs less than TRUNCATE or a
 // new database, and keeps the connections and their query plans.
 import { sql } from 'kysely';
 import { createTemporaryDatabase } from '../../dev/databases';
