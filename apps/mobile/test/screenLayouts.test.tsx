@@ -1,3 +1,4 @@
+import { lightColors } from '@civic/theme';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, Keyboard, ScrollView, StyleSheet, Text } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -54,6 +55,44 @@ test.each([ScrollScreen, FormScreen])('%p scrolls to its top when scrollResetKey
   screen.rerender(<Layout scrollResetKey="second" />);
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
+});
+
+describe.each([ScrollScreen, FormScreen, Sheet])('the dividers of %p', (Layout) => {
+  function countDividers() {
+    return screen.root.findAll(
+      ({ type, props }) => type === 'View' && StyleSheet.flatten(props.style)?.backgroundColor === lightColors.border,
+    ).length;
+  }
+
+  beforeEach(() =>
+    renderWithInsets(
+      <Layout title="Title" footer={<ActionBar isPlain />}>
+        {content}
+      </Layout>,
+    ),
+  );
+
+  test.each([
+    { offset: 0, expectedCount: 0 },
+    { offset: 30, expectedCount: 1 },
+  ])('$expectedCount at a scroll offset of $offset', ({ offset, expectedCount }) => {
+    fireEvent.scroll(screen.getByText('Content'), { nativeEvent: { contentOffset: { y: offset } } });
+
+    expect(countDividers()).toBe(expectedCount);
+  });
+
+  test.each([
+    { contentHeight: 504, expectedCount: 0 },
+    { contentHeight: 700, expectedCount: 1 },
+  ])(
+    '$expectedCount with padded content of $contentHeight in a viewport of 500',
+    ({ contentHeight, expectedCount }) => {
+      fireEvent(screen.getByText('Content'), 'layout', { nativeEvent: { layout: { height: 500 } } });
+      fireEvent(screen.getByText('Content'), 'contentSizeChange', 390, contentHeight);
+
+      expect(countDividers()).toBe(expectedCount);
+    },
+  );
 });
 
 describe('the keyboard', () => {

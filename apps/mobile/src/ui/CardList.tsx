@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { useScrollContentStyle } from './Screen';
+import { ScrollDividers } from './ScrollDividers';
 import { ListSkeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -40,20 +41,29 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       </ScrollView>
     );
   }
+  function renderCell({ item }: { item: Item }): ReactElement {
+    return <View style={styles.cell}>{renderItem(item)}</View>;
+  }
+
   return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
-      contentContainerStyle={{ paddingBottom: contentStyle.paddingBottom }}
-      // The default would keep a new first item scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      onEndReached={() => pagination && canFetchAutomatically(pagination) && pagination.fetchNextPage()}
-      ListHeaderComponent={header}
-      ListFooterComponent={pagination?.hasNextPage ? <NextPageFooter {...pagination} /> : null}
-    />
+    <ScrollDividers>
+      {({ onScroll }) => (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={renderCell}
+          contentContainerStyle={{ paddingBottom: contentStyle.paddingBottom }}
+          // The default would keep a new first item scrolled out of view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          onScroll={onScroll}
+          onEndReached={() => pagination && canFetchAutomatically(pagination) && pagination.fetchNextPage()}
+          ListHeaderComponent={header}
+          ListFooterComponent={pagination?.hasNextPage ? <NextPageFooter {...pagination} /> : null}
+        />
+      )}
+    </ScrollDividers>
   );
 }
 

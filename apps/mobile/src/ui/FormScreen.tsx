@@ -5,6 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, type ScrollScreenProps, useScrollContentStyle } from './Screen';
+import { ScrollDividers } from './ScrollDividers';
 import { useScrollReset } from './useScrollReset';
 
 /** With large text on a small phone, a taller footer and the keyboard would leave no room for the field. */
@@ -34,15 +35,20 @@ export function FormScreen({
   );
   return (
     <Screen header={header} footer={stickyFooter}>
-      <KeyboardAwareScrollView
-        ref={scrollRef}
-        // The extra distance keeps the field's error text visible.
-        bottomOffset={(isFooterRaised ? raisedHeight : 0) + spacing.section}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={contentStyle}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      <ScrollDividers hasFooter={Boolean(footer)} paddingBottom={contentStyle.paddingBottom}>
+        {(scrollProps) => (
+          <KeyboardAwareScrollView
+            {...scrollProps}
+            ref={scrollRef}
+            // The extra distance keeps the field's error text visible.
+            bottomOffset={(isFooterRaised ? raisedHeight : 0) + spacing.section}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={contentStyle}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        )}
+      </ScrollDividers>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { spacing } from '@civic/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollDividers } from './ScrollDividers';
 import { useColors } from './theme';
 import { useRefreshControl } from './useRefreshControl';
 import { useScrollReset } from './useScrollReset';
@@ -37,21 +38,26 @@ export function ScrollScreen({ onRefresh, scrollResetKey, children, ...screenPro
   const contentStyle = useScrollContentStyle();
   return (
     <Screen {...screenProps}>
-      {/* A sheet is a descendant of this view, which would otherwise take the first tap to close the keyboard. */}
-      <ScrollView
-        ref={scrollRef}
-        contentContainerStyle={contentStyle}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-      </ScrollView>
+      <ScrollDividers hasFooter={Boolean(screenProps.footer)} paddingBottom={contentStyle.paddingBottom}>
+        {(scrollProps) => (
+          <ScrollView
+            {...scrollProps}
+            ref={scrollRef}
+            contentContainerStyle={contentStyle}
+            refreshControl={refreshControl}
+            // A sheet is a descendant of this view, which would otherwise take the first tap to close the keyboard.
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        )}
+      </ScrollDividers>
     </Screen>
   );
 }
 
 /** The margins and spacing of a screen's scrolling content, clear of the home indicator. */
-export function useScrollContentStyle(): ViewStyle {
+export function useScrollContentStyle(): ViewStyle & { paddingBottom: number } {
   return { ...styles.content, paddingBottom: spacing.xxl + useSafeAreaInsets().bottom };
 }
 

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
+import { ScrollDividers } from './ScrollDividers';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 
@@ -48,9 +49,13 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
           {isFullHeight ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <ScrollDividers hasFooter={Boolean(footer)} paddingBottom={styles.content.paddingBottom}>
+              {(scrollProps) => (
+                <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              )}
+            </ScrollDividers>
           )}
           {footer}
         </Entrance>
