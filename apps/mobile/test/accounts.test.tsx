@@ -42,7 +42,7 @@ describe('registration', () => {
     expect(await screen.findByText('Hello, Padma')).toBeOnTheScreen();
     await pressControl('tab', 'Profile');
     expect(await screen.findByText('Padma Reddy')).toBeOnTheScreen();
-    expect(screen.getByText(registration.email)).toBeOnTheScreen();
+    expect(screen.getByText(registration.email.replace('@', '\u200b@'))).toBeOnTheScreen();
     expect(screen.getByText('98480 22338')).toBeOnTheScreen();
   });
 

@@ -94,6 +94,30 @@ test('Home tells a citizen without complaints that the phone is offline', async 
   expect(await screen.findByText(/^You are offline/)).toBeOnTheScreen();
 });
 
+test('Home says that the phone is offline when nothing is cached', async () => {
+  await renderSignedInApp(await createCitizen(), { device: createFakeDevice({ network: 'offline' }) });
+
+  expect(await screen.findByText('You are offline. You can still write a complaint.')).toBeOnTheScreen();
+});
+
+test('Home repeats each failed request on "Try again"', async () => {
+  const citizen = await createCitizen();
+  await reportIssue(citizen);
+  const device = createFakeDevice();
+  const removeListFault = injectFault(device, 'GET /complaints', failRequest);
+  const removeTaxFault = injectFault(device, 'GET /tax-accounts/summary', failRequest);
+  await renderSignedInApp(citizen, { device });
+  await screen.findByText('Could not load the latest information.');
+  await screen.findByText('Not available');
+  removeTaxFault();
+  removeListFault();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Garbage not collected')).toBeOnTheScreen();
+  expect(await screen.findByText('Add account')).toBeOnTheScreen();
+});
+
 describe('detail', () => {
   test("shows the official's remark and the resolution in the resident's words", async () => {
     const { citizen, path } = await createResolvedComplaint();
@@ -148,7 +172,7 @@ describe('detail', () => {
 describe('the due time in the detail', () => {
   test.each([
     ['2027-03-01T04:00:00Z', 'Expected by 9:30 am tomorrow'],
-    ['2027-03-02T04:01:00Z', 'Overdue. It was expected by 9:30 am today.'],
+    ['2027-03-02T04:01:00Z', 'Overdue since 9:30 am today'],
   ])('is in the city\'s time zone: at %s it reads "%s"', async (now, expectedText) => {
     const citizen = await createCitizen();
     const complaint = await reportIssue(citizen);
@@ -214,6 +238,26 @@ describe('reopening', () => {
     await screen.findAllByText('“Still full.”');
     expect(screen.getByText('This complaint was reopened twice and cannot be reopened again.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Not fixed? Reopen' })).toBeNull();
+  });
+
+  test('offers a new complaint when no reopen is left', async () => {
+    const { citizen, path } = await createResolvedComplaint({ reopenCount: 2 });
+    await renderSignedInApp(citizen, { path });
+
+    await pressButton('Report it again');
+
+    expect(await screen.findByRole('heading', { name: 'Report issue' })).toBeOnTheScreen();
+  });
+
+  test("shows the deadline offline, from the list's data", async () => {
+    const { citizen, complaint } = await createResolvedComplaint();
+    const device = await renderSignedInApp(citizen, { path: '/complaints' });
+    await screen.findByText(`Issue · ${complaint.complaintId}`);
+    await changeSettings(device, { network: 'offline' });
+
+    await pressButton(new RegExp(complaint.complaintId));
+
+    expect(await screen.findByText(/^You can reopen this until/)).toBeOnTheScreen();
   });
 
   test('requires a reason', async () => {

@@ -85,7 +85,7 @@ describe('changing the email', () => {
     await submitEmail(email);
 
     await screen.findByRole('button', { name: 'Sign out' });
-    expect(screen.getByText(email)).toBeOnTheScreen();
+    expect(screen.getByText(email.replace('@', '\u200b@'))).toBeOnTheScreen();
   });
 
   test('reports an email that another account has', async () => {
@@ -218,6 +218,12 @@ describe("an official's Profile", () => {
 
     expect(screen.getAllByRole('button', { name: /^(Back|Change password|Sign out)$/ })).toHaveLength(3);
     expect(screen.getAllByRole('button')).toHaveLength(3);
+  });
+
+  test('lists the wards', async () => {
+    const { user } = await signInUser('officer');
+
+    expect(await screen.findByText(user.wardNos.join(', '))).toBeOnTheScreen();
   });
 
   test('opens Change password', async () => {

@@ -1,8 +1,9 @@
 import { assignComplaint, getStaffComplaint, reopenComplaint, updateComplaintStatus } from '@civic/contract';
 import { screen, waitFor } from '@testing-library/react-native';
+import { addHours } from 'date-fns/addHours';
 import { Platform } from 'react-native';
 import { createCitizen, createOfficer, reportBin, reportIssue, signInUser } from './support/api';
-import { failRequest, injectFault } from './support/fakeDevice';
+import { createFakeDevice, failRequest, injectFault } from './support/fakeDevice';
 import { changeSettings, fillField, pressButton, pressControl, renderSignedInApp } from './support/renderApp';
 
 async function createAssignment() {
@@ -52,6 +53,30 @@ test('shows an official the task list instead of the tabs', async () => {
 
   expect(await screen.findByText('All caught up')).toBeOnTheScreen();
   expect(screen.queryByRole('tab')).toBeNull();
+});
+
+test('loads a new task into the empty list on "Check again"', async () => {
+  const { citizen, officer, assignToOfficer, resolveAsSupervisor } = await createAssignment();
+  await resolveAsSupervisor();
+  await renderSignedInApp(officer);
+  await screen.findByText('All caught up');
+  await assignToOfficer(await reportIssue(citizen, { category: 'waterLeak' }));
+
+  await pressButton('Check again');
+
+  expect(await screen.findByText('Water leak')).toBeOnTheScreen();
+});
+
+test('shows when a done task was resolved', async () => {
+  const { officer, resolveAsSupervisor } = await createAssignment();
+  const { resolvedAt } = await resolveAsSupervisor();
+  const device = createFakeDevice();
+  device.services.clock = { now: () => addHours(resolvedAt, 24) };
+  await renderSignedInApp(officer, { device });
+
+  await pressControl('radio', 'Done');
+
+  expect(await screen.findByRole('button', { name: /Garbage not collected/ })).toHaveTextContent(/Yesterday/);
 });
 
 test('resolves a task with an outcome, a remark and a photo', async () => {

@@ -112,12 +112,13 @@ describe('adding', () => {
   test.each([
     ['12345', 'Enter the 10-digit assessment number from your bill.'],
     ['9999999999', 'The city has no account with this number. Check the number and the tax type.'],
-  ])('explains why %s cannot be added', async (assessmentNo, expectedMessage) => {
+  ])('explains at the field why %s cannot be added', async (assessmentNo, expectedMessage) => {
     await renderSignedInApp(await createCitizen(), { path: '/add-tax-account' });
 
     await lookUpNumber(assessmentNo);
 
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    await screen.findByText(expectedMessage);
+    expect(screen.getByLabelText('Assessment number')).toHaveProp('accessibilityHint', expectedMessage);
   });
 
   test('says that the tax system is unavailable', async () => {

@@ -6,6 +6,7 @@ import { Row } from './layout';
 import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
 import { Touchable } from './Touchable';
+import { useIsNarrowWindow } from './windowSize';
 
 interface Option<Value> {
   value: Value;
@@ -31,6 +32,7 @@ interface ChipProps {
 export function Chip({ label, icon: ChipIcon, isSelected, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isNarrowWindow = useIsNarrowWindow();
   const color = isSelected ? 'background' : 'text';
   return (
     <Touchable
@@ -39,7 +41,11 @@ export function Chip({ label, icon: ChipIcon, isSelected, onPress }: ChipProps):
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <Row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selected]}>
+      <Row
+        gap="xs"
+        justify="center"
+        style={[styles.chip, isNarrowWindow && styles.narrowChip, isSelected && styles.selected]}
+      >
         {ChipIcon && <ChipIcon size={16} weight="bold" color={colors[color]} />}
         <Text variant="label" color={color}>
           {label}
@@ -101,5 +107,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrowChip: { paddingHorizontal: 10 },
   selected: { backgroundColor: colors.text, borderColor: colors.text },
 }));

@@ -53,6 +53,9 @@ const useStyles = createThemedStyles((colors) => ({
     width: 204,
     padding: 14,
     borderRadius: radius.card,
+    // The shadow does not show in the dark theme.
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },

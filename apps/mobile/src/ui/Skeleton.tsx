@@ -1,4 +1,4 @@
-import { radius, spacing } from '@civic/theme';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@civic/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
@@ -35,20 +35,27 @@ export function CardSkeleton({ height }: { height?: number }): ReactElement {
   );
 }
 
+interface ListSkeletonProps {
+  rowCount?: number;
+  tileSize?: number;
+  hasButtonRow?: boolean;
+}
+
 /** The shape of a list of cards with an icon tile, two lines and a badge. */
-export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
+export function ListSkeleton({ rowCount = 5, tileSize = 44, hasButtonRow }: ListSkeletonProps): ReactElement {
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_row, index) => (
         <Card key={index}>
           <Row gap="md" align="flex-start">
-            <SkeletonBlock width={44} height={44} />
+            <SkeletonBlock width={tileSize} height={tileSize} />
             <Column gap="sm" isFlexible>
               <SkeletonBlock width="75%" height={16} />
               <SkeletonBlock width="50%" height={12} />
               <SkeletonBlock width={96} height={26} />
             </Column>
           </Row>
+          {hasButtonRow && <SkeletonBlock height={MIN_TOUCH_TARGET} />}
         </Card>
       ))}
     </Skeleton>

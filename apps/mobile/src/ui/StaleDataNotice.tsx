@@ -1,9 +1,8 @@
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../device/useIsOnline';
 import { useTimeFormat } from '../i18n/useTimeFormat';
-import { Notice } from './Notice';
+import { ConnectionNotice } from './ConnectionNotice';
 
 interface StaleDataNoticeProps {
   query: { isError: boolean; dataUpdatedAt: number };
@@ -17,11 +16,5 @@ export function StaleDataNotice({ query }: StaleDataNoticeProps): ReactElement |
   if (query.dataUpdatedAt === 0 || (isOnline && !query.isError)) return null;
 
   const time = formatRecentTime(new Date(query.dataUpdatedAt));
-  return (
-    <Notice
-      tone="warning"
-      icon={CloudSlashIcon}
-      message={t(isOnline ? 'common.refreshFailed' : 'common.offline', { time })}
-    />
-  );
+  return <ConnectionNotice message={t(isOnline ? 'common.refreshFailed' : 'common.offline', { time })} />;
 }

@@ -3,6 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 // Every size here is given at 100% text size, and grows with the text.
 
+export const NARROW_WINDOW_WIDTH = 360;
+
 /** Whether decoration must shrink to leave room for the content. */
 export function useIsShortWindow(minHeight = 680): boolean {
   const { height, fontScale } = useWindowDimensions();
@@ -10,7 +12,7 @@ export function useIsShortWindow(minHeight = 680): boolean {
   return height - top - bottom < minHeight * fontScale;
 }
 
-export function useIsNarrowWindow(minWidth = 360): boolean {
+export function useIsNarrowWindow(minWidth = NARROW_WINDOW_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width < minWidth * fontScale;
 }

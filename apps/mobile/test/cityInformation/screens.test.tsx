@@ -94,6 +94,20 @@ describe('Dashboard', () => {
     expect(screen.getByText(/^Updated \d/)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['revenue', 'Account summary', 'Add your first tax account'],
+    ['grievances', 'Report issue', 'What is the problem?'],
+    ['environment', 'Air quality', 'Pollutants'],
+    ['wifi', 'Nearby', /hotspots within 5 km$/],
+    ['streetLighting', 'Report issue', 'What is the problem?'],
+  ])('the %s metric leads to %s', async (metricKey, linkName, expectedText) => {
+    await renderSignedInApp(citizen, { path: `/metric/${metricKey}` });
+
+    await pressButton(linkName);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('a metric without data says so', async () => {
     const device = createFakeDevice();
     replaceResponse(device, 'GET /dashboard', {

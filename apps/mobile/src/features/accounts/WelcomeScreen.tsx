@@ -13,6 +13,7 @@ import { ActionBar } from '../../ui/ActionBar';
 import { BrandScreen } from '../../ui/BrandScreen';
 import { Button } from '../../ui/Button';
 import { Coastline } from '../../ui/Coastline';
+import { Grid } from '../../ui/Grid';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
@@ -32,14 +33,16 @@ export function WelcomeScreen(): ReactElement {
   const footer = (
     <ActionBar isPlain={!isShortWindow && !isRevoked}>
       {isRevoked && <Notice tone="warning" message={t('errors.invalidSession')} />}
-      <Button label={t('accounts.signIn')} onPress={() => router.navigate('/sign-in')} />
-      <Button variant="secondary" label={t('accounts.register')} onPress={() => router.navigate('/register')} />
+      <Grid columnCount={isShortWindow ? 2 : 1} minColumnWidth={120}>
+        <Button label={t('accounts.signIn')} onPress={() => router.navigate('/sign-in')} />
+        <Button variant="secondary" label={t('accounts.register')} onPress={() => router.navigate('/register')} />
+      </Grid>
       <EmergencyCallButton phoneNumber={emergencyNumber} />
     </ActionBar>
   );
   return (
     <BrandScreen banner={<WelcomeBanner />} footer={footer}>
-      <Column gap="lg" style={styles.features}>
+      <Column gap={isShortWindow ? 'md' : 'lg'} style={[styles.features, isShortWindow && styles.compactFeatures]}>
         <RetainedDataNotice />
         <TileRow
           icon={MegaphoneIcon}
@@ -101,4 +104,5 @@ const styles = StyleSheet.create({
   coastline: { marginTop: -spacing.md },
   compactCoastline: { marginTop: -spacing.xxxl },
   features: { paddingTop: spacing.xl, paddingHorizontal: spacing.xs },
+  compactFeatures: { paddingTop: spacing.sm },
 });

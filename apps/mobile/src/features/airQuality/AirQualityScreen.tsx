@@ -9,6 +9,7 @@ import { Card } from '../../ui/Card';
 import { HaloIcon } from '../../ui/HaloIcon';
 import { IconTile } from '../../ui/IconTile';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
+import { RefreshButton } from '../../ui/RefreshButton';
 import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
@@ -20,7 +21,7 @@ import { DistanceOriginNotice } from '../location/DistanceOriginNotice';
 import { formatDistance } from '../location/formatDistance';
 import { AqiGaugeCard } from './AqiGaugeCard';
 import { AqiTrendCard } from './AqiTrendCard';
-import { PollutantGrid } from './PollutantGrid';
+import { PollutantGrid, PollutantGridSkeleton } from './PollutantGrid';
 import { useAirQuality } from './useAirQuality';
 
 export function AirQualityScreen(): ReactElement {
@@ -32,7 +33,7 @@ export function AirQualityScreen(): ReactElement {
       <CardSkeleton height={280} />
       <CardSkeleton />
       <SkeletonBlock width={120} height={20} />
-      <CardSkeleton height={130} />
+      <PollutantGridSkeleton />
     </Skeleton>
   );
 
@@ -41,7 +42,17 @@ export function AirQualityScreen(): ReactElement {
       <QueryPlaceholder query={sensorsQuery} errorTitle={t('airQuality.loadFailed')} skeleton={skeleton}>
         <StaleDataNotice query={sensorsQuery} />
         {match && <DistanceOriginNotice origin={origin} />}
-        {match?.isRecent ? <Reading sensor={match.sensor} /> : <MissingReading match={match} />}
+        {match && (match.isRecent ? <Reading sensor={match.sensor} /> : <StaleReading match={match} />)}
+        {!match && (
+          <StateMessage
+            isCentered
+            illustration={<HaloIcon icon={ClockIcon} tone="warning" />}
+            title={t('airQuality.noRecentReading')}
+            message={t('airQuality.noSensors')}
+          >
+            <RefreshButton onRefresh={sensorsQuery.refetch} />
+          </StateMessage>
+        )}
       </QueryPlaceholder>
     </ScrollScreen>
   );
@@ -64,21 +75,18 @@ function Reading({ sensor }: { sensor: WithDistance<SensorSummary> }): ReactElem
   );
 }
 
-function MissingReading({ match }: { match: SensorMatch<SensorSummary> | undefined }): ReactElement {
+function StaleReading({ match }: { match: SensorMatch<SensorSummary> }): ReactElement {
   const { t } = useTranslation();
 
   return (
     <>
       <StateMessage
-        isCentered={!match}
-        illustration={
-          match ? <IconTile icon={ClockIcon} tone="warning" size={64} /> : <HaloIcon icon={ClockIcon} tone="warning" />
-        }
+        illustration={<IconTile icon={ClockIcon} tone="warning" size={64} />}
         title={t('airQuality.noRecentReading')}
-        message={t(match ? 'airQuality.staleSensor' : 'airQuality.noSensors')}
+        message={t('airQuality.staleSensor')}
       />
-      {match && <SensorCard sensor={match.sensor} tone="neutral" />}
-      {match?.alternative && (
+      <SensorCard sensor={match.sensor} tone="neutral" />
+      {match.alternative && (
         <Section title={t('airQuality.alternative', { name: match.alternative.name })}>
           <Reading sensor={match.alternative} />
         </Section>

@@ -8,15 +8,27 @@ import { formatNumber } from '../../ui/charts/chartData';
 import { Meter } from '../../ui/charts/Meter';
 import { Grid } from '../../ui/Grid';
 import { Column } from '../../ui/layout';
+import { CardSkeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 
 const SYMBOLS: Record<Pollutant, string> = { pm25: 'PM2.5', pm10: 'PM10', no2: 'NO₂', so2: 'SO₂', co: 'CO', o3: 'O₃' };
+const GRID_LAYOUT = { columnCount: 3, minColumnWidth: 100 };
 
 export function PollutantGrid({ sensor }: { sensor: SensorSummary }): ReactElement {
   return (
-    <Grid columnCount={3} minColumnWidth={100}>
+    <Grid {...GRID_LAYOUT}>
       {POLLUTANTS.map((pollutant) => (
         <PollutantCard key={pollutant} pollutant={pollutant} value={sensor[pollutant]} />
+      ))}
+    </Grid>
+  );
+}
+
+export function PollutantGridSkeleton(): ReactElement {
+  return (
+    <Grid {...GRID_LAYOUT}>
+      {POLLUTANTS.map((pollutant) => (
+        <CardSkeleton key={pollutant} height={128} />
       ))}
     </Grid>
   );

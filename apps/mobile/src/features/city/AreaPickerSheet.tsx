@@ -1,18 +1,16 @@
 import type { Area } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/i18n';
 import { ErrorState } from '../../ui/ErrorState';
-import { TextBox } from '../../ui/fields/TextBox';
-import { IconTile } from '../../ui/IconTile';
+import { SearchBox } from '../../ui/fields/SearchBox';
 import { Column, Divider } from '../../ui/layout';
+import { NoMatchState } from '../../ui/NoMatchState';
 import { Sheet } from '../../ui/Sheet';
 import { ListSkeleton } from '../../ui/Skeleton';
-import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -29,7 +27,6 @@ interface AreaPickerSheetProps {
 
 export function AreaPickerSheet({ selectedAreaId, onSelect, onClose }: AreaPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const areasQuery = useAreasQuery();
   const language = useLanguage();
   const areas = useMemo(() => sortAreas(areasQuery.data ?? [], language), [areasQuery.data, language]);
@@ -44,22 +41,13 @@ export function AreaPickerSheet({ selectedAreaId, onSelect, onClose }: AreaPicke
     if (areasQuery.isPending) return <ListSkeleton />;
     if (!areasQuery.data)
       return <ErrorState title={t('city.areasFailed')} error={areasQuery.error} onRetry={areasQuery.refetch} />;
-    const illustration = <IconTile icon={MagnifyingGlassIcon} tone="neutral" size={64} />;
-    return <StateMessage illustration={illustration} title={t('city.noAreaTitle')} message={t('city.noAreaMessage')} />;
+    return <NoMatchState title={t('city.noAreaTitle')} message={t('city.noAreaMessage')} />;
   }
 
   return (
     <Sheet isFullHeight title={t('city.chooseArea')} onClose={onClose}>
       <View style={styles.inset}>
-        <TextBox
-          label={t('city.searchAreas')}
-          placeholder={t('city.searchAreas')}
-          leading={<MagnifyingGlassIcon size={20} color={colors.textMuted} />}
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCorrect={false}
-          returnKeyType="search"
-        />
+        <SearchBox label={t('city.searchAreas')} value={searchText} onChange={setSearchText} />
       </View>
       <FlatList
         data={searchAreas(areas, searchText)}

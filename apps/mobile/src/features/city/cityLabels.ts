@@ -1,4 +1,4 @@
-import type { Area, ComplaintKind, Language } from '@civic/contract/phone';
+import type { Area, ComplaintKind, ComplaintSummary, Language } from '@civic/contract/phone';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
 import { useArea, useAreasQuery, useCategoriesQuery } from './cityQueries';
@@ -30,6 +30,12 @@ export function useAddressLabel(match: {
   const area = useArea(match.areaId);
   if (!area || match.wardNo === null) return match.address ?? t('city.outsideCity');
   return t('city.address', { locality: getLocalityName(area, language), wardNo: match.wardNo });
+}
+
+/** Example: "Park gate, MVP Colony, Ward 18". */
+export function useLandmarkAddressLabel(complaint: ComplaintSummary): string {
+  const addressLabel = useAddressLabel(complaint);
+  return complaint.landmark ? `${complaint.landmark}, ${addressLabel}` : addressLabel;
 }
 
 /** Translates the English `locality` of a complaint, which is null outside the city. */

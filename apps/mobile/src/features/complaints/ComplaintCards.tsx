@@ -13,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../device/useNow';
 import type { DraftOfType } from '../../drafts/draft';
 import { useDraftStatus } from '../../drafts/useDraftStatus';
-import { useTimeFormat } from '../../i18n/useTimeFormat';
 import { Badge } from '../../ui/Badge';
 import { TouchableCard } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
@@ -22,6 +21,7 @@ import { Text } from '../../ui/Text';
 import { getCategoryTile } from '../city/categoryTiles';
 import { useCategoryName, useLocalityLabel } from '../city/cityLabels';
 import { getIdLabel } from './idLabel';
+import { ListDate } from './ListDate';
 import { StatusBadge } from './StatusBadge';
 
 export function ComplaintCard({ complaint }: { complaint: ComplaintSummary }): ReactElement {
@@ -54,10 +54,10 @@ function ComplaintBadges({ complaint }: { complaint: Pick<ComplaintSummary, 'sta
   const { t } = useTranslation();
   const now = useNow();
   return (
-    <Row gap="xs" canWrap style={{ flexShrink: 1 }}>
+    <>
       <StatusBadge status={complaint.status} />
       {isOverdue(complaint, now) && <Badge icon={ClockIcon} tone="danger" label={t('complaints.overdueBadge')} />}
-    </Row>
+    </>
   );
 }
 
@@ -84,7 +84,6 @@ interface ListCardProps {
 }
 
 function ListCard({ subject, description, badge, createdAt, path }: ListCardProps): ReactElement {
-  const { formatListDate } = useTimeFormat();
   const categoryName = useCategoryName(subject);
   return (
     <TouchableCard onPress={() => router.navigate(path)} style={{ padding: 14 }}>
@@ -95,11 +94,9 @@ function ListCard({ subject, description, badge, createdAt, path }: ListCardProp
           <Text variant="caption" color="textMuted">
             {description}
           </Text>
-          <Row gap="xs" justify="space-between" canWrap style={{ marginTop: spacing.sm }}>
+          <Row gap="xs" canWrap style={{ marginTop: spacing.sm }}>
             {badge}
-            <Text variant="caption" color="textMuted">
-              {formatListDate(createdAt)}
-            </Text>
+            <ListDate instant={createdAt} />
           </Row>
         </Column>
       </Row>

@@ -34,7 +34,7 @@ export function ComplaintDetailScreen(): ReactElement {
   return (
     <ScrollScreen
       header={<ScreenHeader title={getIdLabel(t, summary)} actions={<ShareButton complaint={summary} />} />}
-      footer={<ReopenBar complaint={summary} canReopen={complaint?.canReopen ?? false} />}
+      footer={<ReopenBar complaint={summary} />}
       onRefresh={complaintQuery.refetch}
     >
       <StaleDataNotice query={{ isError, dataUpdatedAt: (listEntry ?? complaintQuery).dataUpdatedAt }} />

@@ -1,6 +1,6 @@
 import { type ComplaintSummary, formatCoordinates } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
-import { useAddressLabel } from '../city/cityLabels';
+import { useLandmarkAddressLabel } from '../city/cityLabels';
 import { MapCard } from '../map/MapCard';
 
 interface LocationCardProps {
@@ -9,7 +9,6 @@ interface LocationCardProps {
 }
 
 export function LocationCard({ complaint, action }: LocationCardProps): ReactElement {
-  const addressLabel = useAddressLabel(complaint);
-  const title = complaint.landmark ? `${complaint.landmark}, ${addressLabel}` : addressLabel;
+  const title = useLandmarkAddressLabel(complaint);
   return <MapCard position={complaint} title={title} description={formatCoordinates(complaint)} action={action} />;
 }

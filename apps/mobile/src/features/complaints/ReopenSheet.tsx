@@ -88,6 +88,7 @@ export function ReopenSheet({ complaint, isOpen, onClose }: ReopenSheetProps): R
           multiline
           name="details"
           label={t('reopening.detailsLabel')}
+          note={preset ? t('common.optional') : undefined}
           maxCharacterCount={MAX_DETAILS_LENGTH}
         />
       </Sheet>

@@ -123,11 +123,12 @@ function EventDetails({ event }: { event: TimelineEvent }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  halo: { padding: 4, borderRadius: radius.pill },
+  halo: { zIndex: 1, padding: spacing.xs, borderRadius: radius.pill },
   newestHalo: { backgroundColor: colors.primaryTint },
   dot: { width: 14, height: 14, borderRadius: radius.pill, borderWidth: 2, borderColor: colors.inputBorder },
   newestDot: { borderColor: colors.primary, backgroundColor: colors.primary },
-  connector: { flex: 1, width: 2, backgroundColor: colors.border },
+  // Continues through the halos' padding to the dots.
+  connector: { flex: 1, width: 2, marginVertical: -spacing.xs, backgroundColor: colors.border },
   content: { gap: 2, paddingTop: 2, paddingBottom: spacing.md },
   oldestContent: { paddingBottom: 0 },
   photo: { width: 72, height: 54, marginTop: spacing.xs },

@@ -8,8 +8,9 @@ import { StyleSheet } from 'react-native';
 import { useDeviceServices } from '../../device/deviceServices';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
-import { Divider, Row } from '../../ui/layout';
+import { Column, Divider, Row } from '../../ui/layout';
 import { Section } from '../../ui/Section';
+import { SkeletonBlock } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
@@ -31,6 +32,27 @@ export function DepartmentCard({ group: { title, contacts } }: { group: ContactG
     </Card>
   );
   return title === undefined ? card : <Section title={title}>{card}</Section>;
+}
+
+export function DepartmentSkeleton(): ReactElement {
+  return (
+    <Column gap="md" style={{ marginTop: spacing.sm }}>
+      <SkeletonBlock width="40%" height={20} />
+      <Card style={styles.card}>
+        {Array.from({ length: 3 }, (_row, index) => (
+          <Row key={index} gap="sm" style={styles.row}>
+            <Column gap="sm" isFlexible>
+              <SkeletonBlock width="80%" height={16} />
+              <SkeletonBlock width="45%" height={12} />
+              <SkeletonBlock width="60%" height={12} />
+            </Column>
+            <SkeletonBlock width={MIN_TOUCH_TARGET} height={MIN_TOUCH_TARGET} />
+            <SkeletonBlock width={MIN_TOUCH_TARGET} height={MIN_TOUCH_TARGET} />
+          </Row>
+        ))}
+      </Card>
+    </Column>
+  );
 }
 
 function ContactRow({ contact: { designation, phone, email } }: { contact: Contact }): ReactElement {

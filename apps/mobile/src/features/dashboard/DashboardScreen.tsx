@@ -10,7 +10,7 @@ import { CardSkeleton, Skeleton } from '../../ui/Skeleton';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { useScreenRefreshOptions } from '../city/refreshOptions';
 import { MetricCard } from './MetricCard';
-import { ToiletsLink } from './ToiletsLink';
+import { MetricLink } from './MetricLink';
 import { useDashboardQuery } from './useDashboardQuery';
 
 export function DashboardScreen(): ReactElement {
@@ -33,7 +33,7 @@ export function DashboardScreen(): ReactElement {
       <QueryPlaceholder query={dashboardQuery} errorTitle={t('dashboard.loadFailed')} skeleton={skeleton}>
         <StaleDataNotice query={dashboardQuery} />
         <CardLayout renderCard={renderCard} />
-        <ToiletsLink />
+        <MetricLink metricKey="toiletFeedback" />
       </QueryPlaceholder>
     </ScrollScreen>
   );

@@ -1,7 +1,6 @@
 import type { DashboardMetric, MetricKey } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { router } from 'expo-router';
-import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +13,9 @@ import { RowPlot } from '../../ui/charts/RowPlot';
 import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsNarrowWindow } from '../../ui/windowSize';
 import { MetricHeadline } from './MetricHeadline';
+import { METRIC_TILES } from './metricTiles';
 import { METRIC_COLORS, type MetricView } from './metricView';
 import { useMetricView } from './useMetricView';
 
@@ -24,14 +25,15 @@ const PREVIEW_HEIGHT = 64;
 export function MetricCard({ metric }: { metric: DashboardMetric }): ReactElement {
   const { t } = useTranslation();
   const view = useMetricView(metric);
+  const isRow = metric.key === 'streetLighting' || (metric.key === 'revenue' && !view);
 
   return (
     <TouchableCard
       onPress={() => router.navigate(`/metric/${metric.key}`)}
-      style={[styles.card, metric.key === 'streetLighting' && styles.rowCard]}
+      style={[styles.card, isRow && styles.rowCard]}
     >
       <MetricHeadline caption={t(`dashboard.${metric.key}.title`)} view={view} />
-      {view ? <ChartPreview metricKey={metric.key} view={view} /> : <IconTile icon={ChartBarIcon} tone="neutral" />}
+      {view ? <ChartPreview metricKey={metric.key} view={view} /> : <IconTile {...METRIC_TILES[metric.key]} />}
     </TouchableCard>
   );
 }
@@ -43,6 +45,7 @@ function ChartPreview({
   metricKey: MetricKey;
   view: MetricView;
 }): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   const color = METRIC_COLORS[metricKey];
 
   switch (metricKey) {
@@ -68,7 +71,7 @@ function ChartPreview({
       return (
         <Row gap="sm" canWrap>
           <ProgressRing fraction={fraction} color={color} />
-          {note !== undefined && (
+          {note !== undefined && !isNarrowWindow && (
             <Text variant="caption" color="textMuted" style={styles.note}>
               {note}
             </Text>

@@ -7,7 +7,6 @@ import {
 } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
@@ -31,8 +30,9 @@ import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
 import { useScreenRefreshOptions } from '../city/refreshOptions';
 import { MetricHeadline } from './MetricHeadline';
+import { MetricLink } from './MetricLink';
+import { METRIC_TILES } from './metricTiles';
 import { METRIC_COLORS, type MetricView } from './metricView';
-import { ToiletsLink } from './ToiletsLink';
 import { useDashboardQuery } from './useDashboardQuery';
 import { useMetricView } from './useMetricView';
 
@@ -62,6 +62,7 @@ export function MetricDetailScreen(): ReactElement {
       <QueryPlaceholder query={dashboardQuery} errorTitle={t('dashboard.loadFailed')} skeleton={skeleton}>
         <StaleDataNotice query={dashboardQuery} />
         {metric && <MetricDetails metric={metric} />}
+        <MetricLink metricKey={metricKey} />
       </QueryPlaceholder>
     </ScrollScreen>
   );
@@ -74,7 +75,7 @@ function MetricDetails({ metric }: { metric: DashboardMetric }): ReactElement {
   const { key, updatedAt } = metric;
 
   if (!view || !updatedAt) {
-    const illustration = <HaloIcon icon={ChartBarIcon} tone="primary" />;
+    const illustration = <HaloIcon {...METRIC_TILES[key]} />;
     return (
       <StateMessage
         isCentered
@@ -99,7 +100,6 @@ function MetricDetails({ metric }: { metric: DashboardMetric }): ReactElement {
         </Text>
       </Card>
       <MetricChart metricKey={key} view={view} />
-      {key === 'toiletFeedback' && <ToiletsLink />}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useIsNarrowWindow } from '../../ui/windowSize';
 import { formatDistance } from '../location/formatDistance';
 import type { ComplaintForm } from '../reporting/useComplaintForm';
 import { useSimilarComplaint } from './followingQueries';
@@ -58,13 +59,14 @@ function HintCard({ complaint, onPress }: { complaint: SimilarComplaint; onPress
   const { formatTimeDistance } = useTimeFormat();
   const styles = useStyles();
   const colors = useColors();
+  const isNarrowWindow = useIsNarrowWindow();
   const relation = getRelation(complaint);
   const title = t(`following.hints.${relation}`, { distance: formatDistance(t, complaint.distanceM) });
   useAnnouncement(title);
 
   return (
     <Touchable onPress={onPress} style={styles.card}>
-      <UsersThreeIcon size={28} weight="duotone" color={colors.info} />
+      {!isNarrowWindow && <UsersThreeIcon size={28} weight="duotone" color={colors.info} />}
       <Column isFlexible>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="textMuted">

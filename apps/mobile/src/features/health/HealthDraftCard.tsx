@@ -1,4 +1,3 @@
-import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteDraftButton } from '../../drafts/DeleteDraftButton';
@@ -37,17 +36,17 @@ export function HealthDraftCard({ draft }: { draft: DraftOfType<'healthUpdate'> 
       <HealthDetails content={draft.payload.content} />
       {state !== 'sending' && (
         <Row gap="sm" canWrap>
-          <DeleteDraftButton draftId={draft.id} />
           {state === 'waiting' && (
             <Button
               isCompact
               variant="secondary"
-              icon={PaperPlaneTiltIcon}
+
               label={t('drafts.sendNow')}
               onPress={() => draftQueue.sendDrafts()}
               style={{ flexGrow: 1 }}
             />
           )}
+          <DeleteDraftButton draftId={draft.id} />
         </Row>
       )}
     </Card>

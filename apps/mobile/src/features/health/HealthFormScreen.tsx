@@ -39,8 +39,8 @@ export function HealthFormScreen(): ReactElement {
           <Notice
             tone="info"
             icon={ClockCounterClockwiseIcon}
-            message={t('health.restored')}
-            action={{ label: t('health.startOver'), onPress: resetForm }}
+            message={t('reporting.restored')}
+            action={{ label: t('reporting.startOver'), onPress: resetForm }}
           />
         )}
         <Notice tone="neutral" icon={InfoIcon} message={t('health.notMonitored', { phoneNumber })} />

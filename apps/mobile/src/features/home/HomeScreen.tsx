@@ -2,7 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsOnline } from '../../device/useIsOnline';
 import { BrandScreen } from '../../ui/BrandScreen';
+import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { Grid } from '../../ui/Grid';
 import { Section } from '../../ui/Section';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
@@ -27,7 +29,7 @@ export function HomeScreen(): ReactElement {
         </Grid>
       </View>
       <SosHomeNotices />
-      <ConnectionNotice />
+      <ConnectionStatus />
       <Section title={t('home.tellCity')}>
         <ReportingTiles />
       </Section>
@@ -38,6 +40,11 @@ export function HomeScreen(): ReactElement {
 }
 
 /** A component of its own, so that the query does not re-render the screen. */
-function ConnectionNotice(): ReactElement {
-  return <StaleDataNotice query={useComplaintList('all').listQuery} />;
+function ConnectionStatus(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { listQuery } = useComplaintList('all');
+
+  if (listQuery.isLoadingError) return <ConnectionNotice message={t(isOnline ? 'home.loadFailed' : 'home.offline')} />;
+  return <StaleDataNotice query={listQuery} />;
 }

@@ -11,6 +11,7 @@ import { TouchableCard } from '../../ui/Card';
 import { Grid } from '../../ui/Grid';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
+import { useIsNarrowWindow } from '../../ui/windowSize';
 
 const TILES = [
   { path: '/report-issue', labelKey: 'reporting.reportIssue', icon: MegaphoneIcon, tone: 'warning' },
@@ -21,14 +22,13 @@ const TILES = [
 
 export function ReportingTiles(): ReactElement {
   const { t } = useTranslation();
+  const tileSize = useIsNarrowWindow() ? 32 : 44;
   return (
     <Grid columnCount={2} minColumnWidth={130}>
       {TILES.map(({ path, labelKey, icon, tone }) => (
         <TouchableCard key={path} onPress={() => router.navigate(path)} style={styles.tile}>
-          <IconTile icon={icon} tone={tone} />
-          <Text variant="bodyStrong" style={styles.label}>
-            {t(labelKey)}
-          </Text>
+          <IconTile icon={icon} tone={tone} size={tileSize} />
+          <Text variant="bodyStrong">{t(labelKey)}</Text>
         </TouchableCard>
       ))}
     </Grid>
@@ -36,16 +36,12 @@ export function ReportingTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // On a narrow phone the label wraps under the icon.
   tile: {
     flexGrow: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     gap: 10,
     padding: spacing.md,
     paddingRight: spacing.xs,
   },
-  label: { flexGrow: 1, flexBasis: 90 },
 });

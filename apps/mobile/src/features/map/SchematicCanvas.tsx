@@ -106,8 +106,10 @@ const useStyles = createThemedStyles((colors) => ({
     // Above every marker.
     zIndex: 10,
     pointerEvents: 'none',
+    marginLeft: spacing.sm,
+    marginBottom: 6,
     paddingHorizontal: spacing.sm,
-    borderTopRightRadius: spacing.sm,
+    borderRadius: spacing.sm,
     fontSize: 10,
     backgroundColor: colors.surface,
   },

@@ -33,7 +33,7 @@ export function ListPanel({ title, isMapVisible, onMapVisibilityChange, children
     <View style={styles.panel}>
       <GestureDetector gesture={swipeGesture}>
         <View collapsable={false} style={styles.header}>
-          <View style={styles.handle} />
+          {onMapVisibilityChange && <View style={styles.handle} />}
           <Row gap="sm" justify="space-between" style={{ minHeight: MIN_TOUCH_TARGET }}>
             <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {title}

@@ -95,6 +95,8 @@ const useStyles = createThemedStyles((colors) => ({
     marginHorizontal: '3%',
     marginBottom: spacing.md,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     boxShadow: `0 2px 8px 2px ${colors.shadow}`,
   },
 }));

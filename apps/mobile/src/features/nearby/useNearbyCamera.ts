@@ -5,7 +5,7 @@ import { METRES_PER_LNG_DEGREE } from '../map/viewport';
 import type { ClusterIndex } from './poiClusters';
 import type { NearbyState } from './useNearby';
 
-const MIN_ZOOM = 10;
+const MIN_ZOOM = 9;
 const MAX_ZOOM = 17.2;
 const OVERVIEW_POI_COUNT = 3;
 const MIN_OVERVIEW_RADIUS_M = 300;

@@ -3,12 +3,15 @@ import { Image } from 'expo-image';
 import { ImageBrokenIcon } from 'phosphor-react-native/src/icons/ImageBroken';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useIsOnline } from '../../device/useIsOnline';
 import { useAccount, useConnection } from '../../session/useSession';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
+
+/** At 100% text size. A smaller thumbnail has room only for the icon. */
+const MIN_MESSAGE_HEIGHT = 80;
 
 /** A photo on the server, or one in the user's photo directory that has not been sent. */
 export type PhotoSource = { url: string; photoId?: undefined } | { url?: undefined; photoId: string };
@@ -38,8 +41,6 @@ export function Photo({ source, variant }: PhotoProps): ReactElement {
 }
 
 function RemotePhoto({ url, contentFit }: { url: string; contentFit: 'contain' | 'cover' }): ReactElement {
-  const { t } = useTranslation();
-  const colors = useColors();
   const connection = useConnection();
   const [hasFailed, setHasFailed] = useState(false);
   const [thumbnailSource, fullSource] = useMemo(
@@ -52,19 +53,7 @@ function RemotePhoto({ url, contentFit }: { url: string; contentFit: 'contain' |
   );
   return (
     <>
-      {hasFailed && (
-        <Column
-          gap="xs"
-          align="center"
-          justify="center"
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.surfaceMuted }]}
-        >
-          <ImageBrokenIcon size={24} color={colors.textMuted} />
-          <Text variant="caption" color="textMuted" align="center">
-            {t('photos.unavailable')}
-          </Text>
-        </Column>
-      )}
+      {hasFailed && <UnavailablePhoto />}
       <Image
         source={thumbnailSource}
         contentFit={contentFit}
@@ -73,5 +62,29 @@ function RemotePhoto({ url, contentFit }: { url: string; contentFit: 'contain' |
       />
       {contentFit === 'contain' && <Image source={fullSource} contentFit="contain" style={StyleSheet.absoluteFill} />}
     </>
+  );
+}
+
+function UnavailablePhoto(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
+
+  return (
+    <Column
+      gap="xs"
+      align="center"
+      justify="center"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.surfaceMuted }]}
+    >
+      <ImageBrokenIcon size={24} color={colors.textMuted} />
+      {height >= MIN_MESSAGE_HEIGHT * fontScale && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('photos.unavailable')}
+        </Text>
+      )}
+    </Column>
   );
 }

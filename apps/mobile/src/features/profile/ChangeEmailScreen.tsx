@@ -1,14 +1,13 @@
 import { changeEmail, changeEmailRequestSchema } from '@civic/contract/phone';
-import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useConnection } from '../../session/useSession';
 import { Card } from '../../ui/Card';
-import { DetailRow } from '../../ui/DetailRow';
 import { CurrentPasswordField, EmailField } from '../accounts/accountFields';
 import { AccountFormScreen } from '../accounts/AccountFormScreen';
 import { useAccountForm } from '../accounts/useAccountForm';
 import { closeWithToast } from './closeWithToast';
+import { EmailRow } from './EmailRow';
 import { useStoreUser } from './useStoreUser';
 
 export function ChangeEmailScreen(): ReactElement {
@@ -26,7 +25,7 @@ export function ChangeEmailScreen(): ReactElement {
   return (
     <AccountFormScreen accountForm={accountForm} title={t('profile.changeEmail')} submitLabel={t('common.save')}>
       <Card>
-        <DetailRow icon={EnvelopeSimpleIcon} label={t('profile.currentEmail')} text={user.email} />
+        <EmailRow label={t('profile.currentEmail')} email={user.email} />
       </Card>
       <EmailField label={t('profile.newEmail')} hint={t('profile.newEmailHint')} nextFieldName="password" />
       <CurrentPasswordField hint={t('profile.passwordCheckHint')} onSubmit={accountForm.submitForm} />

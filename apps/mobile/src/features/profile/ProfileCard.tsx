@@ -1,6 +1,6 @@
 import { formatMobile, type User } from '@civic/contract/phone';
 import { spacing } from '@civic/theme';
-import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
@@ -12,6 +12,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { useAreaLabel } from '../city/cityLabels';
+import { EmailRow } from './EmailRow';
 
 export function ProfileCard({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
             {user.name}
           </Text>
           <Text variant="label" color="onHeaderMuted">
-            {user.designation ?? user.username}
+            {user.designation ?? `${t('accounts.username')}: ${user.username}`}
           </Text>
         </Column>
         <Coastline style={styles.coastline} />
@@ -34,8 +35,18 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
         {user.mobile !== null && (
           <DetailRow icon={PhoneIcon} label={t('accounts.mobile')} text={formatMobile(user.mobile)} />
         )}
-        <DetailRow icon={EnvelopeSimpleIcon} label={t('accounts.email')} text={user.email} />
+        <EmailRow label={t('accounts.email')} email={user.email} />
         {areaLabel !== undefined && <DetailRow icon={MapPinIcon} label={t('city.area')} text={areaLabel} />}
+        {user.department !== null && (
+          <DetailRow icon={BuildingsIcon} label={t('profile.department')} text={user.department} />
+        )}
+        {user.wardNos.length > 0 && (
+          <DetailRow
+            icon={MapPinIcon}
+            label={t('profile.wards', { count: user.wardNos.length })}
+            text={user.wardNos.join(', ')}
+          />
+        )}
       </Column>
     </Card>
   );

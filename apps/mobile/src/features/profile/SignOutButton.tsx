@@ -22,7 +22,7 @@ export function SignOutButton(): ReactElement {
         icon={SignOutIcon}
         label={t('profile.signOut')}
         onPress={() => setIsConfirming(true)}
-        style={{ marginTop: spacing.md }}
+        style={{ marginVertical: spacing.md }}
       />
       {isConfirming && (
         <ConfirmSheet

@@ -3,7 +3,6 @@ import { radius, spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { ArrowBendUpRightIcon } from 'phosphor-react-native/src/icons/ArrowBendUpRight';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +19,8 @@ import { Touchable } from '../../ui/Touchable';
 import { useDialer } from '../../ui/useDialer';
 import { useIsNarrowWindow } from '../../ui/windowSize';
 import { getCategoryTile } from '../city/categoryTiles';
-import { useAddressLabel, useCategoryName } from '../city/cityLabels';
+import { useCategoryName, useLandmarkAddressLabel } from '../city/cityLabels';
+import { ListDate } from '../complaints/ListDate';
 import { StatusBadge } from '../complaints/StatusBadge';
 import { formatDistance } from '../location/formatDistance';
 import { useDirections } from '../location/useDirections';
@@ -36,13 +36,15 @@ export function TaskCard({ task, position }: { task: Task; position: Coordinates
   const thumbnailSize = isNarrowWindow ? 48 : 72;
   const { reports } = task;
   const [report] = reports;
+  const { followerCount = 0 } = report;
   const categoryName = useCategoryName(report);
-  const addressLabel = useAddressLabel(report);
+  const addressLabel = useLandmarkAddressLabel(report);
   const photoUrl = reports.flatMap(({ photoUrls }) => photoUrls)[0];
   const reopenReason = task.state === 'open' ? reports.find((candidate) => candidate.reopenReason)?.reopenReason : null;
   const details = [
     reports.length > 1 && t('tasks.reportCount', { reportCount: reports.length }),
-    report.landmark ?? addressLabel,
+    followerCount > 0 && t('tasks.followerCount', { count: followerCount }),
+    addressLabel,
     position && formatDistance(t, getDistanceM(position, report)),
   ];
   const badges = <TaskBadges task={task} isReopened={Boolean(reopenReason)} />;
@@ -79,18 +81,15 @@ export function TaskCard({ task, position }: { task: Task; position: Coordinates
 }
 
 function TaskBadges({ task, isReopened }: { task: Task; isReopened: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const [{ expectedStatus, dueAt, followerCount = 0 }] = task.reports;
+  const [{ expectedStatus, dueAt, resolvedAt }] = task.reports;
   const pendingUpdate = task.reports.flatMap(({ pendingUpdates }) => pendingUpdates)[0];
   return (
     <Row gap="xs" canWrap style={{ marginTop: 6 }}>
       {!(isReopened && expectedStatus === 'Assigned') && <StatusBadge status={expectedStatus} />}
       {isReopened && <StatusBadge status="Reopened" />}
       {task.state === 'open' && dueAt !== null && <DueBadge dueAt={dueAt} />}
-      {followerCount > 0 && (
-        <Badge icon={UsersThreeIcon} tone="neutral" label={t('following.followerBadge', { followerCount })} />
-      )}
       {pendingUpdate && <PendingBadge draft={pendingUpdate} />}
+      {resolvedAt !== null && <ListDate instant={resolvedAt} />}
     </Row>
   );
 }

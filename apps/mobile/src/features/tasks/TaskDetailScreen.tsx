@@ -20,6 +20,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { TileRow } from '../../ui/TileRow';
 import { useDialer } from '../../ui/useDialer';
+import { useIsNarrowWindow } from '../../ui/windowSize';
 import { ComplaintOverview } from '../complaints/ComplaintOverview';
 import { ComplaintPlaceholderScreen } from '../complaints/ComplaintPlaceholderScreen';
 import { getIdLabel } from '../complaints/idLabel';
@@ -120,7 +121,7 @@ function ReporterCard({ complaint: { name, mobile } }: { complaint: CachedTask }
         icon={UserIcon}
         tone="info"
         title={name || t('tasks.deletedAccount')}
-        description={mobile === null ? undefined : formatMobile(mobile)}
+        description={[t('tasks.reporter'), mobile && formatMobile(mobile)].filter(Boolean).join('\n')}
         trailing={
           mobile !== null && (
             <IconButton variant="tinted" icon={PhoneIcon} label={t('common.call')} onPress={() => dialNumber(mobile)} />
@@ -133,6 +134,7 @@ function ReporterCard({ complaint: { name, mobile } }: { complaint: CachedTask }
 
 function UpdateButtons({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const statuses = (['InProgress', 'Resolved'] as const).filter(
     (status) => getUpdatableReports(task, status).length > 0,
   );
@@ -142,6 +144,7 @@ function UpdateButtons({ task }: { task: Task }): ReactElement {
         {statuses.map((status, index) => (
           <Button
             key={status}
+            isCompact={isNarrowWindow}
             variant={index === 0 ? 'primary' : 'secondary'}
             label={t(`tasks.actions.${status}`)}
             onPress={() => openUpdateForm(task.reports[0].id, status)}

@@ -8,6 +8,8 @@ import { CardList, ListToolbar, type Pagination } from '../../ui/CardList';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { QueryPlaceholder, type QueryStatus } from '../../ui/QueryPlaceholder';
+import { RefreshButton } from '../../ui/RefreshButton';
+import { ListSkeleton } from '../../ui/Skeleton';
 import { getCategoryTile } from '../city/categoryTiles';
 import { useCurrentLocation } from '../location/useCurrentLocation';
 import { PushOffer } from '../notifications/PushOffer';
@@ -32,12 +34,18 @@ export function TaskList({ state, tasks, query, pagination, position }: TaskList
     <PushOffer style={{ marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm }} />
   );
   const placeholder = (
-    <QueryPlaceholder query={query} errorTitle={t('tasks.failed')}>
+    <QueryPlaceholder
+      query={query}
+      errorTitle={t('tasks.failed')}
+      skeleton={<ListSkeleton rowCount={4} tileSize={72} hasButtonRow />}
+    >
       <EmptyState
         tiles={[getCategoryTile('pothole'), getCategoryTile('binClearance')]}
         title={t(`tasks.empty.${state}.title`)}
         message={t(`tasks.empty.${state}.message`)}
-      />
+      >
+        {state === 'open' && <RefreshButton onRefresh={query.refetch} />}
+      </EmptyState>
     </QueryPlaceholder>
   );
   return (

@@ -26,7 +26,10 @@ export function TasksScreen(): ReactElement {
   const query = isOpenList ? openQuery : doneQuery;
   const openTaskCount = tasks.filter((task) => task.state === 'open').length;
   const stateOptions = [
-    { value: 'open', label: openQuery.data ? `${t('tasks.open')} ${openTaskCount}` : t('tasks.open') },
+    {
+      value: 'open',
+      label: openQuery.data && openTaskCount > 0 ? `${t('tasks.open')} ${openTaskCount}` : t('tasks.open'),
+    },
     { value: 'done', label: t('tasks.done') },
   ] as const;
   const List = isOpenList && isSortedByDistance ? NearestTaskList : TaskList;
@@ -40,7 +43,7 @@ export function TasksScreen(): ReactElement {
         )}
         <FilterBar>
           <ChipGroup label={t('complaints.filterLabel')} options={stateOptions} value={state} onChange={setState} />
-          {isOpenList && (
+          {isOpenList && openTaskCount > 0 && (
             <Chip
               icon={SortAscendingIcon}
               label={t(isSortedByDistance ? 'tasks.sortOrders.distance' : 'tasks.sortOrders.due')}

@@ -15,7 +15,7 @@ import { FormScreen } from '../../ui/FormScreen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { TileRow } from '../../ui/TileRow';
 import { getCategoryTile } from '../city/categoryTiles';
-import { useAddressLabel, useCategoryName } from '../city/cityLabels';
+import { useCategoryName, useLandmarkAddressLabel } from '../city/cityLabels';
 import { ComplaintPlaceholderScreen } from '../complaints/ComplaintPlaceholderScreen';
 import { PhotosField } from '../photos/PhotosField';
 import { useIsImportingPhotos } from '../photos/usePhotoImport';
@@ -41,7 +41,7 @@ function UpdateForm({ task, status }: { task: Task; status: StatusUpdateContent[
   const { t } = useTranslation();
   const [report] = task.reports;
   const categoryName = useCategoryName(report);
-  const addressLabel = useAddressLabel(report);
+  const addressLabel = useLandmarkAddressLabel(report);
   const { form, submitForm } = useUpdateForm(task, status);
   const { mutate, isPending, error } = useMutation({ mutationFn: submitForm });
   const isImportingPhotos = useIsImportingPhotos();

@@ -1,4 +1,10 @@
-import { type AssessmentKey, assessmentKeySchema, lookUpAssessmentOwner, TAX_TYPES } from '@civic/contract/phone';
+import {
+  type AssessmentKey,
+  assessmentKeySchema,
+  hasErrorCode,
+  lookUpAssessmentOwner,
+  TAX_TYPES,
+} from '@civic/contract/phone';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -40,6 +46,8 @@ export function AddTaxAccountScreen(): ReactElement {
   });
   const { type, assessmentNo } = useWatch({ control: form.control });
   const submitForm = form.handleSubmit((key) => mutate(key));
+  const errorMessage = error ? translateLookupError(t, error) : undefined;
+  const isNumberRefused = hasErrorCode(error, 'assessmentNotFound') || hasErrorCode(error, 'duplicateTaxAccount');
 
   // The result of a look-up applies only to the values that were submitted.
   useEffect(resetLookup, [resetLookup, type, assessmentNo]);
@@ -47,7 +55,7 @@ export function AddTaxAccountScreen(): ReactElement {
   const footer = (
     <ActionBar
       hint={error ? undefined : t('tax.findAccountHint')}
-      errorMessage={error ? translateLookupError(t, error) : undefined}
+      errorMessage={isNumberRefused ? undefined : errorMessage}
     >
       <Button label={t('tax.findAccount')} isBusy={isPending} onPress={submitForm} />
     </ActionBar>
@@ -61,6 +69,7 @@ export function AddTaxAccountScreen(): ReactElement {
           name="assessmentNo"
           label={t('tax.assessmentNo')}
           hint={t('tax.assessmentNoHint')}
+          errorMessage={isNumberRefused ? errorMessage : undefined}
           inputMode="numeric"
           autoComplete="off"
           returnKeyType="search"

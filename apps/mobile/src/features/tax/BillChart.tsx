@@ -2,7 +2,7 @@ import { type BillLine, formatRupees } from '@civic/contract/phone';
 import { radius, spacing } from '@civic/theme';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Entrance } from '../../ui/Entrance';
 import { Column, Divider, Row } from '../../ui/layout';
@@ -15,6 +15,8 @@ const PLOT_HEIGHT = 128;
 /** Each tick is a box of this height, centred on its value. It fits a label at 200% text size. */
 const TICK_HEIGHT = 36;
 const TICK_FRACTIONS = [1, 0.5, 0];
+/** Fits a year's label at 100% text size. */
+const MIN_YEAR_WIDTH = 62;
 
 /** A pair of bars for each year. The legend gives the amounts of the selected year, initially the latest. */
 export function BillChart({ lines }: { lines: BillLine[] }): ReactElement {
@@ -22,8 +24,13 @@ export function BillChart({ lines }: { lines: BillLine[] }): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(lines.length - 1);
+  const [plotWidth, setPlotWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
   const selectedLine = lines[selectedIndex];
   const axisMaximum = getAxisMaximum(lines);
+  // A whole number of years fills the plot, so that no bar or label is clipped.
+  const fittingYearCount = Math.max(1, Math.floor(plotWidth / (MIN_YEAR_WIDTH * fontScale)));
+  const yearWidth = plotWidth / Math.min(lines.length, fittingYearCount);
 
   return (
     <Card style={styles.card}>
@@ -48,13 +55,15 @@ export function BillChart({ lines }: { lines: BillLine[] }): ReactElement {
             ref={scrollRef}
             horizontal
             persistentScrollbar
-            contentContainerStyle={styles.years}
+            snapToInterval={yearWidth}
+            onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
             onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
           >
             {lines.map((line, index) => (
               <YearBars
                 key={index}
                 line={line}
+                width={yearWidth}
                 axisMaximum={axisMaximum}
                 isSelected={index === selectedIndex}
                 onPress={() => setSelectedIndex(index)}
@@ -62,7 +71,7 @@ export function BillChart({ lines }: { lines: BillLine[] }): ReactElement {
             ))}
           </ScrollView>
           <Text variant="caption" color="textMuted" align="center">
-            {t('tax.financialYear')}
+            {t(lines.length > fittingYearCount ? 'tax.swipeForEarlierYears' : 'tax.financialYear')}
           </Text>
         </Column>
       </Row>
@@ -106,12 +115,13 @@ function Legend({ line }: { line: BillLine }): ReactElement {
 
 interface YearBarsProps {
   line: BillLine;
+  width: number;
   axisMaximum: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function YearBars({ line, axisMaximum, isSelected, onPress }: YearBarsProps): ReactElement {
+function YearBars({ line, width, axisMaximum, isSelected, onPress }: YearBarsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -121,7 +131,7 @@ function YearBars({ line, axisMaximum, isSelected, onPress }: YearBarsProps): Re
       aria-checked={isSelected}
       aria-label={formatLineLabel(t, line)}
       onPress={onPress}
-      style={styles.year}
+      style={[styles.year, { width }]}
     >
       <View style={styles.plot}>
         <Entrance effect="slide" style={styles.bars}>
@@ -130,7 +140,7 @@ function YearBars({ line, axisMaximum, isSelected, onPress }: YearBarsProps): Re
               key={name}
               style={[
                 styles.bar,
-                line[name] > 0 && [styles[name], { height: (PLOT_HEIGHT * line[name]) / axisMaximum }],
+                line[name] > 0 ? [styles[name], { height: (PLOT_HEIGHT * line[name]) / axisMaximum }] : styles.zeroBar,
               ]}
             />
           ))}
@@ -150,11 +160,11 @@ const useStyles = createThemedStyles((colors) => ({
   axis: { height: PLOT_HEIGHT + TICK_HEIGHT },
   tick: { minHeight: TICK_HEIGHT },
   gridLines: { position: 'absolute', top: TICK_HEIGHT / 2, left: 0, right: 0, height: PLOT_HEIGHT + 1 },
-  years: { flexGrow: 1 },
-  year: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingTop: TICK_HEIGHT / 2, paddingBottom: spacing.xs },
+  year: { alignItems: 'center', gap: spacing.sm, paddingTop: TICK_HEIGHT / 2, paddingBottom: spacing.xs },
   plot: { overflow: 'hidden' },
   bars: { height: PLOT_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
   bar: { width: 20, borderTopLeftRadius: 6, borderTopRightRadius: 6 },
+  zeroBar: { height: 2, backgroundColor: colors.inputBorder },
   swatch: { width: 12, height: 12, borderRadius: 4 },
   // One series is outlined and the other solid, so that they differ in more than colour.
   demand: { backgroundColor: colors.primaryTint, borderWidth: 1.5, borderColor: colors.primary },

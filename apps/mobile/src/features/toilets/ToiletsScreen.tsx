@@ -8,6 +8,7 @@ import { CardList, ListToolbar } from '../../ui/CardList';
 import { ChipGroup, FilterBar } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
+import { RefreshButton } from '../../ui/RefreshButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
@@ -46,7 +47,9 @@ export function ToiletsScreen(): ReactElement {
         tiles={[{ icon: StarIcon, tone: 'warning' }, POI_TILES.toilet]}
         title={t('toilets.emptyTitle')}
         message={t('nearby.noneInCity')}
-      />
+      >
+        <RefreshButton onRefresh={toiletsQuery.refetch} />
+      </EmptyState>
     </QueryPlaceholder>
   );
 

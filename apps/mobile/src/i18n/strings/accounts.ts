@@ -74,6 +74,9 @@ export const accounts = defineStrings(
 export const profile = defineStrings(
   {
     account: 'Your account',
+    department: 'Department',
+    wards_one: 'Ward',
+    wards_other: 'Wards',
     edit: 'Edit details',
     editIntro: 'New complaints and SOS alerts use these details. Earlier ones do not change.',
     detailsSaved: 'Details saved',
@@ -105,8 +108,11 @@ export const profile = defineStrings(
   },
   {
     account: 'మీ ఖాతా',
+    department: 'శాఖ',
+    wards_one: 'వార్డు',
+    wards_other: 'వార్డులు',
     edit: 'వివరాలు మార్చండి',
-    editIntro: 'కొత్త ఫిర్యాదులు, SOS హెచ్చరికలకు ఈ వివరాలు వాడతాం. పాతవి మారవు.',
+    editIntro: 'కొత్త ఫిర్యాదులు, SOS అలర్ట్‌లకు ఈ వివరాలు వాడతాం. పాతవి మారవు.',
     detailsSaved: 'వివరాలు సేవ్ అయ్యాయి',
     completeTitle: 'మీ వివరాలు',
     signedIn: 'మీరు సైన్ ఇన్ అయ్యారు',
@@ -153,7 +159,7 @@ export const passwordReset = defineStrings(
     saveAndSignIn: 'Save and sign in',
   },
   {
-    forgotTitle: 'పాస్‌వర్డ్ మర్చిపోయారా',
+    forgotTitle: 'పాస్‌వర్డ్ మర్చిపోయారా?',
     forgotHeading: 'ఈమెయిల్‌లో కోడ్ పొందండి',
     forgotIntro: 'ఆ కోడ్‌తో కొత్త పాస్‌వర్డ్ ఎంచుకోవచ్చు.',
     portalHint: 'ఇప్పటివరకు సిటిజన్ పోర్టల్ మాత్రమే వాడారా? పాస్‌వర్డ్‌ను అక్కడే రీసెట్ చేయండి.',

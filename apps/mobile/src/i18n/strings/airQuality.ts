@@ -63,7 +63,7 @@ export const airQuality = defineStrings(
     showFigures: 'గంటల వారీగా చూపండి',
     hideFigures: 'జాబితా దాచండి',
     noRecentReading: 'తాజా రీడింగ్ లేదు',
-    staleSensor: 'మీకు దగ్గరి సెన్సార్ నుండి చివరి రీడింగ్ వచ్చి 2 గంటలు దాటింది.',
+    staleSensor: 'మీకు దగ్గరి సెన్సార్ నుండి చివరి రీడింగ్ వచ్చి 2\u00a0గంటలు దాటింది.',
     noSensors: 'నగరంలో ఏ సెన్సార్ నుండీ సమాచారం రావడం లేదు. దయచేసి తర్వాత చూడండి.',
     alternative: 'దగ్గరలో తాజా రీడింగ్: {{name}}',
     unavailable: 'అందుబాటులో లేదు',

@@ -35,7 +35,7 @@ export const complaints = defineStrings(
     idPending: 'ID will follow',
     idRefused: 'No ID issued',
     expectedBy: 'Expected by {{time}}',
-    overdue: 'Overdue. It was expected by {{time}}.',
+    overdue: 'Overdue since {{time}}',
     overdueBadge: 'Overdue',
     escalated: 'Escalated to a supervisor',
     escalationReasons: { overdue: 'The due time passed.', secondReopen: 'It was reopened a second time.' },
@@ -104,6 +104,7 @@ export const reopening = defineStrings(
     lastChance: 'This is the last time that this complaint can be reopened.',
     submit: 'Reopen complaint',
     success: 'Complaint reopened',
+    reportAgain: 'Report it again',
   },
   {
     action: 'బాగు కాలేదా? తిరిగి తెరవండి',
@@ -115,5 +116,6 @@ export const reopening = defineStrings(
     lastChance: 'ఈ ఫిర్యాదును తిరిగి తెరవడానికి ఇదే చివరి అవకాశం.',
     submit: 'ఫిర్యాదును తిరిగి తెరవండి',
     success: 'ఫిర్యాదును తిరిగి తెరిచారు',
+    reportAgain: 'మళ్లీ ఫిర్యాదు చేయండి',
   },
 );

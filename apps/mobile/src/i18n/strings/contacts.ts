@@ -3,7 +3,6 @@ import { defineStrings } from '../defineStrings';
 export const contacts = defineStrings(
   {
     search: 'Search by post or department',
-    clearSearch: 'Clear search',
     call: 'Call {{designation}}',
     email: 'Email {{designation}}',
     emailFailed: 'Could not open an email app. Please write to {{email}}.',
@@ -15,7 +14,6 @@ export const contacts = defineStrings(
   },
   {
     search: 'హోదా లేదా శాఖతో వెతకండి',
-    clearSearch: 'వెతుకులాట తొలగించండి',
     call: '{{designation}}\u00a0కు కాల్ చేయండి',
     email: '{{designation}}\u00a0కు ఈమెయిల్ పంపండి',
     emailFailed: 'ఈమెయిల్ యాప్ తెరుచుకోలేదు. దయచేసి {{email}}\u00a0కు రాయండి.',

@@ -11,6 +11,7 @@ export const dashboard = defineStrings(
     share: '{{part}} of {{total}}',
     revenue: {
       title: 'Revenue',
+      link: 'See your own tax dues',
       description: 'What the city collected each month, as reported by its officials.',
       inMonth: 'in {{month}}',
       increase: 'Up {{percent}}% on {{month}}',
@@ -25,6 +26,7 @@ export const dashboard = defineStrings(
     },
     grievances: {
       title: 'Grievances',
+      link: 'Tell the city about a problem',
       description:
         'Complaints of the last {{grievanceDays}} days, without requests for new works. The percentage is of those that are fixed or overdue.',
       onTime: 'on time',
@@ -40,18 +42,21 @@ export const dashboard = defineStrings(
     },
     toiletFeedback: {
       title: 'Toilet feedback',
+      link: 'See each toilet’s rating, and add yours',
       description: 'How residents rated public toilets in the last {{ratingDays}} days.',
       outOfFive: 'out of 5',
       unit: 'Number of ratings',
     },
     environment: {
       title: 'Environment',
+      link: 'See the latest reading near you',
       description: 'The air quality index, averaged over all of the city’s sensors for each day. Lower is cleaner.',
       today: 'AQI today',
       onDate: 'AQI on {{date}}',
     },
     wifi: {
       title: 'Public Wi-Fi',
+      link: 'Find your nearest hotspot',
       description: 'The city’s hotspots in each area. The chart shows the areas that have the most.',
       hotspots_one: 'hotspot',
       hotspots_other: 'hotspots',
@@ -59,6 +64,7 @@ export const dashboard = defineStrings(
     },
     streetLighting: {
       title: 'Street lighting',
+      link: 'Is a light out on your street?',
       description: 'The city’s street lights, as last counted by its officials.',
       ofTotal: 'of {{total}} lights working',
       working: 'Working',
@@ -76,6 +82,7 @@ export const dashboard = defineStrings(
     share: '{{total}}లో {{part}}',
     revenue: {
       title: 'ఆదాయం',
+      link: 'మీ పన్ను బకాయిలు చూడండి',
       description: 'అధికారులు తెలిపిన ప్రకారం నగరం ప్రతి నెలా వసూలు చేసిన మొత్తం.',
       inMonth: '{{month}}లో',
       increase: '{{month}} కంటే {{percent}}% ఎక్కువ',
@@ -90,6 +97,7 @@ export const dashboard = defineStrings(
     },
     grievances: {
       title: 'ఫిర్యాదులు',
+      link: 'సమస్యను నగరానికి తెలపండి',
       description:
         'గత {{grievanceDays}} రోజుల ఫిర్యాదులు (కొత్త పనుల అభ్యర్థనలు కాకుండా). శాతాన్ని పరిష్కారమైన లేదా గడువు దాటిన వాటి నుండి లెక్కించాం.',
       onTime: 'గడువులోపు',
@@ -105,18 +113,21 @@ export const dashboard = defineStrings(
     },
     toiletFeedback: {
       title: 'టాయిలెట్ల రేటింగ్',
+      link: 'ప్రతి టాయిలెట్ రేటింగ్ చూడండి, మీదీ ఇవ్వండి',
       description: 'గత {{ratingDays}} రోజుల్లో పబ్లిక్ టాయిలెట్లకు ప్రజలు ఇచ్చిన రేటింగ్‌లు.',
-      outOfFive: '(5కి)',
+      outOfFive: 'స్టార్లు (5కి)',
       unit: 'రేటింగ్‌ల సంఖ్య',
     },
     environment: {
       title: 'పర్యావరణం',
+      link: 'మీ దగ్గరి తాజా రీడింగ్ చూడండి',
       description: 'నగరంలోని అన్ని సెన్సార్ల రోజువారీ సగటు గాలి నాణ్యత సూచిక. తక్కువగా ఉంటే గాలి శుభ్రంగా ఉన్నట్లు.',
       today: 'ఈరోజు AQI',
       onDate: '{{date}} నాటి AQI',
     },
     wifi: {
       title: 'పబ్లిక్ వై-ఫై',
+      link: 'మీ దగ్గరి హాట్‌స్పాట్ చూడండి',
       description: 'ప్రతి ప్రాంతంలోని హాట్‌స్పాట్‌లు. ఎక్కువగా ఉన్న ప్రాంతాలను చార్ట్ చూపుతుంది.',
       hotspots_one: 'హాట్‌స్పాట్',
       hotspots_other: 'హాట్‌స్పాట్‌లు',
@@ -124,8 +135,9 @@ export const dashboard = defineStrings(
     },
     streetLighting: {
       title: 'వీధి దీపాలు',
+      link: 'మీ వీధిలో దీపం వెలగడం లేదా?',
       description: 'అధికారులు చివరిసారి లెక్కించిన ప్రకారం నగరంలోని వీధి దీపాలు.',
-      ofTotal: 'వెలుగుతున్నాయి (మొత్తం {{total}})',
+      ofTotal: 'వెలుగుతున్నాయి (మొత్తం\u00a0{{total}})',
       working: 'వెలుగుతున్నవి',
       faulty: 'వెలగనివి',
       unit: 'దీపాల సంఖ్య',

@@ -29,8 +29,6 @@ export const health = defineStrings(
     missingDate: 'Choose the quarantine start date to continue.',
     save: 'Save update',
     privacy: 'Only you and the city’s health team can see this.',
-    restored: 'We kept what you had entered.',
-    startOver: 'Start over',
   },
   {
     symptoms: { fever: 'జ్వరం', cough: 'దగ్గు', breathlessness: 'ఆయాసం', lossOfSmell: 'వాసన తెలియకపోవడం' },
@@ -60,8 +58,6 @@ export const health = defineStrings(
     missingDate: 'కొనసాగడానికి క్వారంటైన్ మొదలైన తేదీని ఎంచుకోండి.',
     save: 'అప్‌డేట్ సేవ్ చేయండి',
     privacy: 'ఇది మీకు, ఆరోగ్య బృందానికే కనిపిస్తుంది.',
-    restored: 'మీరు నింపిన వివరాలు అలాగే ఉంచాం.',
-    startOver: 'మళ్లీ మొదలుపెట్టండి',
   },
 );
 

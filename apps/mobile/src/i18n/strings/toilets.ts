@@ -3,7 +3,6 @@ import { defineStrings } from '../defineStrings';
 export const toilets = defineStrings(
   {
     title: 'Public toilets',
-    linkDescription: 'See each toilet’s rating, and add yours',
     loadFailed: 'Could not load the toilets',
     emptyTitle: 'No toilets listed yet',
     sortLabel: 'Sort by',
@@ -24,7 +23,6 @@ export const toilets = defineStrings(
   },
   {
     title: 'పబ్లిక్ టాయిలెట్లు',
-    linkDescription: 'ప్రతి టాయిలెట్ రేటింగ్ చూడండి, మీదీ ఇవ్వండి',
     loadFailed: 'టాయిలెట్ల వివరాలు లోడ్ కాలేదు',
     emptyTitle: 'జాబితాలో ఇంకా టాయిలెట్లు లేవు',
     sortLabel: 'క్రమం',

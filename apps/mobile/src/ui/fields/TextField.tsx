@@ -5,7 +5,7 @@ import { Field, type FieldProps } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
 import { useStringField } from './useStringField';
 
-export interface TextFieldProps extends Omit<FieldProps, 'errorMessage'>, Omit<TextBoxProps, 'value' | 'ref'> {
+export interface TextFieldProps extends FieldProps, Omit<TextBoxProps, 'value' | 'ref'> {
   /** The field's name in the surrounding FormProvider. */
   name: string;
   /** The field that the return key focuses. */
@@ -14,16 +14,18 @@ export interface TextFieldProps extends Omit<FieldProps, 'errorMessage'>, Omit<T
   maxCharacterCount?: number;
 }
 
+/** A validation error takes precedence over `errorMessage`. */
 export function TextField({
   name,
   nextFieldName,
   maxCharacterCount,
   note,
   hint,
+  errorMessage: requestErrorMessage,
   ...boxProps
 }: TextFieldProps): ReactElement {
   const { setFocus } = useFormContext();
-  const { ref, value, onChange, onBlur, errorMessage } = useStringField(name);
+  const { ref, value, onChange, onBlur, errorMessage = requestErrorMessage } = useStringField(name);
   const counter = maxCharacterCount === undefined ? undefined : `${countCharacters(value)} / ${maxCharacterCount}`;
   const returnKeyProps: Partial<TextBoxProps> = nextFieldName
     ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(nextFieldName) }
