@@ -18,6 +18,8 @@ defineAppScreenshots('guest', async (app, capture) => {
 
   await app.getButton('accounts.registerInstead').click();
   await capture('register', app.getField('accounts.name'));
+  await app.getButton('accounts.createAccount').click();
+  await capture('register-invalid', page.getByRole('alert'));
   await app.getField('accounts.name').fill('Lakshmi Rao');
   await app.getField('accounts.mobile').fill('90000 00017');
   await page.getByRole('button', { name: t('city.chooseArea') }).click();
@@ -58,7 +60,9 @@ defineAppScreenshots('account', async (app, capture) => {
 
 defineAppScreenshots('home', async (app, capture) => {
   const user = await signInDemoUser(app.serverUrl, 'citizen');
-  await captureFirstLoad(app, capture, { user, requestPattern: '/**', errorKey: 'airQuality.unavailable' });
+  await captureFirstLoad(app, capture, { user, requestPattern: '/**', errorKey: 'home.loadFailed' });
+  await app.changeSetting('network', 'offline');
+  await capture('offline-uncached', app.getText('home.offline'));
 
   await app.launch({ user, path: '/complaints' });
   const resolvedCard = app.page.getByRole('button', { name: app.t('complaints.statuses.Resolved') }).first();

@@ -13,6 +13,7 @@ defineAppScreenshots('nearby', async (app, capture) => {
   await nearestRow.waitFor();
   await capture('wifi', positionDot);
   await app.getButton('location.zoomOut').click();
+  await app.getButton('location.zoomOut').click();
   await capture('clusters', positionDot);
 
   await app.getByRole('radio', 'nearby.segments.places').click();
@@ -51,6 +52,9 @@ defineAppScreenshots('air-quality', async (app, capture) => {
   await app.getButton('airQuality.showFigures').scrollIntoViewIfNeeded();
   await page.getByRole('slider').click();
   await capture('trend', page.getByRole('slider'));
+  await app.getButton('airQuality.showFigures').click();
+  await app.getButton('airQuality.hideFigures').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('figures', app.getButton('airQuality.hideFigures'));
   await app.changeSetting('network', 'offline');
   await page.getByRole('alert').scrollIntoViewIfNeeded();
   await capture('offline', page.getByRole('alert'));

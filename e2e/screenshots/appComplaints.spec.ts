@@ -1,4 +1,4 @@
-import { createCitizen, reportIssue, signInDemoUser } from '../support/api';
+import { createCitizen, reportIssue, resolveAsDemoOfficer, signInDemoUser } from '../support/api';
 import { captureFirstLoad, defineAppScreenshots, replaceResponse } from '../support/appScreenshots';
 
 /** Far from the fake GPS position, so that no other screenshot's form offers these complaints as similar. */
@@ -14,7 +14,7 @@ defineAppScreenshots('complaints', async (app, capture) => {
     .first()
     .click();
   await capture('detail-open', page.getByRole('listitem'));
-  await app.getText('location.schematicCredit').scrollIntoViewIfNeeded();
+  await app.getText('location.schematicCredit').evaluate((element) => element.scrollIntoView());
   await capture('detail-end', page.getByRole('listitem'));
   await app.getButton('common.back').click();
 
@@ -39,6 +39,27 @@ defineAppScreenshots('complaints', async (app, capture) => {
     .first()
     .click();
   await capture('detail-offline', app.getText('complaints.timelineFailed'));
+
+  await page.route(`${app.serverUrl}/photos/**`, (route) => route.abort());
+  await app.changeSetting('network', 'online');
+  await page.reload();
+  await capture('photos-unavailable', app.getText('photos.unavailable'));
+});
+
+defineAppScreenshots('reopening', async (app, capture) => {
+  const user = await createCitizen(app.serverUrl);
+  const complaint = await reportIssue(user, DWARAKA_NAGAR);
+  await resolveAsDemoOfficer(app.serverUrl, complaint);
+  await app.launch({ user, path: `/complaint/${complaint.id}` });
+  await app.getButton('reopening.action').click();
+  await app.getByRole('radio', 'reopening.reasons.nobodyCame').click();
+  await app.getButton('reopening.submit').click();
+  await capture('done', app.getText('complaints.statuses.Reopened'));
+
+  await resolveAsDemoOfficer(app.serverUrl, complaint);
+  await app.launch({ user, path: `/complaint/${complaint.id}` });
+  await app.getButton('reopening.action').click();
+  await capture('last-chance', app.getText('reopening.lastChance'));
 });
 
 defineAppScreenshots('complaint-list', async (app, capture) => {

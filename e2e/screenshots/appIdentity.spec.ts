@@ -34,6 +34,10 @@ defineAppScreenshots('portal', async (app, capture) => {
   await app.getButton('profile.skip').click();
   await app.getByRole('tab', 'navigation.profile').click();
   await capture('reminder', app.getText('profile.missingMobile'));
+
+  await app.getByRole('tab', 'navigation.home').click();
+  await app.getButton('home.sanitation').click();
+  await capture('feed-without-area', app.getText('sanitation.noAreaTitle'));
 });
 
 defineAppScreenshots('profile', async (app, capture) => {

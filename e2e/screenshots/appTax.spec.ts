@@ -1,6 +1,6 @@
-import { buildTaxSummary } from '@civic/contract';
+import { buildTaxSummary, getTaxSummary } from '@civic/contract';
 import { createCitizen, signInDemoUser } from '../support/api';
-import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, defineAppScreenshots, replaceResponse } from '../support/appScreenshots';
 import { dragLeft } from '../support/dragLeft';
 
 const TWO_DAYS_MS = 48 * 3_600_000;
@@ -26,11 +26,15 @@ defineAppScreenshots('tax-accounts', async (app, capture) => {
   await app.getButton('tax.findAccount').click();
   await capture('not-found', app.getText('errors.assessmentNotFound'));
   await app.getField('tax.assessmentNo').fill('00719 42586');
+  const outage = { status: 503, json: { error: { code: 'serviceUnavailable', message: '' } } };
+  await page.route(`${app.serverUrl}/tax-accounts/lookup`, (route) => route.fulfill(outage), { times: 1 });
+  await app.getButton('tax.findAccount').click();
+  await capture('unavailable', app.getText('tax.systemUnavailable'));
   await app.getButton('tax.findAccount').click();
   await capture('confirm', app.getButton('tax.confirmSave'));
   await app.getButton('tax.confirmSave').click();
 
-  const accountRow = page.getByRole('button', { name: '0071942586 ·' });
+  const accountRow = page.getByRole('button', { name: `${app.t('tax.types.property')} 0071942586` });
   await capture('list', accountRow);
   await page.locator('[aria-hidden=true]', { hasText: app.t('tax.saved') }).waitFor({ state: 'attached' });
   await accountRow.click();
@@ -60,6 +64,19 @@ defineAppScreenshots('tax-summary', async (app, capture) => {
   await app.changeSetting('network', 'offline');
   await page.getByRole('alert').scrollIntoViewIfNeeded();
   await capture('offline', page.getByRole('alert'));
+});
+
+defineAppScreenshots('tax-advance', async (app, capture) => {
+  const user = await signInDemoUser(app.serverUrl, 'citizen');
+  const account = (await getTaxSummary(user.connection)).items.find(({ bill }) => bill.outstanding === 0);
+  const latestLine = account.bill.lines.at(-1);
+  const lines = account.bill.lines.with(-1, { ...latestLine, paid: latestLine.paid + 1250 });
+  const summary = buildTaxSummary([{ ...account, bill: { ...account.bill, lines, outstanding: -1250 } }]);
+  await captureFirstLoad(app, capture, { ...SUMMARY_LOAD, user, path: `/tax-bill/${account.id}` });
+
+  await replaceResponse(app, SUMMARY_LOAD.requestPattern, summary);
+  await app.getButton('common.retry').click();
+  await capture('bill', app.getText('tax.paidInAdvance', { amount: '₹1,250' }));
 });
 
 defineAppScreenshots('tax-failures', async (app, capture) => {
