@@ -1,4 +1,4 @@
-import { hasErrorCode, isOpenStatus } from '@civic/contract/phone';
+import { isOpenStatus } from '@civic/contract/phone';
 import { useLocalSearchParams } from 'expo-router';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { type ReactElement, useState } from 'react';
@@ -9,7 +9,6 @@ import { Card } from '../../ui/Card';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { DetailRow } from '../../ui/DetailRow';
 import { goBack } from '../../ui/goBack';
-import { Notice } from '../../ui/Notice';
 import { ScrollScreen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
@@ -25,16 +24,15 @@ export function FollowedComplaintScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useFollowedComplaintQuery(id);
   const complaint = query.data;
-  if (!complaint) return <ComplaintPlaceholderScreen query={query} />;
+  if (!complaint) return <ComplaintPlaceholderScreen query={query} unavailableMessage={t('following.ended')} />;
 
-  const isFollowed = !hasErrorCode(query.error, 'notFound');
   return (
     <ScrollScreen
       header={<ScreenHeader title={t('following.title')} />}
-      footer={isFollowed && <UnfollowBar id={id} />}
+      footer={<UnfollowBar id={id} />}
       onRefresh={query.refetch}
     >
-      {isFollowed ? <StaleDataNotice query={query} /> : <Notice tone="warning" message={t('following.ended')} />}
+      <StaleDataNotice query={query} />
       <Card>
         <FollowedSummary complaint={complaint} />
       </Card>

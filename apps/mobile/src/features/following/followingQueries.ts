@@ -4,12 +4,14 @@ import {
   followComplaint,
   type FollowedComplaint,
   getFollowedComplaint,
+  hasErrorCode,
   listFollowedComplaints,
   listSimilarComplaints,
   type SimilarComplaint,
   unfollowComplaint,
 } from '@civic/contract/phone';
 import {
+  type QueryClient,
   skipToken,
   type UseInfiniteQueryResult,
   useQuery,
@@ -48,18 +50,25 @@ export function useFollowedListQuery(): UseInfiniteQueryResult<FollowedComplaint
   return usePagedQuery(LIST_QUERY_KEY, (connection, cursor) => listFollowedComplaints(connection, { cursor }));
 }
 
-export function useFollowedComplaintQuery(id: string): UseQueryResult<KnownComplaint> {
+/** The data is null once the citizen no longer follows the complaint. Unlike an error, null is stored. */
+export function useFollowedComplaintQuery(id: string): UseQueryResult<KnownComplaint | null> {
   const connection = useConnection();
   const queryClient = useQueryClient();
   const listEntry = findCachedItem<FollowedComplaint>(queryClient, LIST_QUERY_KEY, id);
-  return useQuery<KnownComplaint>({
+  return useQuery<KnownComplaint | null>({
     queryKey: getDetailQueryKey(id),
     async queryFn() {
-      const complaint = await getFollowedComplaint(connection, id);
-      patchPagedItems<FollowedComplaint>(queryClient, LIST_QUERY_KEY, (items) =>
-        items.map((item) => (item.id === id ? complaint : item)),
-      );
-      return complaint;
+      try {
+        const complaint = await getFollowedComplaint(connection, id);
+        patchPagedItems<FollowedComplaint>(queryClient, LIST_QUERY_KEY, (items) =>
+          items.map((item) => (item.id === id ? complaint : item)),
+        );
+        return complaint;
+      } catch (error) {
+        if (!hasErrorCode(error, 'notFound')) throw error;
+        removeFromCachedLists(queryClient, id);
+        return null;
+      }
     },
     initialData: listEntry?.item,
     initialDataUpdatedAt: listEntry?.dataUpdatedAt,
@@ -88,13 +97,15 @@ export function useFollowActions(): FollowActions {
     },
     async stopFollowing(id) {
       await unfollowComplaint(connection, id);
-      patchPagedItems<FollowedComplaint>(queryClient, LIST_QUERY_KEY, (items) =>
-        items.filter((item) => item.id !== id),
-      );
-      patchPagedItems<ComplaintNotification>(queryClient, NOTIFICATIONS_QUERY_KEY, (items) =>
-        items.filter((item) => item.complaintUuid !== id),
-      );
+      removeFromCachedLists(queryClient, id);
       refreshLists();
     },
   };
+}
+
+function removeFromCachedLists(queryClient: QueryClient, id: string): void {
+  patchPagedItems<FollowedComplaint>(queryClient, LIST_QUERY_KEY, (items) => items.filter((item) => item.id !== id));
+  patchPagedItems<ComplaintNotification>(queryClient, NOTIFICATIONS_QUERY_KEY, (items) =>
+    items.filter((item) => item.complaintUuid !== id),
+  );
 }

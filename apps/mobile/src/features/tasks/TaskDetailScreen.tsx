@@ -1,4 +1,4 @@
-import { formatMobile, hasErrorCode } from '@civic/contract/phone';
+import { formatMobile } from '@civic/contract/phone';
 import { router, useLocalSearchParams } from 'expo-router';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
@@ -40,12 +40,12 @@ export function TaskDetailScreen(): ReactElement {
   const openDirections = useDirections();
   const { task, detailQuery, dataUpdatedAt } = useTask(id);
   const report = task?.reports.find((candidate) => candidate.id === id);
-  if (!task || !report) return <ComplaintPlaceholderScreen query={detailQuery} />;
+  if (!task || !report)
+    return <ComplaintPlaceholderScreen query={detailQuery} unavailableMessage={t('tasks.notAssigned')} />;
 
   const { events, escalations, rating = null, assignedTo = uid, assigneeName } = detailQuery.data ?? {};
   // An escalation opens a complaint that is not the supervisor's own task.
   const isOwnTask = assignedTo === uid;
-  const isReassigned = hasErrorCode(detailQuery.error, 'notFound');
   const reportOptions = task.reports.map((option, index) => ({
     value: option.id,
     label: t('tasks.report', { position: index + 1 }),
@@ -53,16 +53,12 @@ export function TaskDetailScreen(): ReactElement {
   return (
     <ScrollScreen
       header={<ScreenHeader title={getIdLabel(t, report)} />}
-      footer={task.state === 'open' && isOwnTask && !isReassigned && <UpdateButtons task={task} />}
+      footer={task.state === 'open' && isOwnTask && <UpdateButtons task={task} />}
       onRefresh={detailQuery.refetch}
       scrollResetKey={report.expectedStatus}
     >
-      {isReassigned ? (
-        <Notice tone="warning" message={t('tasks.notAssigned')} />
-      ) : (
-        <StaleDataNotice query={{ isError: detailQuery.isError, dataUpdatedAt }} />
-      )}
-      {!isOwnTask && !isReassigned && (
+      <StaleDataNotice query={{ isError: detailQuery.isError, dataUpdatedAt }} />
+      {!isOwnTask && (
         <Notice
           tone="info"
           icon={UserIcon}
@@ -106,8 +102,8 @@ export function TaskDetailScreen(): ReactElement {
         complaint={report}
         action={{ label: t('common.directions'), onPress: () => void openDirections(report) }}
       />
-      {!isReassigned && <ReporterCard complaint={report} />}
-      {!isReassigned && <Timeline events={events} escalations={escalations} query={detailQuery} />}
+      <ReporterCard complaint={report} />
+      <Timeline events={events} escalations={escalations} query={detailQuery} />
     </ScrollScreen>
   );
 }

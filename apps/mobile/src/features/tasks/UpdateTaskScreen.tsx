@@ -24,6 +24,7 @@ import { useTask } from './useTask';
 import { type UpdateFormValues, useUpdateForm } from './useUpdateForm';
 
 export function UpdateTaskScreen(): ReactElement {
+  const { t } = useTranslation();
   const params = useLocalSearchParams<{ id: string; status: string }>();
   const status = params.status === 'InProgress' ? 'InProgress' : 'Resolved';
   const { task, detailQuery } = useTask(params.id);
@@ -33,7 +34,7 @@ export function UpdateTaskScreen(): ReactElement {
   return initialTask ? (
     <UpdateForm task={initialTask} status={status} />
   ) : (
-    <ComplaintPlaceholderScreen query={detailQuery} />
+    <ComplaintPlaceholderScreen query={detailQuery} unavailableMessage={t('tasks.notAssigned')} />
   );
 }
 

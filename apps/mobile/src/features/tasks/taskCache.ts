@@ -38,3 +38,11 @@ export async function cacheTask(queryClient: QueryClient, staffComplaint: StaffC
   }
   void queryClient.invalidateQueries({ queryKey: TASKS_QUERY_KEY });
 }
+
+export function removeCachedTask(queryClient: QueryClient, id: string): void {
+  const removeTask = (items: TaskComplaint[]): TaskComplaint[] => items.filter((item) => item.id !== id);
+  patchQueryData(queryClient, OPEN_TASKS_QUERY_KEY, removeTask);
+  patchPagedItems(queryClient, DONE_TASKS_QUERY_KEY, removeTask);
+  // A response that is still pending may list the task.
+  void queryClient.invalidateQueries({ queryKey: TASKS_QUERY_KEY });
+}

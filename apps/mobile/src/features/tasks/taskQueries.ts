@@ -1,10 +1,10 @@
-import { getStaffComplaint, listTasks, type StaffComplaint } from '@civic/contract/phone';
-import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getStaffComplaint, hasErrorCode, listTasks, type StaffComplaint } from '@civic/contract/phone';
+import { type UseInfiniteQueryResult, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useDrafts } from '../../drafts/useDrafts';
 import { usePagedQuery } from '../../session/usePagedQuery';
 import { useConnection } from '../../session/useSession';
 import { type CachedTask, groupTasks, type Task } from './groupTasks';
-import { DONE_TASKS_QUERY_KEY, getTaskDetailQueryKey, OPEN_TASKS_QUERY_KEY } from './taskCache';
+import { DONE_TASKS_QUERY_KEY, getTaskDetailQueryKey, OPEN_TASKS_QUERY_KEY, removeCachedTask } from './taskCache';
 
 const OPEN_TASKS_POLL_INTERVAL_MS = 120_000;
 
@@ -29,11 +29,21 @@ export function useTasks(): TaskLists {
   return { tasks: groupTasks([...(openQuery.data ?? []), ...(doneQuery.data ?? [])], updates), openQuery, doneQuery };
 }
 
-export function useTaskDetailQuery(id: string): UseQueryResult<StaffComplaint> {
+/** The data is null once the task is reassigned. Unlike an error, null is stored and replaces the citizen's details. */
+export function useTaskDetailQuery(id: string): UseQueryResult<StaffComplaint | null> {
   const connection = useConnection();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: getTaskDetailQueryKey(id),
-    queryFn: () => getStaffComplaint(connection, id),
+    async queryFn() {
+      try {
+        return await getStaffComplaint(connection, id);
+      } catch (error) {
+        if (!hasErrorCode(error, 'notFound')) throw error;
+        removeCachedTask(queryClient, id);
+        return null;
+      }
+    },
     staleTime: 0,
   });
 }

@@ -7,7 +7,7 @@ import { useTaskDetailQuery, useTasks } from './taskQueries';
 
 interface TaskState {
   task: Task | undefined;
-  detailQuery: UseQueryResult<StaffComplaint>;
+  detailQuery: UseQueryResult<StaffComplaint | null>;
   dataUpdatedAt: number;
 }
 
