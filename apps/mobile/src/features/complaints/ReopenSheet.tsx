@@ -5,6 +5,7 @@ import {
   MAX_REMARK_LENGTH,
   MAX_REOPEN_COUNT,
   reopenComplaint,
+  reopenRequestSchema,
 } from '@civic/contract/phone';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
@@ -23,6 +24,7 @@ import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { showToast } from '../../ui/toast';
 import { cacheComplaint, getComplaintQueryKey } from './complaintCache';
+import { getReopenReason } from './reopenReason';
 
 const PRESET_REASONS = ['noWork', 'partlyDone', 'nobodyCame', 'cameBack'] as const;
 /** Reserves 100 characters of the request's `reason` for the preset that precedes the details. */
@@ -48,10 +50,13 @@ export function ReopenSheet({ complaint, isOpen, onClose }: ReopenSheetProps): R
   const { mutate, isPending, error } = useMutation({
     mutationFn: (reason: string) => reopenComplaint(connection, complaint.id, { id: requestId, reason }),
     onMutate: () => eventReporter?.recordSubmit('reopen'),
-    async onSuccess(reopenedComplaint) {
+    async onSuccess(reopenedComplaint, reason) {
       onClose();
       await cacheComplaint(queryClient, reopenedComplaint);
-      showToast('success', t('reopening.success'));
+      // After a lost response the server keeps the first reason that was sent with `requestId`.
+      const isReasonSaved = getReopenReason(reopenedComplaint) === reopenRequestSchema.parse({ reason }).reason;
+      if (isReasonSaved) showToast('success', t('reopening.success'));
+      else showToast('error', t('drafts.alreadyReceived'));
     },
     onError(failure) {
       // A refusal means that the complaint has changed since it was loaded.

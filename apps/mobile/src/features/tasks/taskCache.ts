@@ -1,6 +1,7 @@
 import { type StaffComplaint, type TaskComplaint, taskComplaintSchema } from '@civic/contract/phone';
 import type { QueryClient } from '@tanstack/react-query';
 import { patchPagedItems, patchQueryData } from '../../session/cachedData';
+import { getReopenReason } from '../complaints/reopenReason';
 
 const TASKS_QUERY_KEY = ['tasks'];
 const DETAIL_QUERY_KEY = ['taskDetail', 'v2'];
@@ -13,8 +14,7 @@ export function getTaskDetailQueryKey(id: string): string[] {
 }
 
 export function convertToTaskComplaint(complaint: StaffComplaint): TaskComplaint {
-  const reopenReason = complaint.events.findLast(({ toStatus }) => toStatus === 'Reopened')?.remark ?? null;
-  return taskComplaintSchema.parse({ ...complaint, reopenReason });
+  return taskComplaintSchema.parse({ ...complaint, reopenReason: getReopenReason(complaint) });
 }
 
 /** Shows the result of a status update on every screen at once, without waiting for a refetch that may fail. */
