@@ -1,7 +1,6 @@
 import { MIN_TOUCH_TARGET, radius, spacing } from '@civic/theme';
 import type { Icon } from 'phosphor-react-native';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
 import { Row } from './layout';
 import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
@@ -76,25 +75,7 @@ export function ChipGroup<Value extends string>({
   );
 }
 
-/** Keeps filters on one line, which scrolls sideways into the screen's margins. */
-export function FilterBar({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.barContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
-  bar: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  barContent: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, paddingHorizontal: spacing.lg },
   group: { columnGap: spacing.sm, flexShrink: 1 },
   touchTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {

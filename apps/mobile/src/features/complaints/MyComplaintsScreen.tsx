@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, ListToolbar } from '../../ui/CardList';
-import { ChipGroup, FilterBar } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
+import { FilterBar } from '../../ui/FilterBar';
 import { Notice } from '../../ui/Notice';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Screen } from '../../ui/Screen';

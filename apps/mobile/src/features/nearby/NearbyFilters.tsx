@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, FilterBar } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/Chip';
+import { FilterBar } from '../../ui/FilterBar';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import type { NearbyFilter } from './useNearby';
 
