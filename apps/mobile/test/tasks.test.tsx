@@ -98,6 +98,15 @@ test('resolves a task with an outcome, a remark and a photo', async () => {
   });
 });
 
+test('says where a resolved task has gone', async () => {
+  await renderTasks((await createAssignment()).officer);
+  await submitUpdate('Start work', '');
+
+  await submitUpdate('Mark resolved', 'Emptied.');
+
+  expect(await screen.findByText('Task moved to Done')).toBeOnTheScreen();
+});
+
 test('requires a remark to resolve', async () => {
   await renderTasks((await createAssignment()).officer);
   await submitUpdate('Start work', '');

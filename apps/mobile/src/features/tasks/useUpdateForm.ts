@@ -1,6 +1,7 @@
 import { resolutionCodeSchema, type StatusUpdateContent, statusUpdateContentSchema } from '@civic/contract/phone';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useDeviceServices } from '../../device/deviceServices';
 import { useDrafts } from '../../drafts/useDrafts';
@@ -8,6 +9,7 @@ import { useFormStorage } from '../../drafts/useFormStorage';
 import { useAccount } from '../../session/useSession';
 import { createResolver } from '../../ui/fields/createResolver';
 import { goBack } from '../../ui/goBack';
+import { showToast } from '../../ui/toast';
 import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 import { getUpdatableReports, type Task, type UpdateDraft } from './groupTasks';
 
@@ -32,6 +34,7 @@ interface UpdateForm {
 }
 
 export function useUpdateForm(task: Task, status: StatusUpdateContent['status']): UpdateForm {
+  const { t } = useTranslation();
   const { system, eventReporter } = useDeviceServices();
   const { draftQueue, photoDirectory, userStorage } = useAccount();
   const runWhenFocused = useRunWhenFocused();
@@ -64,6 +67,7 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
     // The form started from their content, so the new updates replace them.
     for (const { id } of refusedUpdates) await draftQueue.deleteDraft(id);
     runWhenFocused(goBack);
+    if (status === 'Resolved') showToast('success', t('tasks.movedToDone'));
   }
 
   return { form, submitForm: () => form.handleSubmit(queueUpdates)() };

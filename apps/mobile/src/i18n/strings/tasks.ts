@@ -38,6 +38,7 @@ export const tasks = defineStrings(
     remarkHint: 'The citizen will read this.',
     photo: 'Photo',
     appliesToAll: 'This updates all {{reportCount}} reports on this bin.',
+    movedToDone: 'Task moved to Done',
     yourUpdate: 'Your update: {{status}}',
     conflicts: {
       reassigned: 'This task was given to another officer before your update arrived.',
@@ -78,6 +79,7 @@ export const tasks = defineStrings(
     remarkHint: 'దీన్ని ఫిర్యాదుదారు చదువుతారు.',
     photo: 'ఫోటో',
     appliesToAll: 'ఇది ఈ కుండీపై ఉన్న {{reportCount}} ఫిర్యాదులకూ వర్తిస్తుంది.',
+    movedToDone: 'పని “పూర్తి” జాబితాలోకి వెళ్లింది',
     yourUpdate: 'మీ అప్‌డేట్: {{status}}',
     conflicts: {
       reassigned: 'మీ అప్‌డేట్ చేరకముందే ఈ పనిని మరో అధికారికి అప్పగించారు.',
