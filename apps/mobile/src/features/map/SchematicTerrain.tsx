@@ -7,7 +7,7 @@ import { useColors } from '../../ui/theme';
 import { projectToPlane, type Viewport } from './viewport';
 
 /** Half the side of the square, around the city centre, that the area cells fill. */
-const PLANE_EXTENT_M = 45_000;
+const PLANE_EXTENT_M = 90_000;
 const SEA_PATH = `M${SEA_POLYGON.map(projectToPlane)
   .map(({ x, y }) => `${x},${y}`)
   .join('L')}Z`;

@@ -91,7 +91,7 @@ function Legend({ line }: { line: BillLine }): ReactElement {
   const styles = useStyles();
 
   return (
-    <Row gap="md" justify="space-between" canWrap accessible>
+    <Row gap="md" canWrap accessible>
       <Column>
         <Text variant="caption" color="textMuted">
           {t('tax.year')}
@@ -99,7 +99,7 @@ function Legend({ line }: { line: BillLine }): ReactElement {
         <Text variant="bodyStrong">{line.year}</Text>
       </Column>
       {AMOUNT_NAMES.map((name) => (
-        <Column key={name} align="flex-end">
+        <Column key={name} align="flex-end" style={{ marginLeft: 'auto' }}>
           <Row gap="xs">
             <View style={[styles.swatch, styles[name]]} />
             <Text variant="caption" color="textMuted">
