@@ -30,7 +30,7 @@ export function getRowCounts(page) {
 }
 
 /** Each ward is the land nearest to its area. The properties are `ward` (its number), `name` and `zone`. */
-export async function buildBoundaryFile(serverUrl) {
+async function buildBoundaryFile(serverUrl) {
   const { items: areas } = await listAreas({ baseUrl: serverUrl, fetch });
   const features = areas.map((area) => ({
     type: 'Feature',

@@ -26,7 +26,7 @@ export async function saveInitialData({ database, callRecorder, outages, mailer,
   await runBetweenJobs(saveDatabaseSnapshot);
 
   return async function resetData() {
-    for (const systemName of Object.keys(outages)) delete outages[systemName];
+    for (const systemName of Object.keys(outages)) outages[systemName] = false;
     await sql`delete from graphile_worker._private_jobs where locked_at is null`.execute(database);
     await runBetweenJobs(restoreDatabaseSnapshot);
     mailer.sentMessages.length = 0;
