@@ -6,10 +6,8 @@ import {
   closeOpenAlerts,
   holdSosButton,
   pressSosButton,
-  resetSosState,
   setCommandCentreOutage,
 } from '../support/sos';
-import { test } from '../support/test';
 
 async function raiseAlert(app, type) {
   await holdSosButton(app);
@@ -24,8 +22,6 @@ function getCancelButton(app) {
   const [labelPrefix] = app.t('sos.cancelFalseAlarm', { seconds: 0 }).split('(');
   return app.page.getByRole('button', { name: labelPrefix });
 }
-
-test.afterEach(resetSosState);
 
 defineAppScreenshots('sos', async (app, capture) => {
   await app.launch({ user: await createCitizen(app.serverUrl) });

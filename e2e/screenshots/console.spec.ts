@@ -1,11 +1,9 @@
 import { setColorScheme } from '../support/console';
 import { saveScreenshot } from '../support/screenshots';
-import { resetSosState } from '../support/sos';
 import { test } from '../support/test';
 import { CONSOLE_STATES } from '../tests/console/states';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
-test.afterEach(resetSosState);
 
 for (const [name, openState] of Object.entries(CONSOLE_STATES)) {
   test(`console: ${name}`, async ({ page, serverUrl }) => {

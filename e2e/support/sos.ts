@@ -34,12 +34,6 @@ export function setCommandCentreOutage(serverUrl, isDown) {
   return fetch(`${serverUrl}/dev/outages`, { method: 'PUT', headers: { 'Content-Type': 'application/json' }, body });
 }
 
-/** Ends the outage of the command centre and closes the open alerts. */
-export async function resetSosState({ serverUrl }) {
-  await setCommandCentreOutage(serverUrl, false);
-  await closeOpenAlerts(serverUrl);
-}
-
 export async function openSosDesk(page, serverUrl, path = 'sos') {
   await signInToConsole(page, serverUrl, 'operator', path);
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
