@@ -53,6 +53,8 @@ defineAppScreenshots('tasks', async (app, capture) => {
   await capture('start', app.getField('tasks.remark'));
   await app.getButton('common.back').click();
 
+  // The server's list still has the task, and would restore it.
+  await page.route(`${app.serverUrl}/staff/tasks?*`, (route) => route.abort());
   await page.route(`${app.serverUrl}/staff/complaints/*`, (route) => route.fulfill(NOT_FOUND_RESPONSE));
   await page.getByRole('button', { name: t('bins.name', { binId: '18-014' }) }).click();
   await capture('reassigned', app.getText('tasks.notAssigned'));
