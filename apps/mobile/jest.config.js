@@ -22,11 +22,10 @@ const COMPILED_FILE_PATTERNS = [
   '/react-native/Libraries/Renderer/implementations/',
 ];
 
-function createProject(platform) {
+function createProject(platform, testDirectories) {
   return {
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
+    testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
     testEnvironment: '<rootDir>/test/support/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     resolver: 'react-native-worklets/jest/resolver',
@@ -38,10 +37,10 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [createProject('android', ['test']), createProject('ios', ['test/crossPlatform', 'test/device'])],
   globalSetup: '<rootDir>/test/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
-  // With an empty cache, the first test of a run also compiles every screen.
+  // With an empty cache, the first test of a run also compiles the app.
   testTimeout: 180_000,
   maxWorkers: '100%',
   // The query cache's last throttled write can follow the last test by a second.

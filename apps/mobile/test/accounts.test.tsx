@@ -1,7 +1,7 @@
 import { getCurrentUser, signIn, signOut } from '@civic/contract';
 import { screen, waitFor } from '@testing-library/react-native';
-import { chooseArea, submitSignIn } from './support/accountForms';
-import { buildRegistration, createCitizen, guestConnection, reportIssue, signInUser } from './support/api';
+import { submitRegistration, submitSignIn } from './support/accountForms';
+import { buildRegistration, createCitizen, guestConnection, reportIssue } from './support/api';
 import { createFakeDevice } from './support/fakeDevice';
 import {
   fillField,
@@ -13,18 +13,6 @@ import {
   waitUntilCached,
 } from './support/renderApp';
 
-async function submitRegistration({ name, mobile, email, username, password, repeatedPassword = password }) {
-  await pressButton('Register');
-  await fillField('Name', name);
-  await fillField('Mobile number', mobile);
-  await chooseArea();
-  await fillField('Email', email);
-  await fillField('Username', username);
-  await fillField('Password', password);
-  await fillField('Repeat password', repeatedPassword);
-  await pressButton('Create account');
-}
-
 async function submitSignOut() {
   await pressControl('tab', 'Profile');
   await pressButton('Sign out');
@@ -33,29 +21,6 @@ async function submitSignOut() {
 }
 
 describe('registration', () => {
-  test('acceptance check 1, Register: lands on Home, and Profile shows the entered details', async () => {
-    const registration = buildRegistration({ name: 'Padma Reddy', mobile: '+91 98480 22338' });
-    renderApp();
-
-    await submitRegistration(registration);
-
-    expect(await screen.findByText('Hello, Padma')).toBeOnTheScreen();
-    await pressControl('tab', 'Profile');
-    expect(await screen.findByText('Padma Reddy')).toBeOnTheScreen();
-    expect(screen.getByText(registration.email.replace('@', '\u200b@'))).toBeOnTheScreen();
-    expect(screen.getByText('98480 22338')).toBeOnTheScreen();
-  });
-
-  test('acceptance check 2, Duplicate username: shows an error and creates no account', async () => {
-    const registration = buildRegistration({ username: (await createCitizen()).user.username });
-    renderApp();
-
-    await submitRegistration(registration);
-
-    expect(await screen.findByText('This username is taken. Try another.')).toBeOnTheScreen();
-    await expect(signInUser(registration.email)).rejects.toMatchObject({ code: 'invalidCredentials' });
-  });
-
   test('reports passwords that differ without sending the form', async () => {
     const device = renderApp();
 

@@ -8,8 +8,12 @@ const COMPLAINT_ID = '0e779343-3672-41c7-92bf-566e5f380b2f';
 const TASK_ID = '78e62e0f-7756-4596-891a-e4f6a239fd54';
 const TAX_ACCOUNT_ID = '6e0e6f23-2000-4297-b88a-93b8ce62e3ae';
 
+/** 20 minutes after the fixture was stored. */
+const UPDATE_TIME = new Date('2027-01-09T07:00:00Z');
+
 function renderUpdatedApp(username, path) {
   const device = createFakeDevice({ network: 'offline' });
+  device.services.clock = { now: () => UPDATE_TIME };
   Object.assign(device.disk, firstReleaseStorage[username]);
   return renderApp({ device, path });
 }

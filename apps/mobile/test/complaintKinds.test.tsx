@@ -1,29 +1,7 @@
-import { getComplaint, getStaffComplaint } from '@civic/contract';
 import { screen } from '@testing-library/react-native';
-import { FAKE_POSITION } from '../dev/fakes/fakeLocation';
-import { createCitizen, listServerComplaints, reportBin, signInUser } from './support/api';
-import { createFakeDevice } from './support/fakeDevice';
-import {
-  changeSettings,
-  fillField,
-  pressButton,
-  pressControl,
-  renderSignedInApp,
-  restartApp,
-} from './support/renderApp';
-
-async function openFromHome(tileName, settings = {}) {
-  const citizen = await createCitizen();
-  const device = await renderSignedInApp(citizen, { device: createFakeDevice(settings) });
-  await pressButton(tileName);
-  return { citizen, device };
-}
-
-async function waitForComplaint(citizen) {
-  await screen.findByText(/^GR-/);
-  const [{ id }] = await listServerComplaints(citizen);
-  return getComplaint(citizen.connection, id);
-}
+import { listServerComplaints, reportBin } from './support/api';
+import { openFromHome, openSanitationForm, waitForComplaint } from './support/complaintForms';
+import { changeSettings, fillField, pressButton, pressControl, restartApp } from './support/renderApp';
 
 async function movePinToArea(areaName) {
   await pressButton('Move pin');
@@ -47,22 +25,6 @@ describe('service request', () => {
 });
 
 describe('bin', () => {
-  test("acceptance check 7, Bin scan: creates a complaint that is Assigned to the bin's officer", async () => {
-    const { citizen } = await openFromHome('Scan bin');
-    await pressButton(/^city bin$/i);
-    await screen.findByText('Bin 18-032');
-
-    await pressButton('Ask for clearance');
-
-    const { id } = await waitForComplaint(citizen);
-    const officer = await signInUser('officer');
-    expect(await getStaffComplaint(officer.connection, id)).toMatchObject({
-      status: 'Assigned',
-      assignedTo: officer.user.uid,
-      ...FAKE_POSITION,
-    });
-  });
-
   test('reports a foreign code and does not open it', async () => {
     const { device } = await openFromHome('Scan bin');
 
@@ -129,14 +91,6 @@ describe('bin', () => {
 });
 
 describe('sanitation', () => {
-  async function openSanitationForm() {
-    const context = await openFromHome('Sanitation');
-    await pressButton('Report a sanitation problem');
-    await fillField('Details', 'Garbage is piled up at the corner.');
-    await screen.findByRole('button', { name: 'Area: MVP Colony, Ward 18' });
-    return context;
-  }
-
   async function addPhotoAndSubmit() {
     await pressButton('Gallery');
     await screen.findByRole('button', { name: 'Remove photo 1' });
@@ -147,13 +101,6 @@ describe('sanitation', () => {
     await openSanitationForm();
 
     expect(screen.getByText(/^Neighbours see your photos/)).toBeOnTheScreen();
-  });
-
-  test('acceptance check 8, Sanitation photo: Submit is disabled without a photo', async () => {
-    await openSanitationForm();
-
-    expect(await screen.findByText('Add a photo to continue.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Submit complaint' })).toBeDisabled();
   });
 
   test('sends the prefilled name with an edited mobile number', async () => {

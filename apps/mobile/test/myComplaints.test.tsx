@@ -1,6 +1,6 @@
-import { getComplaint, reopenComplaint } from '@civic/contract';
+import { getComplaint } from '@civic/contract';
 import { screen } from '@testing-library/react-native';
-import { createCitizen, reportIssue, resolveComplaint, signInUser } from './support/api';
+import { createCitizen, createResolvedComplaint, reportIssue, signInUser } from './support/api';
 import { replaceResponse } from './support/cityInformation';
 import { createFakeDevice, dropResponse, failRequest, injectFault } from './support/fakeDevice';
 import {
@@ -12,19 +12,6 @@ import {
   restartApp,
   waitUntilCached,
 } from './support/renderApp';
-
-const STATUS_NAME = /^(Registered|Assigned|In progress|Resolved|Reopened|Closed)$/;
-
-async function createResolvedComplaint({ reopenCount = 0 } = {}) {
-  const citizen = await createCitizen();
-  const complaint = await reportIssue(citizen);
-  await resolveComplaint(complaint);
-  for (let reopenIndex = 0; reopenIndex < reopenCount; reopenIndex++) {
-    await reopenComplaint(citizen.connection, complaint.id, { reason: 'Still full.' });
-    await resolveComplaint(complaint);
-  }
-  return { citizen, complaint, path: `/complaint/${complaint.id}` };
-}
 
 describe('list', () => {
   test('shows the empty state', async () => {
@@ -215,31 +202,6 @@ describe('the due time in the detail', () => {
 });
 
 describe('reopening', () => {
-  test('acceptance check 9, Reopen: a reason makes the status Reopened and then Assigned', async () => {
-    const { citizen, path } = await createResolvedComplaint();
-    await renderSignedInApp(citizen, { path });
-
-    await pressButton('Not fixed? Reopen');
-    await pressControl('radio', 'Only partly done');
-    await fillField('In your own words', 'Bags are still there.');
-    await pressButton('Reopen complaint');
-
-    await screen.findByText('“Only partly done. Bags are still there.”');
-    const [badgeText, ...timelineTexts] = screen.getAllByText(STATUS_NAME).map(({ props }) => props.children);
-    expect(badgeText).toBe('Assigned');
-    expect(timelineTexts.slice(0, 3)).toEqual(['Assigned', 'Reopened', 'Resolved']);
-  });
-
-  test('acceptance check 9, Reopen: the button is hidden after two reopens', async () => {
-    const { citizen, path } = await createResolvedComplaint({ reopenCount: 2 });
-
-    await renderSignedInApp(citizen, { path });
-
-    await screen.findAllByText('“Still full.”');
-    expect(screen.getByText('This complaint was reopened twice and cannot be reopened again.')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Not fixed? Reopen' })).toBeNull();
-  });
-
   test('offers a new complaint when no reopen is left', async () => {
     const { citizen, path } = await createResolvedComplaint({ reopenCount: 2 });
     await renderSignedInApp(citizen, { path });

@@ -83,20 +83,24 @@ describe('the list', () => {
 
     expect(await screen.findByRole('heading', { name: complaint.complaintId })).toBeOnTheScreen();
   });
+});
 
-  test('shows a supervisor who has an escalated complaint, without the actions of its officer', async () => {
-    await renderSignedInApp(await signInUser('supervisor'), { path: `/task/${await findEscalatedDemoComplaint()}` });
+describe('the complaint of an escalation notice', () => {
+  beforeEach(async () => {
+    const { items } = await listNotifications((await signInUser('admin')).connection);
+    const { complaintUuid } = items.find(({ title }) => title.startsWith('Escalated: Drain'));
+    await renderSignedInApp(await signInUser('supervisor'), { path: `/task/${complaintUuid}` });
+    await screen.findByText('Escalated to a supervisor');
+  });
 
-    expect(await screen.findByText('Escalated to a supervisor')).toBeOnTheScreen();
+  test('shows a supervisor who has it', () => {
     expect(screen.getByText(/This is assigned to P\. Devi/)).toBeOnTheScreen();
+  });
+
+  test('does not offer a supervisor the actions of its officer', () => {
     expect(screen.queryByRole('button', { name: 'Mark resolved' })).toBeNull();
   });
 });
-
-async function findEscalatedDemoComplaint() {
-  const { items } = await listNotifications((await signInUser('admin')).connection);
-  return items.find(({ title }) => title.startsWith('Escalated: Drain')).complaintUuid;
-}
 
 describe('the permission', () => {
   test('is not requested before the citizen accepts the offer', async () => {

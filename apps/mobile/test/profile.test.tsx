@@ -9,6 +9,7 @@ import {
   pressControl,
   renderSignedInApp,
   restartApp,
+  waitForQueries,
 } from './support/renderApp';
 
 async function openProfile(device = createFakeDevice()) {
@@ -182,6 +183,9 @@ describe('deleting the account', () => {
     const { citizen, device } = await openProfile();
     const formKey = `user.${citizen.user.uid}.form.healthUpdate`;
     await device.services.storage.setItem(formKey, '{}');
+    await screen.findByText('Lakshmi Rao');
+    // The first profile response would clear the marker too.
+    await waitForQueries();
     injectFault(device, 'POST /auth/delete-account', failRequest);
     await submitDeletion(PASSWORD);
     await waitFor(() => expect(JSON.stringify(device.disk)).toContain('isDeletionPending'));

@@ -51,7 +51,6 @@ test('drops a throttled write after stopPersisting', async () => {
 
   queryCache.stopPersisting();
   await jest.advanceTimersByTimeAsync(5_000);
-  jest.useRealTimers();
 
   expect(disk).toEqual({});
 });

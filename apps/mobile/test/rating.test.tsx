@@ -1,14 +1,12 @@
 import { getComplaint } from '@civic/contract';
 import { screen } from '@testing-library/react-native';
-import { createCitizen, reportIssue, resolveComplaint } from './support/api';
+import { createCitizen, createResolvedComplaint, reportIssue } from './support/api';
 import { failRequest, injectFault } from './support/fakeDevice';
 import { pressButton, pressControl, renderSignedInApp } from './support/renderApp';
 
 async function renderResolvedComplaint() {
-  const citizen = await createCitizen();
-  const complaint = await reportIssue(citizen);
-  await resolveComplaint(complaint);
-  const device = await renderSignedInApp(citizen, { path: `/complaint/${complaint.id}` });
+  const { citizen, complaint, path } = await createResolvedComplaint();
+  const device = await renderSignedInApp(citizen, { path });
   return { citizen, complaint, device };
 }
 

@@ -1,7 +1,6 @@
 import { assignComplaint, getStaffComplaint, reopenComplaint, updateComplaintStatus } from '@civic/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
-import { Platform } from 'react-native';
 import { createCitizen, createOfficer, reportBin, reportIssue, signInUser } from './support/api';
 import { createFakeDevice, failRequest, injectFault } from './support/fakeDevice';
 import { changeSettings, fillField, pressButton, pressControl, renderSignedInApp } from './support/renderApp';
@@ -92,10 +91,12 @@ test('resolves a task with an outcome, a remark and a photo', async () => {
   await pressButton('Mark resolved');
 
   await screen.findByText('“The bin was empty.”');
-  expect((await getServerCopy()).events.at(-1)).toMatchObject({
-    resolutionCode: 'notFound',
-    photoUrl: expect.any(String),
-  });
+  await waitFor(async () =>
+    expect((await getServerCopy()).events.at(-1)).toMatchObject({
+      resolutionCode: 'notFound',
+      photoUrl: expect.any(String),
+    }),
+  );
 });
 
 test('says where a resolved task has gone', async () => {
@@ -241,17 +242,12 @@ test('sorts by distance instead of due time on request', async () => {
   expect(screen.getAllByText(titlePattern)[0]).toHaveTextContent('Pothole or damaged road');
 });
 
-test('hands Directions and Call to the phone from a task opened offline', async () => {
+test('dials the citizen from a task opened offline', async () => {
   const device = await renderTasks((await createAssignment()).officer, 'offline');
   await pressButton(/Garbage not collected/);
   await screen.findByText('The citizen wrote');
 
-  await pressButton('Directions');
   await pressButton('Call');
 
-  const mapUrl = Platform.select({
-    ios: 'https://maps.apple.com/?daddr=',
-    android: 'https://www.google.com/maps/dir/?api=1&destination=',
-  });
-  expect(device.systemActions).toEqual([`openUrl ${mapUrl}17.7431,83.3381`, 'openUrl tel:9000000017']);
+  expect(device.systemActions).toEqual(['openUrl tel:9000000017']);
 });

@@ -6,8 +6,6 @@ import { buildValueAxis } from '../../src/ui/charts/chartData';
 import { RowChart } from '../../src/ui/charts/RowChart';
 import { SeriesChart } from '../../src/ui/charts/SeriesChart';
 
-jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
-
 function buildPoints(values) {
   return values.map((value, index) => ({ label: `Day ${index + 1}`, value, valueText: `${value} visits` }));
 }

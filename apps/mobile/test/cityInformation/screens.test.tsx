@@ -1,7 +1,6 @@
 import { getAirQuality, listNearbyPois, listToiletComments, rateToilet } from '@civic/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
-import { Platform } from 'react-native';
 import { FAKE_POSITION } from '../../dev/fakes/fakeLocation';
 import { createCitizen, signInUser } from '../support/api';
 import { createDeviceWithUnaskedPermission, createPrefetchedDevice, replaceResponse } from '../support/cityInformation';
@@ -41,7 +40,11 @@ describe('Air quality', () => {
     expect(screen.getByText(/^600 m away · Read at/)).toBeOnTheScreen();
   });
 
-  test('shows the advice and the pollutants, and marks a missing one', async () => {
+  test.each([
+    ['the advice', 'Cut down long or hard activity outdoors.'],
+    ["a pollutant's value", /^97\b/],
+    ['that a pollutant is missing', 'No reading'],
+  ])('shows %s', async (_description, expectedText) => {
     const { reading } = await getAirQuality(citizen.connection, FAKE_POSITION);
     const device = createFakeDevice();
     const pollutants = { pm25: 97, pm10: null, no2: 20, so2: 8, co: 1, o3: 30 };
@@ -50,9 +53,7 @@ describe('Air quality', () => {
 
     await renderSignedInApp(citizen, { device, path: '/air-quality' });
 
-    expect(await screen.findByText('Cut down long or hard activity outdoors.')).toBeOnTheScreen();
-    expect(screen.getByText(/^97\b/)).toBeOnTheScreen();
-    expect(screen.getByText('No reading')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('Home does not ask for the location permission', async () => {
@@ -125,8 +126,7 @@ describe('Toilets', () => {
   let toilet;
 
   beforeEach(async () => {
-    // Both platforms' tests run at once against one server, so each rates its own toilet.
-    toilet = (await listNearbyPois(citizen.connection, 'toilet', FAKE_POSITION)).items[Platform.OS === 'ios' ? 0 : 1];
+    [toilet] = (await listNearbyPois(citizen.connection, 'toilet', FAKE_POSITION)).items;
   });
 
   async function fillRatingSheet() {

@@ -67,7 +67,6 @@ test.each([
 
 describe('within a timeout of 90 s', () => {
   beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
 
   test.each([
     { failureDelayMs: 30_000, requestCount: 3 },

@@ -21,7 +21,6 @@ const IS_ANDROID = Platform.OS === 'android';
 const CAMERA = { lat: 17.7, lng: 83.3, zoom: 14 };
 
 beforeEach(() => void useIsFocused.mockReturnValue(true));
-afterEach(() => jest.useRealTimers());
 
 function fireMapEvent(eventName, event) {
   fireEvent(screen.UNSAFE_getByType(MapView), eventName, event);

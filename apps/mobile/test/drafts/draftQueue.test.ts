@@ -139,7 +139,7 @@ test('retries on a timer whose delay doubles', async () => {
   jest.useFakeTimers();
   await harness.attemptIssue();
 
-  await jest.advanceTimersByTimeAsync(5_000 + 10_000 + 20_000).finally(jest.useRealTimers);
+  await jest.advanceTimersByTimeAsync(5_000 + 10_000 + 20_000);
 
   expect(countRequests(device, 'POST /complaints')).toBe(4);
 });

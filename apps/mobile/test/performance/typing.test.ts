@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createCitizen, createOfficer, reportIssue } from '../support/api';
 import { assignToOfficer } from '../support/assignment';
 import { createDeviceWithStreetMap, DESCRIPTION } from '../support/issueForm';
-import { pressButton, renderSignedInApp } from '../support/renderApp';
+import { pressButton, renderSignedInApp, waitForQueries } from '../support/renderApp';
 
 /** `PinMap` is called in each render of the map, and `getUri` in each render of a photo. */
 async function renderWithRenderSpies(session, path) {
@@ -17,11 +17,12 @@ async function renderWithRenderSpies(session, path) {
 async function addPhoto() {
   await pressButton('Gallery');
   await screen.findByRole('button', { name: 'Remove photo 1' });
-  await waitFor(() => expect(screen.queryByLabelText('Preparing the photo…')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Preparing the photo…')).not.toBeOnTheScreen());
 }
 
 /** Types a first character, leaves the field so that each later change is validated, and completes the text. */
 async function countRendersWhileTyping(label, renderSpies) {
+  await waitForQueries();
   for (const spy of renderSpies) {
     expect(spy).toHaveBeenCalled();
     spy.mockClear();

@@ -1,23 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createCitizen } from '../support/api';
 import { injectFault } from '../support/fakeDevice';
 import { DESCRIPTION, renderFilledForm, submitComplaint } from '../support/issueForm';
 import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
-
-test('acceptance check 5, Report issue: shows an ID, and lists it as Registered with coordinates', async () => {
-  const { citizen } = await renderFilledForm();
-
-  const { complaintId } = await submitComplaint(citizen);
-
-  expect(screen.getByText(/^GR-\d{4}-\d{6}$/)).toHaveTextContent(complaintId);
-  await pressButton('Back to Home');
-  await pressControl('tab', 'Complaints');
-  const listItem = await screen.findByRole('button', { name: new RegExp(complaintId) });
-  expect(listItem).toHaveTextContent(/Registered/);
-  fireEvent.press(listItem);
-  expect(await screen.findByText('17.74470, 83.33650')).toBeOnTheScreen();
-});
 
 test('takes 4 taps from Home, one of them on the description field', async () => {
   await renderSignedInApp(await createCitizen());

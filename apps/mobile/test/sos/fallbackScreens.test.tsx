@@ -29,16 +29,6 @@ async function renderUndeliveredAlert() {
   return testContext;
 }
 
-test('acceptance check 11, Offline SOS: shows the retry state and the call option', async () => {
-  const { device } = await renderHome({ network: 'offline' });
-
-  await raiseDogBite('Alert not sent yet');
-  await pressButton('Call 112');
-
-  expect(screen.getByText(/^Trying again in \d+ s$/)).toBeOnTheScreen();
-  expect(device.systemActions).toEqual(['openUrl tel:112']);
-});
-
 describe('an unsent alert', () => {
   test('is sent when the network returns', async () => {
     const { device } = await renderHome({ network: 'offline' });

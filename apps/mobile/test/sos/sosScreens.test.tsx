@@ -19,18 +19,6 @@ async function acknowledgeAlert(citizen) {
   return acknowledgeSosAlert((await getOperator()).connection, id);
 }
 
-test('acceptance check 10, SOS: a long press and Dog bite create a Sent alert with name, mobile and coordinates', async () => {
-  const { citizen } = await renderHome();
-
-  await fireSosEvent('pressIn');
-  await pressButton('Dog bite');
-
-  expect(await screen.findByText('Sent')).toBeOnTheScreen();
-  const [alert] = await listServerAlerts(citizen);
-  expect(alert).toMatchObject({ type: 'dogBite', name: 'Lakshmi Rao', mobile: citizen.user.mobile, ...FAKE_POSITION });
-  expect(screen.getByText(alert.alertId)).toBeOnTheScreen();
-});
-
 describe('the button', () => {
   test('shows the hint, and not the picker, if it is released before 2 s', async () => {
     await renderHome();

@@ -13,3 +13,15 @@ export async function submitSignIn(identifier, password = PASSWORD) {
   await fillField('Password', password);
   await pressButton('Sign in');
 }
+
+export async function submitRegistration({ name, mobile, email, username, password, repeatedPassword = password }) {
+  await pressButton('Register');
+  await fillField('Name', name);
+  await fillField('Mobile number', mobile);
+  await chooseArea();
+  await fillField('Email', email);
+  await fillField('Username', username);
+  await fillField('Password', password);
+  await fillField('Repeat password', repeatedPassword);
+  await pressButton('Create account');
+}

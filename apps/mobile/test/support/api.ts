@@ -4,6 +4,7 @@ import {
   createComplaint,
   listComplaints,
   registerCitizen,
+  reopenComplaint,
   resetPassword,
   signIn,
   updateComplaintStatus,
@@ -88,6 +89,17 @@ export async function resolveComplaint(complaint) {
     resolutionCode: 'fixed',
     remark: 'Bin emptied.',
   });
+}
+
+export async function createResolvedComplaint({ reopenCount = 0 } = {}) {
+  const citizen = await createCitizen();
+  const complaint = await reportIssue(citizen);
+  await resolveComplaint(complaint);
+  for (let reopenIndex = 0; reopenIndex < reopenCount; reopenIndex++) {
+    await reopenComplaint(citizen.connection, complaint.id, { reason: 'Still full.' });
+    await resolveComplaint(complaint);
+  }
+  return { citizen, complaint, path: `/complaint/${complaint.id}` };
 }
 
 export async function listServerComplaints(citizen) {

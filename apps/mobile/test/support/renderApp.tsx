@@ -1,8 +1,15 @@
+import { focusManager, notifyManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { DeviceServicesContext } from '../../src/device/deviceServices';
 import { saveSession } from '../../src/session/storedSession';
 import { createFakeDevice } from './fakeDevice';
+
+// These are singletons, whose state would reach the next test.
+afterEach(() => {
+  focusManager.setFocused(undefined);
+  onlineManager.setOnline(true);
+});
 
 /** Starts the real routes on `device`, and returns that device. */
 export function renderApp({ device = createFakeDevice(), path = '/' } = {}) {
@@ -46,4 +53,11 @@ export async function fillField(label, text) {
 /** The query cache is written at most once a second. */
 export function waitUntilCached(device, text) {
   return waitFor(() => expect(device.disk['storage/queryCache']).toContain(text));
+}
+
+/** Waits until no query is fetching, and the screen has rendered the last response. */
+export async function waitForQueries() {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  await waitFor(() => expect(client.isFetching()).toBe(0));
+  await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
 }

@@ -20,3 +20,7 @@ configure({ asyncUtilTimeout: 60_000 });
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+afterEach(() => {
+  jest.useRealTimers();
+});

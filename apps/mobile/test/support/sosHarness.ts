@@ -42,7 +42,3 @@ export async function raiseWithLostResponse(testContext) {
   await testContext.raiseAlert();
   removeFault();
 }
-
-afterEach(() => {
-  jest.useRealTimers();
-});

@@ -34,5 +34,3 @@ export function findHeading(name) {
 export function setInForeground(isInForeground) {
   return act(async () => focusManager.setFocused(isInForeground));
 }
-
-afterEach(() => focusManager.setFocused(undefined));

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { createCitizen } from './support/api';
-import { renderSignedInApp } from './support/renderApp';
+import { createCitizen } from '../support/api';
+import { renderSignedInApp } from '../support/renderApp';
 
 function listStatusBarStyles() {
   return screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.style);

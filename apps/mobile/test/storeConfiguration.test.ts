@@ -1,8 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 
-// This covers both platforms. It does not depend on the Jest preset, so it runs under one.
-
 const MAPS_KEY = 'test-maps-key';
 
 function introspectConfig(variables) {

@@ -35,7 +35,6 @@ function expandTemplate({ head, templateSpans }, typeChecker) {
   return texts;
 }
 
-// The result is the same for both platforms, so it runs for one.
 test('the app uses each translation key', () => {
   const sourceStrings = new Set(listSourceStrings());
 

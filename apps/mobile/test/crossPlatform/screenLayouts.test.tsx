@@ -3,13 +3,13 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, Keyboard, ScrollView, StyleSheet, Text } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import '../src/i18n/i18n';
-import { ActionBar } from '../src/ui/ActionBar';
-import { FormScreen } from '../src/ui/FormScreen';
-import { FullScreenModal } from '../src/ui/FullScreenModal';
-import { MediaFrame } from '../src/ui/MediaFrame';
-import { ScrollScreen } from '../src/ui/Screen';
-import { Sheet } from '../src/ui/Sheet';
+import '../../src/i18n/i18n';
+import { ActionBar } from '../../src/ui/ActionBar';
+import { FormScreen } from '../../src/ui/FormScreen';
+import { FullScreenModal } from '../../src/ui/FullScreenModal';
+import { MediaFrame } from '../../src/ui/MediaFrame';
+import { ScrollScreen } from '../../src/ui/Screen';
+import { Sheet } from '../../src/ui/Sheet';
 
 const INSETS = { top: 59, bottom: 48, left: 0, right: 0 };
 

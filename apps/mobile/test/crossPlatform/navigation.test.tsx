@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createCitizen } from './support/api';
-import { createFakeDevice } from './support/fakeDevice';
-import { pressButton, renderApp, renderSignedInApp } from './support/renderApp';
+import { createCitizen } from '../support/api';
+import { createFakeDevice } from '../support/fakeDevice';
+import { pressButton, renderApp, renderSignedInApp } from '../support/renderApp';
 
 test('leads a citizen from an unknown route to Home', async () => {
   await renderSignedInApp(await createCitizen(), { path: '/unknown' });
