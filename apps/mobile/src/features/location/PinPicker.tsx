@@ -16,6 +16,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { TileRow } from '../../ui/TileRow';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useIsNarrowWindow } from '../../ui/windowSize';
 import { AreaPickerSheet } from '../city/AreaPickerSheet';
 import { useArea } from '../city/cityQueries';
 import { PinMap } from '../map/PinMap';
@@ -47,6 +48,7 @@ export function PinPicker(props: PinPickerProps): ReactElement {
   const { initialLocation, currentLocation, restriction, onConfirm, onClose } = props;
   const { t } = useTranslation();
   const homeArea = useArea(useAccount().user.areaId);
+  const areaButtonLabel = t(useIsNarrowWindow() ? 'city.area' : 'city.chooseArea');
   const [pin, setPin] = useState(initialLocation);
   // Each increment remounts the map, which centres it on the pin.
   const [mapKey, setMapKey] = useState(0);
@@ -83,7 +85,7 @@ export function PinPicker(props: PinPickerProps): ReactElement {
 
   const shortcutProps = restriction
     ? { icon: MapPinIcon, label: restriction.centerLabel, onPress: () => moveToPosition(restriction.center) }
-    : { icon: MagnifyingGlassIcon, label: t('city.chooseArea'), onPress: () => setIsAreaPickerOpen(true) };
+    : { icon: MagnifyingGlassIcon, label: areaButtonLabel, onPress: () => setIsAreaPickerOpen(true) };
   const hint = findInvalidPinHint();
   const footer = (
     <ActionBar hint={hint} errorMessage={failure && t(`location.failures.${failure}.title`)}>
@@ -123,5 +125,5 @@ function PinSummary({ pin }: { pin: Coordinates }): ReactElement {
 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  toolbarButton: { flex: 1 },
+  toolbarButton: { flexGrow: 1, flexShrink: 1, minWidth: '35%' },
 });

@@ -2,12 +2,14 @@ import { type FeedItem, formatCityTime, getCityDayOffset } from '@civic/contract
 import { spacing } from '@civic/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/i18n';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
+import { SkeletonBlock } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/theme';
 import { StatusBadge } from '../complaints/StatusBadge';
 import { PhotoTile } from '../photos/PhotoTile';
 
@@ -30,6 +32,21 @@ export function FeedCard({ item: { photoUrls, status, createdAt } }: { item: Fee
           </Text>
         </Column>
         <StatusBadge status={status} />
+      </Row>
+    </Card>
+  );
+}
+
+export function FeedCardSkeleton(): ReactElement {
+  return (
+    <Card isFlush>
+      <View style={[styles.photo, { backgroundColor: useColors().border }]} />
+      <Row justify="space-between" style={styles.details}>
+        <Column gap="sm">
+          <SkeletonBlock width={88} height={18} />
+          <SkeletonBlock width={56} height={14} />
+        </Column>
+        <SkeletonBlock width={96} height={26} />
       </Row>
     </Card>
   );

@@ -15,13 +15,13 @@ import { FilterBar } from '../../ui/FilterBar';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { CardSkeleton, Skeleton } from '../../ui/Skeleton';
+import { Skeleton } from '../../ui/Skeleton';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { getCategoryTile } from '../city/categoryTiles';
 import { getLocalityName } from '../city/cityLabels';
 import { useArea } from '../city/cityQueries';
 import { FEED_QUERY_KEY } from '../complaints/complaintCache';
-import { FeedCard } from './FeedCard';
+import { FeedCard, FeedCardSkeleton } from './FeedCard';
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
@@ -49,8 +49,8 @@ export function FeedScreen(): ReactElement {
   );
   const skeleton = (
     <Skeleton>
-      <CardSkeleton height={250} />
-      <CardSkeleton height={250} />
+      <FeedCardSkeleton />
+      <FeedCardSkeleton />
     </Skeleton>
   );
   const placeholder = (
@@ -74,9 +74,16 @@ export function FeedScreen(): ReactElement {
     <Screen header={<ScreenHeader title={title} />} footer={footer}>
       <ListToolbar>
         <StaleDataNotice query={{ isError: listQuery.isError, dataUpdatedAt }} />
-        <FilterBar>
-          <ChipGroup label={t('complaints.filterLabel')} options={filterOptions} value={filter} onChange={setFilter} />
-        </FilterBar>
+        {areaId !== null && (
+          <FilterBar>
+            <ChipGroup
+              label={t('complaints.filterLabel')}
+              options={filterOptions}
+              value={filter}
+              onChange={setFilter}
+            />
+          </FilterBar>
+        )}
       </ListToolbar>
       <CardList
         key={filter}

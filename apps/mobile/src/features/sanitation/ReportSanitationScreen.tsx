@@ -1,4 +1,4 @@
-import { MAX_PHOTO_COUNT } from '@civic/contract/phone';
+import { formatMobile, MAX_PHOTO_COUNT } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../session/useSession';
@@ -23,7 +23,7 @@ export function ReportSanitationScreen(): ReactElement {
     kind: 'sanitation',
     category: DEFAULT_CATEGORY,
     name,
-    mobile: mobile ?? '',
+    mobile: mobile === null ? '' : formatMobile(mobile),
   });
   return (
     <ComplaintFormScreen

@@ -38,7 +38,7 @@ export const sanitation = defineStrings(
     today: 'ఈరోజు',
     photoCount: '{{photoCount}} ఫోటోలు',
     formTitle: 'పారిశుధ్య ఫిర్యాదు',
-    photoNote: 'కనీసం 1, {{maxCount}} వరకు',
+    photoNote: '1 నుండి {{maxCount}} వరకు',
     photoHint: 'మీ ఫోటోలు పొరుగువారికి కనిపిస్తాయి, మీ పేరు, నంబర్ కనిపించవు. ఫోటోలో మనుషులు లేకుండా చూడండి.',
     locality: 'కాలనీ',
     wardNo: 'వార్డు నంబర్',

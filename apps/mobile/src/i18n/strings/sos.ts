@@ -7,7 +7,7 @@ export const sos = defineStrings(
     buttonHint: 'Opens the list of emergencies. Nothing is sent until you choose one.',
     holdLabel: 'Hold 2 sec',
     keepHolding: 'Keep holding',
-    holdExplanation: 'In an emergency, hold SOS for 2 seconds to alert the city.',
+    holdExplanation: 'In an emergency, hold SOS for 2\u00a0seconds to alert the city.',
     pickerTitle: 'What is the emergency?',
     pickerMessage: 'One tap sends the alert.',
     types: {
@@ -131,7 +131,7 @@ export const sos = defineStrings(
     earlierLocationAdvice: 'ఇది ఇంతకు ముందటి లొకేషన్. కాల్ చేసి మీరు ఎక్కడ ఉన్నారో చెప్పండి.',
     approximateLocationAdvice: 'ఇది సుమారు లొకేషన్ మాత్రమే. కాల్ చేసి మీరు ఎక్కడ ఉన్నారో చెప్పండి.',
     noLocationAdvice: 'లొకేషన్ లేదు. కాల్ చేసి మీరు ఎక్కడ ఉన్నారో చెప్పండి.',
-    position: '{{coordinates}} · {{accuracyM}}\u00a0మీ.\u00a0లోపు',
+    position: '{{coordinates}} ({{accuracyM}}\u00a0మీ.\u00a0లోపు)',
     phases: {
       locating: { title: 'లొకేషన్ వెతుకుతున్నాం', message: 'లొకేషన్ దొరికినా దొరకకపోయినా కొన్ని సెకన్లలో అలర్ట్ పంపుతాం.' },
       sending: { title: 'అలర్ట్ పంపుతున్నాం', message: 'ఇది ఇంకా నగరానికి చేరలేదు. మీరు {{phoneNumber}}\u00a0కు కాల్ కూడా చేయవచ్చు.' },
