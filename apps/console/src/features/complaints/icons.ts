@@ -33,6 +33,8 @@ export const STATUS_ICONS: Record<StatusIconName, Icon> = {
   Wrench: WrenchIcon,
 };
 
+// The app maps the same names to the components of another icon package.
+// jscpd:ignore-start
 export const CATEGORY_ICONS: Record<CategoryIconName, Icon> = {
   Broom: BroomIcon,
   Bug: BugIcon,
@@ -50,3 +52,4 @@ export const CATEGORY_ICONS: Record<CategoryIconName, Icon> = {
   Tree: TreeIcon,
   Waves: WavesIcon,
 };
+// jscpd:ignore-end
