@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createCitizen, reportIssue, resolveComplaint } from './support/api';
+import { createResolvedComplaint } from './support/api';
 import { dropResponse, injectFault } from './support/fakeDevice';
 import { fillField, pressButton, renderSignedInApp } from './support/renderApp';
 
@@ -7,10 +7,8 @@ test.each([
   ['Still full. ', 'Complaint reopened'],
   ['Still full, and it smells.', 'The city had already received this, so your changes were not sent.'],
 ])('after a lost response to "Still full.", a reopen with "%s" says: %s', async (reason, expectedMessage) => {
-  const citizen = await createCitizen();
-  const complaint = await reportIssue(citizen);
-  await resolveComplaint(complaint);
-  const device = await renderSignedInApp(citizen, { path: `/complaint/${complaint.id}` });
+  const { citizen, complaint, path } = await createResolvedComplaint();
+  const device = await renderSignedInApp(citizen, { path });
   const removeFault = injectFault(device, `POST /complaints/${complaint.id}/reopen`, dropResponse);
   await pressButton('Not fixed? Reopen');
   await fillField('In your own words', 'Still full.');

@@ -13,6 +13,9 @@ jest.mock('react-native-reanimated/mock', () => ({
 // React captures a stack trace for each element. This is V8's default depth, which Jest raises to 100.
 Error.stackTraceLimit = 10;
 
+// React Native's preset wraps this function in a mock, which would record each call from React's scheduler.
+performance.now = Date.now;
+
 // With an empty cache, the wait for a screen includes its compilation.
 configure({ asyncUtilTimeout: 60_000 });
 
