@@ -17,7 +17,7 @@ defineAppScreenshots('health-form', async (app, capture) => {
   await app.getByRole('checkbox', 'health.symptoms.breathlessness').click();
   await capture('breathless', app.getText('health.breathlessTitle'));
   await page.reload();
-  await capture('restored', app.getText('health.restored'));
+  await capture('restored', app.getText('reporting.restored'));
 
   await app.changeSetting('network', 'offline');
   await app.getButton('health.save').click();

@@ -57,7 +57,8 @@ defineAppScreenshots('tax-summary', async (app, capture) => {
   await capture('current', app.getText('tax.allPaid'));
   await page.getByRole('button', { name: '2045518830' }).click();
   await capture('bill', app.getButton('tax.pay'));
-  await app.getText('tax.financialYear').evaluate((element) => element.scrollIntoView(false));
+  const axisTitle = app.getText('tax.financialYear').or(app.getText('tax.swipeForEarlierYears'));
+  await axisTitle.evaluate((element) => element.scrollIntoView(false));
   await page.getByRole('radio').nth(2).click();
   await capture('bill-chart', app.getButton('tax.pay'));
   await app.getButton('common.back').click();
