@@ -43,7 +43,7 @@ defineAppScreenshots('complaints', async (app, capture) => {
   await page.route(`${app.serverUrl}/photos/**`, (route) => route.abort());
   await app.changeSetting('network', 'online');
   await page.reload();
-  await capture('photos-unavailable', app.getText('photos.unavailable'));
+  await capture('photos-unavailable', app.getText('complaints.after'));
 });
 
 defineAppScreenshots('reopening', async (app, capture) => {
