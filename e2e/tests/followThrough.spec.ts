@@ -39,5 +39,5 @@ test('a neighbour follows a complaint and learns of its resolution in the consol
   await page.bringToFront();
   await page.goto(`${previewUrl}/notifications`);
   await page.getByRole('button', { name: 'Resolved: Open manhole' }).click();
-  await expect(page.getByRole('listitem').first()).toHaveText(/^Resolved\d.* [ap]m$/);
+  await expect(page.getByRole('listitem').first()).toHaveText(/^Resolved\d.*\s[ap]m$/);
 });

@@ -13,7 +13,7 @@ test.each([
 });
 
 test('formats an instant in Asia/Kolkata', () => {
-  expect(formatCityDateTime('2027-01-05T08:40:00Z', now, 'en')).toMatch(/^5 Jan, 2:10\spm$/);
+  expect(formatCityDateTime('2027-01-05T08:40:00Z', now, 'en')).toBe('5 Jan, 2:10\u00a0pm');
 });
 
 test.each([

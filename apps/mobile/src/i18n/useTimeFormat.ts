@@ -33,8 +33,7 @@ export function useTimeFormat(): TimeFormat {
   const now = useNow();
 
   function formatTime(instant: Instant): string {
-    // Prevents a line break before "am" or "pm".
-    return formatCityTime(instant, language).replace(' ', '\u00a0');
+    return formatCityTime(instant, language);
   }
 
   function formatDateTime(instant: Instant): string {

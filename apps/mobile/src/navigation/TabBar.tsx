@@ -12,6 +12,7 @@ import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { createThemedStyles, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { NARROW_WINDOW_WIDTH } from '../ui/windowSize';
 
 const TABS = [
   { routeName: 'index', labelKey: 'navigation.home', TabIcon: HouseIcon },
@@ -22,7 +23,6 @@ const TABS = [
 
 /** A label has one line in a fixed share of the screen's width. */
 const MAX_LABEL_SCALE = 1.1;
-const NARROW_WINDOW_WIDTH = 360;
 /** How far the SOS button rises over the screen's content, which ends with this much padding. */
 const SOS_OVERLAP = spacing.xxl;
 /** iOS has no trait for `tab` or `tablist`. VoiceOver calls a control a tab if its parent is a `tabbar`. */

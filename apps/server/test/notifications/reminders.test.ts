@@ -15,7 +15,10 @@ test('reminds the owner a day before the complaint closes', async ({ testServer 
   const { citizen } = await createResolvedComplaint(testServer);
 
   expect(await getRemindersAfter(testServer, citizen, { days: 6 })).toMatchObject([
-    { title: 'Last day to reopen: Garbage not collected', body: 'Not fixed? You can reopen it until 12 Jan, 9:30 am.' },
+    {
+      title: 'Last day to reopen: Garbage not collected',
+      body: 'Not fixed? You can reopen it until 12 Jan, 9:30\u00a0am.',
+    },
   ]);
 });
 

@@ -22,7 +22,7 @@ describe('the owner', () => {
         audience: 'owner',
         complaintUuid: complaint.id,
         title: 'Assigned: Garbage not collected',
-        body: 'An officer is now responsible for it. Expected by 6 Jan, 9:30 am.',
+        body: 'An officer is now responsible for it. Expected by 6 Jan, 9:30\u00a0am.',
         isRead: false,
       },
     ]);
@@ -49,7 +49,7 @@ describe('the owner', () => {
     const [{ body }] = await getNotifications(scenario.citizen);
 
     expect(body).toBe(
-      'The officer did not find the problem at the spot. Not fixed? You can reopen it until 12 Jan, 9:30 am.',
+      'The officer did not find the problem at the spot. Not fixed? You can reopen it until 12 Jan, 9:30\u00a0am.',
     );
   });
 
@@ -90,7 +90,7 @@ describe('the officer', () => {
       {
         audience: 'official',
         title: 'New task: Garbage not collected',
-        body: 'MVP Colony, Ward 18. It is assigned to you. Expected by 6 Jan, 9:30 am.',
+        body: 'MVP Colony, Ward 18. It is assigned to you. Expected by 6 Jan, 9:30\u00a0am.',
       },
     ]);
   });

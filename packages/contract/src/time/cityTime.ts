@@ -66,9 +66,9 @@ export function getCityDayOffset(instant: Instant, now: Date): number {
   return getCityDayNumber(instant) - getCityDayNumber(now);
 }
 
-/** Example: "2:10 pm". */
+/** Example: "2:10 pm", with a no-break space. */
 export function formatCityTime(instant: Instant, language: Language): string {
-  return formatInstant(instant, 'time', language);
+  return formatInstant(instant, 'time', language).replace(/\s/, '\u00a0');
 }
 
 /** Examples: "5 Jan" in the year of `now`, otherwise "21 Dec 2026". */
