@@ -14,7 +14,7 @@ import type { Expression, SqlBool } from 'kysely';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { buildBoxCondition, buildSquaredDistance } from '../../database/distance';
-import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
+import { type Placeholders, prepareJsonQuery, prepareQuery } from '../../database/prepareQuery';
 import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
 
@@ -33,7 +33,7 @@ export function selectActivePois(database: Database, kind: PoiKind): Promise<Poi
 
 type NearbyQuery = Coordinates & { kind: PoiKind; cursor?: string };
 
-const selectNearestRows = prepareQuery(
+const selectNearestRows = prepareJsonQuery(
   (database, { kind, cursor, lat, lng, ...box }: Placeholders<NearbyQuery & BoundingBox>) => {
     const distance = buildSquaredDistance({ lat, lng });
     const query = buildActivePoiQuery(database, kind)
