@@ -1,11 +1,10 @@
 import argon2 from 'argon2';
-import pLimit from 'p-limit';
+import { createCpuTaskLimiter } from '../../cpuTaskLimiter';
 
 /** OWASP's recommended argon2id parameters. */
 const HASH_OPTIONS = { type: argon2.argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1 } as const;
 
-/** Hashing takes two of libuv's four threads and image resizing one. The last stays free for DNS and files. */
-const limitConcurrency = pLimit(2);
+const limitConcurrency = createCpuTaskLimiter(2);
 
 /** Never call this while holding a database connection: the call may queue behind other hashes. */
 export function hashPassword(password: string): Promise<string> {

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX, MAX_UPLOAD_PIXELS, PHOTO_JPEG_QUALITIES } from '@civic/contract';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
+import { createCpuTaskLimiter } from '../../cpuTaskLimiter';
 import { RequestError } from '../../http/RequestError';
 
 const THUMBNAIL_EDGE_PX = 480;
@@ -11,8 +11,7 @@ sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuff
 // Each upload is decoded once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
 
-/** See passwords.ts for how libuv's threads are shared. */
-const limitConcurrency = pLimit(1);
+const limitConcurrency = createCpuTaskLimiter(1);
 
 export type PhotoVariant = 'full' | 'thumbnail';
 export type PhotoImages = Record<PhotoVariant, Buffer>;
