@@ -5,8 +5,8 @@ export const SYSTEMS_URL_PATTERN = /\/staff\/systems$/;
 export const DELIVERIES_URL_PATTERN = /\/staff\/systems\/\w+\/deliveries$/;
 export const RETRY_URL_PATTERN = /\/staff\/systems\/\w+\/retry$/;
 
-export function openSystemStatus(page, serverUrl, path = '') {
-  return signInToConsole(page, serverUrl, 'admin', `settings/system-status${path}`);
+export function openSystemStatus(page, serverUrl, path = '', username = 'admin') {
+  return signInToConsole(page, serverUrl, username, `settings/system-status${path}`);
 }
 
 export function getSystemRow(page, name) {
@@ -62,7 +62,7 @@ export function stubList(page, urlPattern, items) {
 }
 
 /** Shows one held-back alert, which it returns, and `waitingCount` others. A real one needs a 15-minute server outage. */
-export async function openHeldBackAlert(page, serverUrl, waitingCount = 0) {
+export async function openHeldBackAlert(page, serverUrl, { waitingCount = 0, username = 'admin' } = {}) {
   const heldBackAlert = buildDelivery(50, { subject: 'alert', isFailed: true, isHeldBack: true, attemptCount: 1 });
   const waitingAlerts = Array.from({ length: waitingCount }, () =>
     buildDelivery(0, { subject: 'alert', attemptCount: 2 }),
@@ -70,7 +70,7 @@ export async function openHeldBackAlert(page, serverUrl, waitingCount = 0) {
   const backlog = buildBacklog({ failedCount: 1, heldBackCount: 1, waitingCount });
   await stubList(page, SYSTEMS_URL_PATTERN, [buildStatus('commandCentre', 'hasFailedDeliveries', { backlog })]);
   await stubList(page, DELIVERIES_URL_PATTERN, [heldBackAlert, ...waitingAlerts]);
-  await openSystemStatus(page, serverUrl, '/commandCentre');
+  await openSystemStatus(page, serverUrl, '/commandCentre', username);
   await getDeliveries(page).first().waitFor();
   return heldBackAlert;
 }

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getPanel, signInToConsole } from '../../support/console';
 import { createAlert, getAlertDetails, openSosDesk } from '../../support/sos';
+import { createOfficial } from '../../support/staff';
 import {
   createRefusedIssue,
   getDeliveries,
@@ -65,8 +66,17 @@ test('asks for a call to the citizen before it retries a held-back alert', async
   expect((await retryRequest).postDataJSON()).toEqual({ id });
 });
 
+test('refers an official without handleSos to an operator for a held-back alert', async ({ page, serverUrl }) => {
+  const { username } = await createOfficial(serverUrl, { permissions: ['manageStaff'] });
+  await openHeldBackAlert(page, serverUrl, { username });
+
+  await page.getByRole('button', { name: 'Retry now' }).click();
+
+  await expect(page.getByRole('dialog')).toContainText('Ask an SOS operator to call the citizen');
+});
+
 test('says that a retry of all deliveries skips a held-back alert', async ({ page, serverUrl }) => {
-  await openHeldBackAlert(page, serverUrl, 1);
+  await openHeldBackAlert(page, serverUrl, { waitingCount: 1 });
 
   await expect(page.getByText('Retry all now skips 1 held-back SOS alert.')).toBeVisible();
 });

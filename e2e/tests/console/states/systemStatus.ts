@@ -52,7 +52,7 @@ export const SYSTEM_STATUS_STATES = {
     await getDeliveries(page).first().waitFor();
   },
   'system-status-held-back': async (page, serverUrl) => {
-    await openHeldBackAlert(page, serverUrl, 1);
+    await openHeldBackAlert(page, serverUrl, { waitingCount: 1 });
     await page.getByRole('button', { name: 'Retry now' }).first().click();
     await page.getByRole('dialog').waitFor();
   },

@@ -1,8 +1,9 @@
-import { type DeliverySystem, formatCityDateTime, type QueuedDelivery } from '@civic/contract';
+import { type DeliverySystem, formatCityDateTime, hasPermission, type QueuedDelivery } from '@civic/contract';
 import type { ReactElement } from 'react';
 import { useNow } from '../../services';
 import { FormDialog } from '../../ui/FormDialog';
 import { Notice } from '../../ui/Notice';
+import { useOfficial } from '../session/officialContext';
 import { HELD_BACK_WARNING } from '../sos/heldBackWarning';
 import { useRetryMutation } from './queries';
 
@@ -13,6 +14,7 @@ interface HeldBackAlertDialogProps {
 }
 
 export function HeldBackAlertDialog({ system, delivery, onClose }: HeldBackAlertDialogProps): ReactElement {
+  const isOperator = hasPermission(useOfficial(), 'handleSos');
   const now = useNow();
   const retryMutation = useRetryMutation(system);
 
@@ -26,7 +28,7 @@ export function HeldBackAlertDialog({ system, delivery, onClose }: HeldBackAlert
       onClose={onClose}
     >
       <Notice tone="warning" title={HELD_BACK_WARNING.title}>
-        {HELD_BACK_WARNING.message}
+        {isOperator ? HELD_BACK_WARNING.message : HELD_BACK_WARNING.nonOperatorMessage}
       </Notice>
     </FormDialog>
   );
