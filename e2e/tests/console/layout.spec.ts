@@ -63,6 +63,18 @@ test('fits the queue and the panel into 1024 px', async ({ page, serverUrl }) =>
   await expect(getPanel(page)).toBeInViewport({ ratio: 0.99 });
 });
 
+test("keeps a confirmation clear of the panel's buttons at 1024 px", async ({ page, serverUrl }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await openNewIssue(page, serverUrl);
+  const panelBox = await getPanel(page).boundingBox();
+
+  await assignOpenComplaint(page, 'S. Naidu');
+
+  const confirmation = page.getByRole('status').filter({ has: page.getByRole('button', { name: 'Dismiss' }) });
+  const confirmationBox = await confirmation.boundingBox();
+  expect(confirmationBox.x + confirmationBox.width).toBeLessThan(panelBox.x);
+});
+
 test("fits an administrator's sidebar into the browser window of a 1024 × 768 screen", async ({ page, serverUrl }) => {
   await page.setViewportSize({ width: 1024, height: 620 });
 

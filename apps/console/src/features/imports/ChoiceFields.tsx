@@ -18,7 +18,7 @@ export function ChoiceFields(props: ChoiceFieldsProps): ReactElement {
   const { dataset, preview, choices, isDisabled, onChange, children } = props;
   const selectedSheet = choices.sheet ?? preview.sheet;
   return (
-    <Fieldset variant="unstyled" disabled={isDisabled} miw={0}>
+    <Fieldset variant="unstyled" disabled={isDisabled} miw={0} m={0}>
       <Stack gap="lg">
         {preview.sheetNames.length > 1 && (
           <NativeSelect

@@ -40,7 +40,7 @@ export function NotificationsMenu({ className }: { className: string | undefined
         </UnstyledButton>
       </Popover.Target>
       <Popover.Dropdown className={classes.menu}>
-        <Group justify="space-between" mih={36} pl="md">
+        <Group justify="space-between" mih={36} px="md">
           <Title order={2}>Notifications</Title>
           {newestUnread && (
             <Button

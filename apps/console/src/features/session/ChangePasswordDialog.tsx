@@ -40,12 +40,13 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
       <PasswordField
         {...form.register('currentPassword')}
         data-autofocus
+        size="md"
         label="Current password"
         autoComplete="current-password"
         error={getFieldErrorMessage(form.formState.errors.currentPassword, 'Enter your current password.')}
       />
       <FormProvider {...form}>
-        <NewPasswordFields />
+        <NewPasswordFields size="md" />
       </FormProvider>
     </FormDialog>
   );

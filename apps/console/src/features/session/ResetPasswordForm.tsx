@@ -59,7 +59,7 @@ export function ResetPasswordForm({ email, onSuccess }: ResetPasswordFormProps):
           error={getFieldErrorMessage(errors.code, 'Enter the code from the email.')}
         />
         <FormProvider {...form}>
-          <NewPasswordFields />
+          <NewPasswordFields size="lg" />
         </FormProvider>
         {errors.root?.message && <Notice tone="danger" title={errors.root.message} />}
         <Button type="submit" size="lg" mt="sm" loading={isPending}>

@@ -45,9 +45,12 @@ tr > :is(th, td).figure {
   display: inline-block;
   min-width: 38px;
   padding: 4px 10px;
+  text-align: center;
+}
+
+a.count {
   border-radius: var(--mantine-radius-xl);
   font-weight: 700;
-  text-align: center;
   text-decoration: none;
 
   &:hover {

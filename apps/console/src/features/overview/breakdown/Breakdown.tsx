@@ -93,7 +93,8 @@ function FigureValue({ row, figureName }: { row: BreakdownRow; figureName: Figur
       </Text>
     );
   }
-  if (!queuePath || value === '0') return value;
+  if (figureName !== 'open' && figureName !== 'overdue') return value;
+  if (!queuePath || value === '0') return <span className={classes.count}>{value}</span>;
   return (
     <Link
       to={queuePath}
