@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/deviceServices';
 import { useConnection } from '../../session/useSession';
 import { Card } from '../../ui/Card';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { StarPicker } from '../../ui/StarPicker';
 import { Text } from '../../ui/Text';
@@ -36,11 +37,13 @@ export function RatingCard({ complaint }: { complaint: Complaint }): ReactElemen
       </Text>
       <StarPicker label={question} size={32} value={isUnsent ? variables : complaint.rating} onChange={mutate} />
       {status === 'error' && (
-        <Notice
-          tone="danger"
-          message={t('rating.failed')}
-          action={{ label: t('common.retry'), onPress: () => mutate(variables) }}
-        />
+        <Column style={{ paddingVertical: spacing.xs }}>
+          <Notice
+            tone="danger"
+            message={t('rating.failed')}
+            action={{ label: t('common.retry'), onPress: () => mutate(variables) }}
+          />
+        </Column>
       )}
       {(status === 'pending' || (!isUnsent && complaint.rating !== null)) && (
         <Text variant="caption" color="textMuted" align="center">

@@ -23,6 +23,7 @@ export function LatestEntryCard({ entry }: { entry: HealthUpdate }): ReactElemen
         tone="primary"
         title={t('health.latest')}
         description={formatListDate(entry.updatedAt)}
+        isTrailingWide
         trailing={<Badge icon={CheckIcon} tone="success" label={t('health.received')} />}
       />
       <HealthDetails content={entry} />

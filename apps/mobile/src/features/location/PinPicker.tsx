@@ -48,7 +48,10 @@ export function PinPicker(props: PinPickerProps): ReactElement {
   const { initialLocation, currentLocation, restriction, onConfirm, onClose } = props;
   const { t } = useTranslation();
   const homeArea = useArea(useAccount().user.areaId);
-  const areaButtonLabel = t(useIsNarrowWindow() ? 'city.area' : 'city.chooseArea');
+  const isNarrowWindow = useIsNarrowWindow();
+  const areaButtonLabel = t(isNarrowWindow ? 'city.area' : 'city.chooseArea');
+  // `centerLabel` has no short form, so in a narrow window it needs the icons' width.
+  const canShowIcons = !isNarrowWindow || !restriction;
   const [pin, setPin] = useState(initialLocation);
   // Each increment remounts the map, which centres it on the pin.
   const [mapKey, setMapKey] = useState(0);
@@ -83,9 +86,10 @@ export function PinPicker(props: PinPickerProps): ReactElement {
     return restriction && !restriction.isAllowed(pin) ? restriction.hint : undefined;
   }
 
+  const shortcutIcon = restriction ? MapPinIcon : MagnifyingGlassIcon;
   const shortcutProps = restriction
-    ? { icon: MapPinIcon, label: restriction.centerLabel, onPress: () => moveToPosition(restriction.center) }
-    : { icon: MagnifyingGlassIcon, label: areaButtonLabel, onPress: () => setIsAreaPickerOpen(true) };
+    ? { label: restriction.centerLabel, onPress: () => moveToPosition(restriction.center) }
+    : { label: areaButtonLabel, onPress: () => setIsAreaPickerOpen(true) };
   const hint = findInvalidPinHint();
   const footer = (
     <ActionBar hint={hint} errorMessage={failure && t(`location.failures.${failure}.title`)}>
@@ -97,11 +101,17 @@ export function PinPicker(props: PinPickerProps): ReactElement {
     <FullScreenModal title={t('location.pickerTitle')} onClose={onClose}>
       <Screen header={<ScreenHeader title={t('location.pickerTitle')} onBack={onClose} />} footer={footer}>
         <Row gap="sm" align="stretch" style={styles.toolbar}>
-          <Button isCompact variant="secondary" {...shortcutProps} style={styles.toolbarButton} />
           <Button
             isCompact
             variant="secondary"
-            icon={GpsFixIcon}
+            {...shortcutProps}
+            icon={canShowIcons ? shortcutIcon : undefined}
+            style={styles.toolbarButton}
+          />
+          <Button
+            isCompact
+            variant="secondary"
+            icon={canShowIcons ? GpsFixIcon : undefined}
             label={t('location.useMyLocation')}
             isBusy={fixRequest.isPending}
             onPress={() => fixRequest.mutate(undefined, { onSuccess: moveToFix })}
@@ -120,10 +130,15 @@ export function PinPicker(props: PinPickerProps): ReactElement {
 function PinSummary({ pin }: { pin: Coordinates }): ReactElement {
   const label = usePositionLabel(pin);
   useAnnouncement(label);
-  return <TileRow icon={MapPinIcon} tone="primary" title={label} description={formatCoordinates(pin)} />;
+  return (
+    <Column style={styles.summary}>
+      <TileRow icon={MapPinIcon} tone="primary" title={label} description={formatCoordinates(pin)} />
+    </Column>
+  );
 }
 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   toolbarButton: { flexGrow: 1, flexShrink: 1, minWidth: '35%' },
+  summary: { paddingBottom: spacing.xs },
 });

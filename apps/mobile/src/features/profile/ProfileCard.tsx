@@ -55,6 +55,6 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   banner: { backgroundColor: colors.header, overflow: 'hidden' },
   identity: { paddingTop: spacing.lg, paddingLeft: spacing.lg, paddingRight: 64 },
-  coastline: { marginTop: -spacing.xxxl, marginBottom: -spacing.lg },
+  coastline: { marginTop: -spacing.xxl, marginBottom: -spacing.lg },
   details: { padding: spacing.lg },
 }));

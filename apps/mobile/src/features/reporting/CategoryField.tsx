@@ -27,11 +27,12 @@ export function CategoryField({ kind }: { kind: ComplaintKind }): ReactElement {
   if (!category || isChanging)
     return <CategoryGrid kind={kind} label={t('reporting.categoryLabel')} onSelect={() => setIsChanging(false)} />;
   return (
-    <Card style={{ paddingVertical: spacing.md, paddingLeft: spacing.md }}>
+    <Card style={{ paddingVertical: spacing.md }}>
       <TileRow
         {...getCategoryTile(code)}
         title={getLocalName(category, language)}
         description={category.dueHours === null ? undefined : formatTimeTarget(t, category.dueHours)}
+        isTrailingWide
         trailing={<TextLink isInline={false} label={t('common.change')} onPress={() => setIsChanging(true)} />}
       />
     </Card>

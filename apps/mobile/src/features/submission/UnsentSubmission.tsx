@@ -66,7 +66,7 @@ export function UnsentSubmission({ draft }: { draft: DraftOfType<'complaint'> })
         <EarlierBinComplaint code={content.qrPayload} />
       )}
       <Card>
-        <Row gap="xs" justify="space-between" canWrap>
+        <Row gap="sm" justify="space-between" canWrap>
           <Text variant="bodyStrong">{categoryName}</Text>
           <Badge {...badge} />
         </Row>

@@ -28,7 +28,7 @@ export const sos = defineStrings(
     earlierLocationAdvice: 'This is an earlier location. Call to say where you are.',
     approximateLocationAdvice: 'This is only a rough location. Call to say where you are.',
     noLocationAdvice: 'No location. Call to say where you are.',
-    position: '{{coordinates}} · within\u00a0{{accuracyM}}\u00a0m',
+    position: '{{coordinates}} (within\u00a0{{accuracyM}}\u00a0m)',
     phases: {
       locating: { title: 'Finding your location', message: 'The alert goes out in a few seconds, with or without it.' },
       sending: {

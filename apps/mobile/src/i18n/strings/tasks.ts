@@ -37,7 +37,7 @@ export const tasks = defineStrings(
     remark: 'Remark',
     remarkHint: 'The citizen will read this.',
     photo: 'Photo',
-    appliesToAll: 'This updates all {{reportCount}} reports on this bin.',
+    appliesToAll: 'This updates the {{reportCount}} reports on this bin.',
     movedToDone: 'Task moved to Done',
     yourUpdate: 'Your update: {{status}}',
     conflicts: {

@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1 },
   statusBarBackground: { backgroundColor: colors.sos },
   header: {
-    paddingLeft: spacing.xl,
+    paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     paddingBottom: radius.sheet + spacing.md,
     backgroundColor: colors.sos,
