@@ -1,25 +1,20 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Modal } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ModalWindow } from './ModalWindow';
 
 export interface FullScreenModalProps {
   title: string;
   onClose: () => void;
+  /** True while `children` show a sheet. */
+  hasNestedModal?: boolean;
   children: ReactNode;
 }
 
 /** Open while it is mounted. On Android a modal is a separate window, which needs its own gesture root. */
-export function FullScreenModal({ title, onClose, children }: FullScreenModalProps): ReactElement {
-  useEffect(() => Keyboard.dismiss(), []);
+export function FullScreenModal({ children, ...windowProps }: FullScreenModalProps): ReactElement {
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView onAccessibilityEscape={onClose}>{children}</GestureHandlerRootView>
-    </Modal>
+    <ModalWindow {...windowProps} animationType="fade">
+      <GestureHandlerRootView onAccessibilityEscape={windowProps.onClose}>{children}</GestureHandlerRootView>
+    </ModalWindow>
   );
 }

@@ -1,13 +1,14 @@
 import { radius, spacing } from '@civic/theme';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
+import { ModalWindow } from './ModalWindow';
 import { ScrollDividers } from './ScrollDividers';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -29,10 +30,8 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const safeAreaStyle = { marginTop: insets.top + spacing.xxl, paddingBottom: footer ? 0 : insets.bottom };
-  // The keyboard of the screen below would cover the sheet.
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <ModalWindow transparent title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.scrim}>
         <Pressable aria-hidden focusable={false} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Entrance
@@ -60,7 +59,7 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
           {footer}
         </Entrance>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -11,6 +11,8 @@ import { MediaFrame } from '../../src/ui/MediaFrame';
 import { ScrollScreen } from '../../src/ui/Screen';
 import { Sheet } from '../../src/ui/Sheet';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 const INSETS = { top: 59, bottom: 48, left: 0, right: 0 };
 
 const content = <Text>Content</Text>;

@@ -9,6 +9,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 
 const { DatePicker } = nativeDatePicker;

@@ -26,6 +26,7 @@ async function renderUndeliveredAlert() {
   testContext.advanceClock(RETRY_WINDOW_MS);
   await setInForeground(true);
   await findHeading('Not delivered');
+  await waitFor(() => expect(listComposedMessages(testContext.device)).toHaveLength(1));
   return testContext;
 }
 

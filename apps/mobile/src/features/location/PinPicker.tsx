@@ -98,7 +98,7 @@ export function PinPicker(props: PinPickerProps): ReactElement {
     </ActionBar>
   );
   return (
-    <FullScreenModal title={t('location.pickerTitle')} onClose={onClose}>
+    <FullScreenModal title={t('location.pickerTitle')} hasNestedModal={isAreaPickerOpen} onClose={onClose}>
       <Screen header={<ScreenHeader title={t('location.pickerTitle')} onBack={onClose} />} footer={footer}>
         <Row gap="sm" align="stretch" style={styles.toolbar}>
           <Button

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useDeviceServices } from '../../device/deviceServices';
 import {
@@ -21,6 +22,9 @@ const PHASE_HAPTICS: Partial<Record<AlertPhase, 'success' | 'warning'>> = {
   Sent: 'success',
   Acknowledged: 'success',
 };
+
+/** The alert screen hides any open modal. iOS would dismiss a composer that was presented above that modal. */
+const COMPOSER_DELAY_MS = Platform.OS === 'ios' ? 1_000 : 0;
 
 /** Runs the parts of SOS that must work on every screen. */
 export function SosMonitor(): ReactElement | null {
@@ -109,7 +113,7 @@ function useAutomaticSms(): void {
     const alerts = await sosSender.claimAutomaticSms();
     if (!alerts[0]) return;
     openAlert(alerts[0].id);
-    openComposer(alerts);
+    setTimeout(() => openComposer(alerts), COMPOSER_DELAY_MS);
   });
   useEffect(() => {
     if (canOpenComposer) void openComposerIfDue();
