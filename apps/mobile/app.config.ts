@@ -104,6 +104,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    './plugins/withOkHttpClient',
   ],
   extra: {
     hasGoogleMapsKey: Boolean(googleMapsApiKey),

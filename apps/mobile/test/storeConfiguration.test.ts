@@ -55,6 +55,10 @@ describe('Android', () => {
     });
   });
 
+  test("configures the HTTP client's timeouts", () => {
+    expect(config.plugins).toContain('./plugins/withOkHttpClient');
+  });
+
   test('is excluded from cloud backups', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
   });
