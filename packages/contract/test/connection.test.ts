@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { getCurrentUser, REQUEST_TIMEOUT_MS } from '../src';
+import { getCurrentUser, REQUEST_TIMEOUT_MS, uploadPhoto } from '../src';
 
 function createConnection(fetch) {
   return { baseUrl: '', fetch, onInvalidSession: vi.fn() };
@@ -26,6 +26,24 @@ test('aborts a request after the timeout', async () => {
   vi.advanceTimersByTime(REQUEST_TIMEOUT_MS);
 
   await expect(request).rejects.toMatchObject({ code: 'networkError' });
+});
+
+test.each([
+  { byteCount: 20_000, expectedTimeoutMs: 40_000 },
+  { byteCount: 1_000_000, expectedTimeoutMs: 530_000 },
+  { byteCount: 10_000_000, expectedTimeoutMs: 530_000 },
+])('aborts an upload of $byteCount bytes after $expectedTimeoutMs ms', async ({ byteCount, expectedTimeoutMs }) => {
+  vi.useFakeTimers({ now: 0 });
+  onTestFinished(() => vi.useRealTimers());
+  const connection = createConnection(
+    (_url, { signal }) => new Promise((_resolve, reject) => (signal.onabort = reject)),
+  );
+
+  const request = uploadPhoto(connection, { id: 'photo', file: new Blob([new Uint8Array(byteCount)]) });
+  vi.runAllTimers();
+
+  await expect(request).rejects.toMatchObject({ code: 'networkError' });
+  expect(Date.now()).toBe(expectedTimeoutMs);
 });
 
 test.each([200, 401, 502])('reports an HTML page with status %i as unexpectedResponse', async (status) => {
