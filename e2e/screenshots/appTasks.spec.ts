@@ -34,6 +34,7 @@ defineAppScreenshots('tasks', async (app, capture) => {
   await app.getText('drafts.waiting').scrollIntoViewIfNeeded();
   await capture('detail-waiting', app.getText('drafts.waiting'));
   await app.getButton('common.back').click();
+  await capture('unsent-updates', app.getByRole('radio', 'tasks.done'));
   await app.getByRole('radio', 'tasks.done').click();
   await capture('done', app.getText('drafts.waiting'));
 

@@ -159,6 +159,29 @@ test('sends offline updates in order, even if the first attempt fails', async ()
   expect((await getServerCopy()).events.slice(2).map(({ remark }) => remark)).toEqual(['On the way.', 'Emptied.']);
 });
 
+test('counts the unsent updates above an empty open list', async () => {
+  await renderTasks((await createAssignment()).officer, 'offline');
+
+  await submitUpdate('Start work', '');
+  await submitUpdate('Mark resolved', 'Emptied.');
+
+  expect(await screen.findByText('2 updates are not sent yet.')).toBeOnTheScreen();
+});
+
+test('sends an unsent update on "Send now"', async () => {
+  const { officer, complaint, getServerCopy } = await createAssignment();
+  const device = await renderTasks(officer);
+  const removeFault = injectFault(device, `POST /staff/complaints/${complaint.id}/status`, failRequest);
+  await submitUpdate('Start work', '');
+  await screen.findByText('1 update is not sent yet.');
+
+  removeFault();
+  await pressButton('Send now');
+
+  expect(screen.getByText('Sending 1 update. Keep the app open.')).toBeOnTheScreen();
+  await waitFor(async () => expect((await getServerCopy()).status).toBe('InProgress'));
+});
+
 test('marks an offline resolution as waiting in the Done list', async () => {
   await renderTasks((await createAssignment()).officer, 'offline');
   await submitUpdate('Start work', '');
@@ -206,13 +229,39 @@ test("marks a reopened task with the citizen's reason", async () => {
   expect(screen.getByText('“Nobody came.”')).toBeOnTheScreen();
 });
 
-test('shows the reports on one bin as one task, and updates each with the photo', async () => {
+async function renderBinWithTwoReports(network) {
   const { citizen, officer, assignToOfficer, resolveAsSupervisor, getServerCopy } = await createAssignment();
   await resolveAsSupervisor();
   const reports = [await reportBin(citizen, '07-003'), await reportBin(await createCitizen(), '07-003')];
   await Promise.all(reports.map(assignToOfficer));
-  await renderTasks(officer);
+  return { reports, getServerCopy, device: await renderTasks(officer, network) };
+}
+
+test('shows the reports on one bin as one task', async () => {
+  await renderBinWithTwoReports();
+
   expect(screen.getByRole('button', { name: /Bin 07-003/ })).toHaveTextContent(/2 reports/);
+});
+
+test('queues one update for each report on a bin if the first submission was stored in part', async () => {
+  const { device } = await renderBinWithTwoReports('offline');
+  const { storage } = device.services;
+  const { setItem } = storage;
+  const listDraftKeys = () => Object.keys(device.disk).filter((key) => key.includes('.draft.'));
+  storage.setItem = (key, value) => (listDraftKeys().length === 0 ? setItem(key, value) : Promise.reject(new Error()));
+  await pressButton('Start work');
+  await screen.findByLabelText('Remark');
+  await pressButton('Start work');
+  await screen.findByText(/^That did not work/);
+
+  storage.setItem = setItem;
+  await pressButton('Start work');
+
+  expect(await screen.findByText('2 updates are not sent yet.')).toBeOnTheScreen();
+});
+
+test('updates each report on a bin with the photo', async () => {
+  const { reports, getServerCopy } = await renderBinWithTwoReports();
 
   await pressButton('Start work');
   await pressButton('Gallery');

@@ -21,6 +21,10 @@ export function useIsSendingDraft(id: string): boolean {
   return useStore(useAccount().draftQueue.store, ({ sendingIds }) => sendingIds.includes(id));
 }
 
+export function useIsSendingAnyDraft(): boolean {
+  return useStore(useAccount().draftQueue.store, ({ sendingIds }) => sendingIds.length > 0);
+}
+
 /** Sends the drafts at launch, on return to the foreground and on reconnection. */
 export function useDraftTriggers(): void {
   const { draftQueue } = useAccount();

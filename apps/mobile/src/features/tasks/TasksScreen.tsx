@@ -17,6 +17,7 @@ import { NotificationBell } from '../notifications/NotificationBell';
 import type { Task } from './groupTasks';
 import { NearestTaskList, TaskList } from './TaskList';
 import { useTasks } from './taskQueries';
+import { UnsentUpdatesNotice } from './UnsentUpdatesNotice';
 
 export function TasksScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ export function TasksScreen(): ReactElement {
     <Screen header={<TasksHeader />}>
       <ListToolbar>
         <StaleDataNotice query={query} />
+        <UnsentUpdatesNotice />
         {isOpenList && openQuery.data?.length === MAX_OPEN_TASK_COUNT && (
           <Notice tone="info" message={t('tasks.truncated', { maxCount: MAX_OPEN_TASK_COUNT })} />
         )}

@@ -45,6 +45,8 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
     () => userStorage.getValue(storageKey, formValuesSchema) ?? createFormValues(status, refusedUpdates.at(-1)),
   );
   const form = useForm({ resolver, defaultValues });
+  /** The reports whose update was stored before a storage failure. A repeated submission skips them. */
+  const [queuedReportIds] = useState(() => new Set<string>());
   const discardStoredValues = useFormStorage(form, storageKey, hasUserInput);
 
   /** The server attaches a photo to one complaint, so each update gets its own copy. */
@@ -57,11 +59,13 @@ export function useUpdateForm(task: Task, status: StatusUpdateContent['status'])
   async function queueUpdates(content: StatusUpdateContent): Promise<void> {
     eventReporter?.recordSubmit('statusUpdate');
     for (const { id, complaintId, kind, category, reopenCount } of getUpdatableReports(task, status)) {
+      if (queuedReportIds.has(id)) continue;
       await draftQueue.submitDraft({
         id: system.createUuid(),
         payload: { type: 'statusUpdate', complaint: { id, complaintId, kind, category, reopenCount }, content },
         photoIds: await Promise.all(form.getValues('photoIds').map(copyPhoto)),
       });
+      queuedReportIds.add(id);
     }
     await discardStoredValues();
     // The form started from their content, so the new updates replace them.

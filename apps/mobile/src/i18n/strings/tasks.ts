@@ -39,6 +39,10 @@ export const tasks = defineStrings(
     photo: 'Photo',
     appliesToAll: 'This updates the {{reportCount}} reports on this bin.',
     movedToDone: 'Task moved to Done',
+    sendingUpdates_one: 'Sending {{count}} update. Keep the app open.',
+    sendingUpdates_other: 'Sending {{count}} updates. Keep the app open.',
+    unsentUpdates_one: '{{count}} update is not sent yet.',
+    unsentUpdates_other: '{{count}} updates are not sent yet.',
     yourUpdate: 'Your update: {{status}}',
     conflicts: {
       reassigned: 'This task was given to another officer before your update arrived.',
@@ -80,6 +84,10 @@ export const tasks = defineStrings(
     photo: 'ఫోటో',
     appliesToAll: 'ఇది ఈ కుండీపై ఉన్న {{reportCount}} ఫిర్యాదులకూ వర్తిస్తుంది.',
     movedToDone: 'పని “పూర్తి” జాబితాలోకి వెళ్లింది',
+    sendingUpdates_one: '{{count}} అప్‌డేట్ పంపుతున్నాం. యాప్‌ను తెరిచి ఉంచండి.',
+    sendingUpdates_other: '{{count}} అప్‌డేట్‌లు పంపుతున్నాం. యాప్‌ను తెరిచి ఉంచండి.',
+    unsentUpdates_one: '{{count}} అప్‌డేట్ ఇంకా పంపలేదు.',
+    unsentUpdates_other: '{{count}} అప్‌డేట్‌లు ఇంకా పంపలేదు.',
     yourUpdate: 'మీ అప్‌డేట్: {{status}}',
     conflicts: {
       reassigned: 'మీ అప్‌డేట్ చేరకముందే ఈ పనిని మరో అధికారికి అప్పగించారు.',
