@@ -45,6 +45,7 @@ export class DraftQueue {
   readonly store: StoreApi<DraftQueueState>;
   private readonly deliveriesById = new Map<string, { abortController: AbortController; completion: Promise<void> }>();
   private readonly pausedIds = new Set<string>();
+  private areUploadsPaused = false;
   private lastUpload: Promise<unknown> = Promise.resolve();
   private isStopped = false;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -73,6 +74,7 @@ export class DraftQueue {
         previousDraft && previousDraft.attemptState !== 'unattempted' ? 'editedAfterAttempt' : 'unattempted',
       refusal: null,
     });
+    if (previousDraft) await this.dependencies.userStorage.removeValue(getEditStorageKey(id));
     this.resumeDraft(id);
   }
 
@@ -118,6 +120,16 @@ export class DraftQueue {
     void this.sendDrafts();
   }
 
+  /** Interrupts and holds the drafts that have a photo to upload, until the returned function is called. */
+  pauseUploads(): () => void {
+    this.areUploadsPaused = true;
+    for (const { id } of this.store.getState().drafts.filter(needsUpload)) this.endDelivery(id);
+    return () => {
+      this.areUploadsPaused = false;
+      void this.sendDrafts();
+    };
+  }
+
   /** After this call the queue stores nothing and sends nothing. */
   stop(): void {
     this.isStopped = true;
@@ -131,6 +143,7 @@ export class DraftQueue {
       .getState()
       .drafts.find((candidate) => !candidate.refusal && getOrderingKey(candidate) === orderingKey);
     if (!draft || this.isStopped || this.pausedIds.has(draft.id)) return;
+    if (this.areUploadsPaused && needsUpload(draft)) return;
     const runningDelivery = this.deliveriesById.get(draft.id);
     if (runningDelivery) return runningDelivery.completion;
 
@@ -166,7 +179,12 @@ export class DraftQueue {
       },
     };
     const outcome = await deliverDraft(context, draft);
-    if (outcome === 'sent' && !signal.aborted) await this.removeDraft(draft.id);
+    if (outcome !== 'sent' || signal.aborted) return outcome;
+
+    // If the process was killed during an edit, the unedited draft has been sent, and the user must be told.
+    if (this.dependencies.userStorage.hasValue(getEditStorageKey(draft.id)))
+      await this.updateDraft(draft.id, { refusal: { code: ALREADY_RECEIVED_CODE } });
+    else await this.removeDraft(draft.id);
     return outcome;
   }
 
@@ -209,6 +227,10 @@ export class DraftQueue {
     this.store.setState(({ drafts }) => ({ drafts: drafts.filter((draft) => draft.id !== id) }));
     for (const photo of photos) photoDirectory.deletePhoto(photo.id);
   }
+}
+
+function needsUpload({ photos }: Draft): boolean {
+  return photos.some(({ isUploaded }) => !isUploaded);
 }
 
 function sortDrafts(drafts: Draft[]): Draft[] {

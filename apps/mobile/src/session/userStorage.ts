@@ -8,6 +8,7 @@ import { parseStoredJson } from './storedJson';
  */
 export interface UserStorage {
   getValue: <Value>(key: string, schema: z.ZodType<Value>) => Value | undefined;
+  hasValue: (key: string) => boolean;
   listValues: <Value>(keyPrefix: string, schema: z.ZodType<Value>) => Value[];
   /** Whether any value, readable or not, contains `text`. */
   containsText: (text: string) => boolean;
@@ -39,6 +40,7 @@ export async function openUserStorage(storage: Storage, uid: string): Promise<Us
 
   return {
     getValue: (key, schema) => parseStoredJson(schema, textsByKey.get(key)),
+    hasValue: (key) => textsByKey.has(key),
     listValues: (keyPrefix, schema) =>
       [...textsByKey]
         .filter(([key]) => key.startsWith(keyPrefix))

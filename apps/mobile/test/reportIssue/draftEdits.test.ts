@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { injectFault } from '../support/fakeDevice';
+import { screen, waitFor } from '@testing-library/react-native';
+import { failRequest, injectFault } from '../support/fakeDevice';
 import { DESCRIPTION, renderFilledForm, submitComplaint } from '../support/issueForm';
 import { fillField, pressButton, restartApp } from '../support/renderApp';
 
@@ -65,4 +65,18 @@ test('deleting the draft deletes its edit', async () => {
 
   await screen.findByText('No complaints yet');
   expect(JSON.stringify(device.disk)).not.toContain(EDITED_DESCRIPTION);
+});
+
+test('says that an edit was not sent if the process was killed before it was submitted', async () => {
+  const { device } = await renderFilledForm();
+  const removeFault = injectFault(device, 'POST /complaints', failRequest);
+  await pressButton('Submit complaint');
+  await pressButton('Edit');
+  await fillField('What is wrong?', EDITED_DESCRIPTION);
+  await waitFor(() => expect(JSON.stringify(device.disk)).toContain(EDITED_DESCRIPTION));
+
+  removeFault();
+  restartApp(device, '/complaints');
+
+  expect(await screen.findByText(/so your changes were not sent/)).toBeOnTheScreen();
 });

@@ -86,7 +86,7 @@ describe('retrying', () => {
     expect(await testContext.listServerAlerts()).toHaveLength(1);
   });
 
-  test('continues after the app was killed, and reports the delay', async () => {
+  test('keeps the time of raising across a killed process', async () => {
     const { raiseAlert, advanceClock, restart, restoreNetwork, listServerAlerts } = await startSender({
       network: 'offline',
     });

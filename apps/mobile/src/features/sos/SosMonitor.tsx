@@ -35,6 +35,7 @@ function CitizenSosMonitor(): null {
   useSynchronizationTriggers();
   useWakeLock();
   useMonitoringPause();
+  useUploadPause();
   usePhaseHaptics();
   useRevocationRedirect();
   useAutomaticSms();
@@ -54,9 +55,9 @@ function useWakeLock(): void {
   const { wakeLock, clock } = useDeviceServices();
   // Each status poll changes this state, so the deadline is checked again.
   const { isSessionRevoked } = useSosState();
-  const isPauseRequired =
+  const isWakeLockRequired =
     useActiveAlerts().some((alert) => needsWakeLock(alert, clock.now().getTime())) && !isSessionRevoked;
-  useEffect(() => (isPauseRequired ? wakeLock.acquireLock() : undefined), [isPauseRequired, wakeLock]);
+  useEffect(() => (isWakeLockRequired ? wakeLock.acquireLock() : undefined), [isWakeLockRequired, wakeLock]);
 }
 
 function needsWakeLock(alert: LocalAlert, nowMs: number): boolean {
@@ -74,6 +75,14 @@ function useMonitoringPause(): void {
     () => (isPauseRequired ? eventReporter?.pauseSending() : undefined),
     [isPauseRequired, eventReporter],
   );
+}
+
+/** On a weak network a photo's upload would fill the connection that an alert needs. */
+function useUploadPause(): void {
+  const { draftQueue } = useSosAccount();
+  const isPauseRequired = useActiveAlerts().some(isBeingSent);
+  // A layout effect runs before the effect that sends the drafts at launch.
+  useLayoutEffect(() => (isPauseRequired ? draftQueue.pauseUploads() : undefined), [isPauseRequired, draftQueue]);
 }
 
 function usePhaseHaptics(): void {

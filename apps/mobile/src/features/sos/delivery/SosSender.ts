@@ -63,7 +63,7 @@ export class SosSender {
 
   /** If an alert of `type` is still being sent, that one continues instead. */
   async raiseAlert(type: SosType, { name, mobile }: User): Promise<void> {
-    // An expired alert must not absorb a new emergency: it may have arrived, and been closed since.
+    // A new alert must not reuse an expired alert's `id`: that alert may have arrived, and been closed since.
     for (const { id } of listAlerts(this.store.getState())) void this.markNotDelivered(id);
     const state = this.store.getState();
     const previousAlert = listAlerts(state).find((alert) => alert.type === type && isBeingSent(alert));
