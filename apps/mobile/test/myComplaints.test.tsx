@@ -1,6 +1,7 @@
 import { getComplaint } from '@civic/contract';
-import { screen } from '@testing-library/react-native';
-import { createCitizen, createResolvedComplaint, reportIssue, signInUser } from './support/api';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createCitizen, createResolvedComplaint, reportIssue, resolveComplaint, signInUser } from './support/api';
 import { replaceResponse } from './support/cityInformation';
 import { createFakeDevice, dropResponse, failRequest, injectFault } from './support/fakeDevice';
 import {
@@ -10,6 +11,7 @@ import {
   pressControl,
   renderSignedInApp,
   restartApp,
+  waitForQueries,
   waitUntilCached,
 } from './support/renderApp';
 
@@ -125,6 +127,24 @@ describe('detail', () => {
     await pressButton(new RegExp(complaintId));
 
     expect(await screen.findByText(description)).toBeOnTheScreen();
+  });
+
+  test("shows the list's status offline if it is newer than the cached detail", async () => {
+    const citizen = await createCitizen();
+    const complaint = await reportIssue(citizen);
+    const device = await renderSignedInApp(citizen, { path: `/complaint/${complaint.id}` });
+    await screen.findByText('You wrote');
+    await waitForQueries();
+    await resolveComplaint(complaint);
+    await act(async () => router.dismissTo('/complaints'));
+    const card = await screen.findByRole('button', { name: /Garbage not collected/ });
+    await act(async () => device.services.push.receiveMessage());
+    await waitFor(() => expect(card).toHaveTextContent(/Resolved|Fixed/));
+    await changeSettings(device, { network: 'offline' });
+
+    await pressButton(/Garbage not collected/);
+
+    expect(await screen.findByRole('button', { name: /Reopen/ })).toBeOnTheScreen();
   });
 
   test('pages through the photos in the viewer', async () => {

@@ -25,19 +25,22 @@ export function ComplaintDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const queryClient = useQueryClient();
   const complaintQuery = useComplaintQuery(id);
-  const { data: complaint, isError } = complaintQuery;
-  // A list item has everything but the timeline, so the screen opens without waiting.
-  const listEntry = complaint ? undefined : findCachedSummary(queryClient, id);
+  const { data: cachedDetail, isError } = complaintQuery;
+  // A list item has everything but the timeline, so the screen opens without waiting. It can be the newer of the two.
+  const listEntry = findCachedSummary(queryClient, id);
+  const isDetailOutdated = cachedDetail && listEntry && listEntry.item.updatedAt > cachedDetail.updatedAt;
+  const complaint = isDetailOutdated ? undefined : cachedDetail;
   const summary = complaint ?? listEntry?.item;
   if (!summary) return <ComplaintPlaceholderScreen query={complaintQuery} />;
 
+  const { dataUpdatedAt } = listEntry && !cachedDetail ? listEntry : complaintQuery;
   return (
     <ScrollScreen
       header={<ScreenHeader title={getIdLabel(t, summary)} actions={<ShareButton complaint={summary} />} />}
       footer={<ReopenBar complaint={summary} />}
       onRefresh={complaintQuery.refetch}
     >
-      <StaleDataNotice query={{ isError, dataUpdatedAt: (listEntry ?? complaintQuery).dataUpdatedAt }} />
+      <StaleDataNotice query={{ isError, dataUpdatedAt }} />
       <ComplaintOverview
         complaint={summary}
         events={complaint?.events}
@@ -46,7 +49,7 @@ export function ComplaintDetailScreen(): ReactElement {
       >
         {complaint && complaint.resolvedAt !== null && <RatingCard key={complaint.id} complaint={complaint} />}
       </ComplaintOverview>
-      <Timeline events={complaint?.events} escalations={complaint?.escalations} query={complaintQuery} />
+      <Timeline events={cachedDetail?.events} escalations={cachedDetail?.escalations} query={complaintQuery} />
       <LocationCard complaint={summary} />
     </ScrollScreen>
   );

@@ -52,9 +52,9 @@ function mergeSummary(items: ComplaintSummary[], summary: ComplaintSummary, page
   return isNewest ? [summary, ...items] : items.map((item) => (item.id === summary.id ? summary : item));
 }
 
-/** Returns the complaint as a cached list has it. */
+/** Returns the latest version of the complaint that a cached list has. */
 export function findCachedSummary(queryClient: QueryClient, id: string): CachedItem<ComplaintSummary> | undefined {
-  return COMPLAINT_FILTERS.map((filter) =>
-    findCachedItem<ComplaintSummary>(queryClient, getListQueryKey(filter), id),
-  ).find(Boolean);
+  return COMPLAINT_FILTERS.flatMap(
+    (filter) => findCachedItem<ComplaintSummary>(queryClient, getListQueryKey(filter), id) ?? [],
+  ).sort((first, second) => Date.parse(second.item.updatedAt) - Date.parse(first.item.updatedAt))[0];
 }
