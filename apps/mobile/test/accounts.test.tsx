@@ -112,6 +112,24 @@ describe('session', () => {
     expect(await screen.findByRole('button', { name: 'Register' })).toBeOnTheScreen();
   });
 
+  test('survives a brief failure of the keystore', async () => {
+    const device = createFakeDevice();
+    jest.spyOn(device.services.secureStorage, 'getItem').mockRejectedValueOnce(new Error('Keystore busy'));
+
+    await renderSignedInApp(await createCitizen(), { device });
+
+    expect(await screen.findByText('Hello, Lakshmi')).toBeOnTheScreen();
+  });
+
+  test('shows Welcome if the keystore has lost its key', async () => {
+    const device = createFakeDevice();
+    jest.spyOn(device.services.secureStorage, 'getItem').mockRejectedValue(new Error('Could not decrypt'));
+
+    await renderSignedInApp(await createCitizen(), { device });
+
+    expect(await screen.findByRole('button', { name: 'Register' })).toBeOnTheScreen();
+  });
+
   test('explains a revoked session on Welcome', async () => {
     const citizen = await createCitizen();
     await signOut(citizen.connection);

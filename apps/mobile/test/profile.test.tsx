@@ -217,7 +217,7 @@ describe("an official's Profile", () => {
     await renderSignedInApp(await signInUser('officer'), { path: '/official-profile' });
   });
 
-  test('has a back button, and only language, password and sign-out', async () => {
+  test('has no buttons but Back, Change password and Sign out', async () => {
     await screen.findByRole('radio', { name: 'తెలుగు' });
 
     expect(screen.getAllByRole('button', { name: /^(Back|Change password|Sign out)$/ })).toHaveLength(3);

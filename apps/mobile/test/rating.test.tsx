@@ -21,7 +21,7 @@ test('stores the last of several taps', async () => {
   expect(await getComplaint(citizen.connection, complaint.id)).toMatchObject({ rating: 4 });
 });
 
-test('says that a rating was not sent, and sends it again', async () => {
+test('sends a failed rating again on "Try again"', async () => {
   const { citizen, complaint, device } = await renderResolvedComplaint();
   const removeFault = injectFault(device, `PUT /complaints/${complaint.id}/rating`, failRequest);
   await pressControl('radio', '3 stars');

@@ -11,6 +11,7 @@ import { SessionProvider } from '../session/SessionProvider';
 import { useSession } from '../session/useSession';
 import { useColors } from '../ui/theme';
 import { ToastHost } from '../ui/toast';
+import { STACK_SCREEN_OPTIONS } from './StackLayout';
 import { useStartup } from './useStartup';
 
 export function RootLayout(): ReactElement | null {
@@ -40,7 +41,7 @@ function GuardedStack(): ReactElement {
   const role = useSession().account?.user.role;
   const canUseSos = useOptionalSosAccount() !== null;
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+    <Stack screenOptions={{ ...STACK_SCREEN_OPTIONS, animation: 'fade' }}>
       <Stack.Protected guard={role === undefined}>
         <Stack.Screen name="(guest)" />
       </Stack.Protected>

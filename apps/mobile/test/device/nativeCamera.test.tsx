@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
+import { Platform } from 'react-native';
 import { nativeCamera } from '../../src/device/native/nativeCamera';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
@@ -29,4 +30,10 @@ test('the viewfinder orients a photo by how the phone is held, despite its rotat
   render(<nativeCamera.Viewfinder />);
 
   expect(screen.root).toHaveProp('responsiveOrientationWhenOrientationLocked', true);
+});
+
+test('the viewfinder captures no more pixels on Android than a stored photo keeps', () => {
+  render(<nativeCamera.Viewfinder />);
+
+  expect(screen.root.props.pictureSize).toBe(Platform.OS === 'android' ? '1600x1200' : undefined);
 });

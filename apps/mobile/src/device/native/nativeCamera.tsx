@@ -1,9 +1,13 @@
+import { MAX_PHOTO_EDGE_PX } from '@civic/contract/phone';
 import { Camera, CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { CameraService, ScannerProps, ViewfinderProps } from '../camera';
 import { convertPermission } from './nativePermission';
+
+/** Android otherwise decodes the sensor's largest size twice, which takes 96 MB at 12 MP. iOS has no such preset. */
+const PICTURE_SIZE = Platform.OS === 'android' ? `${MAX_PHOTO_EDGE_PX}x${(MAX_PHOTO_EDGE_PX * 3) / 4}` : undefined;
 
 export const nativeCamera: CameraService = {
   getPermission: () => Camera.getCameraPermissionsAsync().then(convertPermission),
@@ -46,6 +50,7 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): Reac
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
+      pictureSize={PICTURE_SIZE}
       // Otherwise an iPhone with its rotation lock on stores a landscape photo sideways.
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}

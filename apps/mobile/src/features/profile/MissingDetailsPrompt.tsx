@@ -9,12 +9,12 @@ const HAS_PROMPTED_KEY = 'hasPromptedForDetails';
 /** Asks for missing details once after sign-in, and only over Home, so that no later launch and no SOS is delayed. */
 export function MissingDetailsPrompt(): null {
   const { user, userStorage } = useAccount();
-  const hasPrompted = useRef(false);
+  const hasPromptedRef = useRef(false);
   const canPrompt = usePathname() === '/' && hasMissingDetails(user);
 
   useEffect(() => {
-    if (!canPrompt || hasPrompted.current || userStorage.getValue(HAS_PROMPTED_KEY, z.boolean())) return;
-    hasPrompted.current = true;
+    if (!canPrompt || hasPromptedRef.current || userStorage.getValue(HAS_PROMPTED_KEY, z.boolean())) return;
+    hasPromptedRef.current = true;
     router.push('/complete-profile');
     // If the phone's storage is full, the next launch asks again.
     userStorage.setValue(HAS_PROMPTED_KEY, true).catch(() => undefined);
