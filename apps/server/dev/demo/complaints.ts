@@ -3,10 +3,11 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../src/dependencies';
 import { findArea, findCategory } from '../../src/features/city/queries';
+import { commitTransition } from '../../src/features/complaints/commitTransition';
 import { escalateOverdueComplaints } from '../../src/features/complaints/escalation';
 import { saveRating } from '../../src/features/complaints/saveRating';
 import { submitComplaint } from '../../src/features/complaints/submitComplaint';
-import { type StatusChange, transitionComplaint } from '../../src/features/complaints/transitionComplaint';
+import type { StatusChange } from '../../src/features/complaints/transitionComplaint';
 import { addFollower } from '../../src/features/following/followers';
 import { createFakeClock } from '../fakes/fakeClock';
 import type { DemoUserLookup } from './accounts';
@@ -42,7 +43,7 @@ async function runScenario(base: Dependencies, getUser: DemoUserLookup, scenario
 
   async function applyChange(actor: User | 'system', change: StatusChange): Promise<void> {
     clock.advanceBy({ minutes: MINUTES_BETWEEN_EVENTS });
-    await transitionComplaint(dependencies, id, { actor, change });
+    await commitTransition(dependencies, id, { actor, change });
   }
 
   const { assignee, progressRemark, resolution, reopenReason, followers = [], rating } = scenario;

@@ -1,6 +1,6 @@
 import { registerPushToken, signOut, updateLanguage } from '@civic/contract';
 import { describe, expect, vi } from 'vitest';
-import { transitionComplaint } from '../../src/features/complaints/transitionComplaint';
+import { commitTransition } from '../../src/features/complaints/commitTransition';
 import { sendPushMessages } from '../../src/features/push/deliveries';
 import { createAssignedComplaint } from '../support/complaints';
 import {
@@ -109,7 +109,7 @@ describe('sending', () => {
   test('writes the notification and no delivery if push is not configured', async ({ testServer }) => {
     const { citizen, officer, complaint } = await createComplaintWithPush(testServer);
 
-    await transitionComplaint({ ...testServer, pushService: null }, complaint.id, {
+    await commitTransition({ ...testServer, pushService: null }, complaint.id, {
       actor: officer,
       change: { toStatus: 'InProgress' },
     });

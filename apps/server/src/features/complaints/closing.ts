@@ -4,7 +4,7 @@ import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Tables } from '../../database/tables';
 import type { Dependencies } from '../../dependencies';
 import { notifyOwner } from '../notifications/complaintNotifications';
-import { transitionComplaint } from './transitionComplaint';
+import { commitTransition } from './commitTransition';
 
 const REMINDER_LEAD_HOURS = 24;
 
@@ -16,7 +16,7 @@ export async function closeResolvedComplaints(dependencies: Dependencies): Promi
     .where('resolvedAt', '<=', subHours(dependencies.clock.now(), REOPEN_WINDOW_HOURS))
     .execute();
   for (const { id } of complaints) {
-    await transitionComplaint(dependencies, id, { actor: 'system', change: { toStatus: 'Closed' } });
+    await commitTransition(dependencies, id, { actor: 'system', change: { toStatus: 'Closed' } });
   }
 }
 

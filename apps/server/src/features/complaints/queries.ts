@@ -20,7 +20,7 @@ import { FOLLOWER_COUNT } from '../following/queries';
 import type { ComplaintRow } from './tables';
 
 /** Every field that any audience sees. The route's response schema selects its audience's fields. */
-type ComplaintRecord = z.input<typeof staffComplaintSchema>;
+export type ComplaintRecord = z.input<typeof staffComplaintSchema>;
 
 export const SUMMARY_COLUMNS = [
   'id',

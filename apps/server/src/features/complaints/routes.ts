@@ -14,10 +14,10 @@ import type { Dependencies } from '../../dependencies';
 import { requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
+import { commitTransition } from './commitTransition';
 import { getReadableComplaint, selectOwnComplaints } from './queries';
 import { saveRating } from './saveRating';
 import { submitComplaint } from './submitComplaint';
-import { transitionComplaint } from './transitionComplaint';
 
 export function addComplaintRoutes(router: Router, dependencies: Dependencies): void {
   const { database, clock } = dependencies;
@@ -49,7 +49,7 @@ export function addComplaintRoutes(router: Router, dependencies: Dependencies): 
     const citizen = await requireRole(dependencies, request, 'citizen');
     const { id } = parseRequest(idParamsSchema, request.params);
     const { id: requestId, reason: remark } = parseRequest(reopenRequestSchema, request.body);
-    await transitionComplaint(dependencies, id, {
+    await commitTransition(dependencies, id, {
       actor: citizen,
       change: { toStatus: 'Reopened', requestId, remark },
     });

@@ -11,8 +11,7 @@ import {
 import type { Database } from '../../database/connection';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Dependencies } from '../../dependencies';
-import { runIdempotentWrite } from '../../http/idempotency';
-import { createIdConflictError, createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
+import { createInputError, createNotFoundError, RequestError } from '../../http/RequestError';
 import { lockActiveOfficial } from '../accounts/lockActiveOfficial';
 import { preventAccountDeletion } from '../accounts/lockActiveUser';
 import { notifyStatusChange } from '../notifications/complaintNotifications';
@@ -28,7 +27,7 @@ export type StatusChange = { requestId?: string; remark?: string; photoId?: stri
   | { toStatus: 'Registered' | 'InProgress' | 'Reopened' | 'Closed' }
 );
 
-interface Transition {
+export interface Transition {
   actor: User | 'system';
   change: StatusChange;
   /** If present, the change is refused unless the complaint has this `reopenCount`. */
@@ -49,28 +48,16 @@ const STATE_COLUMNS = ['id', 'uid', 'status', 'assignedTo', 'reopenCount', 'reso
 type ComplaintState = Pick<ComplaintRow, (typeof STATE_COLUMNS)[number]>;
 
 /**
- * The only function that changes a complaint's status. A repeat of `change.requestId` changes nothing.
- * If `database` is a transaction, the change becomes part of it and must have no `requestId`.
+ * The only function that changes a complaint's status. `dependencies.database` must be a transaction, which the change
+ * becomes part of. A caller without one uses `commitTransition`.
  */
 export async function transitionComplaint(
   dependencies: Dependencies,
   id: string,
   transition: Transition,
 ): Promise<void> {
-  const { database } = dependencies;
-  if (database.isTransaction) return applyTransition(dependencies, id, transition);
-  await runIdempotentWrite({
-    write: () =>
-      database
-        .transaction()
-        .execute((transaction) => applyTransition({ ...dependencies, database: transaction }, id, transition)),
-    isRepeat: () => isRepeatedRequest(database, id, transition),
-  });
-}
-
-/** `dependencies.database` is a transaction. */
-async function applyTransition(dependencies: Dependencies, id: string, transition: Transition): Promise<void> {
   const { database: transaction, clock } = dependencies;
+  if (!transaction.isTransaction) throw new Error(`Status change requires a transaction: id=${id}`);
   const { actor } = transition;
   if (actor !== 'system' && actor.role === 'citizen') await preventAccountDeletion(transaction, actor.uid);
   const [complaint] = await lockComplaint(transaction, { id });
@@ -99,18 +86,6 @@ async function applyTransition(dependencies: Dependencies, id: string, transitio
 const lockComplaint = prepareQuery((transaction, { id }: Placeholders<{ id: string }>) =>
   transaction.selectFrom('complaints').select(STATE_COLUMNS).where('id', '=', id).forNoKeyUpdate(),
 );
-
-/** Throws if `change.requestId` was used by another user or on another complaint. */
-async function isRepeatedRequest(database: Database, id: string, { actor, change }: Transition): Promise<boolean> {
-  if (change.requestId === undefined || actor === 'system') return false;
-  const event = await database
-    .selectFrom('complaintEvents')
-    .select(['complaintUuid', 'byUid'])
-    .where('requestId', '=', change.requestId)
-    .executeTakeFirst();
-  if (event && (event.byUid !== actor.uid || event.complaintUuid !== id)) throw createIdConflictError(change.requestId);
-  return event !== undefined;
-}
 
 function getActorUid({ actor }: Transition): string | null {
   return actor === 'system' ? null : actor.uid;

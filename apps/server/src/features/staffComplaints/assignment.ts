@@ -1,8 +1,9 @@
 import type { Assignment, AssignmentResult, AssignRequest, User } from '@civic/contract';
 import type { Dependencies } from '../../dependencies';
 import { RequestError } from '../../http/RequestError';
+import { commitTransition } from '../complaints/commitTransition';
 import { ASSIGNEE_NAME } from '../complaints/queries';
-import { OfficerChangedError, transitionComplaint } from '../complaints/transitionComplaint';
+import { OfficerChangedError } from '../complaints/transitionComplaint';
 
 type Outcome = AssignmentResult['outcome'];
 
@@ -11,7 +12,7 @@ export function assignOfficer(
   actor: User,
   { id, officerUid, expectedOfficerUid }: AssignRequest & { id: string },
 ): Promise<void> {
-  return transitionComplaint(dependencies, id, {
+  return commitTransition(dependencies, id, {
     actor,
     change: { toStatus: 'Assigned', assignedTo: officerUid },
     expectedOfficerUid,

@@ -6,7 +6,6 @@ import {
   correctionRequestSchema,
   feedPhotoParamsSchema,
   feedPhotoRequestSchema,
-  getActorRoles,
   idParamsSchema,
   officerListSchema,
   officerWorkloadListSchema,
@@ -16,7 +15,6 @@ import {
   queueQuerySchema,
   staffComplaintPageSchema,
   staffComplaintSchema,
-  type StatusUpdateRequest,
   statusUpdateRequestSchema,
   taskListQuerySchema,
   taskPageSchema,
@@ -27,7 +25,6 @@ import { requirePermission, requireRole } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { sendJson } from '../../http/sendJson';
 import { getComplaintRecord, getReadableComplaint } from '../complaints/queries';
-import { type StatusChange, transitionComplaint } from '../complaints/transitionComplaint';
 import { setPhotoVisibility } from '../feed/visibility';
 import { assignOfficer, assignOfficers } from './assignment';
 import { selectClusters } from './clusters';
@@ -35,6 +32,7 @@ import { applyCorrection } from './corrections';
 import { selectOfficers, selectOfficerWorkloads } from './officers';
 import { countQueueViews, selectQueuePage } from './queue';
 import { sendExport } from './sendExport';
+import { applyStatusUpdate } from './statusUpdate';
 import { selectTasks } from './tasks';
 
 export function addStaffComplaintRoutes(router: Router, dependencies: Dependencies): void {
@@ -113,16 +111,7 @@ export function addStaffComplaintRoutes(router: Router, dependencies: Dependenci
     const actor = await requireRole(dependencies, request, 'official');
     const { id } = parseRequest(idParamsSchema, request.params);
     const update = parseRequest(statusUpdateRequestSchema, request.body);
-    const { expectedReopenCount } = update;
-    await transitionComplaint(dependencies, id, { actor, change: convertToStatusChange(update), expectedReopenCount });
-    const complaint = await getComplaintRecord(database, id);
-    // The repeat of an accepted update succeeds after a reassignment too, but reveals no person or later event.
-    if (getActorRoles(actor, complaint).length === 0) {
-      const events = complaint.events.filter(({ byUid }) => byUid === actor.uid);
-      const personFields = { name: '', mobile: null, assignedTo: null, assigneeName: null };
-      Object.assign(complaint, personFields, { events, corrections: [] });
-    }
-    sendJson(response, staffComplaintSchema, complaint);
+    sendJson(response, staffComplaintSchema, await applyStatusUpdate(dependencies, actor, id, update));
   });
 
   router.get('/staff/tasks', async (request, response) => {
@@ -130,10 +119,4 @@ export function addStaffComplaintRoutes(router: Router, dependencies: Dependenci
     const query = parseRequest(taskListQuerySchema, request.query);
     sendJson(response, taskPageSchema, await selectTasks(database, official.uid, query));
   });
-}
-
-function convertToStatusChange(update: StatusUpdateRequest): StatusChange {
-  const details = { requestId: update.id, remark: update.remark, photoId: update.photoId };
-  if (update.status === 'InProgress') return { ...details, toStatus: 'InProgress' };
-  return { ...details, toStatus: 'Resolved', resolutionCode: update.resolutionCode };
 }
