@@ -4,7 +4,15 @@ import { suggestOfficers } from '../src';
 const POTHOLE = { wardNo: 18, department: 'Engineering' };
 
 function buildOfficer(uid, overrides = {}) {
-  return { uid, department: 'Engineering', wardNos: [18], active: true, openComplaintCount: 0, ...overrides };
+  return {
+    uid,
+    department: 'Engineering',
+    wardNos: [18],
+    active: true,
+    isInvited: false,
+    openComplaintCount: 0,
+    ...overrides,
+  };
 }
 
 test('counts earlier suggestions in each workload', () => {
@@ -21,6 +29,20 @@ test("prefers the ward's officer to one with less work", () => {
 
 test("suggests the department's officer from another ward if the ward has none", () => {
   expect(suggestOfficers([buildOfficer('otherWard', { wardNos: [7] })], [POTHOLE])).toEqual(['otherWard']);
+});
+
+test('suggests an invited officer if the department has no other', () => {
+  expect(suggestOfficers([buildOfficer('invited', { isInvited: true })], [POTHOLE])).toEqual(['invited']);
+});
+
+test('matches the department in any letter case', () => {
+  expect(suggestOfficers([buildOfficer('officer', { department: 'ENGINEERING' })], [POTHOLE])).toEqual(['officer']);
+});
+
+test('suggests nobody for a complaint whose department is unknown', () => {
+  const officers = [buildOfficer('officer', { department: null })];
+
+  expect(suggestOfficers(officers, [{ wardNo: 18, department: undefined }])).toEqual([undefined]);
 });
 
 test.each([{ department: 'Public Health' }, { department: null }, { active: false }])(

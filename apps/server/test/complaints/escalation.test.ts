@@ -51,6 +51,15 @@ test("notifies only the supervisors of the complaint's ward", async ({ testServe
   expect(await getNotifications(otherSupervisor)).toEqual([]);
 });
 
+test("notifies every supervisor if the ward's own has not accepted their invitation", async ({ testServer }) => {
+  await createOfficial(testServer, { permissions: ['assignComplaints'], wardNos: [18], passwordHash: null });
+  const otherSupervisor = await createWardSupervisor(testServer, [67]);
+
+  await getEscalationsAfter(testServer, await createRegisteredComplaint(testServer), { days: 2 });
+
+  expect(await getNotificationTypes(otherSupervisor)).toEqual(['escalated']);
+});
+
 test('notifies every supervisor if the ward has no active one', async ({ testServer }) => {
   await deactivateUser(testServer, await createWardSupervisor(testServer, [18]));
   const otherSupervisor = await createWardSupervisor(testServer, [67]);

@@ -74,6 +74,18 @@ test("suggests active officers by the complaint's department and then its ward",
   expect(items.map(({ name }) => name)).toEqual(['Ward and department', 'Department', 'Ward', 'A. Kumari']);
 });
 
+test('suggests an officer who can sign in before an invited one with less work', async ({ testServer }) => {
+  const { supervisor, complaint } = await createAssignedComplaint(testServer);
+  await createOfficial(testServer, { name: 'Z. Ahmed', wardNos: [18], passwordHash: null });
+
+  const { items } = await listOfficers(supervisor.connection, complaint.id);
+
+  expect(items.slice(0, 2)).toMatchObject([
+    { name: 'S. Naidu', isInvited: false },
+    { name: 'Z. Ahmed', isInvited: true },
+  ]);
+});
+
 test('suggests the officer with fewer open complaints first', async ({ testServer }) => {
   const { supervisor, complaint } = await createAssignedComplaint(testServer);
   await createOfficial(testServer, { name: 'Z. Ahmed' });

@@ -39,6 +39,8 @@ const officerWorkloadSchema = z.object({
   designation: z.string().nullable(),
   wardNos: z.array(z.number()),
   active: z.boolean(),
+  /** Whether the officer has yet to set a password. */
+  isInvited: z.boolean(),
   openComplaintCount: z.number(),
 });
 

@@ -61,7 +61,7 @@ export function getStaffComplaint(connection: Connection, id: string): Promise<S
   return sendRequest(connection, { method: 'GET', path: getStaffComplaintPath(id) }, staffComplaintSchema);
 }
 
-/** Lists the active officials, best candidate for the complaint first: by ward and department, then workload. */
+/** Lists the active officials, in the order of `rankOfficers`. */
 export function listOfficers(connection: Connection, id: string): Promise<Page<Officer>> {
   return sendRequest(connection, { method: 'GET', path: `${getStaffComplaintPath(id)}/officers` }, officerListSchema);
 }

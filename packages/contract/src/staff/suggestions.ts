@@ -6,18 +6,22 @@ interface ComplaintScope {
   department: string | undefined;
 }
 
-/** Orders the active officers by the complaint's department, then its ward, then the fewest open complaints. */
+/**
+ * Orders the active officers by the complaint's department, then whether they can sign in, then the complaint's ward,
+ * then the fewest open complaints.
+ */
 export function rankOfficers(officers: OfficerWorkload[], { wardNo, department }: ComplaintScope): Officer[] {
   return officers
     .filter(({ active }) => active)
     .map((officer) => ({
       ...officer,
-      isInDepartment: officer.department === department,
+      isInDepartment: department !== undefined && officer.department?.toLowerCase() === department.toLowerCase(),
       isInWard: wardNo !== null && officer.wardNos.includes(wardNo),
     }))
     .sort(
       (a, b) =>
         Number(b.isInDepartment) - Number(a.isInDepartment) ||
+        Number(a.isInvited) - Number(b.isInvited) ||
         Number(b.isInWard) - Number(a.isInWard) ||
         a.openComplaintCount - b.openComplaintCount,
     );

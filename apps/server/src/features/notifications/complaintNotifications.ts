@@ -2,6 +2,7 @@ import type { ComplaintStatus, EscalationReason } from '@civic/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
+import { IS_INVITED } from '../officials/queries';
 import { type NotificationSubject, selectSubject } from './subject';
 import { type AddressedContent, writeNotifications } from './writeNotifications';
 
@@ -67,15 +68,16 @@ export async function notifySupervisors(
   await writeNotifications(dependencies, subject, [{ type: 'escalated', reason, audience: 'official', readerUids }]);
 }
 
-/** Returns the supervisors of `wardNo`, or every supervisor if that ward has none. */
+/** Returns the supervisors of `wardNo`, or every supervisor if that ward has none who can sign in. */
 async function selectSupervisorUids(database: Database, wardNo: number | null): Promise<string[]> {
   const supervisors = await database
     .selectFrom('users')
-    .select(['uid', 'wardNos'])
+    .select(['uid', 'wardNos', IS_INVITED.as('isInvited')])
     .where('role', '=', 'official')
     .where('active', '=', true)
     .where(sql<SqlBool>`'assignComplaints' = any(permissions)`)
     .execute();
   const wardSupervisors = supervisors.filter(({ wardNos }) => wardNo !== null && wardNos.includes(wardNo));
-  return (wardSupervisors.length > 0 ? wardSupervisors : supervisors).map(({ uid }) => uid);
+  const isWardCovered = wardSupervisors.some(({ isInvited }) => !isInvited);
+  return (isWardCovered ? wardSupervisors : supervisors).map(({ uid }) => uid);
 }

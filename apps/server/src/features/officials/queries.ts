@@ -6,8 +6,11 @@ import type { Tables } from '../../database/tables';
 
 type OfficialRecord = z.input<typeof officialSchema>;
 
+/** An invited official has not set a password yet, and so cannot sign in. */
+export const IS_INVITED = sql<boolean>`(active and password_hash is null)`;
+
 const STATE = sql<OfficialState>`
-  case when not active then 'deactivated' when password_hash is null then 'invited' else 'active' end
+  case when not active then 'deactivated' when ${IS_INVITED} then 'invited' else 'active' end
 `;
 export const OPEN_TASK_COUNT = sql<number>`(
   select count(*)::integer from complaints where assigned_to = users.uid and resolved_at is null

@@ -88,7 +88,7 @@ async function validateFields<Fields extends OfficialChanges>(
   return department ? { ...fields, department: await normalizeDepartment(database, department) } : fields;
 }
 
-/** Officer suggestions compare departments exactly. */
+/** The console filters and groups officials by the exact text of their department. */
 async function normalizeDepartment(database: Database, department: string): Promise<string> {
   const knownDepartments = (await selectCategories(database)).map((category) => category.department);
   return knownDepartments.find((name) => name.toLowerCase() === department.toLowerCase()) ?? department;

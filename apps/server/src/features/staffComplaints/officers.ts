@@ -1,13 +1,13 @@
 import { type Officer, type OfficerWorkload, rankOfficers } from '@civic/contract';
 import type { Database } from '../../database/connection';
 import { createNotFoundError } from '../../http/RequestError';
-import { OPEN_TASK_COUNT } from '../officials/queries';
+import { IS_INVITED, OPEN_TASK_COUNT } from '../officials/queries';
 
 export function selectOfficerWorkloads(database: Database): Promise<OfficerWorkload[]> {
   return database
     .selectFrom('users')
     .select(['uid', 'name', 'department', 'designation', 'wardNos', 'active'])
-    .select(OPEN_TASK_COUNT.as('openComplaintCount'))
+    .select([IS_INVITED.as('isInvited'), OPEN_TASK_COUNT.as('openComplaintCount')])
     .where('role', '=', 'official')
     .orderBy('name')
     .execute();

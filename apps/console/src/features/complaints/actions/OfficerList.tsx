@@ -22,13 +22,13 @@ export function OfficerList({ officers, suggestedUid, selectedUid, onSelect }: O
   }
   return (
     <div role="radiogroup" aria-label="Officer">
-      {officers.map(({ uid, name, designation, department, isInWard, openComplaintCount }) => (
+      {officers.map(({ uid, name, designation, department, isInWard, isInvited, openComplaintCount }) => (
         <label key={uid} className={classes.officer}>
           <Radio name="officerUid" checked={uid === selectedUid} onChange={() => onSelect(uid)} />
           <div className={classes.identity}>
             <Text fw={600}>{name}</Text>
             <Text size="sm" c="dimmed">
-              {[designation, department, isInWard && 'This ward'].filter(Boolean).join(' · ')}
+              {[designation, department, isInWard && 'This ward', isInvited && 'Invited'].filter(Boolean).join(' · ')}
             </Text>
           </div>
           {uid === suggestedUid && <ToneBadge tone="success" icon={StarIcon} label="Suggested" />}

@@ -31,7 +31,11 @@ export function OfficerSelect({
     return (
       <div>
         <Text fw={600}>{option.label}</Text>
-        {officer && <Text size="sm">{[officer.designation, officer.department].filter(Boolean).join(' · ')}</Text>}
+        {officer && (
+          <Text size="sm">
+            {[officer.designation, officer.department, officer.isInvited && 'Invited'].filter(Boolean).join(' · ')}
+          </Text>
+        )}
       </div>
     );
   }
