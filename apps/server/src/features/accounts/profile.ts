@@ -41,7 +41,7 @@ export async function replaceEmail(
 /** Also invalidates any reset code, and every session except that of `token`. */
 export async function replacePassword(
   dependencies: Dependencies,
-  { uid, token }: { uid: string; token: string | undefined },
+  { uid, token }: { uid: string; token: string },
   { currentPassword, newPassword }: ChangePasswordRequest,
 ): Promise<void> {
   const verifiedUser = await confirmPassword(dependencies, {

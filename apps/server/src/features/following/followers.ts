@@ -10,14 +10,7 @@ const FOLLOW_LIMIT = { name: 'followComplaint', maxRequestCount: 30, windowMinut
 export async function addFollower(dependencies: Dependencies, uid: string, complaintUuid: string): Promise<void> {
   const { database } = dependencies;
   const follower = { complaintUuid, uid };
-  if (
-    await database
-      .selectFrom('complaintFollowers')
-      .select('uid')
-      .where((eb) => eb.and(follower))
-      .executeTakeFirst()
-  )
-    return;
+  if (await isFollower(database, follower)) return;
   await enforceRateLimit(dependencies, FOLLOW_LIMIT, uid);
 
   await database.transaction().execute(async (transaction) => {
@@ -37,6 +30,15 @@ export async function addFollower(dependencies: Dependencies, uid: string, compl
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   });
+}
+
+async function isFollower(database: Database, follower: { complaintUuid: string; uid: string }): Promise<boolean> {
+  const row = await database
+    .selectFrom('complaintFollowers')
+    .select('uid')
+    .where((eb) => eb.and(follower))
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 /** Also deletes the follower's notifications of the complaint, which could no longer open it. */

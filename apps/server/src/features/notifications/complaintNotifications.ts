@@ -49,6 +49,11 @@ function buildStatusNotifications(subject: NotificationSubject, change: AppliedC
   }
 }
 
+/** Tells the complaint's officer, unless that is `actorUid`, that it is their task. Its owner is told nothing. */
+export function notifyNewAssignee(dependencies: Dependencies, complaintUuid: string, actorUid: string): Promise<void> {
+  return notifyStatusChange(dependencies, complaintUuid, { fromStatus: 'Assigned', toStatus: 'Assigned', actorUid });
+}
+
 export async function notifyOwner(
   dependencies: Dependencies,
   complaintUuid: string,

@@ -5,7 +5,7 @@ import { lockActiveOfficial } from '../accounts/lockActiveOfficial';
 import { deletePasswordReset } from '../accounts/passwordReset';
 import { deleteUserSessions } from '../accounts/sessions';
 import { type StatusChange, transitionComplaint } from '../complaints/transitionComplaint';
-import { notifyStatusChange } from '../notifications/complaintNotifications';
+import { notifyNewAssignee } from '../notifications/complaintNotifications';
 import { changeOfficial, recordStaffAction, rejectLastAdministrator, type StaffAction } from './changeOfficial';
 import { queueInvitation } from './invitations';
 import { getOfficial } from './queries';
@@ -85,8 +85,8 @@ async function handOverTasks(
     const remark = HANDOVER_REMARKS[language];
     await transitionComplaint(dependencies, id, { actor, change: { ...change, remark }, isHandover: true });
   }
-  for (const { id } of tasks.slice(0, MAX_NOTIFIED_TASK_COUNT)) {
-    await notifyStatusChange(dependencies, id, { ...change, fromStatus: 'Assigned', actorUid: actor.uid });
+  if (successorUid) {
+    for (const { id } of tasks.slice(0, MAX_NOTIFIED_TASK_COUNT)) await notifyNewAssignee(dependencies, id, actor.uid);
   }
   return tasks.length;
 }

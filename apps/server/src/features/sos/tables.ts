@@ -28,7 +28,7 @@ export interface SosTables {
     closedBy: string | null;
     outcome: SosOutcome | null;
     remark: Generated<string>;
-    /** Counts the citizen's later changes, which the command centre also needs. */
+    /** Counts the later changes that the command centre needs: the citizen's, and a closing before delivery. */
     revision: Generated<number>;
     /** `delivered` means that the command centre has the current `revision`. */
     forwardState: Generated<SosForwardState>;

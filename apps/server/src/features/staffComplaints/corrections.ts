@@ -80,16 +80,17 @@ async function planCategoryCorrection(
   if (!category || !isCorrectableKind(category.kind) || !isCorrectableKind(complaint.kind)) {
     throw createInputError({ category: 'unknownCategory' });
   }
-  const previousCategory = await database
-    .selectFrom('categories')
-    .select('name')
-    .where('code', '=', complaint.category)
-    .executeTakeFirstOrThrow();
+  const previousCategory = await findCategory(database, complaint.category);
   const columns = {
     category: code,
     kind: category.kind,
     submittedKind: complaint.submittedKind ?? complaint.kind,
     dueAt: getDueAt(category, complaint.createdAt),
   };
-  return { field: 'category', fromValue: previousCategory.name, toValue: category.name, columns };
+  return {
+    field: 'category',
+    fromValue: previousCategory?.name ?? complaint.category,
+    toValue: category.name,
+    columns,
+  };
 }
