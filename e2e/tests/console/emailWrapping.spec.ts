@@ -45,3 +45,11 @@ test('a table does not wrap a part that is wider than its column', async ({ page
 
   expect(lines).toEqual(['superintendinghorticulturistzone4', '@example.org']);
 });
+
+test("a table keeps an email address's ending with its domain", async ({ page, serverUrl }) => {
+  const contact = { designation: 'Inspector', email: 'parks.east@example.org' };
+
+  const lines = await getLinesInContactTable(page, serverUrl, contact);
+
+  expect(lines).toEqual(['parks.east', '@example.org']);
+});

@@ -8,12 +8,14 @@ const DEBOUNCE_DELAY_MS = 400;
 
 interface SearchFieldProps {
   label: string;
+  /** For a field that can become too narrow for `label`. */
+  placeholder?: string;
   value: string | undefined;
   onChange: (value: string) => void;
 }
 
 /** Calls `onChange` after a pause in typing, on Enter and on blur. */
-export function SearchField({ label, value = '', onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, placeholder = label, value = '', onChange }: SearchFieldProps): ReactElement {
   const inputRef = useRef<HTMLInputElement>(null);
   // While the user types, the draft is shown instead of `value`, which is trimmed and lags behind.
   const [draft, setDraft] = useState<string | null>(null);
@@ -42,7 +44,7 @@ export function SearchField({ label, value = '', onChange }: SearchFieldProps): 
       ref={inputRef}
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={placeholder}
       maxLength={MAX_SEARCH_LENGTH}
       flex="0 1 320px"
       leftSection={<MagnifyingGlassIcon />}

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 
-/** Matches before an @, and before each dot of the same word. */
-const BREAK_POSITION_PATTERN = /(?=@|\.\S*@)|(?=\.\w)(?<=@\S*)/;
+/** Matches before an @, and before each dot of the same word except those of an ending such as ".org" or ".gov.in". */
+const BREAK_POSITION_PATTERN = /(?=@|\.\S*@)|(?=\.[\w-]{4,}\.\w)(?<=@\S*)/;
 
 /** Lets the email addresses in `text` wrap between their parts. A browser treats an address as one word. */
 export function TextWithEmails({ text }: { text: string }): ReactElement[] {

@@ -9,7 +9,7 @@ import {
 import { useForceUpdate } from '@mantine/hooks';
 import { type Bounds, bounds, type Map as LeafletMap } from 'leaflet';
 import { type ReactElement, useMemo } from 'react';
-import { Pane, useMapEvent } from 'react-leaflet';
+import { Pane, useMapEvents } from 'react-leaflet';
 import classes from './CityMap.module.css';
 import { HtmlMarker } from './HtmlMarker';
 import { useAreas } from './queries';
@@ -53,7 +53,9 @@ export function MapLabels({
   wardZIndex,
 }: MapLabelsProps): ReactElement {
   const areas = useAreas();
-  const map = useMapEvent('moveend', useForceUpdate());
+  const forceUpdate = useForceUpdate();
+  // After a window resize, Leaflet shifts the map at once but delays `moveend`.
+  const map = useMapEvents(useMemo(() => ({ moveend: forceUpdate, resize: forceUpdate }), [forceUpdate]));
   const wardSpans = useMemo(() => wards.map((ward) => ({ wardNo: ward.wardNo, span: findLabelSpan(ward) })), [wards]);
   const wardLabels = wardSpans.flatMap(({ wardNo, span }) => (span && createWardLabel(map, wardNo, span)) ?? []);
   const areaLabels = createAreaLabels(map, areas, pinPosition ?? map.getCenter());

@@ -1,20 +1,17 @@
-import { Loader, UnstyledButton } from '@mantine/core';
-import { KeyIcon, SignOutIcon } from '@phosphor-icons/react';
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { UnstyledButton } from '@mantine/core';
+import { KeyIcon } from '@phosphor-icons/react';
+import { type ReactElement, useState } from 'react';
 import { NavLink } from 'react-router';
-import { Notice } from '../../ui/Notice';
 import { CityLogo } from '../city/CityLogo';
 import { NotificationsMenu } from '../notifications/NotificationsMenu';
 import { ChangePasswordDialog } from '../session/ChangePasswordDialog';
 import { useOfficial } from '../session/officialContext';
-import { useSignOutMutation } from '../session/queries';
+import { SignOutButton } from '../session/SignOutButton';
 import { getNavigationItems } from './navigation';
 import classes from './Sidebar.module.css';
 
 export function Sidebar(): ReactElement {
   const official = useOfficial();
-  const signOutMutation = useSignOutMutation();
   const [isChangingPassword, setIsChangingPassword] = useState(false);
 
   return (
@@ -36,24 +33,12 @@ export function Sidebar(): ReactElement {
         ))}
       </nav>
       <NotificationsMenu className={classes.item} />
-      {signOutMutation.isError && (
-        <Notice tone="danger" title="Can't sign out">
-          You are still signed in. Try again.
-        </Notice>
-      )}
       <div className={classes.official}>
         <div className={classes.name}>{official.name}</div>
         {official.designation}
       </div>
       <div className={classes.accountActions}>
-        <UnstyledButton
-          className={classes.item}
-          disabled={signOutMutation.isPending}
-          onClick={() => signOutMutation.mutate()}
-        >
-          {signOutMutation.isPending ? <Loader size={20} color="currentColor" /> : <SignOutIcon size={20} />}
-          Sign out
-        </UnstyledButton>
+        <SignOutButton className={classes.item} />
         <UnstyledButton
           aria-label="Change password"
           title="Change password"

@@ -14,3 +14,10 @@
     opacity: 0.6;
   }
 }
+
+/* The chart's row shrinks to the space that is left, so that its corners stay in view. */
+.skeleton {
+  composes: scrollArea;
+  grid-template-rows: max-content minmax(0, 300px);
+  overflow-y: hidden;
+}

@@ -44,9 +44,9 @@ function describePeriod(overview: Overview | undefined, now: Date): string {
 function OverviewContent({ query }: { query: UseQueryResult<Overview> }): ReactElement {
   if (query.isPending) {
     return (
-      <div role="status" aria-label="Loading the overview" style={{ overflow: 'hidden' }}>
+      <div role="status" aria-label="Loading the overview" className={classes.skeleton}>
         <FigureCardsSkeleton />
-        <Skeleton height={300} mt={14} radius="md" />
+        <Skeleton height="100%" radius="md" />
       </div>
     );
   }

@@ -20,6 +20,7 @@ export function QueueActions(): ReactElement {
     <>
       <SearchField
         label="Search ID, mobile or text"
+        placeholder="ID, mobile or text"
         value={filters.search}
         onChange={(search) => changeFilters({ search })}
       />

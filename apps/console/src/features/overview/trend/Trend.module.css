@@ -1,6 +1,12 @@
 .chart {
   --chart-cursor-fill: var(--color-surfaceMuted);
 
+  /* The axis labels reach the edges of the chart. */
+  :focus-visible {
+    border-radius: 4px;
+    outline-offset: 6px;
+  }
+
   /* A click also focuses the chart. */
   :focus:not(:focus-visible) {
     outline: none;

@@ -43,7 +43,7 @@ function TrendContent({ overview, isTable }: { overview: Overview; isTable: bool
   const viewProps = buildTrendViewProps(overview);
   if (isTable) return <TrendTable {...viewProps} />;
   return (
-    <Box px={18} pb="sm">
+    <Box px={18} pt="sm" pb="lg">
       <Suspense fallback={<Skeleton role="status" aria-label="Loading the chart" height={CHART_HEIGHT_PX} />}>
         <TrendChart {...viewProps} />
       </Suspense>
