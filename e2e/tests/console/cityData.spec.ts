@@ -39,7 +39,7 @@ test("shows a resident's comment on a toilet", async ({ page, serverUrl }) => {
   await expect(comment.getByRole('img')).toHaveAccessibleName('3 of 5 stars');
 });
 
-test("adds a contact to a suggested department of the app's directory", async ({ page, serverUrl }) => {
+test('adds a contact to a suggested department, in both languages', async ({ page, serverUrl }) => {
   const dialog = await openCityDialog(page, serverUrl, 'contacts', 'Add contact');
 
   await fillFields(dialog, { Designation: 'Tree Officer', Phone: '0891 256 1234', Department: 'horti' });
@@ -47,7 +47,12 @@ test("adds a contact to a suggested department of the app's directory", async ({
   await saveDialog(dialog);
 
   expect(await fetchAppItems(serverUrl, listContacts)).toContainEqual(
-    expect.objectContaining({ designation: 'Tree Officer', department: 'Horticulture', phone: '0891 256 1234' }),
+    expect.objectContaining({
+      designation: 'Tree Officer',
+      department: 'Horticulture',
+      departmentTelugu: 'ఉద్యానవన శాఖ',
+      phone: '0891 256 1234',
+    }),
   );
 });
 

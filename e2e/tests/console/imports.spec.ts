@@ -54,7 +54,7 @@ test('imports GeoJSON once its name column is chosen', async ({ page, serverUrl 
   const dialog = await openImportDialog(page, serverUrl, 'places?search=Mulagada+Outpost');
   await chooseFile(page, JSON.stringify(feature), 'points.geojson');
 
-  await dialog.getByLabel('Column for Name').selectOption('ps');
+  await dialog.getByLabel('Column for Name', { exact: true }).selectOption('ps');
   await getSubmitButton(dialog).click();
 
   await expect(dialog).toBeHidden();

@@ -6,7 +6,7 @@ test.beforeEach(async ({ page, serverUrl }) => {
   await signInToConsole(page, serverUrl, 'admin', 'city-figures');
   await page.getByRole('link', { name: 'Contacts' }).click();
   await page.getByRole('button', { name: 'Add contact' }).click();
-  await page.getByLabel('Designation').fill('Tree Officer');
+  await page.getByLabel('Designation', { exact: true }).fill('Tree Officer');
 });
 
 test("returns to the typed text when the browser's Back button is not confirmed", async ({ page }) => {
@@ -14,8 +14,8 @@ test("returns to the typed text when the browser's Back button is not confirmed"
 
   await page.getByRole('button', { name: 'Keep editing' }).click();
 
-  await expect(page.getByLabel('Designation')).toHaveValue('Tree Officer');
-  await expect(page.getByLabel('Designation')).toBeFocused();
+  await expect(page.getByLabel('Designation', { exact: true })).toHaveValue('Tree Officer');
+  await expect(page.getByLabel('Designation', { exact: true })).toBeFocused();
 });
 
 test("leaves the page when the browser's Back button is confirmed", async ({ page }) => {

@@ -16,6 +16,7 @@ export * from './complaints/reopening';
 export * from './complaints/schemas';
 export * from './complaints/statusFlow';
 export * from './contacts/client';
+export * from './contacts/departments';
 export * from './contacts/schemas';
 export * from './dashboard/client';
 export * from './dashboard/percentage';

@@ -1,4 +1,12 @@
-import { listComplaints, listStaffComplaints, reopenComplaint } from '@civic/contract';
+import {
+  contactResource,
+  getPoiCatalog,
+  listCityRecords,
+  listComplaints,
+  listContacts,
+  listStaffComplaints,
+  reopenComplaint,
+} from '@civic/contract';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { runMigrations } from 'graphile-worker';
 import { Migrator, sql } from 'kysely';
@@ -10,7 +18,7 @@ import { getEventStatuses } from '../support/complaints';
 import { dropSchemas } from '../support/emptyDatabase';
 import { fetchRaw } from '../support/http';
 import { test } from '../support/testServer';
-import { createSupervisor, signInAs } from '../support/users';
+import { createCitizen, createOfficial, createSupervisor, signInAs } from '../support/users';
 import { recordedAt, responses } from './release0009/responses.json';
 import rowsSql from './release0009/rows.sql?raw';
 
@@ -85,4 +93,26 @@ test('finds a complaint from before the upgrade by the start of a Telugu word', 
   const { items } = await listStaffComplaints(connection, { search: 'వీధి', wardNo: 18 });
 
   expect(items).toMatchObject([{ complaintId: 'GR-2099-004514' }]);
+});
+
+test('gives the app a place and a contact from before the upgrade unchanged', async ({ testServer, databaseUrl }) => {
+  await migrateDatabase(databaseUrl, testServer.logger);
+  const { connection } = await createCitizen(testServer);
+
+  const [catalog, contacts] = await Promise.all([getPoiCatalog(connection, 'wifi'), listContacts(connection)]);
+
+  const id = expect.any(String);
+  expect([...catalog.items, ...contacts.items]).toEqual([
+    { id, kind: 'wifi', name: 'Sector 4 park', lat: 17.7435, lng: 83.3388, details: 'All day' },
+    { id, department: 'Revenue', designation: 'Help Desk', phone: '0891 256 1234', email: 'revenue@example.org' },
+  ]);
+});
+
+test('lists a contact from before the upgrade with empty Telugu text', async ({ testServer, databaseUrl }) => {
+  await migrateDatabase(databaseUrl, testServer.logger);
+  const { connection } = await createOfficial(testServer, { permissions: ['editCityData'] });
+
+  const { items } = await listCityRecords(connection, contactResource);
+
+  expect(items).toMatchObject([{ designation: 'Help Desk', departmentTelugu: '', designationTelugu: '' }]);
 });

@@ -219,13 +219,21 @@ test('previews each column with its first values', async ({ editor }) => {
 test('maps the headings y and x to the coordinates', async ({ editor }) => {
   const { mapping } = await editor.importFile('wifi', 'ps,y,x\nHarbour,17.7,83.3\nAirport,17.72,83.22');
 
-  expect(mapping).toEqual({ name: null, lat: 'y', lng: 'x', details: null, active: null });
+  expect(mapping).toEqual({
+    name: null,
+    lat: 'y',
+    lng: 'x',
+    details: null,
+    nameTelugu: null,
+    detailsTelugu: null,
+    active: null,
+  });
 });
 
 test.for([
   ['bins', '18-032,18,17.7412,83.3385,,,Yes'],
-  ['toilet', 'Market,17.7412,83.3385,Open all day,Yes'],
-  ['contacts', 'Health,Officer,0891 200 0101,health@example.org'],
+  ['toilet', 'Market,మార్కెట్,17.7412,83.3385,Open all day,రోజంతా,Yes'],
+  ['contacts', 'Health,ఆరోగ్యం,Officer,అధికారి,0891 200 0101,health@example.org'],
   ['areas', 'Sector 4,సెక్టార్ 4,MVP Colony,ఎంవీపీ కాలనీ,18,17.7412,83.3385,530017'],
   ['metrics', 'Revenue,Dec 2026,41250000'],
 ])('imports every column of the filled %s template', async ([dataset, row], { editor }) => {

@@ -66,6 +66,10 @@ export const CITY_DATA_STATES = {
     await getField(dialog, 'Coordinates').press('Tab');
   },
   'city-contacts': (page, serverUrl) => openPage(page, serverUrl, 'contacts', 'Chief Engineer'),
+  'city-contact-form': async (page, serverUrl) => {
+    const dialog = await openCityDialog(page, serverUrl, 'contacts', 'Add contact');
+    await fillFields(dialog, { Department: 'Horticulture', Designation: 'Tree Officer' });
+  },
   'city-figures': (page, serverUrl) => openPage(page, serverUrl, 'city-figures', 'Update counts'),
   'city-figures-empty': async (page, serverUrl) => {
     await overrideResponseFields(page, FIGURES_URL_PATTERN, { revenue: [], streetLighting: null });

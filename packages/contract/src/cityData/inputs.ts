@@ -27,6 +27,9 @@ function normalizeDigitsAndDashes(text: string): string {
 }
 
 const requiredLineSchema = createLineSchema(1);
+const detailsSchema = createTextSchema(0, MAX_DETAILS_LENGTH);
+/** An edit that omits an optional field keeps its stored text. Empty text clears it. */
+const optionalLineSchema = createLineSchema(0).optional();
 
 const wardNoSchema = createIntegerSchema({ min: 1, max: 999 }, 'invalidWardNo', (text) =>
   parseGroupedNumber(text.replace(/^(?:ward(?: no)?|వార్డు)[\s.:-]*/i, '')),
@@ -45,13 +48,17 @@ export const binInputSchema = coordinatesSchema.extend({
 export const poiInputSchema = coordinatesSchema.extend({
   kind: poiKindSchema,
   name: requiredLineSchema,
-  details: createTextSchema(0, MAX_DETAILS_LENGTH),
+  nameTelugu: optionalLineSchema,
+  details: detailsSchema,
+  detailsTelugu: detailsSchema.optional(),
 });
 
 export const contactInputSchema = z
   .object({
     department: requiredLineSchema,
+    departmentTelugu: optionalLineSchema,
     designation: requiredLineSchema,
+    designationTelugu: optionalLineSchema,
     phone: createLineSchema(0)
       .overwrite(normalizeDigitsAndDashes)
       .refine((phone) => phone === '' || PHONE_NUMBER.test(phone), buildErrorParams('invalidPhone')),

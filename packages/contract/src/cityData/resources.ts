@@ -82,9 +82,15 @@ const binRecordSchema = z.object({
 const poiRecordSchema = poiSchema.extend({
   ...deactivatableFields,
   ...toiletRatingSchema.omit({ toiletId: true }).shape,
+  nameTelugu: z.string(),
+  detailsTelugu: z.string(),
 });
 
-const contactRecordSchema = contactSchema.extend(deactivatableFields);
+const contactRecordSchema = contactSchema.extend({
+  ...deactivatableFields,
+  departmentTelugu: z.string(),
+  designationTelugu: z.string(),
+});
 
 const bilingualRecordSchema = z.object({ ...recordFields, name: z.string(), nameTelugu: z.string() });
 

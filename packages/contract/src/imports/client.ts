@@ -1,5 +1,5 @@
 import { type Connection, sendRequest } from '../http/connection';
-import type { ImportDataset } from './datasets';
+import type { ExportDataset, ImportDataset } from './datasets';
 import { type ImportChoices, type ImportResult, importResultSchema } from './schemas';
 
 /** Allows MAX_IMPORT_BYTES at about 1 Mbit/s, and the time to check it. */
@@ -30,4 +30,8 @@ export function importCityData(
 
 export function getImportTemplateUrl(dataset: ImportDataset): string {
   return `/staff/imports/${dataset}/template`;
+}
+
+export function getDatasetExportUrl(dataset: ExportDataset): string {
+  return `/staff/imports/${dataset}/export`;
 }

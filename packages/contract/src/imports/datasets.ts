@@ -11,7 +11,11 @@ export const importDatasetSchema = z.enum([
   'metrics',
 ]);
 
+/** The datasets whose saved records can be downloaded, as a file that the import reads. */
+export const exportDatasetSchema = importDatasetSchema.exclude(['bins', 'areas', 'metrics']);
+
 export type ImportDataset = z.infer<typeof importDatasetSchema>;
+export type ExportDataset = z.infer<typeof exportDatasetSchema>;
 
 export interface ImportField {
   name: string;
@@ -31,11 +35,13 @@ const POSITION_FIELDS: ImportField[] = [
 const WARD_FIELD: ImportField = { name: 'wardNo', label: 'Ward', isRequired: true, example: '18' };
 const ACTIVE_FIELD: ImportField = { name: 'active', label: 'Active', isRequired: false, example: 'Yes or No' };
 
-function createPoiFields(nameExample: string): ImportField[] {
+function createPoiFields(nameExample: string, teluguNameExample: string): ImportField[] {
   return [
     { name: 'name', label: 'Name', isRequired: true, example: nameExample },
+    { name: 'nameTelugu', label: 'Name in Telugu', isRequired: false, example: teluguNameExample },
     ...POSITION_FIELDS,
     { name: 'details', label: 'Details', isRequired: false, example: 'Beside the main gate' },
+    { name: 'detailsTelugu', label: 'Details in Telugu', isRequired: false, example: 'ప్రధాన గేటు పక్కన' },
     ACTIVE_FIELD,
   ];
 }
@@ -54,13 +60,15 @@ export const IMPORT_FIELDS: Record<ImportDataset, ImportField[]> = {
     },
     ACTIVE_FIELD,
   ],
-  wifi: createPoiFields('RK Beach promenade'),
-  callbox: createPoiFields('Jagadamba Junction'),
-  toilet: createPoiFields('MVP Rythu Bazaar'),
-  keyLocation: createPoiFields('King George Hospital'),
+  wifi: createPoiFields('RK Beach promenade', 'ఆర్కే బీచ్ నడక దారి'),
+  callbox: createPoiFields('Jagadamba Junction', 'జగదాంబ జంక్షన్'),
+  toilet: createPoiFields('MVP Rythu Bazaar', 'ఎంవీపీ రైతు బజార్'),
+  keyLocation: createPoiFields('King George Hospital', 'కింగ్ జార్జ్ ఆసుపత్రి'),
   contacts: [
     { name: 'department', label: 'Department', isRequired: true, example: 'Public Health' },
+    { name: 'departmentTelugu', label: 'Department in Telugu', isRequired: false, example: 'ప్రజారోగ్యం' },
     { name: 'designation', label: 'Designation', isRequired: true, example: 'Chief Medical Officer' },
+    { name: 'designationTelugu', label: 'Designation in Telugu', isRequired: false, example: 'ముఖ్య వైద్యాధికారి' },
     { name: 'phone', label: 'Phone', isRequired: false, condition: 'This or email', example: '0891 200 0101' },
     { name: 'email', label: 'Email', isRequired: false, condition: 'This or phone', example: 'health@example.org' },
     // A contact has one number, and many lists have a column each for landlines and mobiles.

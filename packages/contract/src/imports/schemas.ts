@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { importDatasetSchema } from './datasets';
+import { exportDatasetSchema, importDatasetSchema } from './datasets';
 
 export const MAX_IMPORT_MEGABYTES = 10;
 /** Binary megabytes, so that a file which Windows lists as 10 MB is accepted. */
@@ -9,6 +9,7 @@ export const MAX_IMPORT_ROW_COUNT = 50_000;
 export const MAX_REPORTED_ROW_COUNT = 1_000;
 
 export const importParamsSchema = z.object({ dataset: importDatasetSchema });
+export const exportParamsSchema = z.object({ dataset: exportDatasetSchema });
 /** Strict, so that a misspelt `dryRun` cannot write. */
 export const importQuerySchema = z.strictObject({ dryRun: z.stringbool().default(false) });
 

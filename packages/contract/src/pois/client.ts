@@ -26,11 +26,11 @@ export async function getPoiCatalog(
   kind: PoiKind,
   cachedCatalog?: PoiCatalog,
 ): Promise<PoiCatalog> {
-  const query = { kind, knownVersion: cachedCatalog?.version };
+  const query = { kind, knownVersion: cachedCatalog?.includesTelugu && cachedCatalog.version };
   const { version, items } = await sendRequest(
     connection,
     { method: 'GET', path: '/pois/catalog', query, timeoutMs: CATALOG_TIMEOUT_MS },
     poiCatalogResponseSchema,
   );
-  return { version, items: items ?? cachedCatalog?.items ?? [] };
+  return { version, items: items ?? cachedCatalog?.items ?? [], includesTelugu: true };
 }

@@ -23,6 +23,11 @@ export function convertTeluguDigits(text: string): string {
   return text.replace(/[\u0c66-\u0c6f]/g, (digit) => String(digit.charCodeAt(0) - TELUGU_ZERO_CODE_POINT));
 }
 
+/** The joiners are invisible, and keyboards differ in inserting them, so a search must ignore them. */
+export function removeJoiners(text: string): string {
+  return text.replace(/\u200c|\u200d/g, '');
+}
+
 /** Counts Unicode code points, the unit of every text length limit. */
 export function countCharacters(text: string): number {
   return [...text].length;
@@ -38,3 +43,9 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine((text) => countCharacters(text) <= maxLength, { ...buildErrorParams('tooLong'), abort: true })
     .refine((text) => !CONTROL_CHARACTER.test(text), buildErrorParams('invalidCharacters'));
 }
+
+/** Optional Telugu text in a response. Empty text is omitted, which keeps the lists that phones store small. */
+export const teluguTextSchema = z
+  .string()
+  .transform((text) => text || undefined)
+  .optional();

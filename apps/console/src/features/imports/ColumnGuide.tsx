@@ -1,8 +1,15 @@
-import { getImportTemplateUrl, IMPORT_FIELDS, type ImportDataset } from '@civic/contract';
+import {
+  exportDatasetSchema,
+  getDatasetExportUrl,
+  getImportTemplateUrl,
+  IMPORT_FIELDS,
+  type ImportDataset,
+} from '@civic/contract';
 import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import { DownloadSimpleIcon } from '@phosphor-icons/react';
 import type { ReactElement } from 'react';
 import { DataTable } from '../../ui/DataTable';
+import { detectLanguage } from '../../ui/detectLanguage';
 import classes from './CompactTable.module.css';
 
 const COLUMNS = [
@@ -12,6 +19,8 @@ const COLUMNS = [
 ];
 
 export function ColumnGuide({ dataset }: { dataset: ImportDataset }): ReactElement {
+  const exportDataset = exportDatasetSchema.safeParse(dataset).data;
+
   return (
     <Stack gap="sm">
       <Group justify="space-between">
@@ -21,16 +30,10 @@ export function ColumnGuide({ dataset }: { dataset: ImportDataset }): ReactEleme
             Your own headings work too: you can match them in the preview.
           </Text>
         </div>
-        <Button
-          component="a"
-          href={getImportTemplateUrl(dataset)}
-          download
-          variant="subtle"
-          size="sm"
-          leftSection={<DownloadSimpleIcon weight="bold" />}
-        >
-          Download template
-        </Button>
+        <Group gap={0}>
+          {exportDataset && <DownloadButton url={getDatasetExportUrl(exportDataset)} label="Download saved list" />}
+          <DownloadButton url={getImportTemplateUrl(dataset)} label="Download template" />
+        </Group>
       </Group>
       <div className={classes.frame}>
         <DataTable label="Columns" columns={COLUMNS}>
@@ -40,7 +43,7 @@ export function ColumnGuide({ dataset }: { dataset: ImportDataset }): ReactEleme
                 {label}
               </Text>
               <td>{isRequired ? 'Required' : condition}</td>
-              <Text component="td" c="dimmed">
+              <Text component="td" c="dimmed" lang={detectLanguage(example)}>
                 {example}
               </Text>
             </tr>
@@ -48,5 +51,20 @@ export function ColumnGuide({ dataset }: { dataset: ImportDataset }): ReactEleme
         </DataTable>
       </div>
     </Stack>
+  );
+}
+
+function DownloadButton({ url, label }: { url: string; label: string }): ReactElement {
+  return (
+    <Button
+      component="a"
+      href={url}
+      download
+      variant="subtle"
+      size="sm"
+      leftSection={<DownloadSimpleIcon weight="bold" />}
+    >
+      {label}
+    </Button>
   );
 }

@@ -2,6 +2,7 @@ import { type ColumnMapping, IMPORT_FIELDS, type ImportDataset, type ImportResul
 import { NativeSelect, Stack, Text, Title } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { DataTable } from '../../ui/DataTable';
+import { detectLanguage } from '../../ui/detectLanguage';
 import classes from './CompactTable.module.css';
 
 const COLUMNS = [
@@ -26,6 +27,7 @@ export function ColumnMatches({ dataset, columns, mapping, onChange }: ColumnMat
         <DataTable label="Matched columns" columns={COLUMNS}>
           {IMPORT_FIELDS[dataset].map((field) => {
             const column = columns.find(({ name }) => name === mapping[field.name]);
+            const samples = column?.samples.join(' · ') ?? '';
             return (
               <tr key={field.name}>
                 <Text component="td" fw={600}>
@@ -41,8 +43,8 @@ export function ColumnMatches({ dataset, columns, mapping, onChange }: ColumnMat
                   />
                 </td>
                 <td>
-                  <Text c="dimmed" truncate>
-                    {column?.samples.join(' · ')}
+                  <Text c="dimmed" truncate lang={detectLanguage(samples)}>
+                    {samples}
                   </Text>
                 </td>
               </tr>

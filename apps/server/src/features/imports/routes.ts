@@ -1,5 +1,6 @@
 import {
   columnMappingSchema,
+  exportParamsSchema,
   IMPORT_FIELDS,
   importParamsSchema,
   importQuerySchema,
@@ -13,6 +14,7 @@ import { requirePermission } from '../../http/authentication';
 import { parseRequest } from '../../http/parseRequest';
 import { readUpload } from '../../http/readUpload';
 import { sendJson } from '../../http/sendJson';
+import { buildExport } from './buildExport';
 import { IMPORT_UPLOAD } from './files/limits';
 import { parseJson } from './files/parseJson';
 import { runImport } from './runImport';
@@ -31,6 +33,13 @@ export function addImportRoutes(router: Router, dependencies: Dependencies): voi
     response
       .attachment(`${dataset}-template.csv`)
       .send(stringify([headings], { bom: true, record_delimiter: 'windows' }));
+  });
+
+  router.get('/staff/imports/:dataset/export', async (request, response) => {
+    await requirePermission(dependencies, request, 'editCityData');
+    const { dataset } = parseRequest(exportParamsSchema, request.params);
+    const csv = await buildExport(dependencies.database, dataset);
+    response.attachment(`${dataset}.csv`).send(csv);
   });
 
   router.post('/staff/imports/:dataset', async (request, response) => {

@@ -1,5 +1,6 @@
 import {
   type BoundingBox,
+  type CatalogPoi,
   type Coordinates,
   getBoundingBox,
   isWithinNearbyRadius,
@@ -22,13 +23,19 @@ const POI_COLUMNS = ['id', 'kind', 'name', 'lat', 'lng', 'details'] as const;
 
 function buildActivePoiQuery(
   database: Database,
-  kind: PoiKind | Expression<PoiKind>,
+  kind: Expression<PoiKind>,
 ): SelectQueryBuilder<Tables, 'pois', object> {
   return database.selectFrom('pois').where('kind', '=', kind).where('active', '=', true);
 }
 
-export function selectActivePois(database: Database, kind: PoiKind): Promise<Poi[]> {
-  return buildActivePoiQuery(database, kind).select(POI_COLUMNS).orderBy('id').execute();
+const selectCatalogRows = prepareQuery((database, { kind }: Placeholders<{ kind: PoiKind }>) =>
+  buildActivePoiQuery(database, kind)
+    .select([...POI_COLUMNS, 'nameTelugu', 'detailsTelugu'])
+    .orderBy('id'),
+);
+
+export function selectActivePois(database: Database, kind: PoiKind): Promise<CatalogPoi[]> {
+  return selectCatalogRows(database, { kind });
 }
 
 type NearbyQuery = Coordinates & { kind: PoiKind; cursor?: string };

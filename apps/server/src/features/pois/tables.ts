@@ -2,5 +2,10 @@ import type { Poi } from '@civic/contract';
 import type { Generated } from 'kysely';
 
 export interface PoiTables {
-  pois: Omit<Poi, 'id'> & { id: Generated<string>; active: Generated<boolean> };
+  pois: Omit<Poi, 'id'> & {
+    id: Generated<string>;
+    nameTelugu: Generated<string>;
+    detailsTelugu: Generated<string>;
+    active: Generated<boolean>;
+  };
 }

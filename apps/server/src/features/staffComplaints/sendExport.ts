@@ -1,8 +1,9 @@
 import { formatCityIsoDate, type QueueFilters, type User } from '@civic/contract';
-import { type Options, stringify } from 'csv-stringify/sync';
+import { stringify } from 'csv-stringify/sync';
 import type { Response } from 'express';
 import { Readable } from 'node:stream';
 import type { Dependencies } from '../../dependencies';
+import { CSV_OPTIONS } from '../../http/csvOptions';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { EXPORT_COLUMNS, type ExportRow, selectExportRows } from './exportRows';
 import { checkDateRange } from './filters';
@@ -10,9 +11,6 @@ import { selectNewestMatches } from './newest';
 
 /** A larger batch would block other requests for longer, and would survive minor garbage collections. */
 export const EXPORT_BATCH_SIZE = 250;
-
-// Text is always quoted, because a spreadsheet that also splits at ";" or a tab could find a formula inside it.
-const CSV_OPTIONS: Options = { record_delimiter: 'windows', escape_formulas: true, quoted_string: true };
 
 /** Starts to stream every match of `filters` as CSV, newest first. */
 export async function sendExport(

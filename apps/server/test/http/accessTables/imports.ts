@@ -2,6 +2,7 @@ import { OFFICIALS } from '../callers';
 
 export default {
   'GET /staff/imports/:dataset/template': ['editCityData'],
+  'GET /staff/imports/:dataset/export': ['editCityData'],
   'POST /staff/imports/:dataset': ['editCityData'],
   'GET /staff/ward-boundaries': OFFICIALS,
   'POST /staff/ward-boundaries/preview': ['editCityData'],

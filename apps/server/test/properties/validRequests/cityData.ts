@@ -78,6 +78,7 @@ export default {
     return { json: { ...LIGHTING, faulty: 1_000, previousCounts: LIGHTING } };
   },
   'GET /staff/imports/:dataset/template': () => ({ params: { dataset: 'wifi' } }),
+  'GET /staff/imports/:dataset/export': () => ({ params: { dataset: 'wifi' } }),
   'POST /staff/imports/:dataset': () => ({
     params: { dataset: 'wifi' },
     query: { dryRun: 'false' },

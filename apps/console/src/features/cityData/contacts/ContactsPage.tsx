@@ -16,8 +16,10 @@ const CONTACT_TYPE: RecordType<ContactRecord, ContactInput> = {
   deactivationEffect: 'Residents will no longer see it in the app’s directory.',
   searchLabel: 'Search contacts',
   title: { label: 'Designation', format: ({ designation }) => designation },
+  subtitle: { label: 'Designation in Telugu', format: ({ designationTelugu }) => designationTelugu },
   properties: [
     { label: 'Department', column: 'primary', format: ({ department }) => department },
+    { label: 'Department in Telugu', format: ({ departmentTelugu }) => departmentTelugu },
     { label: 'Phone', column: 'secondary', format: ({ phone }) => phone },
     { label: 'Email', column: 'secondary', format: ({ email }) => email },
   ],

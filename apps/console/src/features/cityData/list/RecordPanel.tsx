@@ -12,6 +12,7 @@ import { useRecordQuery } from '../queries';
 import { listDetailProperties, type RecordType } from '../recordType';
 import { ActivationBadge } from './ActivationBadge';
 import { ActivationButton } from './ActivationButton';
+import { PropertyText } from './PropertyText';
 
 interface RecordPanelProps<Row extends CityRecord, Input> {
   recordType: RecordType<Row, Input>;
@@ -37,6 +38,10 @@ export function RecordPanel<Row extends CityRecord, Input>(props: RecordPanelPro
     );
   }
 
+  const properties = listDetailProperties(recordType).map(({ label, format }): [string, ReactNode] => {
+    const text = format(record);
+    return [label, text && <PropertyText text={text} />];
+  });
   const header = (
     <PanelHeading caption={typeName} title={recordType.title.format(record)}>
       {record.active !== undefined && <ActivationBadge active={record.active} />}
@@ -53,7 +58,7 @@ export function RecordPanel<Row extends CityRecord, Input>(props: RecordPanelPro
 
   return (
     <SidePanel label={`${typeName} details`} header={header} footer={footer} onClose={onClose}>
-      <PropertyList properties={listDetailProperties(recordType).map(({ label, format }) => [label, format(record)])} />
+      <PropertyList properties={properties} />
       {renderDetails?.(record)}
     </SidePanel>
   );

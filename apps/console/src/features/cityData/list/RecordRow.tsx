@@ -2,11 +2,12 @@ import type { CityRecord } from '@civic/contract';
 import type { ReactElement } from 'react';
 import { useLocation } from 'react-router';
 import { RowLink, type TableColumn } from '../../../ui/DataTable';
+import { detectLanguage } from '../../../ui/detectLanguage';
 import { createSelectionColumn, SelectionCell } from '../../../ui/SelectionControls';
-import { TextWithEmails } from '../../../ui/TextWithEmails';
 import type { RowSelection } from '../../../ui/useRowSelection';
 import type { RecordType } from '../recordType';
 import { ActivationBadge } from './ActivationBadge';
+import { PropertyText } from './PropertyText';
 import classes from './RecordRow.module.css';
 
 interface RecordRowProps<Row extends CityRecord, Input> {
@@ -37,6 +38,7 @@ export function RecordRow<Row extends CityRecord, Input>({
   selection,
 }: RecordRowProps<Row, Input>): ReactElement {
   const { search } = useLocation();
+  const subtitleText = subtitle?.format(record);
 
   return (
     <tr>
@@ -45,7 +47,7 @@ export function RecordRow<Row extends CityRecord, Input>({
         <RowLink
           to={{ pathname: getRecordPath(pagePath, record), search }}
           title={title.format(record)}
-          subtitle={subtitle?.format(record)}
+          subtitle={subtitleText && <span lang={detectLanguage(subtitleText)}>{subtitleText}</span>}
         />
       </td>
       {properties.map(
@@ -53,7 +55,7 @@ export function RecordRow<Row extends CityRecord, Input>({
           column && (
             <td key={label} className={classes[column]}>
               <div className={classes.value}>
-                <TextWithEmails text={format(record)} />
+                <PropertyText text={format(record)} />
               </div>
             </td>
           ),

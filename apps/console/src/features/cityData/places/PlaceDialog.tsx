@@ -1,5 +1,5 @@
 import { type PoiInput, poiInputSchema, type PoiRecord } from '@civic/contract';
-import { Textarea } from '@mantine/core';
+import { SimpleGrid, Textarea } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { getFieldErrorMessage } from '../../../ui/errorMessages';
 import { TextField } from '../../../ui/TextField';
@@ -16,21 +16,34 @@ export function PlaceDialog(props: RecordDialogProps<PoiRecord, PoiInput>): Reac
   const { form, dialogProps } = useRecordForm(props, formSchema, (place) => ({
     kind: place?.kind ?? fixedFilters?.kind,
     name: place?.name ?? '',
+    nameTelugu: place?.nameTelugu ?? '',
     details: place?.details ?? '',
+    detailsTelugu: place?.detailsTelugu ?? '',
     position: formatPositionValue(place),
   }));
 
   return (
     <EditDialog {...dialogProps}>
-      <TextField control={form.control} name="name" label="Name" data-autofocus />
-      <Textarea
-        {...form.register('details')}
-        label="Details (optional)"
-        placeholder="Opening hours, or how to find it"
-        size="md"
-        rows={2}
-        error={getFieldErrorMessage(form.formState.errors.details)}
-      />
+      <SimpleGrid cols={2} spacing="lg">
+        <TextField control={form.control} name="name" label="Name" data-autofocus />
+        <TextField control={form.control} name="nameTelugu" label="Name in Telugu (optional)" lang="te" />
+        <Textarea
+          {...form.register('details')}
+          label="Details (optional)"
+          placeholder="Opening hours, or how to find it"
+          size="md"
+          rows={2}
+          error={getFieldErrorMessage(form.formState.errors.details)}
+        />
+        <Textarea
+          {...form.register('detailsTelugu')}
+          label="Details in Telugu (optional)"
+          lang="te"
+          size="md"
+          rows={2}
+          error={getFieldErrorMessage(form.formState.errors.detailsTelugu)}
+        />
+      </SimpleGrid>
       <PositionField control={form.control} name="position" pinIcon={icon} />
     </EditDialog>
   );

@@ -42,6 +42,8 @@ function createPlaceType(kind: PoiKind, areas: Area[]): RecordType<PoiRecord, Po
     title: { label: 'Name', format: ({ name }) => name },
     subtitle: { label: 'Details', format: ({ details }) => details },
     properties: [
+      { label: 'Name in Telugu', column: 'secondary', format: ({ nameTelugu }) => nameTelugu },
+      { label: 'Details in Telugu', format: ({ detailsTelugu }) => detailsTelugu },
       createNearestAreaProperty(areas),
       COORDINATES_PROPERTY,
       ...(kind === 'toilet' ? [RATING_PROPERTY] : []),

@@ -5,7 +5,9 @@ import { checkUniqueness } from '../checkUniqueness';
 import { buildSameTextCondition, buildSearchCondition, buildStatusCondition, buildVersionColumn } from '../expressions';
 import type { RecordStore } from '../recordStore';
 
-const SEARCH_COLUMNS = sql`department, designation, email, phone, translate(phone, ' ().-', '')`;
+const SEARCH_COLUMNS = sql`
+  department, department_telugu, designation, designation_telugu, email, phone, translate(phone, ' ().-', '')
+`;
 
 export const contactStore: RecordStore<ContactRecord, ContactInput> = {
   resource: contactResource,
@@ -20,17 +22,39 @@ export const contactStore: RecordStore<ContactRecord, ContactInput> = {
       .where(buildStatusCondition(status))
       .where(buildSearchCondition(SEARCH_COLUMNS, search)),
 
-  async checkFields(transaction, input, record) {
-    const query = transaction.selectFrom('contacts').select('id').where(buildSameTextCondition(input));
+  async checkFields(transaction, { department, designation, phone, email }, record) {
+    const query = transaction
+      .selectFrom('contacts')
+      .select('id')
+      .where(buildSameTextCondition({ department, designation, phone, email }));
     return { designation: checkUniqueness(await query.execute(), record) };
   },
 
   insert: (transaction, input) =>
     transaction.insertInto('contacts').values(input).returning('id').executeTakeFirstOrThrow(),
-  update: updateContact,
+  async update(transaction, id, input) {
+    await shareDepartmentTeluguEdit(transaction, id, input);
+    await updateContact(transaction, id, input);
+  },
   updateActivation: updateContact,
   getAuditSubject: ({ designation, department }) => ({ dataset: 'contacts', name: `${designation}, ${department}` }),
 };
+
+/** A department has one heading in the app, so an edit of its Telugu name applies to all of its contacts. */
+async function shareDepartmentTeluguEdit(
+  transaction: Database,
+  id: string,
+  { department, departmentTelugu }: ContactInput,
+): Promise<void> {
+  const storedContact = await transaction
+    .selectFrom('contacts')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const isEdited = departmentTelugu !== undefined && departmentTelugu !== storedContact.departmentTelugu;
+  if (!isEdited || department !== storedContact.department) return;
+  await transaction.updateTable('contacts').set({ departmentTelugu }).where('department', '=', department).execute();
+}
 
 function updateContact(
   transaction: Database,

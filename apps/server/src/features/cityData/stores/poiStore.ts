@@ -23,7 +23,7 @@ export const poiStore: RecordStore<PoiRecord, PoiInput> = {
         feedback.select(RATING_COUNT).$asScalar().as('ratingCount'),
       ])
       .where(buildStatusCondition(status))
-      .where(buildSearchCondition(sql`name, details`, search));
+      .where(buildSearchCondition(sql`name, name_telugu, details, details_telugu`, search));
     return kind ? query.where('kind', '=', kind) : query;
   },
 

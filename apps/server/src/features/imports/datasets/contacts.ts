@@ -47,7 +47,7 @@ export async function createContactImporter({
     rowSchema,
     storedRecords: await database
       .selectFrom('contacts')
-      .select(['id', 'department', 'designation', 'phone', 'email', 'active'])
+      .select(['id', 'department', 'departmentTelugu', 'designation', 'designationTelugu', 'phone', 'email', 'active'])
       .orderBy('active')
       .orderBy('id')
       .execute(),
@@ -55,7 +55,8 @@ export async function createContactImporter({
     keyDescription: { fieldName: 'designation', text: 'department, designation, phone and email' },
     partialMatcher,
     buildRecord(row, storedContact) {
-      if (!storedContact) return { id: randomUUID(), active: true, ...row };
+      if (!storedContact)
+        return { id: randomUUID(), departmentTelugu: '', designationTelugu: '', active: true, ...row };
       const phone = mergePhoneNumber(row.phone, storedContact.phone);
       return { ...storedContact, ...row, phone, email: row.email || storedContact.email };
     },

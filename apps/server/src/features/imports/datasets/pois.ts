@@ -1,8 +1,8 @@
 import {
+  type CatalogPoi,
   type Coordinates,
   formatCoordinates,
   getDistanceM,
-  type Poi,
   poiInputSchema,
   type PoiKind,
 } from '@civic/contract';
@@ -20,8 +20,9 @@ import { upsertRecords } from './upsertRecords';
 const MAX_CORRECTION_DISTANCE_M = 250;
 /** The corners of a square that is wider than MAX_CORRECTION_DISTANCE_M and narrower than a grid cell. */
 const CORNER_OFFSETS_DEGREES = [-0.002, 0.002];
+const NEW_POI_DEFAULTS = { nameTelugu: '', details: '', detailsTelugu: '', active: true };
 
-type StoredPoi = Poi & { active: boolean };
+type StoredPoi = CatalogPoi & { active: boolean };
 type ImportedPoi = Partial<StoredPoi> & Pick<StoredPoi, 'name' | 'lat' | 'lng'>;
 
 export async function createPoiImporter(
@@ -31,7 +32,7 @@ export async function createPoiImporter(
   const { database } = dependencies;
   return {
     rowSchema: poiInputSchema
-      .pick({ name: true, details: true })
+      .pick({ name: true, nameTelugu: true, details: true, detailsTelugu: true })
       .partial({ details: true })
       .extend({ active: activeCellSchema })
       .and(createPositionSchema(await selectAreas(database))),
@@ -50,7 +51,7 @@ export async function createPoiImporter(
       isAmbiguous: (row, storedPoi) => storedPoi.active && getDistanceM(row, storedPoi) <= MAX_CORRECTION_DISTANCE_M,
       describeAmbiguity: (storedPoi) => describePossibleChange(`place at ${formatCoordinates(storedPoi)}`),
     },
-    buildRecord: (row, storedPoi) => ({ id: randomUUID(), kind, details: '', active: true, ...storedPoi, ...row }),
+    buildRecord: (row, storedPoi) => ({ id: randomUUID(), kind, ...NEW_POI_DEFAULTS, ...storedPoi, ...row }),
     async saveRecords(pois) {
       await upsertRecords(database, 'pois', pois);
       if (kind === 'wifi') await enqueueWifiMetricRefresh(dependencies);

@@ -19,10 +19,10 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-/** Also unwraps `'0891` and `="0891"`, with which exports keep a spreadsheet from converting text to a number. */
+/** Also unwraps `'0891`, `'=` and `="0891"`, with which exports keep text from becoming a number or a formula. */
 export function normalizeCell(text: string): string {
   return normalizeText(text.trim().slice(0, MAX_CELL_LENGTH))
-    .replace(/^'(?=[\d+-])|^="(.*)"$/, '$1')
+    .replace(/^'(?=[\d+=@-])|^="(.*)"$/, '$1')
     .replace(/\p{Zs}/gu, ' ');
 }
 

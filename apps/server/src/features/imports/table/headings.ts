@@ -25,15 +25,21 @@ const SYNONYMS: Record<string, string> = {
   phone: 'phone no, ph no, telephone, telephone no, tel, contact no, office phone, landline*, phone 1, ఫోన్*',
   mobile: 'mobile no, mobile*, mob, mob no, cell, cell no, cell phone, alternate phone, phone 2, మొబైల్*',
   email: 'email id, email address, mail, mail id, ఇమెయిల్',
-  nameTelugu: 'name telugu, telugu name, area telugu, area name telugu, పేరు',
+  nameTelugu: 'పేరు',
+  detailsTelugu: 'వివరాలు',
+  departmentTelugu: 'శాఖ, విభాగం',
+  designationTelugu: 'హోదా',
   locality: 'locality name',
-  localityTelugu: 'locality telugu, telugu locality, locality name telugu',
   postcode: 'postcode, postal code, pin, zip, zip code, పిన్ కోడ్',
   key: 'key, metric, metric key, indicator, series',
   label: 'label, month, month year, period, date, status, నెల',
   value: 'amount*, revenue*, collection*, rupees, count, no of lights, lights, total*',
 };
 const AREA_SYNONYMS: Record<string, string> = { ...SYNONYMS, name: 'area name, name of area, area, colony' };
+
+/** Examples: "Name in Telugu", "Name (తెలుగు)", "name_te", and OpenStreetMap's "name:te". */
+const TELUGU_MARK = /(?:(?<!\p{L})in[ _])?telugu|తెలుగు(?:లో)?|(?<!\p{L})te(?!\p{L})/u;
+const ENGLISH_MARK = /(?:(?<!\p{L})in[ _])?english|(?<!\p{L})en(?!\p{L})/u;
 
 export interface Column {
   /** Unique in its table. */
@@ -44,22 +50,36 @@ export interface Column {
   samples: string[];
 }
 
-/** Drops case, punctuation, filler words and units: "Ward Number" and "ward_no." are equal, as are "Lat (°N)" and "lat". */
+/**
+ * Drops case, punctuation, filler words and units: "Ward Number" and "ward_no." are equal, as are "Lat (°N)" and "lat".
+ * A TELUGU_MARK in any position becomes the prefix "telugu".
+ */
 function normalizeHeading(heading: string): string {
-  return getExcerpt(heading)
-    .toLowerCase()
-    .replace(/\((?!.*telugu).*\)|\[.*\]/g, '')
+  const text = getExcerpt(heading).toLowerCase();
+  return (TELUGU_MARK.test(text) ? `telugu ${text.replace(TELUGU_MARK, '')}` : text.replace(ENGLISH_MARK, ''))
+    .replace(/\(.*\)|\[.*\]/g, '')
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
     .replace(/\bnum(?:ber)?\b/g, 'no')
     .replace(/\b(?:the|and)\b| /g, '');
 }
 
-/** Each matcher takes a normalized heading. */
-function createMatchers(dataset: ImportDataset, { name, label }: ImportField): ((heading: string) => boolean)[] {
+/** Returns the field that `field` translates, if it holds Telugu text. */
+export function findEnglishField(dataset: ImportDataset, field: ImportField): ImportField | undefined {
+  return IMPORT_FIELDS[dataset].find(({ name }) => `${name}Telugu` === field.name);
+}
+
+function listSynonyms(dataset: ImportDataset, { name, label }: ImportField): string[] {
   const synonyms = (dataset === 'areas' ? AREA_SYNONYMS : SYNONYMS)[name]?.split(', ') ?? [];
   // The label ranks first unless the synonyms give it another rank.
   if (!synonyms.includes(label.toLowerCase())) synonyms.unshift(label);
-  return synonyms.map((synonym) => {
+  return synonyms;
+}
+
+/** Each matcher takes a normalized heading. A Telugu field also has each heading of its English field, with a mark. */
+function createMatchers(dataset: ImportDataset, field: ImportField): ((heading: string) => boolean)[] {
+  const englishField = findEnglishField(dataset, field);
+  const markedSynonyms = englishField ? listSynonyms(dataset, englishField).map((synonym) => `telugu ${synonym}`) : [];
+  return [...markedSynonyms, ...listSynonyms(dataset, field)].map((synonym) => {
     const expected = normalizeHeading(synonym);
     return (heading) => (synonym.endsWith('*') ? heading.startsWith(expected) : heading === expected);
   });

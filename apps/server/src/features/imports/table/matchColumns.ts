@@ -1,5 +1,5 @@
 import { type ColumnMapping, IMPORT_FIELDS, type ImportDataset, type ImportField } from '@civic/contract';
-import { type Column, findColumns } from './headings';
+import { type Column, findColumns, findEnglishField } from './headings';
 
 export interface ColumnMatch {
   /** Has every field of the dataset. */
@@ -21,9 +21,12 @@ export function matchColumns(
   let choiceMessage: string | undefined;
   for (const field of IMPORT_FIELDS[dataset]) {
     const chosenName = chosenMapping[field.name];
+    const englishField = findEnglishField(dataset, field);
+    // A heading such as "పేరు" matches both fields. Its column is the English field's unless that has another.
+    const availableColumns = columns.filter(({ name }) => !englishField || name !== mapping[englishField.name]);
     const [column, otherColumn] =
       chosenName === undefined
-        ? findColumns(dataset, field, columns)
+        ? findColumns(dataset, field, availableColumns)
         : columns.filter(({ name }) => name === chosenName);
     mapping[field.name] = column && !otherColumn ? column.name : null;
     if (otherColumn) choiceMessage ??= `More than one column could be ${field.label}. Choose the one to import.`;
