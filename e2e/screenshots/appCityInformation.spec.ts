@@ -17,9 +17,9 @@ defineAppScreenshots('nearby', async (app, capture) => {
   await capture('clusters', positionDot);
 
   await app.getByRole('radio', 'nearby.segments.places').click();
-  await capture('places', page.getByText('MVP Colony bus station'));
+  await capture('places', page.getByText(/MVP Colony bus station|ఎంవీపీ కాలనీ బస్ స్టేషన్/));
   await app.getByRole('radio', 'nearby.placeFilters.toilet').click();
-  await page.getByText('MVP Colony park toilet').click();
+  await page.getByText(/MVP Colony park toilet|ఎంవీపీ కాలనీ పార్కు టాయిలెట్/).click();
   await capture('toilet-selected', app.getButton('toilets.rate'));
 
   await app.getByRole('radio', 'nearby.segments.callbox').click();
@@ -129,7 +129,7 @@ defineAppScreenshots('toilets', async (app, capture) => {
 defineAppScreenshots('contacts', async (app, capture) => {
   const user = await createCitizen(app.serverUrl);
   await app.launch({ user, path: '/contacts' });
-  await capture('list', app.page.getByText('Administration'));
+  await capture('list', app.page.getByText(/Administration|పరిపాలన/));
   await app.changeSetting('network', 'offline');
   await capture('offline', app.page.getByRole('alert'));
   await app.changeSetting('network', 'online');

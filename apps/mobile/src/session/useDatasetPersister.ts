@@ -4,7 +4,10 @@ import { useDeviceServices } from '../device/deviceServices';
 import type { Storage } from '../device/storage';
 import { CACHE_VERSION } from './queryCache';
 
-/** About 7,000 points of interest. A larger dataset is not stored, because it would take the space that drafts need. */
+/**
+ * About 7,000 points of interest, or half as many with Telugu text. A larger dataset is not stored, because it would
+ * take the space that drafts need.
+ */
 const MAX_DATASET_BYTES = 1_200_000;
 
 type DatasetPersister = ReturnType<typeof createQueryPersister>['persisterFn'];
@@ -20,15 +23,27 @@ export function useDatasetPersister(): DatasetPersister {
 
 function createDatasetPersister(storage: Storage): DatasetPersister {
   async function writeDataset(key: string, text: string): Promise<void> {
-    if (new TextEncoder().encode(text).length > MAX_DATASET_BYTES) return;
+    if (!isWithinSizeLimit(text)) return;
     // On a full phone the dataset stays in memory, and the previous stored copy remains.
     await storage.setItem(key, text).catch(() => undefined);
   }
 
   return createQueryPersister({
     storage: { getItem: storage.getItem, removeItem: storage.removeItem, setItem: writeDataset },
+    serialize: serializeDataset,
     prefix: 'dataset',
     buster: CACHE_VERSION,
     maxAge: Infinity,
   }).persisterFn;
+}
+
+/** A dataset that is too large loses every field whose name ends in "Telugu", so that it still opens offline. */
+function serializeDataset(dataset: object): string {
+  const text = JSON.stringify(dataset);
+  if (isWithinSizeLimit(text)) return text;
+  return JSON.stringify(dataset, (fieldName, value: unknown) => (fieldName.endsWith('Telugu') ? undefined : value));
+}
+
+function isWithinSizeLimit(text: string): boolean {
+  return new TextEncoder().encode(text).length <= MAX_DATASET_BYTES;
 }

@@ -3,12 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
 import { useArea, useAreasQuery, useCategoriesQuery } from './cityQueries';
 
+/** Chooses between the two texts of a city record. `text` is also used where officials have entered no Telugu. */
+export function getLocalText(text: string, teluguText: string | undefined, language: Language): string {
+  return language === 'te' && teluguText ? teluguText : text;
+}
+
 export function getLocalName(record: { name: string; nameTelugu: string }, language: Language): string {
-  return language === 'te' ? record.nameTelugu : record.name;
+  return getLocalText(record.name, record.nameTelugu, language);
 }
 
 export function getLocalityName(area: Area, language: Language): string {
-  return language === 'te' ? area.localityTelugu : area.locality;
+  return getLocalText(area.locality, area.localityTelugu, language);
 }
 
 /** Example: "MVP Colony, Ward 18". Undefined if `areaId` is not among the loaded areas. */

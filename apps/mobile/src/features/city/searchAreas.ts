@@ -1,6 +1,6 @@
-import type { Language } from '@civic/contract/phone';
-import { type Area, convertTeluguDigits, normalizeText } from '@civic/contract/phone';
+import type { Area, Language } from '@civic/contract/phone';
 import { getLocalName } from './cityLabels';
+import { normalizeSearchText } from './searchText';
 
 /** Matches a ward number, or part of a name in either script. Case, spaces and punctuation are ignored. */
 export function searchAreas(areas: readonly Area[], searchText: string): Area[] {
@@ -22,7 +22,5 @@ export function sortAreas(areas: readonly Area[], language: Language): Area[] {
 }
 
 function createSearchKey(text: string): string {
-  return convertTeluguDigits(normalizeText(text))
-    .toLowerCase()
-    .replace(/[\s.,'’-]|\u200c|\u200d/g, '');
+  return normalizeSearchText(text).replace(/[\s.,'’-]/g, '');
 }

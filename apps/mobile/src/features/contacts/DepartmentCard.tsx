@@ -6,6 +6,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDeviceServices } from '../../device/deviceServices';
+import { useLanguage } from '../../i18n/i18n';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Divider, Row } from '../../ui/layout';
@@ -16,6 +17,7 @@ import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
 import { useDialer } from '../../ui/useDialer';
 import { useTextColumnStyle } from '../../ui/windowSize';
+import { getLocalText } from '../city/cityLabels';
 import { buildMailUrl, type ContactGroup, getDialString } from './contactDirectory';
 
 const MIN_TEXT_WIDTH = 130;
@@ -55,11 +57,13 @@ export function DepartmentSkeleton(): ReactElement {
   );
 }
 
-function ContactRow({ contact: { designation, phone, email } }: { contact: Contact }): ReactElement {
+function ContactRow({ contact }: { contact: Contact }): ReactElement {
+  const { phone, email } = contact;
   const { t } = useTranslation();
   const { system } = useDeviceServices();
   const dialNumber = useDialer();
   const textColumnStyle = useTextColumnStyle(MIN_TEXT_WIDTH);
+  const designation = getLocalText(contact.designation, contact.designationTelugu, useLanguage());
 
   function startCall(): Promise<void> {
     return dialNumber(getDialString(phone));
