@@ -14,6 +14,11 @@ export async function openHealthHistory(page, serverUrl, residentName) {
   await page.getByRole('link', { name: residentName }).click();
 }
 
+export async function searchHealthUpdates(page, search) {
+  await page.getByRole('searchbox').fill(search);
+  await page.keyboard.press('Enter');
+}
+
 export function saveHealthUpdate(citizen, overrides = {}) {
   const content = { age: 42, symptoms: ['fever'], quarantineStart: getMaxQuarantineStart(new Date()), ...overrides };
   return createHealthUpdate(citizen.connection, { id: randomUUID(), ...content });

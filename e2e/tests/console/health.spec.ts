@@ -3,7 +3,13 @@ import { expect } from '@playwright/test';
 import { createCitizen } from '../../support/api';
 import { applyFilter, getQueueRows, getTimelineEvents, signInToConsole } from '../../support/console';
 import { abortRequests } from '../../support/consoleFaults';
-import { HEALTH_LIST_URL_PATTERN, openHealthHistory, openHealthPage, saveHealthUpdate } from '../../support/health';
+import {
+  HEALTH_LIST_URL_PATTERN,
+  openHealthHistory,
+  openHealthPage,
+  saveHealthUpdate,
+  searchHealthUpdates,
+} from '../../support/health';
 import { test } from '../../support/test';
 
 test('lists residents with breathlessness before those with newer updates', async ({ page, serverUrl }) => {
@@ -29,6 +35,17 @@ test('offers all wards when the chosen ward has no update', async ({ page, serve
   await page.getByRole('button', { name: 'Show all wards' }).click();
 
   await expect(page.getByRole('link', { name: 'Fatima Begum' })).toBeVisible();
+});
+
+test('keeps a search beside an open history, and out of the URL', async ({ page, serverUrl }) => {
+  await openHealthPage(page, serverUrl);
+  await searchHealthUpdates(page, '+91 90000 00102');
+  await expect(getQueueRows(page)).toHaveCount(1);
+
+  await page.getByRole('link', { name: 'Fatima Begum' }).click();
+
+  await expect(page).toHaveURL(/health-updates\/[\da-f-]+$/);
+  await expect(getQueueRows(page)).toHaveText([/Fatima Begum/]);
 });
 
 test("shows a resident's history, newest first", async ({ page, serverUrl }) => {

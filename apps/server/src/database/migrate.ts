@@ -21,6 +21,7 @@ import * as overview from './migrations/0015_overview';
 import * as systemStatus from './migrations/0016_system_status';
 import * as queueIndexes from './migrations/0017_queue_indexes';
 import * as teluguText from './migrations/0018_telugu_text';
+import * as healthSearch from './migrations/0019_health_search';
 
 /** Applied in the order of their names. A released migration is never edited, renamed or removed. */
 const migrations = {
@@ -42,6 +43,7 @@ const migrations = {
   '0016_system_status': systemStatus,
   '0017_queue_indexes': queueIndexes,
   '0018_telugu_text': teluguText,
+  '0019_health_search': healthSearch,
 };
 
 /** Applies the job queue's and our pending migrations. An advisory lock serialises concurrent calls. */

@@ -6,6 +6,7 @@ import {
   HEALTH_LIST_URL_PATTERN,
   openHealthHistory,
   openHealthPage,
+  searchHealthUpdates,
 } from '../../../support/health';
 
 export const HEALTH_STATES = {
@@ -21,6 +22,11 @@ export const HEALTH_STATES = {
   'health-empty': async (page, serverUrl) => {
     await openHealthPage(page, serverUrl, '?wardNo=3');
     await page.getByText('No health updates from Ward 3').waitFor();
+  },
+  'health-no-match': async (page, serverUrl) => {
+    await openHealthPage(page, serverUrl, '?wardNo=96');
+    await searchHealthUpdates(page, 'Fatima');
+    await page.getByText('No resident of Ward 96 matches').waitFor();
   },
   'health-error': async (page, serverUrl) => {
     await abortRequests(page, HEALTH_LIST_URL_PATTERN);

@@ -23,7 +23,10 @@ const auditContentSchema = z.discriminatedUnion('action', [
   }),
   z.object({ action: z.literal('reactivateOfficial'), details: noDetailsSchema }),
   z.object({ action: z.literal('issueAdministratorCode'), details: noDetailsSchema }),
-  z.object({ action: z.literal('listHealthUpdates'), details: z.object({ wardNo: z.number().optional() }) }),
+  z.object({
+    action: z.literal('listHealthUpdates'),
+    details: z.object({ wardNo: z.number().optional(), hasSearch: z.boolean().optional() }),
+  }),
   z.object({ action: z.literal('readHealthHistory'), details: noDetailsSchema }),
   z.object({
     action: z.literal('exportComplaints'),

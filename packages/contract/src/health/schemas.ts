@@ -51,7 +51,8 @@ const staffHealthUpdateSchema = healthUpdateSchema.extend({
 
 export const healthUpdatePageSchema = createPageSchema(healthUpdateSchema);
 export const staffHealthUpdatePageSchema = createPageSchema(staffHealthUpdateSchema);
-export const staffHealthQuerySchema = queueQuerySchema.pick({ wardNo: true, cursor: true });
+/** `search` is parts of a resident's name or mobile number. */
+export const staffHealthQuerySchema = queueQuerySchema.pick({ wardNo: true, search: true, cursor: true });
 export const healthHistoryParamsSchema = z.object({ uid: uuidSchema });
 
 export type Symptom = z.infer<typeof symptomSchema>;

@@ -1,11 +1,9 @@
 import { getQuarantineDayNo, type StaffHealthUpdate } from '@civic/contract';
-import { Button, Text } from '@mantine/core';
-import { HeartbeatIcon } from '@phosphor-icons/react';
-import type { ReactElement } from 'react';
+import { Text } from '@mantine/core';
+import type { ReactElement, ReactNode } from 'react';
 import { useLocation } from 'react-router';
 import { useNow } from '../../services';
 import { RowLink } from '../../ui/DataTable';
-import { EmptyState } from '../../ui/EmptyState';
 import { formatAge } from '../../ui/formatDuration';
 import { QueryTable } from '../../ui/QueryTable';
 import { getAreaLabel } from './areaLabel';
@@ -22,25 +20,10 @@ const COLUMNS = [
 
 interface LatestUpdatesProps {
   query: HealthQueryResult;
-  wardNo: number | undefined;
-  onClearFilter: () => void;
+  emptyState: ReactNode;
 }
 
-export function LatestUpdates({ query, wardNo, onClearFilter }: LatestUpdatesProps): ReactElement {
-  const emptyState = (
-    <EmptyState
-      icon={HeartbeatIcon}
-      title={wardNo ? `No health updates from Ward ${wardNo}` : 'No health updates yet'}
-      message="Residents in home quarantine send them from the app."
-    >
-      {wardNo && (
-        <Button variant="light" onClick={onClearFilter}>
-          Show all wards
-        </Button>
-      )}
-    </EmptyState>
-  );
-
+export function LatestUpdates({ query, emptyState }: LatestUpdatesProps): ReactElement {
   return (
     <QueryTable
       label="Health updates"

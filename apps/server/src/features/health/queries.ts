@@ -1,10 +1,11 @@
 import type { StaffHealthQuery, staffHealthUpdatePageSchema } from '@civic/contract';
-import { type Compilable, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection';
 import { type Placeholders, prepareQuery } from '../../database/prepareQuery';
 import type { Tables } from '../../database/tables';
 import { createPage, PAGE_QUERY_LIMIT } from '../../http/pagination';
+import { buildResidentCondition } from './search';
 
 /** Every field that any audience sees. The route's response schema selects its audience's fields. */
 type EntryPage = z.input<typeof staffHealthUpdatePageSchema>;
@@ -37,7 +38,7 @@ export async function selectHealthHistory(
 
 export async function selectLatestHealthUpdates(
   database: Database,
-  { wardNo, cursor }: StaffHealthQuery,
+  { wardNo, search, cursor }: StaffHealthQuery,
 ): Promise<EntryPage> {
   let query = database
     .selectFrom('healthUpdates')
@@ -57,12 +58,13 @@ export async function selectLatestHealthUpdates(
     // Given a join, the planner scans the whole city's entries for a ward that has few.
     query = query.where(sql<SqlBool>`health_updates.uid = any(array(${residentUids}))`);
   }
-  return createPage((await database.executeQuery(buildPageQuery(query))).rows);
+  const pageQuery = buildPageQuery(query);
+  return createPage(await (search ? pageQuery.where(buildResidentCondition(search)) : pageQuery).execute());
 }
 
 function buildPageQuery(
   orderedQuery: SelectQueryBuilder<Tables, 'healthUpdates', object>,
-): Compilable<EntryPage['items'][number]> {
+): SelectQueryBuilder<Tables, 'healthUpdates', EntryPage['items'][number]> {
   return orderedQuery
     .innerJoin('users', 'users.uid', 'healthUpdates.uid')
     .leftJoin('areas', 'areas.id', 'users.areaId')

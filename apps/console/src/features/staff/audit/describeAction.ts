@@ -63,7 +63,7 @@ export function describeAction(entry: AuditEntry, context: DescriptionContext): 
     case 'issueAdministratorCode':
       return `issued a code that sets the password of ${subject}`;
     case 'listHealthUpdates':
-      return `viewed the health updates of ${details.wardNo ? `Ward ${details.wardNo}` : 'all wards'}`;
+      return `${details.hasSearch ? 'searched' : 'viewed'} the health updates of ${details.wardNo ? `Ward ${details.wardNo}` : 'all wards'}`;
     case 'readHealthHistory':
       return `read the health history of ${subject}`;
     case 'exportComplaints':
