@@ -128,7 +128,7 @@ describe('password reset', () => {
 
     await pressButton('I already have a code');
 
-    expect(await screen.findByText(/lakshmi\+city@example\.org/)).toBeOnTheScreen();
+    expect(await screen.findByText(/lakshmi\+city\u200b@example\.org/)).toBeOnTheScreen();
     expect(device.requestLines).not.toContain('POST /auth/forgot');
   });
 

@@ -2,6 +2,7 @@ import { spacing } from '@civic/theme';
 import { Children, type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Column, Row } from './layout';
+import { useIsSingleColumnWindow } from './windowSize';
 
 interface GridProps {
   columnCount: number;
@@ -15,7 +16,7 @@ export function Grid({ columnCount: maxColumnCount, minColumnWidth, children }: 
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * spacing.lg);
   const fittingColumnCount = Math.floor((width + spacing.md) / (minColumnWidth * fontScale + spacing.md));
-  const columnCount = Math.max(1, Math.min(maxColumnCount, fittingColumnCount));
+  const columnCount = useIsSingleColumnWindow() ? 1 : Math.max(1, Math.min(maxColumnCount, fittingColumnCount));
   const cells = Children.toArray(children);
 
   return (

@@ -2,7 +2,7 @@ import { radius, spacing, type Tone, tones } from '@civic/theme';
 import type { Icon } from 'phosphor-react-native';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
@@ -21,6 +21,8 @@ export function Notice({ tone, message, icon: NoticeIcon = WarningCircleIcon, ac
   const { foreground, background } = useToneColors(tone);
   const isActionInline = !useIsNarrowWindow();
   const link = action && <TextLink {...action} isInline={isActionInline} color={tones[tone].foreground} />;
+  // At 100% text size, the link's touch target provides this space.
+  const paddingBottom = spacing.sm * Math.max(0, useWindowDimensions().fontScale - 1);
   useAnnouncement(message);
   return (
     <Row gap="sm" style={[styles.notice, { backgroundColor: background }]}>
@@ -29,7 +31,7 @@ export function Notice({ tone, message, icon: NoticeIcon = WarningCircleIcon, ac
         <Text role="alert" variant="label" color={tones[tone].foreground} style={styles.message}>
           {message}
         </Text>
-        {link && !isActionInline && <Row style={styles.actionRow}>{link}</Row>}
+        {link && !isActionInline && <Row style={[styles.actionRow, { paddingBottom }]}>{link}</Row>}
       </Column>
       {isActionInline && link}
     </Row>

@@ -75,5 +75,5 @@ export function SegmentedControl<Value extends string>(
 
 const styles = StyleSheet.create({
   touchTarget: { minHeight: MIN_TOUCH_TARGET, padding: SEGMENT_INSET },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { IconTile, type IconTileProps } from './IconTile';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { NARROW_WINDOW_WIDTH, useIsNarrowWindow, useTextColumnStyle } from './windowSize';
+import { useIsNarrowWindow, useIsSingleColumnWindow, useTextColumnStyle } from './windowSize';
 
 const MIN_TEXT_WIDTH = 80;
-/** With very large text, a long word does not fit between the tile and `trailing`. */
-const MIN_THREE_COLUMN_WIDTH = 200;
+/** In a single-column window, this leaves room for an icon beside the text, and moves a badge or a link below it. */
+const MIN_LARGE_TEXT_WIDTH = 110;
 
 interface TileRowProps extends IconTileProps {
   title: string;
@@ -18,8 +18,10 @@ interface TileRowProps extends IconTileProps {
 }
 
 export function TileRow({ title, description, trailing, isTrailingWide, ...tileProps }: TileRowProps): ReactElement {
-  const textColumnStyle = useTextColumnStyle(MIN_TEXT_WIDTH);
-  const canShowTile = !useIsNarrowWindow(isTrailingWide ? NARROW_WINDOW_WIDTH : MIN_THREE_COLUMN_WIDTH) || !trailing;
+  const isNarrowWindow = useIsNarrowWindow();
+  const isSingleColumn = useIsSingleColumnWindow();
+  const textColumnStyle = useTextColumnStyle(isSingleColumn ? MIN_LARGE_TEXT_WIDTH : MIN_TEXT_WIDTH);
+  const canShowTile = !isSingleColumn && !(isTrailingWide && isNarrowWindow);
 
   return (
     <Row gap="md">

@@ -21,6 +21,7 @@ import { showToast } from '../../ui/toast';
 import { useRunWhenFocused } from '../../ui/useRunWhenFocused';
 import { NewPasswordFields } from './accountFields';
 import { AccountFormScreen } from './AccountFormScreen';
+import { allowWrapBeforeDomain } from './emailWrapping';
 import { useAccountForm } from './useAccountForm';
 
 export function ResetPasswordScreen(): ReactElement {
@@ -56,7 +57,7 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
           icon={EnvelopeSimpleOpenIcon}
           tone="primary"
           title={t('passwordReset.checkEmail')}
-          description={t('passwordReset.confirmation', { email })}
+          description={t('passwordReset.confirmation', { email: allowWrapBeforeDomain(email) })}
         />
       </Card>
       <TextField

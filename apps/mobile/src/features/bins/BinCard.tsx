@@ -71,4 +71,7 @@ function UncheckedBinRow({ isChecking }: { isChecking: boolean }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 124, pointerEvents: 'none' }, details: { padding: spacing.md } });
+const styles = StyleSheet.create({
+  map: { height: 124, pointerEvents: 'none' },
+  details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

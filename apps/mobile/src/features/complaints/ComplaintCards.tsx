@@ -18,6 +18,7 @@ import { TouchableCard } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsSingleColumnWindow } from '../../ui/windowSize';
 import { getCategoryTile } from '../city/categoryTiles';
 import { useCategoryName, useLocalityLabel } from '../city/cityLabels';
 import { getIdLabel } from './idLabel';
@@ -27,10 +28,12 @@ import { StatusBadge } from './StatusBadge';
 export function ComplaintCard({ complaint }: { complaint: ComplaintSummary }): ReactElement {
   const { t } = useTranslation();
   const { id, kind, createdAt } = complaint;
+  // The line would otherwise break at a hyphen of the ID.
+  const separator = useIsSingleColumnWindow() ? '\n' : ' · ';
   return (
     <ListCard
       subject={complaint}
-      description={`${t(`complaints.kinds.${kind}`)} · ${getIdLabel(t, complaint)}`}
+      description={t(`complaints.kinds.${kind}`) + separator + getIdLabel(t, complaint)}
       badge={<ComplaintBadges complaint={complaint} />}
       createdAt={createdAt}
       path={`/complaint/${id}`}
@@ -85,10 +88,11 @@ interface ListCardProps {
 
 function ListCard({ subject, description, badge, createdAt, path }: ListCardProps): ReactElement {
   const categoryName = useCategoryName(subject);
+  const isSingleColumn = useIsSingleColumnWindow();
   return (
     <TouchableCard onPress={() => router.navigate(path)} style={{ padding: 14 }}>
       <Row gap="md" align="flex-start">
-        <IconTile {...getCategoryTile(subject.category)} />
+        {!isSingleColumn && <IconTile {...getCategoryTile(subject.category)} />}
         <Column isFlexible>
           <Text variant="bodyStrong">{categoryName}</Text>
           <Text variant="caption" color="textMuted">

@@ -13,7 +13,7 @@ import { RowPlot } from '../../ui/charts/RowPlot';
 import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useIsNarrowWindow } from '../../ui/windowSize';
+import { useIsNarrowWindow, useIsSingleColumnWindow } from '../../ui/windowSize';
 import { MetricHeadline } from './MetricHeadline';
 import { METRIC_TILES } from './metricTiles';
 import { METRIC_COLORS, type MetricView } from './metricView';
@@ -25,7 +25,10 @@ const PREVIEW_HEIGHT = 64;
 export function MetricCard({ metric }: { metric: DashboardMetric }): ReactElement {
   const { t } = useTranslation();
   const view = useMetricView(metric);
-  const isRow = metric.key === 'streetLighting' || (metric.key === 'revenue' && !view);
+  const isSingleColumn = useIsSingleColumnWindow();
+  const isFullWidth = isSingleColumn || metric.key === 'revenue' || metric.key === 'streetLighting';
+  const hasSmallPreview = !view || metric.key === 'grievances' || metric.key === 'streetLighting';
+  const isRow = isFullWidth && hasSmallPreview;
 
   return (
     <TouchableCard

@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useIsNarrowWindow } from '../../ui/windowSize';
+import { useIsNarrowWindow, useIsSingleColumnWindow } from '../../ui/windowSize';
 import { formatDistance } from '../location/formatDistance';
 import type { ComplaintForm } from '../reporting/useComplaintForm';
 import { useSimilarComplaint } from './followingQueries';
@@ -60,14 +60,15 @@ function HintCard({ complaint, onPress }: { complaint: SimilarComplaint; onPress
   const styles = useStyles();
   const colors = useColors();
   const isNarrowWindow = useIsNarrowWindow();
+  const isSingleColumn = useIsSingleColumnWindow();
   const relation = getRelation(complaint);
   const title = t(`following.hints.${relation}`, { distance: formatDistance(t, complaint.distanceM) });
   useAnnouncement(title);
 
   return (
-    <Touchable onPress={onPress} style={styles.card}>
+    <Touchable onPress={onPress} style={[styles.card, !isSingleColumn && styles.row]}>
       {!isNarrowWindow && <UsersThreeIcon size={28} weight="duotone" color={colors.info} />}
-      <Column isFlexible>
+      <Column isFlexible={!isSingleColumn}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="textMuted">
           {t('following.hintStatus', {
@@ -76,7 +77,7 @@ function HintCard({ complaint, onPress }: { complaint: SimilarComplaint; onPress
           })}
         </Text>
       </Column>
-      <Text variant="label" color="info" align="right" style={styles.action}>
+      <Text variant="label" color="info" style={!isSingleColumn && styles.action}>
         {t(relation === 'other' ? 'following.meToo' : 'following.view')}
       </Text>
     </Touchable>
@@ -85,13 +86,12 @@ function HintCard({ complaint, onPress }: { complaint: SimilarComplaint; onPress
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.infoTint,
   },
-  action: { maxWidth: '35%' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  action: { maxWidth: '35%', textAlign: 'right' },
 }));

@@ -1,4 +1,4 @@
-import { spacing } from '@civic/theme';
+import { MIN_TOUCH_TARGET, spacing } from '@civic/theme';
 import { router } from 'expo-router';
 import { AddressBookIcon } from 'phosphor-react-native/src/icons/AddressBook';
 import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
@@ -14,6 +14,7 @@ import { Grid } from '../../ui/Grid';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsSingleColumnWindow } from '../../ui/windowSize';
 
 const TILES = [
   { path: '/tax-accounts', labelKey: 'home.accounts', TileIcon: ReceiptIcon },
@@ -27,13 +28,14 @@ const TILES = [
 export function ServiceTiles(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isRow = useIsSingleColumnWindow();
   return (
     <Card style={styles.card}>
       <Grid columnCount={3} minColumnWidth={84}>
         {TILES.map(({ path, labelKey, TileIcon }) => (
-          <Touchable key={path} onPress={() => router.navigate(path)} style={styles.tile}>
+          <Touchable key={path} onPress={() => router.navigate(path)} style={isRow ? styles.row : styles.tile}>
             <TileIcon size={30} weight="duotone" color={colors.primary} />
-            <Text variant="label" align="center">
+            <Text variant="label" align={isRow ? undefined : 'center'}>
               {t(labelKey)}
             </Text>
           </Touchable>
@@ -45,5 +47,12 @@ export function ServiceTiles(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+  },
   tile: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
 });

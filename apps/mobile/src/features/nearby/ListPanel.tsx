@@ -35,7 +35,12 @@ export function ListPanel({ title, isMapVisible, onMapVisibilityChange, children
         <View collapsable={false} style={styles.header}>
           {onMapVisibilityChange && <View style={styles.handle} />}
           <Row gap="sm" justify="space-between" style={{ minHeight: MIN_TOUCH_TARGET }}>
-            <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <Text
+              role="heading"
+              variant="heading"
+              style={{ paddingVertical: spacing.xs }}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {title}
             </Text>
             {onMapVisibilityChange && (

@@ -11,6 +11,7 @@ import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { Text } from '../../ui/Text';
 import { useRefreshControl } from '../../ui/useRefreshControl';
+import { useIsSingleColumnWindow } from '../../ui/windowSize';
 import { useCityConfig } from '../city/cityQueries';
 import { EmergencyCallButton } from '../city/EmergencyCallButton';
 import { DistanceOriginNotice } from '../location/DistanceOriginNotice';
@@ -115,8 +116,10 @@ function RowsSkeleton(): ReactElement {
 }
 
 function RowSeparator(): ReactElement {
+  // The line starts under the text, which follows a tile unless the window has a single column.
+  const marginLeft = useIsSingleColumnWindow() ? spacing.lg : 72;
   return (
-    <View style={styles.separator}>
+    <View style={{ marginLeft, marginRight: spacing.lg }}>
       <Divider />
     </View>
   );
@@ -126,5 +129,4 @@ const styles = StyleSheet.create({
   notices: { paddingHorizontal: spacing.lg },
   emptyMessage: { paddingVertical: spacing.sm },
   content: { paddingBottom: spacing.xxxl },
-  separator: { marginLeft: 72, marginRight: spacing.lg },
 });

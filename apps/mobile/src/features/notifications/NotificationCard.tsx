@@ -13,6 +13,7 @@ import { IconTile, type IconTileProps } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
+import { useIsSingleColumnWindow } from '../../ui/windowSize';
 import { getStatusTile } from '../complaints/StatusBadge';
 import { openNotification } from './openNotification';
 
@@ -33,12 +34,13 @@ export function NotificationCard({ notification }: { notification: ComplaintNoti
   const { t } = useTranslation();
   const { formatListDate } = useTimeFormat();
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumnWindow();
   const { type, title, body, isRead, createdAt } = notification;
 
   return (
     <TouchableCard onPress={() => openNotification(notification)} style={styles.card}>
       <Row gap="md" align="flex-start">
-        <IconTile {...(TILES[type] ?? UNKNOWN_TYPE_TILE)} />
+        {!isSingleColumn && <IconTile {...(TILES[type] ?? UNKNOWN_TYPE_TILE)} />}
         <Column gap="xs" isFlexible>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="textMuted">

@@ -2,7 +2,7 @@ import { radius, spacing } from '@civic/theme';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE, Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { Photo, type PhotoSource } from './Photo';
@@ -33,7 +33,7 @@ export function PhotoTile({ source, allSources, caption, style }: PhotoTileProps
         <Photo source={source} variant="thumbnail" />
         {caption !== undefined && (
           <View style={styles.caption}>
-            <Text variant="captionStrong" color="onMedia">
+            <Text variant="captionStrong" color="onMedia" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {caption}
             </Text>
           </View>

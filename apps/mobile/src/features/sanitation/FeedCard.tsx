@@ -22,7 +22,7 @@ export function FeedCard({ item: { photoUrls, status, createdAt } }: { item: Fee
   return (
     <Card isFlush>
       {sources[0] && <PhotoTile source={sources[0]} allSources={sources} caption={caption} style={styles.photo} />}
-      <Row gap="xs" justify="space-between" canWrap style={styles.details}>
+      <Row gap="sm" justify="space-between" canWrap style={styles.details}>
         <Column>
           <Text variant="bodyStrong">
             {getCityDayOffset(createdAt, now) === 0 ? t('sanitation.today') : formatListDate(createdAt)}

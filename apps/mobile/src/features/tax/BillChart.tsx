@@ -6,13 +6,14 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Entrance } from '../../ui/Entrance';
 import { Column, Divider, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE, Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsSingleColumnWindow } from '../../ui/windowSize';
 import { AMOUNT_NAMES, formatLineLabel } from './taxLabels';
 
 const PLOT_HEIGHT = 128;
-/** Each tick is a box of this height, centred on its value. It fits a label at 200% text size. */
+/** Each tick is a box of this height, centred on its value. */
 const TICK_HEIGHT = 36;
 const TICK_FRACTIONS = [1, 0.5, 0];
 /** Fits a year's label at 100% text size. */
@@ -29,7 +30,10 @@ export function BillChart({ lines }: { lines: BillLine[] }): ReactElement {
   const selectedLine = lines[selectedIndex];
   const axisMaximum = getAxisMaximum(lines);
   // A whole number of years fills the plot, so that no bar or label is clipped.
-  const fittingYearCount = Math.max(1, Math.floor(plotWidth / (MIN_YEAR_WIDTH * fontScale)));
+  const fittingYearCount = Math.max(
+    1,
+    Math.floor(plotWidth / (MIN_YEAR_WIDTH * Math.min(fontScale, MAX_BAR_FONT_SCALE))),
+  );
   const yearWidth = plotWidth / Math.min(lines.length, fittingYearCount);
 
   return (
@@ -39,7 +43,7 @@ export function BillChart({ lines }: { lines: BillLine[] }): ReactElement {
         <Column aria-hidden justify="space-between" style={styles.axis}>
           {TICK_FRACTIONS.map((fraction) => (
             <Column key={fraction} justify="center" style={styles.tick}>
-              <Text variant="caption" color="textMuted" align="right">
+              <Text variant="caption" color="textMuted" align="right" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {formatRupees(axisMaximum * fraction)}
               </Text>
             </Column>
@@ -89,17 +93,20 @@ function getAxisMaximum(lines: BillLine[]): number {
 function Legend({ line }: { line: BillLine }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumnWindow();
+  const yearStyle = isSingleColumn && styles.legendRow;
+  const amountStyle = isSingleColumn ? styles.legendRow : styles.legendAmount;
 
   return (
-    <Row gap="md" canWrap accessible>
-      <Column>
+    <Row gap={isSingleColumn ? 'xs' : 'md'} canWrap accessible>
+      <Column style={yearStyle}>
         <Text variant="caption" color="textMuted">
           {t('tax.year')}
         </Text>
         <Text variant="bodyStrong">{line.year}</Text>
       </Column>
       {AMOUNT_NAMES.map((name) => (
-        <Column key={name} align="flex-end" style={{ marginLeft: 'auto' }}>
+        <Column key={name} style={amountStyle}>
           <Row gap="xs">
             <View style={[styles.swatch, styles[name]]} />
             <Text variant="caption" color="textMuted">
@@ -147,7 +154,11 @@ function YearBars({ line, width, axisMaximum, isSelected, onPress }: YearBarsPro
         </Entrance>
       </View>
       <View style={[styles.yearLabel, isSelected && styles.selectedYearLabel]}>
-        <Text variant="caption" color={isSelected ? 'background' : 'textMuted'}>
+        <Text
+          variant="caption"
+          color={isSelected ? 'background' : 'textMuted'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {line.year}
         </Text>
       </View>
@@ -157,6 +168,14 @@ function YearBars({ line, width, axisMaximum, isSelected, onPress }: YearBarsPro
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.xs },
+  legendAmount: { alignItems: 'flex-end', marginLeft: 'auto' },
+  legendRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   axis: { height: PLOT_HEIGHT + TICK_HEIGHT },
   tick: { minHeight: TICK_HEIGHT },
   gridLines: { position: 'absolute', top: TICK_HEIGHT / 2, left: 0, right: 0, height: PLOT_HEIGHT + 1 },

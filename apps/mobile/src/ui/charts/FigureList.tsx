@@ -1,6 +1,6 @@
 import { spacing } from '@civic/theme';
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider, Row } from '../layout';
 import { Text } from '../Text';
 import type { ChartPoint } from './chartData';
@@ -12,7 +12,7 @@ export function FigureList({ points }: { points: readonly ChartPoint[] }): React
       {points.map(({ label, valueText }, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}
-          <Row accessible role="listitem" gap="md" justify="space-between" style={{ paddingVertical: spacing.md }}>
+          <Row accessible role="listitem" justify="space-between" canWrap style={styles.row}>
             <Text color="textMuted">{label}</Text>
             <Text variant="bodyStrong" align="right">
               {valueText}
@@ -23,3 +23,5 @@ export function FigureList({ points }: { points: readonly ChartPoint[] }): React
     </View>
   );
 }
+
+const styles = StyleSheet.create({ row: { columnGap: spacing.md, paddingVertical: spacing.md } });

@@ -1,6 +1,7 @@
 import { spacing } from '@civic/theme';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
 import { useColors } from '../theme';
@@ -58,11 +59,12 @@ export function Field({
 }
 
 function FieldError({ message }: { message: string }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(message);
   return (
     <Row gap="xs" align="flex-start">
-      <Column style={{ paddingTop: 1 }}>
-        <WarningCircleIcon size={16} weight="fill" color={useColors().danger} />
+      <Column style={{ paddingTop: fontScale }}>
+        <WarningCircleIcon size={16 * fontScale} weight="fill" color={useColors().danger} />
       </Column>
       <Text role="alert" variant="caption" color="danger">
         {message}

@@ -1,9 +1,12 @@
 import { spacing, typography } from '@civic/theme';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 import { getFontFamily } from '../fonts';
 import { useColors } from '../theme';
 import { useInputBoxStyle } from './useInputBoxStyle';
+
+/** Three lines at 100% text size. */
+const MULTILINE_HEIGHT = 92;
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   /** Read by screen readers. */
@@ -27,6 +30,7 @@ export function TextBox({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused, hasError });
+  const multilineStyle = [styles.multiline, { minHeight: MULTILINE_HEIGHT * useWindowDimensions().fontScale }];
   const fontFamily = getFontFamily(inputProps.value || (inputProps.placeholder ?? ''), 400);
   return (
     <View style={boxStyle}>
@@ -40,7 +44,7 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, { fontFamily, color: colors.text }]}
+        style={[styles.input, inputProps.multiline && multilineStyle, { fontFamily, color: colors.text }]}
         {...inputProps}
       />
       {trailing}
@@ -61,5 +65,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 92, paddingVertical: 14, textAlignVertical: 'top' },
+  multiline: { paddingVertical: 14, textAlignVertical: 'top' },
 });

@@ -4,6 +4,7 @@ import { TouchableCard } from '../Card';
 import { IconTile, type IconTileProps } from '../IconTile';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
+import { useIsSingleColumnWindow } from '../windowSize';
 
 interface TileOptionProps extends IconTileProps {
   label: string;
@@ -14,15 +15,16 @@ interface TileOptionProps extends IconTileProps {
 /** A radio button with an icon, for a Grid. */
 export function TileOption({ label, isSelected, onPress, ...tileProps }: TileOptionProps): ReactElement {
   const styles = useStyles();
+  const isRow = useIsSingleColumnWindow();
   return (
     <TouchableCard
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[styles.option, isRow && styles.row, isSelected && styles.selected]}
     >
       <IconTile size={48} {...tileProps} />
-      <Text variant="label" align="center">
+      <Text variant="label" align={isRow ? undefined : 'center'}>
         {label}
       </Text>
     </TouchableCard>
@@ -39,5 +41,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.surface,
   },
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
   selected: { borderColor: colors.primary },
 }));

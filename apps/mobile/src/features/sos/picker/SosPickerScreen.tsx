@@ -14,15 +14,13 @@ import { Column, Row } from '../../../ui/layout';
 import { LightStatusBar } from '../../../ui/LightStatusBar';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
-import { useIsNarrowWindow } from '../../../ui/windowSize';
+import { useIsSingleColumnWindow } from '../../../ui/windowSize';
 import { TYPE_ICONS } from '../appearance';
 import { CallButton } from '../CallButton';
 import { useCloseSos } from '../useCloseSos';
 import { useIsCompactLayout } from '../useIsCompactLayout';
 import { useSosAccount } from '../useSos';
 import { LocationPill } from './LocationPill';
-
-const MIN_TWO_COLUMN_WIDTH = 220;
 
 export function SosPickerScreen(): ReactElement {
   const { t } = useTranslation();
@@ -79,7 +77,7 @@ function TypeButton({ type, onPress }: { type: SosType; onPress: () => void }): 
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
-  const isRow = useIsNarrowWindow(MIN_TWO_COLUMN_WIDTH);
+  const isRow = useIsSingleColumnWindow();
   const tileIconSize = isCompact ? 56 : 72;
 
   return (
