@@ -1,17 +1,24 @@
 import { spacing } from '@civic/theme';
-import { type ReactElement, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollToFieldContext } from './fields/useScrollToInvalidField';
 import { Screen, type ScrollScreenProps, useScrollContentStyle } from './Screen';
 import { ScrollDividers } from './ScrollDividers';
 import { useScrollReset } from './useScrollReset';
 
 /** With large text on a small phone, a taller footer and the keyboard would leave no room for the field. */
 const MAX_RAISED_FOOTER_FRACTION = 0.25;
+/** From the caret in the first line of an empty multiline input to the end of the error under that input. */
+const CARET_TO_ERROR_DISTANCE = 84;
 
-/** Keeps the footer and the focused field above the keyboard. Edge-to-edge Android does not resize the window. */
+/**
+ * The screen of the surrounding FormProvider. Keeps the footer and the focused field above the keyboard. Edge-to-edge
+ * Android does not resize the window.
+ */
 export function FormScreen({
   header,
   footer,
@@ -19,11 +26,23 @@ export function FormScreen({
   children,
 }: Omit<ScrollScreenProps, 'onRefresh'>): ReactElement {
   const scrollRef = useScrollReset<KeyboardAwareScrollViewRef>(scrollResetKey);
+  const contentRef = useRef<View>(null);
+  const hasErrors = Object.keys(useFormState().errors).length > 0;
   const insets = useSafeAreaInsets();
   const contentStyle = useScrollContentStyle();
   const [footerHeight, setFooterHeight] = useState(0);
   const raisedHeight = footerHeight - insets.bottom;
   const isFooterRaised = raisedHeight <= useWindowDimensions().height * MAX_RAISED_FOOTER_FRACTION;
+  const scrollToField = useCallback(
+    (field: View) => {
+      if (!contentRef.current) return;
+      // An animation would compete with the scrolling that follows the keyboard.
+      field.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({ y: y - spacing.sm, animated: false }),
+      );
+    },
+    [scrollRef],
+  );
   const stickyFooter = (
     <KeyboardStickyView
       enabled={isFooterRaised}
@@ -40,12 +59,14 @@ export function FormScreen({
           <KeyboardAwareScrollView
             {...scrollProps}
             ref={scrollRef}
-            // The extra distance keeps the field's error text visible.
-            bottomOffset={(isFooterRaised ? raisedHeight : 0) + spacing.section}
+            // The extra distance keeps the field's hint or error visible.
+            bottomOffset={(isFooterRaised ? raisedHeight : 0) + (hasErrors ? CARET_TO_ERROR_DISTANCE : spacing.section)}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={contentStyle}
+            contentContainerStyle={{ flexGrow: 1 }}
           >
-            {children}
+            <View ref={contentRef} collapsable={false} style={contentStyle}>
+              <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+            </View>
           </KeyboardAwareScrollView>
         )}
       </ScrollDividers>

@@ -4,11 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { goBack } from './goBack';
+import { MIN_HEADER_HEIGHT, useHeaderLayoutHandler } from './headerHeight';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { MAX_BAR_FONT_SCALE, Text } from './Text';
-
-export const HEADER_HEIGHT = 60;
 
 interface HeaderProps {
   title: string;
@@ -18,8 +17,9 @@ interface HeaderProps {
 /** The header of a pushed screen or a full-screen modal. */
 export function ScreenHeader({ title, actions, onBack = goBack }: HeaderProps & { onBack?: () => void }): ReactElement {
   const { t } = useTranslation();
+  const handleLayout = useHeaderLayoutHandler();
   return (
-    <Row gap="xs" style={styles.header}>
+    <Row gap="xs" style={styles.header} onLayout={handleLayout}>
       <IconButton icon={ArrowLeftIcon} label={t('common.back')} onPress={onBack} />
       <Column isFlexible>
         <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
@@ -33,8 +33,9 @@ export function ScreenHeader({ title, actions, onBack = goBack }: HeaderProps & 
 
 /** The header of a tab or another top-level screen. */
 export function LargeHeader({ title, subtitle, actions }: HeaderProps & { subtitle?: string }): ReactElement {
+  const handleLayout = useHeaderLayoutHandler();
   return (
-    <Row style={[styles.header, styles.largeHeader]}>
+    <Row style={[styles.header, styles.largeHeader]} onLayout={handleLayout}>
       <Column isFlexible>
         <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {title}
@@ -51,6 +52,6 @@ export function LargeHeader({ title, subtitle, actions }: HeaderProps & { subtit
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: 6, paddingVertical: spacing.xs },
+  header: { minHeight: MIN_HEADER_HEIGHT, paddingHorizontal: 6, paddingVertical: spacing.xs },
   largeHeader: { paddingLeft: spacing.lg + 2, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useHeaderHeight } from './headerHeight';
 import { Row } from './layout';
-import { HEADER_HEIGHT } from './ScreenHeader';
 import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
@@ -24,8 +24,8 @@ export function showToast(type: 'success' | 'error', message: string): void {
 
 export function ToastHost(): ReactElement {
   const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
-  // Below the header. At the bottom a toast could cover the SOS or Call button.
-  const topOffset = useSafeAreaInsets().top + HEADER_HEIGHT + spacing.xs;
+  // At the bottom a toast could cover the SOS or Call button.
+  const topOffset = useSafeAreaInsets().top + spacing.xs;
 
   return <Toast config={TOAST_CONFIG} animationConfig={animationConfig} topOffset={topOffset} />;
 }
@@ -33,11 +33,13 @@ export function ToastHost(): ReactElement {
 function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
   const styles = useStyles();
   const colors = useColors();
+  // The library reads `topOffset` once for each toast, which can outlast the screen that showed it.
+  const marginTop = useHeaderHeight();
   const ToastIcon = type === 'error' ? WarningCircleIcon : CheckIcon;
   useAnnouncement(isVisible ? text1 : undefined);
   if (!text1) return null;
   return (
-    <Row gap="md" aria-hidden={!isVisible} style={styles.card}>
+    <Row gap="md" aria-hidden={!isVisible} style={[styles.card, { marginTop }]}>
       <ToastIcon size={20} weight="bold" color={colors.background} />
       <Text variant="label" color="background">
         {text1}

@@ -1,4 +1,5 @@
-import { buildClusterIndex } from '../../src/features/nearby/poiClusters';
+import { getDegreesPerPoint } from '../../src/device/map';
+import { buildClusterIndex, moveClearOfPin } from '../../src/features/nearby/poiClusters';
 import { buildPoiGrid } from '../support/pois';
 
 const pois = buildPoiGrid(5_000);
@@ -27,3 +28,19 @@ test("a cluster has split at that cluster's camera", () => {
 test("a point has its own pin at that point's camera", () => {
   expect(clusterIndex.listItems(clusterIndex.getPoiCamera(centralPoi, 11), 195)).toContain(centralPoi);
 });
+
+test.each([
+  { distancePoints: 0, expectedPoints: 47 },
+  { distancePoints: -10, expectedPoints: -47 },
+  { distancePoints: 60, expectedPoints: 60 },
+])(
+  'a cluster $distancePoints points east of a pin is drawn at $expectedPoints',
+  ({ distancePoints, expectedPoints }) => {
+    const degreesPerPoint = getDegreesPerPoint(13);
+    const position = { lat: centralPoi.lat, lng: centralPoi.lng + distancePoints * degreesPerPoint };
+
+    const { lng } = moveClearOfPin(position, centralPoi, 13, 47);
+
+    expect((lng - centralPoi.lng) / degreesPerPoint).toBeCloseTo(expectedPoints);
+  },
+);

@@ -1,15 +1,19 @@
 import { lightColors } from '@civic/theme';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions, Keyboard, ScrollView, StyleSheet, Text } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { FormProvider, useForm } from 'react-hook-form';
+import { Dimensions, Keyboard, RefreshControl, ScrollView, StyleSheet, Text } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { DeviceServicesContext } from '../../src/device/deviceServices';
 import '../../src/i18n/i18n';
 import { ActionBar } from '../../src/ui/ActionBar';
 import { FormScreen } from '../../src/ui/FormScreen';
 import { FullScreenModal } from '../../src/ui/FullScreenModal';
 import { MediaFrame } from '../../src/ui/MediaFrame';
 import { ScrollScreen } from '../../src/ui/Screen';
+import { LargeHeader } from '../../src/ui/ScreenHeader';
 import { Sheet } from '../../src/ui/Sheet';
+import { showToast, ToastHost } from '../../src/ui/toast';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
@@ -18,10 +22,18 @@ const INSETS = { top: 59, bottom: 48, left: 0, right: 0 };
 const content = <Text>Content</Text>;
 const footer = <ActionBar>{content}</ActionBar>;
 
+function Providers({ children }) {
+  return (
+    <DeviceServicesContext value={{ RefreshControl, system: { announceText: jest.fn() } }}>
+      <SafeAreaInsetsContext value={INSETS}>
+        <FormProvider {...useForm()}>{children}</FormProvider>
+      </SafeAreaInsetsContext>
+    </DeviceServicesContext>
+  );
+}
+
 function renderWithInsets(element) {
-  render(element, {
-    wrapper: ({ children }) => <SafeAreaInsetsContext value={INSETS}>{children}</SafeAreaInsetsContext>,
-  });
+  render(element, { wrapper: Providers });
 }
 
 /** Sums the margins and paddings between the content and the `side` edge of the window. */
@@ -95,6 +107,20 @@ describe.each([ScrollScreen, FormScreen, Sheet])('the dividers of %p', (Layout) 
       expect(countDividers()).toBe(expectedCount);
     },
   );
+});
+
+test('a toast that is already shown moves below a tall header', () => {
+  renderWithInsets(
+    <>
+      <LargeHeader title="Title" subtitle="Subtitle" />
+      <ToastHost />
+    </>,
+  );
+  act(() => showToast('success', 'Content'));
+
+  fireEvent(screen.getByText('Subtitle'), 'layout', { nativeEvent: { layout: { height: 96 } } });
+
+  expect(sumSpacing('Top')).toBe(96);
 });
 
 describe('the keyboard', () => {

@@ -9,12 +9,14 @@ import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/layout';
 import { ZoomButtons } from '../map/ZoomButtons';
 import { ClusterPin, PoiPin, PositionDot } from './MapPins';
-import { buildClusterIndex, type ClusterIndex, type PoiCluster } from './poiClusters';
+import { buildClusterIndex, type ClusterIndex, moveClearOfPin, type PoiCluster } from './poiClusters';
 import type { NearbyState } from './useNearby';
 import { useNearbyCamera } from './useNearbyCamera';
 
 /** Markers exist this many window widths from the centre, so that a short pan shows no empty map. */
 const MARKER_RADIUS_FRACTION = 0.7;
+/** The radius of a highlighted pin and that of a cluster of up to 99 points. */
+const PIN_CLEARANCE_POINTS = 47;
 const NO_POIS: Poi[] = [];
 
 interface NearbyMapProps extends StreetMapProps, Pick<MarkerMapProps, 'insets'> {
@@ -29,6 +31,13 @@ export function NearbyMap({ MarkerMap, nearby, insets, onUnavailable }: NearbyMa
   const { width } = useWindowDimensions();
   const clusterIndex = useClusterIndex(poisQuery.pois, nearestPoi?.id);
   const { camera, visibleCamera, moveCamera, showOverview, setVisibleCamera } = useNearbyCamera(nearby, clusterIndex);
+
+  const items = clusterIndex
+    .listItems(visibleCamera, width * MARKER_RADIUS_FRACTION)
+    // The deferred index can still hold a point that has just become the nearest.
+    .filter((item) => 'clusterId' in item || item.id !== nearestPoi?.id);
+  const isSelectedPinShown = items.some((item) => 'id' in item && item.id === selectedPoi?.id);
+  const prominentPins = [nearestPoi, isSelectedPinShown ? selectedPoi : undefined].filter((poi) => poi !== undefined);
 
   function showOwnPosition(): void {
     selectPoi(undefined);
@@ -49,7 +58,10 @@ export function NearbyMap({ MarkerMap, nearby, insets, onUnavailable }: NearbyMa
   }
 
   function createClusterMarker(cluster: PoiCluster): MapMarker {
-    const { clusterId, position, poiCount } = cluster;
+    const { clusterId, poiCount } = cluster;
+    // Clustering leaves no room for the nearest point's pin, or for the larger size of a selected one.
+    let { position } = cluster;
+    for (const pin of prominentPins) position = moveClearOfPin(position, pin, visibleCamera.zoom, PIN_CLEARANCE_POINTS);
     return {
       key: `${clusterId} ${poiCount}`,
       position,
@@ -60,11 +72,7 @@ export function NearbyMap({ MarkerMap, nearby, insets, onUnavailable }: NearbyMa
     };
   }
 
-  const markers = clusterIndex
-    .listItems(visibleCamera, width * MARKER_RADIUS_FRACTION)
-    // The deferred index can still hold a point that has just become the nearest.
-    .filter((item) => 'clusterId' in item || item.id !== nearestPoi?.id)
-    .map((item) => ('clusterId' in item ? createClusterMarker(item) : createPoiMarker(item)));
+  const markers = items.map((item) => ('clusterId' in item ? createClusterMarker(item) : createPoiMarker(item)));
   if (nearestPoi) markers.push(createPoiMarker(nearestPoi));
   if (origin.fix)
     markers.push({

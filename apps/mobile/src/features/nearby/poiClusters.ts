@@ -22,6 +22,25 @@ export interface ClusterIndex {
   getPoiCamera: (poi: Poi, minZoom: number) => MapCamera;
 }
 
+/** Returns `position`, moved directly away from `pin` if they are under `minDistancePoints` apart at `zoom`. */
+export function moveClearOfPin(
+  position: Coordinates,
+  pin: Coordinates,
+  zoom: number,
+  minDistancePoints: number,
+): Coordinates {
+  const lngPerPoint = getDegreesPerPoint(zoom);
+  const latPerPoint = lngPerPoint * Math.cos((pin.lat * Math.PI) / 180);
+  const x = (position.lng - pin.lng) / lngPerPoint;
+  const y = (position.lat - pin.lat) / latPerPoint;
+  if (Math.hypot(x, y) >= minDistancePoints) return position;
+  const angle = Math.atan2(y, x);
+  return {
+    lat: pin.lat + Math.sin(angle) * minDistancePoints * latPerPoint,
+    lng: pin.lng + Math.cos(angle) * minDistancePoints * lngPerPoint,
+  };
+}
+
 export function buildClusterIndex(pois: readonly Poi[]): ClusterIndex {
   const index = new Supercluster<{ poi: Poi }, object>({
     extent: TILE_SIZE_POINTS,

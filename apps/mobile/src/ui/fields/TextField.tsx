@@ -1,8 +1,10 @@
 import { countCharacters } from '@civic/contract/phone';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { View } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
+import { useScrollToInvalidField } from './useScrollToInvalidField';
 import { useStringField } from './useStringField';
 
 export interface TextFieldProps extends FieldProps, Omit<TextBoxProps, 'value' | 'ref'> {
@@ -26,22 +28,28 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { setFocus } = useFormContext();
   const { ref, value, onChange, onBlur, errorMessage = requestErrorMessage } = useStringField(name);
+  const { fieldRef, inputRef } = useScrollToInvalidField(errorMessage !== undefined);
   const counter = maxCharacterCount === undefined ? undefined : `${countCharacters(value)} / ${maxCharacterCount}`;
   const returnKeyProps: Partial<TextBoxProps> = nextFieldName
     ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(nextFieldName) }
     : {};
   return (
-    <Field label={boxProps.label} note={note} hint={hint} errorMessage={errorMessage} counter={counter}>
-      <TextBox
-        ref={ref}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        hasError={errorMessage !== undefined}
-        accessibilityHint={errorMessage ?? hint}
-        {...returnKeyProps}
-        {...boxProps}
-      />
-    </Field>
+    <View ref={fieldRef} collapsable={false}>
+      <Field label={boxProps.label} note={note} hint={hint} errorMessage={errorMessage} counter={counter}>
+        <TextBox
+          ref={(input) => {
+            ref(input);
+            inputRef.current = input;
+          }}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          hasError={errorMessage !== undefined}
+          accessibilityHint={errorMessage ?? hint}
+          {...returnKeyProps}
+          {...boxProps}
+        />
+      </Field>
+    </View>
   );
 }
