@@ -1,6 +1,6 @@
 import { signOut } from '@civic/contract';
 import { createCitizen, DEMO_PASSWORD, signInDemoUser } from '../support/api';
-import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, captureRefresh, defineAppScreenshots } from '../support/appScreenshots';
 
 defineAppScreenshots('guest', async (app, capture) => {
   const { page, t } = app;
@@ -46,6 +46,7 @@ defineAppScreenshots('guest', async (app, capture) => {
 defineAppScreenshots('account', async (app, capture) => {
   await app.launch({ user: await signInDemoUser(app.serverUrl, 'citizen') });
   await capture('home', app.getText('complaints.statuses.InProgress'));
+  await captureRefresh(app, capture, 'home-refreshing');
   await app.getButton('home.healthUpdate').scrollIntoViewIfNeeded();
   await capture('home-end', app.getButton('home.healthUpdate'));
   await app.changeSetting('network', 'offline');
@@ -54,6 +55,7 @@ defineAppScreenshots('account', async (app, capture) => {
   await app.changeSetting('network', 'online');
   await app.getByRole('tab', 'navigation.profile').click();
   await capture('profile', app.getButton('profile.signOut'));
+  await captureRefresh(app, capture, 'profile-refreshing');
   await app.getButton('profile.signOut').click();
   await capture('sign-out', app.getButton('profile.confirmSignOut'));
 });

@@ -1,6 +1,6 @@
 import { METRIC_KEYS } from '@civic/contract';
 import { createCitizen } from '../support/api';
-import { captureFirstLoad, defineAppScreenshots, replaceResponse } from '../support/appScreenshots';
+import { captureFirstLoad, captureRefresh, defineAppScreenshots, replaceResponse } from '../support/appScreenshots';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
@@ -12,6 +12,7 @@ defineAppScreenshots('nearby', async (app, capture) => {
   await app.launch({ user, path: '/nearby' });
   await nearestRow.waitFor();
   await capture('wifi', positionDot);
+  await captureRefresh(app, capture);
   await app.getButton('location.zoomOut').click();
   await app.getButton('location.zoomOut').click();
   await capture('clusters', positionDot);
@@ -49,6 +50,7 @@ defineAppScreenshots('air-quality', async (app, capture) => {
   await capture('home', statCard);
   await statCard.click();
   await capture('reading', app.getText('airQuality.pollutants'));
+  await captureRefresh(app, capture);
   await app.getButton('airQuality.showFigures').scrollIntoViewIfNeeded();
   await page.getByRole('slider').click();
   await capture('trend', page.getByRole('slider'));
@@ -80,6 +82,7 @@ defineAppScreenshots('dashboard', async (app, capture) => {
   const user = await createCitizen(app.serverUrl);
   await app.launch({ user, path: '/dashboard' });
   await capture('cards', app.getText('dashboard.revenue.title'));
+  await captureRefresh(app, capture);
   for (const metricKey of METRIC_KEYS) {
     await page.getByRole('button', { name: t(`dashboard.${metricKey}.title`) }).click();
     await capture(metricKey, page.getByRole('slider').or(page.getByRole('radio')));
@@ -102,6 +105,7 @@ defineAppScreenshots('dashboard', async (app, capture) => {
   await capture('empty', app.getText('dashboard.noData'));
   await app.launch({ user, path: '/metric/revenue' });
   await capture('metric-empty', app.getText('dashboard.noDataMessage'));
+  await captureRefresh(app, capture, 'metric-refreshing');
 });
 
 defineAppScreenshots('toilets', async (app, capture) => {
@@ -109,6 +113,7 @@ defineAppScreenshots('toilets', async (app, capture) => {
   const requestPattern = '/pois/catalog?kind=toilet';
   await app.launch({ user, path: '/toilets' });
   await capture('list', app.getButton('toilets.rate'));
+  await captureRefresh(app, capture);
   await app.getButton('toilets.rate').first().click();
   await app.getByRole('radio', 'rating.starCount', { count: 4 }).click();
   await capture('rating', app.getButton('toilets.submit'));
@@ -130,6 +135,7 @@ defineAppScreenshots('contacts', async (app, capture) => {
   const user = await createCitizen(app.serverUrl);
   await app.launch({ user, path: '/contacts' });
   await capture('list', app.page.getByText(/Administration|పరిపాలన/));
+  await captureRefresh(app, capture);
   await app.changeSetting('network', 'offline');
   await capture('offline', app.page.getByRole('alert'));
   await app.changeSetting('network', 'online');

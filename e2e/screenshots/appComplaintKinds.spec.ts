@@ -1,5 +1,5 @@
 import { createCitizen } from '../support/api';
-import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, captureRefresh, defineAppScreenshots } from '../support/appScreenshots';
 
 defineAppScreenshots('request', async (app, capture) => {
   await app.launch({
@@ -73,6 +73,7 @@ defineAppScreenshots('sanitation', async (app, capture) => {
   });
   await app.getButton('common.retry').click();
   await capture('feed', app.getButton('photos.photo', { position: 1, total: 1 }));
+  await captureRefresh(app, capture, 'feed-refreshing');
   await app.changeSetting('network', 'offline');
   await capture('feed-offline', app.page.getByRole('alert'));
   await app.changeSetting('network', 'online');

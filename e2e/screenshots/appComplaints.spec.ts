@@ -1,5 +1,5 @@
 import { createCitizen, reportIssue, resolveAsDemoOfficer, signInDemoUser } from '../support/api';
-import { captureFirstLoad, defineAppScreenshots, replaceResponse } from '../support/appScreenshots';
+import { captureFirstLoad, captureRefresh, defineAppScreenshots, replaceResponse } from '../support/appScreenshots';
 
 /** Far from the fake GPS position, so that no other screenshot's form offers these complaints as similar. */
 const DWARAKA_NAGAR = { lat: 17.7268, lng: 83.3069 };
@@ -8,12 +8,14 @@ defineAppScreenshots('complaints', async (app, capture) => {
   const { page, t } = app;
   await app.launch({ user: await signInDemoUser(app.serverUrl, 'citizen'), path: '/complaints' });
   await capture('list', app.getText('complaints.statuses.InProgress'));
+  await captureRefresh(app, capture, 'list-refreshing');
 
   await page
     .getByRole('button', { name: t('complaints.statuses.InProgress') })
     .first()
     .click();
   await capture('detail-open', page.getByRole('listitem'));
+  await captureRefresh(app, capture, 'detail-refreshing');
   await app.getText('location.schematicCredit').evaluate((element) => element.scrollIntoView());
   await capture('detail-end', page.getByRole('listitem'));
   await app.getButton('common.back').click();
@@ -98,4 +100,5 @@ defineAppScreenshots('complaint-detail', async (app, capture) => {
   await replaceResponse(app, `/complaints/${id}`, { ...complaint, complaintId: null, forwardState: 'pending' });
   await app.launch({ user, path: `/submission/${id}` });
   await capture('id-pending', app.getText('submission.receivedTitle'));
+  await captureRefresh(app, capture, 'id-pending-refreshing');
 });

@@ -1,5 +1,5 @@
 import { createCitizen, reportIssue, resolveAsDemoOfficer, signInDemoUser } from '../support/api';
-import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, captureRefresh, defineAppScreenshots } from '../support/appScreenshots';
 
 defineAppScreenshots('following', async (app, capture) => {
   const { page, t } = app;
@@ -30,8 +30,10 @@ defineAppScreenshots('following', async (app, capture) => {
   });
   await app.getByRole('radio', 'complaints.filters.following').click();
   await capture('list', app.getText('complaints.overdueBadge'));
+  await captureRefresh(app, capture, 'list-refreshing');
   await page.getByRole('button', { name: t('complaints.overdueBadge') }).click();
   await capture('detail-overdue', page.getByRole('listitem'));
+  await captureRefresh(app, capture, 'detail-refreshing');
 });
 
 defineAppScreenshots('notifications', async (app, capture) => {
@@ -45,6 +47,7 @@ defineAppScreenshots('notifications', async (app, capture) => {
   await capture('home', app.getButton('notifications.titleWithUnread'));
   await app.getButton('notifications.titleWithUnread').click();
   await capture('list', app.getText('notifications.unread'));
+  await captureRefresh(app, capture);
   await page.getByRole('button', { name: t('complaints.statuses.Resolved') }).click();
   await capture('rating', app.getText('rating.workQuestion'));
   await app.changeSetting('network', 'offline');

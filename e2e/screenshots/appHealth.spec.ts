@@ -1,5 +1,5 @@
 import { createCitizen, signInDemoUser } from '../support/api';
-import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, captureRefresh, defineAppScreenshots } from '../support/appScreenshots';
 
 defineAppScreenshots('health-form', async (app, capture) => {
   const { page, t } = app;
@@ -35,6 +35,7 @@ defineAppScreenshots('health-history', async (app, capture) => {
   const user = await signInDemoUser(app.serverUrl, 'citizen');
   await app.launch({ user, path: '/health-update' });
   await capture('list', app.getText('health.latest'));
+  await captureRefresh(app, capture);
   await app.changeSetting('network', 'offline');
   await capture('offline', app.page.getByRole('alert'));
 

@@ -1,5 +1,5 @@
 import { signInDemoUser } from '../support/api';
-import { captureFirstLoad, defineAppScreenshots } from '../support/appScreenshots';
+import { captureFirstLoad, captureRefresh, defineAppScreenshots } from '../support/appScreenshots';
 
 const NOT_FOUND_RESPONSE = { status: 404, json: { error: { code: 'notFound', message: '' } } };
 
@@ -15,10 +15,12 @@ defineAppScreenshots('tasks', async (app, capture) => {
 
   await app.launch({ user });
   await capture('open', app.getButton('tasks.actions.InProgress'));
+  await captureRefresh(app, capture);
   await app.getButton('tasks.sortOrders.due').click();
   await capture('nearest', app.getButton('tasks.actions.InProgress'));
   await page.getByRole('button', { name: t('bins.name', { binId: '18-014' }) }).click();
   await capture('detail', page.getByRole('listitem'));
+  await captureRefresh(app, capture, 'detail-refreshing');
 
   await page.getByRole('listitem').first().scrollIntoViewIfNeeded();
   await capture('detail-end', app.getButton('common.call'));

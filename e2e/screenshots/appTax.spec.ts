@@ -1,6 +1,6 @@
 import { buildTaxSummary, getTaxSummary } from '@civic/contract';
 import { createCitizen, signInDemoUser } from '../support/api';
-import { captureFirstLoad, defineAppScreenshots, replaceResponse } from '../support/appScreenshots';
+import { captureFirstLoad, captureRefresh, defineAppScreenshots, replaceResponse } from '../support/appScreenshots';
 import { dragLeft } from '../support/dragLeft';
 
 const TWO_DAYS_MS = 48 * 3_600_000;
@@ -19,6 +19,7 @@ defineAppScreenshots('tax-accounts', async (app, capture) => {
   });
   await app.getButton('common.retry').click();
   await capture('empty', app.getText('tax.emptyTitle'));
+  await captureRefresh(app, capture);
 
   await app.getButton('tax.addAccount').click();
   await capture('add', app.getField('tax.assessmentNo'));
@@ -55,8 +56,10 @@ defineAppScreenshots('tax-summary', async (app, capture) => {
   await capture('home', page.getByText('₹5,890'));
   await getTaxDueCard(app).click();
   await capture('current', app.getText('tax.allPaid'));
+  await captureRefresh(app, capture);
   await page.getByRole('button', { name: '2045518830' }).click();
   await capture('bill', app.getButton('tax.pay'));
+  await captureRefresh(app, capture, 'bill-refreshing');
   const axisTitle = app.getText('tax.financialYear').or(app.getText('tax.swipeForEarlierYears'));
   await axisTitle.evaluate((element) => element.scrollIntoView(false));
   await page.getByRole('radio').nth(2).click();

@@ -49,6 +49,17 @@ export function createAppDriver({ page, previewUrl, serverUrl, language = 'en' }
       await page.goto(previewUrl + path);
     },
 
+    /** Scrolls the visible screen's content to its top, and drags it down with the mouse. */
+    async pullToRefresh() {
+      const container = page.getByTestId('pull-to-refresh').filter({ visible: true }).last();
+      await container.evaluate((element) => element.firstElementChild.scrollTo(0, 0));
+      await container.hover({ position: { x: 40, y: 90 } });
+      const { x, y } = await container.boundingBox();
+      await page.mouse.down();
+      await page.mouse.move(x + 40, y + 190, { steps: 5 });
+      await page.mouse.up();
+    },
+
     /** Changes a fake device setting through the preview's controls, which a narrow window hides. */
     async changeSetting(name, value) {
       await page.locator(`#preview-controls [name=${name}]`).selectOption(value, { force: true });

@@ -40,6 +40,21 @@ export async function captureFirstLoad(app, capture, { requestPattern, errorKey,
   await app.page.unroute(app.serverUrl + requestPattern);
 }
 
+/** Pulls the visible screen, and captures it while its requests are pending. Resolves when the refresh has ended. */
+export async function captureRefresh(app, capture, name = 'refreshing') {
+  const indicator = app.page.getByRole('progressbar', { name: 'Refreshing' });
+  // Photos stay available, because the capture waits for them.
+  const isDataRequest = ({ origin, pathname }) => origin === app.serverUrl && !pathname.startsWith('/photos/');
+  let sendRequests;
+  const release = new Promise((resolve) => (sendRequests = resolve));
+  await app.page.route(isDataRequest, (route) => release.then(() => route.fallback()));
+  await app.pullToRefresh();
+  await capture(name, indicator);
+  sendRequests();
+  await indicator.waitFor({ state: 'detached' });
+  await app.page.unroute(isDataRequest);
+}
+
 export function replaceResponse(app, requestPattern, json) {
   return app.page.route(app.serverUrl + requestPattern, (route) => route.fulfill({ json }));
 }

@@ -12,6 +12,7 @@ import binPhoto from './photos/binFull.png';
 import drainPhoto from './photos/drainOverflow.png';
 import potholePhoto from './photos/pothole.png';
 import { PreviewControls } from './PreviewControls';
+import { PreviewRefreshControl } from './PreviewRefreshControl';
 
 const settings = createStore(persist(() => fakeSettingsSchema.parse({}), { name: 'fakeSettings' }));
 const lastSystemAction = createStore(() => '');
@@ -28,6 +29,7 @@ const deviceServices = createFakeDeviceServices({
   fetch,
   cameraSceneUri: Asset.fromModule(binPhoto).uri,
   galleryUris: [potholePhoto, drainPhoto, binPhoto].map((photo) => Asset.fromModule(photo).uri),
+  RefreshControl: PreviewRefreshControl,
   onSystemAction: (description) => lastSystemAction.setState(description),
 });
 

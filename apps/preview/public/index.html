@@ -17,6 +17,10 @@
         display: flex;
         overflow: hidden;
       }
+      /* Dragging a photo must pull the screen, as on a phone. */
+      img {
+        -webkit-user-drag: none;
+      }
       #preview-controls {
         display: none;
       }

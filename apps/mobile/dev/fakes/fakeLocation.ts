@@ -1,5 +1,5 @@
 import type { LocationService } from '../../src/device/location';
-import { createFakePermission } from './fakePermission';
+import type { PermissionService } from '../../src/device/permission';
 import type { FakeSettingsStore } from './fakeSettings';
 
 /** In MVP Colony, ward 18. */
@@ -9,9 +9,9 @@ export const FAKE_LAST_KNOWN_POSITION = { lat: 17.7268, lng: 83.3069 };
 const LAST_KNOWN_FIX_AGE_MS = 20 * 60_000;
 const ACCURACY_M_BY_SETTING: Partial<Record<string, number>> = { allowed: 12, inaccurate: 350, approximate: 2_000 };
 
-export function createFakeLocation(settings: FakeSettingsStore): LocationService {
+export function createFakeLocation(permission: PermissionService, settings: FakeSettingsStore): LocationService {
   return {
-    ...createFakePermission(() => settings.getState().location),
+    ...permission,
     isApproximate: () => Promise.resolve(settings.getState().location === 'approximate'),
     isEnabled: () => Promise.resolve(settings.getState().location !== 'switchedOff'),
     getCurrentFix(timeoutMs) {
@@ -20,11 +20,10 @@ export function createFakeLocation(settings: FakeSettingsStore): LocationService
       const accuracyM = ACCURACY_M_BY_SETTING[location];
       return Promise.resolve(accuracyM ? { ...FAKE_POSITION, accuracyM } : null);
     },
-    getLastKnownFix() {
-      const { location, lastKnownFix } = settings.getState();
-      if (lastKnownFix === 'none' || location === 'denied' || location === 'blocked') return Promise.resolve(null);
+    async getLastKnownFix() {
+      if (settings.getState().lastKnownFix === 'none' || (await permission.getPermission()) !== 'granted') return null;
       const takenAtMs = Date.now() - LAST_KNOWN_FIX_AGE_MS;
-      return Promise.resolve({ ...FAKE_LAST_KNOWN_POSITION, accuracyM: 40, takenAtMs });
+      return { ...FAKE_LAST_KNOWN_POSITION, accuracyM: 40, takenAtMs };
     },
     promptToEnable: () => Promise.resolve(settings.setState({ location: 'allowed' })),
   };

@@ -1,8 +1,5 @@
-import type { PermissionState } from '../../src/device/permission';
+import type { PermissionService } from '../../src/device/permission';
 import type { PushHandlers, PushService } from '../../src/device/push';
-import type { FakeSettingsStore } from './fakeSettings';
-
-const PERMISSIONS = { notAsked: 'undetermined', allowed: 'granted', denied: 'denied', blocked: 'blocked' } as const;
 
 interface FakePush extends PushService {
   receiveMessage: () => void;
@@ -10,21 +7,13 @@ interface FakePush extends PushService {
   openMessage: (data: unknown) => void;
 }
 
-export function createFakePush(settings: FakeSettingsStore): FakePush {
+export function createFakePush(permission: PermissionService): FakePush {
   const token = `ExponentPushToken[${crypto.randomUUID()}]`;
   let handlers: PushHandlers | undefined;
   let launchData: unknown;
 
-  function getPermission(): Promise<PermissionState> {
-    return Promise.resolve(PERMISSIONS[settings.getState().notifications]);
-  }
-
   return {
-    getPermission,
-    requestPermission() {
-      if (settings.getState().notifications === 'notAsked') settings.setState({ notifications: 'allowed' });
-      return getPermission();
-    },
+    ...permission,
     setChannelName: () => Promise.resolve(),
     getToken: () => Promise.resolve(token),
     subscribe(newHandlers) {

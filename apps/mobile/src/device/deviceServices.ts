@@ -1,5 +1,6 @@
 import type { Clock } from '@civic/contract/phone';
-import { createContext, useContext } from 'react';
+import { type ComponentType, createContext, useContext } from 'react';
+import type { RefreshControlProps } from 'react-native';
 import type { EventReporter } from '../monitoring/EventReporter';
 import type { CameraService } from './camera';
 import type { DatePickerService } from './datePicker';
@@ -27,6 +28,8 @@ export interface DeviceServices {
   photos: PhotoService;
   /** Null if this build cannot receive push messages. */
   push: PushService | null;
+  /** The platform's pull-to-refresh gesture and indicator. */
+  RefreshControl: ComponentType<RefreshControlProps>;
   secureStorage: SecureStorage;
   sms: SmsService;
   storage: Storage;

@@ -1,3 +1,5 @@
+import { createStore, useStore } from 'zustand';
+
 /** `denied` can be requested again. `blocked` changes only in the system settings. */
 export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
@@ -8,13 +10,21 @@ export interface PermissionService {
 }
 
 const requestedServices = new WeakSet<PermissionService>();
+/** The service for which `requestPermissionOnce` has opened the system's dialog. */
+const dialogStore = createStore<{ service: PermissionService | null }>(() => ({ service: null }));
 
 /** Asks at most once in each run of the app. Android reports an expired "Only this time" grant as `denied`. */
 export async function requestPermissionOnce(service: PermissionService): Promise<PermissionState> {
   const permission = await service.getPermission();
   if (permission === 'granted' || requestedServices.has(service)) return permission;
   requestedServices.add(service);
-  return service.requestPermission();
+  if (permission !== 'blocked') dialogStore.setState({ service });
+  return service.requestPermission().finally(() => dialogStore.setState({ service: null }));
+}
+
+/** Whether `requestPermissionOnce` is waiting for the user's answer. The screen under the dialog then says why. */
+export function useIsAskingPermission(service: PermissionService): boolean {
+  return useStore(dialogStore, (state) => state.service === service);
 }
 
 /** Asks even if the state is `blocked`, which Android also reports after a dialog was dismissed without an answer. */

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Button } from 'react-native';
 import { FAKE_LAST_KNOWN_POSITION, FAKE_POSITION } from '../../dev/fakes/fakeLocation';
 import { createCitizen, signInUser } from '../support/api';
-import { createDeviceWithUnaskedPermission, createPrefetchedDevice, replaceResponse } from '../support/cityInformation';
+import { createPrefetchedDevice, replaceResponse } from '../support/cityInformation';
 import { createFakeDevice } from '../support/fakeDevice';
 import { buildPoi } from '../support/pois';
 import {
@@ -95,7 +95,7 @@ test('stops presenting an hour-old fix as the current position', async () => {
 });
 
 test('asks for the location permission at first use, and then measures from the fix', async () => {
-  await renderNearby([buildPoi('Park', 240)], createDeviceWithUnaskedPermission());
+  await renderNearby([buildPoi('Park', 240)], createFakeDevice({ location: 'notAsked' }));
 
   expect(await screen.findByText('240 m · Nearest')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { RefreshControl } from 'react-native';
 import { createStore } from 'zustand';
 import { createFakeDeviceServices } from '../../dev/createFakeDeviceServices';
 import { fakeSettingsSchema } from '../../dev/fakes/fakeSettings';
@@ -35,6 +36,7 @@ export function createFakeDevice(settingOverrides = {}) {
     fetch: fetchThroughInterceptor,
     cameraSceneUri: PHOTO_URI,
     galleryUris: [PHOTO_URI],
+    RefreshControl,
     onSystemAction: (description) => device.systemActions.push(description),
   });
   return device;

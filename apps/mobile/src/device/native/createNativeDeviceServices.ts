@@ -1,5 +1,6 @@
 import { systemClock } from '@civic/contract/phone';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { RefreshControl } from 'react-native';
 import type { DeviceServices } from '../deviceServices';
 import { nativeCamera } from './nativeCamera';
 import { nativeDatePicker } from './nativeDatePicker';
@@ -25,6 +26,7 @@ export function createNativeDeviceServices(): DeviceServices {
     network: createNativeNetwork(),
     photos: nativePhotos,
     push: createNativePush(),
+    RefreshControl,
     secureStorage: nativeSecureStorage,
     sms: nativeSms,
     storage: AsyncStorage,

@@ -10,7 +10,11 @@ export function BinScanner({ onCode }: { onCode: (code: string) => void }): Reac
   const { t } = useTranslation();
   const typeButton = <TypeBinNumberButton onCode={onCode} />;
   return (
-    <CameraPermissionGate header={<ScreenHeader title={t('home.scanBin')} />} alternative={typeButton}>
+    <CameraPermissionGate
+      header={<ScreenHeader title={t('home.scanBin')} />}
+      purpose={t('camera.scanPurpose')}
+      alternative={typeButton}
+    >
       <ScannerView onScan={onCode} alternative={typeButton} />
     </CameraPermissionGate>
   );

@@ -31,7 +31,7 @@ export function ComplaintPlaceholderScreen({
     </Skeleton>
   );
   return (
-    <ScrollScreen header={<ScreenHeader title={t('complaints.detailTitle')} />}>
+    <ScrollScreen header={<ScreenHeader title={t('complaints.detailTitle')} />} onRefresh={query.refetch}>
       <QueryPlaceholder query={query} errorTitle={t('complaints.detailFailed')} skeleton={skeleton}>
         {query.isFetching || unavailableMessage === undefined ? (
           skeleton

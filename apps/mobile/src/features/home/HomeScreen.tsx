@@ -10,6 +10,7 @@ import { Section } from '../../ui/Section';
 import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { AirQualityStat } from '../airQuality/AirQualityStat';
 import { useComplaintList } from '../complaints/complaintQueries';
+import { RECENT_LOCATION_QUERY_KEY } from '../location/useCurrentLocation';
 import { SosHomeNotices } from '../sos/SosHomeNotices';
 import { TaxDueStat } from '../tax/TaxDueStat';
 import { BANNER_OVERLAP_STYLE, HomeBanner } from './HomeBanner';
@@ -20,8 +21,17 @@ import { ServiceTiles } from './ServiceTiles';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+
+  /** Leaves out the GPS fix, for which the indicator could spin for 90 s. */
+  function refetchQueries(): Promise<void> {
+    return queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ queryKey }) => queryKey[0] !== RECENT_LOCATION_QUERY_KEY,
+    });
+  }
+
   return (
-    <BrandScreen banner={<HomeBanner />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+    <BrandScreen banner={<HomeBanner />} onRefresh={refetchQueries}>
       <View style={BANNER_OVERLAP_STYLE}>
         <Grid columnCount={2} minColumnWidth={120}>
           <AirQualityStat />

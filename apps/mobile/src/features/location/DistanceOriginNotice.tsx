@@ -21,5 +21,6 @@ export function DistanceOriginNotice({ origin }: { origin: DistanceOrigin }): Re
   if (!failure)
     return <Notice tone="info" icon={GpsFixIcon} message={`${t('distanceOrigin.locating')} ${originText}`} />;
   const action = { label: t(`location.failures.${failure}.action`), onPress: () => void requestFix() };
-  return <Notice tone="info" icon={GpsSlashIcon} message={originText} action={action} />;
+  const icon = failure === 'notAsked' ? GpsFixIcon : GpsSlashIcon;
+  return <Notice tone="info" icon={icon} message={originText} action={action} />;
 }

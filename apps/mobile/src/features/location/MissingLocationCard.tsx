@@ -24,8 +24,8 @@ export function MissingLocationCard({ currentLocation, onPlacePin }: MissingLoca
     <Card>
       {failure ? (
         <TileRow
-          icon={GpsSlashIcon}
-          tone="warning"
+          icon={failure === 'notAsked' ? GpsFixIcon : GpsSlashIcon}
+          tone={failure === 'notAsked' ? 'primary' : 'warning'}
           title={t(`location.failures.${failure}.title`)}
           description={t(`location.failures.${failure}.message`)}
         />

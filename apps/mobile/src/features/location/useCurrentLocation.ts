@@ -5,7 +5,12 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useDeviceServices } from '../../device/deviceServices';
 import type { LocationFix, LocationService } from '../../device/location';
-import { type PermissionState, requestPermissionOnce, requestPermissionOrOpenSettings } from '../../device/permission';
+import {
+  type PermissionState,
+  requestPermissionOnce,
+  requestPermissionOrOpenSettings,
+  useIsAskingPermission,
+} from '../../device/permission';
 
 /** Without mobile data there is no assisted GPS, and a first fix can take this long. */
 const FIX_TIMEOUT_MS = 90_000;
@@ -14,7 +19,10 @@ const MAX_FIX_COUNT = 12;
 /** While it is being replaced, an older fix is not shown as the current position. */
 const MAX_SHOWN_FIX_AGE_MS = 5 * millisecondsInMinute;
 
-type LocationFailure = 'denied' | 'blocked' | 'disabled' | 'timeout';
+export const RECENT_LOCATION_QUERY_KEY = 'recentLocation';
+
+/** `notAsked` lasts until the user has answered the system's dialog. */
+type LocationFailure = 'notAsked' | 'denied' | 'blocked' | 'disabled' | 'timeout';
 
 type LocationResult = { fix: LocationFix; failure?: undefined } | { fix?: undefined; failure: LocationFailure };
 
@@ -37,6 +45,7 @@ export interface RecentLocationOptions {
 /** Asks for the permission, takes a fix at mount, and takes further ones while that is inaccurate. */
 export function useCurrentLocation(): CurrentLocation {
   const { location } = useDeviceServices();
+  const isAsking = useIsAskingPermission(location);
   const locationQuery = useQuery({
     queryKey: ['currentLocation'],
     queryFn: async () => locateDevice(location, await requestPermissionOnce(location)),
@@ -50,14 +59,15 @@ export function useCurrentLocation(): CurrentLocation {
     // The user may be returning from the system settings.
     refetchOnWindowFocus: (query) => (query.state.data?.failure ? 'always' : false),
   });
-  return useLocationState(locationQuery);
+  const state = useLocationState(locationQuery);
+  return isAsking ? { ...state, failure: 'notAsked', isLocating: false } : state;
 }
 
 /** A fix that the screens which measure distances share. Tabs stay mounted, so it is too old for a form. */
 export function useRecentLocation({ maxAgeMs, canAskPermission }: RecentLocationOptions): CurrentLocation {
   const { location, clock } = useDeviceServices();
   const locationQuery = useQuery({
-    queryKey: ['recentLocation'],
+    queryKey: [RECENT_LOCATION_QUERY_KEY],
     queryFn: async () => locateDevice(location, await location.getPermission()),
     enabled: useIsFocused(),
     // A position is never persisted.
@@ -66,7 +76,7 @@ export function useRecentLocation({ maxAgeMs, canAskPermission }: RecentLocation
     refetchOnReconnect: false,
   });
   const { data, refetch } = locationQuery;
-  const isPermissionNeeded = canAskPermission && data?.failure === 'denied';
+  const isPermissionNeeded = canAskPermission && data?.failure === 'notAsked';
 
   useEffect(() => {
     async function askPermission(): Promise<void> {
@@ -86,7 +96,7 @@ function useLocationState({ data, isFetching, refetch }: UseQueryResult<Location
   const { location, system } = useDeviceServices();
 
   async function requestFix(): Promise<LocationFix | undefined> {
-    if (data?.failure === 'denied' || data?.failure === 'blocked')
+    if (data?.failure === 'notAsked' || data?.failure === 'denied' || data?.failure === 'blocked')
       await requestPermissionOrOpenSettings(location, system.openSettings);
     if (data?.failure === 'disabled') await location.promptToEnable();
     return (await refetch()).data?.fix;
@@ -96,7 +106,7 @@ function useLocationState({ data, isFetching, refetch }: UseQueryResult<Location
 }
 
 async function locateDevice(location: LocationService, permission: PermissionState): Promise<LocationResult> {
-  if (permission !== 'granted') return { failure: permission === 'blocked' ? 'blocked' : 'denied' };
+  if (permission !== 'granted') return { failure: permission === 'undetermined' ? 'notAsked' : permission };
   if (!(await location.isEnabled())) return { failure: 'disabled' };
   const fix = await location.getCurrentFix(FIX_TIMEOUT_MS);
   return fix ? { fix } : { failure: 'timeout' };

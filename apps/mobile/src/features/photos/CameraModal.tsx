@@ -27,6 +27,7 @@ export function CameraModal(props: CameraModalProps): ReactElement {
     <FullScreenModal title={t('photos.camera')} onClose={props.onClose}>
       <CameraPermissionGate
         header={<ScreenHeader title={t('photos.camera')} onBack={props.onClose} />}
+        purpose={t('camera.photoPurpose')}
         alternative={<Button variant="secondary" label={t('common.cancel')} onPress={props.onClose} />}
       >
         <PhotoCapture {...props} />

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,16 +12,21 @@ import { hasMissingDetails } from './missingDetails';
 import { ProfileCard } from './ProfileCard';
 import { ProfileMenu } from './ProfileMenu';
 import { SignOutButton } from './SignOutButton';
+import { CURRENT_USER_QUERY_KEY } from './useStoreUser';
 
 /** A tab for citizens, and a pushed screen for officials. */
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
+  const queryClient = useQueryClient();
   const isCitizen = user.role === 'citizen';
   const Header = isCitizen ? LargeHeader : ScreenHeader;
 
   return (
-    <ScrollScreen header={<Header title={t('navigation.profile')} />}>
+    <ScrollScreen
+      header={<Header title={t('navigation.profile')} />}
+      onRefresh={() => queryClient.refetchQueries({ queryKey: CURRENT_USER_QUERY_KEY })}
+    >
       <ProfileCard user={user} />
       {isCitizen && hasMissingDetails(user) && (
         <Notice

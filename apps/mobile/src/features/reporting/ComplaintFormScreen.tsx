@@ -1,7 +1,10 @@
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/deviceServices';
+import { useIsAskingPermission } from '../../device/permission';
 import { DiscardGuard } from '../../ui/DiscardGuard';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
@@ -28,6 +31,7 @@ export function ComplaintFormScreen({
 }: ComplaintFormScreenProps): ReactElement {
   const { t } = useTranslation();
   const { form, isRestored, isEditingDraft, resetForm, discardStoredValues } = complaintForm;
+  const isAskingLocation = useIsAskingPermission(useDeviceServices().location);
   const category = useWatch({ control: form.control, name: 'category' });
   return (
     <FormProvider {...form}>
@@ -37,6 +41,8 @@ export function ComplaintFormScreen({
         // A choice collapses the category grid, which would leave the next field above the visible area.
         scrollResetKey={category}
       >
+        {/* The location field can be below the visible area, and the system's dialog covers the middle. */}
+        {isAskingLocation && <Notice tone="info" icon={GpsFixIcon} message={t('location.purpose')} />}
         {isRestored && (
           <Notice
             tone="info"

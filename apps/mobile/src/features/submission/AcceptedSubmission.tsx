@@ -28,13 +28,21 @@ import { useComplaintQuery } from '../complaints/complaintQueries';
 import { useDueText } from '../complaints/useDueText';
 import { PushOffer } from '../notifications/PushOffer';
 
+/** Keeps the ID on one line in a window of 360 points. */
+const MAX_ID_FONT_SCALE = 1.2;
+
 export function AcceptedSubmission({ id }: { id: string }): ReactElement {
   const complaintQuery = useComplaintQuery(id);
   if (!complaintQuery.data) return <ComplaintPlaceholderScreen query={complaintQuery} />;
-  return <Confirmation complaint={complaintQuery.data} />;
+  return <Confirmation complaint={complaintQuery.data} onRefresh={complaintQuery.refetch} />;
 }
 
-function Confirmation({ complaint }: { complaint: Complaint }): ReactElement {
+interface ConfirmationProps {
+  complaint: Complaint;
+  onRefresh: () => Promise<unknown>;
+}
+
+function Confirmation({ complaint, onRefresh }: ConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const { system } = useDeviceServices();
   const { user } = useAccount();
@@ -54,7 +62,7 @@ function Confirmation({ complaint }: { complaint: Complaint }): ReactElement {
     </ActionBar>
   );
   return (
-    <ScrollScreen footer={footer}>
+    <ScrollScreen footer={footer} onRefresh={onRefresh}>
       <Column gap="md" justify="center" style={{ flexGrow: 1 }}>
         <StateMessage
           illustration={<HaloIcon icon={CheckIcon} tone="success" />}
@@ -100,7 +108,7 @@ function ComplaintIdRow({ complaint }: { complaint: Complaint }): ReactElement {
             {t(complaint.forwardState === 'refused' ? 'submission.idRefused' : 'submission.idFollows')}
           </Text>
         ) : (
-          <Text variant="title" selectable style={{ fontSize: 24 }}>
+          <Text variant="title" selectable maxFontSizeMultiplier={MAX_ID_FONT_SCALE} style={{ fontSize: 24 }}>
             {complaintId}
           </Text>
         )}

@@ -69,24 +69,35 @@ export function NearestTaskList({ tasks, ...listProps }: TaskListProps): ReactEl
   const sortedTasks = fix
     ? [...tasks].sort((first, second) => getDistanceM(fix, first.reports[0]) - getDistanceM(fix, second.reports[0]))
     : tasks;
-  // The officer moves during the day, so pulling to refresh also takes a new fix.
-  const query = { ...listProps.query, refetch: () => Promise.all([listProps.query.refetch(), fix && requestFix()]) };
+  const action = failure && { label: t(`location.failures.${failure}.action`), onPress: () => void requestFix() };
+
+  /** The officer moves during the day, so a refresh also takes a new fix. It does not wait for one: that can take 90 s. */
+  function refetch(): Promise<unknown> {
+    if (fix) void requestFix();
+    return listProps.query.refetch();
+  }
+
   return (
     <>
       {!fix && (
         <ListToolbar>
           {isLocating && <Notice tone="info" icon={GpsFixIcon} message={t('location.locatingTitle')} />}
-          {failure && (
-            <Notice
-              tone="warning"
-              message={t(`location.failures.${failure}.title`)}
-              action={{ label: t(`location.failures.${failure}.action`), onPress: () => void requestFix() }}
-            />
+          {failure === 'notAsked' && (
+            <Notice tone="info" icon={GpsFixIcon} message={t('tasks.locationPurpose')} action={action} />
+          )}
+          {failure && failure !== 'notAsked' && (
+            <Notice tone="warning" message={t(`location.failures.${failure}.title`)} action={action} />
           )}
         </ListToolbar>
       )}
       {/* The key returns the list to its top when the order changes. */}
-      <TaskList key={String(fix === undefined)} {...listProps} tasks={sortedTasks} query={query} position={fix} />
+      <TaskList
+        key={String(fix === undefined)}
+        {...listProps}
+        tasks={sortedTasks}
+        query={{ ...listProps.query, refetch }}
+        position={fix}
+      />
     </>
   );
 }

@@ -2,9 +2,15 @@ import { defineStrings } from '../defineStrings';
 
 export const location = defineStrings(
   {
+    purpose: 'Your location shows officials where to go.',
     locatingTitle: 'Finding your location',
     locatingMessage: 'This can take a minute. You can also place a pin.',
     failures: {
+      notAsked: {
+        title: 'Location is not shared yet',
+        message: 'Show us the spot on the map, or allow location.',
+        action: 'Allow location',
+      },
       denied: {
         title: 'Location is not allowed',
         message: 'Show us the spot on the map, or allow location.',
@@ -44,9 +50,15 @@ export const location = defineStrings(
     zoomOut: 'Zoom out',
   },
   {
+    purpose: 'అధికారులు ఎక్కడికి రావాలో మీ లొకేషన్ చూపుతుంది.',
     locatingTitle: 'మీ లొకేషన్ వెతుకుతున్నాం',
     locatingMessage: 'ఒక నిమిషం పట్టవచ్చు. మీరే పిన్ కూడా పెట్టవచ్చు.',
     failures: {
+      notAsked: {
+        title: 'లొకేషన్ ఇంకా ఇవ్వలేదు',
+        message: 'మ్యాప్‌లో చోటు చూపండి, లేదా లొకేషన్‌ను అనుమతించండి.',
+        action: 'లొకేషన్ ఇవ్వండి',
+      },
       denied: { title: 'లొకేషన్‌కు అనుమతి లేదు', message: 'మ్యాప్‌లో చోటు చూపండి, లేదా లొకేషన్‌ను అనుమతించండి.', action: 'అనుమతించండి' },
       blocked: {
         title: 'లొకేషన్ ఆఫ్‌లో ఉంది',

@@ -7,6 +7,7 @@ export const tasks = defineStrings(
     done: 'Done',
     failed: 'Could not load your tasks',
     wardCount: '{{wardCount}} wards',
+    locationPurpose: 'Your location puts the nearest tasks first.',
     sortOrders: { due: 'Due first', distance: 'Nearest first' },
     empty: {
       open: { title: 'All caught up', message: 'Complaints assigned to you appear here.' },
@@ -57,6 +58,7 @@ export const tasks = defineStrings(
     done: 'పూర్తి',
     failed: 'మీ పనులు లోడ్ కాలేదు',
     wardCount: '{{wardCount}} వార్డులు',
+    locationPurpose: 'మీ లొకేషన్‌తో దగ్గరి పనులు ముందుగా కనిపిస్తాయి.',
     sortOrders: { due: 'గడువు క్రమం', distance: 'దూరం క్రమం' },
     empty: {
       open: { title: 'అన్నీ పూర్తయ్యాయి', message: 'మీకు అప్పగించిన ఫిర్యాదులు ఇక్కడ కనిపిస్తాయి.' },
