@@ -5,12 +5,15 @@ import { createRequire } from 'node:module';
 const AXE_SOURCE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 /** Runs axe's default rules, or only `ruleIds`. Loading axe is costly, so a page loads it once. */
-export async function findViolations(page, ruleIds) {
+export async function findViolations(page, { ruleIds, excludedSelectors = [] } = {}) {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE_SOURCE);
   // Some colours have a transition even with reduced motion, and axe would measure an intermediate value.
   await expect.poll(() => countTransitions(page)).toBe(0);
   const options = { resultTypes: ['violations'], ...(ruleIds && { runOnly: ruleIds }) };
-  return page.evaluate(async (runOptions) => (await window.axe.run(runOptions)).violations, options);
+  return page.evaluate(
+    async (parameters) => (await window.axe.run(...parameters)).violations,
+    [{ exclude: excludedSelectors }, options],
+  );
 }
 
 function countTransitions(page) {
