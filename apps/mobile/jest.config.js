@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Prefixes of the packages that ship only untranspiled source or ES modules.
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -29,6 +31,7 @@ function createProject(platform, testDirectories) {
     testEnvironment: '<rootDir>/test/support/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: { '^phosphor-react-native/src/icons/': '<rootDir>/test/support/iconMock.js' },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, ...COMPILED_FILE_PATTERNS],
     // Reading a global is slow in Jest's sandbox, and React reads these for each element.
@@ -42,7 +45,8 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
   // With an empty cache, the first test of a run also compiles the app.
   testTimeout: 180_000,
-  maxWorkers: '100%',
+  // The extra worker uses the time in which another waits for the server or a timer.
+  maxWorkers: availableParallelism() + 1,
   // The query cache's last throttled write can follow the last test by a second.
   openHandlesTimeout: 5_000,
 };

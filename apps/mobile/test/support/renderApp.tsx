@@ -5,6 +5,9 @@ import { DeviceServicesContext } from '../../src/device/deviceServices';
 import { saveSession } from '../../src/session/storedSession';
 import { createFakeDevice } from './fakeDevice';
 
+// React captures a stack trace for each element. Three frames still reach the line of a failing test.
+Error.stackTraceLimit = 3;
+
 // These are singletons, whose state would reach the next test.
 afterEach(() => {
   focusManager.setFocused(undefined);

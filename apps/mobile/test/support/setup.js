@@ -10,7 +10,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => true,
 }));
 
-// React captures a stack trace for each element. This is V8's default depth, which Jest raises to 100.
+// V8's default depth, which Jest raises to 100. jest-expo needs these frames to find a native module's mock.
 Error.stackTraceLimit = 10;
 
 // React Native's preset wraps this function in a mock, which would record each call from React's scheduler.
