@@ -25,6 +25,20 @@ test('keeps the id and the Telugu name of an area whose ward changes', async ({ 
   ]);
 });
 
+test.for([
+  { origin: 'a saved area', spellings: ['mvp colony', 'MVP COLONY'], expected: 'MVP Colony' },
+  { origin: 'an earlier row', spellings: ['New Nagar', 'new nagar'], expected: 'New Nagar' },
+])('spells a locality as $origin does', async ({ spellings, expected }, { editor }) => {
+  const rows = spellings.map(
+    (locality, index) => `Sector ${index},${locality},18,17.74${index} 83.33,సెక్టార్,ఎంవీపీ,530017`,
+  );
+
+  await editor.importFile('areas', ['Area,Locality,Ward,GPS,Telugu name,Telugu locality,PIN', ...rows].join('\n'));
+
+  const areas = (await editor.selectRows('areas')).filter(({ name }) => name.startsWith('Sector'));
+  expect(areas.map(({ locality }) => locality)).toEqual([expected, expected]);
+});
+
 const buildCsv = (...rows) =>
   ['Area,Ward,GPS,Locality,Telugu name,Telugu locality,PIN', ...rows.map((row) => `${row},MVP,నగర్,ఎంవీపీ,530017`)].join(
     '\n',

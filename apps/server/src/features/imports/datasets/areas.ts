@@ -24,6 +24,17 @@ const cellsSchema = areaInputSchema
 export async function createAreaImporter(dependencies: Dependencies): Promise<Importer<ImportedArea, AreaRow>> {
   const storedRecords = await selectAreas(dependencies.database);
   const existingIds = new Set(storedRecords.map(({ id }) => id));
+  const localitiesByKey = new Map(storedRecords.map(({ locality }) => [joinKey(locality), locality]));
+
+  /** Returns the known spelling of `locality`. In another letter case it would have a sanitation feed of its own. */
+  function resolveLocality(locality: string, storedArea: AreaRow | undefined): string {
+    const key = joinKey(locality);
+    if (storedArea && joinKey(storedArea.locality) === key) return storedArea.locality;
+    const knownLocality = localitiesByKey.get(key) ?? locality;
+    localitiesByKey.set(key, knownLocality);
+    return knownLocality;
+  }
+
   return {
     rowSchema: cellsSchema.and(createPositionSchema(storedRecords)),
     storedRecords,
@@ -36,10 +47,11 @@ export async function createAreaImporter(dependencies: Dependencies): Promise<Im
       describeAmbiguity: ({ wardNo }) => describePossibleChange(`area in Ward ${wardNo}`),
     },
     buildRecord(row, storedArea) {
-      if (storedArea) return { ...storedArea, ...row };
+      const locality = resolveLocality(row.locality, storedArea);
+      if (storedArea) return { ...storedArea, ...row, locality };
       const id = createAreaId(row.name, existingIds);
       existingIds.add(id);
-      return { id, nameTelugu: '', localityTelugu: '', postcode: '', ...row };
+      return { id, nameTelugu: '', localityTelugu: '', postcode: '', ...row, locality };
     },
     // A new area needs the fields that the row of a stored one may leave empty.
     checkRecord: (area) => getFieldProblems(areaInputSchema.safeParse(area).error),
