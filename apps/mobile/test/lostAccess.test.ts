@@ -2,6 +2,7 @@ import { followComplaint, unfollowComplaint } from '@civic/contract';
 import { screen } from '@testing-library/react-native';
 import { createCitizen, createOfficer, reportIssue } from './support/api';
 import { assignToOfficer } from './support/assignment';
+import { dropResponse, failRequest, injectFault } from './support/fakeDevice';
 import {
   changeSettings,
   pressButton,
@@ -39,6 +40,24 @@ test('shows a task as reassigned after an offline restart', async () => {
   await restartApp(device, `/task/${complaint.id}`);
 
   expect(await screen.findByText(NOT_ASSIGNED_MESSAGE)).toBeOnTheScreen();
+});
+
+test('removes a task that was reassigned before the repeat of its update', async () => {
+  const officer = await createOfficer();
+  const complaint = await assignToOfficer(await reportIssue(await createCitizen()), officer);
+  const device = await renderSignedInApp(officer);
+  const removeFault = injectFault(device, `POST /staff/complaints/${complaint.id}/status`, dropResponse);
+  await pressButton('Start work');
+  await screen.findByLabelText('Remark');
+  await pressButton('Start work');
+  await screen.findByText('1 update is not sent yet.');
+  await assignToOfficer(complaint, await createOfficer());
+
+  removeFault();
+  injectFault(device, 'GET /staff/tasks', failRequest);
+  await pressButton('Send now');
+
+  expect(await screen.findByText('All caught up')).toBeOnTheScreen();
 });
 
 test('removes a complaint that was unfollowed on another phone from the list', async () => {

@@ -26,6 +26,11 @@ export async function cacheTask(queryClient: QueryClient, staffComplaint: StaffC
     queryClient.cancelQueries({ queryKey }),
     queryClient.cancelQueries({ queryKey: TASKS_QUERY_KEY }),
   ]);
+  // The repeat of an update, after a reassignment, is answered without the complaint's people.
+  if (staffComplaint.assignedTo === null) {
+    queryClient.setQueryData(queryKey, null);
+    return removeCachedTask(queryClient, complaint.id);
+  }
   queryClient.setQueryData(queryKey, staffComplaint);
   patchQueryData<TaskComplaint[]>(queryClient, OPEN_TASKS_QUERY_KEY, (items) =>
     items.map((item) => (item.id === complaint.id ? complaint : item)).filter(({ resolvedAt }) => resolvedAt === null),
