@@ -1,6 +1,7 @@
 import { listAreas, replaceWardBoundaries } from '@civic/contract';
 import { signInDemoUser } from './api';
 import { signInToConsole, waitForDialog } from './console';
+import { writeTestFile } from './files';
 
 export const IMPORT_PREVIEW_URL_PATTERN = /\/staff\/imports\/\w+\?dryRun=true/;
 export const IMPORT_SAVE_URL_PATTERN = /\/staff\/imports\/\w+\?dryRun=false/;
@@ -22,7 +23,7 @@ export function openBoundariesPage(page, serverUrl) {
 export async function chooseFile(page, content, name = 'list.csv') {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^(Choose|Change) file$/ }).click();
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await (await fileChooser).setFiles(await writeTestFile(name, content));
 }
 
 export function getRowCounts(page) {

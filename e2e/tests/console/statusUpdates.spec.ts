@@ -19,6 +19,7 @@ import {
 } from '../../support/console';
 import { abortRequests, dropNextResponse } from '../../support/consoleFaults';
 import { openAssignedIssue } from '../../support/consoleScenarios';
+import { writeTestFile } from '../../support/files';
 import { test } from '../../support/test';
 
 const REMARK = 'Cleared by the morning crew.';
@@ -75,7 +76,7 @@ test('refuses a photo that the server cannot decode', async ({ page, serverUrl }
 test('refuses an oversized photo before uploading it', async ({ page, serverUrl }) => {
   const { dialog } = await prepareResolution(page, serverUrl);
 
-  await choosePhoto(page, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.alloc(MAX_UPLOAD_BYTES + 1) });
+  await choosePhoto(page, await writeTestFile('photo.jpg', Buffer.alloc(MAX_UPLOAD_BYTES + 1)));
 
   await expect(dialog.getByRole('alert')).toHaveText('Choose a photo smaller than 10 MB.');
 });
