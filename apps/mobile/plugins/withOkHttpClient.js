@@ -9,9 +9,10 @@ const UPLOAD_STALL_TIMEOUT_SECONDS = 60;
 /** OkHttp's default of 5 would queue an SOS behind the requests of a launch. */
 const MAX_REQUEST_COUNT = 64;
 
+// expo-image also uses this factory. With a Context, the builder would add a disk cache that keeps photos after sign-out.
 const KOTLIN_SOURCE = `    com.facebook.react.modules.network.OkHttpClientProvider.setOkHttpClientFactory {
       val seconds = java.util.concurrent.TimeUnit.SECONDS
-      com.facebook.react.modules.network.OkHttpClientProvider.createClientBuilder(this)
+      com.facebook.react.modules.network.OkHttpClientProvider.createClientBuilder()
         .dispatcher(okhttp3.Dispatcher().apply { maxRequestsPerHost = ${MAX_REQUEST_COUNT} })
         .writeTimeout(${UPLOAD_STALL_TIMEOUT_SECONDS}, seconds)
         .addInterceptor { chain ->

@@ -22,6 +22,10 @@ test('sets the client factory before React Native loads', async () => {
   expect(await applyPlugin(readTemplate())).toMatch(/super\.onCreate\(\).*setOkHttpClientFactory.*loadReactNative\(/s);
 });
 
+test('uses the builder that has no disk cache', async () => {
+  expect((await applyPlugin(readTemplate())).match(/createClientBuilder\(.*\)/g)).toEqual(['createClientBuilder()']);
+});
+
 test('changes nothing in a second prebuild', async () => {
   const contents = await applyPlugin(readTemplate());
 
