@@ -73,6 +73,6 @@ test('hides a sheet before the SMS composer of an undelivered alert opens', asyn
   advanceClock(RETRY_WINDOW_MS);
   await setInForeground(true);
 
-  await waitFor(() => expect(openComposer).toHaveBeenCalled());
+  await waitFor(() => expect(openComposer).toHaveBeenCalledTimes(1));
   expect(titlesBelowComposer).toEqual([]);
 });

@@ -9,6 +9,7 @@ import {
   getPhase,
   getRetryDeadlineMs,
   isBeingSent,
+  listAutomaticSmsAlerts,
   type LocalAlert,
   needsBetterFix,
 } from './delivery/localAlert';
@@ -24,7 +25,7 @@ const PHASE_HAPTICS: Partial<Record<AlertPhase, 'success' | 'warning'>> = {
 };
 
 /** The alert screen hides any open modal. iOS would dismiss a composer that was presented above that modal. */
-const COMPOSER_DELAY_MS = Platform.OS === 'ios' ? 1_000 : 0;
+const IOS_COMPOSER_DELAY_MS = 1_000;
 
 /** Runs the parts of SOS that must work on every screen. */
 export function SosMonitor(): ReactElement | null {
@@ -112,21 +113,24 @@ function useRevocationRedirect(): void {
 /** Opens the composer for the undelivered alerts, over the first one's screen. Deferred while the picker is open. */
 function useAutomaticSms(): void {
   const { sosSender } = useSosAccount();
-  const sosState = useSosState();
-  const openAlert = useOpenAlert();
+  const { clock } = useDeviceServices();
+  const dueAlertId = listAutomaticSmsAlerts(useActiveAlerts(), clock.now().getTime())[0]?.id;
+  const openAlert = useEffectEvent(useOpenAlert());
   const { openComposer } = useSmsBackup();
   const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
   const canOpenComposer = usePathname() !== '/sos-picker' && isInForeground;
 
   const openComposerIfDue = useEffectEvent(async () => {
     const alerts = await sosSender.claimAutomaticSms();
-    if (!alerts[0]) return;
-    openAlert(alerts[0].id);
-    setTimeout(() => openComposer(alerts), COMPOSER_DELAY_MS);
+    if (alerts.length > 0) openComposer(alerts);
   });
   useEffect(() => {
-    if (canOpenComposer) void openComposerIfDue();
-  }, [canOpenComposer, sosState]);
+    if (!canOpenComposer || dueAlertId === undefined) return;
+    openAlert(dueAlertId);
+    if (Platform.OS !== 'ios') return void openComposerIfDue();
+    const timer = setTimeout(() => void openComposerIfDue(), IOS_COMPOSER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [canOpenComposer, dueAlertId]);
 }
 
 function subscribeToFocus(onChange: () => void): () => void {
