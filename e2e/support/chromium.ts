@@ -1,7 +1,6 @@
 import which from 'which';
 
-/** The headless shell has no browser interface to draw, so it is preferred where it is installed. */
-const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Each of these starts a renderer process for every window, or a compositor for every navigation. */
 const UNUSED_RENDERER_FEATURES = [
@@ -35,7 +34,7 @@ export const CHROMIUM_ARGS = [
   // Compositing in software costs less than emulating a GPU.
   '--disable-gpu',
   '--disable-software-rasterizer',
-  // A page lives for about a second, which is too short for optimised code to repay its compilation.
+  // A page is open for about a second, in which optimising its scripts costs more CPU time than it saves.
   '--js-flags=--no-opt --no-maglev',
   // Stops the animations of the browser's own toolbar. Pages follow the context's `reducedMotion`.
   '--force-prefers-reduced-motion',

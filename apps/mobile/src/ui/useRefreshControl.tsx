@@ -20,7 +20,7 @@ export function useRefreshControl(
       }}
       tintColor={colors.primary}
       colors={[colors.primary]}
-      progressBackgroundColor={colors.surface}
+      progressBackgroundColor={colors.primaryTint}
     />
   );
 }

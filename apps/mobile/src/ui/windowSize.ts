@@ -18,7 +18,7 @@ export function useIsNarrowWindow(minWidth = NARROW_WINDOW_WIDTH): boolean {
   return width < minWidth * fontScale;
 }
 
-/** Whether the text is so large that it needs the whole width: grids have one column, and decorative tiles give way. */
+/** Whether the text is so large that it needs the whole width: grids have one column, and decorative tiles are hidden. */
 export function useIsSingleColumnWindow(): boolean {
   return useIsNarrowWindow(SINGLE_COLUMN_WINDOW_WIDTH);
 }

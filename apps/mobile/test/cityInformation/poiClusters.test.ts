@@ -1,5 +1,5 @@
 import { getDegreesPerPoint } from '../../src/device/map';
-import { buildClusterIndex, moveClearOfPin } from '../../src/features/nearby/poiClusters';
+import { buildClusterIndex, offsetFromPin } from '../../src/features/nearby/poiClusters';
 import { buildPoiGrid } from '../support/pois';
 
 const pois = buildPoiGrid(5_000);
@@ -39,7 +39,7 @@ test.each([
     const degreesPerPoint = getDegreesPerPoint(13);
     const position = { lat: centralPoi.lat, lng: centralPoi.lng + distancePoints * degreesPerPoint };
 
-    const { lng } = moveClearOfPin(position, centralPoi, 13, 47);
+    const { lng } = offsetFromPin(position, centralPoi, 13, 47);
 
     expect((lng - centralPoi.lng) / degreesPerPoint).toBeCloseTo(expectedPoints);
   },

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/layout';
 import { ZoomButtons } from '../map/ZoomButtons';
 import { ClusterPin, PoiPin, PositionDot } from './MapPins';
-import { buildClusterIndex, type ClusterIndex, moveClearOfPin, type PoiCluster } from './poiClusters';
+import { buildClusterIndex, type ClusterIndex, offsetFromPin, type PoiCluster } from './poiClusters';
 import type { NearbyState } from './useNearby';
 import { useNearbyCamera } from './useNearbyCamera';
 
@@ -61,7 +61,7 @@ export function NearbyMap({ MarkerMap, nearby, insets, onUnavailable }: NearbyMa
     const { clusterId, poiCount } = cluster;
     // Clustering leaves no room for the nearest point's pin, or for the larger size of a selected one.
     let { position } = cluster;
-    for (const pin of prominentPins) position = moveClearOfPin(position, pin, visibleCamera.zoom, PIN_CLEARANCE_POINTS);
+    for (const pin of prominentPins) position = offsetFromPin(position, pin, visibleCamera.zoom, PIN_CLEARANCE_POINTS);
     return {
       key: `${clusterId} ${poiCount}`,
       position,

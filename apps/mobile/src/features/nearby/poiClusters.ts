@@ -23,7 +23,7 @@ export interface ClusterIndex {
 }
 
 /** Returns `position`, moved directly away from `pin` if they are under `minDistancePoints` apart at `zoom`. */
-export function moveClearOfPin(
+export function offsetFromPin(
   position: Coordinates,
   pin: Coordinates,
   zoom: number,

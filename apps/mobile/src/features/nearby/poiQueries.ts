@@ -30,7 +30,10 @@ export function usePoisQuery(kinds: readonly PoiKind[], refreshOptions: RefreshO
   const connection = useConnection();
   const persister = useDatasetPersister();
   const language = useLanguage();
-  const select = useCallback(({ items }: PoiCatalog) => items.map((poi) => localizePoi(poi, language)), [language]);
+  const localizeCatalog = useCallback(
+    ({ items }: PoiCatalog) => items.map((poi) => localizePoi(poi, language)),
+    [language],
+  );
   return useQueries({
     queries: kinds.map((kind) =>
       queryOptions<PoiCatalog, Error, Poi[]>({
@@ -38,7 +41,7 @@ export function usePoisQuery(kinds: readonly PoiKind[], refreshOptions: RefreshO
         queryKey: ['poiCatalog', kind],
         queryFn: ({ client, queryKey }) => getPoiCatalog(connection, kind, client.getQueryData(queryKey)),
         persister,
-        select,
+        select: localizeCatalog,
       }),
     ),
     combine: combineCatalogs,

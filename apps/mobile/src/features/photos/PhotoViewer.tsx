@@ -47,7 +47,8 @@ export function PhotoViewer({ sources, initialIndex, onClose }: PhotoViewerProps
             <Gallery
               ref={galleryRef}
               data={sources}
-              initialIndex={initialIndex}
+              // The gallery mounts again after another screen has covered this one.
+              initialIndex={index}
               onIndexChange={setIndex}
               renderItem={(source) => (
                 <View style={pageSize}>

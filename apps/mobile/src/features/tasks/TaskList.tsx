@@ -72,7 +72,7 @@ export function NearestTaskList({ tasks, ...listProps }: TaskListProps): ReactEl
   const action = failure && { label: t(`location.failures.${failure}.action`), onPress: () => void requestFix() };
 
   /** The officer moves during the day, so a refresh also takes a new fix. It does not wait for one: that can take 90 s. */
-  function refetch(): Promise<unknown> {
+  function refreshTasks(): Promise<unknown> {
     if (fix) void requestFix();
     return listProps.query.refetch();
   }
@@ -95,7 +95,7 @@ export function NearestTaskList({ tasks, ...listProps }: TaskListProps): ReactEl
         key={String(fix === undefined)}
         {...listProps}
         tasks={sortedTasks}
-        query={{ ...listProps.query, refetch }}
+        query={{ ...listProps.query, refetch: refreshTasks }}
         position={fix}
       />
     </>

@@ -1,4 +1,4 @@
-import { convertTeluguDigits, mobileSchema } from '@civic/contract';
+import { convertTeluguDigits, mobileSchema, removeJoiners } from '@civic/contract';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 
 /**
@@ -6,7 +6,6 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
  * zero-width joiners ("Srinivasa Rao", "Srinivasarao"), so it has none.
  */
 const SEARCH_TEXT = sql`(translate(lower(users.name), ' .''’-\u200c\u200d', '') || ' ' || coalesce(users.mobile, ''))`;
-const JOINERS = /\u200c|\u200d/g;
 const COUNTRY_PREFIX = /^\+91/;
 const TERM = /[\p{L}\p{M}]+|\d+/gu;
 
@@ -24,5 +23,5 @@ export function buildResidentCondition(search: string): Expression<SqlBool> {
 function splitIntoTerms(search: string): string[] {
   const mobile = mobileSchema.safeParse(search).data;
   if (mobile) return [mobile];
-  return convertTeluguDigits(search).replace(JOINERS, '').replace(COUNTRY_PREFIX, '').match(TERM) ?? [];
+  return removeJoiners(convertTeluguDigits(search)).replace(COUNTRY_PREFIX, '').match(TERM) ?? [];
 }

@@ -83,6 +83,6 @@ async function selectSupervisorUids(database: Database, wardNo: number | null): 
     .where(sql<SqlBool>`'assignComplaints' = any(permissions)`)
     .execute();
   const wardSupervisors = supervisors.filter(({ wardNos }) => wardNo !== null && wardNos.includes(wardNo));
-  const isWardCovered = wardSupervisors.some(({ isInvited }) => !isInvited);
-  return (isWardCovered ? wardSupervisors : supervisors).map(({ uid }) => uid);
+  const hasActiveWardSupervisor = wardSupervisors.some(({ isInvited }) => !isInvited);
+  return (hasActiveWardSupervisor ? wardSupervisors : supervisors).map(({ uid }) => uid);
 }
