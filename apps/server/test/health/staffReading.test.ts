@@ -1,9 +1,15 @@
-import { listLatestHealthUpdates, listStaffHealthHistory, PAGE_SIZE, PERMISSIONS } from '@civic/contract';
+import {
+  deleteAccount,
+  listLatestHealthUpdates,
+  listStaffHealthHistory,
+  PAGE_SIZE,
+  PERMISSIONS,
+} from '@civic/contract';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { createQuarantinedCitizen, saveHealthUpdate } from '../support/health';
 import { test as serverTest } from '../support/testServer';
-import { createOfficial } from '../support/users';
+import { createOfficial, PASSWORD } from '../support/users';
 
 const test = serverTest.extend('official', ({ testServer }) =>
   createOfficial(testServer, { permissions: ['readHealth'] }),
@@ -37,6 +43,34 @@ test('lists breathlessness first, then newest first, across pages', async ({ tes
   const secondPage = await listLatestHealthUpdates(official.connection, { cursor: firstPage.nextCursor });
 
   expect(getUids([...firstPage.items, ...secondPage.items])).toEqual(getUids([breathlessCitizen, ...otherCitizens]));
+});
+
+describe('a second page', () => {
+  const pagingTest = test.extend('firstPage', async ({ testServer, official }) => {
+    const citizens = [];
+    while (citizens.length <= PAGE_SIZE) citizens.unshift(await createQuarantinedCitizen(testServer));
+    return { citizens, ...(await listLatestHealthUpdates(official.connection)) };
+  });
+
+  pagingTest(
+    "follows although the first page's last citizen has deleted their account",
+    async ({ official, firstPage }) => {
+      const [lastListedCitizen, nextCitizen] = firstPage.citizens.slice(PAGE_SIZE - 1);
+      await deleteAccount(lastListedCitizen.connection, { password: PASSWORD });
+
+      const { items } = await listLatestHealthUpdates(official.connection, { cursor: firstPage.nextCursor });
+
+      expect(getUids(items)).toEqual([nextCitizen.uid]);
+    },
+  );
+
+  pagingTest('is audited without its cursor', async ({ testServer, official, firstPage }) => {
+    await listLatestHealthUpdates(official.connection, { cursor: firstPage.nextCursor });
+
+    const events = await selectAuditEvents(testServer);
+
+    expect(events.map(({ details }) => details)).toEqual([{ hasSearch: false }, { hasSearch: false }]);
+  });
 });
 
 test('filters by ward', async ({ testServer, official }) => {

@@ -1,9 +1,11 @@
 import {
   assignComplaint,
   deleteAccount,
+  followComplaint,
   listNotifications,
   markNotificationRead,
   PAGE_SIZE,
+  unfollowComplaint,
   updateComplaintStatus,
   updateLanguage,
 } from '@civic/contract';
@@ -42,6 +44,22 @@ test('pages newest first', async ({ testServer }) => {
   expect(await getNotifications(officer, { cursor: nextCursor })).toMatchObject([
     { complaintUuid: oldestComplaint.id },
   ]);
+});
+
+test("has a second page although unfollowing has deleted the first page's last item", async ({ testServer }) => {
+  const { supervisor, officer, citizen: follower } = await createAssignedComplaint(testServer);
+  const complaintUuids = [];
+  while (complaintUuids.length < PAGE_SIZE) {
+    const { complaint } = await createRegisteredComplaint(testServer);
+    await followComplaint(follower.connection, complaint.id);
+    await assignComplaint(supervisor.connection, complaint.id, { officerUid: officer.uid });
+    complaintUuids.push(complaint.id);
+  }
+  const { nextCursor } = await listNotifications(follower.connection);
+
+  await unfollowComplaint(follower.connection, complaintUuids[0]);
+
+  expect(await getNotifications(follower, { cursor: nextCursor })).toMatchObject([{ audience: 'owner' }]);
 });
 
 test.for([

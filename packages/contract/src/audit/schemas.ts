@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { userSchema } from '../accounts/schemas';
-import { createPageSchema } from '../http/pagination';
+import { createPageSchema, sequenceCursorSchema } from '../http/pagination';
 import { importDatasetSchema } from '../imports/datasets';
 import { queueFiltersSchema } from '../staff/schemas';
 import { systemNameSchema } from '../systemStatus/schemas';
@@ -78,10 +78,7 @@ export const auditQuerySchema = z.object({
   // The city's calendar days. Both are included.
   from: z.iso.date().optional(),
   to: z.iso.date().optional(),
-  cursor: z
-    .string()
-    .regex(/^\d{1,18}$/)
-    .optional(),
+  cursor: sequenceCursorSchema.optional(),
 });
 
 export type AuditEntry = z.infer<typeof auditEntrySchema>;

@@ -52,7 +52,13 @@ const staffHealthUpdateSchema = healthUpdateSchema.extend({
 export const healthUpdatePageSchema = createPageSchema(healthUpdateSchema);
 export const staffHealthUpdatePageSchema = createPageSchema(staffHealthUpdateSchema);
 /** `search` is parts of a resident's name or mobile number. */
-export const staffHealthQuerySchema = queueQuerySchema.pick({ wardNo: true, search: true, cursor: true });
+export const staffHealthQuerySchema = queueQuerySchema.pick({ wardNo: true, search: true }).extend({
+  /** An entry's sort key, such as "true.17". Its `id` would not outlive the deletion of the resident's account. */
+  cursor: z
+    .string()
+    .regex(/^(true|false)\.\d{1,18}$/)
+    .optional(),
+});
 export const healthHistoryParamsSchema = z.object({ uid: uuidSchema });
 
 export type Symptom = z.infer<typeof symptomSchema>;

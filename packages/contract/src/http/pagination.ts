@@ -10,6 +10,9 @@ export interface Page<Item> {
 
 export const pageQuerySchema = z.object({ cursor: uuidSchema.optional() });
 
+/** For a list whose rows can be deleted between pages, where a row's `id` would no longer locate the next page. */
+export const sequenceCursorSchema = z.string().regex(/^\d{1,18}$/);
+
 export function createPageSchema<Output, Input>(
   itemSchema: z.ZodType<Output, Input>,
 ): z.ZodType<Page<Output>, Page<Input>> {

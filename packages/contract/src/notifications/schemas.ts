@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { languageSchema } from '../accounts/schemas';
-import { createPageSchema, pageQuerySchema } from '../http/pagination';
+import { createPageSchema, sequenceCursorSchema } from '../http/pagination';
 import { timestampSchema } from '../validation/primitives';
 
 /** The Android channel that the app creates and that each push message names. */
 export const PUSH_CHANNEL_ID = 'complaints';
 
-export const notificationListQuerySchema = pageQuerySchema.extend({
+export const notificationListQuerySchema = z.object({
+  cursor: sequenceCursorSchema.optional(),
   /** Defaults to the account's language, which lags behind the app's after an offline change. */
   language: languageSchema.optional(),
 });

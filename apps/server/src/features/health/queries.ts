@@ -21,6 +21,9 @@ export const ENTRY_COLUMNS = [
   'healthUpdates.updatedAt',
 ] as const;
 
+/** The cursor of the officials' list. */
+export const SORT_KEY_CURSOR = sql<string>`has_breathlessness || '.' || sequence_no`.as('cursor');
+
 const selectHistoryRows = prepareQuery((database, { uid, cursor }: Placeholders<{ uid: string; cursor?: string }>) => {
   const ownEntries = database.selectFrom('healthUpdates').where('healthUpdates.uid', '=', uid);
   let query = ownEntries.orderBy('sequenceNo', 'desc');
@@ -46,8 +49,7 @@ export async function selectLatestHealthUpdates(
     .orderBy('hasBreathlessness', 'desc')
     .orderBy('sequenceNo', 'desc');
   if (cursor) {
-    const sortKey = sql`has_breathlessness, sequence_no`;
-    query = query.where(sql<SqlBool>`(${sortKey}) < (select ${sortKey} from health_updates where id = ${cursor})`);
+    query = query.where(sql<SqlBool>`(has_breathlessness, sequence_no) < (${sql.join(cursor.split('.'))})`);
   }
   if (wardNo) {
     const residentUids = database
@@ -58,7 +60,7 @@ export async function selectLatestHealthUpdates(
     // Given a join, the planner scans the whole city's entries for a ward that has few.
     query = query.where(sql<SqlBool>`health_updates.uid = any(array(${residentUids}))`);
   }
-  const pageQuery = buildPageQuery(query);
+  const pageQuery = buildPageQuery(query).select(SORT_KEY_CURSOR);
   return createPage(await (search ? pageQuery.where(buildResidentCondition(search)) : pageQuery).execute());
 }
 

@@ -35,13 +35,12 @@ export function addHealthRoutes(router: Router, dependencies: Dependencies): voi
     const official = await requirePermission(dependencies, request, 'readHealth');
     const query = parseRequest(staffHealthQuerySchema, request.query);
     const page = await selectLatestHealthUpdates(database, query);
-    // The log outlives account deletion, and a search is a resident's name or mobile number.
-    const { search, ...auditedQuery } = query;
     await recordAuditEvent(dependencies, {
       actorUid: official.uid,
       action: 'listHealthUpdates',
       subjectUids: page.items.map(({ uid }) => uid),
-      details: { ...auditedQuery, hasSearch: Boolean(search) },
+      // The log outlives account deletion. A search has a name or a mobile number, and a cursor has a symptom.
+      details: { wardNo: query.wardNo, hasSearch: Boolean(query.search) },
     });
     sendJson(response, staffHealthUpdatePageSchema, page);
   });

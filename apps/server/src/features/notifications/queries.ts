@@ -12,14 +12,15 @@ interface ListParameters {
 }
 
 const selectNotificationRows = prepareQuery((database, { uid, language, cursor }: Placeholders<ListParameters>) => {
-  const ownNotifications = database.selectFrom('notifications').where('uid', '=', uid);
-  let query = ownNotifications
-    .select(['id', 'type', 'audience', 'complaintUuid', 'isRead', 'createdAt'])
+  let query = database
+    .selectFrom('notifications')
+    .where('uid', '=', uid)
+    .select(['id', 'sequenceNo as cursor', 'type', 'audience', 'complaintUuid', 'isRead', 'createdAt'])
     .select(sql<string>`texts -> ${language} ->> 'title'`.as('title'))
     .select(sql<string>`texts -> ${language} ->> 'body'`.as('body'))
     .orderBy('sequenceNo', 'desc')
     .limit(PAGE_QUERY_LIMIT);
-  if (cursor) query = query.where('sequenceNo', '<', ownNotifications.select('sequenceNo').where('id', '=', cursor));
+  if (cursor) query = query.where('sequenceNo', '<', cursor);
   return query;
 });
 

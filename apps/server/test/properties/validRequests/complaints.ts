@@ -100,7 +100,7 @@ export default {
   'DELETE /complaints/:id/follow': buildFollowedLookup,
   'GET /followed-complaints': () => ({ query: PAGE }),
   'GET /followed-complaints/:id': buildFollowedLookup,
-  'GET /notifications': () => ({ query: { language: 'te', ...PAGE } }),
+  'GET /notifications': () => ({ query: { language: 'te', cursor: '1' } }),
   'POST /notifications/:id/read': async (context) => {
     await createAssignedParams(context);
     const [{ id }] = await getNotifications(context.citizen);

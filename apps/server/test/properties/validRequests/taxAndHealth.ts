@@ -17,7 +17,7 @@ export default {
     json: { id: randomUUID(), age: 42, symptoms: ['fever'], otherSymptom: 'Headache', quarantineStart: '2099-01-02' },
   }),
   'GET /health-updates': () => ({ query: { cursor: randomUUID() } }),
-  'GET /staff/health-updates': () => ({ query: { wardNo: 18, search: 'Lakshmi', cursor: randomUUID() } }),
+  'GET /staff/health-updates': () => ({ query: { wardNo: 18, search: 'Lakshmi', cursor: 'true.1' } }),
   'GET /staff/health-updates/:uid': async ({ citizen }) => ({
     params: { uid: citizen.uid },
     query: { cursor: (await saveHealthUpdate(citizen)).id },
