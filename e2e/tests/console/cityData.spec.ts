@@ -131,14 +131,19 @@ test("changes a category's due hours", async ({ page, serverUrl }) => {
   await expect(page.getByRole('row', { name: 'Encroachment' })).toContainText('240 hours (10 days)');
 });
 
-test('moves an area into an existing locality, in both languages', async ({ page, serverUrl }) => {
-  const dialog = await openCityDialog(page, serverUrl, 'settings/areas/chittivalasa', 'Edit');
+for (const keys of [['Tab', 'Enter'], ['Enter']]) {
+  test(`moves an area into an existing locality, in both languages, on ${keys.join(', ')}`, async ({
+    page,
+    serverUrl,
+  }) => {
+    const dialog = await openCityDialog(page, serverUrl, 'settings/areas/chittivalasa', 'Edit');
 
-  await fillFields(dialog, { Locality: 'tagarapuvalasa' });
-  await page.keyboard.press('Tab');
-  await saveDialog(dialog);
+    await fillFields(dialog, { Locality: 'tagarapuvalasa' });
+    for (const key of keys) await page.keyboard.press(key);
+    await dialog.waitFor({ state: 'hidden' });
 
-  expect(await fetchAppItems(serverUrl, listAreas)).toContainEqual(
-    expect.objectContaining({ id: 'chittivalasa', locality: 'Tagarapuvalasa', localityTelugu: 'తగరపువలస' }),
-  );
-});
+    expect(await fetchAppItems(serverUrl, listAreas)).toContainEqual(
+      expect.objectContaining({ id: 'chittivalasa', locality: 'Tagarapuvalasa', localityTelugu: 'తగరపువలస' }),
+    );
+  });
+}

@@ -15,8 +15,6 @@ import { uploadTestPhoto } from '../support/photos';
 import { createCitizen } from '../support/users';
 import { test } from './support';
 
-// Areas outlive a test, so each test changes areas of its own.
-
 async function editArea(editor, id, changes) {
   const area = await getCityRecord(editor.connection, areaResource, id);
   return updateCityRecord(editor.connection, areaResource, area, { ...area, ...changes });
@@ -40,6 +38,25 @@ test('offers a new area to residents who register', async ({ testServer, editor 
 
   const { items } = await listAreas(testServer.guestConnection);
   expect(items).toContainEqual(expect.objectContaining({ id: 'it-hill', name: 'IT Hill', locality: 'Rushikonda' }));
+});
+
+test('gives a new area the existing spelling of its locality', async ({ editor }) => {
+  const neighbour = await getCityRecord(editor.connection, areaResource, 'rushikonda');
+  const input = { ...neighbour, name: 'Hill Top', locality: 'RUSHIKONDA' };
+
+  expect(await createCityRecord(editor.connection, areaResource, input)).toMatchObject({ locality: 'Rushikonda' });
+});
+
+test('gives an edited area the existing spelling of its locality', async ({ editor }) => {
+  expect(await editArea(editor, 'pendurthi', { locality: 'mvp colony' })).toMatchObject({ locality: 'MVP Colony' });
+});
+
+test('changes the letter case of a locality that has one area', async ({ editor }) => {
+  await editArea(editor, 'isukathota', { locality: 'Isukathota north' });
+
+  const area = await editArea(editor, 'isukathota', { locality: 'Isukathota North' });
+
+  expect(area.locality).toBe('Isukathota North');
 });
 
 test('refuses the name of another area in the same ward', async ({ editor }) => {

@@ -13,7 +13,6 @@ import { buildComplaintRequest, createRegisteredComplaint } from '../support/com
 import { createCitizen } from '../support/users';
 import { test } from './support';
 
-// Categories outlive a test, so each test uses a name of its own.
 function createCategory(editor, overrides) {
   const category = { kind: 'issue', nameTelugu: 'కొత్త సమస్య', department: 'Engineering', dueHours: 36, ...overrides };
   return createCityRecord(editor.connection, categoryResource, category);

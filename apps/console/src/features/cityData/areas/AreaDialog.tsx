@@ -46,6 +46,7 @@ export function AreaDialog(props: RecordDialogProps<AreaRecord, AreaInput>): Rea
           label="Locality"
           suggestions={areas.map(({ locality }) => locality)}
           onOptionSubmit={applyExistingLocality}
+          onKeyDown={(event) => event.key === 'Enter' && applyExistingLocality(event.currentTarget.value)}
           onBlur={(event) => applyExistingLocality(event.currentTarget.value)}
         />
         <TextField control={control} name="localityTelugu" label="Locality in Telugu" lang="te" />

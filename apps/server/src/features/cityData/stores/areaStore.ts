@@ -7,6 +7,7 @@ import {
   referenceCodeSchema,
 } from '@civic/contract';
 import { sql } from 'kysely';
+import type { Database } from '../../../database/connection';
 import { selectAreas } from '../../city/queries';
 import { checkUniqueness } from '../checkUniqueness';
 import { buildSearchCondition, buildVersionColumn } from '../expressions';
@@ -38,12 +39,28 @@ export const areaStore: RecordStore<AreaRecord, AreaInput> = {
     const id = createAreaId(input.name, new Set((await selectAreas(transaction)).map((area) => area.id)));
     await transaction
       .insertInto('areas')
-      .values({ ...input, id })
+      .values({ ...input, id, locality: await resolveLocality(transaction, id, input) })
       .execute();
     return { id };
   },
 
   // areas_locality_trigger moves the area's sanitation complaints to the feed of a changed locality.
-  update: (transaction, id, input) => transaction.updateTable('areas').set(input).where('id', '=', id).execute(),
+  async update(transaction, id, input) {
+    const locality = await resolveLocality(transaction, id, input);
+    await transaction
+      .updateTable('areas')
+      .set({ ...input, locality })
+      .where('id', '=', id)
+      .execute();
+  },
+
   getAuditSubject: ({ name }) => ({ dataset: 'areas', name }),
 };
+
+/** Returns the spelling that the other areas use. In another letter case `locality` would have a feed of its own. */
+async function resolveLocality(transaction: Database, id: string, { locality }: AreaInput): Promise<string> {
+  const areas = await selectAreas(transaction);
+  if (areas.some((area) => area.locality === locality)) return locality;
+  const otherArea = areas.find((area) => area.id !== id && area.locality.toLowerCase() === locality.toLowerCase());
+  return otherArea?.locality ?? locality;
+}
