@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { getFixedT } from 'i18next';
 import { buildMailUrl } from '../../src/features/contacts/contactDirectory';
 import {
   buildGrievanceView,
@@ -10,7 +10,7 @@ import { buildEnvironmentView, buildRevenueView } from '../../src/features/dashb
 import { sortByRating } from '../../src/features/toilets/toiletRatings';
 import '../../src/i18n/i18n';
 
-const context = { t, language: 'en', now: new Date('2027-01-08T04:00:00Z'), areas: [] };
+const context = { t: getFixedT('en'), language: 'en', now: new Date('2027-01-08T04:00:00Z'), areas: [] };
 
 function buildSeries(valuesByLabel) {
   return Object.entries(valuesByLabel).map(([label, value]) => ({ label, value }));
