@@ -59,7 +59,7 @@ defineAppScreenshots('notifications', async (app, capture) => {
 
   await app.launch({
     user: await signInDemoUser(serverUrl, 'supervisor'),
-    path: '/notifications',
+    path: '/(official)/notifications',
     settings: { notifications: 'allowed' },
   });
   const escalation = page.getByRole('button', { name: /Escalated|మీ దృష్టికి/ }).first();

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { DeviceEventEmitter, Modal } from 'react-native';
-import { createCitizen } from './support/api';
+import { createCitizen, createResolvedComplaint } from './support/api';
 import { DESCRIPTION, renderFilledForm, submitComplaint } from './support/issueForm';
 import { fillField, pressButton, renderSignedInApp } from './support/renderApp';
 import { raiseDogBite, renderHome } from './support/sosScreens';
@@ -21,7 +22,7 @@ test.each(['Move pin', 'Camera'])('closes what "%s" has opened, and keeps the fo
   expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue(DESCRIPTION);
 });
 
-test('closes a sheet and not the modal below it', async () => {
+test('leads from the list of areas back to the pin picker', async () => {
   await renderFilledForm();
   await pressButton('Move pin');
   await pressButton('Choose an area');
@@ -38,6 +39,17 @@ test('leads from a submitted complaint to Home', async () => {
   await pressHardwareBack();
 
   expect(await screen.findByText('Hello, Lakshmi')).toBeOnTheScreen();
+});
+
+test('leaves the app from Home after a notification has led there', async () => {
+  await renderSignedInApp((await createResolvedComplaint()).citizen);
+  await pressButton('Notifications, some unread');
+  await pressButton(/Resolved: Garbage not collected/);
+  await screen.findByText('“Bin emptied.”');
+
+  await act(async () => router.dismissTo('/'));
+
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('leads from a sent alert to Home, not to the picker', async () => {

@@ -51,9 +51,6 @@ function GuardedStack(): ReactElement {
       <Stack.Protected guard={role === 'official'}>
         <Stack.Screen name="(official)" />
       </Stack.Protected>
-      <Stack.Protected guard={role !== undefined}>
-        <Stack.Screen name="(account)" options={{ animation: 'default' }} />
-      </Stack.Protected>
       {/* Outside (citizen), so that a revoked session does not close these screens. */}
       <Stack.Protected guard={canUseSos}>
         <Stack.Screen name="sos-picker" />
