@@ -44,6 +44,8 @@ defineAppScreenshots('location', async (app, capture) => {
   await capture('picker', app.getText('location.pickerHint'));
   await app.getByRole('img', 'location.map').click({ position: { x: 90, y: 190 } });
   await capture('picker-pin', app.getButton('location.confirmPin'));
+  await app.getButton('city.chooseArea').or(app.getButton('city.area')).click();
+  await capture('picker-areas', app.getField('city.searchAreas'));
 });
 
 defineAppScreenshots('draft', async (app, capture) => {

@@ -5,8 +5,6 @@ import { ModalWindow } from './ModalWindow';
 export interface FullScreenModalProps {
   title: string;
   onClose: () => void;
-  /** True while `children` show a sheet. */
-  hasNestedModal?: boolean;
   children: ReactNode;
 }
 

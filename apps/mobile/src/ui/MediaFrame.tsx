@@ -10,7 +10,7 @@ import { Column, Row } from './layout';
 import { MAX_BAR_FONT_SCALE, Text } from './Text';
 import { useColors } from './theme';
 
-interface MediaFrameProps extends Omit<FullScreenModalProps, 'hasNestedModal'> {
+interface MediaFrameProps extends FullScreenModalProps {
   headerAction?: ReactNode;
   controls?: ReactNode;
 }

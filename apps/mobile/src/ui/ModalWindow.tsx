@@ -5,12 +5,13 @@ import { Keyboard, Modal, type ModalProps } from 'react-native';
 interface ModalWindowProps extends Pick<ModalProps, 'animationType' | 'children' | 'transparent'> {
   title: string;
   onClose: () => void;
-  /** Keeps the window visible. Asked to dismiss a window that presents another, iOS dismisses only the inner one. */
-  hasNestedModal?: boolean;
 }
 
-/** Hidden while another screen, such as an SOS alert, covers its own. iOS would keep it above that screen. */
-export function ModalWindow({ title, onClose, hasNestedModal = false, ...modalProps }: ModalWindowProps): ReactElement {
+/**
+ * Hidden while another screen, such as an SOS alert, covers its own. iOS would keep it above that screen.
+ * Never nest two: asked to dismiss a window that presents another, iOS dismisses only the inner one.
+ */
+export function ModalWindow({ title, onClose, ...modalProps }: ModalWindowProps): ReactElement {
   const isFocused = useIsFocused();
   // The keyboard of the screen below would cover the window.
   useEffect(() => Keyboard.dismiss(), []);
@@ -19,7 +20,7 @@ export function ModalWindow({ title, onClose, hasNestedModal = false, ...modalPr
       {...modalProps}
       statusBarTranslucent
       navigationBarTranslucent
-      visible={isFocused || hasNestedModal}
+      visible={isFocused}
       aria-label={title}
       onRequestClose={onClose}
     />

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../ui/fields/SelectField';
 import { useStringField } from '../../ui/fields/useStringField';
-import { AreaPickerSheet } from './AreaPickerSheet';
+import { AreaPickerSheet } from './areaPickers';
 import { useAreaLabel } from './cityLabels';
 
 /** The `areaId` field of the surrounding FormProvider. */

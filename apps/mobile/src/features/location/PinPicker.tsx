@@ -17,7 +17,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { TileRow } from '../../ui/TileRow';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useIsNarrowWindow } from '../../ui/windowSize';
-import { AreaPickerSheet } from '../city/AreaPickerSheet';
+import { AreaPickerPage } from '../city/areaPickers';
 import { useArea } from '../city/cityQueries';
 import { PinMap } from '../map/PinMap';
 import type { ChosenLocation } from './chosenLocation';
@@ -76,6 +76,10 @@ export function PinPicker(props: PinPickerProps): ReactElement {
     setMapKey(mapKey + 1);
   }
 
+  function closeAreaPicker(): void {
+    setIsAreaPickerOpen(false);
+  }
+
   function confirmPin(): void {
     if (pin) onConfirm(pin);
     onClose();
@@ -98,31 +102,33 @@ export function PinPicker(props: PinPickerProps): ReactElement {
     </ActionBar>
   );
   return (
-    <FullScreenModal title={t('location.pickerTitle')} hasNestedModal={isAreaPickerOpen} onClose={onClose}>
-      <Screen header={<ScreenHeader title={t('location.pickerTitle')} onBack={onClose} />} footer={footer}>
-        <Row gap="sm" align="stretch" style={styles.toolbar}>
-          <Button
-            isCompact
-            variant="secondary"
-            {...shortcutProps}
-            icon={canShowIcons ? shortcutIcon : undefined}
-            style={styles.toolbarButton}
-          />
-          <Button
-            isCompact
-            variant="secondary"
-            icon={canShowIcons ? GpsFixIcon : undefined}
-            label={t('location.useMyLocation')}
-            isBusy={fixRequest.isPending}
-            onPress={() => fixRequest.mutate(undefined, { onSuccess: moveToFix })}
-            style={styles.toolbarButton}
-          />
-        </Row>
-        <Column isFlexible>
-          <PinMap key={mapKey} initialCenter={pin ?? homeArea ?? CITY_CENTER} pin={pin} onPinChange={placePin} />
-        </Column>
-      </Screen>
-      {isAreaPickerOpen && <AreaPickerSheet onSelect={moveToPosition} onClose={() => setIsAreaPickerOpen(false)} />}
+    <FullScreenModal title={t('location.pickerTitle')} onClose={isAreaPickerOpen ? closeAreaPicker : onClose}>
+      <Column isFlexible aria-hidden={isAreaPickerOpen} collapsable={false}>
+        <Screen header={<ScreenHeader title={t('location.pickerTitle')} onBack={onClose} />} footer={footer}>
+          <Row gap="sm" align="stretch" style={styles.toolbar}>
+            <Button
+              isCompact
+              variant="secondary"
+              {...shortcutProps}
+              icon={canShowIcons ? shortcutIcon : undefined}
+              style={styles.toolbarButton}
+            />
+            <Button
+              isCompact
+              variant="secondary"
+              icon={canShowIcons ? GpsFixIcon : undefined}
+              label={t('location.useMyLocation')}
+              isBusy={fixRequest.isPending}
+              onPress={() => fixRequest.mutate(undefined, { onSuccess: moveToFix })}
+              style={styles.toolbarButton}
+            />
+          </Row>
+          <Column isFlexible>
+            <PinMap key={mapKey} initialCenter={pin ?? homeArea ?? CITY_CENTER} pin={pin} onPinChange={placePin} />
+          </Column>
+        </Screen>
+      </Column>
+      {isAreaPickerOpen && <AreaPickerPage onSelect={moveToPosition} onClose={closeAreaPicker} />}
     </FullScreenModal>
   );
 }

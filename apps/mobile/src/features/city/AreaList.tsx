@@ -9,7 +9,6 @@ import { ErrorState } from '../../ui/ErrorState';
 import { SearchBox } from '../../ui/fields/SearchBox';
 import { Column, Divider } from '../../ui/layout';
 import { NoMatchState } from '../../ui/NoMatchState';
-import { Sheet } from '../../ui/Sheet';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
@@ -18,14 +17,15 @@ import { getLocalName } from './cityLabels';
 import { useAreasQuery } from './cityQueries';
 import { searchAreas, sortAreas } from './searchAreas';
 
-interface AreaPickerSheetProps {
+export interface AreaListProps {
   selectedAreaId?: string;
   onSelect: (area: Area) => void;
   /** Also called after `onSelect`. */
   onClose: () => void;
 }
 
-export function AreaPickerSheet({ selectedAreaId, onSelect, onClose }: AreaPickerSheetProps): ReactElement {
+/** A search box above the city's areas. */
+export function AreaList({ selectedAreaId, onSelect, onClose }: AreaListProps): ReactElement {
   const { t } = useTranslation();
   const areasQuery = useAreasQuery();
   const language = useLanguage();
@@ -45,7 +45,7 @@ export function AreaPickerSheet({ selectedAreaId, onSelect, onClose }: AreaPicke
   }
 
   return (
-    <Sheet isFullHeight title={t('city.chooseArea')} onClose={onClose}>
+    <>
       <View style={styles.inset}>
         <SearchBox label={t('city.searchAreas')} value={searchText} onChange={setSearchText} />
       </View>
@@ -59,7 +59,7 @@ export function AreaPickerSheet({ selectedAreaId, onSelect, onClose }: AreaPicke
         contentContainerStyle={styles.inset}
         keyboardShouldPersistTaps="handled"
       />
-    </Sheet>
+    </>
   );
 }
 
