@@ -14,6 +14,7 @@ export default defineConfig({
   // The extra worker uses the time in which another waits for a timer.
   workers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   use: {
+    actionTimeout: 30_000,
     viewport: { width: 1440, height: 900 },
     // Not the city's time zone, so that a time shown in the browser's zone fails a test.
     timezoneId: 'America/New_York',

@@ -15,7 +15,7 @@ const VARIANTS = [
 export function defineAppScreenshots(groupName, script) {
   for (const { name: variantName, language, colorScheme, viewport, fontScale } of VARIANTS) {
     test.describe(variantName, () => {
-      test.use({ colorScheme, viewport, deviceScaleFactor: 2, actionTimeout: 30_000 });
+      test.use({ colorScheme, viewport, deviceScaleFactor: 2 });
       test(groupName, async ({ page, previewUrl, serverUrl }) => {
         if (fontScale) await simulateFontScale(page, previewUrl, fontScale);
         await script(createAppDriver({ page, previewUrl, serverUrl, language }), async (name, locator) => {

@@ -1,5 +1,4 @@
 import { binResource, createCityRecord, updateCityRecord } from '@civic/contract';
-import { expect } from '@playwright/test';
 import { signInDemoUser } from './api';
 import { signInToConsole, waitForDialog } from './console';
 
@@ -38,7 +37,7 @@ export function clickSave(dialog) {
 
 export async function saveDialog(dialog) {
   await clickSave(dialog);
-  await expect(dialog).toBeHidden();
+  await dialog.waitFor({ state: 'hidden' });
 }
 
 /** Creates the bin `id` and tries to move it to ward 19, after someone else has made S. Naidu its officer. */

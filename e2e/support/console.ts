@@ -41,7 +41,7 @@ export async function signInToConsole(page, serverUrl, username, path = 'complai
   const data = { identifier: username, password: DEMO_PASSWORD };
   await page.request.post(`${serverUrl}/auth/console-login`, { data, failOnStatusCode: true });
   await page.goto(`${serverUrl}/console/${path}`);
-  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await page.getByRole('button', { name: 'Sign out' }).waitFor();
 }
 
 export async function searchQueue(page, text) {
@@ -70,8 +70,8 @@ export async function chooseOption(page, label, optionName) {
 export async function openComplaint(page, complaintId) {
   await searchQueue(page, complaintId);
   await page.getByRole('link', { name: complaintId }).click();
-  await expect(getPanel(page).getByText(complaintId)).toBeVisible();
-  await expect(getTimelineEvents(page).first()).toBeVisible();
+  await getPanel(page).getByText(complaintId).waitFor();
+  await getTimelineEvents(page).first().waitFor();
 }
 
 export async function waitForDialog(page) {
@@ -116,13 +116,13 @@ export async function assignOpenComplaint(page, officerName) {
   const dialog = await openActionDialog(page, /^(Assign|Reassign)$/);
   await dialog.getByRole('radio', { name: officerName }).check();
   await dialog.getByRole('button', { name: `Assign to ${officerName}` }).click();
-  await expect(dialog).toBeHidden();
+  await dialog.waitFor({ state: 'hidden' });
 }
 
 export async function resolveOpenComplaint(page, remark) {
   const dialog = await fillResolveDialog(page, remark);
   await dialog.getByRole('button', { name: 'Resolve' }).click();
-  await expect(dialog).toBeHidden();
+  await dialog.waitFor({ state: 'hidden' });
 }
 
 /** Reports an issue as a new citizen. `photoNames` are demo photos; other options are fields of the request. */

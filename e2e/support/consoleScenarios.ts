@@ -16,7 +16,7 @@ export const SANITATION_FIELDS = {
 /** Opens the panel of a complaint beside a queue that lists only that complaint. */
 async function openComplaintUrl(page, serverUrl, username, { id, complaintId }) {
   await signInToConsole(page, serverUrl, username, `complaints/${id}?search=${complaintId}`);
-  await expect(getTimelineEvents(page).first()).toBeVisible();
+  await getTimelineEvents(page).first().waitFor();
   await expect(getQueueRows(page)).toHaveCount(1);
 }
 
@@ -44,6 +44,6 @@ export async function openNewIssueList(page, serverUrl, fieldSets) {
     complaints.push(await reportIssue(citizen, { description: `At the end of ${keyword}`, ...fields }));
   }
   await signInToConsole(page, serverUrl, 'supervisor', `complaints?search=${keyword}`);
-  await expect(getQueueRows(page).first()).toBeVisible();
+  await getQueueRows(page).first().waitFor();
   return complaints.reverse();
 }

@@ -1,5 +1,4 @@
 import { acknowledgeSosAlert, closeSosAlert, listActiveSosAlerts, raiseSosAlert } from '@civic/contract';
-import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { createCitizen, signInDemoUser } from './api';
 import { signInToConsole } from './console';
@@ -36,7 +35,7 @@ export function setCommandCentreOutage(serverUrl, isDown) {
 
 export async function openSosDesk(page, serverUrl, path = 'sos') {
   await signInToConsole(page, serverUrl, 'operator', path);
-  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  await page.getByText('Live', { exact: true }).waitFor();
 }
 
 /** Suspends audio until the next click, as a browser does in a tab that was opened without a gesture. */

@@ -5,12 +5,13 @@ import closeWithGrace from 'close-with-grace';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { DEMO_PASSWORD } from '../../dev/demo/accounts';
 import { startDevServer } from '../../dev/startDevServer';
 import { exitOnStartupError } from '../../src/StartupError';
 import { createRestorableDatabase } from './databaseSnapshot';
 import { saveInitialData } from './initialData';
-import { createLowCostHash } from './passwords';
+import { lowerHashingCost } from './passwords';
+
+lowerHashingCost();
 
 const database = await createRestorableDatabase().catch(exitOnStartupError);
 const photoDirectory = await mkdtemp(path.join(tmpdir(), 'civic-photos-'));
@@ -30,12 +31,6 @@ const { close } = closeWithGrace(async ({ err }) => {
 });
 process.once('disconnect', close);
 
-const passwordHash = await createLowCostHash(DEMO_PASSWORD);
-await server.dependencies.database
-  .updateTable('users')
-  .set({ passwordHash })
-  .where('passwordHash', 'is not', null)
-  .execute();
 const resetData = await saveInitialData(server.dependencies);
 process.on('message', () => resetData().then(() => process.send('dataReset')));
 process.send({ url: `http://127.0.0.1:${server.port}` });
