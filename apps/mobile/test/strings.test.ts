@@ -1,5 +1,12 @@
+import * as strings from '../src/i18n/strings';
 import { containsTelugu } from '../src/ui/fonts';
-import { stringPairs } from './support/stringPairs';
+
+const stringPairs = Object.entries(strings).flatMap(([name, { en, te }]) => listStringPairs(name, en, te));
+
+function listStringPairs(key, english, telugu) {
+  if (typeof english === 'string') return [{ key, english, telugu }];
+  return Object.keys(english).flatMap((name) => listStringPairs(`${key}.${name}`, english[name], telugu[name]));
+}
 
 function formatPlaceholders(text) {
   return (text.match(/{{\w+}}/g) ?? []).sort().join();
