@@ -11,8 +11,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 15_000 },
-  // The extra worker uses the time in which another waits for a timer.
-  workers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   use: {
     actionTimeout: 30_000,
     viewport: { width: 1440, height: 900 },

@@ -1,6 +1,7 @@
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell has no tabs or toolbar to update at each navigation. */
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Each of these starts a renderer process for every window, or a compositor for every navigation. */
 const UNUSED_RENDERER_FEATURES = [

@@ -1,4 +1,4 @@
-import { binResource, lookUpBin, MAX_CITY_PAGE_SIZE, setCityRecordActive } from '@civic/contract';
+import { binResource, importCityData, lookUpBin, MAX_CITY_PAGE_SIZE, setCityRecordActive } from '@civic/contract';
 import { expect } from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
@@ -97,7 +97,8 @@ test('prints no label for an inactive bin', async ({ page, serverUrl }) => {
 
 test('prints the rest of a long list in a second batch', async ({ page, serverUrl }) => {
   const ids = buildBinIds(94, MAX_CITY_PAGE_SIZE + 1);
-  await createBins(serverUrl, ids, { wardNo: 94 });
+  const file = new Blob(['Bin number,Ward,Latitude,Longitude\n', ...ids.map((id) => `${id},94,17.7431,83.3381\n`)]);
+  await importCityData(await connectAsEditor(serverUrl), 'bins', { file });
   await openLabelPage(page, serverUrl, 'wardNo=94');
 
   await page.getByRole('button', { name: 'Next batch' }).click();
