@@ -30,6 +30,8 @@ function createProject(platform, testDirectories) {
     testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
     testEnvironment: '<rootDir>/test/support/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    clearMocks: true,
+    restoreMocks: true,
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^phosphor-react-native/src/icons/': '<rootDir>/test/support/iconMock.js' },
     transform: { '\\.mjs$': 'babel-jest' },

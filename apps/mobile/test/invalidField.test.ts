@@ -1,3 +1,4 @@
+/** @isolated Changes the mocks of React Native's layout and focus methods. */
 import { screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, TextInput, View } from 'react-native';
 import { fillField, pressButton, renderApp } from './support/renderApp';

@@ -1,3 +1,4 @@
+/** @isolated Replaces Intl.PluralRules. */
 import { LANGUAGES } from '@civic/contract/phone';
 
 const COUNTS = [0, 1, 1.5, 2, 11, 21, 1_000, 1_001];

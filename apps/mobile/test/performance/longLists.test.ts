@@ -1,3 +1,4 @@
+/** @isolated Changes the mock of React Native's layout method. */
 import {
   createHealthUpdate,
   getMaxQuarantineStart,

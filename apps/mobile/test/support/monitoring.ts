@@ -26,5 +26,3 @@ export function createMonitoringHarness() {
 export function enterBackground() {
   return act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
 }
-
-beforeEach(() => AppState.addEventListener.mockClear());

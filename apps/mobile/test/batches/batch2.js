@@ -1,0 +1,1 @@
+require('../support/batches').defineBatch(__filename);
