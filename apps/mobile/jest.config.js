@@ -1,4 +1,5 @@
 const { availableParallelism } = require('node:os');
+const { listBatchedFiles } = require('./test/support/batches');
 
 // Prefixes of the packages that ship only untranspiled source or ES modules.
 const TRANSFORMED_PACKAGES = [
@@ -41,8 +42,15 @@ function createProject(platform, testDirectories) {
   };
 }
 
+const androidProject = createProject('android', ['test']);
+// Jest's arguments select and watch test files, so only a run without arguments replaces the files with batches.
+if (process.argv.length === 2) {
+  const exclusions = listBatchedFiles().map((fileName) => `!**/test/${fileName}`);
+  androidProject.testMatch.push('<rootDir>/test/batches/*.js', ...exclusions);
+}
+
 module.exports = {
-  projects: [createProject('android', ['test']), createProject('ios', ['test/crossPlatform', 'test/device'])],
+  projects: [androidProject, createProject('ios', ['test/crossPlatform', 'test/device'])],
   globalSetup: '<rootDir>/test/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
   // With an empty cache, the first test of a run also compiles the app.

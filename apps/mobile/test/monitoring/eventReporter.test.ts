@@ -117,7 +117,7 @@ describe('routes', () => {
   test('are every route file except the health screens', () => {
     const filePatterns = readdirSync('src/app', { recursive: true })
       .filter((path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'))
-      .map((path) => `/${path.replaceAll('\\', '/').replace(/\(\w+\)\/|(index)?\.tsx$/g, '')}`);
+      .map((path) => `/${path.replaceAll('\\', '/').replace(/\([\w,]+\)\/|(index)?\.tsx$/g, '')}`);
 
     expect(filePatterns.sort()).toEqual([...routePatternSchema.options, '/health-form', '/health-update'].sort());
   });
