@@ -1,4 +1,4 @@
-import { getStaffComplaint } from '@civic/contract';
+import { editOfficial, getCurrentUser, getStaffComplaint } from '@civic/contract';
 import { expect } from '@playwright/test';
 import { submitConsoleReset, waitForResetCode } from '../../support/accounts';
 import { signInDemoUser } from '../../support/api';
@@ -108,6 +108,25 @@ test.describe('the form', () => {
 
     await expect(page.getByRole('dialog').getByRole('alert')).toContainText("Can't reach the server");
     await expect(page.getByLabel('Designation')).toHaveValue('Revenue Inspector');
+  });
+});
+
+test("keeps another administrator's changes that arrive while the form is open", async ({ page, serverUrl }) => {
+  const official = await createOfficial(serverUrl, { permissions: ['readHealth'] });
+  await openStaffPage(page, serverUrl, `/${official.uid}`);
+  const dialog = await openStaffDialog(page, 'Edit');
+  const { connection } = await signInDemoUser(serverUrl, 'admin');
+  await editOfficial(connection, official.uid, { designation: 'Tax Collector', permissions: [] });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+  await page.getByText('Tax Collector').first().waitFor();
+
+  await dialog.getByRole('checkbox', { name: 'Answer SOS' }).check();
+  await dialog.getByRole('button', { name: 'Save' }).click();
+  await dialog.waitFor({ state: 'hidden' });
+
+  expect(await getCurrentUser(official.connection)).toMatchObject({
+    designation: 'Tax Collector',
+    permissions: ['handleSos'],
   });
 });
 

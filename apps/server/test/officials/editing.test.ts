@@ -74,6 +74,22 @@ test('an edit keeps the fields that it does not name', async ({ testServer }) =>
   expect(editedOfficial).toEqual({ ...official, wardNos: [7] });
 });
 
+test.for([
+  [
+    { permissions: ['editCityData'] },
+    { permissions: ['handleSos', 'readHealth'], previousPermissions: ['readHealth', 'assignComplaints'] },
+    { permissions: ['handleSos', 'editCityData'] },
+  ],
+  [{ wardNos: [7, 14] }, { wardNos: [8, 18], previousWardNos: [14, 18] }, { wardNos: [7, 8] }],
+])(
+  'changes only the items of %j that an edit of an older list adds or removes',
+  async ([storedFields, edit, expectedFields], { testServer }) => {
+    const { administrator, official } = await createInvitedOfficial(testServer, storedFields);
+
+    expect(await editOfficial(administrator.connection, official.uid, edit)).toMatchObject(expectedFields);
+  },
+);
+
 test("cannot edit a citizen's account", async ({ testServer }) => {
   const { connection } = await createAdministrator(testServer);
   const { uid } = await createCitizen(testServer);

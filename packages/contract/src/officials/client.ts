@@ -1,9 +1,9 @@
 import { type Connection, sendRequest } from '../http/connection';
 import type { Page } from '../http/pagination';
+import type { OfficialEdit } from './edits';
 import {
   type DeactivationRequest,
   type Official,
-  type OfficialChanges,
   officialListSchema,
   type OfficialRequest,
   officialSchema,
@@ -26,7 +26,7 @@ export function addOfficial(connection: Connection, body: OfficialRequest): Prom
   return sendRequest(connection, { method: 'POST', path: '/staff/officials', body }, officialSchema);
 }
 
-export function editOfficial(connection: Connection, uid: string, body: OfficialChanges): Promise<Official> {
+export function editOfficial(connection: Connection, uid: string, body: OfficialEdit): Promise<Official> {
   return sendRequest(connection, { method: 'POST', path: getOfficialPath(uid), body }, officialSchema);
 }
 

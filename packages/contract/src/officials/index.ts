@@ -1,3 +1,4 @@
 export * from './client';
+export * from './edits';
 export * from './schemas';
 export * from './wardRanges';

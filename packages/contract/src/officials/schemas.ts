@@ -29,9 +29,6 @@ export const officialRequestSchema = z.object({
   ),
 });
 
-/** An edit names only the fields that it changes, so it cannot undo another administrator's edit of other fields. */
-export const officialChangesSchema = officialRequestSchema.partial();
-
 /** The console's form, in which wards are typed as ranges. */
 export const officialFormSchema = officialRequestSchema.extend({
   wardNos: z.string().transform(parseWardRanges).pipe(officialRequestSchema.shape.wardNos),
@@ -54,24 +51,7 @@ export const officialSchema = userSchema
 export const officialListSchema = createPageSchema(officialSchema);
 
 export type OfficialRequest = z.infer<typeof officialRequestSchema>;
-export type OfficialChanges = z.infer<typeof officialChangesSchema>;
 export type OfficialFormValues = z.input<typeof officialFormSchema>;
 export type DeactivationRequest = z.infer<typeof deactivationRequestSchema>;
 export type OfficialState = z.infer<typeof officialStateSchema>;
 export type Official = z.infer<typeof officialSchema>;
-
-/** Returns the fields of `values` that differ from those of `official`. */
-export function getOfficialChanges(
-  official: Pick<Official, keyof OfficialRequest>,
-  values: OfficialChanges,
-): OfficialChanges {
-  const changedFieldNames = officialRequestSchema
-    .keyof()
-    .options.filter((name) => name in values && serializeField(values[name]) !== serializeField(official[name]));
-  return Object.fromEntries(changedFieldNames.map((name) => [name, values[name]]));
-}
-
-/** The order of a list has no meaning. */
-function serializeField(value: OfficialChanges[keyof OfficialChanges]): string {
-  return JSON.stringify(Array.isArray(value) ? [...value].sort() : value);
-}

@@ -1,6 +1,6 @@
 import {
   deactivationRequestSchema,
-  officialChangesSchema,
+  officialEditSchema,
   officialListSchema,
   officialParamsSchema,
   officialRequestSchema,
@@ -38,7 +38,7 @@ export function addOfficialRoutes(router: Router, dependencies: Dependencies): v
 
   router.post('/staff/officials/:uid', async (request, response) => {
     const action = await authorizeAction(request);
-    await updateOfficial(dependencies, action, parseRequest(officialChangesSchema, request.body));
+    await updateOfficial(dependencies, action, parseRequest(officialEditSchema, request.body));
     sendJson(response, officialSchema, await getOfficial(database, action.uid));
   });
 

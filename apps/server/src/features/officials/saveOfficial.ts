@@ -1,4 +1,10 @@
-import { getOfficialChanges, type OfficialChanges, type OfficialRequest, type User } from '@civic/contract';
+import {
+  getOfficialChanges,
+  type OfficialChanges,
+  type OfficialEdit,
+  type OfficialRequest,
+  type User,
+} from '@civic/contract';
 import type { Database } from '../../database/connection';
 import { isUniqueViolation } from '../../database/errors';
 import type { Dependencies } from '../../dependencies';
@@ -39,13 +45,13 @@ export async function insertOfficial(
 export async function updateOfficial(
   poolDependencies: Dependencies,
   action: StaffAction,
-  request: OfficialChanges,
+  request: OfficialEdit,
 ): Promise<void> {
   const { uid } = action;
-  const columns = await validateFields(poolDependencies, request);
+  const edit = await validateFields(poolDependencies, request);
   await changeOfficial(poolDependencies, uid, async (dependencies, official) => {
     const { database } = dependencies;
-    const changes = getOfficialChanges(official, columns);
+    const changes = getOfficialChanges(official, edit);
     if (Object.keys(changes).length === 0) return;
     await database.updateTable('users').set(changes).where('uid', '=', uid).execute().catch(rejectTakenIdentifier);
 

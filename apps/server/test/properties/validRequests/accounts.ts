@@ -33,7 +33,7 @@ export default {
   'POST /staff/officials': () => ({ json: buildOfficialFields() }),
   'POST /staff/officials/:uid': async ({ testServer }) => ({
     params: await createOfficialParams(testServer),
-    json: buildOfficialFields(),
+    json: { ...buildOfficialFields(), previousPermissions: [], previousWardNos: [] },
   }),
   'POST /staff/officials/:uid/invitation': async ({ testServer }) => ({
     params: await createOfficialParams(testServer, { passwordHash: null }),

@@ -1,8 +1,8 @@
 import {
   addOfficial,
+  buildOfficialEdit,
   editOfficial,
   formatWardRanges,
-  getOfficialChanges,
   type Official,
   officialFormSchema,
   type OfficialFormValues,
@@ -10,7 +10,7 @@ import {
 } from '@civic/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Box } from '@mantine/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useLocation, useNavigate } from 'react-router';
 import { FormDialog } from '../../../ui/FormDialog';
@@ -30,11 +30,13 @@ interface OfficialDialogProps {
 export function OfficialDialog({ official, onClose }: OfficialDialogProps): ReactElement {
   const { search } = useLocation();
   const navigate = useNavigate();
+  // A reload of the list changes `official` but not the form, whose unedited fields would then count as edits.
+  const [initialOfficial] = useState(official);
   const form = useForm({ resolver: zodResolver(officialFormSchema), defaultValues: getFormValues(official) });
   const { mutate, isPending, error } = useOfficialMutation({
     sendChange: (connection, values: OfficialRequest) =>
-      official
-        ? editOfficial(connection, official.uid, getOfficialChanges(official, values))
+      initialOfficial
+        ? editOfficial(connection, initialOfficial.uid, buildOfficialEdit(initialOfficial, values))
         : addOfficial(connection, values),
     onSuccess({ uid, email }) {
       showConfirmation(official ? 'Official saved.' : `Official added. An invitation is on its way to ${email}.`);
