@@ -86,6 +86,7 @@ describe('typed coordinates', () => {
     `17°44'33.0"N 83°20'15.0"E`,
     'https://www.google.com/maps/@17.7425,83.3375,17z',
     'https://www.google.com/maps/place/Park/@17.7,83.3,15z/data=!3m1!8m2!3d17.7425!4d83.3375',
+    'https://www.google.com/maps/place/Park/@17.7,83.3,15z/data=!2sMVP!8m2!3d17.73!4d83.32!3m4!8m2!3d17.7425!4d83.3375',
     'https://maps.google.com/?q=17.7425%2C83.3375',
     'https://www.openstreetmap.org/?mlat=17.7425&mlon=83.3375',
   ])('reads %j', (text) => {
@@ -106,16 +107,29 @@ describe('typed coordinates', () => {
 describe('a contact', () => {
   const CONTACT = { department: 'Revenue', designation: 'Help Desk', phone: '', email: '' };
 
-  test.for(['112', '(0891) 256-1234', '+91 891 256 1234', '1800 4250 0009'])('keeps the phone number %j', (phone) => {
+  test.for([
+    '112',
+    '(0891) 256-1234',
+    '+91 891 256 1234',
+    '1800 4250 0009',
+    '98480 22338',
+    '2561234',
+    '+44 20 7946 0000',
+  ])('keeps the phone number %j', (phone) => {
     expect(parseField(contactInputSchema, { ...CONTACT, phone })).toMatchObject({ phone });
   });
 
-  test.for(['0891 2561234 ext 12', '2561234 / 2561235', '2561234 2561235'])(
-    'rejects %j, which would misdial',
-    (phone) => {
-      expect(parseField(contactInputSchema, { ...CONTACT, phone })).toBe('invalidPhone');
-    },
-  );
+  test.for([
+    '0891 2561234 ext 12',
+    '2561234 / 2561235',
+    '2561234 2561235',
+    '0891-2561234-35',
+    '2561234-35',
+    '2561234 (204)',
+    '+91 98480 2233',
+  ])('rejects %j, which would misdial', (phone) => {
+    expect(parseField(contactInputSchema, { ...CONTACT, phone })).toBe('invalidPhone');
+  });
 
   test('needs a phone number or an email address', () => {
     expect(parseField(contactInputSchema, CONTACT)).toBe('phoneOrEmailRequired');

@@ -15,8 +15,19 @@ const MAX_DETAILS_LENGTH = 500;
 const MAX_DUE_HOURS = 365 * 24;
 
 const BIN_ID = /^[a-z\d]+(?:[ ./_-]+[a-z\d]+)*$/i;
-/** One number of 3 to 13 digits. The app dials every digit, so an extension or a second number would misdial. */
-const PHONE_NUMBER = /^\(?\+?(?:\d[ ().-]*){3,13}$/;
+const PHONE_NUMBER = /^\(?\+?(?:\d[ ().-]*)*\d\.?$/;
+/** The app dials every digit, so an extension or a second number would misdial. Either gives a wrong length. */
+const DIALLED_NUMBERS = [
+  /^[1-9]\d{2,7}$/, // A short code, or a landline without its area code
+  /^(?:0|\+?91)?[1-9]\d{9}$/, // A mobile, or a landline with its area code
+  /^18[06]0\d{6,9}$/, // A toll-free line
+  /^\+(?!91)\d{7,15}$/, // Abroad
+];
+
+function isPhoneNumber(text: string): boolean {
+  const dialledNumber = text.replace(/[^\d+]/g, '');
+  return PHONE_NUMBER.test(text) && DIALLED_NUMBERS.some((pattern) => pattern.test(dialledNumber));
+}
 
 function createLineSchema(minLength: number, maxLength = MAX_LINE_LENGTH): z.ZodString {
   return createTextSchema(minLength, maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
@@ -61,7 +72,7 @@ export const contactInputSchema = z
     designationTelugu: optionalLineSchema,
     phone: createLineSchema(0)
       .overwrite(normalizeDigitsAndDashes)
-      .refine((phone) => phone === '' || PHONE_NUMBER.test(phone), buildErrorParams('invalidPhone')),
+      .refine((phone) => phone === '' || isPhoneNumber(phone), buildErrorParams('invalidPhone')),
     email: createLineSchema(0)
       .overwrite(convertTeluguDigits)
       .toLowerCase()

@@ -4,9 +4,12 @@ import { convertTeluguDigits, createTextSchema } from '../validation/text';
 
 const MAX_MAP_LINK_LENGTH = 2_000;
 
-/** In a Google Maps link, `!3d…!4d…` is the place itself, while `@…` is only the centre of the view. */
+/**
+ * In a Google Maps link, the last `!3d…!4d…` is the selected place. An earlier one is the search that led to it, and `@…`
+ * is only the centre of the view.
+ */
 const MAP_LINK_PATTERNS = [
-  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
+  /^.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
   /[?&](?:q|query|ll)=(-?[\d.]+)(?:,|%2C)(?:\+|%20)?(-?[\d.]+)/i,
   /[?&]mlat=(-?[\d.]+)&mlon=(-?[\d.]+)/,
   /(?:@|^geo:)(-?[\d.]+),(-?[\d.]+)/,
