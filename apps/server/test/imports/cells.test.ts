@@ -68,7 +68,15 @@ test.for([
   expect(parseMonth(text)).toBe('2026-03');
 });
 
-test.for(['March', '26-Mar', '2025-26', '13/2026', 'Q1 2026'])('refuses the month %s', (text) => {
+test('reads each Telugu month name', () => {
+  const names = 'జనవరి ఫిబ్రవరి మార్చి ఏప్రిల్ మే జూన్ జులై ఆగస్టు సెప్టెంబర్ అక్టోబర్ నవంబర్ డిసెంబర్'.split(' ');
+
+  const months = names.map((name) => parseMonth(`${name} 2026`));
+
+  expect(months).toEqual(names.map((_name, index) => `2026-${String(index + 1).padStart(2, '0')}`));
+});
+
+test.for(['March', 'Ma 2026', '26-Mar', '2025-26', '13/2026', 'Q1 2026'])('refuses the month %s', (text) => {
   expect(parseMonth(text)).toEqual({ message: 'invalidMonth' });
 });
 

@@ -5,7 +5,7 @@ import { CellProblem } from './cellSchema';
 /** Spreadsheets store a date as the number of days since this one. */
 const SERIAL_DATE_EPOCH_MS = Date.UTC(1899, 11, 30);
 const TIME_OF_DAY = /[t ]\d{1,2}:\d\d.*$/;
-const MIN_MONTH_NAME_LENGTH = 3;
+const MIN_ABBREVIATION_LENGTH = 3;
 const MONTH_NAMES = Array.from({ length: 12 }, (_, index) =>
   LANGUAGES.map((language) => formatInstant(new Date(Date.UTC(2000, index)), 'month', language).toLowerCase()),
 );
@@ -68,10 +68,11 @@ function parseMonth(text: string, patterns: RegExp[]): string | CellProblem {
 function matchMonth(pattern: RegExp, words: string): string | null {
   const { year, month } = pattern.exec(words)?.groups ?? {};
   if (!year || !month) return null;
-  const monthNumber =
-    month.length < MIN_MONTH_NAME_LENGTH
-      ? Number(month)
-      : MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(month))) + 1;
+  const matchesName = (name: string): boolean =>
+    name === month || (month.length >= MIN_ABBREVIATION_LENGTH && name.startsWith(month));
+  const monthNumber = /^\d\d?$/.test(month)
+    ? Number(month)
+    : MONTH_NAMES.findIndex((names) => names.some(matchesName)) + 1;
   return monthNumber >= 1 && monthNumber <= 12
     ? `${year.padStart(4, '20')}-${String(monthNumber).padStart(2, '0')}`
     : null;
