@@ -25,6 +25,13 @@ test('gives a new bin a QR payload that the app finds it by', async ({ testServe
   expect(bin).toMatchObject({ id: 'Z2/18.a', wardNo: 18 });
 });
 
+test("refuses a number that is another bin's QR payload", async ({ testServer, editor }) => {
+  await createBin(editor, { id: '101' });
+  await testServer.database.updateTable('bins').set({ qrPayload: '102' }).execute();
+
+  await expect(createBin(editor, { id: '102' })).rejects.toMatchObject({ fields: { id: 'duplicateRecord' } });
+});
+
 test('keeps the QR payload when a bin moves to another ward', async ({ editor }) => {
   const bin = await createBin(editor, { id: '18/032' });
 

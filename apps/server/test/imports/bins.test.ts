@@ -39,6 +39,23 @@ test('changes the QR payload that the file gives', async ({ editor }) => {
   expect(await editor.selectRows('bins')).toMatchObject([{ qrPayload: 'NEW-LABEL' }]);
 });
 
+test.for([
+  ['101,102', '102,A', 'is the QR payload of bin 101'],
+  ['102,A', '101,102', 'would have the number of bin 102 as its QR payload'],
+])('after the number and payload %s, refuses %s', async ([firstRow, secondRow, expectedMessage], { editor }) => {
+  const csv = `Bin,QR,Ward,GPS\n${firstRow},18,17.74 83.33\n${secondRow},18,17.74 83.33`;
+
+  const { errors } = await editor.importFile('bins', csv);
+
+  expect(errors).toMatchObject([{ rowNumber: 3, message: expect.stringContaining(expectedMessage) }]);
+});
+
+test("accepts a bin's own number as its payload", async ({ editor }) => {
+  await editor.importFile('bins', buildCsv('QR', '18-032'));
+
+  expect(await editor.selectRows('bins')).toMatchObject([{ qrPayload: '18-032' }]);
+});
+
 test('finds the officer by name', async ({ editor }) => {
   await editor.importFile('bins', buildCsv('Officer', 'd prasad'));
 

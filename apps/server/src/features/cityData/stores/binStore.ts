@@ -36,10 +36,12 @@ export const binStore: RecordStore<BinRecord, BinInput> = {
 
   async checkFields(transaction, input, record) {
     const { id, officerUid } = input;
+    // A typed number that is another bin's payload would report that bin.
+    const conflictingPayloads = [createBinQrPayload(id), id, getBinIdKey(id)];
     const equalBins = await transaction
       .selectFrom('bins')
       .select('id')
-      .where((eb) => eb('idKey', '=', getBinIdKey(id)).or('qrPayload', '=', createBinQrPayload(id)))
+      .where((eb) => eb('idKey', '=', getBinIdKey(id)).or('qrPayload', 'in', conflictingPayloads))
       .execute();
     return {
       id: record && record.id !== id ? 'immutable' : checkUniqueness(equalBins, record),

@@ -35,6 +35,8 @@ export async function createBinImporter({ database }: Dependencies): Promise<Imp
 
   const storedPayloadsById = new Map(storedRecords.map(({ id, qrPayload }) => [id, qrPayload]));
 
+  const findNumberConflict = await createNumberConflictFinder(storedRecords);
+
   const idSchema = createCellSchema(restoreDigits)
     .pipe(binInputSchema.shape.id)
     .superRefine((id, context) => {
@@ -71,12 +73,39 @@ export async function createBinImporter({ database }: Dependencies): Promise<Imp
         const message = `is the saved payload ${storedPayload}, changed by the spreadsheet. ${RETYPE_ADVICE}`;
         return [{ fieldName: 'qrPayload', message }];
       }
+      const isNewLabel = qrPayload !== storedPayloadsById.get(id);
+      const numberConflict = isNewLabel && findNumberConflict({ id, qrPayload });
+      if (numberConflict) return [{ fieldName: 'id', message: numberConflict }];
       const ownerId = binIdsByPayload.get(qrPayload) ?? id;
       binIdsByPayload.set(qrPayload, ownerId);
       return ownerId === id ? [] : [{ fieldName: 'id', message: `would have the same QR payload as bin ${ownerId}.` }];
     },
     saveRecords: (bins) => upsertRecords(database, 'bins', bins),
   };
+}
+
+type BinLabel = Pick<StoredBin, 'id' | 'qrPayload'>;
+
+/**
+ * A typed number that is another bin's payload would report that bin. The returned function describes such a conflict
+ * with a stored label, or with one that it was given earlier.
+ */
+async function createNumberConflictFinder(storedLabels: BinLabel[]): Promise<(label: BinLabel) => string | undefined> {
+  const idsByNumberKey = new Map<string, string>();
+  const idsByPayloadKey = new Map<string, string>();
+
+  function findConflict({ id, qrPayload }: BinLabel): string | undefined {
+    const [numberKey, payloadKey] = [getBinIdKey(id), getBinIdKey(qrPayload)];
+    const numberOwnerId = idsByNumberKey.get(payloadKey) ?? id;
+    const payloadOwnerId = idsByPayloadKey.get(numberKey) ?? id;
+    idsByNumberKey.set(numberKey, id);
+    idsByPayloadKey.set(payloadKey, id);
+    if (numberOwnerId !== id) return `would have the number of bin ${numberOwnerId} as its QR payload.`;
+    return payloadOwnerId === id ? undefined : `is the QR payload of bin ${payloadOwnerId}.`;
+  }
+
+  await mapInSlices(storedLabels, findConflict);
+  return findConflict;
 }
 
 /** 1-11 and 11-1 have one key, but identify two bins. */
