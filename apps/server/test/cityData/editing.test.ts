@@ -110,3 +110,12 @@ describe('the app', () => {
     expect((await listContacts(editor.connection)).items).toMatchObject([{ designation: 'Cashier' }]);
   });
 });
+
+test("gives a contact its department's saved letter case", async ({ editor }) => {
+  await createCityRecord(editor.connection, contactResource, CONTACT);
+  const input = { ...CONTACT, department: CONTACT.department.toUpperCase(), designation: 'Cashier' };
+
+  const contact = await createCityRecord(editor.connection, contactResource, input);
+
+  expect(contact.department).toBe(CONTACT.department);
+});

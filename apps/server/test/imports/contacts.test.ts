@@ -26,6 +26,17 @@ const buildCsv = (...rows) =>
     '\n',
   );
 
+test("keeps a department's saved letter case", async ({ editor }) => {
+  await editor.importFile('contacts', buildCsv('101,,'));
+
+  await editor.importFile('contacts', buildCsv('101,,', '102,,').toUpperCase());
+
+  expect(await editor.selectRows('contacts')).toMatchObject([
+    { department: 'Public Health' },
+    { department: 'Public Health' },
+  ]);
+});
+
 async function selectContacts(editor) {
   const contacts = await editor.selectRows('contacts');
   return contacts.map(({ phone, email, active }) => `${phone},${email},${active ? 'Yes' : 'No'}`).sort();

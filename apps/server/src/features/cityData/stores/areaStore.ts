@@ -7,11 +7,11 @@ import {
   referenceCodeSchema,
 } from '@civic/contract';
 import { sql } from 'kysely';
-import type { Database } from '../../../database/connection';
 import { selectAreas } from '../../city/queries';
 import { checkUniqueness } from '../checkUniqueness';
 import { buildSearchCondition, buildVersionColumn } from '../expressions';
 import type { RecordStore } from '../recordStore';
+import { selectKnownSpelling } from '../spelling';
 
 export const areaStore: RecordStore<AreaRecord, AreaInput> = {
   resource: areaResource,
@@ -37,16 +37,17 @@ export const areaStore: RecordStore<AreaRecord, AreaInput> = {
 
   async insert(transaction, input) {
     const id = createAreaId(input.name, new Set((await selectAreas(transaction)).map((area) => area.id)));
+    const locality = await selectKnownSpelling(transaction, { column: 'areas.locality', id, text: input.locality });
     await transaction
       .insertInto('areas')
-      .values({ ...input, id, locality: await resolveLocality(transaction, id, input) })
+      .values({ ...input, id, locality })
       .execute();
     return { id };
   },
 
   // areas_locality_trigger moves the area's sanitation complaints to the feed of a changed locality.
   async update(transaction, id, input) {
-    const locality = await resolveLocality(transaction, id, input);
+    const locality = await selectKnownSpelling(transaction, { column: 'areas.locality', id, text: input.locality });
     await transaction
       .updateTable('areas')
       .set({ ...input, locality })
@@ -56,11 +57,3 @@ export const areaStore: RecordStore<AreaRecord, AreaInput> = {
 
   getAuditSubject: ({ name }) => ({ dataset: 'areas', name }),
 };
-
-/** Returns the spelling that the other areas use. In another letter case `locality` would have a feed of its own. */
-async function resolveLocality(transaction: Database, id: string, { locality }: AreaInput): Promise<string> {
-  const areas = await selectAreas(transaction);
-  if (areas.some((area) => area.locality === locality)) return locality;
-  const otherArea = areas.find((area) => area.id !== id && area.locality.toLowerCase() === locality.toLowerCase());
-  return otherArea?.locality ?? locality;
-}

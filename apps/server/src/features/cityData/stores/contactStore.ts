@@ -4,6 +4,7 @@ import type { Database } from '../../../database/connection';
 import { checkUniqueness } from '../checkUniqueness';
 import { buildSameTextCondition, buildSearchCondition, buildStatusCondition, buildVersionColumn } from '../expressions';
 import type { RecordStore } from '../recordStore';
+import { selectKnownSpelling } from '../spelling';
 
 const SEARCH_COLUMNS = sql`
   department, department_telugu, designation, designation_telugu, email, phone, translate(phone, ' ().-', '')
@@ -30,15 +31,23 @@ export const contactStore: RecordStore<ContactRecord, ContactInput> = {
     return { designation: checkUniqueness(await query.execute(), record) };
   },
 
-  insert: (transaction, input) =>
-    transaction.insertInto('contacts').values(input).returning('id').executeTakeFirstOrThrow(),
+  async insert(transaction, input) {
+    const contact = await resolveDepartment(transaction, null, input);
+    return transaction.insertInto('contacts').values(contact).returning('id').executeTakeFirstOrThrow();
+  },
   async update(transaction, id, input) {
-    await shareDepartmentTeluguEdit(transaction, id, input);
-    await updateContact(transaction, id, input);
+    const contact = await resolveDepartment(transaction, id, input);
+    await shareDepartmentTeluguEdit(transaction, id, contact);
+    await updateContact(transaction, id, contact);
   },
   updateActivation: updateContact,
   getAuditSubject: ({ designation, department }) => ({ dataset: 'contacts', name: `${designation}, ${department}` }),
 };
+
+async function resolveDepartment(transaction: Database, id: string | null, input: ContactInput): Promise<ContactInput> {
+  const groupName = { column: 'contacts.department', id, text: input.department } as const;
+  return { ...input, department: await selectKnownSpelling(transaction, groupName) };
+}
 
 /** A department has one heading in the app, so an edit of its Telugu name applies to all of its contacts. */
 async function shareDepartmentTeluguEdit(

@@ -2,6 +2,7 @@ import { areaInputSchema, createAreaId, getDistanceM } from '@civic/contract';
 import type { Dependencies } from '../../../dependencies';
 import { selectAreas } from '../../city/queries';
 import type { AreaRow } from '../../city/tables';
+import { createSpellingResolver } from '../../cityData/spelling';
 import { enqueueWifiMetricRefresh } from '../../dashboard/jobs';
 import { createCellSchema } from '../cells/cellSchema';
 import { createPositionSchema, isSamePosition } from '../cells/coordinates';
@@ -24,16 +25,7 @@ const cellsSchema = areaInputSchema
 export async function createAreaImporter(dependencies: Dependencies): Promise<Importer<ImportedArea, AreaRow>> {
   const storedRecords = await selectAreas(dependencies.database);
   const existingIds = new Set(storedRecords.map(({ id }) => id));
-  const localitiesByKey = new Map(storedRecords.map(({ locality }) => [joinKey(locality), locality]));
-
-  /** Returns the known spelling of `locality`. In another letter case it would have a sanitation feed of its own. */
-  function resolveLocality(locality: string, storedArea: AreaRow | undefined): string {
-    const key = joinKey(locality);
-    if (storedArea && joinKey(storedArea.locality) === key) return storedArea.locality;
-    const knownLocality = localitiesByKey.get(key) ?? locality;
-    localitiesByKey.set(key, knownLocality);
-    return knownLocality;
-  }
+  const resolveLocality = createSpellingResolver(storedRecords.map(({ locality }) => locality));
 
   return {
     rowSchema: cellsSchema.and(createPositionSchema(storedRecords)),
@@ -47,7 +39,7 @@ export async function createAreaImporter(dependencies: Dependencies): Promise<Im
       describeAmbiguity: ({ wardNo }) => describePossibleChange(`area in Ward ${wardNo}`),
     },
     buildRecord(row, storedArea) {
-      const locality = resolveLocality(row.locality, storedArea);
+      const locality = resolveLocality(row.locality, storedArea?.locality);
       if (storedArea) return { ...storedArea, ...row, locality };
       const id = createAreaId(row.name, existingIds);
       existingIds.add(id);

@@ -2,6 +2,7 @@ import { buildErrorParams, type Contact, contactInputSchema } from '@civic/contr
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import type { Dependencies } from '../../../dependencies';
+import { createSpellingResolver } from '../../cityData/spelling';
 import { activeCellSchema, createCellSchema } from '../cells/cellSchema';
 import { restoreDigits } from '../cells/numbers';
 import { type Importer, joinKey, type PartialMatcher } from '../rows/importer';
@@ -43,22 +44,26 @@ const partialMatcher: PartialMatcher<ImportedContact, StoredContact> = {
 export async function createContactImporter({
   database,
 }: Dependencies): Promise<Importer<ImportedContact, StoredContact>> {
+  const storedRecords = await database
+    .selectFrom('contacts')
+    .select(['id', 'department', 'departmentTelugu', 'designation', 'designationTelugu', 'phone', 'email', 'active'])
+    .orderBy('active')
+    .orderBy('id')
+    .execute();
+  const resolveDepartment = createSpellingResolver(storedRecords.map(({ department }) => department));
+
   return {
     rowSchema,
-    storedRecords: await database
-      .selectFrom('contacts')
-      .select(['id', 'department', 'departmentTelugu', 'designation', 'designationTelugu', 'phone', 'email', 'active'])
-      .orderBy('active')
-      .orderBy('id')
-      .execute(),
+    storedRecords,
     getKey: ({ department, designation, phone, email }) => joinKey(department, designation, getPhoneKey(phone), email),
     keyDescription: { fieldName: 'designation', text: 'department, designation, phone and email' },
     partialMatcher,
     buildRecord(row, storedContact) {
+      const department = resolveDepartment(row.department, storedContact?.department);
       if (!storedContact)
-        return { id: randomUUID(), departmentTelugu: '', designationTelugu: '', active: true, ...row };
+        return { id: randomUUID(), departmentTelugu: '', designationTelugu: '', active: true, ...row, department };
       const phone = mergePhoneNumber(row.phone, storedContact.phone);
-      return { ...storedContact, ...row, phone, email: row.email || storedContact.email };
+      return { ...storedContact, ...row, department, phone, email: row.email || storedContact.email };
     },
     saveRecords: (contacts) => upsertRecords(database, 'contacts', contacts),
   };
