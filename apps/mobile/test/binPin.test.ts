@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createCitizen, listServerComplaints } from './support/api';
 import { createDeviceWithStreetMap, TAPPED_POSITION } from './support/issueForm';
 import { changeSettings, pressButton, renderSignedInApp } from './support/renderApp';
@@ -92,6 +93,18 @@ test('discards the pin at the next scan', async () => {
   await pressButton(/^city bin$/i);
 
   expect(await screen.findByText('From your phone’s location')).toBeOnTheScreen();
+});
+
+test('asks before Back from the scanner discards the edit of a draft', async () => {
+  await renderBinForm({ network: 'offline' });
+  await pressButton('Ask for clearance');
+  await pressButton('Edit');
+  await pressButton('Scan again');
+  await screen.findByRole('button', { name: /^city bin$/i });
+
+  await act(async () => router.back());
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('opens a draft that has no position', async () => {

@@ -44,7 +44,7 @@ interface Submission {
 export class DraftQueue {
   readonly store: StoreApi<DraftQueueState>;
   private readonly deliveriesById = new Map<string, { abortController: AbortController; completion: Promise<void> }>();
-  private readonly pausedIds = new Set<string>();
+  private readonly pauseCountsById = new Map<string, number>();
   private areUploadsPaused = false;
   private lastUpload: Promise<unknown> = Promise.resolve();
   private isStopped = false;
@@ -75,7 +75,8 @@ export class DraftQueue {
       refusal: null,
     });
     if (previousDraft) await this.dependencies.userStorage.removeValue(getEditStorageKey(id));
-    this.resumeDraft(id);
+    this.pauseCountsById.delete(id);
+    void this.sendDrafts();
   }
 
   /** Attempts every unrefused draft, and again after `retryDelayMs` if any stays unsent. Never rejects. */
@@ -91,18 +92,16 @@ export class DraftQueue {
   }
 
   async deleteDraft(id: string): Promise<void> {
-    this.pausedIds.add(id);
-    this.endDelivery(id);
+    this.addPause(id);
     await this.removeDraft(id).finally(() => this.resumeDraft(id));
   }
 
   /**
-   * Keeps a complaint draft from being sent until `submitDraft` or `resumeDraft`, so that it can be edited.
+   * Keeps a complaint draft from being sent until `submitDraft`, or one `resumeDraft` for each call, so that it can be edited.
    * Resolves with false if the server already has the complaint.
    */
   async pauseDraft(id: string): Promise<boolean> {
-    this.pausedIds.add(id);
-    this.endDelivery(id);
+    this.addPause(id);
     const attemptState = this.findDraft(id)?.attemptState;
     if (attemptState === undefined) return false;
     // If the look-up fails, deliverDraft repeats it before it sends the edit.
@@ -116,7 +115,9 @@ export class DraftQueue {
   }
 
   resumeDraft(id: string): void {
-    this.pausedIds.delete(id);
+    const pauseCount = this.pauseCountsById.get(id) ?? 0;
+    if (pauseCount > 1) this.pauseCountsById.set(id, pauseCount - 1);
+    else this.pauseCountsById.delete(id);
     void this.sendDrafts();
   }
 
@@ -142,7 +143,7 @@ export class DraftQueue {
     const draft = this.store
       .getState()
       .drafts.find((candidate) => !candidate.refusal && getOrderingKey(candidate) === orderingKey);
-    if (!draft || this.isStopped || this.pausedIds.has(draft.id)) return;
+    if (!draft || this.isStopped || this.pauseCountsById.has(draft.id)) return;
     if (this.areUploadsPaused && needsUpload(draft)) return;
     const runningDelivery = this.deliveriesById.get(draft.id);
     if (runningDelivery) return runningDelivery.completion;
@@ -186,6 +187,11 @@ export class DraftQueue {
       await this.updateDraft(draft.id, { refusal: { code: ALREADY_RECEIVED_CODE } });
     else await this.removeDraft(draft.id);
     return outcome;
+  }
+
+  private addPause(id: string): void {
+    this.pauseCountsById.set(id, (this.pauseCountsById.get(id) ?? 0) + 1);
+    this.endDelivery(id);
   }
 
   /** Aborts the delivery's request, if it still has one. */

@@ -250,6 +250,19 @@ describe('editing an attempted draft', () => {
     expect(harness.getDrafts()).toMatchObject([{ refusal: { code: 'alreadyReceived' } }]);
   });
 
+  test('stays paused until each pause has ended', async () => {
+    const { harness, device } = await startCitizenSession();
+    device.settings.setState({ network: 'offline' });
+    const id = await harness.attemptIssue();
+    await Promise.all([harness.getQueue().pauseDraft(id), harness.getQueue().pauseDraft(id)]);
+    device.settings.setState({ network: 'online' });
+
+    harness.getQueue().resumeDraft(id);
+    await harness.sendDrafts();
+
+    expect(harness.getDrafts()).toMatchObject([{ id }]);
+  });
+
   test('is declined if the complaint has arrived', async () => {
     const { harness, device } = await startCitizenSession();
     injectFault(device, 'POST /complaints', dropResponse);

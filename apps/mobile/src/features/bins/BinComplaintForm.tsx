@@ -12,6 +12,7 @@ import { StateMessage } from '../../ui/StateMessage';
 import { PhotosField } from '../photos/PhotosField';
 import { ComplaintFormScreen } from '../reporting/ComplaintFormScreen';
 import { DescriptionField } from '../reporting/DescriptionField';
+import { DraftEditGuard } from '../reporting/DraftEditGuard';
 import type { ComplaintForm } from '../reporting/useComplaintForm';
 import { BinLocationField } from './BinLocationField';
 import { EarlierBinComplaint } from './EarlierBinComplaint';
@@ -62,6 +63,7 @@ export function BinComplaintForm({ code, complaintForm, onCode, onScanAgain }: B
             <EarlierBinComplaint code={code} />
           </>
         )}
+        <DraftEditGuard complaintForm={complaintForm} />
       </ScrollScreen>
     );
   }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useDeviceServices } from '../../device/deviceServices';
+import { DraftEditGuard } from '../reporting/DraftEditGuard';
 import { useComplaintForm } from '../reporting/useComplaintForm';
 import { BinComplaintForm } from './BinComplaintForm';
 import { BinScanner } from './BinScanner';
@@ -18,7 +19,14 @@ export function ScanBinScreen(): ReactElement {
     onChange(scannedCode);
   }
 
-  if (code === '') return <BinScanner onCode={acceptCode} />;
+  if (code === '') {
+    return (
+      <>
+        <BinScanner onCode={acceptCode} />
+        <DraftEditGuard complaintForm={complaintForm} />
+      </>
+    );
+  }
   return (
     <BinComplaintForm code={code} complaintForm={complaintForm} onCode={acceptCode} onScanAgain={() => onChange('')} />
   );

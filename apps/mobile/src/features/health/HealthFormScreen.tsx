@@ -1,5 +1,4 @@
 import { MAX_OTHER_SYMPTOM_LENGTH } from '@civic/contract/phone';
-import { useMutation } from '@tanstack/react-query';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactElement } from 'react';
@@ -12,6 +11,7 @@ import { TextField } from '../../ui/fields/TextField';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useSubmission } from '../../ui/useSubmission';
 import { useCityConfig } from '../city/cityQueries';
 import { QuarantineStartField } from './QuarantineStartField';
 import { SymptomsField } from './SymptomsField';
@@ -21,14 +21,14 @@ export function HealthFormScreen(): ReactElement {
   const { t } = useTranslation();
   const phoneNumber = useCityConfig().emergencyNumber;
   const { form, isRestored, resetForm, submitForm } = useHealthForm();
-  const { mutate, isPending, error } = useMutation({ mutationFn: submitForm });
+  const { submit, isPending, error } = useSubmission(submitForm);
 
   const footer = (
     <ActionBar
       hint={t(form.formState.errors.quarantineStart ? 'health.missingDate' : 'health.privacy')}
       errorMessage={error ? translateError(t, error) : undefined}
     >
-      <Button label={t('health.save')} isBusy={isPending} onPress={mutate} />
+      <Button label={t('health.save')} isBusy={isPending} onPress={submit} />
     </ActionBar>
   );
 

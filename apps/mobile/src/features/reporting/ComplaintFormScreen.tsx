@@ -5,10 +5,10 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/deviceServices';
 import { useIsAskingPermission } from '../../device/permission';
-import { DiscardGuard } from '../../ui/DiscardGuard';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { DraftEditGuard } from './DraftEditGuard';
 import { SubmitBar } from './SubmitBar';
 import type { ComplaintForm } from './useComplaintForm';
 
@@ -30,7 +30,7 @@ export function ComplaintFormScreen({
   children,
 }: ComplaintFormScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { form, isRestored, isEditingDraft, resetForm, discardStoredValues } = complaintForm;
+  const { form, isRestored, resetForm } = complaintForm;
   const isAskingLocation = useIsAskingPermission(useDeviceServices().location);
   const category = useWatch({ control: form.control, name: 'category' });
   return (
@@ -53,7 +53,7 @@ export function ComplaintFormScreen({
         )}
         {children}
       </FormScreen>
-      {isEditingDraft && <DiscardGuard hasRestoredChanges={isRestored} onDiscard={discardStoredValues} />}
+      <DraftEditGuard complaintForm={complaintForm} />
     </FormProvider>
   );
 }

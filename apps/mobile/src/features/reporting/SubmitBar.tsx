@@ -1,11 +1,11 @@
 import { countCharacters, MIN_DESCRIPTION_LENGTH, normalizeText } from '@civic/contract/phone';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../i18n/errorMessages';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
+import { useSubmission } from '../../ui/useSubmission';
 import { useIsImportingPhotos } from '../photos/usePhotoImport';
 import type { ComplaintFormValues } from './formValues';
 import type { ComplaintForm } from './useComplaintForm';
@@ -20,7 +20,7 @@ export function SubmitBar({ complaintForm, label, readyHint }: SubmitBarProps): 
   const { t } = useTranslation();
   const missingInput = useWatch({ control: complaintForm.form.control, compute: findMissingInput });
   const isImportingPhotos = useIsImportingPhotos();
-  const { mutate, isPending, error } = useMutation({ mutationFn: complaintForm.submitForm });
+  const { submit, isPending, error } = useSubmission(complaintForm.submitForm);
 
   const missingInputHint = missingInput
     ? t(`reporting.missing.${missingInput}`, { minLength: MIN_DESCRIPTION_LENGTH })
@@ -28,7 +28,7 @@ export function SubmitBar({ complaintForm, label, readyHint }: SubmitBarProps): 
   const hint = isImportingPhotos ? t('photos.importing') : missingInputHint;
   return (
     <ActionBar hint={hint ?? readyHint} errorMessage={error ? translateError(t, error) : undefined}>
-      <Button label={label} isDisabled={hint !== undefined} isBusy={isPending} onPress={mutate} />
+      <Button label={label} isDisabled={hint !== undefined} isBusy={isPending} onPress={submit} />
     </ActionBar>
   );
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { DraftOfType } from '../../drafts/draft';
 import { useAccount } from '../../session/useSession';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { useSubmission } from '../../ui/useSubmission';
 import { FORM_PATHS } from '../reporting/formValues';
 
 interface EditDraftButtonProps extends Pick<ButtonProps, 'variant' | 'isCompact' | 'style'> {
@@ -16,9 +16,7 @@ export function EditDraftButton({ draft, ...buttonProps }: EditDraftButtonProps)
   const { t } = useTranslation();
   const { draftQueue } = useAccount();
   const navigation = useNavigation();
-  const pauseMutation = useMutation({
-    mutationFn: () => draftQueue.pauseDraft(draft.id),
-  });
+  const { submit, isPending } = useSubmission(editDraft);
 
   /** If the complaint has arrived, the draft is not editable and the screen says so instead. */
   function openForm(isEditable: boolean): void {
@@ -26,19 +24,13 @@ export function EditDraftButton({ draft, ...buttonProps }: EditDraftButtonProps)
   }
 
   async function editDraft(): Promise<void> {
-    const isEditable = await pauseMutation.mutateAsync();
+    const isEditable = await draftQueue.pauseDraft(draft.id);
     // pauseDraft can wait for a request, during which this screen can lose focus.
     if (navigation.isFocused()) openForm(isEditable);
     else draftQueue.resumeDraft(draft.id);
   }
 
   return (
-    <Button
-      icon={PencilSimpleIcon}
-      label={t('drafts.edit')}
-      isBusy={pauseMutation.isPending}
-      onPress={editDraft}
-      {...buttonProps}
-    />
+    <Button icon={PencilSimpleIcon} label={t('drafts.edit')} isBusy={isPending} onPress={submit} {...buttonProps} />
   );
 }

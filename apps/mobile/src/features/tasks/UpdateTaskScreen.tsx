@@ -1,5 +1,4 @@
 import { MAX_REMARK_LENGTH, resolutionCodeSchema, type StatusUpdateContent } from '@civic/contract/phone';
-import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
@@ -14,6 +13,7 @@ import { TextField } from '../../ui/fields/TextField';
 import { FormScreen } from '../../ui/FormScreen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { TileRow } from '../../ui/TileRow';
+import { useSubmission } from '../../ui/useSubmission';
 import { getCategoryTile } from '../city/categoryTiles';
 import { useCategoryName, useLandmarkAddressLabel } from '../city/cityLabels';
 import { ComplaintPlaceholderScreen } from '../complaints/ComplaintPlaceholderScreen';
@@ -44,7 +44,7 @@ function UpdateForm({ task, status }: { task: Task; status: StatusUpdateContent[
   const categoryName = useCategoryName(report);
   const addressLabel = useLandmarkAddressLabel(report);
   const { form, submitForm } = useUpdateForm(task, status);
-  const { mutate, isPending, error } = useMutation({ mutationFn: submitForm });
+  const { submit, isPending, error } = useSubmission(submitForm);
   const isImportingPhotos = useIsImportingPhotos();
   const reportCount = getUpdatableReports(task, status).length;
   const scopeHint = reportCount > 1 ? t('tasks.appliesToAll', { reportCount }) : undefined;
@@ -54,7 +54,7 @@ function UpdateForm({ task, status }: { task: Task; status: StatusUpdateContent[
       hint={isImportingPhotos ? t('photos.importing') : scopeHint}
       errorMessage={error ? translateError(t, error) : undefined}
     >
-      <Button label={t(`tasks.actions.${status}`)} isDisabled={isImportingPhotos} isBusy={isPending} onPress={mutate} />
+      <Button label={t(`tasks.actions.${status}`)} isDisabled={isImportingPhotos} isBusy={isPending} onPress={submit} />
     </ActionBar>
   );
   return (
