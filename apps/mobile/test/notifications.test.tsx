@@ -1,10 +1,12 @@
 import { getCurrentUser, listNotifications, signOut } from '@civic/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createCitizen, createOfficer, reportIssue, resolveComplaint, signInUser } from './support/api';
 import { assignToOfficer } from './support/assignment';
 import { createFakeDevice, failRequest, injectFault } from './support/fakeDevice';
 import { renderFilledForm, submitComplaint } from './support/issueForm';
 import { changeSettings, pressButton, renderSignedInApp, restartApp, waitUntilCached } from './support/renderApp';
+import { activateWithScreenReader } from './support/sosScreens';
 
 const TOKEN_REQUEST = 'PUT /me/push-token';
 const UNREAD_BELL = 'Notifications, some unread';
@@ -204,6 +206,21 @@ describe('push', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('heading', { name: 'My tasks' })).toBeOnTheScreen();
+  });
+
+  test('closes an SOS screen, so that Back leads from the complaint to Home', async () => {
+    const { citizen, complaint, pushData } = await createNotifiedCitizen();
+    const device = await renderSignedInApp(citizen);
+    await screen.findByText('Hello, Lakshmi');
+    await activateWithScreenReader();
+    await screen.findByRole('button', { name: 'Dog bite' });
+
+    await act(async () => device.services.push.openMessage(pushData));
+    await screen.findByRole('heading', { name: complaint.complaintId });
+    await pressButton('Back');
+
+    await screen.findByText('Hello, Lakshmi');
+    expect(router.canGoBack()).toBe(false);
   });
 
   test('marks only the tapped notification as read', async () => {

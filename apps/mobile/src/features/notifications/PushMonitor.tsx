@@ -1,11 +1,13 @@
 import { markNotificationRead, pushDataSchema, registerPushToken } from '@civic/contract/phone';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
+import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/deviceServices';
 import { useAccount, useConnection, useSession } from '../../session/useSession';
+import { goBack } from '../../ui/goBack';
 import { COMPLAINT_QUERY_KEYS } from '../complaints/complaintCache';
 import { FOLLOWING_QUERY_KEY } from '../following/followingQueries';
 import { TASK_QUERY_KEYS } from '../tasks/taskCache';
@@ -55,6 +57,7 @@ function useMessageHandlers(): void {
   const { uid } = useAccount().user;
   const connection = useConnection();
   const queryClient = useQueryClient();
+  const isSosScreenOpen = usePathname().startsWith('/sos-');
 
   const refreshQueries = useEffectEvent(() => {
     for (const queryKey of NOTIFIED_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
@@ -64,6 +67,8 @@ function useMessageHandlers(): void {
     const message = pushDataSchema.safeParse(data).data;
     if (message?.uid !== uid) return;
     refreshQueries();
+    // Above an SOS screen the complaint would open in a second copy of the citizen's stack. The alert is not affected.
+    if (isSosScreenOpen) goBack();
     openNotification(message);
     markNotificationRead(connection, message.id, { includesOlder: false })
       .then(() => queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_QUERY_KEY }))
