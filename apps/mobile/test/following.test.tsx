@@ -1,5 +1,6 @@
 import { followComplaint, getComplaint } from '@civic/contract';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createCitizen, createOfficer, listServerComplaints, reportIssue, resolveComplaint } from './support/api';
 import { assignToOfficer } from './support/assignment';
 import { createFakeDevice, failRequest, injectFault } from './support/fakeDevice';
@@ -10,6 +11,7 @@ import {
   pressControl,
   renderSignedInApp,
   restartApp,
+  waitForQueries,
   waitUntilCached,
 } from './support/renderApp';
 
@@ -45,6 +47,23 @@ describe('"Me too"', () => {
 
     expect(await getComplaint(reporter.connection, complaint.id)).toMatchObject({ followerCount: 1 });
     expect(await listServerComplaints(citizen)).toEqual([]);
+  });
+
+  test('adds the complaint to the cached Following list', async () => {
+    const { device } = await createNearbyComplaint();
+    await renderSignedInApp(await createCitizen(), { device, path: '/complaints' });
+    await pressControl('radio', 'Following');
+    await waitForQueries();
+    injectFault(device, 'GET /followed-complaints', failRequest);
+    await act(async () => router.push('/report-issue'));
+    await pressControl('radio', 'Water leak');
+
+    await confirmFollowing();
+    await screen.findByRole('heading', { name: 'Complaint you follow' });
+    await waitForQueries();
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /Water leak/ })).toBeOnTheScreen();
   });
 
   test('deletes the half-filled form', async () => {

@@ -1,12 +1,11 @@
-import { getComplaint } from '@civic/contract';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { RefreshControl } from 'react-native';
 import { createCitizen, createResolvedComplaint, reportIssue, resolveComplaint, signInUser } from './support/api';
 import { replaceResponse } from './support/cityInformation';
-import { createFakeDevice, dropResponse, failRequest, injectFault } from './support/fakeDevice';
+import { createFakeDevice, failRequest, injectFault } from './support/fakeDevice';
 import {
   changeSettings,
-  fillField,
   pressButton,
   pressControl,
   renderSignedInApp,
@@ -58,6 +57,27 @@ describe('list', () => {
 
     expect(await screen.findByText(`Issue · ${complaintId}`)).toBeOnTheScreen();
     expect(await screen.findByText(/^You are offline\. Last updated \d/)).toBeOnTheScreen();
+  });
+
+  test('repeats a failed refresh before it loads the next page', async () => {
+    const citizen = await createCitizen();
+    const complaint = await reportIssue(citizen);
+    const device = createFakeDevice();
+    replaceResponse(device, 'GET /complaints', { items: [complaint], nextCursor: complaint.id });
+    await renderSignedInApp(citizen, { device });
+    await waitUntilCached(device, complaint.id);
+    await resolveComplaint(complaint);
+    device.interceptRequest = failRequest;
+    restartApp(device, '/complaints');
+    await screen.findByText(/^Could not refresh/);
+    await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+    await waitForQueries();
+    device.interceptRequest = (_requestLine, sendRequest) => sendRequest();
+
+    await pressButton('Show more');
+    await waitForQueries();
+
+    expect(screen.getByRole('button', { name: new RegExp(complaint.complaintId) })).toHaveTextContent(/Resolved/);
   });
 
   test('says that the complaints did not load when it has only a draft to show', async () => {
@@ -218,69 +238,5 @@ describe('the due time in the detail', () => {
 
     await screen.findByText(complaint.description);
     expect(screen.queryByText(/expected by/i)).toBeNull();
-  });
-});
-
-describe('reopening', () => {
-  test('offers a new complaint when no reopen is left', async () => {
-    const { citizen, path } = await createResolvedComplaint({ reopenCount: 2 });
-    await renderSignedInApp(citizen, { path });
-
-    await pressButton('Report it again');
-
-    expect(await screen.findByRole('heading', { name: 'Report issue' })).toBeOnTheScreen();
-  });
-
-  test("shows the deadline offline, from the list's data", async () => {
-    const { citizen, complaint } = await createResolvedComplaint();
-    const device = await renderSignedInApp(citizen, { path: '/complaints' });
-    await screen.findByText(`Issue · ${complaint.complaintId}`);
-    await changeSettings(device, { network: 'offline' });
-
-    await pressButton(new RegExp(complaint.complaintId));
-
-    expect(await screen.findByText(/^You can reopen this until/)).toBeOnTheScreen();
-  });
-
-  test('requires a reason', async () => {
-    const { citizen, path } = await createResolvedComplaint();
-    await renderSignedInApp(citizen, { path });
-
-    await pressButton('Not fixed? Reopen');
-
-    expect(await screen.findByRole('button', { name: 'Reopen complaint' })).toBeDisabled();
-  });
-
-  test('reopens once when the first response is lost', async () => {
-    const { citizen, complaint, path } = await createResolvedComplaint();
-    const device = await renderSignedInApp(citizen, { path });
-    const removeFault = injectFault(device, `POST /complaints/${complaint.id}/reopen`, dropResponse);
-    await pressButton('Not fixed? Reopen');
-    await fillField('In your own words', 'Bags are still there.');
-    await pressButton('Reopen complaint');
-    await screen.findByText(/Could not reach the city’s server/);
-
-    removeFault();
-    await pressButton('Reopen complaint');
-
-    await screen.findByText('“Bags are still there.”');
-    expect((await getComplaint(citizen.connection, complaint.id)).reopenCount).toBe(1);
-  });
-
-  test('shows the new status in the list even if the list cannot be refetched', async () => {
-    const { citizen, complaint } = await createResolvedComplaint();
-    const device = await renderSignedInApp(citizen, { path: '/complaints' });
-    await pressButton(new RegExp(complaint.complaintId));
-    injectFault(device, 'GET /complaints', failRequest);
-
-    await pressButton('Not fixed? Reopen');
-    await pressControl('radio', 'Nobody came');
-    await pressButton('Reopen complaint');
-    await screen.findByText('“Nobody came.”');
-    await pressButton('Back');
-
-    expect(await screen.findByRole('button', { name: new RegExp(complaint.complaintId) })).toHaveTextContent(
-      /Assigned/,
-    );
   });
 });

@@ -24,6 +24,32 @@ export function patchPagedItems<Item>(
   }));
 }
 
+/** Replaces `item` in a list that is ordered newest first, or inserts it if the cached pages reach back to its time. */
+export function upsertPagedItem<Item extends { id: string; createdAt: string }>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  item: Item,
+): void {
+  if (findCachedItem(queryClient, queryKey, item.id)) {
+    return patchPagedItems<Item>(queryClient, queryKey, (items) =>
+      items.map((cachedItem) => (cachedItem.id === item.id ? item : cachedItem)),
+    );
+  }
+  const isOlder = ({ createdAt }: Item): boolean => createdAt < item.createdAt;
+  patchQueryData<InfiniteData<Page<Item>>>(queryClient, queryKey, (data) => {
+    const targetPage = data.pages.find(({ items, nextCursor }) => nextCursor === null || items.some(isOlder));
+    const insertItem = (items: Item[]): Item[] => [
+      ...items.filter((other) => !isOlder(other)),
+      item,
+      ...items.filter(isOlder),
+    ];
+    return {
+      ...data,
+      pages: data.pages.map((page) => (page === targetPage ? { ...page, items: insertItem(page.items) } : page)),
+    };
+  });
+}
+
 export interface CachedItem<Item> {
   item: Item;
   /** When its list was fetched. */

@@ -14,7 +14,9 @@ export interface Pagination {
   isFetching: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
+  isRefetchError: boolean;
   fetchNextPage: () => Promise<unknown>;
+  refetch: () => Promise<{ isError: boolean }>;
 }
 
 interface CardListProps<Item> {
@@ -68,8 +70,14 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
 }
 
 /** FlashList calls `onEndReached` again after each new `data` array, which would retry a failure without end. */
-function canFetchAutomatically({ hasNextPage, isFetching, isFetchNextPageError }: Pagination): boolean {
-  return hasNextPage && !isFetching && !isFetchNextPageError;
+function canFetchAutomatically({ hasNextPage, isFetching, isFetchNextPageError, isRefetchError }: Pagination): boolean {
+  return hasNextPage && !isFetching && !isFetchNextPageError && !isRefetchError;
+}
+
+/** A new page marks the whole list as current, so a failed refresh of the earlier pages is repeated first. */
+async function showNextPage({ isRefetchError, refetch, fetchNextPage }: Pagination): Promise<void> {
+  if (isRefetchError && (await refetch()).isError) return;
+  await fetchNextPage();
 }
 
 /** The filters and notices above a CardList. */
@@ -77,14 +85,14 @@ export function ListToolbar({ children }: { children: ReactNode }): ReactElement
   return <View style={styles.toolbar}>{children}</View>;
 }
 
-function NextPageFooter({ isFetchingNextPage, fetchNextPage }: Pagination): ReactElement {
+function NextPageFooter(pagination: Pagination): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.cell}>
-      {isFetchingNextPage ? (
+      {pagination.isFetchingNextPage || (pagination.isFetching && pagination.isRefetchError) ? (
         <ListSkeleton rowCount={1} />
       ) : (
-        <Button variant="secondary" label={t('common.showMore')} onPress={fetchNextPage} />
+        <Button variant="secondary" label={t('common.showMore')} onPress={() => showNextPage(pagination)} />
       )}
     </View>
   );

@@ -37,7 +37,7 @@ export function ReopenBar({ complaint }: { complaint: ComplaintSummary & { canRe
             variant="secondary"
             icon={MegaphoneIcon}
             label={t('reopening.reportAgain')}
-            onPress={() => router.navigate(FORM_PATHS[complaint.kind])}
+            onPress={() => router.navigate(FORM_PATHS[complaint.kind], { dangerouslySingular: getFormKey })}
           />
         </ActionBar>
       )}
@@ -45,4 +45,9 @@ export function ReopenBar({ complaint }: { complaint: ComplaintSummary & { canRe
       <ReopenSheet key={reopenCount} complaint={complaint} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
   );
+}
+
+/** A notification can open this screen above a form. A second copy would restore that form's idempotency key. */
+function getFormKey(routeName: string, { draftId }: Record<string, string | string[]>): string {
+  return String(draftId ?? routeName);
 }

@@ -6,7 +6,7 @@ import {
   isOpenStatus,
 } from '@civic/contract/phone';
 import type { QueryClient } from '@tanstack/react-query';
-import { type CachedItem, findCachedItem, patchPagedItems } from '../../session/cachedData';
+import { type CachedItem, findCachedItem, patchPagedItems, upsertPagedItem } from '../../session/cachedData';
 
 export const COMPLAINT_FILTERS: ComplaintFilter[] = ['all', 'open', 'resolved'];
 const LIST_QUERY_KEY = ['complaintList'];
@@ -40,16 +40,11 @@ export async function cacheComplaint(queryClient: QueryClient, complaint: Compla
 export function updateCachedLists(queryClient: QueryClient, complaint: Complaint): void {
   const summary = complaintSummarySchema.parse(complaint);
   for (const filter of COMPLAINT_FILTERS) {
-    patchPagedItems<ComplaintSummary>(queryClient, getListQueryKey(filter), (items, pageIndex) =>
-      mergeSummary(items, summary, pageIndex).filter((item) => matchesFilter(item, filter)),
-    );
+    const queryKey = getListQueryKey(filter);
+    if (matchesFilter(summary, filter)) upsertPagedItem(queryClient, queryKey, summary);
+    else
+      patchPagedItems<ComplaintSummary>(queryClient, queryKey, (items) => items.filter(({ id }) => id !== summary.id));
   }
-}
-
-/** Replaces `summary` where the page lists it, and adds it at the top if it is the newest. */
-function mergeSummary(items: ComplaintSummary[], summary: ComplaintSummary, pageIndex: number): ComplaintSummary[] {
-  const isNewest = pageIndex === 0 && summary.createdAt > (items[0]?.createdAt ?? '');
-  return isNewest ? [summary, ...items] : items.map((item) => (item.id === summary.id ? summary : item));
 }
 
 /** Returns the latest version of the complaint that a cached list has. */

@@ -18,7 +18,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { findCachedItem, patchPagedItems } from '../../session/cachedData';
+import { findCachedItem, patchPagedItems, upsertPagedItem } from '../../session/cachedData';
 import { usePagedQuery } from '../../session/usePagedQuery';
 import { useConnection } from '../../session/useSession';
 import { NOTIFICATIONS_QUERY_KEY } from '../notifications/notificationQueries';
@@ -60,9 +60,7 @@ export function useFollowedComplaintQuery(id: string): UseQueryResult<KnownCompl
     async queryFn() {
       try {
         const complaint = await getFollowedComplaint(connection, id);
-        patchPagedItems<FollowedComplaint>(queryClient, LIST_QUERY_KEY, (items) =>
-          items.map((item) => (item.id === id ? complaint : item)),
-        );
+        upsertPagedItem(queryClient, LIST_QUERY_KEY, complaint);
         return complaint;
       } catch (error) {
         if (!hasErrorCode(error, 'notFound')) throw error;
