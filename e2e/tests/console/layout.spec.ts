@@ -3,6 +3,7 @@ import {
   assignOpenComplaint,
   getPanel,
   getQueueRows,
+  getSearchField,
   resolveOpenComplaint,
   signInToConsole,
 } from '../../support/console';
@@ -61,6 +62,14 @@ test('fits the queue and the panel into 1024 px', async ({ page, serverUrl }) =>
 
   await expect(getQueueRows(page)).toBeInViewport({ ratio: 0.99 });
   await expect(getPanel(page)).toBeInViewport({ ratio: 0.99 });
+});
+
+test('shows a whole complaint ID in the search field beside the panel at 1024 px', async ({ page, serverUrl }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+
+  await openNewIssue(page, serverUrl);
+
+  await expect.poll(() => getSearchField(page).evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
 });
 
 test("keeps a confirmation clear of the panel's buttons at 1024 px", async ({ page, serverUrl }) => {

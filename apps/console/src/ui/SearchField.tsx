@@ -5,6 +5,8 @@ import { MagnifyingGlassIcon } from '@phosphor-icons/react';
 import { type ReactElement, useRef, useState } from 'react';
 
 const DEBOUNCE_DELAY_MS = 400;
+/** Leaves room for a complaint ID beside a panel at 1024 px. */
+const SECTION_WIDTH_PX = 34;
 
 interface SearchFieldProps {
   label: string;
@@ -48,6 +50,8 @@ export function SearchField({ label, placeholder = label, value = '', onChange }
       maxLength={MAX_SEARCH_LENGTH}
       flex="0 1 320px"
       leftSection={<MagnifyingGlassIcon />}
+      leftSectionWidth={SECTION_WIDTH_PX}
+      rightSectionWidth={SECTION_WIDTH_PX}
       rightSection={text !== '' && <CloseButton aria-label="Clear search" onClick={clearSearch} />}
       rightSectionPointerEvents="auto"
       value={text}
