@@ -50,6 +50,19 @@ test.for([
   expect(errors).toMatchObject([{ rowNumber: 3, message: expect.stringContaining(expectedMessage) }]);
 });
 
+test("replaces the saved payloads of two bins that have each other's number", async ({ testServer, editor }) => {
+  const position = { wardNo: 18, lat: 17.74, lng: 83.33 };
+  const bins = [
+    { ...position, id: '101', qrPayload: '102' },
+    { ...position, id: '102', qrPayload: '101' },
+  ];
+  await testServer.database.insertInto('bins').values(bins).execute();
+
+  const result = await editor.importFile('bins', 'Bin,QR,Ward,GPS\n101,A,18,17.74 83.33\n102,B,18,17.74 83.33');
+
+  expect(result).toMatchObject({ isImported: true, updatedCount: 2 });
+});
+
 test("accepts a bin's own number as its payload", async ({ editor }) => {
   await editor.importFile('bins', buildCsv('QR', '18-032'));
 

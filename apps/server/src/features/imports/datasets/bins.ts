@@ -97,7 +97,8 @@ async function createNumberConflictFinder(storedLabels: BinLabel[]): Promise<(la
   function findConflict({ id, qrPayload }: BinLabel): string | undefined {
     const [numberKey, payloadKey] = [getBinIdKey(id), getBinIdKey(qrPayload)];
     const numberOwnerId = idsByNumberKey.get(payloadKey) ?? id;
-    const payloadOwnerId = idsByPayloadKey.get(numberKey) ?? id;
+    // A stored bin's number does not change, so a file that replaces its payload can repair an existing conflict.
+    const payloadOwnerId = idsByNumberKey.has(numberKey) ? id : (idsByPayloadKey.get(numberKey) ?? id);
     idsByNumberKey.set(numberKey, id);
     idsByPayloadKey.set(payloadKey, id);
     if (numberOwnerId !== id) return `would have the number of bin ${numberOwnerId} as its QR payload.`;
