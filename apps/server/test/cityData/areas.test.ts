@@ -51,12 +51,18 @@ test('gives an edited area the existing spelling of its locality', async ({ edit
   expect(await editArea(editor, 'pendurthi', { locality: 'mvp colony' })).toMatchObject({ locality: 'MVP Colony' });
 });
 
-test('changes the letter case of a locality that has one area', async ({ editor }) => {
-  await editArea(editor, 'isukathota', { locality: 'Isukathota north' });
+test("applies a change of a locality's letter case to its other areas and their feed", async ({
+  testServer,
+  editor,
+}) => {
+  const neighbour = await createCitizen(testServer, { areaId: 'tagarapuvalasa' });
+  await reportSanitation(neighbour);
+  await editArea(editor, 'chittivalasa', { locality: 'Tagarapuvalasa' });
 
-  const area = await editArea(editor, 'isukathota', { locality: 'Isukathota North' });
+  await editArea(editor, 'chittivalasa', { locality: 'TAGARAPUVALASA' });
 
-  expect(area.locality).toBe('Isukathota North');
+  expect((await getCityRecord(editor.connection, areaResource, 'tagarapuvalasa')).locality).toBe('TAGARAPUVALASA');
+  expect(await countFeedItems(neighbour)).toBe(1);
 });
 
 test('refuses the name of another area in the same ward', async ({ editor }) => {

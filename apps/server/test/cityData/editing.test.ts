@@ -119,3 +119,13 @@ test("gives a contact its department's saved letter case", async ({ editor }) =>
 
   expect(contact.department).toBe(CONTACT.department);
 });
+
+test("applies a change of a department's letter case to its other contacts", async ({ editor }) => {
+  const contact = await createCityRecord(editor.connection, contactResource, CONTACT);
+  await createCityRecord(editor.connection, contactResource, { ...CONTACT, designation: 'Cashier' });
+  const department = CONTACT.department.toUpperCase();
+
+  await updateCityRecord(editor.connection, contactResource, contact, { ...CONTACT, department });
+
+  expect((await listContacts(editor.connection)).items).toMatchObject([{ department }, { department }]);
+});

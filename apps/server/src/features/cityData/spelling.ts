@@ -3,23 +3,28 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 
 interface GroupName {
-  column: 'areas.locality' | 'contacts.department';
-  /** The record that is being saved. If it is the group's only one, `text` may change its letter case. */
+  tableName: 'areas' | 'contacts';
+  columnName: 'locality' | 'department';
+  /** The record that is being edited, or null for a new one. */
   id: string | null;
   text: string;
 }
 
-/** Returns `text` in the letter case that the table already has. */
-export async function selectKnownSpelling(transaction: Database, { column, id, text }: GroupName): Promise<string> {
-  const [tableName = ''] = column.split('.');
-  const storedText = sql.ref(column);
-  const { rows } = await sql<{ spelling: string }>`
-    select ${storedText} as spelling from ${sql.table(tableName)}
-    where ${storedText} = ${text} or (lower(${storedText}) = lower(${text}) and id is distinct from ${id})
-    order by ${storedText} = ${text} desc
-    limit 1
+/**
+ * Returns the spelling to store for `text`. A record that joins a group takes the group's letter case. A record that is
+ * already in it can change that case, which this function then applies to the whole group.
+ */
+export async function unifySpelling(transaction: Database, groupName: GroupName): Promise<string> {
+  const { id, text } = groupName;
+  const [table, column] = [sql.table(groupName.tableName), sql.ref(groupName.columnName)];
+  const isInGroup = sql`lower(${column}) = lower(${text})`;
+  const { rows: members } = await sql<{ id: string; spelling: string }>`
+    select id, ${column} as spelling from ${table} where ${isInGroup} order by ${column} = ${text} desc
   `.execute(transaction);
-  return rows[0]?.spelling ?? text;
+  const ownSpelling = members.find((member) => member.id === id)?.spelling;
+  if (ownSpelling === undefined) return members[0]?.spelling ?? text;
+  if (ownSpelling !== text) await sql`update ${table} set ${column} = ${text} where ${isInGroup}`.execute(transaction);
+  return text;
 }
 
 /**

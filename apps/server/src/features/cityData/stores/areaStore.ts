@@ -11,7 +11,9 @@ import { selectAreas } from '../../city/queries';
 import { checkUniqueness } from '../checkUniqueness';
 import { buildSearchCondition, buildVersionColumn } from '../expressions';
 import type { RecordStore } from '../recordStore';
-import { selectKnownSpelling } from '../spelling';
+import { unifySpelling } from '../spelling';
+
+const LOCALITY_COLUMN = { tableName: 'areas', columnName: 'locality' } as const;
 
 export const areaStore: RecordStore<AreaRecord, AreaInput> = {
   resource: areaResource,
@@ -37,7 +39,7 @@ export const areaStore: RecordStore<AreaRecord, AreaInput> = {
 
   async insert(transaction, input) {
     const id = createAreaId(input.name, new Set((await selectAreas(transaction)).map((area) => area.id)));
-    const locality = await selectKnownSpelling(transaction, { column: 'areas.locality', id, text: input.locality });
+    const locality = await unifySpelling(transaction, { ...LOCALITY_COLUMN, id, text: input.locality });
     await transaction
       .insertInto('areas')
       .values({ ...input, id, locality })
@@ -47,7 +49,7 @@ export const areaStore: RecordStore<AreaRecord, AreaInput> = {
 
   // areas_locality_trigger moves the area's sanitation complaints to the feed of a changed locality.
   async update(transaction, id, input) {
-    const locality = await selectKnownSpelling(transaction, { column: 'areas.locality', id, text: input.locality });
+    const locality = await unifySpelling(transaction, { ...LOCALITY_COLUMN, id, text: input.locality });
     await transaction
       .updateTable('areas')
       .set({ ...input, locality })

@@ -4,7 +4,7 @@ import type { Database } from '../../../database/connection';
 import { checkUniqueness } from '../checkUniqueness';
 import { buildSameTextCondition, buildSearchCondition, buildStatusCondition, buildVersionColumn } from '../expressions';
 import type { RecordStore } from '../recordStore';
-import { selectKnownSpelling } from '../spelling';
+import { unifySpelling } from '../spelling';
 
 const SEARCH_COLUMNS = sql`
   department, department_telugu, designation, designation_telugu, email, phone, translate(phone, ' ().-', '')
@@ -45,8 +45,8 @@ export const contactStore: RecordStore<ContactRecord, ContactInput> = {
 };
 
 async function resolveDepartment(transaction: Database, id: string | null, input: ContactInput): Promise<ContactInput> {
-  const groupName = { column: 'contacts.department', id, text: input.department } as const;
-  return { ...input, department: await selectKnownSpelling(transaction, groupName) };
+  const groupName = { tableName: 'contacts', columnName: 'department', id, text: input.department } as const;
+  return { ...input, department: await unifySpelling(transaction, groupName) };
 }
 
 /** A department has one heading in the app, so an edit of its Telugu name applies to all of its contacts. */
