@@ -112,6 +112,7 @@ describe('a contact', () => {
     '(0891) 256-1234',
     '+91 891 256 1234',
     '1800 4250 0009',
+    '(1800 425 0009)',
     '98480 22338',
     '2561234',
     '+44 20 7946 0000',
@@ -126,9 +127,19 @@ describe('a contact', () => {
     '0891-2561234-35',
     '2561234-35',
     '2561234 (204)',
+    '2561234-204',
+    '2561234-5',
     '+91 98480 2233',
   ])('rejects %j, which would misdial', (phone) => {
     expect(parseField(contactInputSchema, { ...CONTACT, phone })).toBe('invalidPhone');
+  });
+
+  test.for([
+    ['+91-0891-2561234', '+91-891-2561234'],
+    ['+91 (0891) 2561234', '+91 (891) 2561234'],
+    ['+91 (0) 891 256 1234', '+91 891 256 1234'],
+  ])('removes the 0 after the country code in %j', ([phone, expectedPhone]) => {
+    expect(parseField(contactInputSchema, { ...CONTACT, phone })).toMatchObject({ phone: expectedPhone });
   });
 
   test('needs a phone number or an email address', () => {

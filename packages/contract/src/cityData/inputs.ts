@@ -15,8 +15,12 @@ const MAX_DETAILS_LENGTH = 500;
 const MAX_DUE_HOURS = 365 * 24;
 
 const BIN_ID = /^[a-z\d]+(?:[ ./_-]+[a-z\d]+)*$/i;
-const PHONE_NUMBER = /^\(?\+?(?:\d[ ().-]*)*\d\.?$/;
-/** The app dials every digit, so an extension or a second number would misdial. Either gives a wrong length. */
+const PHONE_NUMBER = /^\(?\+?(?:\d[ ().-]*)+$/;
+/** The 0 in "+91 (0891) …" or "+91 (0) 891 …", which must not be dialled. */
+const TRUNK_PREFIX = /^(\+91[ .-]*)(?:\(0\) ?|(\(?)0)/;
+/** A landline with an extension or with the last digits of a second line. It can have the length of a valid number. */
+const EXTENDED_LANDLINE = /^[2-5]\d{6}\D+\d/;
+/** The app dials every digit, so a number of any other length would misdial. */
 const DIALLED_NUMBERS = [
   /^[1-9]\d{2,7}$/, // A short code, or a landline without its area code
   /^(?:0|\+?91)?[1-9]\d{9}$/, // A mobile, or a landline with its area code
@@ -26,7 +30,11 @@ const DIALLED_NUMBERS = [
 
 function isPhoneNumber(text: string): boolean {
   const dialledNumber = text.replace(/[^\d+]/g, '');
-  return PHONE_NUMBER.test(text) && DIALLED_NUMBERS.some((pattern) => pattern.test(dialledNumber));
+  return (
+    PHONE_NUMBER.test(text) &&
+    !EXTENDED_LANDLINE.test(text) &&
+    DIALLED_NUMBERS.some((pattern) => pattern.test(dialledNumber))
+  );
 }
 
 function createLineSchema(minLength: number, maxLength = MAX_LINE_LENGTH): z.ZodString {
@@ -71,7 +79,7 @@ export const contactInputSchema = z
     designation: requiredLineSchema,
     designationTelugu: optionalLineSchema,
     phone: createLineSchema(0)
-      .overwrite(normalizeDigitsAndDashes)
+      .overwrite((phone) => normalizeDigitsAndDashes(phone).replace(TRUNK_PREFIX, '$1$2'))
       .refine((phone) => phone === '' || isPhoneNumber(phone), buildErrorParams('invalidPhone')),
     email: createLineSchema(0)
       .overwrite(convertTeluguDigits)
