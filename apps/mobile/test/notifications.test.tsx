@@ -6,7 +6,7 @@ import { assignToOfficer } from './support/assignment';
 import { createFakeDevice, failRequest, injectFault } from './support/fakeDevice';
 import { renderFilledForm, submitComplaint } from './support/issueForm';
 import { changeSettings, pressButton, renderSignedInApp, restartApp, waitUntilCached } from './support/renderApp';
-import { activateWithScreenReader } from './support/sosScreens';
+import { activateWithScreenReader, raiseDogBite } from './support/sosScreens';
 
 const TOKEN_REQUEST = 'PUT /me/push-token';
 const UNREAD_BELL = 'Notifications, some unread';
@@ -208,7 +208,21 @@ describe('push', () => {
     expect(await screen.findByRole('heading', { name: 'My tasks' })).toBeOnTheScreen();
   });
 
-  test('closes an SOS screen, so that Back leads from the complaint to Home', async () => {
+  test("keeps an undelivered alert's screen below the complaint", async () => {
+    const { citizen, complaint, pushData } = await createNotifiedCitizen();
+    const device = await renderSignedInApp(citizen);
+    injectFault(device, 'POST /sos-alerts', failRequest);
+    await screen.findByText('Hello, Lakshmi');
+    await raiseDogBite('Alert not sent yet');
+
+    await act(async () => device.services.push.openMessage(pushData));
+    await screen.findByRole('heading', { name: complaint.complaintId });
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Alert not sent yet' })).toBeOnTheScreen();
+  });
+
+  test('closes the SOS picker, so that Back leads from the complaint to Home', async () => {
     const { citizen, complaint, pushData } = await createNotifiedCitizen();
     const device = await renderSignedInApp(citizen);
     await screen.findByText('Hello, Lakshmi');

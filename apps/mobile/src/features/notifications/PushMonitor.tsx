@@ -57,7 +57,7 @@ function useMessageHandlers(): void {
   const { uid } = useAccount().user;
   const connection = useConnection();
   const queryClient = useQueryClient();
-  const isSosScreenOpen = usePathname().startsWith('/sos-');
+  const isSosPickerOpen = usePathname() === '/sos-picker';
 
   const refreshQueries = useEffectEvent(() => {
     for (const queryKey of NOTIFIED_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
@@ -67,8 +67,8 @@ function useMessageHandlers(): void {
     const message = pushDataSchema.safeParse(data).data;
     if (message?.uid !== uid) return;
     refreshQueries();
-    // Above an SOS screen the complaint would open in a second copy of the citizen's stack. The alert is not affected.
-    if (isSosScreenOpen) goBack();
+    // An alert's screen stays open, so that Back returns to its Call and SMS buttons.
+    if (isSosPickerOpen) goBack();
     openNotification(message);
     markNotificationRead(connection, message.id, { includesOlder: false })
       .then(() => queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_QUERY_KEY }))
