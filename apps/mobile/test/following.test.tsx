@@ -1,4 +1,4 @@
-import { followComplaint, getComplaint } from '@civic/contract';
+import { followComplaint, getComplaint, getFollowedComplaint } from '@civic/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createCitizen, createOfficer, listServerComplaints, reportIssue, resolveComplaint } from './support/api';
@@ -130,6 +130,26 @@ describe('a followed complaint', () => {
     await pressButton(/Garbage not collected/);
 
     expect(await screen.findByText(/^Expected by/)).toBeOnTheScreen();
+  });
+
+  test('stays out of the list if an earlier response arrives after it is unfollowed', async () => {
+    const { follower, complaint } = await createFollowedComplaint();
+    const device = await renderSignedInApp(follower, { path: '/complaints' });
+    const body = JSON.stringify(await getFollowedComplaint(follower.connection, complaint.id));
+    let sendResponse;
+    const response = new Promise((resolve) => (sendResponse = () => resolve({ status: 200, text: async () => body })));
+    injectFault(device, `GET /followed-complaints/${complaint.id}`, () => response);
+    await pressControl('radio', 'Following');
+    await pressButton(/Garbage not collected/);
+    injectFault(device, 'GET /followed-complaints', failRequest);
+    await pressButton('Stop following');
+    await pressButton('Yes, stop');
+    await screen.findByText('Not following anything');
+
+    await act(async () => sendResponse());
+    await waitForQueries();
+
+    expect(screen.getByText('Not following anything')).toBeOnTheScreen();
   });
 
   test('leaves the list when it is unfollowed', async () => {

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 interface Submission {
-  submit: () => void;
+  startSubmission: () => void;
   isPending: boolean;
   error: Error | null;
 }
@@ -15,11 +15,11 @@ export function useSubmission(action: () => Promise<void>): Submission {
     onSettled: () => (isRunningRef.current = false),
   });
 
-  function submit(): void {
+  function startSubmission(): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     mutate();
   }
 
-  return { submit, isPending, error };
+  return { startSubmission, isPending, error };
 }

@@ -57,10 +57,10 @@ export function useFollowedComplaintQuery(id: string): UseQueryResult<KnownCompl
   const listEntry = findCachedItem<FollowedComplaint>(queryClient, LIST_QUERY_KEY, id);
   return useQuery<KnownComplaint | null>({
     queryKey: getDetailQueryKey(id),
-    async queryFn() {
+    async queryFn({ signal }) {
       try {
         const complaint = await getFollowedComplaint(connection, id);
-        upsertPagedItem(queryClient, LIST_QUERY_KEY, complaint);
+        if (!signal.aborted) upsertPagedItem(queryClient, LIST_QUERY_KEY, complaint);
         return complaint;
       } catch (error) {
         if (!hasErrorCode(error, 'notFound')) throw error;
@@ -95,6 +95,8 @@ export function useFollowActions(): FollowActions {
     },
     async stopFollowing(id) {
       await unfollowComplaint(connection, id);
+      // A response that is still pending would add the complaint to the list again.
+      await queryClient.cancelQueries({ queryKey: getDetailQueryKey(id) });
       removeFromCachedLists(queryClient, id);
       refreshLists();
     },

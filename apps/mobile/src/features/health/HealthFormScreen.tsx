@@ -21,14 +21,14 @@ export function HealthFormScreen(): ReactElement {
   const { t } = useTranslation();
   const phoneNumber = useCityConfig().emergencyNumber;
   const { form, isRestored, resetForm, submitForm } = useHealthForm();
-  const { submit, isPending, error } = useSubmission(submitForm);
+  const { startSubmission, isPending, error } = useSubmission(submitForm);
 
   const footer = (
     <ActionBar
       hint={t(form.formState.errors.quarantineStart ? 'health.missingDate' : 'health.privacy')}
       errorMessage={error ? translateError(t, error) : undefined}
     >
-      <Button label={t('health.save')} isBusy={isPending} onPress={submit} />
+      <Button label={t('health.save')} isBusy={isPending} onPress={startSubmission} />
     </ActionBar>
   );
 

@@ -20,7 +20,7 @@ export function SubmitBar({ complaintForm, label, readyHint }: SubmitBarProps): 
   const { t } = useTranslation();
   const missingInput = useWatch({ control: complaintForm.form.control, compute: findMissingInput });
   const isImportingPhotos = useIsImportingPhotos();
-  const { submit, isPending, error } = useSubmission(complaintForm.submitForm);
+  const { startSubmission, isPending, error } = useSubmission(complaintForm.submitForm);
 
   const missingInputHint = missingInput
     ? t(`reporting.missing.${missingInput}`, { minLength: MIN_DESCRIPTION_LENGTH })
@@ -28,7 +28,7 @@ export function SubmitBar({ complaintForm, label, readyHint }: SubmitBarProps): 
   const hint = isImportingPhotos ? t('photos.importing') : missingInputHint;
   return (
     <ActionBar hint={hint ?? readyHint} errorMessage={error ? translateError(t, error) : undefined}>
-      <Button label={label} isDisabled={hint !== undefined} isBusy={isPending} onPress={submit} />
+      <Button label={label} isDisabled={hint !== undefined} isBusy={isPending} onPress={startSubmission} />
     </ActionBar>
   );
 }

@@ -16,7 +16,7 @@ export function EditDraftButton({ draft, ...buttonProps }: EditDraftButtonProps)
   const { t } = useTranslation();
   const { draftQueue } = useAccount();
   const navigation = useNavigation();
-  const { submit, isPending } = useSubmission(editDraft);
+  const { startSubmission, isPending } = useSubmission(editDraft);
 
   /** If the complaint has arrived, the draft is not editable and the screen says so instead. */
   function openForm(isEditable: boolean): void {
@@ -31,6 +31,12 @@ export function EditDraftButton({ draft, ...buttonProps }: EditDraftButtonProps)
   }
 
   return (
-    <Button icon={PencilSimpleIcon} label={t('drafts.edit')} isBusy={isPending} onPress={submit} {...buttonProps} />
+    <Button
+      icon={PencilSimpleIcon}
+      label={t('drafts.edit')}
+      isBusy={isPending}
+      onPress={startSubmission}
+      {...buttonProps}
+    />
   );
 }

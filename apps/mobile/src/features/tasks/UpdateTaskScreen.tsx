@@ -44,7 +44,7 @@ function UpdateForm({ task, status }: { task: Task; status: StatusUpdateContent[
   const categoryName = useCategoryName(report);
   const addressLabel = useLandmarkAddressLabel(report);
   const { form, submitForm } = useUpdateForm(task, status);
-  const { submit, isPending, error } = useSubmission(submitForm);
+  const { startSubmission, isPending, error } = useSubmission(submitForm);
   const isImportingPhotos = useIsImportingPhotos();
   const reportCount = getUpdatableReports(task, status).length;
   const scopeHint = reportCount > 1 ? t('tasks.appliesToAll', { reportCount }) : undefined;
@@ -54,7 +54,12 @@ function UpdateForm({ task, status }: { task: Task; status: StatusUpdateContent[
       hint={isImportingPhotos ? t('photos.importing') : scopeHint}
       errorMessage={error ? translateError(t, error) : undefined}
     >
-      <Button label={t(`tasks.actions.${status}`)} isDisabled={isImportingPhotos} isBusy={isPending} onPress={submit} />
+      <Button
+        label={t(`tasks.actions.${status}`)}
+        isDisabled={isImportingPhotos}
+        isBusy={isPending}
+        onPress={startSubmission}
+      />
     </ActionBar>
   );
   return (
