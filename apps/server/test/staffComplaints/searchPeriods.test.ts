@@ -77,17 +77,31 @@ test("limits old matches to an officer's own complaints", async ({ testServer })
   expect(getItemIds(await listStaffComplaints(officer.connection, { search: 'drain' }))).toEqual([complaint.id]);
 });
 
+/** Returns the plan's lines. On a nearly empty table the choice between indexes would depend on autovacuum. */
+async function explainWithSearchIndexes({ database }, query) {
+  const transaction = await database.startTransaction().execute();
+  try {
+    const { rows: otherIndexes } = await sql`
+      select indexname as name from pg_indexes
+      where tablename = 'complaints' and indexdef like 'CREATE INDEX % USING btree %'
+    `.execute(transaction);
+    await sql`drop index ${sql.join(otherIndexes.map(({ name }) => sql.id(name)))}`.execute(transaction);
+    await sql`set local enable_seqscan = off; set local enable_indexscan = off`.execute(transaction);
+    return (await sql`explain ${query}`.execute(transaction)).rows.flatMap(Object.values);
+  } finally {
+    await transaction.rollback().execute();
+  }
+}
+
 test('writes each condition in the form that the search indexes have', async ({ testServer }) => {
   const officer = await createOfficial(testServer);
   const filters = { view: 'all', wardNo: 7, category: 'pothole', status: 'Closed', search: 'drain గుంత' };
   const query = buildSearchIndexQuery(testServer, officer, filters, ['2099-01-05']).select('id');
 
-  const { rows } = await testServer.database.transaction().execute(async (transaction) => {
-    await sql`set local enable_seqscan = off; set local enable_indexscan = off`.execute(transaction);
-    return sql`explain ${query}`.execute(transaction);
-  });
+  const indexCondition = (await explainWithSearchIndexes(testServer, query)).find((line) =>
+    line.includes('Index Cond'),
+  );
 
-  const indexCondition = rows.flatMap(Object.values).find((line) => line.includes('Index Cond'));
   for (const value of [officer.uid, '{7}', 'pothole', 'Closed', 'drain', '{గుంత}', '2099-01-05']) {
     expect(indexCondition).toContain(value);
   }
